@@ -1,0 +1,62 @@
+// Expo's rules, plus the import direction: app → features → store → shared → engine.
+const { readdirSync } = require('node:fs');
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const LAYERS = ['app', 'features', 'store', 'shared', 'engine'];
+const BORROWED = {
+  onboarding: ['./profile/components/ProfileForm.jsx'],
+  settings: ['./dashboard/components/SnapshotCard.jsx'],
+};
+const TESTS = ['**/*.test.{js,jsx}', 'testing/**'];
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: `./${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./${above}`),
+  message: `Imports point down: ${LAYERS.join(' → ')}.`,
+}));
+const featureZones = readdirSync(`${__dirname}/features`).map((feature) => ({
+  target: `./features/${feature}`,
+  from: './features',
+  except: [`./${feature}`, ...(BORROWED[feature] ?? [])],
+  message: 'Features do not import each other.',
+}));
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  {
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, ...featureZones] },
+      ],
+    },
+  },
+  {
+    files: ['engine/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [{ regex: '^(?!\\./|date-fns/)', message: 'The engine is plain arithmetic.' }],
+        },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'NewExpression[callee.name="Date"][arguments.length=0], MemberExpression[object.name="Date"][property.name="now"]',
+          message: 'The engine has no clock: take `today` as an argument.',
+        },
+      ],
+    },
+  },
+  { files: TESTS, languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
+  {
+    files: ['*.js', '{bench,e2e,plugins,scripts,testing}/**'],
+    languageOptions: { globals: globals.node },
+  },
+]);
