@@ -1,0 +1,64 @@
+// The dial's stops. Spending can have millions of them, so they are computed and never listed.
+import { clampTo, LIMITS, roundToCents } from './limits';
+import { leversOf } from './model';
+
+export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
+
+const GRIDS = {
+  extraMonthly: () => ({ origin: 0, step: 50, min: 0, max: 5000 }),
+  returnPct: () => ({ origin: 0, step: 0.25, min: 0, max: 12 }),
+  spending: (baseline) => ({
+    origin: baseline,
+    step: 500,
+    min: baseline * 0.5,
+    max: clampTo(baseline * 1.5, LIMITS.spending),
+  }),
+};
+
+/**
+ * A mode's range (`min`, `max`), its saved value (`baseline`), and its stops, which are numbered
+ * from 0 to `lastStop`.
+ */
+export function dialScale(plan, mode) {
+  const baseline = leversOf(plan)[mode];
+  const grid = GRIDS[mode](baseline);
+  const originStop = Math.floor((grid.origin - grid.min) / grid.step);
+  const lastStop = originStop + Math.floor((grid.max - grid.origin) / grid.step);
+  return { ...grid, mode, baseline, originStop, lastStop };
+}
+
+export const valueAtStop = ({ origin, originStop, step }, stop) =>
+  stop === originStop ? origin : roundToCents(origin + (stop - originStop) * step);
+
+/** Where a value lies, counted in stops. It can be between two, or beyond either end. */
+export function positionOf(scale, value) {
+  const position = scale.originStop + (value - scale.origin) / scale.step;
+  const nearest = Math.round(position);
+  return valueAtStop(scale, nearest) === value ? nearest : position;
+}
+
+/** The stop that lies `steps` above a value (below, if negative), or null if none lies that way. */
+export function nextStopValue(scale, value, steps) {
+  const position = clampTo(positionOf(scale, value), { min: -1, max: scale.lastStop + 1 });
+  const from = steps > 0 ? Math.floor(position) : Math.ceil(position);
+  const stop = clampTo(from + steps, { min: 0, max: scale.lastStop });
+  return (stop - position) * Math.sign(steps) > 0 ? valueAtStop(scale, stop) : null;
+}
+
+/** The part of the plan that Apply changes, with the dial's value written in. */
+export function applyDial({ profile, assumptions }, { mode, value }) {
+  if (mode === 'extraMonthly') return { profile: { ...profile, extraMonthlySaving: value } };
+  const field = mode === 'returnPct' ? 'nominalReturnPct' : 'retirementSpending';
+  return { assumptions: { ...assumptions, [field]: value } };
+}
+
+/**
+ * How the date moves from one projection to another.
+ * @returns {{ kind: 'earlier' | 'later' | 'same' | 'gained' | 'lost' | 'never', months?: number }}
+ */
+export function shiftBetween({ fiMonthIndex: from }, { fiMonthIndex: to }) {
+  if (from === null) return { kind: to === null ? 'never' : 'gained' };
+  if (to === null) return { kind: 'lost' };
+  if (to === from) return { kind: 'same' };
+  return { kind: to < from ? 'earlier' : 'later', months: Math.abs(to - from) };
+}

@@ -1,0 +1,66 @@
+import { makePlan } from '../testing/plans';
+import { applyDial, dialScale, nextStopValue, shiftBetween, valueAtStop } from './dial';
+
+const spendingScale = (annualSpending) =>
+  dialScale(makePlan({ profile: { annualSpending } }), 'spending');
+const ends = (scale) => [valueAtStop(scale, 0), valueAtStop(scale, scale.lastStop), scale.lastStop];
+
+test('extra saving runs to 5,000 by 50, and return to 12 by 0.25', () => {
+  expect(ends(dialScale(makePlan(), 'extraMonthly'))).toEqual([0, 5000, 100]);
+  expect(ends(dialScale(makePlan(), 'returnPct'))).toEqual([0, 12, 48]);
+});
+
+test.each([
+  [40000, 20000, 60000, 80],
+  [41234.56, 20734.56, 61734.56, 82],
+  [999, 999, 999, 0],
+  [1e10, 5e9, 1e10, 1e7],
+])('spending of %d has stops from %d to %d', (baseline, ...expected) => {
+  expect(ends(spendingScale(baseline))).toEqual(expected);
+});
+
+test('the spending baseline is retirement spending once that is set', () => {
+  const plan = makePlan({ assumptions: { retirementSpending: 55000 } });
+  expect(dialScale(plan, 'spending').baseline).toBe(55000);
+});
+
+test.each([
+  [7.1, 7, 7.25],
+  [7.001, 7, 7.25],
+  [7, 6.75, 7.25],
+  [-2, null, 0],
+  [0, null, 0.25],
+  [12, 11.75, null],
+  [14, 12, null],
+])('a return of %d steps down to %s and up to %s', (value, down, up) => {
+  const scale = dialScale(makePlan(), 'returnPct');
+  expect([nextStopValue(scale, value, -1), nextStopValue(scale, value, 1)]).toEqual([down, up]);
+});
+
+test('stepping reaches every stop of a baseline with cents, and the baseline exactly', () => {
+  const scale = spendingScale(2048.1);
+  const visited = [];
+  for (let value = 1048.1; value !== null; value = nextStopValue(scale, value, 1))
+    visited.push(value);
+  expect(visited).toEqual([1048.1, 1548.1, 2048.1, 2548.1, 3048.1]);
+});
+
+test.each([
+  ['extraMonthly', 'profile', 'extraMonthlySaving'],
+  ['returnPct', 'assumptions', 'nominalReturnPct'],
+  ['spending', 'assumptions', 'retirementSpending'],
+])('applying %s writes %s.%s alone', (mode, part, field) => {
+  const plan = makePlan();
+  expect(applyDial(plan, { mode, value: 9 })).toEqual({ [part]: { ...plan[part], [field]: 9 } });
+});
+
+test.each([
+  [254, 246, { kind: 'earlier', months: 8 }],
+  [0, 3, { kind: 'later', months: 3 }],
+  [5, 5, { kind: 'same' }],
+  [null, 5, { kind: 'gained' }],
+  [5, null, { kind: 'lost' }],
+  [null, null, { kind: 'never' }],
+])('from month %s to month %s', (from, to, shift) => {
+  expect(shiftBetween({ fiMonthIndex: from }, { fiMonthIndex: to })).toEqual(shift);
+});

@@ -1,0 +1,38 @@
+// What the profile and accounts say about today, apart from the projection.
+import { localDayOf, shiftMonths } from './calendar';
+import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
+import { sumAccounts } from './model';
+
+/** The share of take-home income that is not spent, or null with no income. */
+export const savingsRatePct = ({ annualIncome, annualSpending }) =>
+  annualIncome > 0 ? ((annualIncome - annualSpending) * 100) / annualIncome : null;
+
+/**
+ * Whole units a month that are neither spent nor saved. It is a floor, and 0 is no error: payroll
+ * deductions and employer matches reach accounts without being take-home pay.
+ */
+export function monthlySurplus({ annualIncome, annualSpending }, { monthlySaving }) {
+  const surplus = roundToCents((annualIncome - annualSpending) / 12 - monthlySaving);
+  return Math.max(0, Math.floor(surplus));
+}
+
+/** The dial setting that saves a surplus on top of the extra saving already applied. */
+export const dialForSurplus = ({ extraMonthlySaving }, surplus) => ({
+  mode: 'extraMonthly',
+  value: clampTo(roundToCents(extraMonthlySaving + surplus), LIMITS.amount),
+});
+
+/** The total of each account type that holds anything. */
+export const totalsByType = (accounts) =>
+  ACCOUNT_TYPES.map((type) => ({
+    type,
+    total: sumAccounts(accounts.filter((account) => account.type === type)).total,
+  })).filter(({ total }) => total > 0);
+
+export const balanceDayOf = (account) => localDayOf(new Date(account.updatedAt));
+
+/** A test for accounts whose balance is over a month old. */
+export function staleTest(today) {
+  const oldestFreshDay = shiftMonths(today, -1);
+  return (account) => balanceDayOf(account) < oldestFreshDay;
+}

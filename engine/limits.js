@@ -1,0 +1,56 @@
+// Every limit and default, for forms, sliders and loading alike.
+import { addDays } from 'date-fns/addDays';
+import { completedYears, localDayOf, localNoonOf, shiftMonths } from './calendar';
+
+export const MAX_AMOUNT = 1e10;
+export const MAX_ACCOUNTS = 500;
+export const MAX_NAME_LENGTH = 40;
+export const MAX_SYMBOL_LENGTH = 6;
+export const FINAL_AGE = 100;
+export const DEFAULT_SYMBOL = '$';
+
+export const ACCOUNT_TYPES = ['pretax', 'roth', 'hsa', 'brokerage', 'cash', 'other'];
+
+/** Both ends are allowed. */
+export const LIMITS = {
+  amount: { min: 0, max: MAX_AMOUNT },
+  spending: { min: 0.01, max: MAX_AMOUNT },
+  nominalReturnPct: { min: -5, max: 15 },
+  inflationPct: { min: 0, max: 15 },
+  withdrawalRatePct: { min: 2, max: 10 },
+  age: { min: 16, max: 90 },
+};
+
+export const isWithin = (value, { min, max }) =>
+  typeof value === 'number' && value >= min && value <= max;
+
+export const clampTo = (value, { min, max }) => Math.min(max, Math.max(min, value));
+
+export const roundToCents = (amount) => Math.round(amount * 100) / 100;
+
+/** From the next birthday to 90. At 90 and over, that leaves 90 alone. */
+export function coastAgeLimit(birthDate, today) {
+  const { max } = LIMITS.age;
+  return { min: clampTo(completedYears(birthDate, today) + 1, LIMITS.age), max };
+}
+
+/** The first and last birth dates that make someone 16 to 90 today. */
+export function birthDateLimit(today) {
+  const tooOld = shiftMonths(today, -12 * (LIMITS.age.max + 1));
+  return {
+    min: localDayOf(addDays(localNoonOf(tooOld), 1)),
+    max: shiftMonths(today, -12 * LIMITS.age.min),
+  };
+}
+
+/** `birthDate` is null until Setup is saved. */
+export function defaultAssumptions(birthDate, today) {
+  const coastAge = 65;
+  return {
+    nominalReturnPct: 7,
+    inflationPct: 3,
+    withdrawalRatePct: 4,
+    retirementSpending: null,
+    coastAge: birthDate ? clampTo(coastAge, coastAgeLimit(birthDate, today)) : coastAge,
+  };
+}

@@ -1,0 +1,57 @@
+// The arithmetic that the projection and the solvers share. All of it is in today's money.
+import { monthNumberOf } from './calendar';
+
+const HALF_A_CENT = 0.005;
+
+/** Floats miss round targets: 29,000 at 2.9% must be met by a balance of 1,000,000. */
+export const covers = (balance, threshold) => balance >= threshold - HALF_A_CENT;
+
+export const targetFor = (spending, withdrawalRatePct) => (spending * 100) / withdrawalRatePct;
+
+/** 1 + the real yearly return. */
+export const yearlyGrowthOf = (returnPct, inflationPct) => (100 + returnPct) / (100 + inflationPct);
+
+export const monthlyGrowthOf = (returnPct, inflationPct) =>
+  yearlyGrowthOf(returnPct, inflationPct) ** (1 / 12);
+
+/** The monthly loop. */
+export function balanceAfter(months, balance, growth, saving) {
+  for (let left = months; left > 0; left--) balance = balance * growth + saving;
+  return balance;
+}
+
+/** Calendar months since the birth month. */
+export const ageInMonths = (birthDate, today) => monthNumberOf(today) - monthNumberOf(birthDate);
+
+/** Summed in cents, so that the order and number of accounts add no error. */
+export function sumAccounts(accounts) {
+  let balanceCents = 0;
+  let contributionCents = 0;
+  for (let index = 0; index < accounts.length; index++) {
+    balanceCents += Math.round(accounts[index].balance * 100);
+    contributionCents += Math.round(accounts[index].monthlyContribution * 100);
+  }
+  return { total: balanceCents / 100, contributions: contributionCents / 100 };
+}
+
+/** The saved value of each thing that the dial can drive, keyed by dial mode. */
+export const leversOf = ({ profile, assumptions }) => ({
+  extraMonthly: profile.extraMonthlySaving ?? 0,
+  returnPct: assumptions.nominalReturnPct,
+  spending: assumptions.retirementSpending ?? profile.annualSpending,
+});
+
+/**
+ * The first whole number from `low` to `high` that passes `test`, or null. Unless `low` passes,
+ * every number after one that passes must pass too.
+ */
+export function firstPassing(low, high, test) {
+  if (test(low)) return low;
+  if (!test(high)) return null;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    if (test(middle)) high = middle;
+    else low = middle;
+  }
+  return high;
+}

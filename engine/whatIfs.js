@@ -1,0 +1,51 @@
+// Small changes to the saved plan, and the projection that each gives.
+import { dialScale } from './dial';
+import { clampTo, LIMITS, roundToCents } from './limits';
+import { leversOf } from './model';
+import { project } from './projection';
+
+const NUDGE = 0.05;
+const ROUND_SAVINGS = [5000, 2000, 1000, 500, 200, 100, 50];
+const RETURN_SPREAD = 2;
+
+// Ten places undo float noise (8.2 − 1 is 7.199999999999999) and keep every typed digit.
+const tidy = (number) => +number.toFixed(10);
+
+function whatIf(plan, mode, change, limit) {
+  const baseline = leversOf(plan)[mode];
+  const round = mode === 'returnPct' ? tidy : roundToCents;
+  const dial = { mode, value: clampTo(round(baseline + change), limit) };
+  return { dial, change: round(dial.value - baseline), projection: project({ ...plan, dial }) };
+}
+
+/** About a twentieth of what is saved. A plan that saves little is sized by its spending instead. */
+function savingNudge(plan, { monthlySaving }) {
+  const size = Math.max(monthlySaving, leversOf(plan).spending / 24) * NUDGE;
+  return ROUND_SAVINGS.find((amount) => amount <= size) ?? ROUND_SAVINGS.at(-1);
+}
+
+/** About 5%, on one of the dial's stops if it has any below the baseline. */
+function spendingNudge(plan) {
+  const { baseline, step, originStop } = dialScale(plan, 'spending');
+  const unit = originStop > 0 ? step : 1;
+  return Math.max(1, Math.round((baseline * NUDGE) / unit)) * unit;
+}
+
+/**
+ * Saving a little more, a point more and less return, and spending 5% less. A change is cut short
+ * at its limit, and left out if that leaves nothing.
+ * @returns {{ dial: { mode: string, value: number }, change: number, projection: object }[]}
+ */
+export const dateMovers = (plan, projection) =>
+  [
+    whatIf(plan, 'extraMonthly', savingNudge(plan, projection), LIMITS.amount),
+    whatIf(plan, 'returnPct', 1, LIMITS.nominalReturnPct),
+    whatIf(plan, 'returnPct', -1, LIMITS.nominalReturnPct),
+    whatIf(plan, 'spending', -spendingNudge(plan), LIMITS.spending),
+  ].filter(({ change }) => change !== 0);
+
+/** Two points more, the saved return and two points less, within the limits and without repeats. */
+export const returnSpread = (plan) =>
+  [RETURN_SPREAD, 0, -RETURN_SPREAD]
+    .map((change) => whatIf(plan, 'returnPct', change, LIMITS.nominalReturnPct))
+    .filter(({ change }, index) => change !== 0 || index === 1);

@@ -1,0 +1,77 @@
+// Plans for tests, browser runs and benchmarks. The default is the spec's known scenario.
+export const TODAY = '2027-01-06';
+export const NOW = '2027-01-06T18:00:00.000Z';
+
+export const makeAccount = (fields = {}) => ({
+  id: `id-${fields.name ?? 'first'}`,
+  name: 'Index funds',
+  type: 'brokerage',
+  balance: 100000,
+  monthlyContribution: 2000,
+  updatedAt: NOW,
+  ...fields,
+});
+
+/** `count` accounts that add up to the known scenario's one. */
+export const manyAccounts = (count) =>
+  Array.from({ length: count }, (_, index) =>
+    makeAccount({
+      name: `Account ${index + 1}`,
+      type: ['pretax', 'roth', 'hsa', 'brokerage', 'cash', 'other'][index % 6],
+      balance: 100000 / count,
+      monthlyContribution: 2000 / count,
+    }),
+  );
+
+/** What storage holds, by key. `account` changes the one account; `accounts` replaces the list. */
+export const makeSaved = ({ profile, assumptions, account, accounts, milestones = [] } = {}) => ({
+  schemaVersion: 1,
+  profile: {
+    birthDate: '1997-01-06',
+    annualIncome: 70000,
+    annualSpending: 40000,
+    extraMonthlySaving: 0,
+    currency: '$',
+    createdAt: NOW,
+    updatedAt: NOW,
+    ...profile,
+  },
+  accounts: accounts ?? [makeAccount(account)],
+  assumptions: {
+    nominalReturnPct: 7,
+    inflationPct: 3,
+    withdrawalRatePct: 4,
+    retirementSpending: null,
+    coastAge: 65,
+    ...assumptions,
+  },
+  milestones,
+});
+
+export const makePlan = ({ today = TODAY, ...parts } = {}) => ({ ...makeSaved(parts), today });
+
+/** The known scenario, spread over four kinds of account. */
+export const TYPICAL = makeSaved({
+  accounts: [
+    makeAccount({ name: 'Work plan', type: 'pretax', balance: 58000, monthlyContribution: 1000 }),
+    makeAccount({ name: 'Roth IRA', type: 'roth', balance: 21000, monthlyContribution: 500 }),
+    makeAccount({ name: 'HSA', type: 'hsa', balance: 6000, monthlyContribution: 200 }),
+    makeAccount({ name: 'Index funds', balance: 15000, monthlyContribution: 300 }),
+  ],
+});
+
+/** The largest figures and longest words, with an old balance and a lapsed milestone. */
+export const EXTREME = makeSaved({
+  profile: { annualIncome: 1e10, annualSpending: 1e10, extraMonthlySaving: 1e9, currency: 'CHF' },
+  assumptions: { withdrawalRatePct: 2, retirementSpending: 1e10 },
+  accounts: [
+    makeAccount({ name: 'Wm'.repeat(20), balance: 1e10, monthlyContribution: 1e9 }),
+    makeAccount({
+      name: 'קרן פנסיה <b>💰',
+      type: 'roth',
+      balance: 9999999999.99,
+      updatedAt: '2026-03-04T18:00:00.000Z',
+    }),
+  ],
+  milestones: [{ kind: 'halfway', firstReachedAt: '2026-09-28' }],
+});
