@@ -1,0 +1,25 @@
+// A day field on Android: the system's dialog, opened on its list of years.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { localDayOf, localNoonOf } from '../../engine/calendar';
+import { tellProblem } from '../services/messages';
+import DayButton from './DayButton';
+
+export default function DayPicker({ start, limit, onChange, onBlur, ...field }) {
+  const open = () =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      startOnYearSelection: true,
+      value: localNoonOf(field.value || start),
+      // With a maximum alone, the dialog stops at 1970.
+      minimumDate: localNoonOf(limit.min),
+      maximumDate: localNoonOf(limit.max),
+      onValueChange(_event, date) {
+        onChange(localDayOf(date));
+        onBlur();
+      },
+      onDismiss: onBlur,
+      onError: () => tellProblem("Couldn't open the calendar", 'Please try again.'),
+    });
+
+  return <DayButton {...field} onOpen={open} />;
+}

@@ -1,0 +1,37 @@
+// The header of a form. Going back asks first if there are typed changes.
+import { useNavigation } from '@react-navigation/native';
+import PencilOff from 'lucide-react-native/icons/pencil-off';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useSystemBack } from '../hooks/useSystemBack';
+import ConfirmSheet from './ConfirmSheet';
+import PageHeader from './PageHeader';
+
+export default function EditHeader({ hasEdits, ...props }) {
+  const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+
+  function onBack() {
+    Keyboard.dismiss();
+    if (hasEdits()) setAsking(true);
+    else navigation.goBack();
+  }
+  useSystemBack({ onBack, hasEdits });
+
+  return (
+    <>
+      <PageHeader onBack={onBack} {...props} />
+      {isAsking && (
+        <ConfirmSheet
+          icon={PencilOff}
+          title="Discard your changes?"
+          text="What you typed here has not been saved."
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onConfirm={() => navigation.goBack()}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+// A figure in tabular digits. It shrinks to fit `width`, so it neither wraps nor is cut off.
+// `adjustsFontSizeToFit` would measure on each dial step, and does nothing on the web.
+import { StyleSheet } from 'react-native';
+import { useLook } from '../hooks/useLook';
+import { sizeToFit } from '../utils/textWidth';
+import AppText from './AppText';
+
+export default function Figure({ variant = 'strong', width, style, ...props }) {
+  const { cardWidth } = useLook();
+  const maxSize = sizeToFit(props.children, '\n', width ?? cardWidth);
+  return <AppText variant={variant} maxSize={maxSize} style={[styles.digits, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });

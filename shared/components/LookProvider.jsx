@@ -1,0 +1,30 @@
+// Follows the system's theme, window size and text size.
+import { useMemo } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_PAGE_WIDTH, PALETTES, SPACE } from '../constants/theme';
+import { LookContext } from '../hooks/useLook';
+import { readTextScale } from '../services/typography';
+
+const CRAMPED_BELOW = 270;
+
+export default function LookProvider({ children }) {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { left, right } = useSafeAreaInsets();
+  const width = Math.min(useWindowDimensions().width - left - right, MAX_PAGE_WIDTH);
+  const textScale = readTextScale();
+
+  const look = useMemo(() => {
+    const pageWidth = width - 2 * SPACE.md;
+    return {
+      scheme,
+      colors: PALETTES[scheme],
+      textScale,
+      pageWidth,
+      cardWidth: pageWidth - 2 * (SPACE.md + 1),
+      isCramped: pageWidth / textScale < CRAMPED_BELOW,
+    };
+  }, [scheme, textScale, width]);
+
+  return <LookContext value={look}>{children}</LookContext>;
+}

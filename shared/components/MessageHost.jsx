@@ -1,0 +1,61 @@
+// Where messages appear: a card at the top with a coloured edge.
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import FlashMessage from 'react-native-flash-message';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SHADOW, SPACE } from '../constants/theme';
+import { useLook } from '../hooks/useLook';
+import { PAGE_COLUMN } from '../hooks/useScrollProps';
+import AppText from './AppText';
+
+function MessageCard({ message: { message, description, type } }) {
+  const { colors } = useLook();
+  const { top } = useSafeAreaInsets();
+  const [Icon, color] = type === 'success' ? [CircleCheck, colors.good] : [CircleAlert, colors.bad];
+  return (
+    <View style={[styles.column, { marginTop: top + SPACE.sm }]}>
+      <View
+        role="alert"
+        style={[styles.card, { backgroundColor: colors.card, borderColor: color }]}
+      >
+        <Icon size={22} color={color} />
+        <View style={styles.words}>
+          <AppText variant="label">{message}</AppText>
+          {description && (
+            <AppText variant="small" tone="muted">
+              {description}
+            </AppText>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+// Touches pass through, so that a message never blocks the header's buttons.
+export default function MessageHost() {
+  const isStill = useReducedMotion();
+  return (
+    <View style={styles.host}>
+      <FlashMessage position="top" animated={!isStill} MessageComponent={MessageCard} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  column: { ...PAGE_COLUMN, pointerEvents: 'none' },
+  card: {
+    ...SHADOW.floating,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md - SPACE.xs,
+    padding: SPACE.md - 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderLeftWidth: 5,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+// A card with an icon, a title and a line of text. With `action`, the whole card is its button.
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../constants/theme';
+import { useLook } from '../hooks/useLook';
+import AppText from './AppText';
+import Card from './Card';
+import IconDisc from './IconDisc';
+
+/** @param {{ label: string, onPress: () => void }} [props.action] */
+export default function NoteCard({ icon, tone, title, text, action, children }) {
+  const { isCramped } = useLook();
+  const button = action && { ...action, label: `${title}. ${text} ${action.label}` };
+  return (
+    <Card style={styles.card} {...button}>
+      {!isCramped && <IconDisc icon={icon} tone={tone} />}
+      <View style={styles.words}>
+        <AppText variant="label">{title}</AppText>
+        <AppText variant="small" tone="muted">
+          {text}
+        </AppText>
+        {action && (
+          <AppText variant="label" tone="accent">
+            {action.label}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,14 @@
+// Words that more than one feature shows.
+export const APP_NAME = 'Fire Calculator';
+
+export const DISCLAIMER =
+  'Fire Calculator is an educational planning tool, not financial, tax or investment advice. Its dates are estimates from your own figures.';
+
+export const SHORT_DISCLAIMER = "In today's money. For education, not financial advice.";
+
+export const PRIVACY_NOTE =
+  'All data stays on this device and is in no cloud backup. There is no sign-in, no tracking and no ads.';
+
+export const NOT_REACHED = 'not reached by 100';
+
+export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full' };

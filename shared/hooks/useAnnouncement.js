@@ -1,0 +1,11 @@
+// Has a phone's screen reader say `text` when it changes. On the web, roles on the text do that.
+import { useEffect, useRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+export function useAnnouncement(text) {
+  const last = useRef(text);
+  useEffect(() => {
+    if (text && text !== last.current) AccessibilityInfo.announceForAccessibility(text);
+    last.current = text;
+  }, [text]);
+}

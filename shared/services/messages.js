@@ -1,0 +1,11 @@
+// Short messages at the top of the screen. flash-message tells screen readers nothing by itself.
+import { AccessibilityInfo } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
+
+const teller = (type, duration) => (message, description) => {
+  showMessage({ message, description, type, duration });
+  AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
+};
+
+export const tellSuccess = teller('success', 1800);
+export const tellProblem = teller('danger', 5000);

@@ -1,0 +1,19 @@
+// How the device's region writes numbers, and its currency symbol.
+import { getLocales } from 'expo-localization';
+import { DEFAULT_SYMBOL } from '../../engine/limits';
+import { isCurrencySymbol } from '../../engine/text';
+
+const LAKH_REGIONS = ['IN', 'BD', 'NP', 'BT'];
+
+/** The app writes Latin digits, so separators that belong to other digits become "," and ".". */
+export function readRegion() {
+  const [{ decimalSeparator, digitGroupingSeparator, regionCode, currencySymbol }] = getLocales();
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  const otherMark = decimal === ',' ? '.' : ',';
+  return {
+    decimal,
+    group: /^[\s'’]$/.test(digitGroupingSeparator) ? digitGroupingSeparator : otherMark,
+    usesLakhs: LAKH_REGIONS.includes(regionCode),
+    symbol: isCurrencySymbol(currencySymbol) ? currencySymbol : DEFAULT_SYMBOL,
+  };
+}

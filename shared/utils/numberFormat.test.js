@@ -1,0 +1,38 @@
+import { createNumberFormat } from './numberFormat';
+
+const US = { decimal: '.', group: ',', symbol: '$' };
+const us = createNumberFormat(US);
+
+test.each([
+  [US, 1234567.5, '$1,234,567.50'],
+  [US, 1000, '$1,000'],
+  [US, -12, '−$12'],
+  [US, -0.001, '$0'],
+  [{ ...US, usesLakhs: true, symbol: '₹' }, 12345678, '₹1,23,45,678'],
+  [{ decimal: ',', group: '.', symbol: '€' }, 40000.05, '€40.000,05'],
+  [{ ...US, group: '’', symbol: 'CHF' }, 1200, 'CHF\u00a01’200'],
+])('%j writes %d as %s', (style, amount, text) => {
+  expect(createNumberFormat(style).money(amount)).toBe(text);
+});
+
+test('worked-out amounts are whole, and axis labels short', () => {
+  expect(us.wholeMoney(1142857.14)).toBe('$1,142,857');
+  expect([0.5, 500, 1500, 500000, 1e6, 2.5e9, 5e12].map(us.shortMoney)).toEqual([
+    '$0.5',
+    '$500',
+    '$1.5k',
+    '$500k',
+    '$1M',
+    '$2.5B',
+    '$5T',
+  ]);
+});
+
+test('rates keep their digits unless places are given', () => {
+  expect([us.percent(3.125), us.percent(-2), us.percent(3.8835, 2), us.percent(40, 0)]).toEqual([
+    '3.125%',
+    '−2%',
+    '3.88%',
+    '40%',
+  ]);
+});

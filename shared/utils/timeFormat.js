@@ -1,0 +1,58 @@
+// Dates, ages and shifts of the date, in words.
+import { format } from 'date-fns/format';
+import { localNoonOf } from '../../engine/calendar';
+import { NOT_REACHED } from '../constants/wording';
+
+const dayWriter = (pattern) => (day) => format(localNoonOf(day), pattern);
+
+export const longMonth = dayWriter('MMMM yyyy');
+export const shortMonth = dayWriter('MMM yyyy');
+export const longDay = dayWriter('d MMMM yyyy');
+export const shortDay = dayWriter('d MMM yyyy');
+
+export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
+
+export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const spanText = (months) =>
+  [months >= 12 && `${Math.floor(months / 12)} y`, months % 12 > 0 && `${months % 12} m`]
+    .filter(Boolean)
+    .join(' ');
+
+/** "51 y 2 m": the age in a month of a projection. */
+export const ageAt = ({ ageMonths }, monthIndex) => spanText(ageMonths + monthIndex);
+
+export const countdownText = ({ years, months, days }) => `${years} y ${months} m ${days} d`;
+
+/** Replaces "y", "m" and "d" with words, since screen readers say "metres" for "m". */
+export const spoken = (text) =>
+  text.replace(/(\d+) ([ymd])\b/g, (_, count, unit) =>
+    countOf(Number(count), { y: 'year', m: 'month', d: 'day' }[unit]),
+  );
+
+/** A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". */
+export function resultTitle({ fiMonthIndex, fiDate }, writeMonth = longMonth) {
+  if (fiMonthIndex === null) return capitalised(NOT_REACHED);
+  return fiMonthIndex === 0 ? 'Reached' : writeMonth(fiDate);
+}
+
+/** The same, to follow other words: "independent in March 2048". */
+export function resultPhrase({ fiMonthIndex, fiDate }) {
+  if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
+  return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
+}
+
+const SHIFTS = {
+  earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },
+  later: { tone: 'bad', write: (months) => `+${spanText(months)}` },
+  same: { tone: 'muted', write: () => 'no change' },
+  gained: { tone: 'good', write: () => 'now reached' },
+  lost: { tone: 'bad', write: () => 'no longer reached by 100' },
+  never: { tone: 'muted', write: () => 'still out of reach' },
+};
+
+/** The text and colour for a result of the engine's `shiftBetween`. */
+export const describeShift = ({ kind, months }) => ({
+  text: SHIFTS[kind].write(months),
+  tone: SHIFTS[kind].tone,
+});
