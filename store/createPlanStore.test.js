@@ -1,0 +1,252 @@
+import * as fc from 'fast-check';
+import { holds } from '../testing/arbitraries';
+import { createMemoryStorage } from '../testing/memoryStorage';
+import { makeAccount, makeSaved, manyAccounts, NOW } from '../testing/plans';
+import { createPlanStore } from './createPlanStore';
+import {
+  keepDial,
+  putAccount,
+  removeAccount,
+  setAssumptions,
+  setBalances,
+  setProfile,
+  startProfile,
+} from './edits';
+import sample from './samples/format1.json';
+
+const storage = createMemoryStorage();
+const tellProblem = jest.fn();
+const deleteSnapshots = jest.fn(async () => {});
+
+/** Starts the app on whatever storage holds, and returns a getter for its state. */
+async function start() {
+  const store = createPlanStore({ storage, tellProblem, deleteSnapshots, readRegion: () => ({}) });
+  await store.getState().load();
+  return store.getState;
+}
+
+function startWith(saved = makeSaved()) {
+  storage.fill(saved);
+  return start();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  jest.clearAllMocks();
+});
+
+describe('loading', () => {
+  test('the format 1 sample opens whole, and is not rewritten', async () => {
+    const state = await startWith(sample);
+    const { profile, accounts, assumptions, milestones } = storage.values();
+    expect(state()).toMatchObject({ status: 'ready', milestones });
+    expect(state().plan).toEqual({ profile, accounts, assumptions, today: '2027-01-06' });
+    expect(accounts).toHaveLength(2);
+    expect(storage.texts()).toEqual(sample);
+  });
+
+  test('absent keys have their defaults', async () => {
+    const { extraMonthlySaving, ...profile } = makeSaved().profile;
+    const state = await startWith({ profile });
+    expect(state().plan).toMatchObject({
+      profile: { extraMonthlySaving },
+      accounts: [],
+      assumptions: makeSaved().assumptions,
+    });
+  });
+
+  test('data does not age into being unreadable', async () => {
+    jest.setSystemTime(new Date('2110-01-01'));
+    expect((await startWith())().status).toBe('ready');
+  });
+
+  const { profile, assumptions } = makeSaved();
+  const KEYS = ['schemaVersion', 'profile', 'accounts', 'assumptions', 'milestones'];
+  test.each([
+    ...KEYS.flatMap((key) =>
+      ['{"a":', '', 'null', '"text"', 'true', '{}', '[null]'].map((text) => [key, text]),
+    ),
+    ['schemaVersion', '0'],
+    ['schemaVersion', '"1"'],
+    ['profile', { ...profile, birthDate: '1970-01-40' }],
+    ['profile', { ...profile, birthDate: null }],
+    ['profile', { ...profile, annualSpending: '40000' }],
+    ['profile', { ...profile, extraMonthlySaving: -1 }],
+    ['profile', { ...profile, createdAt: '1970-01-40T00:00:00Z' }],
+    ['accounts', [makeAccount({ balance: 1e10 + 1 })]],
+    ['accounts', [makeAccount({ type: 'crypto' })]],
+    ['accounts', [makeAccount({ updatedAt: '2027-02-30T00:00:00Z' })]],
+    ['accounts', [makeAccount(), makeAccount()]],
+    ['accounts', manyAccounts(501)],
+    ['assumptions', { ...assumptions, withdrawalRatePct: 0 }],
+    ['assumptions', { ...assumptions, retirementSpending: 0 }],
+    ['milestones', [{ kind: 'full', firstReachedAt: '1970-01-40' }]],
+  ])('bad data %# in %s is unreadable, and nothing is overwritten', async (key, bad) => {
+    storage.fill({ ...makeSaved(), [key]: bad });
+    const before = storage.texts();
+    const state = await start();
+    expect(state().status).toBe('unreadable');
+    expect(await state().save(startProfile('$'))).toBe(false);
+    expect(storage.texts()).toEqual(before);
+  });
+
+  test('a newer format is recognised whatever its other keys hold', async () => {
+    const state = await startWith({ schemaVersion: 2, profile: 'anything' });
+    expect(state().status).toBe('newer');
+    expect(await state().save(startProfile('$'))).toBe(false);
+    expect(storage.writeCount).toBe(0);
+  });
+});
+
+describe('saving', () => {
+  test('a slow write is followed by the next, so the last edit wins', async () => {
+    const state = await startWith();
+    const release = storage.stall('setItem');
+    const saves = [8, 9, 7].map((nominalReturnPct) =>
+      state().save(setAssumptions({ nominalReturnPct })),
+    );
+    await jest.advanceTimersByTimeAsync(10);
+    expect(storage.writeCount).toBe(1);
+    release();
+    expect(await Promise.all(saves)).toEqual([true, true, true]);
+    expect(storage.values().assumptions.nominalReturnPct).toBe(7);
+  });
+
+  test('a change that fails on its second key is reported, and leaves both as they were', async () => {
+    const state = await startWith();
+    storage.fail('setItem', { key: 'profile', leaks: true });
+    expect(await state().save(setBalances(new Map([['id-first', 5]]), 50000))).toBe(false);
+    expect(tellProblem).toHaveBeenCalledWith("Couldn't save", expect.any(String));
+    expect(storage.values()).toEqual(makeSaved());
+    expect(state().plan.accounts[0].balance).toBe(100000);
+  });
+
+  test('a value out of range never reaches storage', async () => {
+    const state = await startWith();
+    expect(await state().save(putAccount(makeAccount({ balance: NaN })))).toBe(false);
+    expect(storage.writeCount).toBe(0);
+  });
+
+  test('an account keeps its date until its balance changes', async () => {
+    const updatedAt = '2026-01-01T12:00:00.000Z';
+    const state = await startWith(makeSaved({ account: { updatedAt } }));
+    await state().save(putAccount(makeAccount({ monthlyContribution: 5 })));
+    expect(storage.values().accounts[0].updatedAt).toBe(updatedAt);
+    await state().save(putAccount(makeAccount({ balance: 5 })));
+    expect(storage.values().accounts[0].updatedAt).toBe(NOW);
+  });
+
+  test('a default coast age follows the birth date, and a chosen one stays', async () => {
+    const state = await startWith();
+    await state().save(setProfile({ birthDate: '1956-06-01' }));
+    expect(state().plan.assumptions.coastAge).toBe(71);
+    await state().save(setAssumptions({ coastAge: 75 }));
+    await state().save(setProfile({ birthDate: '1997-01-06' }));
+    expect(state().plan.assumptions.coastAge).toBe(75);
+  });
+
+  test('an experiment with the dial withdraws the record that it made', async () => {
+    const state = await startWith();
+    await state().save(keepDial({ mode: 'returnPct', value: 12 }));
+    expect(storage.values().milestones).toEqual([{ kind: 'coast', firstReachedAt: '2027-01-06' }]);
+    await state().save(keepDial({ mode: 'returnPct', value: 7 }));
+    expect(storage.values().milestones).toEqual([]);
+  });
+});
+
+describe('erasing', () => {
+  test('leaves no key, with one write under way and another behind it', async () => {
+    const state = await startWith();
+    const release = storage.stall('setItem');
+    const jobs = [
+      state().save(setAssumptions({ inflationPct: 2 })),
+      state().erase(),
+      state().save(putAccount(makeAccount())),
+    ];
+    release();
+    expect(await Promise.all(jobs)).toEqual([true, true, false]);
+    expect(storage.texts()).toEqual({});
+    expect(state().plan).toMatchObject({ profile: null, accounts: [] });
+  });
+
+  test.each(['milestones', 'accounts', 'assumptions', 'schemaVersion', 'profile'])(
+    'that fails at %s says so, and keeps the profile',
+    async (key) => {
+      const state = await startWith();
+      storage.fail('removeItem', { key });
+      expect(await state().erase()).toBe(false);
+      expect(tellProblem).toHaveBeenCalledWith("Couldn't erase everything", expect.any(String));
+      expect(state().plan.profile).toEqual(makeSaved().profile);
+    },
+  );
+});
+
+describe('random edits, failed writes and restarts', () => {
+  const id = fc.constantFrom('a', 'b', 'c');
+  const amount = fc.integer({ min: 1, max: 2000000 });
+  // Each pairs an edit with what it does to a plain model of the data.
+  const changes = fc.oneof(
+    fc
+      .tuple(id, amount)
+      .map(([key, balance]) => [
+        putAccount(makeAccount({ id: key, balance })),
+        (model) => (model.balances[key] = balance),
+      ]),
+    id.map((key) => [removeAccount(key), (model) => delete model.balances[key]]),
+    fc
+      .nat(15)
+      .map((inflationPct) => [
+        setAssumptions({ inflationPct }),
+        (model) => (model.inflationPct = inflationPct),
+      ]),
+    fc
+      .nat(3)
+      .map((value) => [
+        keepDial({ mode: 'extraMonthly', value }),
+        (model) => (model.extra = value),
+      ]),
+    fc.tuple(id, amount, amount).map(([key, balance, spending]) => [
+      setBalances(new Map([[key, balance]]), spending),
+      (model) => {
+        if (key in model.balances) model.balances[key] = balance;
+        model.spending = spending;
+      },
+    ]),
+  );
+  const faults = fc.record({
+    key: fc.constantFrom(undefined, 'accounts', 'profile', 'milestones'),
+    times: fc.integer({ min: 1, max: 3 }),
+    leaks: fc.boolean(),
+  });
+  const rounds = fc.record({
+    batch: fc.array(changes, { maxLength: 3 }),
+    fault: fc.option(faults, { freq: 2 }),
+    restarts: fc.boolean(),
+  });
+
+  const modelOf = ({ profile, accounts, assumptions }) => ({
+    balances: Object.fromEntries(accounts.map((account) => [account.id, account.balance])),
+    inflationPct: assumptions.inflationPct,
+    extra: profile.extraMonthlySaving,
+    spending: profile.annualSpending,
+  });
+
+  test('never lose a change that was reported as saved', () =>
+    holds(
+      fc.asyncProperty(fc.array(rounds, { maxLength: 12 }), async (script) => {
+        let state = await startWith(makeSaved({ accounts: [] }));
+        const model = { balances: {}, inflationPct: 3, extra: 0, spending: 40000 };
+
+        for (const { batch, fault, restarts } of script) {
+          if (fault) storage.fail('setItem', fault);
+          const results = await Promise.all(batch.map(([edit]) => state().save(edit)));
+          batch.forEach(([, apply], index) => results[index] && apply(model));
+          storage.heal();
+          expect(modelOf(state().plan)).toEqual(model);
+          if (restarts) state = await start();
+          expect(modelOf(state().plan)).toEqual(model);
+        }
+      }),
+      400,
+    ));
+});

@@ -1,0 +1,78 @@
+// Every change that a user can save. Each returns a function from the saved data
+// (`{ profile, accounts, assumptions, milestones, today, now }`) to the parts that change.
+import { applyDial } from '../engine/dial';
+import { defaultAssumptions } from '../engine/limits';
+
+/** The same record if `fields` change nothing, so that nothing is written. */
+const withFields = (record, fields, stamp) =>
+  Object.keys(fields).every((name) => fields[name] === record[name])
+    ? record
+    : { ...record, ...fields, ...stamp };
+
+const changedProfile = ({ profile, now }, fields) =>
+  withFields(profile, fields, { updatedAt: now });
+
+/** The one edit that needs no profile. */
+export function startProfile(currency) {
+  const blank = {
+    birthDate: null,
+    annualIncome: null,
+    annualSpending: null,
+    extraMonthlySaving: 0,
+  };
+  const edit = ({ profile, now }) => ({
+    profile: profile ?? { ...blank, currency, createdAt: now, updatedAt: now },
+  });
+  return Object.assign(edit, { startsAfresh: true });
+}
+
+export const setAssumptions =
+  (fields) =>
+  ({ assumptions }) => ({
+    assumptions: withFields(assumptions, fields),
+  });
+
+/** A coast age that is still at its default moves with the birth date. */
+export const setProfile = (fields) => (saved) => {
+  const profile = changedProfile(saved, fields);
+  const [before, after] = [saved.profile, profile].map(
+    ({ birthDate }) => defaultAssumptions(birthDate, saved.today).coastAge,
+  );
+  const follows = saved.assumptions.coastAge === before;
+  return { profile, ...setAssumptions(follows ? { coastAge: after } : {})(saved) };
+};
+
+export const keepDial = (dial) => (saved) => {
+  const { profile, assumptions } = applyDial(saved, dial);
+  return profile ? { profile: changedProfile(saved, profile) } : { assumptions };
+};
+
+/** Adds or replaces by id. `updatedAt` dates the balance, so other changes leave it alone. */
+export const putAccount =
+  (fields) =>
+  ({ accounts, now }) => {
+    const old = accounts.find(({ id }) => id === fields.id);
+    const updatedAt = old?.balance === fields.balance ? old.updatedAt : now;
+    const account = { ...old, ...fields, updatedAt };
+    return {
+      accounts: old ? accounts.map((one) => (one === old ? account : one)) : [...accounts, account],
+    };
+  };
+
+export const removeAccount =
+  (id) =>
+  ({ accounts }) => ({ accounts: accounts.filter((account) => account.id !== id) });
+
+/** @param {Map<string, number>} balances By account id. */
+export const setBalances = (balances, annualSpending) => (saved) => ({
+  accounts: saved.accounts.map((account) =>
+    balances.has(account.id)
+      ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
+      : account,
+  ),
+  profile: changedProfile(saved, { annualSpending }),
+});
+
+export const clearMilestone =
+  (kind) =>
+  ({ milestones }) => ({ milestones: milestones.filter((record) => record.kind !== kind) });

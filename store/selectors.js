@@ -1,0 +1,57 @@
+// What screens read from the store. Each derived value is worked out once for all its readers.
+import { dialScale } from '../engine/dial';
+import { staleTest } from '../engine/finances';
+import { project } from '../engine/projection';
+
+import { createNumberFormat } from '../shared/utils/numberFormat';
+import { usePlanStore } from './planStore';
+
+/** Remembers the last result of a function of one or two arguments. */
+function lastResultOf(compute) {
+  let last = null;
+  return (first, second) => {
+    if (!last || last.first !== first || last.second !== second) {
+      last = { first, second, result: compute(first, second) };
+    }
+    return last.result;
+  };
+}
+
+const projectWith = (plan, dial) => project({ ...plan, dial });
+const projectSaved = lastResultOf(projectWith);
+const projectLive = lastResultOf(projectWith);
+const projectHeld = lastResultOf(projectWith);
+const scaleOf = lastResultOf(dialScale);
+const hasStale = lastResultOf((accounts, today) => accounts.some(staleTest(today)));
+const formatWith = lastResultOf((region, symbol) => createNumberFormat({ ...region, symbol }));
+
+/** The projection of the saved plan. */
+export const selectSaved = ({ plan }) => projectSaved(plan, null);
+
+/** The projection with the dial's preview. */
+export const selectLive = (state) =>
+  state.dial ? projectLive(state.plan, state.dial) : selectSaved(state);
+
+/** The same, but holding still for as long as a finger is on the dial. */
+export function selectSettled(state) {
+  const dial = state.isDragging ? state.heldDial : state.dial;
+  return dial ? projectHeld(state.plan, dial) : selectSaved(state);
+}
+
+export const selectDialScale = ({ plan, dialMode }) => scaleOf(plan, dialMode);
+
+export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(state).baseline;
+
+/** False until there is an account or some extra saving to project. */
+export const selectHasSavings = ({ plan }) =>
+  plan.accounts.length > 0 || plan.profile.extraMonthlySaving > 0;
+
+export const selectHasStaleBalances = ({ plan }) => hasStale(plan.accounts, plan.today);
+
+export const usePlan = () => usePlanStore((state) => state.plan);
+
+export const useSavedProjection = () => usePlanStore(selectSaved);
+
+/** The number formatter and parser for the region and the user's symbol. */
+export const useFormat = () =>
+  usePlanStore(({ region, plan }) => formatWith(region, plan.profile.currency));
