@@ -1,0 +1,73 @@
+// The floating pill of tabs. It drives the drawer's routes, and hides while the keyboard is up.
+import { useNavigation } from '@react-navigation/native';
+import { memo, useSyncExternalStore } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import AppText from '../shared/components/AppText';
+import Touchable from '../shared/components/Touchable';
+import { BOTTOM_BAR_HEIGHT, RADIUS, SHADOW, SPACE } from '../shared/constants/theme';
+import { useLook } from '../shared/hooks/useLook';
+import { useBarLift } from '../shared/hooks/useScrollProps';
+import { routesWith } from './routes';
+
+const MAX_WIDTH = 440;
+
+function watchKeyboard(onChange) {
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
+    Keyboard.addListener(event, onChange),
+  );
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+function BottomBar({ current }) {
+  const navigation = useNavigation();
+  const { colors, pageWidth } = useLook();
+  const bottom = useBarLift();
+  const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
+  if (isTyping) return null;
+
+  const pill = { backgroundColor: colors.card, borderColor: colors.border };
+  return (
+    <View
+      role="navigation"
+      aria-label="Tabs"
+      style={[styles.dock, { bottom, width: Math.min(pageWidth, MAX_WIDTH) }]}
+    >
+      <View role="tablist" style={[styles.pill, pill]}>
+        {routesWith('isTab').map(([name, { icon: Icon }]) => {
+          const isCurrent = name === current;
+          const tone = isCurrent ? 'accent' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              label={name}
+              aria-selected={isCurrent}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isCurrent && { backgroundColor: colors.tint }]}
+            >
+              <Icon size={21} color={colors[tone]} strokeWidth={isCurrent ? 2.2 : 1.7} />
+              <AppText variant="tab" tone={tone}>
+                {name}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export default memo(BottomBar);
+
+const styles = StyleSheet.create({
+  dock: { position: 'absolute', alignSelf: 'center' },
+  pill: {
+    ...SHADOW.floating,
+    flexDirection: 'row',
+    height: BOTTOM_BAR_HEIGHT,
+    padding: SPACE.xs + 1,
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+  },
+  tab: { flexGrow: 1, alignItems: 'center', gap: 2, borderRadius: RADIUS.round },
+});

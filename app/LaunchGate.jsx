@@ -1,0 +1,53 @@
+// Loads the fonts and the saved data, then shows the part of the app that the data calls for.
+
+import { hide as hideSplash } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState } from 'react';
+import SetupScreen from '../features/onboarding/screens/SetupScreen';
+import WelcomeScreen from '../features/onboarding/screens/WelcomeScreen';
+
+import { useLook } from '../shared/hooks/useLook';
+import { deleteSnapshots } from '../shared/services/snapshotFiles';
+import { isSetUp } from '../store/createPlanStore';
+import { load, usePlanStore } from '../store/planStore';
+import AppDrawer from './AppDrawer';
+import { loadFonts } from './loadFonts';
+import UnreadableScreen from './UnreadableScreen';
+import { useFreshToday } from './useFreshToday';
+
+function selectStage({ status, plan }) {
+  if (status !== 'ready') return status;
+  if (!plan.profile) return 'welcome';
+  return isSetUp(plan) ? 'main' : 'setup';
+}
+
+export default function LaunchGate() {
+  const { colors } = useLook();
+  const [areFontsDue, setFontsDue] = useState(true);
+  const stage = usePlanStore(selectStage);
+  const isWaiting = stage === 'loading' || areFontsDue;
+
+  const [firstRoute, setFirstRoute] = useState('Dashboard');
+  if (stage === 'setup' && firstRoute !== 'Accounts') setFirstRoute('Accounts');
+
+  useFreshToday();
+  useEffect(() => {
+    load();
+    // Without its fonts the app still works, in the system's.
+    Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
+    // One that will not go is tried again at the next launch, and on Erase, which reports it.
+    deleteSnapshots().catch(() => {});
+  }, []);
+  useEffect(() => {
+    setBackgroundColorAsync(colors.page);
+  }, [colors]);
+  useEffect(() => {
+    if (!isWaiting) hideSplash();
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  if (stage === 'welcome') return <WelcomeScreen />;
+  if (stage === 'setup') return <SetupScreen />;
+  if (stage === 'main') return <AppDrawer firstRoute={firstRoute} />;
+  return <UnreadableScreen isNewer={stage === 'newer'} />;
+}

@@ -1,0 +1,20 @@
+// A whole page that says what went wrong, with the ways on in its footer.
+import { ScrollView, StyleSheet } from 'react-native';
+import Page from '../shared/components/Page';
+import Prompt from '../shared/components/Prompt';
+import { useScrollProps } from '../shared/hooks/useScrollProps';
+
+export default function ProblemPage({ header, footer, children, ...prompt }) {
+  return (
+    <Page footer={footer}>
+      {header}
+      <ScrollView tabIndex={0} {...useScrollProps()}>
+        <Prompt isPage style={styles.middle} {...prompt}>
+          {children}
+        </Prompt>
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ middle: { marginVertical: 'auto' } });

@@ -1,0 +1,11 @@
+// Has a phone's screen reader say the date whenever a save or the dial has moved it.
+import { useAnnouncement } from '../shared/hooks/useAnnouncement';
+import { capitalised, resultPhrase } from '../shared/utils/timeFormat';
+import { usePlanStore } from '../store/planStore';
+import { selectHasSavings, selectSettled } from '../store/selectors';
+
+export default function ResultAnnouncer() {
+  const projection = usePlanStore((state) => selectHasSavings(state) && selectSettled(state));
+  useAnnouncement(projection && capitalised(resultPhrase(projection)));
+  return null;
+}

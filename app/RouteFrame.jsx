@@ -1,0 +1,25 @@
+// What surrounds each screen: its fault boundary and the bottom bar.
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import PageHeader from '../shared/components/PageHeader';
+import { APP_NAME } from '../shared/constants/wording';
+import BottomBar from './BottomBar';
+import FaultBoundary from './FaultBoundary';
+import { ROUTES } from './routes';
+
+export default function RouteFrame({ name, children }) {
+  const { stays, isInner } = ROUTES[name];
+  const isFocused = useIsFocused();
+  const isCovered = useDrawerStatus() === 'open';
+  if (!isFocused && !stays) return null;
+
+  return (
+    <View style={styles.frame} inert={isCovered}>
+      <FaultBoundary header={<PageHeader title={APP_NAME} />}>{children}</FaultBoundary>
+      {!isInner && <BottomBar current={name} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,0 +1,55 @@
+// Saved data that cannot be opened. It stays untouched unless the user confirms Reset.
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import ButtonPair from '../shared/components/ButtonPair';
+import ConfirmSheet from '../shared/components/ConfirmSheet';
+import { tellProblem } from '../shared/services/messages';
+import { erase, load, usePlanStore } from '../store/planStore';
+import ProblemPage from './ProblemPage';
+
+async function tryAgain() {
+  await load();
+  if (usePlanStore.getState().status === 'unreadable') tellProblem('That did not work either');
+}
+
+export default function UnreadableScreen({ isNewer }) {
+  const [isAsking, setAsking] = useState(false);
+
+  if (isNewer) {
+    return (
+      <ProblemPage
+        icon={CircleArrowUp}
+        title="A newer app is needed"
+        text="Your data was saved by a newer version of Fire Calculator. Update the app to open it. Nothing has been changed."
+      />
+    );
+  }
+
+  return (
+    <ProblemPage
+      icon={FileExclamationPoint}
+      tone="bad"
+      title="Couldn't read saved data"
+      text="Nothing has been changed. Try again, or reset the app to start from the beginning."
+      footer={
+        <ButtonPair
+          first={{ label: 'Reset', onPress: () => setAsking(true) }}
+          second={{ label: 'Try again', onPress: tryAgain }}
+        />
+      }
+    >
+      {isAsking && (
+        <ConfirmSheet
+          icon={Trash}
+          title="Reset the app?"
+          text="Everything saved on this device is erased. This cannot be undone."
+          confirmLabel="Reset"
+          onConfirm={erase}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </ProblemPage>
+  );
+}

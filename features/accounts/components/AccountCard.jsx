@@ -1,0 +1,58 @@
+// An account's name, type, balance and monthly contribution.
+import { StyleSheet, View } from 'react-native';
+import { balanceDayOf } from '../../../engine/finances';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import Figure from '../../../shared/components/Figure';
+import IconDisc from '../../../shared/components/IconDisc';
+import Spread from '../../../shared/components/Spread';
+import { SPACE } from '../../../shared/constants/theme';
+import { useLook } from '../../../shared/hooks/useLook';
+import { shortDay } from '../../../shared/utils/timeFormat';
+import { useFormat } from '../../../store/selectors';
+import { TYPE_LOOKS } from '../services/accountTypes';
+
+const ICON_NEEDS = 280;
+
+export default function AccountCard({ account, isStale, ...button }) {
+  const format = useFormat();
+  const { cardWidth, textScale } = useLook();
+  const { label: type, icon } = TYPE_LOOKS[account.type];
+  const balance = format.money(account.balance);
+  const monthly = `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
+  const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
+  const label = [account.name, type, balance, monthly, age].filter(Boolean).join(', ');
+
+  return (
+    <Card label={label} style={styles.card} {...button}>
+      {cardWidth / textScale >= ICON_NEEDS && <IconDisc icon={icon} />}
+      <View style={styles.lines}>
+        <Spread>
+          <AppText variant="strong" style={styles.words}>
+            {account.name}
+          </AppText>
+          <Figure>{balance}</Figure>
+        </Spread>
+        <Spread>
+          <AppText variant="caption" tone="muted" style={styles.words}>
+            {type}
+          </AppText>
+          <Figure variant="caption" tone="muted">
+            {monthly}
+          </Figure>
+        </Spread>
+        {age && (
+          <AppText variant="caption" tone="caution">
+            {age}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
+  lines: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0, textAlign: 'left' },
+});

@@ -1,0 +1,43 @@
+// Save, under the date that saving would give.
+import { useWatch } from 'react-hook-form';
+import { shiftBetween } from '../../../engine/dial';
+import { project } from '../../../engine/projection';
+import ActionButton from '../../../shared/components/ActionButton';
+import Figure from '../../../shared/components/Figure';
+import { useLook } from '../../../shared/hooks/useLook';
+import { describeShift, resultTitle } from '../../../shared/utils/timeFormat';
+import { save } from '../../../store/planStore';
+import { usePlan, useSavedProjection } from '../../../store/selectors';
+
+/** `editFor` turns the form's values into one of the store's edits. */
+export default function SaveFooter({ form, editFor, onSaved }) {
+  const { pageWidth, isCramped } = useLook();
+  const plan = usePlan();
+  const saved = useSavedProjection();
+  const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
+  // A name that is still to come does not change the date.
+  const isKnown = Object.keys(errors).every((name) => name === 'name');
+  const draft = isKnown && project({ ...plan, ...editFor(values)(plan) });
+  const shift = draft && shiftBetween(saved, draft);
+  const moved = shift.months > 0 && describeShift(shift);
+
+  return (
+    <>
+      {draft && (
+        <Figure
+          testID="draft-result"
+          variant="label"
+          tone={moved.tone ?? 'muted'}
+          width={pageWidth}
+          center
+        >
+          {`${isCramped ? 'Date' : 'Date once saved'}: ${resultTitle(draft)}${moved ? ` (${moved.text})` : ''}`}
+        </Figure>
+      )}
+      <ActionButton
+        label="Save"
+        onPress={() => form.submit((valid) => save(editFor(valid)), onSaved)}
+      />
+    </>
+  );
+}

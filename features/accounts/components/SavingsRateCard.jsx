@@ -1,0 +1,46 @@
+// The savings rate, and any surplus that goes into no account, with a way to try it on the dial.
+import { useNavigation } from '@react-navigation/native';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { dialForSurplus, monthlySurplus, savingsRatePct } from '../../../engine/finances';
+import NoteCard from '../../../shared/components/NoteCard';
+import { preview } from '../../../store/planStore';
+import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+
+export default function SavingsRateCard() {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { profile } = usePlan();
+  const surplus = monthlySurplus(profile, useSavedProjection());
+  const ratePct = savingsRatePct(profile);
+  if (ratePct === null) return null;
+
+  if (ratePct < 0) {
+    const gap = format.money(profile.annualSpending - profile.annualIncome);
+    return (
+      <NoteCard
+        icon={Lightbulb}
+        title={`You spend ${gap} a year more than your take-home`}
+        text="The date assumes that none of it comes out of these accounts."
+      />
+    );
+  }
+
+  function tryOnDial() {
+    preview(dialForSurplus(profile, surplus));
+    navigation.navigate('Dashboard', { showsDial: true });
+  }
+
+  return (
+    <NoteCard
+      icon={Lightbulb}
+      tone="good"
+      title={`You keep ${format.percent(ratePct, 0)} of your take-home`}
+      text={
+        surplus > 0
+          ? `At least ${format.money(surplus)} a month is in no account.`
+          : 'That is your savings rate: the income that you do not spend.'
+      }
+      action={surplus > 0 ? { label: 'Try it on the dial', onPress: tryOnDial } : undefined}
+    />
+  );
+}

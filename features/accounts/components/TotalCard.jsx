@@ -1,0 +1,75 @@
+// The combined total, the monthly total, the date that they give, and the split by type.
+import { StyleSheet, View } from 'react-native';
+import { totalsByType } from '../../../engine/finances';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import Figure from '../../../shared/components/Figure';
+import { RADIUS, SPACE, SPLIT_COLORS } from '../../../shared/constants/theme';
+import { resultPhrase } from '../../../shared/utils/timeFormat';
+import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import { TYPE_LOOKS } from '../services/accountTypes';
+
+export default function TotalCard() {
+  const format = useFormat();
+  const projection = useSavedProjection();
+  const parts = totalsByType(usePlan().accounts).map(({ type, total }) => ({
+    type,
+    sharePct: (total * 100) / projection.total,
+    backgroundColor: SPLIT_COLORS[type],
+  }));
+
+  return (
+    <Card tinted>
+      <AppText variant="caption" tone="muted" center>
+        Combined total
+      </AppText>
+      <Figure testID="accounts-total" variant="hero" center>
+        {format.money(projection.total)}
+      </Figure>
+      <AppText variant="small" tone="muted" center>
+        {`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection)}`}
+      </AppText>
+      {parts.length > 0 && (
+        <>
+          <View style={styles.bar}>
+            {parts.map(({ type, sharePct, backgroundColor }) => (
+              <View key={type} style={[styles.share, { flexGrow: sharePct, backgroundColor }]} />
+            ))}
+          </View>
+          <View style={styles.legend}>
+            {parts.map(({ type, sharePct, backgroundColor }) => (
+              <View key={type} style={styles.key}>
+                <View style={[styles.dot, { backgroundColor }]} />
+                <AppText variant="caption" tone="muted" style={styles.name}>
+                  {`${TYPE_LOOKS[type].label} ${sharePct < 0.5 ? '<1%' : format.percent(sharePct, 0)}`}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    gap: 2,
+    height: 8,
+    marginVertical: SPACE.md - SPACE.xs,
+    borderRadius: RADIUS.round,
+    overflow: 'hidden',
+  },
+  share: { minWidth: 3 },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.md,
+    rowGap: SPACE.xs,
+  },
+  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs + 2, maxWidth: '100%' },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.round },
+  name: { flexShrink: 1 },
+});

@@ -1,0 +1,102 @@
+// Adds an account, or changes or deletes one. The route's `id` is null for a new account.
+import { randomUUID } from 'expo-crypto';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { ACCOUNT_TYPES } from '../../../engine/limits';
+import Choices from '../../../shared/components/Choices';
+import EditHeader from '../../../shared/components/EditHeader';
+import EntryField from '../../../shared/components/EntryField';
+import FieldFrame from '../../../shared/components/FieldFrame';
+import FormScroll from '../../../shared/components/FormScroll';
+import Page from '../../../shared/components/Page';
+import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import { amountRule, nameRule, textRule } from '../../../shared/utils/entryRules';
+import { putAccount } from '../../../store/edits';
+import { useFormat, usePlan } from '../../../store/selectors';
+import DeleteAccountSheet from '../components/DeleteAccountSheet';
+import SaveFooter from '../components/SaveFooter';
+import { TYPE_LOOKS } from '../services/accountTypes';
+
+const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
+
+export default function AccountEditScreen({ navigation, route }) {
+  const { accounts } = usePlan();
+  const format = useFormat();
+  const isNew = route.params.id === null;
+  // A new account has its id from the start, so that saving twice cannot make two.
+  const [account] = useState(() =>
+    isNew
+      ? { id: randomUUID(), type: ACCOUNT_TYPES[0] }
+      : accounts.find(({ id }) => id === route.params.id),
+  );
+  const [isAsking, setAsking] = useState(false);
+
+  const rules = useMemo(
+    () => ({
+      name: nameRule('Name'),
+      type: textRule('Type'),
+      balance: amountRule(format, 'Balance'),
+      monthlyContribution: amountRule(format, 'Monthly contribution', 0),
+    }),
+    [format],
+  );
+  const form = useEntryForm(rules, account);
+  const leave = () => navigation.goBack();
+
+  return (
+    <Page
+      footer={
+        <SaveFooter
+          form={form}
+          editFor={(values) => putAccount({ ...values, id: account.id })}
+          onSaved={leave}
+        />
+      }
+    >
+      <EditHeader
+        title={isNew ? 'New account' : 'Edit account'}
+        hasEdits={form.hasEdits}
+        action={
+          !isNew && { label: 'Delete', icon: Trash, tone: 'bad', onPress: () => setAsking(true) }
+        }
+      />
+      <FormScroll>
+        <EntryField form={form} name="name" next="balance" placeholder="Work plan, index funds…" />
+        <Controller
+          control={form.methods.control}
+          name="type"
+          render={({ field }) => (
+            <FieldFrame
+              label="Type"
+              help="Every type earns the same return here, cash too. Tax is not modelled."
+            >
+              <Choices
+                label="Type"
+                columns={2}
+                options={TYPE_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            </FieldFrame>
+          )}
+        />
+        <EntryField
+          form={form}
+          name="balance"
+          next="monthlyContribution"
+          help="What it holds today"
+        />
+        <EntryField
+          form={form}
+          name="monthlyContribution"
+          placeholder={format.money(0)}
+          help="Include any employer match. It is in today's money, so it rises with inflation."
+        />
+      </FormScroll>
+      {isAsking && (
+        <DeleteAccountSheet account={account} onDeleted={leave} onClose={() => setAsking(false)} />
+      )}
+    </Page>
+  );
+}

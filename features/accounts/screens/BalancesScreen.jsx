@@ -1,0 +1,78 @@
+// Every balance in one pass, and annual spending for review.
+import { useMemo, useState } from 'react';
+import { FlatList } from 'react-native';
+import { balanceDayOf } from '../../../engine/finances';
+import AppText from '../../../shared/components/AppText';
+import EditHeader from '../../../shared/components/EditHeader';
+import EntryField from '../../../shared/components/EntryField';
+import Page from '../../../shared/components/Page';
+import { SPACE } from '../../../shared/constants/theme';
+import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import { useFieldReveal } from '../../../shared/hooks/useFieldReveal';
+import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import { amountRule, spendingRule } from '../../../shared/utils/entryRules';
+import { shortDay } from '../../../shared/utils/timeFormat';
+import { setBalances } from '../../../store/edits';
+import { useFormat, usePlan } from '../../../store/selectors';
+import SaveFooter from '../components/SaveFooter';
+import { TYPE_LOOKS } from '../services/accountTypes';
+
+// By position, since react-hook-form reads a dot or a bracket in a name as a path.
+const fieldName = (index) => `balance${index}`;
+
+export default function BalancesScreen({ navigation }) {
+  const [{ accounts, profile, assumptions }] = useState(usePlan());
+  const format = useFormat();
+
+  const [rules, saved] = useMemo(() => {
+    const perAccount = (pick) =>
+      Object.fromEntries(accounts.map((account, index) => [fieldName(index), pick(account)]));
+    return [
+      {
+        ...perAccount(({ name }) => amountRule(format, name)),
+        annualSpending: spendingRule(format, 'Annual spending'),
+      },
+      { ...perAccount(({ balance }) => balance), annualSpending: profile.annualSpending },
+    ];
+  }, [accounts, format, profile]);
+  const form = useEntryForm(rules, saved);
+
+  const editFor = (values) =>
+    setBalances(
+      new Map(accounts.map(({ id }, index) => [id, values[fieldName(index)]])),
+      values.annualSpending,
+    );
+
+  const spendingHelp =
+    assumptions.retirementSpending === null
+      ? 'Prices rise too. Is this still what a year costs you?'
+      : `Prices rise too. Your target uses retirement spending of ${format.money(assumptions.retirementSpending)}, set in Assumptions.`;
+
+  return (
+    <Page footer={<SaveFooter form={form} editFor={editFor} onSaved={() => navigation.goBack()} />}>
+      <EditHeader title="Update balances" hasEdits={form.hasEdits} />
+      <FlatList
+        {...useScrollProps({ gap: SPACE.md })}
+        {...useFieldReveal()}
+        data={accounts}
+        keyExtractor={({ id }) => id}
+        // On Android, a clipped input loses its focus and the keyboard closes.
+        removeClippedSubviews={false}
+        ListHeaderComponent={
+          <AppText variant="small" tone="muted">
+            Change the ones that have moved. Saving dates them all today.
+          </AppText>
+        }
+        renderItem={({ item, index }) => (
+          <EntryField
+            form={form}
+            name={fieldName(index)}
+            next={index + 1 < accounts.length ? fieldName(index + 1) : 'annualSpending'}
+            help={`${TYPE_LOOKS[item.type].label} · ${format.money(item.balance)} on ${shortDay(balanceDayOf(item))}`}
+          />
+        )}
+        ListFooterComponent={<EntryField form={form} name="annualSpending" help={spendingHelp} />}
+      />
+    </Page>
+  );
+}

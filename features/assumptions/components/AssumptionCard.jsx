@@ -1,0 +1,69 @@
+// One assumption: its numeric entry, its slider, a line of help, and Restore default.
+import { StyleSheet } from 'react-native';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import FieldNote from '../../../shared/components/FieldNote';
+import InputBox from '../../../shared/components/InputBox';
+import LinkButton from '../../../shared/components/LinkButton';
+import Spread from '../../../shared/components/Spread';
+import { SPACE } from '../../../shared/constants/theme';
+import { useAssumption } from '../hooks/useAssumption';
+import { useDraft } from '../hooks/useDraft';
+import StopSlider from './StopSlider';
+
+function DraftNote({ help, error }) {
+  return <FieldNote help={help(useDraft())} error={error} style={styles.note} />;
+}
+
+/**
+ * @param {{ shown: number, stored: number | null }} props.byDefault
+ * @param {boolean} props.isDefault Whether the saved value is the default.
+ */
+export default function AssumptionCard({ form, name, byDefault, isDefault }) {
+  const { label, scale, unit, help, isFixed, show } = form.rules[name];
+  const { error, thumbValue, preview, commit, retry, inputProps } = useAssumption(form, name);
+
+  return (
+    <Card testID={`assumption-${name}`} style={styles.card}>
+      <Spread style={styles.top}>
+        <AppText id={`${name}-label`} variant="label">
+          {label}
+        </AppText>
+        <InputBox compact unit={unit} readOnly={isFixed} {...inputProps} />
+      </Spread>
+      {scale.lastIndex > 0 && (
+        <StopSlider
+          label={label}
+          scale={scale}
+          value={thumbValue}
+          valueText={`${show(thumbValue)}${unit ?? ''}`}
+          onPreview={preview}
+          onCommit={commit}
+        />
+      )}
+      <Spread>
+        <DraftNote
+          help={help}
+          error={error ?? (retry ? 'This change is not saved yet' : undefined)}
+        />
+        {retry && <LinkButton title="Try again" variant="tag" onPress={retry} />}
+        {!retry && !isFixed && (
+          <LinkButton
+            title="Restore default"
+            variant="tag"
+            accessibilityHint={label}
+            aria-describedby={`${name}-label`}
+            disabled={isDefault && inputProps.value === show(byDefault.shown)}
+            onPress={() => commit(byDefault.shown, byDefault.stored)}
+          />
+        )}
+      </Spread>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.md - SPACE.xs, paddingBottom: SPACE.xs },
+  top: { rowGap: SPACE.xs },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: SPACE.xs },
+});

@@ -1,0 +1,108 @@
+import { screen, within } from '@testing-library/react-native';
+import { device } from '../../../testing/device';
+import { fire, user } from '../../../testing/phoneUser';
+import { makeSaved } from '../../../testing/plans';
+
+const saved = () => user.stored().assumptions;
+const restore = (name) =>
+  fire(within(screen.getByTestId(`assumption-${name}`)).getByLabelText('Restore default'), 'press');
+const slide = (label, event, value) =>
+  fire(user.field(`${label} slider`), `rNCSlider${event}`, { nativeEvent: { value } });
+
+async function openWith(parts) {
+  await user.launch(makeSaved(parts));
+  await user.tap('Assumptions');
+}
+
+test('it shows the real return, the multiple and the coast date, and they follow each keystroke', async () => {
+  await openWith();
+  user.sees(/3\.88% after inflation/);
+  user.sees(/25 × spending/);
+  user.sees(/from December 2034/);
+  await user.type('Withdrawal rate', '5');
+  user.sees(/20 × spending/);
+  user.reads('pinned-result', /\$800,000/);
+  await user.type('Inflation', '7');
+  user.sees(/\s0% after inflation/);
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test.each([
+  ['Annual return', '−2,125', { nominalReturnPct: -2.125 }],
+  ['Retirement spending', '500,000.50', { retirementSpending: 500000.5 }],
+  ['Coast retirement age', '31', { coastAge: 31 }],
+])('%s typed as %s is kept exactly', async (label, text, fields) => {
+  await openWith();
+  await user.enter(label, text);
+  expect(saved()).toEqual({ ...makeSaved().assumptions, ...fields });
+});
+
+test.each([
+  ['Annual return', '15.01', 'Enter a rate from −5% to 15%'],
+  ['Inflation', '', 'Enter a rate from 0% to 15%'],
+  ['Retirement spending', '0', 'Enter spending above zero'],
+  ['Coast retirement age', '30', 'Enter a whole age from 31 to 90'],
+])('%s typed as "%s" is refused once the field is left', async (label, text, error) => {
+  await openWith();
+  await user.type(label, text);
+  user.lacks(error);
+  await fire(user.field(label), 'blur');
+  user.sees(error);
+  user.reads('pinned-result', /March 2048/);
+  expect(device.storage.writeCount).toBe(0);
+  await user.holdSlider(label, 0.4, 0.5);
+  user.lacks(error);
+});
+
+test('retirement spending follows current spending until it is set, and again once restored', async () => {
+  await openWith();
+  await fire(user.field('Retirement spending'), 'blur');
+  expect(saved().retirementSpending).toBeNull();
+  await (
+    await user.holdSlider('Retirement spending', 0.3, 0)
+  )();
+  expect(saved().retirementSpending).toBe(10000);
+  await (
+    await user.holdSlider('Retirement spending', 0, 1)
+  )();
+  expect(saved().retirementSpending).toBe(120000);
+  await restore('retirementSpending');
+  expect(saved().retirementSpending).toBeNull();
+  user.holds('Retirement spending', '$40,000');
+  user.sees('Follows your current spending');
+});
+
+test('a touch that moves nothing keeps a typed value, and a screen reader saves at once', async () => {
+  await openWith({ assumptions: { nominalReturnPct: 7.1 } });
+  await slide('Annual return', 'SlidingStart', 48);
+  await slide('Annual return', 'SlidingComplete', 48);
+  expect(saved().nominalReturnPct).toBe(7.1);
+  await slide('Annual return', 'ValueChange', 49);
+  expect(saved().nominalReturnPct).toBe(7.25);
+});
+
+test('leaving the screen with no blur still saves what was typed', async () => {
+  await openWith();
+  await user.type('Inflation', '2');
+  await user.tap('Dashboard');
+  expect(saved().inflationPct).toBe(2);
+});
+
+test('a failed write keeps the text, and can be tried again', async () => {
+  await openWith();
+  device.storage.fail('setItem');
+  await user.enter('Inflation', '2');
+  user.sees('This change is not saved yet');
+  user.holds('Inflation', '2');
+  await user.tap('Try again');
+  expect(saved().inflationPct).toBe(2);
+  user.lacks('This change is not saved yet');
+});
+
+test('a coast age that time has overtaken blocks no other field', async () => {
+  await openWith({ profile: { birthDate: '1956-06-01' } });
+  await user.enter('Inflation', '2');
+  expect(saved()).toMatchObject({ inflationPct: 2, coastAge: 65 });
+  await restore('coastAge');
+  expect(saved().coastAge).toBe(71);
+});

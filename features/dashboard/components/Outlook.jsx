@@ -1,0 +1,36 @@
+// The date, the figures, the chart and the chips; or the target alone while there are no savings.
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Card from '../../../shared/components/Card';
+import { SPACE } from '../../../shared/constants/theme';
+import { usePlanStore } from '../../../store/planStore';
+import { selectHasSavings } from '../../../store/selectors';
+import Headline from './Headline';
+import MilestoneChips from './MilestoneChips';
+import PlanChart from './PlanChart';
+import ProgressMeter from './ProgressMeter';
+import TargetCard from './TargetCard';
+
+/** `select` picks the projection: the saved one, or the one that follows the dial. */
+function Outlook({ select }) {
+  const hasSavings = usePlanStore(selectHasSavings);
+  if (!hasSavings) return <TargetCard />;
+
+  return (
+    <View style={styles.stack}>
+      <Headline select={select} />
+      <Card style={styles.card}>
+        <ProgressMeter select={select} />
+        <PlanChart select={select} />
+      </Card>
+      <MilestoneChips select={select} />
+    </View>
+  );
+}
+
+export default memo(Outlook);
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
+  card: { paddingTop: SPACE.md - SPACE.xs, paddingBottom: 0 },
+});

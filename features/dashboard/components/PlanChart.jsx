@@ -1,0 +1,66 @@
+// Balance against target by year. The axes hold still under the finger, and refit on release.
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOfMonthIndex } from '../../../engine/calendar';
+import { balanceAt, horizonOf } from '../../../engine/projection';
+
+import { SPACE } from '../../../shared/constants/theme';
+import { useLook } from '../../../shared/hooks/useLook';
+import { emsOf } from '../../../shared/utils/textWidth';
+import { capitalised, longMonth, resultPhrase } from '../../../shared/utils/timeFormat';
+import { usePlanStore } from '../../../store/planStore';
+import { selectSaved, selectSettled, useFormat } from '../../../store/selectors';
+import { AXIS_FONT_SIZE, fitAxes, placeAxes } from '../services/chartFrame';
+import ChartProbe from './ChartProbe';
+import LiveLine from './LiveLine';
+import SavedPlanChart from './SavedPlanChart';
+
+// The chart pads itself, so it reaches into the card's own padding.
+const BLEED = SPACE.md;
+
+function summaryOf(projection, format) {
+  const end = horizonOf(projection);
+  const [from, to, target] = [
+    projection.total,
+    balanceAt(projection, end),
+    projection.fiNumber,
+  ].map(format.wholeMoney);
+  const until = longMonth(dayOfMonthIndex(projection.today, end));
+  return `Chart: the balance goes from ${from} today to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection))}.`;
+}
+
+/** `select` picks the projection to draw: the saved one, or the one that follows the dial. */
+export default function PlanChart({ select }) {
+  const { cardWidth } = useLook();
+  const format = useFormat();
+  const saved = usePlanStore(selectSaved);
+  const settled = usePlanStore(select === selectSaved ? selectSaved : selectSettled);
+
+  const { lastMonth, top } = fitAxes([saved, settled]);
+  const frame = useMemo(() => {
+    const width = cardWidth + 2 * BLEED;
+    const labelWidth = Math.ceil(emsOf(format.shortMoney(500000)) * AXIS_FONT_SIZE);
+    return placeAxes(
+      { lastMonth, top },
+      { width, height: Math.max(150, Math.round(width * 0.42)), labelWidth },
+    );
+  }, [cardWidth, format, lastMonth, top]);
+
+  return (
+    <View
+      testID="chart"
+      accessible
+      role="img"
+      aria-label={summaryOf(settled, format)}
+      style={styles.chart}
+    >
+      <View aria-hidden>
+        <SavedPlanChart frame={frame} projection={saved} />
+        <LiveLine frame={frame} saved={saved} select={select} />
+        <ChartProbe frame={frame} select={select} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { marginHorizontal: -BLEED } });

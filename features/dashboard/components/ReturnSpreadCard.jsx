@@ -1,0 +1,42 @@
+// If returns differ: the date at two points more and less.
+import { StyleSheet, View } from 'react-native';
+import { returnSpread } from '../../../engine/whatIfs';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import Spread from '../../../shared/components/Spread';
+import { SPACE } from '../../../shared/constants/theme';
+import { useLook } from '../../../shared/hooks/useLook';
+import { resultTitle, shortMonth } from '../../../shared/utils/timeFormat';
+import { useFormat, usePlan } from '../../../store/selectors';
+
+export default function ReturnSpreadCard() {
+  const format = useFormat();
+  const { isCramped } = useLook();
+  const Cell = isCramped ? Spread : View;
+
+  return (
+    <Card testID="spread" title="If returns differ">
+      <View style={[styles.cells, !isCramped && styles.row]}>
+        {returnSpread(usePlan()).map(({ dial, change, projection }) => (
+          <Cell key={dial.value} accessible style={!isCramped && styles.column}>
+            <AppText variant="caption" tone="muted">
+              {`At ${format.percent(dial.value)}${change === 0 ? ' (yours)' : ''}`}
+            </AppText>
+            <AppText variant="label" tone={change === 0 ? 'accent' : 'text'} center>
+              {resultTitle(projection, shortMonth)}
+            </AppText>
+          </Cell>
+        ))}
+      </View>
+      <AppText variant="caption" tone="muted">
+        What-ifs, not odds. Markets can do better or worse.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cells: { gap: SPACE.sm, marginBottom: SPACE.md - SPACE.xs },
+  row: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,63 @@
+// The axes, and the saved plan and its target as faint lines. It is too slow to redraw on each dial
+// step, so `LiveLine` is drawn over it.
+import { memo } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { yearOf } from '../../../engine/calendar';
+import { yearlyMonths } from '../../../engine/projection';
+import { FONTS } from '../../../shared/constants/theme';
+import { useLook } from '../../../shared/hooks/useLook';
+import { fontStack } from '../../../shared/services/typography';
+import { useFormat } from '../../../store/selectors';
+import { AXIS_FONT_SIZE, labelEvery, pointsWithin } from '../services/chartFrame';
+
+export const TARGET_DASHES = [5, 4];
+
+function SavedPlanChart({ frame, projection }) {
+  const { colors } = useLook();
+  const format = useFormat();
+  const points = pointsWithin(frame, projection);
+  // Empty points carry the year axis on past the end of the line.
+  const rest = yearlyMonths(frame.lastMonth).filter((month) => month > points.at(-1).month);
+  const labelMonths = 12 * labelEvery(frame);
+
+  return (
+    <LineChart
+      testID="saved-chart"
+      width={frame.width}
+      height={frame.height}
+      data={[...points, ...rest.map((month) => ({ month, balance: null }))]}
+      xKey="month"
+      series={[{ yKey: 'balance', color: colors.faint, strokeWidth: 1.5 }]}
+      referenceLines={[
+        {
+          y: projection.fiNumber,
+          color: colors.faint,
+          strokeWidth: 1,
+          strokeDasharray: TARGET_DASHES,
+        },
+      ]}
+      yDomain={[0, frame.top]}
+      yAxisLabelWidth={frame.labelWidth}
+      formatYLabel={(amount) => (amount === 0 ? '0' : format.shortMoney(amount))}
+      formatXLabel={(month) =>
+        month % labelMonths === 0 ? `${yearOf(projection.today) + month / 12}` : ''
+      }
+      labelStrategy="show"
+      axisLabelAnimation={false}
+      decimation={false}
+      legend={false}
+      showDots={false}
+      showHorizontalGridLines
+      theme={{
+        background: 'transparent',
+        plotBackground: 'transparent',
+        grid: colors.track,
+        text: colors.muted,
+        mutedText: colors.muted,
+        typography: { fontFamily: fontStack(FONTS.regular), axisLabelSize: AXIS_FONT_SIZE },
+      }}
+    />
+  );
+}
+
+export default memo(SavedPlanChart);

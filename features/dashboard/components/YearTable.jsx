@@ -1,0 +1,122 @@
+// What is put in, what it earns and the balance, a year at a time.
+import { StyleSheet, View } from 'react-native';
+import { yearByYear } from '../../../engine/ledger';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import Figure from '../../../shared/components/Figure';
+import Spread from '../../../shared/components/Spread';
+import { RADIUS, SPACE, TYPE } from '../../../shared/constants/theme';
+import { MILESTONE_NAMES } from '../../../shared/constants/wording';
+import { useLook } from '../../../shared/hooks/useLook';
+import { emsOf } from '../../../shared/utils/textWidth';
+import { longMonth, shortMonth } from '../../../shared/utils/timeFormat';
+import { useFormat, useSavedProjection } from '../../../store/selectors';
+
+const HEADINGS = ['Up to', 'Age', 'Put in', 'Growth', 'Balance'];
+const NONE = '–';
+
+const markOf = ({ kind, monthIndex, date }) =>
+  `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? 'reached' : longMonth(date)}`;
+
+function rowOf(format, { monthIndex, date, age, putIn, growth, balance, milestones }) {
+  const flows = [putIn, growth].map((amount) =>
+    monthIndex === 0 ? NONE : format.wholeMoney(amount),
+  );
+  return {
+    cells: [
+      monthIndex === 0 ? 'Today' : shortMonth(date),
+      `${age}`,
+      ...flows,
+      format.wholeMoney(balance),
+    ],
+    marks: milestones.map(markOf).join(' · '),
+  };
+}
+
+function Columns({ cells, widths, isHeader }) {
+  return (
+    <View aria-hidden={isHeader} style={[styles.columns, isHeader && styles.year]}>
+      {cells.map((cell, column) => (
+        <Figure
+          key={HEADINGS[column]}
+          variant={isHeader || column === cells.length - 1 ? 'tag' : 'caption'}
+          tone={isHeader ? 'muted' : 'text'}
+          style={{ flexGrow: 1, width: widths[column], textAlign: column === 0 ? 'left' : 'right' }}
+        >
+          {cell}
+        </Figure>
+      ))}
+    </View>
+  );
+}
+
+function Stacked({ cells: [date, age, putIn, growth, balance] }) {
+  return (
+    <>
+      <Spread>
+        <AppText variant="label">{`${date} · age ${age}`}</AppText>
+        <Figure variant="label">{balance}</Figure>
+      </Spread>
+      {putIn !== NONE && (
+        <Spread>
+          <Figure variant="caption" tone="muted">{`Put in ${putIn}`}</Figure>
+          <Figure variant="caption" tone="muted">{`Growth ${growth}`}</Figure>
+        </Spread>
+      )}
+    </>
+  );
+}
+
+export default function YearTable() {
+  const { colors, textScale, cardWidth } = useLook();
+  const format = useFormat();
+  const rows = yearByYear(useSavedProjection()).map((row) => rowOf(format, row));
+
+  // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
+  const widths = HEADINGS.map(
+    (heading, column) =>
+      TYPE.caption.size *
+        textScale *
+        Math.max(emsOf(heading), ...rows.map(({ cells }) => emsOf(cells[column]))) +
+      2,
+  );
+  const fits = widths.reduce((sum, width) => sum + width) <= cardWidth;
+
+  return (
+    <Card style={styles.card}>
+      {fits && <Columns isHeader cells={HEADINGS} widths={widths} />}
+      <View role="list">
+        {rows.map(({ cells, marks }) => (
+          <View
+            key={cells[0]}
+            testID={`year-${cells[0]}`}
+            role="listitem"
+            accessible
+            aria-label={[
+              ...HEADINGS.map((heading, column) => `${heading} ${cells[column]}`),
+              marks,
+            ].join(', ')}
+            style={[styles.year, marks !== '' && { backgroundColor: colors.tint }]}
+          >
+            {fits ? <Columns cells={cells} widths={widths} /> : <Stacked cells={cells} />}
+            {marks !== '' && (
+              <AppText variant="tag" tone="accent">
+                {marks}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+      <AppText variant="caption" tone="muted" style={styles.year}>
+        In today&apos;s money, if you keep saving and draw nothing. Growth is what is left after
+        inflation.
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.sm },
+  year: { rowGap: 2, padding: SPACE.sm, borderRadius: RADIUS.control },
+  columns: { flexDirection: 'row' },
+});

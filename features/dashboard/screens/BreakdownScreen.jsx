@@ -1,0 +1,19 @@
+// Year by year, and how it's worked out.
+import { ScrollView } from 'react-native';
+import Page from '../../../shared/components/Page';
+import PageHeader from '../../../shared/components/PageHeader';
+import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import Workings from '../components/Workings';
+import YearTable from '../components/YearTable';
+
+export default function BreakdownScreen({ navigation }) {
+  return (
+    <Page>
+      <PageHeader title="Year by year" onBack={() => navigation.goBack()} />
+      <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
+        <YearTable />
+        <Workings />
+      </ScrollView>
+    </Page>
+  );
+}

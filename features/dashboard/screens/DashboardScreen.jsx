@@ -1,0 +1,75 @@
+// The date, the chart, the dial, and what explains them.
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ActionButton from '../../../shared/components/ActionButton';
+import Page from '../../../shared/components/Page';
+import Prompt from '../../../shared/components/Prompt';
+import { SPACE } from '../../../shared/constants/theme';
+import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import { preview, usePlanStore } from '../../../store/planStore';
+import { selectHasSavings, selectHasStaleBalances, selectLive } from '../../../store/selectors';
+import DashboardHeader from '../components/DashboardHeader';
+import DialCard from '../components/DialCard';
+import Insights from '../components/Insights';
+import Outlook from '../components/Outlook';
+import StaleNotice from '../components/StaleNotice';
+import { useDialReveal } from '../hooks/useDialReveal';
+
+const HEADLINE_HIDDEN_AT = 16;
+
+export default function DashboardScreen({ navigation, route }) {
+  const hasSavings = usePlanStore(selectHasSavings);
+  const hasStale = usePlanStore(selectHasStaleBalances);
+  const [isScrolled, setScrolled] = useState(false);
+  const { scrollerProps, onTopLayout, reveal } = useDialReveal(navigation, route);
+
+  const tryOnDial = useCallback(
+    (dial) => {
+      preview(dial);
+      reveal();
+    },
+    [reveal],
+  );
+
+  return (
+    <Page>
+      <DashboardHeader showsDate={hasSavings && isScrolled} />
+      <ScrollView
+        testID="dashboard"
+        {...useScrollProps({ hasBar: true })}
+        {...scrollerProps}
+        onScroll={({ nativeEvent }) =>
+          setScrolled(nativeEvent.contentOffset.y > HEADLINE_HIDDEN_AT)
+        }
+        scrollEventThrottle={32}
+      >
+        <View onLayout={onTopLayout} style={styles.top}>
+          {hasStale && <StaleNotice />}
+          <Outlook select={selectLive} />
+          {hasSavings && <DialCard />}
+        </View>
+        {hasSavings ? (
+          <Insights onTry={tryOnDial} />
+        ) : (
+          <Prompt
+            icon={Wallet}
+            title="Complete Setup to see your date"
+            text="Add an account with what you have saved, and what you put in each month."
+            style={styles.prompt}
+          >
+            <ActionButton
+              label="Add account"
+              onPress={() => navigation.navigate('AccountEdit', { id: null })}
+            />
+          </Prompt>
+        )}
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { gap: SPACE.sm },
+  prompt: { marginVertical: 'auto', paddingBottom: SPACE.lg },
+});

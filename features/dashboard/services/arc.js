@@ -1,0 +1,47 @@
+// The dial's half circle. A fraction runs from 0 at its left end, over the top, to 1 at its right.
+const RADIUS = 104;
+const REACH = 22;
+
+/** `reach` is how far to either side of the line a touch still counts as on the arc. */
+export const ARC = {
+  radius: RADIUS,
+  reach: REACH,
+  centre: RADIUS + REACH,
+  width: 2 * (RADIUS + REACH),
+  height: RADIUS + 2 * REACH,
+  length: Math.PI * RADIUS,
+};
+
+export function pointAt(fraction, radius) {
+  'worklet';
+  const angle = fraction * Math.PI;
+  return { x: ARC.centre - radius * Math.cos(angle), y: ARC.centre - radius * Math.sin(angle) };
+}
+
+/** From −0.5 to 1.5: below the ends it goes on round the circle. */
+export function fractionAt(x, y) {
+  'worklet';
+  return 0.5 + Math.atan2(x - ARC.centre, ARC.centre - y) / Math.PI;
+}
+
+export function isOnArc(x, y) {
+  'worklet';
+  return Math.abs(Math.hypot(x - ARC.centre, y - ARC.centre) - ARC.radius) <= ARC.reach;
+}
+
+export function withinArc(fraction) {
+  'worklet';
+  return Math.min(1, Math.max(0, fraction));
+}
+
+/**
+ * The finger's turn after a move. Turns add up past the ends, so going round underneath never
+ * arrives at the other end. Moves near the centre or across it, where the angle flips, are ignored.
+ */
+export function turnTo(turn, x, y) {
+  'worklet';
+  if (Math.hypot(x - ARC.centre, y - ARC.centre) < ARC.reach) return turn;
+  const change = fractionAt(x, y) - turn;
+  const shortest = change - 2 * Math.round(change / 2);
+  return Math.abs(shortest) > 0.7 ? turn : turn + shortest;
+}

@@ -1,0 +1,120 @@
+// One milestone: what it means, its status, its date and age, and the amount needed.
+import Check from 'lucide-react-native/icons/check';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Flag from 'lucide-react-native/icons/flag';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Sailboat from 'lucide-react-native/icons/sailboat';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { firstReachedOn, milestoneOf, milestoneStatus } from '../../../engine/milestones';
+import { ageInMonths } from '../../../engine/model';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import ConfirmSheet from '../../../shared/components/ConfirmSheet';
+import IconDisc from '../../../shared/components/IconDisc';
+import LinkButton from '../../../shared/components/LinkButton';
+import Spread from '../../../shared/components/Spread';
+import ValueRow from '../../../shared/components/ValueRow';
+import { RADIUS, SPACE } from '../../../shared/constants/theme';
+import { MILESTONE_NAMES, NOT_REACHED } from '../../../shared/constants/wording';
+import { useLook } from '../../../shared/hooks/useLook';
+import { ageAt, longDay, longMonth, spanText } from '../../../shared/utils/timeFormat';
+import { clearMilestone } from '../../../store/edits';
+import { save, usePlanStore } from '../../../store/planStore';
+import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+
+const ICONS = { coast: Sailboat, halfway: Mountain, full: Flag };
+
+const STATUSES = {
+  reached: { text: 'reached', tone: 'good', fill: 'goodTint' },
+  previous: { text: 'previously reached', tone: 'caution', fill: 'cautionTint' },
+  projected: { text: 'projected', tone: 'accent', fill: 'tint' },
+  never: { text: NOT_REACHED, tone: 'muted', fill: 'inset' },
+};
+
+const meaningOf = (kind, coastAge) =>
+  ({
+    coast: `You could stop saving, and growth alone would reach your target by ${coastAge}.`,
+    halfway: 'Your savings are half of your target.',
+    full: 'Your savings could pay for your spending, so work is a choice.',
+  })[kind];
+
+export default function MilestoneCard({ kind }) {
+  const { colors } = useLook();
+  const format = useFormat();
+  const { profile, assumptions } = usePlan();
+  const projection = useSavedProjection();
+  const records = usePlanStore((state) => state.milestones);
+  const [isAsking, setAsking] = useState(false);
+
+  const { monthIndex, date, amount } = milestoneOf(projection, kind);
+  const status = milestoneStatus(projection, records, kind);
+  const { text, tone, fill } = STATUSES[status];
+  const isReached = status === 'reached';
+  const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
+  const reachedAge = reachedOn && spanText(Math.max(1, ageInMonths(profile.birthDate, reachedOn)));
+
+  return (
+    <Card testID={`milestone-${kind}`} style={styles.card}>
+      <View style={styles.top}>
+        <IconDisc icon={isReached ? Check : ICONS[kind]} tone={isReached ? 'good' : 'accent'} />
+        <Spread style={styles.name}>
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {MILESTONE_NAMES[kind]}
+          </AppText>
+          <AppText
+            variant="tag"
+            tone={tone}
+            style={[styles.badge, { backgroundColor: colors[fill] }]}
+          >
+            {text}
+          </AppText>
+        </Spread>
+      </View>
+      <AppText variant="small" tone="muted" style={styles.meaning}>
+        {meaningOf(kind, assumptions.coastAge)}
+      </AppText>
+      {reachedOn && (
+        <ValueRow text={`First reached, at ${reachedAge}`} value={longDay(reachedOn)} />
+      )}
+      {monthIndex > 0 && (
+        <ValueRow
+          text={`${reachedOn ? 'Again at' : 'At'} age ${ageAt(projection, monthIndex)}`}
+          value={longMonth(date)}
+        />
+      )}
+      {reachedOn && monthIndex === null && <ValueRow text="Again" value={NOT_REACHED} />}
+      <ValueRow
+        text={kind === 'coast' ? 'Amount needed today' : 'Amount needed'}
+        value={format.wholeMoney(amount)}
+      />
+      {status === 'previous' && (
+        <LinkButton title="Clear this record" onPress={() => setAsking(true)} />
+      )}
+      {isAsking && (
+        <ConfirmSheet
+          icon={Eraser}
+          title="Clear this record?"
+          text={`The app forgets that you reached ${MILESTONE_NAMES[kind]} on ${longDay(reachedOn)}. Do this if a typo caused it.`}
+          confirmLabel="Clear"
+          onConfirm={() => save(clearMilestone(kind))}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
+  name: { flex: 1 },
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: SPACE.sm + 2,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
+  meaning: { marginVertical: SPACE.sm },
+});

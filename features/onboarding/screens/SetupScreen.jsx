@@ -1,0 +1,14 @@
+// The profile form on first launch. Once it is saved, the launch gate opens Accounts.
+import UserRound from 'lucide-react-native/icons/user-round';
+import Prompt from '../../../shared/components/Prompt';
+import ProfileForm from '../../profile/components/ProfileForm';
+
+export default function SetupScreen() {
+  return (
+    <ProfileForm
+      intro={
+        <Prompt isPage icon={UserRound} title="About you" text="Three answers to get started." />
+      }
+    />
+  );
+}

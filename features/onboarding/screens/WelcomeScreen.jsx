@@ -1,0 +1,42 @@
+// First launch: what the app is, where the data stays, and what it is not.
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ActionButton from '../../../shared/components/ActionButton';
+import BrandMark from '../../../shared/components/BrandMark';
+import NoteCard from '../../../shared/components/NoteCard';
+import Page from '../../../shared/components/Page';
+import Prompt from '../../../shared/components/Prompt';
+import { SPACE } from '../../../shared/constants/theme';
+import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
+import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+
+import { startProfile } from '../../../store/edits';
+import { save, usePlanStore } from '../../../store/planStore';
+
+const start = () => save(startProfile(usePlanStore.getState().region.symbol));
+
+export default function WelcomeScreen() {
+  return (
+    <Page footer={<ActionButton label="Start" onPress={start} />}>
+      <ScrollView tabIndex={0} {...useScrollProps()}>
+        <View style={styles.hero}>
+          <BrandMark size={96} />
+          <Prompt
+            isPage
+            title={APP_NAME}
+            text="See when you could stop working, and what would move that date."
+            style={styles.words}
+          />
+        </View>
+        <NoteCard icon={ShieldCheck} tone="good" title="Yours alone" text={PRIVACY_NOTE} />
+        <NoteCard icon={GraduationCap} title="For learning and planning" text={DISCLAIMER} />
+      </ScrollView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: SPACE.lg },
+  words: { alignSelf: 'stretch' },
+});

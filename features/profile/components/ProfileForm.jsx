@@ -1,0 +1,76 @@
+// Birth date, income and spending; and after Setup, the applied extra saving too.
+import Target from 'lucide-react-native/icons/target';
+import { useMemo } from 'react';
+import ActionButton from '../../../shared/components/ActionButton';
+import EditHeader from '../../../shared/components/EditHeader';
+import EntryField from '../../../shared/components/EntryField';
+import FormScroll from '../../../shared/components/FormScroll';
+import NoteCard from '../../../shared/components/NoteCard';
+import Page from '../../../shared/components/Page';
+import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import { amountRule, birthDateRule, spendingRule } from '../../../shared/utils/entryRules';
+import { setAssumptions, setProfile } from '../../../store/edits';
+import { save } from '../../../store/planStore';
+import { useFormat, usePlan } from '../../../store/selectors';
+import BirthDateField from './BirthDateField';
+
+const followSpending = () => save(setAssumptions({ retirementSpending: null }));
+
+/** Setup passes an `intro`, which takes the header's place. */
+export default function ProfileForm({ intro, onSaved }) {
+  const { profile, assumptions, today } = usePlan();
+  const format = useFormat();
+  const isSetup = Boolean(intro);
+
+  const rules = useMemo(
+    () => ({
+      birthDate: birthDateRule('Birth date', today),
+      annualIncome: amountRule(format, 'Annual take-home income'),
+      annualSpending: spendingRule(format, 'Annual spending'),
+      ...(!isSetup && { extraMonthlySaving: amountRule(format, 'Extra monthly saving', 0) }),
+    }),
+    [format, isSetup, today],
+  );
+  const form = useEntryForm(rules, profile);
+
+  const submit = () => form.submit((values) => save(setProfile(values)), onSaved);
+  const withMonthly = (text) => (amount) =>
+    amount ? `${text} · ${format.wholeMoney(amount / 12)} a month` : text;
+
+  return (
+    <Page footer={<ActionButton label="Save" onPress={submit} />}>
+      {!isSetup && <EditHeader title="Profile" hasEdits={form.hasEdits} />}
+      <FormScroll>
+        {intro}
+        <BirthDateField form={form} today={today} />
+        <EntryField
+          form={form}
+          name="annualIncome"
+          next="annualSpending"
+          help={withMonthly('After tax')}
+        />
+        <EntryField
+          form={form}
+          name="annualSpending"
+          next={isSetup ? undefined : 'extraMonthlySaving'}
+          help={withMonthly('All that you spend in a year')}
+        />
+        {assumptions.retirementSpending !== null && (
+          <NoteCard
+            icon={Target}
+            title="Your target has its own spending"
+            text={`It uses retirement spending of ${format.money(assumptions.retirementSpending)} a year, not the figure above.`}
+            action={{ label: 'Follow current spending', onPress: followSpending }}
+          />
+        )}
+        {!isSetup && (
+          <EntryField
+            form={form}
+            name="extraMonthlySaving"
+            help="Applied from the dial, on top of what goes into your accounts"
+          />
+        )}
+      </FormScroll>
+    </Page>
+  );
+}

@@ -1,0 +1,69 @@
+// The currency symbol, export, Erase and the disclaimer.
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '../../../shared/components/ActionButton';
+import AppText from '../../../shared/components/AppText';
+import Card from '../../../shared/components/Card';
+import ConfirmSheet from '../../../shared/components/ConfirmSheet';
+import FormScroll from '../../../shared/components/FormScroll';
+import NoteCard from '../../../shared/components/NoteCard';
+import Page from '../../../shared/components/Page';
+import PageHeader from '../../../shared/components/PageHeader';
+import { SPACE } from '../../../shared/constants/theme';
+import { DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
+import { erase } from '../../../store/planStore';
+import CurrencyCard from '../components/CurrencyCard';
+import SnapshotStage from '../components/SnapshotStage';
+
+export default function SettingsScreen() {
+  const [isExporting, setExporting] = useState(false);
+  const [isAsking, setAsking] = useState(false);
+
+  return (
+    <View style={styles.screen}>
+      {isExporting && <SnapshotStage onDone={() => setExporting(false)} />}
+      <Page>
+        <PageHeader title="Settings" />
+        <FormScroll hasBar gap={SPACE.sm}>
+          <CurrencyCard />
+          <Card title="Snapshot">
+            <AppText variant="small" tone="muted" style={styles.text}>
+              An image of your Dashboard, with your total and target on it.
+            </AppText>
+            <ActionButton
+              label="Export snapshot"
+              disabled={isExporting}
+              onPress={() => setExporting(true)}
+            />
+          </Card>
+          <NoteCard icon={ShieldCheck} tone="good" title="Your data" text={PRIVACY_NOTE} />
+          <NoteCard icon={GraduationCap} title="Disclaimer" text={DISCLAIMER} />
+          <ActionButton
+            label="Erase all data"
+            kind="warning"
+            disabled={isExporting}
+            onPress={() => setAsking(true)}
+          />
+        </FormScroll>
+      </Page>
+      {isAsking && (
+        <ConfirmSheet
+          icon={Trash}
+          title="Erase all data?"
+          text="Your profile, accounts, assumptions and milestones leave this device. There is no backup, so this cannot be undone."
+          confirmLabel="Erase"
+          onConfirm={erase}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  text: { marginBottom: SPACE.md - SPACE.xs },
+});

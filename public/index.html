@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Fire Calculator</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      /* The theme's page colours, so that nothing flashes before the script runs. */
+      body {
+        overflow: hidden;
+        background: light-dark(#fdfbfd, #0f071a);
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Fire Calculator needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>
