@@ -1,4 +1,6 @@
 // `.test.js` files hold logic and run once. `.test.jsx` files run on both phone presets.
+const GESTURES = '<rootDir>/node_modules/react-native-gesture-handler/src';
+
 const shared = {
   testEnvironment: '<rootDir>/testing/environment.js',
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
@@ -15,8 +17,10 @@ const phone = (platform) => ({
   moduleNameMapper: {
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    // As in Metro, all from source: the compiled Swipeable has no worklets.
+    '^react-native-gesture-handler$': `${GESTURES}/index.ts`,
+    '^react-native-gesture-handler/jest-utils$': `${GESTURES}/jestUtils`,
+    '^react-native-gesture-handler/ReanimatedSwipeable$': `${GESTURES}/components/ReanimatedSwipeable`,
   },
 });
 

@@ -1,0 +1,162 @@
+// A user of the web build. `testing/phoneUser.jsx` has the same methods for Jest.
+import { test as base, expect } from '@playwright/test';
+import { ARC, pointAt } from '../features/dashboard/services/arc';
+import { NOW } from '../testing/plans';
+
+const MOVES = 12;
+
+/** Runs in the page. Playwright's own clock would also replace the frame timer. */
+function startClockAt(now) {
+  const offset = Date.parse(now) - Date.now();
+  window.Date = class extends Date {
+    constructor(...parts) {
+      super(...(parts.length ? parts : [window.Date.now()]));
+    }
+    static now() {
+      return super.now() + offset;
+    }
+  };
+}
+
+function seedOnce(saved) {
+  if (sessionStorage.isSeeded) return;
+  sessionStorage.isSeeded = 'yes';
+  for (const [key, value] of Object.entries(saved)) {
+    localStorage[key] = typeof value === 'string' ? value : JSON.stringify(value);
+  }
+}
+
+export async function createUser(page) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, point) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+  const shown = (locator) => locator.filter({ visible: true });
+  const field = (label) => shown(page.getByLabel(label, { exact: true }));
+  const ready = () => shown(page.getByRole('heading')).first().waitFor();
+
+  async function boxOf(locator) {
+    await locator.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+    return locator.boundingBox();
+  }
+
+  /** Drags along `pointFor(0)` to `pointFor(1)`, and returns a function that lifts the finger. */
+  async function drag(pointFor) {
+    await touch('touchStart', pointFor(0));
+    for (let move = 1; move <= MOVES; move++) await touch('touchMove', pointFor(move / MOVES));
+    return async () => {
+      // A finger that lifts while moving starts a fling, which swallows the next tap.
+      await page.waitForTimeout(150);
+      await touch('touchEnd');
+      await page.waitForTimeout(150);
+    };
+  }
+
+  async function arcPoints() {
+    const arc = page.getByTestId('dial-arc');
+    const { y: top } = await arc.boundingBox();
+    if (top < 60 || top + ARC.height > page.viewportSize().height - 80) await boxOf(arc);
+    const box = await arc.boundingBox();
+    return (fraction) => {
+      const { x, y } = pointAt(fraction, ARC.radius);
+      return { x: box.x + x, y: box.y + y };
+    };
+  }
+
+  async function sliderPoints(label) {
+    const { x, y, width, height } = await boxOf(field(`${label} slider`));
+    return (fraction) => ({ x: x + 10 + (width - 20) * fraction, y: y + height / 2 });
+  }
+
+  const dragBetween = (pointAtFraction, from, to) =>
+    drag((share) => pointAtFraction(from + (to - from) * share));
+
+  const user = {
+    page,
+    devtools,
+    touch,
+    drag,
+    field,
+    arcPoints,
+    sliderPoints,
+
+    async visit(saved) {
+      await page.addInitScript(startClockAt, NOW);
+      await page.addInitScript(seedOnce, saved);
+      await page.goto('/');
+    },
+    async launch(saved = {}) {
+      await user.visit(saved);
+      await ready();
+    },
+    async restart() {
+      await page.context().setOffline(false);
+      await page.reload();
+      await ready();
+    },
+    goOffline: () => page.context().setOffline(true),
+    stored: () =>
+      page.evaluate(() =>
+        Object.fromEntries(
+          Object.entries(localStorage).map(([key, text]) => [key, JSON.parse(text)]),
+        ),
+      ),
+
+    async control(name) {
+      const dialog = page.getByRole('dialog');
+      const scope = (await page.locator('[aria-modal]').count()) ? dialog : page;
+      const [button, tab, radio] = ['button', 'tab', 'radio'].map((role) =>
+        scope.getByRole(role, { name, exact: true }),
+      );
+      return button.or(tab).or(radio).and(page.locator(':not([inert] *)')).first();
+    },
+    tap: async (name) => (await user.control(name)).tap(),
+    async open(screen) {
+      await user.tap('Open menu');
+      await page
+        .getByRole('navigation', { name: 'Menu' })
+        .getByRole('button', { name: screen })
+        .tap();
+    },
+    type: (label, text) => field(label).fill(text),
+    async enter(label, text) {
+      await user.type(label, text);
+      await field(label).press('Enter');
+    },
+    pickBirthDate: (day) => user.type('Birth date', day),
+
+    holdDial: async (from, to) => dragBetween(await arcPoints(), from, to),
+    holdSlider: async (label, from, to) => dragBetween(await sliderPoints(label), from, to),
+    async swipeRow(name) {
+      const { x, y, width, height } = await boxOf(await user.control(name));
+      const lift = await drag((share) => ({ x: x + width - 30 - 160 * share, y: y + height / 2 }));
+      await lift();
+    },
+    async exportSnapshot() {
+      const download = page.waitForEvent('download');
+      await user.tap('Export snapshot');
+      return (await download).suggestedFilename();
+    },
+
+    sees: (text) => expect(shown(page.getByText(text, { exact: true })).first()).toBeVisible(),
+    lacks: (text) => expect(shown(page.getByText(text, { exact: true }))).toHaveCount(0),
+    reads: (testID, text) => expect(page.getByTestId(testID)).toHaveText(text),
+    holds: (label, text) => expect(field(label)).toHaveValue(text),
+  };
+  return user;
+}
+
+/** Every test fails on a console error, and on a request that leaves the origin. */
+export const test = base.extend({
+  user: async ({ page, baseURL }, run) => {
+    const faults = [];
+    page.on('requestfailed', (request) => faults.push(request.url()));
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('console', (message) => message.type() === 'error' && faults.push(message.text()));
+    page.on('request', (request) => {
+      if (![baseURL, 'data:', 'blob:'].some((start) => request.url().startsWith(start)))
+        faults.push(request.url());
+    });
+    await run(await createUser(page));
+    expect(faults).toEqual([]);
+  },
+});

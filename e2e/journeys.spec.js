@@ -1,0 +1,12 @@
+import { expect } from '@playwright/test';
+import { acceptance } from '../testing/journeys/acceptance';
+import { timeline } from '../testing/journeys/timeline';
+import { test } from './browserUser';
+
+for (const [title, journeys] of Object.entries({ acceptance, timeline })) {
+  test.describe(title, () => {
+    for (const [name, journey] of Object.entries(journeys)) {
+      test(name, ({ user }) => journey(user, expect));
+    }
+  });
+}

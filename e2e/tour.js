@@ -1,0 +1,80 @@
+// Walks through every screen and sheet, and calls `look` with a name at each.
+import { makeSaved } from '../testing/plans';
+
+export async function tourFirstRun(user, look) {
+  await user.launch();
+  await look('welcome');
+  await user.tap('Start');
+  await user.pickBirthDate('1997-01-06');
+  await user.type('Annual take-home income', '70000');
+  await user.enter('Annual spending', '0');
+  await look('setup');
+  await user.type('Annual spending', '40k');
+  await user.tap('Save');
+  await user.sees('Add your first account');
+  await look('accounts-empty');
+  await user.tap('Dashboard');
+  await look('dashboard-empty');
+  await user.tap('Add account');
+  await user.tap('Save');
+  await look('account-errors');
+}
+
+export async function tourPlan(user, saved, look) {
+  await user.launch(saved);
+  await look('dashboard');
+  const lift = await user.holdDial(0, 0.1);
+  await lift();
+  await look('dial');
+  await user.tap('Reset');
+  await user.page.getByText("In today's money. For").evaluate((node) => node.scrollIntoView());
+  await look('insights');
+  await user.tap(/^Year by year/);
+  await look('table');
+  await user.page
+    .getByText("How it's worked out", { exact: true })
+    .evaluate((node) => node.scrollIntoView());
+  await look('workings');
+  await user.tap('Back');
+
+  await user.tap('Accounts');
+  await look('accounts');
+  await user.tap(/Update balances$/);
+  await look('balances');
+  await user.tap('Back');
+  const row = new RegExp(`^${saved.accounts[0].name},`);
+  await user.swipeRow(row);
+  await look('swiped');
+  await user.tap('Delete');
+  await look('confirm');
+  await user.tap('Cancel');
+  await user.page.waitForTimeout(600);
+  await user.tap(row);
+  await look('account');
+  await user.tap('Back');
+
+  for (const tab of ['Assumptions', 'Milestones']) {
+    await user.tap(tab);
+    await look(tab.toLowerCase());
+  }
+  await user.open('Settings');
+  await look('settings');
+  await user.tap('Open menu');
+  await look('drawer');
+  await user.tap('Profile');
+  await look('profile');
+}
+
+export async function tourProblems(user, look) {
+  await user.launch({ ...makeSaved(), accounts: '{' });
+  await look('unreadable');
+  await user.page.evaluate(() => (localStorage.schemaVersion = '2'));
+  await user.restart();
+  await look('newer');
+}
+
+/** Sets the browser's text size, as a share of the usual. */
+export const setTextScale = (user, scale) =>
+  user.devtools.send('Page.setFontSizes', {
+    fontSizes: { standard: 16 * scale, fixed: 13 * scale },
+  });

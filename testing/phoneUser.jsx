@@ -1,0 +1,156 @@
+// A user of the whole app on a Jest phone preset. `e2e/browserUser.js` has the same methods.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { GestureDetector, State } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import App from '../app/App';
+import { ARC, pointAt } from '../features/dashboard/services/arc';
+import { usePlanStore } from '../store/planStore';
+import { device } from './device';
+
+const MOVES = 12;
+
+export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function fire(element, event, ...data) {
+  await act(async () => void fireEvent(element, event, ...data));
+  await settle();
+}
+
+export const layOut = (element, layout) =>
+  fire(element, 'layout', { nativeEvent: { layout: { x: 0, y: 0, ...layout } } });
+
+/**
+ * Puts a finger down, through the events that native code sends. gesture-handler's own helper
+ * always lifts the finger, so it cannot test what is true in mid-drag.
+ */
+export async function touchDown({ handlerTag }, start) {
+  let last = start;
+  const send = (name, event) =>
+    act(async () => DeviceEventEmitter.emit(name, { handlerTag, velocityX: 0, ...last, ...event }));
+  const change = (oldState, state) => send('onGestureHandlerStateChange', { oldState, state });
+
+  await change(State.UNDETERMINED, State.BEGAN);
+  await change(State.BEGAN, State.ACTIVE);
+  return {
+    async moveTo(point) {
+      last = point;
+      await send('onGestureHandlerEvent', { state: State.ACTIVE });
+    },
+    async lift() {
+      await change(State.ACTIVE, State.END);
+      await settle(600);
+    },
+  };
+}
+
+export const onArc = (fraction) => pointAt(fraction, ARC.radius);
+export const touchDial = (point) => touchDown(getByGestureTestId('dial'), point);
+
+const field = (label) => screen.getByLabelText(label);
+
+/** The control nearest to the user: in the open sheet if there is one, and else the last drawn. */
+function control(name) {
+  const [sheet] = screen.UNSAFE_queryAllByType(Modal);
+  const scope = sheet ? within(sheet) : screen;
+  const found = scope
+    .getAllByLabelText(name)
+    .filter(({ props }) => ['button', 'tab', 'radio'].includes(props.role));
+  return found.at(-1);
+}
+
+export const user = {
+  field,
+  control,
+
+  async launch(saved = {}) {
+    device.storage.fill(saved);
+    await user.restart();
+  },
+  async restart() {
+    if (screen.isDetached === undefined) screen.unmount();
+    usePlanStore.setState(usePlanStore.getInitialState(), true);
+    render(<App />);
+    await settle();
+    await settle();
+  },
+  /** Every phone test is offline: `phoneSetup.js` fails it on any network call. */
+  goOffline() {},
+  stored: () => device.storage.values(),
+
+  tap: (name) => fire(control(name), 'press'),
+  async open(name) {
+    await user.tap('Open menu');
+    // The drawer shows itself through an animated prop, which Jest does not apply.
+    const all = { includeHiddenElements: true };
+    const menu = screen.getByLabelText('Menu', all);
+    expect(menu).toHaveProp('aria-hidden', false);
+    await fire(within(menu).getByLabelText(name, all), 'press');
+  },
+  async type(label, text) {
+    await fire(field(label), 'focus');
+    await fire(field(label), 'changeText', text);
+  },
+  async enter(label, text) {
+    await user.type(label, text);
+    await fire(field(label), 'blur');
+  },
+  /** `time` is the local time of day that the system's picker happens to attach. */
+  async pickBirthDate(day, time = '00:30') {
+    const date = new Date(`${day}T${time}`);
+    await user.tap('Birth date');
+    if (Platform.OS === 'ios') {
+      await fire(screen.getByTestId('day-wheels'), 'valueChange', {}, date);
+      await user.tap('Done');
+    } else {
+      await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+      await settle();
+    }
+  },
+
+  async holdDial(from, to) {
+    const finger = await touchDial(onArc(from));
+    for (let move = 1; move <= MOVES; move++)
+      await finger.moveTo(onArc(from + ((to - from) * move) / MOVES));
+    return finger.lift;
+  },
+  async holdSlider(label, from, to) {
+    const slider = () => field(`${label} slider`);
+    const send = (event, share) =>
+      fire(slider(), event, {
+        nativeEvent: { value: Math.round(share * slider().props.maximumValue) },
+      });
+    await send('rNCSliderSlidingStart', from);
+    await send('rNCSliderValueChange', (from + to) / 2);
+    await send('rNCSliderValueChange', to);
+    return () => send('rNCSliderSlidingComplete', to);
+  },
+  async swipeRow(name) {
+    let node = control(name);
+    while (node.type !== GestureDetector || node.props.gesture.handlerName !== 'PanGestureHandler')
+      node = node.parent;
+    const finger = await touchDown(node.props.gesture, { translationX: 0 });
+    await finger.moveTo({ translationX: -160 });
+    await finger.lift();
+  },
+  async exportSnapshot() {
+    await user.tap('Export snapshot');
+    await layOut(screen.getByTestId('snapshot', { includeHiddenElements: true }), {
+      width: 390,
+      height: 480,
+    });
+    return shareAsync.mock.lastCall?.[0].split('/').at(-1);
+  },
+
+  sees: (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen(),
+  lacks: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
+  reads: (testID, text) => expect(screen.getByTestId(testID)).toHaveTextContent(text),
+  holds: (label, text) => expect(field(label)).toHaveDisplayValue(text),
+};
+
+/** Registers journeys, the checks that also run in the browser, as Jest tests. */
+export function runJourneys(journeys) {
+  for (const [name, journey] of Object.entries(journeys)) test(name, () => journey(user, expect));
+}
