@@ -1,7 +1,7 @@
 // The floating pill of tabs. It drives the drawer's routes, and hides while the keyboard is up.
 import { useNavigation } from '@react-navigation/native';
 import { memo, useSyncExternalStore } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import AppText from '../shared/components/AppText';
 import Touchable from '../shared/components/Touchable';
 import { BOTTOM_BAR_HEIGHT, RADIUS, SHADOW, SPACE } from '../shared/constants/theme';
@@ -10,6 +10,8 @@ import { useBarLift } from '../shared/hooks/useScrollProps';
 import { routesWith } from './routes';
 
 const MAX_WIDTH = 440;
+// VoiceOver has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function watchKeyboard(onChange) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
@@ -39,7 +41,7 @@ function BottomBar({ current }) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={name}
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(name)}

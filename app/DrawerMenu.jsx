@@ -7,6 +7,7 @@ import BrandMark from '../shared/components/BrandMark';
 import Touchable from '../shared/components/Touchable';
 import { RADIUS, SPACE } from '../shared/constants/theme';
 import { APP_NAME } from '../shared/constants/wording';
+import { useFirstFrameDone } from '../shared/hooks/useFirstFrameDone';
 import { useLook } from '../shared/hooks/useLook';
 import { routesWith } from './routes';
 
@@ -14,6 +15,7 @@ export default function DrawerMenu({ state, navigation }) {
   const { colors } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const isClosed = useDrawerStatus() === 'closed';
+  if (!useFirstFrameDone()) return null;
 
   return (
     <ScrollView

@@ -64,7 +64,7 @@ export async function createUser(page) {
 
   async function sliderPoints(label) {
     const { x, y, width, height } = await boxOf(field(`${label} slider`));
-    return (fraction) => ({ x: x + 10 + (width - 20) * fraction, y: y + height / 2 });
+    return (fraction) => ({ x: x + 11 + (width - 22) * fraction, y: y + height / 2 });
   }
 
   const dragBetween = (pointAtFraction, from, to) =>

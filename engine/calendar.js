@@ -3,7 +3,8 @@ import { addMonths } from 'date-fns/addMonths';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 const twoDigits = (number) => (number < 10 ? `0${number}` : number);
-const dayOfMonth = (day) => +day.slice(8);
+
+export const dayOfMonth = (day) => +day.slice(8);
 
 export const yearOf = (day) => +day.slice(0, 4);
 

@@ -3,19 +3,9 @@ import { dialScale } from '../engine/dial';
 import { staleTest } from '../engine/finances';
 import { project } from '../engine/projection';
 
+import { lastResultOf } from '../shared/utils/lastResultOf';
 import { createNumberFormat } from '../shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
-
-/** Remembers the last result of a function of one or two arguments. */
-function lastResultOf(compute) {
-  let last = null;
-  return (first, second) => {
-    if (!last || last.first !== first || last.second !== second) {
-      last = { first, second, result: compute(first, second) };
-    }
-    return last.result;
-  };
-}
 
 const projectWith = (plan, dial) => project({ ...plan, dial });
 const projectSaved = lastResultOf(projectWith);
@@ -32,9 +22,11 @@ export const selectSaved = ({ plan }) => projectSaved(plan, null);
 export const selectLive = (state) =>
   state.dial ? projectLive(state.plan, state.dial) : selectSaved(state);
 
-/** The same, but holding still for as long as a finger is on the dial. */
+/** The dial, holding still for as long as a finger is on it. */
+export const selectSettledDial = (state) => (state.isDragging ? state.heldDial : state.dial);
+
 export function selectSettled(state) {
-  const dial = state.isDragging ? state.heldDial : state.dial;
+  const dial = selectSettledDial(state);
   return dial ? projectHeld(state.plan, dial) : selectSaved(state);
 }
 
@@ -53,5 +45,6 @@ export const usePlan = () => usePlanStore((state) => state.plan);
 export const useSavedProjection = () => usePlanStore(selectSaved);
 
 /** The number formatter and parser for the region and the user's symbol. */
-export const useFormat = () =>
-  usePlanStore(({ region, plan }) => formatWith(region, plan.profile.currency));
+export const selectFormat = ({ region, plan }) => formatWith(region, plan.profile.currency);
+
+export const useFormat = () => usePlanStore(selectFormat);

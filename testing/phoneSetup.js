@@ -36,6 +36,9 @@ jest.mock('react-native-reanimated', () => {
 // The drawer reads this export, which warns that it is deprecated.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
 
+// The presets' TextInput lacks this method of the real one.
+require('react-native').TextInput.prototype.setSelection = jest.fn();
+
 const network = jest.fn();
 for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource']) {
   Object.defineProperty(globalThis, name, { value: network, configurable: true });

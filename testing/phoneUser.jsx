@@ -51,6 +51,13 @@ export const touchDial = (point) => touchDown(getByGestureTestId('dial'), point)
 
 const field = (label) => screen.getByLabelText(label);
 
+const sliderOf = (label) =>
+  within(field(`${label} slider`)).getByTestId('slider', { includeHiddenElements: true });
+
+/** Sends one of the native slider's events: SlidingStart, ValueChange or SlidingComplete. */
+export const slide = (label, event, value) =>
+  fire(sliderOf(label), `rNCSlider${event}`, { nativeEvent: { value } });
+
 /** The control nearest to the user: in the open sheet if there is one, and else the last drawn. */
 function control(name) {
   const [sheet] = screen.UNSAFE_queryAllByType(Modal);
@@ -117,15 +124,12 @@ export const user = {
     return finger.lift;
   },
   async holdSlider(label, from, to) {
-    const slider = () => field(`${label} slider`);
     const send = (event, share) =>
-      fire(slider(), event, {
-        nativeEvent: { value: Math.round(share * slider().props.maximumValue) },
-      });
-    await send('rNCSliderSlidingStart', from);
-    await send('rNCSliderValueChange', (from + to) / 2);
-    await send('rNCSliderValueChange', to);
-    return () => send('rNCSliderSlidingComplete', to);
+      slide(label, event, Math.round(share * sliderOf(label).props.maximumValue));
+    await send('SlidingStart', from);
+    await send('ValueChange', (from + to) / 2);
+    await send('ValueChange', to);
+    return () => send('SlidingComplete', to);
   },
   async swipeRow(name) {
     let node = control(name);

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+
 import { useSystemBack } from '../hooks/useSystemBack';
 import ConfirmSheet from './ConfirmSheet';
 import PageHeader from './PageHeader';
@@ -12,7 +12,6 @@ export default function EditHeader({ hasEdits, ...props }) {
   const [isAsking, setAsking] = useState(false);
 
   function onBack() {
-    Keyboard.dismiss();
     if (hasEdits()) setAsking(true);
     else navigation.goBack();
   }

@@ -8,7 +8,9 @@ import AppText from './AppText';
 export default function Figure({ variant = 'strong', width, style, ...props }) {
   const { cardWidth } = useLook();
   const maxSize = sizeToFit(props.children, '\n', width ?? cardWidth);
-  return <AppText variant={variant} maxSize={maxSize} style={[styles.digits, style]} {...props} />;
+  return <AppText variant={variant} maxSize={maxSize} style={[DIGITS, style]} {...props} />;
 }
 
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });
+export const { DIGITS } = StyleSheet.create({
+  DIGITS: { fontVariant: ['tabular-nums'], fontKerning: 'none' },
+});

@@ -1,28 +1,51 @@
-// A text input in its box. `compact` is the small, right-aligned one that sits beside a label.
+// A text input in its box.
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SPACE, TOUCH_SIZE, TYPE } from '../constants/theme';
 import { useFieldBox } from '../hooks/useFieldBox';
 import { useLook } from '../hooks/useLook';
+import { selectOnFocus } from '../services/selectOnFocus';
 import { fontStyle } from '../services/typography';
 import { emsOf } from '../utils/textWidth';
 import AppText from './AppText';
+import FixedBlock from './FixedBlock';
 
 const BOX_PADDING = 2 * SPACE.md;
 
-export default function InputBox({ label, error, unit, compact, value, onBlur, ...props }) {
-  const { colors, scheme, textScale, cardWidth } = useLook();
+/** `compactFor` makes the small, right-aligned box that sits beside a label, with room for that text. */
+export default function InputBox({
+  ref,
+  label,
+  error,
+  unit,
+  compactFor,
+  selectsAll,
+  value,
+  onBlur,
+  ...props
+}) {
+  const { colors, scheme, textScale, cardWidth, lineOf } = useLook();
   const { boxStyle, focusProps } = useFieldBox(error, onBlur);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  const compact = compactFor !== undefined;
 
   // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
   const size = TYPE.body.size * Math.min(textScale, TYPE.body.maxScale);
-  const ems = emsOf(`${value}${unit ?? ''}`);
-  const width = Math.min(cardWidth, Math.max(3.5, Math.ceil(ems + 0.5)) * size + BOX_PADDING);
+  const ems = Math.max(emsOf(value), emsOf(compactFor ?? '')) + emsOf(unit ?? '');
   const fitted = Math.max(TYPE.body.size, Math.floor((cardWidth - BOX_PADDING) / ems));
   const mustShrink = fitted < size;
 
+  const Box = compact ? FixedBlock : View;
+  const compactSize = compact && {
+    width: Math.min(cardWidth, Math.max(3.5, Math.ceil(ems)) * size + BOX_PADDING),
+    height: Math.max(TOUCH_SIZE, lineOf('body') + SPACE.md) + 4,
+  };
+
   return (
-    <View style={[boxStyle, compact && [styles.compactBox, { width }]]}>
+    <Box {...compactSize} style={[boxStyle, compact && styles.compactBox]}>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error}
@@ -35,6 +58,10 @@ export default function InputBox({ label, error, unit, compact, value, onBlur, .
         placeholderTextColor={colors.muted}
         selectionColor={`${colors.violet}99`}
         {...focusProps}
+        onFocus={() => {
+          focusProps.onFocus();
+          if (selectsAll) selectOnFocus(input.current, value);
+        }}
         style={[
           styles.input,
           compact && styles.compactInput,
@@ -44,7 +71,7 @@ export default function InputBox({ label, error, unit, compact, value, onBlur, .
         {...props}
       />
       {unit && <AppText variant="strong">{unit}</AppText>}
-    </View>
+    </Box>
   );
 }
 

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PAGE_WIDTH, PALETTES, SPACE } from '../constants/theme';
+import { MAX_PAGE_WIDTH, PALETTES, SPACE, TYPE } from '../constants/theme';
 import { LookContext } from '../hooks/useLook';
 import { readTextScale } from '../services/typography';
 
@@ -22,6 +22,8 @@ export default function LookProvider({ children }) {
       textScale,
       pageWidth,
       cardWidth: pageWidth - 2 * (SPACE.md + 1),
+      lineOf: (variant) =>
+        Math.ceil(TYPE[variant].line * Math.min(textScale, TYPE[variant].maxScale)),
       isCramped: pageWidth / textScale < CRAMPED_BELOW,
     };
   }, [scheme, textScale, width]);

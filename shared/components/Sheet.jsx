@@ -1,6 +1,6 @@
 // A sheet that rises from the foot of the screen. Render it only while it is open.
 import { useEffect } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, SPRING } from '../constants/theme';
@@ -13,6 +13,7 @@ export default function Sheet({ label, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   const translateY = useSharedValue(RISE);
   useEffect(() => {
+    Keyboard.dismiss();
     translateY.set(withSpring(0, { ...SPRING, overshootClamping: true }));
   }, [translateY]);
 
@@ -26,6 +27,7 @@ export default function Sheet({ label, onClose, children }) {
     >
       <View
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        collapsable={false}
         onAccessibilityEscape={onClose}
       >
         <Animated.View
@@ -33,6 +35,7 @@ export default function Sheet({ label, onClose, children }) {
         >
           <ScrollView
             bounces={false}
+            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
           >
             {children}

@@ -1,12 +1,16 @@
 // The base of every control: named, thumb-sized, and shrinking a little while pressed.
 import { Pressable, StyleSheet } from 'react-native';
-import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { SPRING, TOUCH_SIZE } from '../constants/theme';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
 export default function Touchable({ label, role = 'button', disabled, style, ...props }) {
   const scale = useSharedValue(1);
+  // No transform at rest: each one is a layer that a browser must sort again on every frame.
+  const shrink = useAnimatedStyle(() => ({
+    transform: scale.get() === 1 ? [] : [{ scale: scale.get() }],
+  }));
   return (
     <SpringyPressable
       role={role}
@@ -14,7 +18,7 @@ export default function Touchable({ label, role = 'button', disabled, style, ...
       disabled={disabled}
       onPressIn={() => scale.set(withSpring(0.96, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[styles.target, disabled && styles.disabled, style, { transform: [{ scale }] }]}
+      style={[styles.target, disabled && styles.disabled, style, shrink]}
       {...props}
     />
   );

@@ -70,7 +70,7 @@ export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bol
 
 /** `maxScale` caps the user's text size where the text is large already, or its room is fixed. */
 export const TYPE = {
-  hero: { size: 42, line: 50, font: FONTS.bold, maxScale: 1.2 },
+  hero: { size: 40, line: 48, font: FONTS.bold, maxScale: 1.2 },
   display: { size: 28, line: 34, font: FONTS.bold, maxScale: 1.5 },
   title: { size: 22, line: 28, font: FONTS.bold, maxScale: 1.5 },
   heading: { size: 18, line: 24, font: FONTS.semibold, maxScale: 2 },

@@ -35,7 +35,7 @@ function numberRule(format, { label, kind, limit, write, describe, whenEmpty }) 
     label,
     read,
     show: (value) => (value === null || value === undefined ? '' : write(value)),
-    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, selectTextOnFocus: true },
+    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, selectsAll: true },
   };
 }
 

@@ -1,12 +1,18 @@
 // Estimates how wide text is, so that it can be fitted without measuring it.
-const NARROW = /[\s.,'’iljtfr]/g;
-const WIDE = /[%mMW\u2e80-\uffff]/g;
-
-const count = (text, pattern) => text.match(pattern)?.length ?? 0;
+const NARROW = " .,'’iljtfr\u00a0\u202f";
+const WIDE = '%mMW';
+const FIRST_IDEOGRAPH = '\u2e80';
 
 /** An upper estimate of a text's width in bold Inter, in ems. */
-export const emsOf = (text) =>
-  text.length * 0.66 - count(text, NARROW) * 0.3 + count(text, WIDE) * 0.35;
+export function emsOf(text) {
+  let ems = 0;
+  for (let index = 0; index < text.length; index++) {
+    const character = text[index];
+    if (NARROW.includes(character)) ems += 0.36;
+    else ems += character >= FIRST_IDEOGRAPH || WIDE.includes(character) ? 1.01 : 0.66;
+  }
+  return ems;
+}
 
 /** The largest font size at which each piece of a text, split at `breaks`, fits a width. */
 export const sizeToFit = (text, breaks, width) =>

@@ -1,14 +1,19 @@
 // Dates, ages and shifts of the date, in words.
-import { format } from 'date-fns/format';
-import { localNoonOf } from '../../engine/calendar';
+
+import { dayOfMonth, monthNumberOf, yearOf } from '../../engine/calendar';
 import { NOT_REACHED } from '../constants/wording';
 
-const dayWriter = (pattern) => (day) => format(localNoonOf(day), pattern);
+// date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+const monthName = (day) => MONTHS[monthNumberOf(day) % 12];
 
-export const longMonth = dayWriter('MMMM yyyy');
-export const shortMonth = dayWriter('MMM yyyy');
-export const longDay = dayWriter('d MMMM yyyy');
-export const shortDay = dayWriter('d MMM yyyy');
+export const longMonth = (day) => `${monthName(day)} ${yearOf(day)}`;
+export const shortMonth = (day) => `${monthName(day).slice(0, 3)} ${yearOf(day)}`;
+export const longDay = (day) => `${dayOfMonth(day)} ${longMonth(day)}`;
+export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 

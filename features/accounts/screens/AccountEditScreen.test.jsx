@@ -50,9 +50,10 @@ test('Next moves on, the last field has Done, and leaving a field shows how it w
   ).toEqual(['next', 'next', 'done']);
 });
 
-test('it shows the date that saving would give', async () => {
+test('typing replaces an amount, and shows the date that saving would give', async () => {
   await open(/^Index funds,/);
   await user.type('Monthly contribution', '2100');
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, '$2,000'.length]]);
   user.reads('draft-result', /July 2047 \(−8 m\)/);
   expect(device.storage.writeCount).toBe(0);
 });

@@ -2,26 +2,27 @@
 import { StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
-import FieldNote from '../../../shared/components/FieldNote';
-import InputBox from '../../../shared/components/InputBox';
+
 import LinkButton from '../../../shared/components/LinkButton';
+
 import Spread from '../../../shared/components/Spread';
 import { SPACE } from '../../../shared/constants/theme';
 import { useAssumption } from '../hooks/useAssumption';
-import { useDraft } from '../hooks/useDraft';
+import AssumptionInput from './AssumptionInput';
+import AssumptionNote from './AssumptionNote';
 import StopSlider from './StopSlider';
-
-function DraftNote({ help, error }) {
-  return <FieldNote help={help(useDraft())} error={error} style={styles.note} />;
-}
 
 /**
  * @param {{ shown: number, stored: number | null }} props.byDefault
  * @param {boolean} props.isDefault Whether the saved value is the default.
  */
-export default function AssumptionCard({ form, name, byDefault, isDefault }) {
+export default function AssumptionCard({ form, name, draft, byDefault, isDefault }) {
   const { label, scale, unit, help, isFixed, show } = form.rules[name];
-  const { error, thumbValue, preview, commit, retry, inputProps } = useAssumption(form, name);
+  const { error, thumbValue, preview, commit, retry, onTyped, onLeft } = useAssumption(
+    form,
+    name,
+    draft,
+  );
 
   return (
     <Card testID={`assumption-${name}`} style={styles.card}>
@@ -29,7 +30,7 @@ export default function AssumptionCard({ form, name, byDefault, isDefault }) {
         <AppText id={`${name}-label`} variant="label">
           {label}
         </AppText>
-        <InputBox compact unit={unit} readOnly={isFixed} {...inputProps} />
+        <AssumptionInput form={form} name={name} draft={draft} onTyped={onTyped} onLeft={onLeft} />
       </Spread>
       {scale.lastIndex > 0 && (
         <StopSlider
@@ -42,7 +43,8 @@ export default function AssumptionCard({ form, name, byDefault, isDefault }) {
         />
       )}
       <Spread>
-        <DraftNote
+        <AssumptionNote
+          draft={draft}
           help={help}
           error={error ?? (retry ? 'This change is not saved yet' : undefined)}
         />
@@ -53,7 +55,7 @@ export default function AssumptionCard({ form, name, byDefault, isDefault }) {
             variant="tag"
             accessibilityHint={label}
             aria-describedby={`${name}-label`}
-            disabled={isDefault && inputProps.value === show(byDefault.shown)}
+            disabled={isDefault && thumbValue === byDefault.shown && !error}
             onPress={() => commit(byDefault.shown, byDefault.stored)}
           />
         )}
@@ -65,5 +67,4 @@ export default function AssumptionCard({ form, name, byDefault, isDefault }) {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACE.md - SPACE.xs, paddingBottom: SPACE.xs },
   top: { rowGap: SPACE.xs },
-  note: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: SPACE.xs },
 });

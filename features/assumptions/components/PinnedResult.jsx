@@ -2,57 +2,54 @@
 import { StyleSheet, View } from 'react-native';
 import Card from '../../../shared/components/Card';
 import Figure from '../../../shared/components/Figure';
+import FixedBlock from '../../../shared/components/FixedBlock';
+import LiveFigure from '../../../shared/components/LiveFigure';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { PAGE_COLUMN } from '../../../shared/hooks/useScrollProps';
 import { ageAt, resultTitle } from '../../../shared/utils/timeFormat';
 import { useFormat, useSavedProjection } from '../../../store/selectors';
-import { useDraft } from '../hooks/useDraft';
 
 const LONGEST_BESIDE = 14;
 
-export default function PinnedResult() {
-  const { projection } = useDraft();
-  const { fiMonthIndex, fiNumber } = projection;
+const selectTitle = ({ projection }) => resultTitle(projection);
+const selectAge = ({ projection }) =>
+  projection.fiMonthIndex > 0
+    ? `Age ${ageAt(projection, projection.fiMonthIndex)}`
+    : 'Independence';
+
+export default function PinnedResult({ draft }) {
   const format = useFormat();
-  const { cardWidth, isCramped } = useLook();
-  const age = fiMonthIndex > 0 ? `Age ${ageAt(projection, fiMonthIndex)}` : 'Independence';
-  const target = format.wholeMoney(fiNumber);
+  const { cardWidth, isCramped, lineOf } = useLook();
+  const selectTarget = ({ projection }) => format.wholeMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
   const isLong = format.wholeMoney(useSavedProjection().fiNumber).length > LONGEST_BESIDE;
   const isStacked = isCramped || isLong;
-  const width = isStacked ? cardWidth : cardWidth / 2;
+  const live = { store: draft, width: isStacked ? cardWidth : cardWidth / 2 };
 
   return (
     <View style={styles.column}>
-      <Card
-        tinted
-        testID="pinned-result"
-        role="status"
-        accessible
-        style={[styles.card, !isStacked && styles.row]}
-      >
-        <View>
-          <Figure variant="caption" tone="muted" width={width}>
-            {age}
-          </Figure>
-          <Figure variant="heading" width={width}>
-            {resultTitle(projection)}
-          </Figure>
-        </View>
-        {isStacked ? (
-          <Figure variant="tag">{`Target ${target}`}</Figure>
-        ) : (
-          <View style={styles.right}>
-            <Figure variant="caption" tone="muted">
-              Target
-            </Figure>
-            <Figure variant="heading" width={width}>
-              {target}
-            </Figure>
+      <Card tinted testID="pinned-result" role="status" accessible style={styles.card}>
+        <FixedBlock
+          height={lineOf('heading') + lineOf('caption') * (isStacked ? 2 : 1)}
+          style={!isStacked && styles.row}
+        >
+          <View>
+            <LiveFigure variant="caption" tone="muted" text={selectAge} {...live} />
+            <LiveFigure variant="heading" text={selectTitle} {...live} />
           </View>
-        )}
+          {isStacked ? (
+            <LiveFigure variant="tag" text={(state) => `Target ${selectTarget(state)}`} {...live} />
+          ) : (
+            <View style={styles.right}>
+              <Figure variant="caption" tone="muted">
+                Target
+              </Figure>
+              <LiveFigure variant="heading" text={selectTarget} {...live} />
+            </View>
+          )}
+        </FixedBlock>
       </Card>
     </View>
   );

@@ -1,15 +1,18 @@
 // When one assumption is previewed, and when it is saved.
 import { useCallback, useState } from 'react';
-import { useEntryField } from '../../../shared/hooks/useEntryField';
+
+import { useFormState } from 'react-hook-form';
 import { useTypedCommit } from '../../../shared/hooks/useTypedCommit';
 import { tellProblem } from '../../../shared/services/messages';
 import { setAssumptions } from '../../../store/edits';
 import { save } from '../../../store/planStore';
+import { setDragged } from './useDraft';
 
-export function useAssumption(form, name) {
+export function useAssumption(form, name, draft) {
   const { methods, rules, read } = form;
-  const { value, error, inputProps } = useEntryField(form, name);
-  const [thumbValue, setThumbValue] = useState(value);
+  const { errors } = useFormState({ control: methods.control, name });
+  const readText = () => read(name, methods.getValues(name));
+  const [thumbValue, setThumbValue] = useState(() => readText().value);
   /** `{ stored }` after a write has failed, until one succeeds. */
   const [unsaved, setUnsaved] = useState(null);
 
@@ -20,47 +23,50 @@ export function useAssumption(form, name) {
   );
 
   const typing = useTypedCommit(() => {
-    const typed = read(name, methods.getValues(name));
+    const typed = readText();
     if (typed.error) tellProblem('Not saved', `${rules[name].label}: ${typed.error}`);
     else store(typed.value);
   });
 
-  const preview = useCallback(
+  const setText = useCallback(
     (next) => {
       typing.cancel();
       methods.setValue(name, rules[name].show(next));
-      if (methods.getFieldState(name).invalid) methods.clearErrors(name);
+      methods.clearErrors(name);
     },
     [methods, name, rules, typing],
+  );
+
+  // A drag takes over from any typed text and its error, and then passes the form by until release.
+  const preview = useCallback(
+    (next) => {
+      if (!(name in draft.getState().dragged)) setText(next);
+      setDragged(draft, { [name]: next });
+    },
+    [draft, name, setText],
   );
 
   /** `stored` differs from `next` only where null stands for a default. */
   const commit = useCallback(
     (next, stored = next) => {
-      preview(next);
+      setText(next);
+      setDragged(draft, {});
       setThumbValue(next);
       store(stored);
     },
-    [preview, store],
+    [draft, setText, store],
   );
 
   return {
-    error,
+    error: errors[name]?.message,
     thumbValue,
     preview,
     commit,
     retry: unsaved && (() => store(unsaved.stored)),
-    inputProps: {
-      ...inputProps,
-      onChangeText(text) {
-        typing.start();
-        inputProps.onChangeText(text);
-        setThumbValue(read(name, methods.getValues(name)).value ?? thumbValue);
-      },
-      onBlur() {
-        inputProps.onBlur();
-        typing.finish();
-      },
+    onTyped() {
+      typing.start();
+      setThumbValue(readText().value ?? thumbValue);
     },
+    onLeft: typing.finish,
   };
 }

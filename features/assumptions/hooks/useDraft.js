@@ -1,7 +1,33 @@
-// The assumptions as the form shows them, saved or not, and the projection that they give.
-import { createContext, useContext } from 'react';
+// A store of the assumptions as the screen shows them, saved or not, and the projection that they
+// give. It is worked out once per drag step or keystroke. A field with an error counts as saved.
+import { useLayoutEffect, useState } from 'react';
+import { createStore } from 'zustand';
+import { leversOf } from '../../../engine/model';
+import { project } from '../../../engine/projection';
 
-export const DraftContext = createContext(null);
+function draftOf(plan, typed, dragged) {
+  const assumptions = { ...plan.assumptions, ...typed, ...dragged };
+  // Showing current spending in the field is not the same as setting it.
+  if (assumptions.retirementSpending === leversOf(plan).spending) {
+    assumptions.retirementSpending = plan.assumptions.retirementSpending;
+  }
+  return { plan, typed, dragged, assumptions, projection: project({ ...plan, assumptions }) };
+}
 
-/** @returns {{ assumptions: object, projection: object }} */
-export const useDraft = () => useContext(DraftContext);
+/** `dragged` is `{ [name]: value }` while a slider is held, and `{}` otherwise. */
+export const setDragged = (draft, dragged) =>
+  draft.setState(({ plan, typed }) => draftOf(plan, typed, dragged));
+
+/** @returns A zustand store of `{ assumptions, projection, dragged }`. */
+export function useDraft({ methods, readAll }, plan) {
+  const [draft] = useState(() => createStore(() => draftOf(plan, {}, {})));
+
+  useLayoutEffect(() => {
+    const follow = () =>
+      draft.setState(({ dragged }) => draftOf(plan, readAll(methods.getValues()).values, dragged));
+    follow();
+    return methods.subscribe({ formState: { values: true }, callback: follow });
+  }, [draft, methods, plan, readAll]);
+
+  return draft;
+}

@@ -10,12 +10,14 @@ import { SPACE } from '../../../shared/constants/theme';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
 import { useFormat, usePlan } from '../../../store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
-import DraftProvider from '../components/DraftProvider';
+
 import PinnedResult from '../components/PinnedResult';
+import { useDraft } from '../hooks/useDraft';
 import { assumptionFields } from '../services/assumptionFields';
 
 export default function AssumptionsScreen({ navigation }) {
-  const { profile, assumptions, today } = usePlan();
+  const plan = usePlan();
+  const { profile, assumptions, today } = plan;
   const format = useFormat();
   const fields = useMemo(() => assumptionFields(format, profile, today), [format, profile, today]);
   const defaults = defaultAssumptions(profile.birthDate, today);
@@ -29,33 +31,34 @@ export default function AssumptionsScreen({ navigation }) {
     [assumptions, defaults.coastAge, fields, profile],
   );
   const form = useEntryForm(fields, shown);
+  const draft = useDraft(form, plan);
 
   return (
     <Page>
       <PageHeader title="Assumptions" />
-      <DraftProvider form={form}>
-        <PinnedResult />
-        <FormScroll hasBar gap={SPACE.sm}>
-          {Object.keys(fields).map((name) => (
-            <AssumptionCard
-              key={name}
-              form={form}
-              name={name}
-              byDefault={{
-                stored: defaults[name],
-                shown: defaults[name] ?? profile.annualSpending,
-              }}
-              isDefault={assumptions[name] === defaults[name]}
-            />
-          ))}
-          <NoteCard
-            icon={UserRound}
-            title="About you"
-            text="Your birth date, income and current spending."
-            action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
+
+      <PinnedResult draft={draft} />
+      <FormScroll hasBar gap={SPACE.sm}>
+        {Object.keys(fields).map((name) => (
+          <AssumptionCard
+            key={name}
+            form={form}
+            name={name}
+            draft={draft}
+            byDefault={{
+              stored: defaults[name],
+              shown: defaults[name] ?? profile.annualSpending,
+            }}
+            isDefault={assumptions[name] === defaults[name]}
           />
-        </FormScroll>
-      </DraftProvider>
+        ))}
+        <NoteCard
+          icon={UserRound}
+          title="About you"
+          text="Your birth date, income and current spending."
+          action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
+        />
+      </FormScroll>
     </Page>
   );
 }

@@ -1,13 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { device } from '../../../testing/device';
-import { fire, user } from '../../../testing/phoneUser';
+import { fire, slide, user } from '../../../testing/phoneUser';
 import { makeSaved } from '../../../testing/plans';
 
 const saved = () => user.stored().assumptions;
 const restore = (name) =>
   fire(within(screen.getByTestId(`assumption-${name}`)).getByLabelText('Restore default'), 'press');
-const slide = (label, event, value) =>
-  fire(user.field(`${label} slider`), `rNCSlider${event}`, { nativeEvent: { value } });
 
 async function openWith(parts) {
   await user.launch(makeSaved(parts));
@@ -77,8 +75,12 @@ test('a touch that moves nothing keeps a typed value, and a screen reader saves 
   await slide('Annual return', 'SlidingStart', 48);
   await slide('Annual return', 'SlidingComplete', 48);
   expect(saved().nominalReturnPct).toBe(7.1);
-  await slide('Annual return', 'ValueChange', 49);
+  await fire(user.field('Annual return slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
   expect(saved().nominalReturnPct).toBe(7.25);
+  await slide('Annual return', 'ValueChange', 50);
+  expect(saved().nominalReturnPct).toBe(7.5);
 });
 
 test('leaving the screen with no blur still saves what was typed', async () => {

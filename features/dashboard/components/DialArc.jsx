@@ -1,67 +1,58 @@
 // The dial's track, ticks and thumb, and the area that takes a touch.
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { RADIUS, SHADOW } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { useDialDrag } from '../hooks/useDialDrag';
-import { ARC, pointAt } from '../services/arc';
+import { ARC, arcTo, pathPoint } from '../services/arc';
+import DialTouchArea from './DialTouchArea';
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+const STROKE = 14;
+
 const THUMB = 30;
 
-function at(fraction, radius) {
-  const { x, y } = pointAt(fraction, radius);
-  return `${x.toFixed(1)},${y.toFixed(1)}`;
-}
-
-const arcTo = (fraction, radius, sweep) =>
-  `A${radius},${radius} 0 0 ${sweep} ${at(fraction, radius)}`;
-const TRACK = `M${at(0, ARC.radius)}${arcTo(1, ARC.radius, 1)}`;
+const TRACK = `M${pathPoint(0, ARC.radius)}${arcTo(1, ARC.radius, 1)}`;
+const LOWER_HALF = `M${pathPoint(0, ARC.radius)}${arcTo(1, ARC.radius, 0)}`;
 const TICKS = Array.from({ length: 21 }, (_, tick) => {
   const inner = ARC.radius - (tick % 5 === 0 ? 20 : 17);
-  return `M${at(tick / 20, ARC.radius - 13)}L${at(tick / 20, inner)}`;
+  return `M${pathPoint(tick / 20, ARC.radius - 13)}L${pathPoint(tick / 20, inner)}`;
 }).join('');
 
-// A browser decides whether a touch scrolls before any script runs, so there the touch area is
-// clipped to the ring. Phones refuse the other touches in the gesture.
-const [OUTER, INNER] = [ARC.radius + ARC.reach, ARC.radius - ARC.reach];
-const RING = `M${at(0, OUTER)}${arcTo(1, OUTER, 1)}V${ARC.height}h${INNER - OUTER}V${ARC.centre}${arcTo(0, INNER, 0)}V${ARC.height}H0z`;
-
+// The thumb and the filled part turn as plain views. Changing the SVG would redraw it on each frame.
 function DialArc() {
   const { colors } = useLook();
   const { gesture, fraction } = useDialDrag();
-  const filled = useAnimatedProps(() => ({ strokeDashoffset: ARC.length * (1 - fraction.get()) }));
-  const thumb = useAnimatedStyle(() => {
-    const { x, y } = pointAt(fraction.get(), ARC.radius);
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
-  const stroke = { d: TRACK, fill: 'none', strokeWidth: 14, strokeLinecap: 'round' };
+  const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${fraction.get() * 180}deg` }] }));
 
   return (
     <View>
       <Svg width={ARC.width} height={ARC.height}>
-        <Path {...stroke} stroke={colors.track} />
+        <Path
+          d={TRACK}
+          fill="none"
+          stroke={colors.track}
+          strokeWidth={STROKE}
+          strokeLinecap="round"
+        />
         <Path d={TICKS} stroke={colors.faint} strokeOpacity={0.7} strokeLinecap="round" />
-        <AnimatedPath
-          {...stroke}
-          stroke={colors.violet}
-          strokeDasharray={[ARC.length, 2 * ARC.length]}
-          animatedProps={filled}
-        />
+        <Circle cx={ARC.reach} cy={ARC.centre} r={STROKE / 2} fill={colors.violet} />
       </Svg>
-      <Animated.View
-        style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: colors.fill }, thumb]}
-      />
-      <GestureDetector gesture={gesture}>
+      <View style={styles.upperHalf}>
+        <Animated.View style={[styles.wheel, turn]}>
+          <Svg width={ARC.width} height={ARC.width}>
+            <Path d={LOWER_HALF} fill="none" stroke={colors.violet} strokeWidth={STROKE} />
+          </Svg>
+        </Animated.View>
+      </View>
+      <Animated.View style={[styles.arm, turn]}>
         <View
-          testID="dial-arc"
-          collapsable={false}
-          style={[StyleSheet.absoluteFill, styles.ring]}
+          style={[styles.thumb, { backgroundColor: colors.onFill, borderColor: colors.fill }]}
         />
-      </GestureDetector>
+      </Animated.View>
+      <DialTouchArea gesture={gesture} />
     </View>
   );
 }
@@ -69,15 +60,19 @@ function DialArc() {
 export default memo(DialArc);
 
 const styles = StyleSheet.create({
+  upperHalf: { position: 'absolute', width: ARC.width, height: ARC.centre, overflow: 'hidden' },
+  wheel: { width: ARC.width, height: ARC.width },
+  arm: {
+    position: 'absolute',
+    top: ARC.centre - THUMB / 2,
+    width: ARC.width,
+    paddingLeft: ARC.reach - THUMB / 2,
+  },
   thumb: {
     ...SHADOW.floating,
-    position: 'absolute',
-    left: -THUMB / 2,
-    top: -THUMB / 2,
     width: THUMB,
     height: THUMB,
     borderRadius: RADIUS.round,
     borderWidth: 4,
   },
-  ring: Platform.select({ web: { clipPath: `path("${RING}")`, cursor: 'grab' }, default: {} }),
 });

@@ -13,8 +13,9 @@ import { SPACE, TOUCH_SIZE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { resetDial, setDialMode, usePlanStore } from '../../../store/planStore';
 import { ARC } from '../services/arc';
-import { MODE_WORDS } from '../services/dialModes';
+
 import { applyPreview, stepDial, valueAfter } from '../services/dialMoves';
+import { MODE_WORDS } from '../services/dialWords';
 import Dial from './Dial';
 
 const MODE_OPTIONS = DIAL_MODES.map((value) => ({ value, label: MODE_WORDS[value].label }));

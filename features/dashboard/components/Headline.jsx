@@ -1,48 +1,42 @@
-// The date, the age and the countdown. Its height never changes, so the dial stays under the finger.
+// The date, the age and the countdown.
 import { StyleSheet, View } from 'react-native';
-import { calendarDifference } from '../../../engine/calendar';
 import Figure from '../../../shared/components/Figure';
+import FixedBlock from '../../../shared/components/FixedBlock';
+import LiveFigure from '../../../shared/components/LiveFigure';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
-import { ageAt, countdownText, resultTitle, spoken } from '../../../shared/utils/timeFormat';
+import { spoken } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
-
-function detailsOf(projection) {
-  const { fiMonthIndex, fiDate, today } = projection;
-  if (fiDate === null) return ['Not on this plan', 'try the dial'];
-  const left = countdownText(calendarDifference(today, fiDate));
-  return [
-    `Age ${ageAt(projection, fiMonthIndex)}`,
-    fiMonthIndex > 0 ? `in ${left}` : `${left} to go`,
-  ];
-}
+import { selectSettled } from '../../../store/selectors';
+import { outlookWords } from '../services/outlookWords';
 
 export default function Headline({ select }) {
-  const { pageWidth, isCramped } = useLook();
-  const projection = usePlanStore(select);
-  const title = resultTitle(projection);
-  const [age, countdown] = detailsOf(projection);
-  const share = (part) => pageWidth * (isCramped ? 1 : part);
+  const { pageWidth, isCramped, lineOf } = useLook();
+  const { title, age, countdown } = usePlanStore((state) => outlookWords(state, selectSettled));
+  const live = (name, share) => ({
+    store: usePlanStore,
+    text: (state) => outlookWords(state, select)[name],
+    width: pageWidth * (isCramped ? 1 : share),
+  });
 
   return (
-    <View accessible role="status" aria-label={spoken(`${title}. ${age}, ${countdown}`)}>
-      <Figure testID="fi-date" variant="hero" width={pageWidth} center>
-        {title}
-      </Figure>
+    <FixedBlock
+      height={lineOf('hero') + lineOf('body') * (isCramped ? 2 : 1)}
+      accessible
+      role="status"
+      aria-label={spoken(`${title}. ${age}, ${countdown}`)}
+    >
+      <LiveFigure testID="fi-date" variant="hero" center {...live('title', 1)} />
       <View style={[styles.below, !isCramped && styles.row]}>
-        <Figure testID="fi-age" tone="accent" width={share(0.42)}>
-          {age}
-        </Figure>
+        <LiveFigure testID="fi-age" tone="accent" {...live('age', 0.42)} />
         {!isCramped && (
           <Figure variant="body" tone="muted">
             ·
           </Figure>
         )}
-        <Figure testID="countdown" variant="body" tone="muted" width={share(0.58)}>
-          {countdown}
-        </Figure>
+        <LiveFigure testID="countdown" variant="body" tone="muted" {...live('countdown', 0.58)} />
       </View>
-    </View>
+    </FixedBlock>
   );
 }
 

@@ -7,6 +7,7 @@ import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import { SPACE } from '../../../shared/constants/theme';
 import { SHORT_DISCLAIMER } from '../../../shared/constants/wording';
+import { useFirstFrameDone } from '../../../shared/hooks/useFirstFrameDone';
 import { useLook } from '../../../shared/hooks/useLook';
 import GoalAgeCard from './GoalAgeCard';
 import MoversCard from './MoversCard';
@@ -17,6 +18,7 @@ const BREAKDOWN = "Year by year, and how it's worked out";
 function Insights({ onTry }) {
   const navigation = useNavigation();
   const { colors } = useLook();
+  if (!useFirstFrameDone()) return null;
 
   return (
     <>

@@ -56,7 +56,7 @@ export default function PlanChart({ select }) {
     >
       <View aria-hidden>
         <SavedPlanChart frame={frame} projection={saved} />
-        <LiveLine frame={frame} saved={saved} select={select} />
+        <LiveLine frame={frame} saved={saved} settled={settled} select={select} />
         <ChartProbe frame={frame} select={select} />
       </View>
     </View>

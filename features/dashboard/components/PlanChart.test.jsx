@@ -12,6 +12,8 @@ const savedLine = () =>
       .UNSAFE_getAllByType(Path)
       .find(({ props }) => props.strokeWidth === 1.5).props.d,
   );
+const markers = () =>
+  ['crossing', 'edge'].filter((name) => drawn(`live-${name}`).props.d !== 'M0,0');
 const liveLine = () => numbersIn(drawn('live-line').props.d);
 
 test.each([
@@ -44,7 +46,7 @@ test.each([
     liveLine().forEach((number, index) =>
       expect(Math.abs(number - saved[index])).toBeLessThan(0.1),
     );
-    expect(drawn(`crossing-${crossing}`)).toBeTruthy();
+    expect(markers()).toEqual(crossing === 'within' ? ['crossing'] : []);
     expect(screen.getByTestId('chart')).toHaveAccessibleName(summary);
   },
 );
@@ -58,7 +60,7 @@ test('the crossing is marked in the month of the headline', async () => {
   await user.launch(makeSaved());
   const line = liveLine();
   const yearWidth = (line.at(-2) - line[0]) / (line.length / 2 - 1);
-  const [x] = numbersIn(drawn('crossing-within').props.d);
+  const [x] = numbersIn(drawn('live-crossing').props.d);
   expect(((x - line[0]) / yearWidth) * 12).toBeCloseTo(254, 0);
 });
 
@@ -68,10 +70,10 @@ test('the axes hold still under the finger, with an edge marker, and refit on re
   const before = savedLine();
   const lift = await user.holdDial(7 / 12, 3 / 12);
   expect(savedLine()).toEqual(before);
-  expect(drawn('crossing-right')).toBeTruthy();
+  expect(markers()).toEqual(['edge']);
   await lift();
   expect(savedLine()).not.toEqual(before);
-  expect(drawn('crossing-within')).toBeTruthy();
+  expect(markers()).toEqual(['crossing']);
 });
 
 test('a touch reads out the year, age and balance, for a while', async () => {

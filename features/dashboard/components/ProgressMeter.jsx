@@ -2,17 +2,23 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { useShallow } from 'zustand/react/shallow';
+
 import { shownProgress } from '../../../engine/projection';
-import AppText from '../../../shared/components/AppText';
+
 import Figure from '../../../shared/components/Figure';
+import FixedBlock from '../../../shared/components/FixedBlock';
+import LiveFigure from '../../../shared/components/LiveFigure';
 import { RADIUS, SPACE, SPRING, TYPE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { usePlanStore } from '../../../store/planStore';
 import { useFormat, useSavedProjection } from '../../../store/selectors';
 
-function Bar({ percent }) {
+const BAR_HEIGHT = 8;
+const BAR_GAP = 6;
+
+function Bar({ select }) {
+  const percent = usePlanStore((state) => shownProgress(select(state)));
   const { colors } = useLook();
   const filled = useSharedValue(percent);
   useEffect(() => {
@@ -29,11 +35,8 @@ function Bar({ percent }) {
 
 export default function ProgressMeter({ select }) {
   const format = useFormat();
-  const { cardWidth, textScale } = useLook();
+  const { cardWidth, textScale, lineOf } = useLook();
   const saved = useSavedProjection();
-  const [fiNumber, percent] = usePlanStore(
-    useShallow((state) => [select(state).fiNumber, shownProgress(select(state))]),
-  );
   const total = format.money(saved.total);
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
@@ -45,9 +48,13 @@ export default function ProgressMeter({ select }) {
       <Figure variant="small" tone="muted" width={cardWidth * 0.08}>
         of
       </Figure>
-      <Figure testID="target" variant="label" width={width}>
-        {format.wholeMoney(fiNumber)}
-      </Figure>
+      <LiveFigure
+        testID="target"
+        variant="label"
+        width={width}
+        store={usePlanStore}
+        text={(state) => format.wholeMoney(select(state).fiNumber)}
+      />
       <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
         target
       </Figure>
@@ -55,25 +62,30 @@ export default function ProgressMeter({ select }) {
   );
 
   return (
-    <View accessible>
+    <FixedBlock accessible height={lineOf('label') * (isStacked ? 2 : 1) + BAR_GAP + BAR_HEIGHT}>
       <View style={styles.words}>
         <Figure testID="total" variant="label" width={width}>
           {total}
         </Figure>
         {!isStacked && target}
-        <AppText testID="progress" variant="label" tone="good" style={styles.percent}>
-          {format.percent(percent)}
-        </AppText>
+        <LiveFigure
+          testID="progress"
+          variant="label"
+          tone="good"
+          store={usePlanStore}
+          text={(state) => `${shownProgress(select(state))}%`}
+          style={styles.percent}
+        />
       </View>
       {isStacked && target}
-      <Bar percent={percent} />
-    </View>
+      <Bar select={select} />
+    </FixedBlock>
   );
 }
 
 const styles = StyleSheet.create({
   words: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  percent: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
-  track: { height: 8, marginTop: SPACE.sm - 2, borderRadius: RADIUS.round, overflow: 'hidden' },
+  percent: { marginLeft: 'auto' },
+  track: { height: BAR_HEIGHT, marginTop: BAR_GAP, borderRadius: RADIUS.round, overflow: 'hidden' },
   fill: { flex: 1, borderRadius: RADIUS.round },
 });

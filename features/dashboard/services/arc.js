@@ -9,7 +9,6 @@ export const ARC = {
   centre: RADIUS + REACH,
   width: 2 * (RADIUS + REACH),
   height: RADIUS + 2 * REACH,
-  length: Math.PI * RADIUS,
 };
 
 export function pointAt(fraction, radius) {
@@ -45,3 +44,12 @@ export function turnTo(turn, x, y) {
   const shortest = change - 2 * Math.round(change / 2);
   return Math.abs(shortest) > 0.7 ? turn : turn + shortest;
 }
+
+/** A point of the arc, as an SVG path writes it. */
+export function pathPoint(fraction, radius) {
+  const { x, y } = pointAt(fraction, radius);
+  return `${x.toFixed(1)},${y.toFixed(1)}`;
+}
+
+export const arcTo = (fraction, radius, sweep) =>
+  `A${radius},${radius} 0 0 ${sweep} ${pathPoint(fraction, radius)}`;

@@ -1,4 +1,5 @@
 // The chart's axes, and where a projection falls on them.
+import { balanceAfter } from '../../../engine/model';
 import { balanceAt, horizonOf, yearlyMonths } from '../../../engine/projection';
 
 export const AXIS_FONT_SIZE = 11;
@@ -50,12 +51,14 @@ export function placeAxes(axes, { width, height, labelWidth }) {
 }
 
 /** Yearly points as far as the axes go. A line that leaves through the top ends there. */
-export function pointsWithin({ lastMonth, top }, projection) {
+export function pointsWithin({ lastMonth, top }, { total, growth, monthlySaving, lastMonthIndex }) {
   const points = [];
-  for (const month of yearlyMonths(Math.min(lastMonth, projection.lastMonthIndex))) {
-    const balance = balanceAt(projection, month);
+  for (const month of yearlyMonths(Math.min(lastMonth, lastMonthIndex))) {
+    const last = points.at(-1);
+    const balance = last
+      ? balanceAfter(month - last.month, last.balance, growth, monthlySaving)
+      : Math.min(total, top);
     if (balance > top) {
-      const last = points.at(-1);
       const share = (top - last.balance) / (balance - last.balance);
       if (share > 0)
         points.push({ month: last.month + (month - last.month) * share, balance: top });
@@ -64,17 +67,6 @@ export function pointsWithin({ lastMonth, top }, projection) {
     points.push({ month, balance });
   }
   return points;
-}
-
-/** Where the crossing is marked, or null if there is none. One past the axes is pinned to an edge. */
-export function crossingOn(frame, { fiMonthIndex, fiNumber, total }) {
-  if (fiMonthIndex === null) return null;
-  const amount = Math.max(fiNumber, total);
-  return {
-    x: frame.xOf(Math.min(fiMonthIndex, frame.lastMonth)),
-    y: frame.yOf(Math.min(amount, frame.top)),
-    beyond: (fiMonthIndex > frame.lastMonth && 'right') || (amount > frame.top && 'top') || null,
-  };
 }
 
 /** Years between labels, so that they never touch. */

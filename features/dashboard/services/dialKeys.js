@@ -1,4 +1,6 @@
-// The keys of a slider on the web, as a number of steps.
+// The dial's keys on the web, each as a number of steps.
+import { stepDial } from './dialMoves';
+
 const STEPS = {
   ArrowRight: 1,
   ArrowUp: 1,
@@ -10,8 +12,8 @@ const STEPS = {
   Home: -Infinity,
 };
 
-export const onSliderKey = (move) => (event) => {
+export function onDialKey(event) {
   if (!(event.key in STEPS)) return;
   event.preventDefault();
-  move(STEPS[event.key]);
-};
+  stepDial(STEPS[event.key]);
+}
