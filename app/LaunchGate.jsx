@@ -3,17 +3,23 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
-import SetupScreen from '../features/onboarding/screens/SetupScreen';
-import WelcomeScreen from '../features/onboarding/screens/WelcomeScreen';
-
 import { useLook } from '../shared/hooks/useLook';
 import { deleteSnapshots } from '../shared/services/snapshotFiles';
 import { isSetUp } from '../store/createPlanStore';
 import { load, usePlanStore } from '../store/planStore';
-import AppDrawer from './AppDrawer';
+
 import { loadFonts } from './loadFonts';
-import UnreadableScreen from './UnreadableScreen';
+
 import { useFreshToday } from './useFreshToday';
+
+// A launch needs one of these, so each is loaded when it is called for.
+const STAGES = {
+  welcome: () => require('../features/onboarding/screens/WelcomeScreen'),
+  setup: () => require('../features/onboarding/screens/SetupScreen'),
+  main: () => require('./AppDrawer'),
+  unreadable: () => require('./UnreadableScreen'),
+  newer: () => require('./NewerDataScreen'),
+};
 
 function selectStage({ status, plan }) {
   if (status !== 'ready') return status;
@@ -46,8 +52,6 @@ export default function LaunchGate() {
   }, [isWaiting]);
 
   if (isWaiting) return null;
-  if (stage === 'welcome') return <WelcomeScreen />;
-  if (stage === 'setup') return <SetupScreen />;
-  if (stage === 'main') return <AppDrawer firstRoute={firstRoute} />;
-  return <UnreadableScreen isNewer={stage === 'newer'} />;
+  const Stage = STAGES[stage]().default;
+  return <Stage firstRoute={firstRoute} />;
 }

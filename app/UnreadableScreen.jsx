@@ -1,5 +1,5 @@
 // Saved data that cannot be opened. It stays untouched unless the user confirms Reset.
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
@@ -14,18 +14,8 @@ async function tryAgain() {
   if (usePlanStore.getState().status === 'unreadable') tellProblem('That did not work either');
 }
 
-export default function UnreadableScreen({ isNewer }) {
+export default function UnreadableScreen() {
   const [isAsking, setAsking] = useState(false);
-
-  if (isNewer) {
-    return (
-      <ProblemPage
-        icon={CircleArrowUp}
-        title="A newer app is needed"
-        text="Your data was saved by a newer version of Fire Calculator. Update the app to open it. Nothing has been changed."
-      />
-    );
-  }
 
   return (
     <ProblemPage

@@ -5,15 +5,6 @@ import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
-import AccountEditScreen from '../features/accounts/screens/AccountEditScreen';
-import AccountsScreen from '../features/accounts/screens/AccountsScreen';
-import BalancesScreen from '../features/accounts/screens/BalancesScreen';
-import AssumptionsScreen from '../features/assumptions/screens/AssumptionsScreen';
-import BreakdownScreen from '../features/dashboard/screens/BreakdownScreen';
-import DashboardScreen from '../features/dashboard/screens/DashboardScreen';
-import MilestonesScreen from '../features/milestones/screens/MilestonesScreen';
-import ProfileScreen from '../features/profile/screens/ProfileScreen';
-import SettingsScreen from '../features/settings/screens/SettingsScreen';
 
 /**
  * `screen` is a function, so that a screen's code first runs when it is opened. A route that `stays`
@@ -21,15 +12,49 @@ import SettingsScreen from '../features/settings/screens/SettingsScreen';
  * `isInner` routes have a Back button, and neither the menu nor the bottom bar.
  */
 export const ROUTES = {
-  Dashboard: { screen: () => DashboardScreen, icon: LayoutDashboard, isTab: true, stays: true },
-  Accounts: { screen: () => AccountsScreen, icon: Wallet, isTab: true, stays: true },
-  Assumptions: { screen: () => AssumptionsScreen, icon: SlidersHorizontal, isTab: true },
-  Milestones: { screen: () => MilestonesScreen, icon: Flag, isTab: true },
-  Profile: { screen: () => ProfileScreen, icon: UserRound, isInner: true },
-  Settings: { screen: () => SettingsScreen, icon: Settings },
-  AccountEdit: { screen: () => AccountEditScreen, isInner: true },
-  Balances: { screen: () => BalancesScreen, isInner: true },
-  Breakdown: { screen: () => BreakdownScreen, isInner: true },
+  Dashboard: {
+    screen: () => require('../features/dashboard/screens/DashboardScreen').default,
+    icon: LayoutDashboard,
+    isTab: true,
+    stays: true,
+  },
+  Accounts: {
+    screen: () => require('../features/accounts/screens/AccountsScreen').default,
+    icon: Wallet,
+    isTab: true,
+    stays: true,
+  },
+  Assumptions: {
+    screen: () => require('../features/assumptions/screens/AssumptionsScreen').default,
+    icon: SlidersHorizontal,
+    isTab: true,
+  },
+  Milestones: {
+    screen: () => require('../features/milestones/screens/MilestonesScreen').default,
+    icon: Flag,
+    isTab: true,
+  },
+  Profile: {
+    screen: () => require('../features/profile/screens/ProfileScreen').default,
+    icon: UserRound,
+    isInner: true,
+  },
+  Settings: {
+    screen: () => require('../features/settings/screens/SettingsScreen').default,
+    icon: Settings,
+  },
+  AccountEdit: {
+    screen: () => require('../features/accounts/screens/AccountEditScreen').default,
+    isInner: true,
+  },
+  Balances: {
+    screen: () => require('../features/accounts/screens/BalancesScreen').default,
+    isInner: true,
+  },
+  Breakdown: {
+    screen: () => require('../features/dashboard/screens/BreakdownScreen').default,
+    isInner: true,
+  },
 };
 
 export const routesWith = (field) => Object.entries(ROUTES).filter(([, route]) => route[field]);

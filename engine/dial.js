@@ -54,11 +54,11 @@ export function applyDial({ profile, assumptions }, { mode, value }) {
 
 /**
  * How the date moves from one projection to another.
- * @returns {{ kind: 'earlier' | 'later' | 'same' | 'gained' | 'lost' | 'never', months?: number }}
+ * @returns {{ kind: 'earlier' | 'later' | 'same' | 'kept' | 'gained' | 'lost' | 'never', months?: number }}
  */
 export function shiftBetween({ fiMonthIndex: from }, { fiMonthIndex: to }) {
   if (from === null) return { kind: to === null ? 'never' : 'gained' };
   if (to === null) return { kind: 'lost' };
-  if (to === from) return { kind: 'same' };
+  if (to === from) return { kind: to === 0 ? 'kept' : 'same' };
   return { kind: to < from ? 'earlier' : 'later', months: Math.abs(to - from) };
 }

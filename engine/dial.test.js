@@ -58,6 +58,7 @@ test.each([
   [254, 246, { kind: 'earlier', months: 8 }],
   [0, 3, { kind: 'later', months: 3 }],
   [5, 5, { kind: 'same' }],
+  [0, 0, { kind: 'kept' }],
   [null, 5, { kind: 'gained' }],
   [5, null, { kind: 'lost' }],
   [null, null, { kind: 'never' }],

@@ -1,6 +1,6 @@
 // Text in one of the theme's type variants. `tone` names a theme colour.
 import { StyleSheet, Text } from 'react-native';
-import { TYPE } from '../constants/theme';
+import { SPACE, TYPE } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
 import { fontStyle } from '../services/typography';
 import { sizeToFit } from '../utils/textWidth';
@@ -22,7 +22,9 @@ export default function AppText({
   const isEnlarged = scale > 1 && typeof props.children === 'string';
   const fontSize =
     maxSize ??
-    (isEnlarged ? Math.max(size, sizeToFit(props.children, /[ \n]/, cardWidth)) : Infinity);
+    (isEnlarged
+      ? Math.max(size, sizeToFit(props.children, /[ \n]/, cardWidth - SPACE.lg))
+      : Infinity);
   const mustShrink = fontSize < size * scale;
 
   return (

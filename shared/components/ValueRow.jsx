@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   line: { flex: 1 },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 0 },
 });

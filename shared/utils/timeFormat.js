@@ -51,6 +51,7 @@ const SHIFTS = {
   earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },
   later: { tone: 'bad', write: (months) => `+${spanText(months)}` },
   same: { tone: 'muted', write: () => 'no change' },
+  kept: { tone: 'muted', write: () => 'still reached' },
   gained: { tone: 'good', write: () => 'now reached' },
   lost: { tone: 'bad', write: () => 'no longer reached by 100' },
   never: { tone: 'muted', write: () => 'still out of reach' },

@@ -21,9 +21,7 @@ function outcomeOf(saved, projection) {
   const shift = shiftBetween(saved, projection);
   if (shift.kind === 'gained')
     return { text: `reached ${shortMonth(projection.fiDate)}`, tone: 'good' };
-  return projection.fiMonthIndex === 0 && shift.kind === 'same'
-    ? { text: 'still reached', tone: 'muted' }
-    : describeShift(shift);
+  return describeShift(shift);
 }
 
 export default function MoversCard({ onTry }) {
