@@ -26,6 +26,8 @@ export default function AppText({
       ? Math.max(size, sizeToFit(props.children, /[ \n]/, cardWidth - SPACE.lg))
       : Infinity);
   const mustShrink = fontSize < size * scale;
+  // A fitted figure keeps its line's height, so that nothing around it moves.
+  const lineScale = maxSize === undefined ? fontSize / size : scale;
 
   return (
     <Text
@@ -35,7 +37,7 @@ export default function AppText({
         variants[variant],
         center && styles.center,
         { color: colors[tone] },
-        mustShrink && { fontSize, lineHeight: Math.round(line * scale) },
+        mustShrink && { fontSize, lineHeight: Math.round(line * lineScale) },
         style,
       ]}
       {...props}

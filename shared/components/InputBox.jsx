@@ -38,7 +38,7 @@ export default function InputBox({
 
   const Box = compact ? FixedBlock : View;
   const compactSize = compact && {
-    width: Math.min(cardWidth, Math.max(3.5, Math.ceil(ems)) * size + BOX_PADDING),
+    width: Math.min(cardWidth, Math.max(4, Math.ceil(ems - 0.1)) * size + BOX_PADDING),
     height: Math.max(TOUCH_SIZE, lineOf('body') + SPACE.md) + 4,
   };
 

@@ -11,9 +11,9 @@ export default function NoteCard({ icon, tone, title, text, action, children }) 
   const { isCramped } = useLook();
   const button = action && { ...action, label: `${title}. ${text} ${action.label}` };
   return (
-    <Card style={styles.card} {...button}>
+    <Card style={[styles.card, !isCramped && styles.row]} {...button}>
       {!isCramped && <IconDisc icon={icon} tone={tone} />}
-      <View style={styles.words}>
+      <View style={[styles.words, !isCramped && styles.beside]}>
         <AppText variant="label">{title}</AppText>
         <AppText variant="small" tone="muted">
           {text}
@@ -30,6 +30,8 @@ export default function NoteCard({ icon, tone, title, text, action, children }) 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
-  words: { flex: 1, gap: 2 },
+  card: { gap: SPACE.md - SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  words: { gap: 2 },
+  beside: { flex: 1 },
 });

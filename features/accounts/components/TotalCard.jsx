@@ -2,8 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { totalsByType } from '../../../engine/finances';
 import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import Figure from '../../../shared/components/Figure';
+import HeroCard from '../../../shared/components/HeroCard';
 import { RADIUS, SPACE, SPLIT_COLORS } from '../../../shared/constants/theme';
 import { resultPhrase } from '../../../shared/utils/timeFormat';
 import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
@@ -19,16 +18,12 @@ export default function TotalCard() {
   }));
 
   return (
-    <Card tinted>
-      <AppText variant="caption" tone="muted" center>
-        Combined total
-      </AppText>
-      <Figure testID="accounts-total" variant="hero" center>
-        {format.money(projection.total)}
-      </Figure>
-      <AppText variant="small" tone="muted" center>
-        {`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection)}`}
-      </AppText>
+    <HeroCard
+      testID="accounts-total"
+      name="Combined total"
+      figure={format.money(projection.total)}
+      text={`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection)}`}
+    >
       {parts.length > 0 && (
         <>
           <View style={styles.bar}>
@@ -48,7 +43,7 @@ export default function TotalCard() {
           </View>
         </>
       )}
-    </Card>
+    </HeroCard>
   );
 }
 

@@ -1,8 +1,6 @@
 // The target, which is known before there is any account.
 import { leversOf } from '../../../engine/model';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import Figure from '../../../shared/components/Figure';
+import HeroCard from '../../../shared/components/HeroCard';
 import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
 
 export default function TargetCard() {
@@ -11,16 +9,11 @@ export default function TargetCard() {
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
 
   return (
-    <Card tinted>
-      <AppText variant="caption" tone="muted" center>
-        Your target
-      </AppText>
-      <Figure testID="target" variant="hero" center>
-        {format.wholeMoney(useSavedProjection().fiNumber)}
-      </Figure>
-      <AppText variant="small" tone="muted" center>
-        {`Drawing ${rate} of it each year pays for your spending of ${format.money(leversOf(plan).spending)}.`}
-      </AppText>
-    </Card>
+    <HeroCard
+      testID="target"
+      name="Your target"
+      figure={format.wholeMoney(useSavedProjection().fiNumber)}
+      text={`Drawing ${rate} of it each year pays for your spending of ${format.money(leversOf(plan).spending)}.`}
+    />
   );
 }
