@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import LookProvider from '../shared/components/LookProvider';
 import MessageHost from '../shared/components/MessageHost';
+import TapShield from '../shared/components/TapShield';
 import FaultBoundary from './FaultBoundary';
 import LaunchGate from './LaunchGate';
 
@@ -16,6 +17,7 @@ export default function App() {
           <FaultBoundary>
             <LaunchGate />
           </FaultBoundary>
+          <TapShield />
           <MessageHost />
         </LookProvider>
       </SafeAreaProvider>

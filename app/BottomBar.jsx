@@ -9,7 +9,6 @@ import { useLook } from '../shared/hooks/useLook';
 import { useBarLift } from '../shared/hooks/useScrollProps';
 import { routesWith } from './routes';
 
-const MAX_WIDTH = 440;
 // VoiceOver has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
@@ -29,11 +28,8 @@ function BottomBar({ current }) {
 
   const pill = { backgroundColor: colors.card, borderColor: colors.border };
   return (
-    <View
-      role="navigation"
-      aria-label="Tabs"
-      style={[styles.dock, { bottom, width: Math.min(pageWidth, MAX_WIDTH) }]}
-    >
+    <View role="navigation" aria-label="Tabs" style={[styles.dock, { bottom, width: pageWidth }]}>
+      <View style={[styles.curtain, { bottom: -bottom, backgroundColor: colors.page }]} />
       <View role="tablist" style={[styles.pill, pill]}>
         {routesWith('isTab').map(([name, { icon: Icon }]) => {
           const isCurrent = name === current;
@@ -63,6 +59,8 @@ export default memo(BottomBar);
 
 const styles = StyleSheet.create({
   dock: { position: 'absolute', alignSelf: 'center' },
+  // Hides what scrolls past below the pill.
+  curtain: { position: 'absolute', top: BOTTOM_BAR_HEIGHT / 2, left: 0, right: 0 },
   pill: {
     ...SHADOW.floating,
     flexDirection: 'row',

@@ -54,6 +54,21 @@ test('a touch on the chart reads it out', async ({ user, page }) => {
   await user.reads('chart-reading', 'Jan 2037 · age 40 · $438,035');
 });
 
+test('the second half of a double tap does not press the next screen', async ({ user, page }) => {
+  await user.launch();
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60000);
+  const { x, y } = await (await user.control('Start')).boundingBox();
+  await page.touchscreen.tap(x + 100, y + 20);
+  await user.sees('About you');
+  await page.touchscreen.tap(x + 100, y + 20);
+  await page.clock.resume();
+  await page.waitForTimeout(500);
+  await user.lacks('Not saved');
+  await page.touchscreen.tap(x + 100, y + 20);
+  await user.sees('Not saved');
+});
+
 test('export downloads a PNG of the whole card', async ({ user, page }) => {
   await user.launch(makeSaved());
   await user.open('Settings');
@@ -70,7 +85,9 @@ test.describe('on a short phone', () => {
   test('the date stays in view while dragging', async ({ user, page }) => {
     await user.launch(makeSaved());
     await user.holdDial(0, 0.1);
-    await expect(page.getByRole('heading', { name: 'June 2045' })).toBeInViewport(WHOLLY);
+    await user.reads('fi-date', 'June 2045');
+    await expect(page.getByTestId('fi-date')).toBeInViewport(WHOLLY);
+    await user.sees('Preview, not applied');
   });
 
   test('a row, and the surplus on Accounts, scroll to the dial', async ({ user, page }) => {

@@ -1,5 +1,5 @@
 // Every screen and sheet: accessible in both themes, and whole on the smallest phone with large text.
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { EXTREME, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';

@@ -1,19 +1,20 @@
 // The header of a form. Going back asks first if there are typed changes.
-import { useNavigation } from '@react-navigation/native';
+
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { useState } from 'react';
 
+import { useLeave } from '../hooks/useLeave';
 import { useSystemBack } from '../hooks/useSystemBack';
 import ConfirmSheet from './ConfirmSheet';
 import PageHeader from './PageHeader';
 
 export default function EditHeader({ hasEdits, ...props }) {
-  const navigation = useNavigation();
+  const leave = useLeave();
   const [isAsking, setAsking] = useState(false);
 
   function onBack() {
     if (hasEdits()) setAsking(true);
-    else navigation.goBack();
+    else leave();
   }
   useSystemBack({ onBack, hasEdits });
 
@@ -27,7 +28,7 @@ export default function EditHeader({ hasEdits, ...props }) {
           text="What you typed here has not been saved."
           cancelLabel="Keep editing"
           confirmLabel="Discard"
-          onConfirm={() => navigation.goBack()}
+          onConfirm={leave}
           onClose={() => setAsking(false)}
         />
       )}

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SHADOW, SPACE } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
@@ -15,7 +15,10 @@ function MessageCard({ message: { message, description, type } }) {
   const { top } = useSafeAreaInsets();
   const [Icon, color] = type === 'success' ? [CircleCheck, colors.good] : [CircleAlert, colors.bad];
   return (
-    <View style={[styles.column, { marginTop: top + SPACE.sm }]}>
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={[styles.column, { marginTop: top + SPACE.sm }]}
+    >
       <View
         role="alert"
         style={[styles.card, { backgroundColor: colors.card, borderColor: color }]}
@@ -30,16 +33,16 @@ function MessageCard({ message: { message, description, type } }) {
           )}
         </View>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
-// Touches pass through, so that a message never blocks the header's buttons.
+// Touches pass through, so that a message never blocks the header's buttons. The library's own
+// animation is off: a message that arrives while the last one is leaving would leave with it.
 export default function MessageHost() {
-  const isStill = useReducedMotion();
   return (
     <View style={styles.host}>
-      <FlashMessage position="top" animated={!isStill} MessageComponent={MessageCard} />
+      <FlashMessage position="top" animated={false} MessageComponent={MessageCard} />
     </View>
   );
 }

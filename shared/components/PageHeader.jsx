@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_SIZE } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
 import { PAGE_COLUMN } from '../hooks/useScrollProps';
+import AppText from './AppText';
 import Figure from './Figure';
 import IconButton from './IconButton';
 
@@ -17,20 +18,27 @@ const MenuButton = memo(function MenuButton() {
 });
 
 /** `action` is IconButton props. */
-export default function PageHeader({ title, onBack, action }) {
+export default function PageHeader({ title, note, testID, onBack, action }) {
   const { pageWidth } = useLook();
   return (
     <View style={styles.header}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
-      <Figure
-        variant="title"
-        role="heading"
-        width={pageWidth - 2 * TOUCH_SIZE}
-        center
-        style={styles.title}
-      >
-        {title}
-      </Figure>
+      <View style={styles.middle}>
+        <Figure
+          testID={testID}
+          variant="title"
+          role="heading"
+          width={pageWidth - 2 * TOUCH_SIZE}
+          center
+        >
+          {title}
+        </Figure>
+        {note && (
+          <AppText variant="tab" tone="accent" center style={styles.note}>
+            {note}
+          </AppText>
+        )}
+      </View>
       {action ? <IconButton {...action} /> : <View style={styles.blank} />}
     </View>
   );
@@ -38,6 +46,7 @@ export default function PageHeader({ title, onBack, action }) {
 
 const styles = StyleSheet.create({
   header: { ...PAGE_COLUMN, flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm },
-  title: { flex: 1 },
+  middle: { flex: 1 },
+  note: { position: 'absolute', top: '100%', left: 0, right: 0, marginTop: -2 },
   blank: { width: TOUCH_SIZE },
 });

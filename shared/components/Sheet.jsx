@@ -5,6 +5,7 @@ import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, SPRING } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
+import { shieldTaps } from '../services/tapShield';
 
 const RISE = 120;
 
@@ -15,6 +16,7 @@ export default function Sheet({ label, onClose, children }) {
   useEffect(() => {
     Keyboard.dismiss();
     translateY.set(withSpring(0, { ...SPRING, overshootClamping: true }));
+    return shieldTaps;
   }, [translateY]);
 
   return (

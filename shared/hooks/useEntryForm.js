@@ -1,7 +1,8 @@
 // react-hook-form over entry rules: fields hold text, and rules turn it into values.
 import { useCallback, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { tellProblem } from '../services/messages';
+import { dismissMessage, tellProblem } from '../services/messages';
+import { shieldTaps } from '../services/tapShield';
 
 /**
  * @param {Record<string, import('../utils/entryRules').EntryRule>} rules In the order of the fields.
@@ -46,7 +47,10 @@ export function useEntryForm(rules, saved) {
           if (isTaken.current) return;
           isTaken.current = true;
           isTaken.current = await save(values);
-          if (isTaken.current) onSaved?.();
+          if (!isTaken.current) return;
+          dismissMessage();
+          shieldTaps();
+          onSaved?.();
         },
         (errors) => {
           const [[name, { message }]] = Object.entries(errors);

@@ -1,6 +1,6 @@
 // Short messages at the top of the screen. flash-message tells screen readers nothing by itself.
 import { AccessibilityInfo } from 'react-native';
-import { showMessage } from 'react-native-flash-message';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 
 const teller = (type, duration) => (message, description) => {
   showMessage({ message, description, type, duration });
@@ -9,3 +9,6 @@ const teller = (type, duration) => (message, description) => {
 
 export const tellSuccess = teller('success', 1800);
 export const tellProblem = teller('danger', 5000);
+
+/** A problem that a save has since put right should not stay on screen. */
+export const dismissMessage = () => hideMessage();

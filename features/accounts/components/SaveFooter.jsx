@@ -31,7 +31,7 @@ export default function SaveFooter({ form, editFor, onSaved }) {
           width={pageWidth}
           center
         >
-          {`${isCramped ? 'Date' : 'Date once saved'}: ${resultTitle(draft)}${moved ? ` (${moved.text})` : ''}`}
+          {`${isCramped ? 'Date' : 'Your date with this'}: ${resultTitle(draft)}${moved ? ` (${moved.text})` : ''}`}
         </Figure>
       )}
       <ActionButton

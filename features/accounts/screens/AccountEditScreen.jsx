@@ -11,6 +11,7 @@ import FieldFrame from '../../../shared/components/FieldFrame';
 import FormScroll from '../../../shared/components/FormScroll';
 import Page from '../../../shared/components/Page';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import { useLeave } from '../../../shared/hooks/useLeave';
 import { amountRule, nameRule, textRule } from '../../../shared/utils/entryRules';
 import { putAccount } from '../../../store/edits';
 import { useFormat, usePlan } from '../../../store/selectors';
@@ -20,7 +21,7 @@ import { TYPE_LOOKS } from '../services/accountTypes';
 
 const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
 
-export default function AccountEditScreen({ navigation, route }) {
+export default function AccountEditScreen({ route }) {
   const { accounts } = usePlan();
   const format = useFormat();
   const isNew = route.params.id === null;
@@ -42,7 +43,7 @@ export default function AccountEditScreen({ navigation, route }) {
     [format],
   );
   const form = useEntryForm(rules, account);
-  const leave = () => navigation.goBack();
+  const leave = useLeave();
 
   return (
     <Page

@@ -35,6 +35,9 @@ test('a refused save shows each error, and focuses the first', async () => {
   expect(lastFocused()).toBe('Balance');
   await user.type('Monthly contribution', '5');
   user.lacks('Enter 0 or more');
+  await user.type('Balance', '40');
+  await user.tap('Save');
+  user.lacks('Not saved');
 });
 
 test('Next moves on, the last field has Done, and leaving a field shows how it was read', async () => {
@@ -70,6 +73,18 @@ test('a double tap on Save makes one account, and goes back once', async () => {
   await settle();
   expect(user.stored().accounts.map(({ type }) => type)).toEqual(['brokerage', 'hsa']);
   user.reads('accounts-total', '$100,010');
+});
+
+test('leaving during a slow save goes back one screen, and not two', async () => {
+  await open(/^Index funds,/);
+  await user.type('Balance', '123');
+  const release = device.storage.stall('setItem');
+  await user.tap('Save');
+  await user.tap('Back');
+  await user.tap('Discard');
+  release();
+  await settle();
+  user.reads('accounts-total', '$123');
 });
 
 test('a failed write keeps what was typed, and Save works again', async () => {

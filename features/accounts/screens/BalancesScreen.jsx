@@ -9,6 +9,7 @@ import Page from '../../../shared/components/Page';
 import { SPACE } from '../../../shared/constants/theme';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
 import { useFieldReveal } from '../../../shared/hooks/useFieldReveal';
+import { useLeave } from '../../../shared/hooks/useLeave';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
 import { amountRule, spendingRule } from '../../../shared/utils/entryRules';
 import { shortDay } from '../../../shared/utils/timeFormat';
@@ -20,8 +21,9 @@ import { TYPE_LOOKS } from '../services/accountTypes';
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
 const fieldName = (index) => `balance${index}`;
 
-export default function BalancesScreen({ navigation }) {
+export default function BalancesScreen() {
   const [{ accounts, profile, assumptions }] = useState(usePlan());
+  const leave = useLeave();
   const format = useFormat();
 
   const [rules, saved] = useMemo(() => {
@@ -49,7 +51,7 @@ export default function BalancesScreen({ navigation }) {
       : `Prices rise too. Your target uses retirement spending of ${format.money(assumptions.retirementSpending)}, set in Assumptions.`;
 
   return (
-    <Page footer={<SaveFooter form={form} editFor={editFor} onSaved={() => navigation.goBack()} />}>
+    <Page footer={<SaveFooter form={form} editFor={editFor} onSaved={leave} />}>
       <EditHeader title="Update balances" hasEdits={form.hasEdits} />
       <FlatList
         {...useScrollProps({ gap: SPACE.md })}

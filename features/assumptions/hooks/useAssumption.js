@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { useFormState } from 'react-hook-form';
 import { useTypedCommit } from '../../../shared/hooks/useTypedCommit';
-import { tellProblem } from '../../../shared/services/messages';
+import { dismissMessage, tellProblem } from '../../../shared/services/messages';
 import { setAssumptions } from '../../../store/edits';
 import { save } from '../../../store/planStore';
 import { setDragged } from './useDraft';
@@ -17,8 +17,11 @@ export function useAssumption(form, name, draft) {
   const [unsaved, setUnsaved] = useState(null);
 
   const store = useCallback(
-    async (stored) =>
-      setUnsaved((await save(setAssumptions({ [name]: stored }))) ? null : { stored }),
+    async (stored) => {
+      const isSaved = await save(setAssumptions({ [name]: stored }));
+      setUnsaved(isSaved ? null : { stored });
+      if (isSaved) dismissMessage();
+    },
     [name],
   );
 

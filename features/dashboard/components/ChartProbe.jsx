@@ -45,6 +45,9 @@ function Reading({ frame, select, x }) {
         ]}
       />
       <View style={[styles.dot, { left, top, backgroundColor: colors.accent }]} />
+      <View
+        style={[styles.cover, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.card }]}
+      />
       <View style={[styles.bubble, { top: frame.floor + SPACE.xs, backgroundColor: colors.text }]}>
         <Figure testID="chart-reading" variant="tag" tone="card" width={frame.width - 2 * SPACE.lg}>
           {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}`}
@@ -100,6 +103,7 @@ const styles = StyleSheet.create({
     margin: -DOT / 2,
     borderRadius: RADIUS.round,
   },
+  cover: { position: 'absolute', left: 2, right: 2, height: 18, borderRadius: RADIUS.round },
   bubble: {
     position: 'absolute',
     alignSelf: 'center',

@@ -7,8 +7,9 @@ import { selectLive } from '../../../store/selectors';
 import { outlookWords } from '../services/outlookWords';
 
 export default function DashboardHeader({ showsDate }) {
-  const title = usePlanStore((state) =>
-    showsDate ? outlookWords(state, selectLive).title : 'Dashboard',
-  );
-  return <PageHeader title={title} />;
+  const date = usePlanStore((state) => showsDate && outlookWords(state, selectLive).title);
+  // The cards below it describe the saved plan, so a preview says what it is.
+  const isPreview = usePlanStore((state) => showsDate && state.dial !== null);
+  if (!date) return <PageHeader title="Dashboard" />;
+  return <PageHeader testID="fi-date" title={date} note={isPreview && 'Preview, not applied'} />;
 }

@@ -18,7 +18,7 @@ import TryRow from './TryRow';
 const leverWords = (format) => ({
   extraMonthly: {
     short: 'Save extra each month',
-    spare: 'Extra saving could be',
+    spare: 'Extra saving needed',
     write: format.money,
     never: 'too soon for saving',
   },
@@ -36,9 +36,18 @@ const leverWords = (format) => ({
   },
 });
 
-/** A round age at least five years before the projected one; with none, the usual retirement age. */
-const suggestedAge = ({ fiAge }) =>
-  fiAge === null ? defaultAssumptions(null).coastAge : Math.floor(fiAge / 5 - 1) * 5;
+/** A round age five years or more before the projected one; with none, one that is some way off. */
+function suggestedAge({ fiAge, ageMonths }) {
+  if (fiAge !== null) return Math.floor(fiAge / 5 - 1) * 5;
+  return Math.max(defaultAssumptions(null).coastAge, Math.ceil(ageMonths / 60 + 1) * 5);
+}
+
+function leadOf({ fiMonthIndex }, hasSpare) {
+  if (fiMonthIndex === 0) return 'You are there already';
+  return hasSpare
+    ? 'You have room to spare. Any one of these still gets you there'
+    : 'Any one of these is enough';
+}
 
 export default function GoalAgeCard({ onTry }) {
   const format = useFormat();
@@ -57,13 +66,19 @@ export default function GoalAgeCard({ onTry }) {
     value: solved[mode] === null ? never : write(solved[mode]),
     tone: solved[mode] === null ? 'muted' : 'text',
   }));
+  // Any return keeps a target that is met today, so the solver's answer is only its lower limit.
+  if (saved.fiMonthIndex === 0)
+    Object.assign(rows.at(-1), { text: 'Growth needed', value: 'none' });
   useAnnouncement(
     chosen && `By ${age}. ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
   );
 
-  const lead = hasSpare
-    ? 'You have room to spare. Any one of these still gets you there'
-    : 'Any one of these is enough';
+  // The age holds once a row is tried, or applying it would move the suggestion on.
+  function tryRow(dial) {
+    setChosen(age);
+    onTry(dial);
+  }
+
   const { extraMonthlySaving } = plan.profile;
   const applied =
     extraMonthlySaving > 0
@@ -95,11 +110,11 @@ export default function GoalAgeCard({ onTry }) {
         </View>
       </Spread>
       <AppText variant="caption" tone="muted" style={styles.lead}>
-        {lead + applied}
+        {leadOf(saved, hasSpare) + applied}
       </AppText>
       <View role="status">
         {rows.map((row) => (
-          <TryRow key={row.dial.mode} {...row} onTry={onTry} />
+          <TryRow key={row.dial.mode} {...row} onTry={tryRow} />
         ))}
       </View>
     </Card>

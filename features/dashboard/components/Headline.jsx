@@ -10,7 +10,7 @@ import { usePlanStore } from '../../../store/planStore';
 import { selectSettled } from '../../../store/selectors';
 import { outlookWords } from '../services/outlookWords';
 
-export default function Headline({ select }) {
+export default function Headline({ select, isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
   const { title, age, countdown } = usePlanStore((state) => outlookWords(state, selectSettled));
   const live = (name, share) => ({
@@ -26,7 +26,12 @@ export default function Headline({ select }) {
       role="status"
       aria-label={spoken(`${title}. ${age}, ${countdown}`)}
     >
-      <LiveFigure testID="fi-date" variant="hero" center {...live('title', 1)} />
+      <LiveFigure
+        testID={isDateInHeader ? undefined : 'fi-date'}
+        variant="hero"
+        center
+        {...live('title', 1)}
+      />
       <View style={[styles.below, !isCramped && styles.row]}>
         <LiveFigure testID="fi-age" tone="accent" {...live('age', 0.42)} />
         {!isCramped && (

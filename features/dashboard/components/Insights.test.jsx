@@ -43,9 +43,17 @@ test('with nothing saved, a lever that cannot do it says so, and one beyond the 
   expect(screen.queryByLabelText(/^Save extra each month/)).toBeNull();
 });
 
-test('a reached plan reads as room to spare, from the next birthday', async () => {
+test('the age holds after its answer is applied', async () => {
+  await user.launch(makeSaved());
+  await user.tap(/^Save extra each month/);
+  await user.tap('Apply');
+  user.reads('fi-age', 'Age 45 y');
+  user.reads('goal-age', '45');
+});
+
+test('a reached plan says so, from the next birthday', async () => {
   await user.launch(makeSaved({ account: { balance: 2000000 } }));
-  user.reads('goal', /31You have room to spare/);
+  user.reads('goal', /31You are there already.*Growth needednone/);
   user.reads('movers', /less return\s?still reached/);
   expect(user.control('A year younger')).toBeDisabled();
   await user.tap(/^Year by year/);

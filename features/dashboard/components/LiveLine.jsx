@@ -14,6 +14,13 @@ import { TARGET_DASHES } from './SavedPlanChart';
 
 const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
 
+/** Above the target line, unless the balance starts too close to it there. */
+function labelY(frame, { fiNumber, total }) {
+  const y = frame.yOf(fiNumber);
+  const isCrowded = frame.yOf(total) < y + 8 && y + 16 < frame.floor;
+  return isCrowded ? y + 14 : y - 5;
+}
+
 export default function LiveLine({ frame, saved, settled, select }) {
   const { colors } = useLook();
   // The label steps aside while a drag moves the target, and returns on release.
@@ -39,7 +46,7 @@ export default function LiveLine({ frame, saved, settled, select }) {
       />
       <Text
         x={frame.left + 12}
-        y={frame.yOf(settled.fiNumber) - 5}
+        y={labelY(frame, settled)}
         fill={colors.good}
         fontSize={AXIS_FONT_SIZE}
         fontFamily={fontStack(FONTS.semibold)}

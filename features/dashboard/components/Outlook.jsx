@@ -12,13 +12,13 @@ import ProgressMeter from './ProgressMeter';
 import TargetCard from './TargetCard';
 
 /** `select` picks the projection: the saved one, or the one that follows the dial. */
-function Outlook({ select }) {
+function Outlook({ select, isDateInHeader }) {
   const hasSavings = usePlanStore(selectHasSavings);
   if (!hasSavings) return <TargetCard />;
 
   return (
     <View style={styles.stack}>
-      <Headline select={select} />
+      <Headline select={select} isDateInHeader={isDateInHeader} />
       <Card style={styles.card}>
         <ProgressMeter select={select} />
         <PlanChart select={select} />

@@ -37,7 +37,7 @@ export default function ProgressMeter({ select }) {
   const format = useFormat();
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = useSavedProjection();
-  const total = format.money(saved.total);
+  const total = format.wholeMoney(Math.floor(saved.total));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
   const longest = `${total} of ${format.wholeMoney(saved.fiNumber * 1.5)} target 100%`;

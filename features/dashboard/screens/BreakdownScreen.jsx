@@ -2,14 +2,15 @@
 import { ScrollView } from 'react-native';
 import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
+import { useLeave } from '../../../shared/hooks/useLeave';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
 import Workings from '../components/Workings';
 import YearTable from '../components/YearTable';
 
-export default function BreakdownScreen({ navigation }) {
+export default function BreakdownScreen() {
   return (
     <Page>
-      <PageHeader title="Year by year" onBack={() => navigation.goBack()} />
+      <PageHeader title="Year by year" onBack={useLeave()} />
       <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
         <YearTable />
         <Workings />

@@ -46,7 +46,7 @@ export default function DashboardScreen({ navigation, route }) {
       >
         <View onLayout={onTopLayout} style={styles.top}>
           {hasStale && <StaleNotice />}
-          <Outlook select={selectLive} />
+          <Outlook select={selectLive} isDateInHeader={isScrolled} />
           {hasSavings && <DialCard />}
         </View>
         {hasSavings ? (

@@ -27,7 +27,7 @@ const CHIPS = {
 
 function detailsOf(projection) {
   const { fiMonthIndex, fiDate, today } = projection;
-  if (fiDate === null) return { age: 'Not on this plan', countdown: 'try the dial' };
+  if (fiDate === null) return { age: 'No date yet', countdown: 'try the dial below' };
   const left = countdownText(calendarDifference(today, fiDate));
   return {
     age: `Age ${ageAt(projection, fiMonthIndex)}`,

@@ -32,12 +32,18 @@ const STATUSES = {
   never: { text: NOT_REACHED, tone: 'muted', fill: 'inset' },
 };
 
-const meaningOf = (kind, coastAge) =>
-  ({
-    coast: `You could stop saving, and growth alone would reach your target by ${coastAge}.`,
-    halfway: 'Your savings are half of your target.',
-    full: 'Your savings could pay for your spending, so work is a choice.',
-  })[kind];
+const MEANINGS = {
+  halfway: 'When your savings are half of your target.',
+  full: 'When your savings can pay for your spending, and work becomes a choice.',
+};
+
+function coastMeaning(coastAge, { coastMonthIndex, fiMonthIndex }) {
+  const meaning = `When growth alone, with no more saving, would reach your target by ${coastAge}.`;
+  const isWithFull = coastMonthIndex > 0 && coastMonthIndex === fiMonthIndex;
+  return isWithFull
+    ? `${meaning} This plan leaves no room for that, so Coast comes with Full.`
+    : meaning;
+}
 
 export default function MilestoneCard({ kind }) {
   const { colors } = useLook();
@@ -72,7 +78,7 @@ export default function MilestoneCard({ kind }) {
         </Spread>
       </View>
       <AppText variant="small" tone="muted" style={styles.meaning}>
-        {meaningOf(kind, assumptions.coastAge)}
+        {MEANINGS[kind] ?? coastMeaning(assumptions.coastAge, projection)}
       </AppText>
       {reachedOn && (
         <ValueRow text={`First reached, at ${reachedAge}`} value={longDay(reachedOn)} />

@@ -2,8 +2,9 @@
 import { captureRef } from 'react-native-view-shot';
 
 export async function shareSnapshot(view, name) {
-  // The capture spaces words for tabular digits but draws ordinary ones, which leaves gaps.
-  for (const node of view.querySelectorAll('div')) node.style.fontVariant = 'normal';
+  // The capture draws shadows as blocks, and spaces words for tabular digits but draws ordinary ones.
+  for (const { style } of view.querySelectorAll('div'))
+    Object.assign(style, { boxShadow: 'none', fontVariant: 'normal' });
 
   const link = document.createElement('a');
   link.href = await captureRef(view, { format: 'png', result: 'data-uri' });

@@ -1,0 +1,34 @@
+import { user } from '../../../testing/phoneUser';
+import { makeSaved } from '../../../testing/plans';
+
+async function openWith(parts) {
+  await user.launch(makeSaved(parts));
+  await user.tap('Milestones');
+}
+
+test('each has its status, age, date and amount', async () => {
+  await openWith();
+  user.reads('milestone-coast', /projected.*by 65\.At age 37 y 11 mDecember 2034.*\$263,555/);
+  user.reads('milestone-halfway', /41 y 6 mJuly 2038.*\$500,000/);
+  user.reads('milestone-full', /51 y 2 mMarch 2048.*\$1,000,000/);
+});
+
+test('a Coast that falls after the coast age says why', async () => {
+  await openWith({
+    profile: { birthDate: '1957-03-02' },
+    account: { balance: 600000, monthlyContribution: 1000 },
+  });
+  user.reads('milestone-coast', /Coast comes with Full.*August 2036/);
+});
+
+test('a lapsed record that is now out of reach keeps its date', async () => {
+  await openWith({
+    account: { balance: 0, monthlyContribution: 0 },
+    milestones: [{ kind: 'halfway', firstReachedAt: '2025-03-09' }],
+  });
+  user.reads(
+    'milestone-halfway',
+    /previously reached.*at 28 y 2 m9 March 2025Againnot reached by 100/,
+  );
+  user.reads('milestone-full', /not reached by 100/);
+});
