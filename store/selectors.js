@@ -30,6 +30,9 @@ export function selectSettled(state) {
   return dial ? projectHeld(state.plan, dial) : selectSaved(state);
 }
 
+/** The counterpart of `selectLive` or `selectSaved` that holds still during a drag. */
+export const settledFor = (select) => (select === selectLive ? selectSettled : select);
+
 export const selectDialScale = ({ plan, dialMode }) => scaleOf(plan, dialMode);
 
 export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(state).baseline;

@@ -6,12 +6,10 @@ export function useOwnMoves() {
   const ref = useRef(null);
   useEffect(() => {
     const listening = new AbortController();
-    for (const type of ['pointermove', 'touchmove']) {
-      ref.current.addEventListener(type, (event) => event.stopPropagation(), {
-        passive: true,
-        signal: listening.signal,
-      });
-    }
+    const stop = (event) => event.target === ref.current && event.stopPropagation();
+    const options = { passive: true, signal: listening.signal };
+    ref.current.addEventListener('pointermove', stop, options);
+    window.addEventListener('touchmove', stop, { ...options, capture: true });
     return () => listening.abort();
   }, []);
   return ref;

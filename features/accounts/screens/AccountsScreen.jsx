@@ -86,7 +86,7 @@ export default function AccountsScreen({ navigation }) {
         )}
         initialNumToRender={7}
         maxToRenderPerBatch={6}
-        windowSize={3}
+        windowSize={2}
         ListHeaderComponent={top || null}
         ListEmptyComponent={empty}
         ListFooterComponent={hasSavings ? SavingsRateCard : null}

@@ -7,12 +7,14 @@ import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { spoken } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
-import { selectSettled } from '../../../store/selectors';
+import { settledFor } from '../../../store/selectors';
 import { outlookWords } from '../services/outlookWords';
 
 export default function Headline({ select, isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
-  const { title, age, countdown } = usePlanStore((state) => outlookWords(state, selectSettled));
+  const { title, age, countdown } = usePlanStore((state) =>
+    outlookWords(state, settledFor(select)),
+  );
   const live = (name, share) => ({
     store: usePlanStore,
     text: (state) => outlookWords(state, select)[name],

@@ -9,7 +9,7 @@ import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { capitalised, longMonth, resultPhrase } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
-import { selectSaved, selectSettled, useFormat } from '../../../store/selectors';
+import { selectSaved, settledFor, useFormat } from '../../../store/selectors';
 import { AXIS_FONT_SIZE, fitAxes, placeAxes } from '../services/chartFrame';
 import ChartProbe from './ChartProbe';
 import LiveLine from './LiveLine';
@@ -34,7 +34,7 @@ export default function PlanChart({ select }) {
   const { cardWidth } = useLook();
   const format = useFormat();
   const saved = usePlanStore(selectSaved);
-  const settled = usePlanStore(select === selectSaved ? selectSaved : selectSettled);
+  const settled = usePlanStore(settledFor(select));
 
   const { lastMonth, top } = fitAxes([saved, settled]);
   const frame = useMemo(() => {

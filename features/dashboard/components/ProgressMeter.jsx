@@ -12,11 +12,12 @@ import { RADIUS, SPACE, SPRING, TYPE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { usePlanStore } from '../../../store/planStore';
-import { useFormat, useSavedProjection } from '../../../store/selectors';
+import { settledFor, useFormat, useSavedProjection } from '../../../store/selectors';
 
 const BAR_HEIGHT = 8;
 const BAR_GAP = 6;
 
+// It springs to a preview on release: animating through a drag would cost the drag its frames.
 function Bar({ select }) {
   const percent = usePlanStore((state) => shownProgress(select(state)));
   const { colors } = useLook();
@@ -78,7 +79,7 @@ export default function ProgressMeter({ select }) {
         />
       </View>
       {isStacked && target}
-      <Bar select={select} />
+      <Bar select={settledFor(select)} />
     </FixedBlock>
   );
 }
