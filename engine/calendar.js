@@ -11,7 +11,7 @@ export const yearOf = (day) => +day.slice(0, 4);
 /** Months since January of year 0, so that month arithmetic is plain addition. */
 export const monthNumberOf = (day) => yearOf(day) * 12 + +day.slice(5, 7) - 1;
 
-export const firstDayOf = (monthNumber) =>
+const firstDayOf = (monthNumber) =>
   `${Math.floor(monthNumber / 12)}-${twoDigits((monthNumber % 12) + 1)}-01`;
 
 /** Month 0 is today, and month k the 1st of the k-th month after this one. */

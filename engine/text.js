@@ -8,7 +8,7 @@ const ATTACHED = /\u200D.|[\p{M}\u{1F3FB}-\u{1F3FF}\u{E0020}-\u{E007F}]/gu;
 const VISIBLE = /[^\s\u200B-\u200F\u202A-\u202E\u2060-\u2069]/;
 
 /** Characters as a person counts them. */
-export const countCharacters = (text) => [...text.replace(FLAG, 'f').replace(ATTACHED, '')].length;
+const countCharacters = (text) => [...text.replace(FLAG, 'f').replace(ATTACHED, '')].length;
 
 export const isBlank = (text) => !VISIBLE.test(text);
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_PAGE_WIDTH, RADIUS, SPACE, SPRING } from '../constants/theme';
+import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
 import { shieldTaps } from '../services/tapShield';
 
@@ -15,7 +15,7 @@ export default function Sheet({ label, onClose, children }) {
   const translateY = useSharedValue(RISE);
   useEffect(() => {
     Keyboard.dismiss();
-    translateY.set(withSpring(0, { ...SPRING, overshootClamping: true }));
+    translateY.set(withSpring(0, FIRM_SPRING));
     return shieldTaps;
   }, [translateY]);
 

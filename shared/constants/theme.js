@@ -65,6 +65,8 @@ export const SHADOW = {
 };
 
 export const SPRING = { damping: 26, stiffness: 320, mass: 1 };
+/** For things that must not pass their mark: a thumb, a bar, a sheet. */
+export const FIRM_SPRING = { ...SPRING, overshootClamping: true };
 
 export const FONTS = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 

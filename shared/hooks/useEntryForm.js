@@ -1,7 +1,7 @@
 // react-hook-form over entry rules: fields hold text, and rules turn it into values.
 import { useCallback, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { dismissMessage, tellProblem } from '../services/messages';
+import { dismissMessage, tellRefused } from '../services/messages';
 import { shieldTaps } from '../services/tapShield';
 
 /**
@@ -54,7 +54,7 @@ export function useEntryForm(rules, saved) {
         },
         (errors) => {
           const [[name, { message }]] = Object.entries(errors);
-          tellProblem('Not saved', `${rules[name].label}: ${message}`);
+          tellRefused(rules[name].label, message);
         },
       )(),
     [methods, rules],

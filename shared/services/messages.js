@@ -10,5 +10,7 @@ const teller = (type, duration) => (message, description) => {
 export const tellSuccess = teller('success', 1800);
 export const tellProblem = teller('danger', 5000);
 
+export const tellRefused = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
+
 /** A problem that a save has since put right should not stay on screen. */
 export const dismissMessage = () => hideMessage();

@@ -17,7 +17,7 @@ export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
-export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const spanText = (months) =>
   [months >= 12 && `${Math.floor(months / 12)} y`, months % 12 > 0 && `${months % 12} m`]

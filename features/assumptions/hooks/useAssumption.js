@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { useFormState } from 'react-hook-form';
 import { useTypedCommit } from '../../../shared/hooks/useTypedCommit';
-import { dismissMessage, tellProblem } from '../../../shared/services/messages';
+import { dismissMessage, tellRefused } from '../../../shared/services/messages';
 import { setAssumptions } from '../../../store/edits';
 import { save } from '../../../store/planStore';
 import { setDragged } from './useDraft';
@@ -27,7 +27,7 @@ export function useAssumption(form, name, draft) {
 
   const typing = useTypedCommit(() => {
     const typed = readText();
-    if (typed.error) tellProblem('Not saved', `${rules[name].label}: ${typed.error}`);
+    if (typed.error) tellRefused(rules[name].label, typed.error);
     else store(typed.value);
   });
 

@@ -2,6 +2,7 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMemo } from 'react';
 import { defaultAssumptions } from '../../../engine/limits';
+import { leversOf } from '../../../engine/model';
 import FormScroll from '../../../shared/components/FormScroll';
 import NoteCard from '../../../shared/components/NoteCard';
 import Page from '../../../shared/components/Page';
@@ -25,7 +26,7 @@ export default function AssumptionsScreen({ navigation }) {
   const shown = useMemo(
     () => ({
       ...assumptions,
-      retirementSpending: assumptions.retirementSpending ?? profile.annualSpending,
+      retirementSpending: leversOf({ profile, assumptions }).spending,
       coastAge: fields.coastAge.isFixed ? defaults.coastAge : assumptions.coastAge,
     }),
     [assumptions, defaults.coastAge, fields, profile],

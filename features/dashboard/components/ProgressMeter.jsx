@@ -8,7 +8,7 @@ import { shownProgress } from '../../../engine/projection';
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
 import LiveFigure from '../../../shared/components/LiveFigure';
-import { RADIUS, SPACE, SPRING, TYPE } from '../../../shared/constants/theme';
+import { RADIUS, SPACE, FIRM_SPRING, TYPE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { usePlanStore } from '../../../store/planStore';
@@ -23,7 +23,7 @@ function Bar({ select }) {
   const { colors } = useLook();
   const filled = useSharedValue(percent);
   useEffect(() => {
-    filled.set(withSpring(percent, { ...SPRING, overshootClamping: true }));
+    filled.set(withSpring(percent, FIRM_SPRING));
   }, [filled, percent]);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: `${filled.get() - 100}%` }] }));
 

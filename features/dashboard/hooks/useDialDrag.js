@@ -4,7 +4,7 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { positionOf, valueAtStop } from '../../../engine/dial';
-import { SPRING } from '../../../shared/constants/theme';
+import { FIRM_SPRING } from '../../../shared/constants/theme';
 import { setDragging, usePlanStore } from '../../../store/planStore';
 import { selectDialScale, selectDialValue } from '../../../store/selectors';
 import { ARC, fractionAt, isOnArc, pointAt, turnTo, withinArc } from '../services/arc';
@@ -26,7 +26,7 @@ export function useDialDrag() {
 
   const resting = usePlanStore((state) => (state.isDragging ? null : selectRestingFraction(state)));
   useEffect(() => {
-    if (resting !== null) fraction.set(withSpring(resting, { ...SPRING, overshootClamping: true }));
+    if (resting !== null) fraction.set(withSpring(resting, FIRM_SPRING));
   }, [fraction, resting]);
 
   const gesture = useMemo(() => {

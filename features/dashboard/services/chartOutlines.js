@@ -1,7 +1,7 @@
 // SVG outlines of a projection on the chart's frame.
 import { pointsWithin } from './chartFrame';
 
-export const NOTHING = 'M0,0';
+const NOTHING = 'M0,0';
 
 const ARROWS = { right: 'm-4,-7l11,7l-11,7z', top: 'm-7,4l7,-11l7,11z' };
 const circle = (radius) =>
