@@ -11,6 +11,19 @@ import PlanChart from './PlanChart';
 import ProgressMeter from './ProgressMeter';
 import TargetCard from './TargetCard';
 
+// Apart from the headline, which re-renders when a scroll hands its date to the header.
+const Figures = memo(function Figures({ select }) {
+  return (
+    <>
+      <Card style={styles.card}>
+        <ProgressMeter select={select} />
+        <PlanChart select={select} />
+      </Card>
+      <MilestoneChips select={select} />
+    </>
+  );
+});
+
 /** `select` picks the projection: the saved one, or the one that follows the dial. */
 function Outlook({ select, isDateInHeader }) {
   const hasSavings = usePlanStore(selectHasSavings);
@@ -19,11 +32,7 @@ function Outlook({ select, isDateInHeader }) {
   return (
     <View style={styles.stack}>
       <Headline select={select} isDateInHeader={isDateInHeader} />
-      <Card style={styles.card}>
-        <ProgressMeter select={select} />
-        <PlanChart select={select} />
-      </Card>
-      <MilestoneChips select={select} />
+      <Figures select={select} />
     </View>
   );
 }
