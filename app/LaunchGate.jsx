@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { useLook } from '../shared/hooks/useLook';
 import { deleteSnapshots } from '../shared/services/snapshotFiles';
-import { isSetUp } from '../store/createPlanStore';
+import { isSetUp } from '../store/plan';
 import { load, usePlanStore } from '../store/planStore';
 
 import { loadFonts } from './loadFonts';

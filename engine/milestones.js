@@ -1,4 +1,5 @@
 // The three milestones, and the record of when each was first reached.
+import { sumAccounts } from './model';
 import { project } from './projection';
 
 export const MILESTONE_KINDS = ['coast', 'halfway', 'full'];
@@ -29,28 +30,58 @@ export function milestoneStatus(projection, records, kind) {
   return monthIndex === null ? 'never' : 'projected';
 }
 
+const isMet = (plan, kind) => milestoneOf(project(plan), kind).monthIndex === 0;
+
+/** The present accounts, in their present shares, as if they held `total`. */
+function accountsHolding(accounts, total) {
+  const present = sumAccounts(accounts).total;
+  if (present === 0) return [...accounts, { balance: total, monthlyContribution: 0 }];
+  const [first, ...rest] = accounts.map((account) => ({
+    ...account,
+    balance: Math.floor((account.balance * total * 100) / present) / 100,
+  }));
+  return [{ ...first, balance: total - sumAccounts(rest).total }, ...rest];
+}
+
 /**
- * The records after a saved change from one plan to another; the same array if none changed.
- * A record made today is withdrawn only if the new balances would still meet it under the old
- * assumptions and spending: an experiment undoes a record, and a drop in balances never does.
+ * A record counts while its total, on its day, would meet the milestone under the present plan. So
+ * an experiment neither leaves a record nor destroys one. Format 1 kept no total.
  */
-export function reviseRecords(records, before, after) {
-  const { today } = after;
-  const now = project(after);
-  const isMet = (projection, kind) => milestoneOf(projection, kind).monthIndex === 0;
+function counts({ kind, firstReachedAt, total }, plan, today) {
+  if (!firstReachedAt) return false;
+  if (total === undefined) return true;
+  const then = { ...plan, accounts: accountsHolding(plan.accounts, total), today: firstReachedAt };
+  return firstReachedAt <= today && isMet(then, kind);
+}
 
-  const revise = (kind) => {
-    const recorded = firstReachedOn(records, kind);
-    if (isMet(now, kind)) return recorded ?? today;
-    const isUndone =
-      recorded === today && isMet(project({ ...before, accounts: after.accounts, today }), kind);
-    return isUndone ? null : recorded;
+/** The records to show, each as its oldest form that counts. `today` is the real one. */
+export const countingRecords = (records, plan, today) =>
+  records
+    .map(({ earlier, ...record }) =>
+      [{ kind: record.kind, ...earlier }, record].find((one) => counts(one, plan, today)),
+    )
+    .filter(Boolean);
+
+/**
+ * The records after a saved change from one plan to another; the same array if none changed. A
+ * milestone that is met and has no record that counts gets a new one. If this very change hid the
+ * old one, it may be an experiment, so the new record keeps the old as its `earlier`.
+ */
+export function reviseRecords(records, before, after, today) {
+  const find = (list, kind) => list.find((record) => record.kind === kind);
+  const counting = countingRecords(records, after, today);
+  const { total } = sumAccounts(after.accounts);
+  const added = MILESTONE_KINDS.map((kind) => ({ kind, firstReachedAt: today, total })).filter(
+    (record) =>
+      !find(counting, record.kind) && isMet(after, record.kind) && counts(record, after, today),
+  );
+  if (added.length === 0) return records;
+
+  const counted = countingRecords(records, before, today);
+  const withEarlier = (record) => {
+    const old = find(records, record.kind)?.earlier ?? find(counted, record.kind);
+    if (!old) return record;
+    return { ...record, earlier: { firstReachedAt: old.firstReachedAt, total: old.total } };
   };
-
-  const revised = MILESTONE_KINDS.map((kind) => ({ kind, firstReachedAt: revise(kind) }));
-  return revised.every(
-    ({ kind, firstReachedAt }) => firstReachedAt === firstReachedOn(records, kind),
-  )
-    ? records
-    : revised.filter(({ firstReachedAt }) => firstReachedAt);
+  return [...records.filter(({ kind }) => !find(added, kind)), ...added.map(withEarlier)];
 }

@@ -5,22 +5,21 @@ import { defaultAssumptions } from '../engine/limits';
 import { reviseRecords } from '../engine/milestones';
 import { leversOf } from '../engine/model';
 import { createPersistence, NewerFormatError } from './persistence';
+import { applyEdit, datedPlan, isSetUp } from './plan';
 
 const AT_REST = { dial: null, heldDial: null, isDragging: false };
-
-export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
 const readToday = () => localDayOf(new Date());
 
 function stateFrom({ profile, accounts = [], assumptions, milestones = [] }) {
   const today = readToday();
-  const plan = {
+  const parts = {
     profile: profile ? { extraMonthlySaving: 0, ...profile } : null,
     accounts,
     assumptions: assumptions ?? defaultAssumptions(profile?.birthDate, today),
-    today,
   };
-  return { status: 'ready', plan, milestones, dialMode: 'extraMonthly', ...AT_REST };
+  const plan = datedPlan(parts, today);
+  return { status: 'ready', plan, milestones, today, dialMode: 'extraMonthly', ...AT_REST };
 }
 
 /**
@@ -47,33 +46,28 @@ export function createPlanStore({ storage, readRegion, deleteSnapshots, tellProb
     }
 
     async function write(edit) {
-      const before = get().plan;
       const today = readToday();
-      const saved = {
-        ...before,
-        milestones: get().milestones,
-        today,
-        now: new Date().toISOString(),
-      };
-      const { milestones: records = saved.milestones, ...parts } = edit(saved);
-      const after = { ...before, ...parts, today };
-      const milestones = isSetUp(after)
-        ? reviseRecords(records, isSetUp(before) ? before : after, after)
+      const before = { ...get().plan, milestones: get().milestones };
+      const { plan, milestones: records } = applyEdit({ ...get(), today }, edit);
+      const milestones = isSetUp(plan)
+        ? reviseRecords(records, isSetUp(before) ? before : plan, plan, today)
         : records;
 
-      const changes = Object.entries({ ...parts, milestones }).filter(
-        ([key, value]) => value !== saved[key],
+      const changes = Object.entries({ ...plan, milestones }).filter(
+        ([key, value]) => key !== 'today' && value !== before[key],
       );
       if (changes.length === 0) return;
       await persistence.write(Object.fromEntries(changes));
-      set({ plan: after, milestones, ...AT_REST });
+      set({ plan, milestones, today, ...AT_REST });
     }
 
     return {
       /** @type {'loading' | 'ready' | 'unreadable' | 'newer'} */
       status: 'loading',
-      /** `{ profile, accounts, assumptions, today }`, as the engine takes it. */
+      /** `{ profile, accounts, assumptions, today }`, as the engine takes it: see `datedPlan`. */
       plan: null,
+      /** The real today. */
+      today: null,
       milestones: [],
       /** Read with the data, so that text in an open form never changes its meaning. */
       region: null,
@@ -122,7 +116,7 @@ export function createPlanStore({ storage, readRegion, deleteSnapshots, tellProb
       refreshToday() {
         const { plan } = get();
         const today = readToday();
-        if (plan && plan.today !== today) set({ plan: { ...plan, today } });
+        if (plan && get().today !== today) set({ plan: datedPlan(plan, today), today });
       },
 
       setDialMode: (dialMode) => dialMode !== get().dialMode && set({ dialMode, ...AT_REST }),

@@ -50,7 +50,14 @@ const isAccount = recordOf({
   updatedAt: isMoment,
 });
 
-const isMilestone = recordOf({ kind: oneOf(MILESTONE_KINDS), firstReachedAt: orNull(isDay) });
+const optional = (test) => (value) => value === undefined || test(value);
+const isTotal = within({ min: 0, max: MAX_ACCOUNTS * LIMITS.amount.max });
+const isMilestone = recordOf({
+  kind: oneOf(MILESTONE_KINDS),
+  firstReachedAt: orNull(isDay),
+  total: optional(isTotal),
+  earlier: optional(recordOf({ firstReachedAt: isDay, total: isTotal })),
+});
 
 /** A test for each key, in the order of Erase: `profile` is last, so a cut-short Erase shows. */
 export const SHAPES = {

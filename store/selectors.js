@@ -1,8 +1,8 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import { dialScale } from '../engine/dial';
 import { staleTest } from '../engine/finances';
+import { countingRecords } from '../engine/milestones';
 import { project } from '../engine/projection';
-
 import { lastResultOf } from '../shared/utils/lastResultOf';
 import { createNumberFormat } from '../shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
@@ -13,6 +13,7 @@ const projectLive = lastResultOf(projectWith);
 const projectHeld = lastResultOf(projectWith);
 const scaleOf = lastResultOf(dialScale);
 const hasStale = lastResultOf((accounts, today) => accounts.some(staleTest(today)));
+const recordsOf = lastResultOf(countingRecords);
 const formatWith = lastResultOf((region, symbol) => createNumberFormat({ ...region, symbol }));
 
 /** The projection of the saved plan. */
@@ -41,7 +42,13 @@ export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(s
 export const selectHasSavings = ({ plan }) =>
   plan.accounts.length > 0 || plan.profile.extraMonthlySaving > 0;
 
-export const selectHasStaleBalances = ({ plan }) => hasStale(plan.accounts, plan.today);
+export const selectHasStaleBalances = ({ plan, today }) => hasStale(plan.accounts, today);
+
+/** The milestone records that count under the saved plan. */
+export const selectRecords = ({ milestones, plan, today }) => recordsOf(milestones, plan, today);
+
+/** The real today. A plan's own `today` is the day that it is projected from. */
+export const useToday = () => usePlanStore((state) => state.today);
 
 export const usePlan = () => usePlanStore((state) => state.plan);
 

@@ -1,9 +1,9 @@
-// Remembers the last result of a function of one or two arguments.
+// Remembers the last result of a function.
 export function lastResultOf(compute) {
   let last = null;
-  return (first, second) => {
-    if (!last || last.first !== first || last.second !== second) {
-      last = { first, second, result: compute(first, second) };
+  return (...inputs) => {
+    if (!last || inputs.some((input, index) => input !== last.inputs[index])) {
+      last = { inputs, result: compute(...inputs) };
     }
     return last.result;
   };

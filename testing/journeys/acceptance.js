@@ -148,7 +148,7 @@ export const acceptance = {
     await user.tap('Milestones');
     for (const kind of kinds) await user.reads(`milestone-${kind}`, /reached.*6 January 2027/);
     expect((await user.stored()).milestones).toEqual(
-      kinds.map((kind) => ({ kind, firstReachedAt: TODAY })),
+      kinds.map((kind) => ({ kind, firstReachedAt: TODAY, total: 2000000 })),
     );
   },
 };

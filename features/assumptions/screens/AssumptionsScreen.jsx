@@ -9,7 +9,7 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { SPACE } from '../../../shared/constants/theme';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
-import { useFormat, usePlan } from '../../../store/selectors';
+import { useFormat, usePlan, useToday } from '../../../store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
 
 import PinnedResult from '../components/PinnedResult';
@@ -18,7 +18,8 @@ import { assumptionFields } from '../services/assumptionFields';
 
 export default function AssumptionsScreen({ navigation }) {
   const plan = usePlan();
-  const { profile, assumptions, today } = plan;
+  const { profile, assumptions } = plan;
+  const today = useToday();
   const format = useFormat();
   const fields = useMemo(() => assumptionFields(format, profile, today), [format, profile, today]);
   const defaults = defaultAssumptions(profile.birthDate, today);

@@ -11,14 +11,15 @@ import { useEntryForm } from '../../../shared/hooks/useEntryForm';
 import { amountRule, birthDateRule, spendingRule } from '../../../shared/utils/entryRules';
 import { setAssumptions, setProfile } from '../../../store/edits';
 import { save } from '../../../store/planStore';
-import { useFormat, usePlan } from '../../../store/selectors';
+import { useFormat, usePlan, useToday } from '../../../store/selectors';
 import BirthDateField from './BirthDateField';
 
 const followSpending = () => save(setAssumptions({ retirementSpending: null }));
 
 /** Setup passes an `intro`, which takes the header's place. */
 export default function ProfileForm({ intro, onSaved }) {
-  const { profile, assumptions, today } = usePlan();
+  const { profile, assumptions } = usePlan();
+  const today = useToday();
   const format = useFormat();
   const isSetup = Boolean(intro);
 

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLook } from '../../../shared/hooks/useLook';
 import { tellProblem } from '../../../shared/services/messages';
-import { usePlan } from '../../../store/selectors';
+import { useToday } from '../../../store/selectors';
 import SnapshotCard from '../../dashboard/components/SnapshotCard';
 import { shareSnapshot } from '../services/shareSnapshot';
 
@@ -12,7 +12,7 @@ const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve))
 
 export default function SnapshotStage({ onDone }) {
   const { colors } = useLook();
-  const { today } = usePlan();
+  const today = useToday();
   const view = useRef(null);
   const hasStarted = useRef(false);
 
