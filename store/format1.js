@@ -3,7 +3,6 @@
 import { isDay } from '../engine/calendar';
 import { ACCOUNT_TYPES, isWithin, LIMITS, MAX_ACCOUNTS } from '../engine/limits';
 import { MILESTONE_KINDS } from '../engine/milestones';
-import { isAccountName, isCurrencySymbol } from '../engine/text';
 
 export const SCHEMA_VERSION = 1;
 
@@ -12,6 +11,8 @@ const oneOf = (values) => (value) => values.includes(value);
 const orNull = (test) => (value) => value === null || test(value);
 const isAmount = within(LIMITS.amount);
 const isSpending = within(LIMITS.spending);
+// The limits on typed text are tighter than they were, and what was stored must still open.
+const isText = (text) => typeof text === 'string' && text.trim() !== '';
 const isMoment = (text) =>
   typeof text === 'string' && isDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text));
 
@@ -36,14 +37,14 @@ const isAfterSetup = recordOf({
 });
 const hasProfileRest = recordOf({
   extraMonthlySaving: (value) => value === undefined || isAmount(value),
-  currency: isCurrencySymbol,
+  currency: isText,
   createdAt: isMoment,
   updatedAt: isMoment,
 });
 
 const isAccount = recordOf({
   id: (id) => typeof id === 'string' && id !== '',
-  name: isAccountName,
+  name: isText,
   type: oneOf(ACCOUNT_TYPES),
   balance: isAmount,
   monthlyContribution: isAmount,

@@ -1,7 +1,7 @@
 // How the device's region writes numbers, and its currency symbol.
 import { getLocales } from 'expo-localization';
 import { DEFAULT_SYMBOL } from '../../engine/limits';
-import { isCurrencySymbol } from '../../engine/text';
+import { symbolProblem } from '../../engine/text';
 
 const LAKH_REGIONS = ['IN', 'BD', 'NP', 'BT'];
 
@@ -14,6 +14,6 @@ export function readRegion() {
     decimal,
     group: /^[\s'’]$/.test(digitGroupingSeparator) ? digitGroupingSeparator : otherMark,
     usesLakhs: LAKH_REGIONS.includes(regionCode),
-    symbol: isCurrencySymbol(currencySymbol) ? currencySymbol : DEFAULT_SYMBOL,
+    symbol: symbolProblem(currencySymbol ?? '') ? DEFAULT_SYMBOL : currencySymbol.trim(),
   };
 }

@@ -1,80 +1,76 @@
 // How a field's text becomes a value, and back.
 import { Platform } from 'react-native';
 import { isDay } from '../../engine/calendar';
-import { birthDateLimit, isWithin, LIMITS, MAX_NAME_LENGTH } from '../../engine/limits';
-import { isAccountName, isBlank } from '../../engine/text';
+import {
+  birthDateLimit,
+  isWithin,
+  LIMITS,
+  MAX_NAME_LENGTH,
+  MAX_SYMBOL_LENGTH,
+} from '../../engine/limits';
+import { nameProblem, symbolProblem } from '../../engine/text';
 import { shortDay } from './timeFormat';
 
 /**
  * @typedef {object} EntryRule
  * @property {string} label
  * @property {(text: string) => { value: * } | { error: string }} read
- * @property {(value: *) => string} show
- * @property {(before: string, after: string) => string} [edit] Adjusts a keystroke.
+ * @property {(value: *) => string} write The text to edit: "40000".
+ * @property {(value: *) => string} show The text at rest: "$40,000".
  * @property {object} [input] Props for the text input.
  */
 
 // The iOS decimal pad has no minus key.
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const LONGEST_QUOTE = 16;
 
-function numberRule(format, { label, kind, limit, write, describe, whenEmpty }) {
+function quoted(text) {
+  const characters = [...text.replace(/\t/g, ' ')];
+  const cut = characters.length > LONGEST_QUOTE ? '…' : '';
+  return `“${characters.slice(0, LONGEST_QUOTE).join('')}${cut}”`;
+}
+
+const orEmpty = (write) => (value) => (value === null || value === undefined ? '' : write(value));
+
+/** `describe` gives the advice for a kind of problem. */
+function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
+  const ungrouped = (text) => text.split(format.group).join('');
+
   function read(text) {
-    const { value, error, readings } = format.parse(text, kind);
+    const { value, error, readings, part } = format.parse(text, kind);
     if (error === 'required' && whenEmpty !== undefined) return { value: whenEmpty };
     if (error === 'ambiguous') {
-      const [first, second] = readings.map((reading) => format.number(reading, 2));
-      const plain = first.split(format.group).join('');
-      return { error: `That could mean ${first} or ${second}. Type ${plain} or ${second}` };
+      const written = readings.map((reading) => format.number(reading, 2));
+      const [shown, plain] = [written, written.map(ungrouped)].map((list) => list.join(' or '));
+      return { error: `That could mean ${shown}. Type ${plain}` };
     }
     if (isWithin(value, limit)) return { value };
-    return { error: describe(error ?? (value < limit.min ? 'low' : 'high')) };
+    const advice = describe(error ?? (value < limit.min ? 'low' : 'high'));
+    return { error: part ? `Couldn't read ${quoted(part)}. ${advice}` : advice };
   }
 
+  const write = (value) =>
+    ungrouped(kind === 'money' ? format.amount(value) : format.number(value));
   const keypad = kind === 'whole' ? 'number-pad' : 'decimal-pad';
   return {
     label,
     read,
-    show: (value) => (value === null || value === undefined ? '' : write(value)),
-    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, selectsAll: true },
+    write: orEmpty(write),
+    show: orEmpty(show),
+    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, isNumber: true },
   };
 }
 
-function isOneKeyApart(first, second) {
-  const [short, long] = first.length < second.length ? [first, second] : [second, first];
-  if (long.length - short.length !== 1) return false;
-  let at = 0;
-  while (at < short.length && short[at] === long[at]) at++;
-  return short.slice(at) === long.slice(at + 1);
-}
-
-function moneyRule(format, { label, limit, tooLittle, whenEmpty }) {
+function moneyRule(format, { tooLittle, ...rule }) {
   const messages = {
     required: tooLittle,
     low: tooLittle,
-    high: `Enter at most ${format.money(limit.max)}`,
-    'not a number': `Enter a number, such as ${format.number(1500)}`,
+    high: `Enter at most ${format.money(rule.limit.max)}`,
+    'under a cent': `That is less than ${format.money(0.01)}, the smallest amount`,
+    'not a number': `Enter one number, such as ${format.number(1500)}`,
   };
   const describe = (problem) => messages[problem];
-  const rule = numberRule(format, {
-    label,
-    kind: 'money',
-    limit,
-    write: format.money,
-    describe,
-    whenEmpty,
-  });
-
-  // Deleting a digit of "$40,000" would leave "$40,00", which reads as 40. So the first keystroke
-  // on an amount that the app wrote takes out the app's grouping.
-  function edit(before, after) {
-    const { value } = rule.read(before);
-    if (before !== rule.show(value) || !isOneKeyApart(before, after)) return after;
-    const count = (text) => text.split(format.group).length;
-    if (count(after) > count(before)) return after;
-    return after.replace(/\d.*/, (digits) => digits.split(format.group).join(''));
-  }
-
-  return { ...rule, edit };
+  return numberRule(format, { ...rule, kind: 'money', show: format.money, describe });
 }
 
 /** An amount of zero or more. With `whenEmpty`, an empty field has that value. */
@@ -89,7 +85,7 @@ export const percentRule = (format, label, limit) =>
     label,
     kind: 'percent',
     limit,
-    write: format.number,
+    show: format.number,
     describe: () =>
       `Enter a rate from ${format.percent(limit.min)} to ${format.percent(limit.max)}`,
   });
@@ -99,14 +95,15 @@ export const ageRule = (format, label, limit) =>
     label,
     kind: 'whole',
     limit,
-    write: format.number,
+    show: format.number,
     describe: () => `Enter a whole age from ${limit.min} to ${limit.max}`,
   });
 
 /** A field whose text is its value. `problemWith` gives the error for a text, if it has one. */
 export const textRule = (label, problemWith = () => null) => ({
   label,
-  show: (value) => value ?? '',
+  write: orEmpty(String),
+  show: orEmpty(String),
   read(typed) {
     const value = typed.trim();
     const error = problemWith(value);
@@ -115,9 +112,22 @@ export const textRule = (label, problemWith = () => null) => ({
 });
 
 export const nameRule = (label) =>
-  textRule(label, (name) => {
-    if (isBlank(name)) return 'Enter a name';
-    return !isAccountName(name) && `Use at most ${MAX_NAME_LENGTH} characters`;
+  textRule(
+    label,
+    (name) =>
+      ({ blank: 'Enter a name', long: `Use at most ${MAX_NAME_LENGTH} characters` })[
+        nameProblem(name)?.kind
+      ],
+  );
+
+export const symbolRule = (label) =>
+  textRule(label, (symbol) => {
+    const { kind, part = '' } = symbolProblem(symbol) ?? {};
+    return {
+      blank: 'Enter a symbol, or choose one above',
+      long: `Use at most ${MAX_SYMBOL_LENGTH} characters`,
+      numeric: `Leave out ${quoted(part)}, which would read as part of the amount`,
+    }[kind];
   });
 
 export const birthDateRule = (label, today) =>

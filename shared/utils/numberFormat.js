@@ -30,6 +30,8 @@ export function createNumberFormat(style) {
     percent: (value, places) => `${number(value, places)}%`,
     /** With cents where there are any: for amounts that the user entered, and their sums. */
     money: (value) => write(value, 2, prefix, /^00$/),
+    /** The same, without the symbol. */
+    amount: (value) => write(value, 2, '', /^00$/),
     /** For amounts that the app worked out. */
     wholeMoney: (value) => write(value, 0, prefix, ''),
     /** For chart axes: "$1.5M". */
