@@ -7,6 +7,7 @@ import MessageHost from '../shared/components/MessageHost';
 import TapShield from '../shared/components/TapShield';
 import FaultBoundary from './FaultBoundary';
 import LaunchGate from './LaunchGate';
+import QuestionHost from './QuestionHost';
 
 export default function App() {
   return (
@@ -17,6 +18,7 @@ export default function App() {
           <FaultBoundary>
             <LaunchGate />
           </FaultBoundary>
+          <QuestionHost />
           <TapShield />
           <MessageHost />
         </LookProvider>

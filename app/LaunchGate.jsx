@@ -5,8 +5,10 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { useLook } from '../shared/hooks/useLook';
 import { deleteSnapshots } from '../shared/services/snapshotFiles';
+import { shieldTaps } from '../shared/services/tapShield';
+import { watchStorage } from '../store/otherTabs';
 import { isSetUp } from '../store/plan';
-import { load, usePlanStore } from '../store/planStore';
+import { follow, load, usePlanStore } from '../store/planStore';
 
 import { loadFonts } from './loadFonts';
 
@@ -43,7 +45,9 @@ export default function LaunchGate() {
     Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
     // One that will not go is tried again at the next launch, and on Erase, which reports it.
     deleteSnapshots().catch(() => {});
+    return watchStorage(follow);
   }, []);
+  useEffect(shieldTaps, [stage]);
   useEffect(() => {
     setBackgroundColorAsync(colors.page);
   }, [colors]);

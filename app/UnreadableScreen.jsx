@@ -10,19 +10,23 @@ import { erase, load, usePlanStore } from '../store/planStore';
 import ProblemPage from './ProblemPage';
 
 async function tryAgain() {
-  await load();
-  if (usePlanStore.getState().status === 'unreadable') tellProblem('That did not work either');
+  if (!(await load())) tellProblem('That did not work either');
 }
 
 export default function UnreadableScreen() {
   const [isAsking, setAsking] = useState(false);
+  const isPartlyErased = usePlanStore((state) => state.isPartlyErased);
 
   return (
     <ProblemPage
       icon={FileExclamationPoint}
       tone="bad"
       title="Couldn't read saved data"
-      text="Nothing has been changed. Try again, or reset the app to start from the beginning."
+      text={
+        isPartlyErased
+          ? 'The reset did not finish, and some data may be gone. Reset again to start from the beginning.'
+          : 'Nothing has been changed. Try again, or reset the app to start from the beginning.'
+      }
       footer={
         <ButtonPair
           first={{ label: 'Reset', onPress: () => setAsking(true) }}

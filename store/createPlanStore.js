@@ -6,10 +6,19 @@ import { reviseRecords } from '../engine/milestones';
 import { leversOf } from '../engine/model';
 import { createPersistence, NewerFormatError } from './persistence';
 import { applyEdit, datedPlan, isSetUp } from './plan';
+import { FAILED_ERASE, failedSave, SLOW_ERASE, SLOW_SAVE } from './problems';
 
 const AT_REST = { dial: null, heldDial: null, isDragging: false };
+const PATIENCE_MS = 5000;
 
 const readToday = () => localDayOf(new Date());
+
+/** Resolves as `work` does or, if that takes too long, to what `onSlow` returns. The work goes on. */
+function unlessSlow(work, onSlow) {
+  let timer;
+  const slow = new Promise((resolve) => (timer = setTimeout(() => resolve(onSlow()), PATIENCE_MS)));
+  return Promise.race([work, slow]).finally(() => clearTimeout(timer));
+}
 
 function stateFrom({ profile, accounts = [], assumptions, milestones = [] }) {
   const today = readToday();
@@ -19,30 +28,54 @@ function stateFrom({ profile, accounts = [], assumptions, milestones = [] }) {
     assumptions: assumptions ?? defaultAssumptions(profile?.birthDate, today),
   };
   const plan = datedPlan(parts, today);
-  return { status: 'ready', plan, milestones, today, dialMode: 'extraMonthly', ...AT_REST };
+  return { status: 'ready', plan, milestones, today, isPartlyErased: false, ...AT_REST };
 }
 
 /**
  * @param {object} outside
  * @param outside.storage Has AsyncStorage's `getItem`, `setItem` and `removeItem`.
+ * @param {boolean} [outside.isStorageShared] Whether something else can write to it, as a tab can.
  * @param {() => object} outside.readRegion
  * @param {() => Promise<void>} outside.deleteSnapshots
+ * @param {(state, edit) => Promise<boolean> | null} [outside.askFirst] A question, if the edit needs one.
  * @param {(title: string, text: string) => void} outside.tellProblem
+ * @param {() => void} [outside.dismissProblem]
  */
-export function createPlanStore({ storage, readRegion, deleteSnapshots, tellProblem }) {
+export function createPlanStore(outside) {
+  const { storage, isStorageShared, readRegion, deleteSnapshots } = outside;
+  const { askFirst, tellProblem, dismissProblem } = outside;
   const persistence = createPersistence(storage);
 
   // Loads, writes and Erase take turns, and each sees the result of the one before. No job throws.
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
 
+  function failWith(problem) {
+    tellProblem(...problem);
+    return false;
+  }
+  function succeed() {
+    dismissProblem?.();
+    return true;
+  }
+
   return create((set, get) => {
-    async function read() {
-      try {
-        set({ ...stateFrom(await persistence.read()), region: readRegion() });
-      } catch (error) {
-        set({ status: error instanceof NewerFormatError ? 'newer' : 'unreadable' });
-      }
+    /** A read that answers late counts only if nothing has been started since. */
+    let latest = null;
+
+    function read() {
+      const reading = persistence.read();
+      latest = reading;
+      const opening = reading
+        .then((found) => {
+          if (latest !== reading || (get().status === 'ready' && persistence.isOpen(found))) return;
+          set({ ...stateFrom(persistence.open(found)), region: get().region ?? readRegion() });
+        })
+        .catch((error) => {
+          if (latest !== reading) return;
+          set({ status: error instanceof NewerFormatError ? 'newer' : 'unreadable' });
+        });
+      return unlessSlow(opening, () => set({ status: 'unreadable' }));
     }
 
     async function write(edit) {
@@ -61,15 +94,40 @@ export function createPlanStore({ storage, readRegion, deleteSnapshots, tellProb
       set({ plan, milestones, today, ...AT_REST });
     }
 
+    async function saveInTurn(edit) {
+      try {
+        if (isStorageShared) await read();
+        // A save that waited behind Erase has nothing left to change.
+        const { status, plan } = get();
+        if (status !== 'ready' || !(plan.profile || edit.startsAfresh)) return false;
+        await write(edit);
+        return succeed();
+      } catch (error) {
+        return failWith(failedSave(error));
+      }
+    }
+
+    async function eraseInTurn() {
+      latest = null;
+      set({ isPartlyErased: true });
+      const outcomes = await Promise.allSettled([persistence.erase(), deleteSnapshots()]);
+      await read();
+      set({ dialMode: 'extraMonthly' });
+      const isErased = outcomes.every(({ status }) => status === 'fulfilled');
+      return isErased ? succeed() : failWith(FAILED_ERASE);
+    }
+
     return {
       /** @type {'loading' | 'ready' | 'unreadable' | 'newer'} */
       status: 'loading',
+      /** Whether an Erase has begun, and nothing readable has come of it. */
+      isPartlyErased: false,
       /** `{ profile, accounts, assumptions, today }`, as the engine takes it: see `datedPlan`. */
       plan: null,
       /** The real today. */
       today: null,
       milestones: [],
-      /** Read with the data, so that text in an open form never changes its meaning. */
+      /** Read once, so that text in an open form never changes its meaning. */
       region: null,
       dialMode: 'extraMonthly',
       /**
@@ -81,37 +139,33 @@ export function createPlanStore({ storage, readRegion, deleteSnapshots, tellProb
       load: () =>
         inTurn(async () => {
           await read();
+          if (get().status !== 'ready') return false;
           // Records what the stored balances already meet. If that fails, the next save does it.
-          if (get().status === 'ready') await write(() => ({})).catch(() => {});
+          await write(() => ({})).catch(() => {});
+          return succeed();
         }),
 
-      /** Saves one of `edits.js`, and resolves to whether it was stored. */
-      save: (edit) =>
-        inTurn(async () => {
-          try {
-            // A save that waited behind Erase has nothing left to change.
-            const { status, plan } = get();
-            if (status !== 'ready' || !(plan.profile || edit.startsAfresh)) return false;
-            await write(edit);
-            return true;
-          } catch {
-            tellProblem("Couldn't save", 'Check that this device has free space, then try again.');
-            return false;
-          }
-        }),
+      /** Takes in what another tab has stored. It never writes, since that tab may be mid-change. */
+      follow: () => inTurn(read),
 
-      erase: () =>
-        inTurn(async () => {
-          const outcomes = await Promise.allSettled([persistence.erase(), deleteSnapshots()]);
-          await read();
-          const isErased = outcomes.every(({ status }) => status === 'fulfilled');
-          if (!isErased)
-            tellProblem(
-              "Couldn't erase everything",
-              'Some data is still on this device. Please try again.',
-            );
-          return isErased;
-        }),
+      /**
+       * Saves one of `edits.js`. It resolves to whether the edit was stored, or to null if the user
+       * was asked and said no.
+       */
+      async save(edit) {
+        try {
+          const question = get().status === 'ready' && askFirst?.(get(), edit);
+          if (question && !(await question)) return null;
+        } catch (error) {
+          return failWith(failedSave(error));
+        }
+        return unlessSlow(
+          inTurn(() => saveInTurn(edit)),
+          () => failWith(SLOW_SAVE),
+        );
+      },
+
+      erase: () => unlessSlow(inTurn(eraseInTurn), () => failWith(SLOW_ERASE)),
 
       refreshToday() {
         const { plan } = get();

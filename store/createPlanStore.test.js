@@ -55,6 +55,11 @@ describe('loading', () => {
     });
   });
 
+  test('a name that 1.0 took, and that typing now refuses, still opens', async () => {
+    const accounts = ['\u3164', `a${'\u200Db'.repeat(5000)}`].map((name) => makeAccount({ name }));
+    expect((await startWith(makeSaved({ accounts })))().plan.accounts).toEqual(accounts);
+  });
+
   test('data does not age into being unreadable', async () => {
     jest.setSystemTime(new Date('2110-01-01'));
     expect((await startWith())().status).toBe('ready');

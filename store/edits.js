@@ -33,13 +33,16 @@ export const setAssumptions =
   });
 
 /** A coast age that is still at its default moves with the birth date. */
-export const setProfile = (fields) => (saved) => {
+export const setProfile = (fields, assumptions) => (saved) => {
   const profile = changedProfile(saved, fields);
   const [before, after] = [saved.profile, profile].map(
     ({ birthDate }) => defaultAssumptions(birthDate, saved.today).coastAge,
   );
   const follows = saved.assumptions.coastAge === before;
-  return { profile, ...setAssumptions(follows ? { coastAge: after } : {})(saved) };
+  return {
+    profile,
+    ...setAssumptions({ ...assumptions, ...(follows && { coastAge: after }) })(saved),
+  };
 };
 
 export const keepDial = (dial) => (saved) => {

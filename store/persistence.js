@@ -5,6 +5,15 @@ const KEYS = Object.keys(SHAPES);
 
 export class NewerFormatError extends Error {}
 
+/** Storage refused a call, as opposed to a fault in the app. */
+export class StorageError extends Error {
+  constructor(cause) {
+    super(`${cause?.name}: ${cause?.message}`);
+    // As browsers, SQLite on Android, and iOS word it.
+    this.isFull = /quota|full|space|ENOSPC|Code=640/i.test(this.message);
+  }
+}
+
 function checked(key, value) {
   if (!SHAPES[key](value))
     throw new Error(`The value of "${key}" is not in format ${SCHEMA_VERSION}`);
@@ -18,7 +27,13 @@ export function createPersistence(storage) {
   /** Keys that may still hold part of a failed write. */
   const doubtful = new Set();
 
-  const put = (key, text) => (text === null ? storage.removeItem(key) : storage.setItem(key, text));
+  async function put(key, text) {
+    try {
+      await (text === null ? storage.removeItem(key) : storage.setItem(key, text));
+    } catch (cause) {
+      throw new StorageError(cause);
+    }
+  }
 
   async function restore() {
     for (const key of doubtful) {
@@ -28,19 +43,24 @@ export function createPersistence(storage) {
   }
 
   return {
-    /** The values of the keys that are present. Throws if any is unreadable, and writes nothing. */
+    /** The text of each key, for `open`. */
     async read() {
       const found = await Promise.all(KEYS.map((key) => storage.getItem(key)));
-      const present = KEYS.map((key, index) => [key, found[index] ?? null]);
-      const byKey = Object.fromEntries(present);
+      return Object.fromEntries(KEYS.map((key, index) => [key, found[index] ?? null]));
+    },
 
-      const version = JSON.parse(byKey.schemaVersion);
+    isOpen: (found) => KEYS.every((key) => found[key] === texts?.[key]),
+
+    /** The values of the keys that are present. Throws if any is unreadable. */
+    open(found) {
+      texts = null;
+      const version = JSON.parse(found.schemaVersion);
       if (Number.isInteger(version) && version > SCHEMA_VERSION) throw new NewerFormatError();
 
-      const values = present
+      const values = Object.entries(found)
         .filter(([, text]) => text !== null)
         .map(([key, text]) => [key, checked(key, JSON.parse(text))]);
-      texts = byKey;
+      texts = found;
       doubtful.clear();
       return Object.fromEntries(values);
     },
@@ -70,7 +90,7 @@ export function createPersistence(storage) {
 
     /** By key: on iOS, `clear()` would also drop the setting that keeps the data out of iCloud. */
     async erase() {
-      for (const key of KEYS) await storage.removeItem(key);
+      for (const key of KEYS) await put(key, null);
     },
   };
 }

@@ -1,16 +1,21 @@
 // The app's one store, on the device's storage.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { tellProblem } from '../shared/services/messages';
+import { dismissProblem, tellProblem } from '../shared/services/messages';
 import { readRegion } from '../shared/services/region';
 import { deleteSnapshots } from '../shared/services/snapshotFiles';
 import { createPlanStore } from './createPlanStore';
+import { isStorageShared } from './otherTabs';
+import { askAboutSpending } from './spendingQuestion';
 
 export const usePlanStore = createPlanStore({
   storage: AsyncStorage,
+  isStorageShared,
   readRegion,
   deleteSnapshots,
+  askFirst: askAboutSpending,
   tellProblem,
+  dismissProblem,
 });
 
-export const { load, save, erase, refreshToday, setDialMode, preview, resetDial, setDragging } =
-  usePlanStore.getState();
+export const { load, follow, save, erase, refreshToday } = usePlanStore.getState();
+export const { setDialMode, preview, resetDial, setDragging } = usePlanStore.getState();

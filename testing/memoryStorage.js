@@ -10,7 +10,7 @@ export function createMemoryStorage() {
     if (trap?.wait) await trap.wait;
     if (!trap || trap.wait) return effect();
     if (trap.leaks) effect();
-    throw new Error(`${method} failed`);
+    throw new Error(trap.message);
   }
 
   const storage = {
@@ -33,8 +33,8 @@ export function createMemoryStorage() {
     },
     texts: () => Object.fromEntries(texts),
     values: () => Object.fromEntries([...texts].map(([key, text]) => [key, JSON.parse(text)])),
-    fail: (method, { key, times = 1, leaks = false } = {}) =>
-      traps.push({ method, key, times, leaks }),
+    fail: (method, { key, times = 1, leaks = false, message = `${method} failed` } = {}) =>
+      traps.push({ method, key, times, leaks, message }),
     heal: () => (traps = []),
     /** Holds the next such call until the returned function is called. */
     stall(method) {

@@ -2,7 +2,10 @@
 import { AccessibilityInfo } from 'react-native';
 import { hideMessage, showMessage } from 'react-native-flash-message';
 
+let lastType = null;
+
 const teller = (type, duration) => (message, description) => {
+  lastType = type;
   showMessage({ message, description, type, duration });
   AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
 };
@@ -12,5 +15,7 @@ export const tellProblem = teller('danger', 5000);
 
 export const tellRefused = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
 
-/** A problem that a save has since put right should not stay on screen. */
-export const dismissMessage = () => hideMessage();
+/** A problem that has since been put right should not stay on screen. */
+export function dismissProblem() {
+  if (lastType === 'danger') hideMessage();
+}

@@ -1,0 +1,21 @@
+// What the user is told when storage lets them down: a title and a line of text for each case.
+import { StorageError } from './persistence';
+
+const NO_ANSWER = "This device's storage isn't answering.";
+
+export const SLOW_SAVE = ['Not saved yet', `${NO_ANSWER} If this lasts, reopen the app.`];
+export const SLOW_ERASE = ['Not erased yet', `${NO_ANSWER} If this lasts, reopen the app.`];
+export const FAILED_ERASE = [
+  "Couldn't erase everything",
+  'Some data is still on this device. Please try again.',
+];
+
+function causeOf(error) {
+  if (!(error instanceof StorageError))
+    return 'Something went wrong in the app. Your saved data has not changed.';
+  return error.isFull
+    ? 'This device is out of space. Free some, then try again.'
+    : "This device's storage refused the change. Please try again.";
+}
+
+export const failedSave = (error) => ["Couldn't save", causeOf(error)];
