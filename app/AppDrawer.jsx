@@ -7,6 +7,7 @@ import { enableScreens } from 'react-native-screens';
 import { SPACE } from '../shared/constants/theme';
 import { APP_NAME } from '../shared/constants/wording';
 import { useLook } from '../shared/hooks/useLook';
+import { shieldTaps } from '../shared/services/tapShield';
 import DrawerMenu from './DrawerMenu';
 import ResultAnnouncer from './ResultAnnouncer';
 import RouteFrame from './RouteFrame';
@@ -29,7 +30,7 @@ export default function AppDrawer({ firstRoute }) {
   }, [colors, scheme]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onStateChange={shieldTaps}>
       <Drawer.Navigator
         initialRouteName={firstRoute}
         backBehavior="history"

@@ -122,6 +122,21 @@ export async function createUser(page) {
       await user.type(label, text);
       await field(label).press('Enter');
     },
+    leave: (label) => field(label).blur(),
+    async paste(label, text) {
+      await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+      await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+      await field(label).press('ControlOrMeta+A');
+      await field(label).press('ControlOrMeta+V');
+    },
+    async edit(label, selection, keys) {
+      const [from, to = from] = [selection].flat();
+      await field(label).tap();
+      await page.keyboard.press('Home');
+      for (let at = 0; at < to; at++)
+        await page.keyboard.press(at < from ? 'ArrowRight' : 'Shift+ArrowRight');
+      for (const key of keys) await page.keyboard.press(key);
+    },
     pickBirthDate: (day) => user.type('Birth date', day),
 
     holdDial: async (from, to) => dragBetween(await arcPoints(), from, to),

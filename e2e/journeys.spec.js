@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { acceptance } from '../testing/journeys/acceptance';
 import { timeline } from '../testing/journeys/timeline';
+import { typing } from '../testing/journeys/typing';
 import { test } from './browserUser';
 
-for (const [title, journeys] of Object.entries({ acceptance, timeline })) {
+for (const [title, journeys] of Object.entries({ acceptance, timeline, typing })) {
   test.describe(title, () => {
     for (const [name, journey] of Object.entries(journeys)) {
       test(name, ({ user }) => journey(user, expect));

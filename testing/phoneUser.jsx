@@ -7,6 +7,7 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from '../app/App';
 import { ARC, pointAt } from '../features/dashboard/services/arc';
+import { useQuestion } from '../shared/services/questions';
 import { usePlanStore } from '../store/planStore';
 import { device } from './device';
 
@@ -16,6 +17,12 @@ export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 export async function fire(element, event, ...data) {
   await act(async () => void fireEvent(element, event, ...data));
+  await settle();
+}
+
+/** Presses Android's Back button, which goes to the newest listener that takes it. */
+export async function pressSystemBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   await settle();
 }
 
@@ -79,6 +86,7 @@ export const user = {
   async restart() {
     if (screen.isDetached === undefined) screen.unmount();
     usePlanStore.setState(usePlanStore.getInitialState(), true);
+    useQuestion.setState(null, true);
     render(<App />);
     await settle();
     await settle();
@@ -102,7 +110,27 @@ export const user = {
   },
   async enter(label, text) {
     await user.type(label, text);
-    await fire(field(label), 'blur');
+    await user.leave(label);
+  },
+  leave: (label) => fire(field(label), 'blur'),
+  paste: (label, text) => user.type(label, text),
+  /**
+   * Taps a field, puts the caret at a place or selects `[from, to]`, and presses keys one by one.
+   * It fails if the app ever rewrites the text under the caret, and returns the text.
+   */
+  async edit(label, selection, keys) {
+    await fire(field(label), 'focus');
+    let text = field(label).props.value;
+    let [from, to = from] = [selection].flat().map((end) => Math.min(end, text.length));
+    for (const key of keys) {
+      const typed = key === 'Backspace' ? '' : key;
+      if (!typed && from === to) from = Math.max(0, from - 1);
+      text = text.slice(0, from) + typed + text.slice(to);
+      to = from += typed.length;
+      await fire(field(label), 'changeText', text);
+      expect(field(label).props.value).toBe(text);
+    }
+    return text;
   },
   /** `time` is the local time of day that the system's picker happens to attach. */
   async pickBirthDate(day, time = '00:30') {
@@ -148,6 +176,7 @@ export const user = {
     return shareAsync.mock.lastCall?.[0].split('/').at(-1);
   },
 
+  has: (text) => screen.queryAllByText(text).length > 0,
   sees: (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen(),
   lacks: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
   reads: (testID, text) => expect(screen.getByTestId(testID)).toHaveTextContent(text),

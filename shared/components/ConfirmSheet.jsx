@@ -1,10 +1,11 @@
-// A question before something is lost. The sheet closes before `onConfirm` runs.
+// A question before something is lost.
 import ButtonPair from './ButtonPair';
 import Prompt from './Prompt';
 import Sheet from './Sheet';
 
 export default function ConfirmSheet({
   icon,
+  tone = 'bad',
   title,
   text,
   cancelLabel = 'Cancel',
@@ -13,16 +14,20 @@ export default function ConfirmSheet({
   onClose,
 }) {
   function confirm() {
-    onClose();
     onConfirm();
+    onClose();
   }
 
   return (
     <Sheet label={title} onClose={onClose}>
-      <Prompt icon={icon} tone="bad" title={title} text={text} />
+      <Prompt icon={icon} tone={tone} title={title} text={text} />
       <ButtonPair
         first={{ label: cancelLabel, onPress: onClose }}
-        second={{ label: confirmLabel, kind: 'danger', onPress: confirm }}
+        second={{
+          label: confirmLabel,
+          kind: tone === 'bad' ? 'danger' : 'primary',
+          onPress: confirm,
+        }}
       />
     </Sheet>
   );

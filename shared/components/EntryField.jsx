@@ -5,7 +5,7 @@ import InputBox from './InputBox';
 
 /** `help` is text, or a function of the field's value, which is undefined until the text is valid. */
 export default function EntryField({ form, name, next, help, ...props }) {
-  const { value, error, inputProps } = useEntryField(form, name, next);
+  const { value, error, inputProps } = useEntryField(form, name, { next });
   return (
     <FieldFrame
       label={inputProps.label}

@@ -4,10 +4,6 @@ import { SPACE } from '../constants/theme';
 import { useFieldReveal } from '../hooks/useFieldReveal';
 import { useScrollProps } from '../hooks/useScrollProps';
 
-export default function FormScroll({ hasBar, gap = SPACE.md, children }) {
-  return (
-    <ScrollView {...useScrollProps({ hasBar, gap })} {...useFieldReveal()}>
-      {children}
-    </ScrollView>
-  );
+export default function FormScroll({ hasBar, gap = SPACE.md, ...props }) {
+  return <ScrollView {...useScrollProps({ hasBar, gap })} {...useFieldReveal()} {...props} />;
 }

@@ -1,10 +1,10 @@
 // A text input in its box.
-import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { SPACE, TOUCH_SIZE, TYPE } from '../constants/theme';
 import { useFieldBox } from '../hooks/useFieldBox';
 import { useLook } from '../hooks/useLook';
-import { selectOnFocus } from '../services/selectOnFocus';
+import { keepPastedLinesApart, selectAll } from '../services/numberInput';
 import { fontStyle } from '../services/typography';
 import { emsOf } from '../utils/textWidth';
 import AppText from './AppText';
@@ -12,22 +12,29 @@ import FixedBlock from './FixedBlock';
 
 const BOX_PADDING = 2 * SPACE.md;
 
-/** `compactFor` makes the small, right-aligned box that sits beside a label, with room for that text. */
+/** `compactFor` makes the small box that sits beside a label, with room for that text. */
 export default function InputBox({
   ref,
   label,
   error,
   unit,
   compactFor,
-  selectsAll,
+  isNumber,
   value,
+  onFocus,
   onBlur,
   ...props
 }) {
   const { colors, scheme, textScale, cardWidth, lineOf } = useLook();
-  const { boxStyle, focusProps } = useFieldBox(error, onBlur);
+  const { isFocused, boxStyle, focusProps } = useFieldBox(error, onBlur, onFocus);
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
+  useEffect(() => (isNumber ? keepPastedLinesApart(input.current) : undefined), [isNumber]);
+  // After the render that takes out the grouping, and never again while the caret is in the field.
+  const selectText = useEffectEvent(() => isNumber && selectAll(input.current, value));
+  useLayoutEffect(() => {
+    if (isFocused) selectText();
+  }, [isFocused]);
   const compact = compactFor !== undefined;
 
   // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
@@ -58,10 +65,6 @@ export default function InputBox({
         placeholderTextColor={colors.muted}
         selectionColor={`${colors.violet}99`}
         {...focusProps}
-        onFocus={() => {
-          focusProps.onFocus();
-          if (selectsAll) selectOnFocus(input.current, value);
-        }}
         style={[
           styles.input,
           compact && styles.compactInput,
@@ -90,5 +93,9 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   compactBox: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.sm + 2 },
-  compactInput: { ...inputFont(TYPE.strong), textAlign: 'right' },
+  // On Android, a right-aligned input keeps a touch that began a scroll, and opens the keyboard.
+  compactInput: {
+    ...inputFont(TYPE.strong),
+    textAlign: Platform.OS === 'android' ? 'left' : 'right',
+  },
 });

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
 import { shieldTaps } from '../services/tapShield';
+import TapShield from './TapShield';
 
 const RISE = 120;
 
@@ -15,6 +16,7 @@ export default function Sheet({ label, onClose, children }) {
   const translateY = useSharedValue(RISE);
   useEffect(() => {
     Keyboard.dismiss();
+    shieldTaps();
     translateY.set(withSpring(0, FIRM_SPRING));
     return shieldTaps;
   }, [translateY]);
@@ -44,6 +46,7 @@ export default function Sheet({ label, onClose, children }) {
           </ScrollView>
         </Animated.View>
         <Pressable role="button" aria-label="Close" style={styles.outside} onPress={onClose} />
+        <TapShield />
       </View>
     </Modal>
   );

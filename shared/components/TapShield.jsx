@@ -1,21 +1,28 @@
-// Covers the foot of the screen for a moment after a button there has changed the screen, so that
-// the second half of a double tap does not press whatever has taken its place.
+// Takes touches on the spot that `shieldTaps` has covered. A sheet lies above the app, and has its own.
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useShieldCount } from '../services/tapShield';
+import { useShieldedSpot } from '../services/tapShield';
 
-const SHIELD_MS = 350;
+const SHIELD_MS = 400;
+const SIZE = 64;
 
 export default function TapShield() {
-  const count = useShieldCount();
+  const spot = useShieldedSpot();
   useEffect(() => {
-    const timer = setTimeout(() => useShieldCount.setState(0), SHIELD_MS);
+    if (!spot) return undefined;
+    const timer = setTimeout(() => useShieldedSpot.setState(null, true), SHIELD_MS);
     return () => clearTimeout(timer);
-  }, [count]);
+  }, [spot]);
 
-  return count > 0 && <View collapsable={false} style={styles.shield} />;
+  return (
+    spot && (
+      <View
+        testID="tap-shield"
+        collapsable={false}
+        style={[styles.shield, { left: spot.x - SIZE / 2, top: spot.y - SIZE / 2 }]}
+      />
+    )
+  );
 }
 
-const styles = StyleSheet.create({
-  shield: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 140 },
-});
+const styles = StyleSheet.create({ shield: { position: 'absolute', width: SIZE, height: SIZE } });

@@ -2,10 +2,12 @@
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { SPRING, TOUCH_SIZE } from '../constants/theme';
+import { notePress } from '../services/tapShield';
+import { finishTyping } from '../services/typing';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
-export default function Touchable({ label, role = 'button', disabled, style, ...props }) {
+export default function Touchable({ label, role = 'button', disabled, style, onPress, ...props }) {
   const scale = useSharedValue(1);
   // No transform at rest: each one is a layer that a browser must sort again on every frame.
   const shrink = useAnimatedStyle(() => ({
@@ -16,6 +18,11 @@ export default function Touchable({ label, role = 'button', disabled, style, ...
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={(event) => {
+        notePress(event);
+        onPress(event);
+        finishTyping();
+      }}
       onPressIn={() => scale.set(withSpring(0.96, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
       style={[styles.target, disabled && styles.disabled, style, shrink]}

@@ -1,12 +1,21 @@
 // One field of an entry form: its value, its error, and the props for its input.
+import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-/** @param {string} [next] The field that the Next key moves to. Without one, the key is Done. */
-export function useEntryField(form, name, next) {
+/**
+ * The form holds the text to edit. Its grouping and symbol are only shown, and only out of focus, so
+ * nothing ever rewrites text under the caret.
+ * @param {string} [options.next] The field that the Next key moves to. Without one, the key is Done.
+ * @param {() => void} [options.onTyped]
+ * @param {() => void} [options.onLeft]
+ */
+export function useEntryField(form, name, { next, onTyped, onLeft } = {}) {
   const { field, fieldState } = useController({ control: form.methods.control, name });
+  const [isEditing, setEditing] = useState(false);
   const rule = form.rules[name];
   const { value } = form.read(name, field.value);
   const error = fieldState.error?.message;
+  const isAsTyped = isEditing || field.value === '' || value === undefined;
 
   return {
     value,
@@ -15,15 +24,21 @@ export function useEntryField(form, name, next) {
       ...rule.input,
       ref: field.ref,
       label: rule.label,
-      value: field.value,
+      value: isAsTyped ? field.value : rule.show(value),
       error,
-      onChangeText: (text) => field.onChange(rule.edit ? rule.edit(field.value, text) : text),
+      onFocus: () => setEditing(true),
+      onChangeText(text) {
+        setEditing(true);
+        field.onChange(text);
+        onTyped?.();
+      },
       onBlur() {
-        // Shows how the text was understood: "40k" becomes "$40,000".
+        setEditing(false);
         const text = form.methods.getValues(name);
         const understood = form.read(name, text).value;
-        if (text && understood !== undefined) field.onChange(rule.show(understood));
+        if (text && understood !== undefined) field.onChange(rule.write(understood));
         field.onBlur();
+        onLeft?.();
       },
       returnKeyType: next ? 'next' : 'done',
       blurOnSubmit: !next,

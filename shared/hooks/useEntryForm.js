@@ -1,25 +1,26 @@
 // react-hook-form over entry rules: fields hold text, and rules turn it into values.
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { dismissMessage, tellRefused } from '../services/messages';
-import { shieldTaps } from '../services/tapShield';
+import { tellRefused } from '../services/messages';
 
 /**
  * @param {Record<string, import('../utils/entryRules').EntryRule>} rules In the order of the fields.
  * @param {object} saved The stored value of each field, where it has one.
  */
 export function useEntryForm(rules, saved) {
-  const shown = useMemo(
+  const written = useMemo(
     () =>
-      Object.fromEntries(Object.keys(rules).map((name) => [name, rules[name].show(saved[name])])),
+      Object.fromEntries(Object.keys(rules).map((name) => [name, rules[name].write(saved[name])])),
     [rules, saved],
   );
 
   // Text that was left alone keeps its stored value, even one that time has put out of range.
   const read = useCallback(
     (name, text) =>
-      text && text === shown[name] ? { value: saved[name] } : rules[name].read(text),
-    [rules, saved, shown],
+      text === written[name] && (saved[name] ?? null) !== null
+        ? { value: saved[name] }
+        : rules[name].read(text),
+    [rules, saved, written],
   );
 
   const readAll = useCallback(
@@ -36,25 +37,33 @@ export function useEntryForm(rules, saved) {
     [read, rules],
   );
 
-  const methods = useForm({ defaultValues: shown, mode: 'onTouched', resolver: readAll });
+  const methods = useForm({ defaultValues: written, mode: 'onTouched', resolver: readAll });
+
+  // A field that was left alone follows its stored value, which another browser tab can change.
+  const lastWritten = useRef(written);
+  useLayoutEffect(() => {
+    for (const [name, text] of Object.entries(written)) {
+      const last = lastWritten.current[name];
+      if (text !== last && methods.getValues(name) === last) methods.setValue(name, text);
+    }
+    lastWritten.current = written;
+  }, [methods, written]);
 
   // A tap is ignored while a save is under way, and after one has succeeded.
   const isTaken = useRef(false);
   const submit = useCallback(
-    (save, onSaved) =>
+    (save, onSaved, onRefused) =>
       methods.handleSubmit(
         async (values) => {
           if (isTaken.current) return;
           isTaken.current = true;
           isTaken.current = await save(values);
-          if (!isTaken.current) return;
-          dismissMessage();
-          shieldTaps();
-          onSaved?.();
+          if (isTaken.current) onSaved?.();
         },
         (errors) => {
           const [[name, { message }]] = Object.entries(errors);
           tellRefused(rules[name].label, message);
+          onRefused?.(name);
         },
       )(),
     [methods, rules],
@@ -64,12 +73,17 @@ export function useEntryForm(rules, saved) {
     () => ({
       methods,
       rules,
+      /** The text of each stored value. */
+      written,
       read,
       readAll,
-      /** `save` takes the values, and resolves to whether they were stored; if so, `onSaved` runs. */
+      /**
+       * `save` takes the values, and resolves to whether they were stored; if so, `onSaved` runs.
+       * `onRefused` gets the name of the first field with an error.
+       */
       submit,
-      hasEdits: () => Object.keys(rules).some((name) => methods.getValues(name) !== shown[name]),
+      hasEdits: () => Object.keys(rules).some((name) => methods.getValues(name) !== written[name]),
     }),
-    [methods, rules, read, readAll, submit, shown],
+    [methods, rules, read, readAll, submit, written],
   );
 }

@@ -4,14 +4,18 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../constants/theme';
 import { useLook } from './useLook';
 
-export function useFieldBox(error, onBlur) {
+export function useFieldBox(error, onBlur, onFocus) {
   const { colors } = useLook();
   const [isFocused, setFocused] = useState(false);
   const borderColor = colors[(error && 'bad') || (isFocused ? 'violet' : 'outline')];
   return {
+    isFocused,
     boxStyle: [styles.box, { borderColor, backgroundColor: colors.card }],
     focusProps: {
-      onFocus: () => setFocused(true),
+      onFocus() {
+        setFocused(true);
+        onFocus?.();
+      },
       onBlur() {
         setFocused(false);
         onBlur();

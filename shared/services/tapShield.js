@@ -1,6 +1,21 @@
-// Raises `TapShield`.
+// The second half of a double tap lands on whatever the first has put under the finger. So when a
+// press changes the screen, `TapShield` covers that spot for a moment.
 import { create } from 'zustand';
 
-export const useShieldCount = create(() => 0);
+const RECENT_MS = 1500;
 
-export const shieldTaps = () => useShieldCount.setState((count) => count + 1);
+let lastPress = null;
+
+/** `{ x, y }` while a spot is covered. */
+export const useShieldedSpot = create(() => null);
+
+/** A press from a keyboard or a screen reader has no spot. */
+export function notePress(event) {
+  const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+  lastPress = x && y ? { x, y, at: Date.now() } : null;
+}
+
+export function shieldTaps() {
+  if (lastPress && Date.now() - lastPress.at < RECENT_MS)
+    useShieldedSpot.setState({ x: lastPress.x, y: lastPress.y }, true);
+}

@@ -6,18 +6,18 @@ import ActionButton from '../../../shared/components/ActionButton';
 import Figure from '../../../shared/components/Figure';
 import { useLook } from '../../../shared/hooks/useLook';
 import { describeShift, resultTitle } from '../../../shared/utils/timeFormat';
-import { save } from '../../../store/planStore';
-import { usePlan, useSavedProjection } from '../../../store/selectors';
+import { applyEdit } from '../../../store/plan';
+import { save, usePlanStore } from '../../../store/planStore';
+import { useSavedProjection } from '../../../store/selectors';
 
 /** `editFor` turns the form's values into one of the store's edits. */
-export default function SaveFooter({ form, editFor, onSaved }) {
+export default function SaveFooter({ form, editFor, onSaved, onRefused }) {
   const { pageWidth, isCramped } = useLook();
-  const plan = usePlan();
   const saved = useSavedProjection();
   const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
   // A name that is still to come does not change the date.
   const isKnown = Object.keys(errors).every((name) => name === 'name');
-  const draft = isKnown && project({ ...plan, ...editFor(values)(plan) });
+  const draft = isKnown && project(applyEdit(usePlanStore.getState(), editFor(values)).plan);
   const shift = draft && shiftBetween(saved, draft);
   const moved = shift.months > 0 && describeShift(shift);
 
@@ -36,7 +36,7 @@ export default function SaveFooter({ form, editFor, onSaved }) {
       )}
       <ActionButton
         label="Save"
-        onPress={() => form.submit((valid) => save(editFor(valid)), onSaved)}
+        onPress={() => form.submit((valid) => save(editFor(valid)), onSaved, onRefused)}
       />
     </>
   );

@@ -56,7 +56,7 @@ test('Next moves on, the last field has Done, and leaving a field shows how it w
 test('typing replaces an amount, and shows the date that saving would give', async () => {
   await open(/^Index funds,/);
   await user.type('Monthly contribution', '2100');
-  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, '$2,000'.length]]);
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([[0, '2000'.length]]);
   user.reads('draft-result', /July 2047 \(−8 m\)/);
   expect(device.storage.writeCount).toBe(0);
 });

@@ -1,5 +1,5 @@
 // Every balance in one pass, and annual spending for review.
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
 import { balanceDayOf } from '../../../engine/finances';
 import AppText from '../../../shared/components/AppText';
@@ -22,7 +22,14 @@ import { TYPE_LOOKS } from '../services/accountTypes';
 const fieldName = (index) => `balance${index}`;
 
 export default function BalancesScreen() {
-  const [{ accounts, profile, assumptions }] = useState(usePlan());
+  const plan = usePlan();
+  const { profile, assumptions } = plan;
+  // The fields keep their order, whatever another browser tab does to the accounts.
+  const [opened] = useState(plan.accounts);
+  const accounts = useMemo(() => {
+    const byId = new Map(plan.accounts.map((account) => [account.id, account]));
+    return opened.map((account) => byId.get(account.id) ?? account);
+  }, [opened, plan.accounts]);
   const leave = useLeave();
   const format = useFormat();
 
@@ -45,17 +52,38 @@ export default function BalancesScreen() {
       values.annualSpending,
     );
 
+  const reveal = useFieldReveal();
+  const list = reveal.ref;
+  const retry = useRef(null);
+  useEffect(() => () => clearTimeout(retry.current), []);
+
+  // A far-off field is not mounted, so the form cannot focus it. The list gets there in leaps.
+  function scrollToField(name) {
+    const index = accounts.findIndex((_, at) => fieldName(at) === name);
+    if (index < 0) list.current.scrollToEnd({ animated: false });
+    else list.current.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+  }
+
   const spendingHelp =
     assumptions.retirementSpending === null
       ? 'Prices rise too. Is this still what a year costs you?'
       : `Prices rise too. Your target uses retirement spending of ${format.money(assumptions.retirementSpending)}, set in Assumptions.`;
 
   return (
-    <Page footer={<SaveFooter form={form} editFor={editFor} onSaved={leave} />}>
+    <Page
+      footer={
+        <SaveFooter form={form} editFor={editFor} onSaved={leave} onRefused={scrollToField} />
+      }
+    >
       <EditHeader title="Update balances" hasEdits={form.hasEdits} />
       <FlatList
+        testID="balances"
         {...useScrollProps({ gap: SPACE.md })}
-        {...useFieldReveal()}
+        {...reveal}
+        onScrollToIndexFailed={({ index, averageItemLength }) => {
+          list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+          retry.current = setTimeout(() => scrollToField(fieldName(index)), 100);
+        }}
         data={accounts}
         keyExtractor={({ id }) => id}
         // On Android, a clipped input loses its focus and the keyboard closes.

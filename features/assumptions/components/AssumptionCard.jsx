@@ -1,12 +1,12 @@
 // One assumption: its numeric entry, its slider, a line of help, and Restore default.
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
-
 import LinkButton from '../../../shared/components/LinkButton';
-
 import Spread from '../../../shared/components/Spread';
 import { SPACE } from '../../../shared/constants/theme';
+import { UNSAVED } from '../../../shared/hooks/useSavedField';
 import { useAssumption } from '../hooks/useAssumption';
 import AssumptionInput from './AssumptionInput';
 import AssumptionNote from './AssumptionNote';
@@ -18,11 +18,14 @@ import StopSlider from './StopSlider';
  */
 export default function AssumptionCard({ form, name, draft, byDefault, isDefault }) {
   const { label, scale, unit, help, isFixed, show } = form.rules[name];
-  const { error, thumbValue, preview, commit, retry, onTyped, onLeft } = useAssumption(
+  const { field, error, thumbValue, preview, commit, cancel } = useAssumption(
     form,
     name,
     draft,
+    byDefault,
   );
+  const { retry } = field;
+  const interruptions = useStore(draft, (state) => state.interruptions);
 
   return (
     <Card testID={`assumption-${name}`} style={styles.card}>
@@ -30,24 +33,22 @@ export default function AssumptionCard({ form, name, draft, byDefault, isDefault
         <AppText id={`${name}-label`} variant="label">
           {label}
         </AppText>
-        <AssumptionInput form={form} name={name} draft={draft} onTyped={onTyped} onLeft={onLeft} />
+        <AssumptionInput form={form} name={name} draft={draft} field={field} />
       </Spread>
       {scale.lastIndex > 0 && (
         <StopSlider
+          key={interruptions}
           label={label}
           scale={scale}
           value={thumbValue}
           valueText={`${show(thumbValue)}${unit ?? ''}`}
           onPreview={preview}
           onCommit={commit}
+          onCancel={cancel}
         />
       )}
       <Spread>
-        <AssumptionNote
-          draft={draft}
-          help={help}
-          error={error ?? (retry ? 'This change is not saved yet' : undefined)}
-        />
+        <AssumptionNote draft={draft} help={help} error={error ?? (retry ? UNSAVED : undefined)} />
         {retry && <LinkButton title="Try again" variant="tag" onPress={retry} />}
         {!retry && !isFixed && (
           <LinkButton
@@ -56,7 +57,7 @@ export default function AssumptionCard({ form, name, draft, byDefault, isDefault
             accessibilityHint={label}
             aria-describedby={`${name}-label`}
             disabled={isDefault && thumbValue === byDefault.shown && !error}
-            onPress={() => commit(byDefault.shown, byDefault.stored)}
+            onPress={() => commit(byDefault.shown)}
           />
         )}
       </Spread>

@@ -4,8 +4,8 @@ import InputBox from '../../../shared/components/InputBox';
 import { useEntryField } from '../../../shared/hooks/useEntryField';
 import { useDraggedText } from '../hooks/useDraggedText';
 
-export default function AssumptionInput({ form, name, draft, onTyped, onLeft }) {
-  const { inputProps } = useEntryField(form, name);
+export default function AssumptionInput({ form, name, draft, field }) {
+  const { inputProps } = useEntryField(form, name, field);
   const { unit, isFixed, show, scale } = form.rules[name];
   const ref = useRef(null);
   const draggedText = useDraggedText(
@@ -22,14 +22,6 @@ export default function AssumptionInput({ form, name, draft, onTyped, onLeft }) 
       compactFor={show(scale.valueAt(Math.max(0, scale.lastIndex - 1)))}
       unit={unit}
       readOnly={isFixed}
-      onChangeText={(text) => {
-        inputProps.onChangeText(text);
-        onTyped();
-      }}
-      onBlur={() => {
-        inputProps.onBlur();
-        onLeft();
-      }}
     />
   );
 }

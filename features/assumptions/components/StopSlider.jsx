@@ -8,25 +8,26 @@ import { useLook } from '../../../shared/hooks/useLook';
 import { adjustable } from '../../../shared/utils/adjustable';
 
 /** `value` is where the thumb rests. Feeding a drag back into it would make the thumb stutter. */
-function StopSlider({ label, scale, value, valueText, onPreview, onCommit }) {
+function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCancel }) {
   const { colors } = useLook();
-  const drag = useRef(null);
+  const isHeld = useRef(false);
   const index = scale.indexOf(value);
 
-  const commitAt = (position) => onCommit(scale.valueAt(Math.round(position)));
+  // Ending on the stop that it rests on leaves a typed value between two stops as it is.
+  function commitAt(position) {
+    if (Math.round(position) === index) onCancel();
+    else onCommit(scale.valueAt(Math.round(position)));
+  }
 
   function onValueChange(position) {
     // A hardware keyboard changes the value without starting or completing a slide.
-    if (!drag.current) return commitAt(position);
-    drag.current.hasMoved = true;
-    onPreview(scale.valueAt(Math.round(position)));
+    if (isHeld.current) onPreview(scale.valueAt(Math.round(position)));
+    else commitAt(position);
   }
 
-  // A touch that moves nothing leaves a typed value between two stops as it is.
   function onSlidingComplete(position) {
-    const hasMoved = drag.current?.hasMoved || Math.round(position) !== index;
-    drag.current = null;
-    if (hasMoved) commitAt(position);
+    if (isHeld.current) commitAt(position);
+    isHeld.current = false;
   }
 
   const adjust = (steps) => commitAt(clampTo(index + steps, { min: 0, max: scale.lastIndex }));
@@ -42,7 +43,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit }) {
           maximumValue={scale.lastIndex}
           step={1}
           tapToSeek
-          onSlidingStart={() => (drag.current = { hasMoved: false })}
+          onSlidingStart={() => (isHeld.current = true)}
           onValueChange={onValueChange}
           onSlidingComplete={onSlidingComplete}
           minimumTrackTintColor={colors.violet}
@@ -57,4 +58,5 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit }) {
 
 export default memo(StopSlider);
 
-const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE } });
+// The style goes on the library's wrapper. As a row, it stretches Android's thin track to a thumb's height.
+const styles = StyleSheet.create({ slider: { height: TOUCH_SIZE, flexDirection: 'row' } });

@@ -1,5 +1,5 @@
 // The slider on the web is the browser's own: the library's has no keys and no value to announce.
-import { memo, useEffect, useLayoutEffect } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 import FixedBlock from '../../../shared/components/FixedBlock';
 import { TOUCH_SIZE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
@@ -10,47 +10,76 @@ const TRACK =
 const THUMB =
   'appearance: none; width: 22px; height: 22px; margin-top: -8px; border: 0; border-radius: 50%; background: var(--thumb);';
 const CSS = `
-  .stop-slider { appearance: none; width: 100%; height: 100%; margin: 0; background: none; cursor: pointer; }
+  .stop-slider { appearance: none; width: 100%; height: 100%; margin: 0; background: none; cursor: pointer; touch-action: pan-y; }
   .stop-slider::-webkit-slider-runnable-track { ${TRACK} }
   .stop-slider::-moz-range-track { ${TRACK} }
   .stop-slider::-webkit-slider-thumb { ${THUMB} }
   .stop-slider::-moz-range-thumb { ${THUMB} }`;
 
-const fillTrack = (input) => input.style.setProperty('--at', `${(input.value * 100) / input.max}%`);
+/** How far sideways a finger moves before it is dragging, and not starting to scroll. */
+const SLOP = 6;
 
-function StopSlider({ label, scale, value, valueText, onPreview, onCommit }) {
+function moveThumb(input, index) {
+  input.value = index;
+  input.style.setProperty('--at', `${(index * 100) / input.max}%`);
+}
+
+function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCancel }) {
   const { colors } = useLook();
   const ref = useOwnMoves();
   const index = scale.indexOf(value);
+  /** While a pointer is down: `{ x, y, isDragging, isScrolling, stop }`. */
+  const hold = useRef(null);
 
-  useLayoutEffect(() => {
-    ref.current.value = index;
-    fillTrack(ref.current);
-  }, [index, ref]);
+  useLayoutEffect(() => moveThumb(ref.current, index), [index, ref]);
 
-  // React has one event for both a drag step and a release, so these listen to the input itself.
-  // A drag that returns to where it began ends with no `change`, so the lift counts as well.
+  // The browser moves the thumb to a finger at once, even one that goes on to scroll the page. So a
+  // touch counts only once it has moved sideways, or has lifted as a tap.
   useEffect(() => {
     const input = ref.current;
     const listening = new AbortController();
     const on = (event, handle) =>
-      input.addEventListener(event, handle, { signal: listening.signal });
-    let hasMoved = false;
+      input.addEventListener(event, handle, { signal: listening.signal, passive: true });
 
+    function show() {
+      const { isDragging, stop } = hold.current;
+      moveThumb(input, isDragging ? stop : index);
+      if (isDragging) onPreview(scale.valueAt(stop));
+    }
+    function settleAt(stop) {
+      moveThumb(input, stop);
+      if (stop === index) onCancel();
+      else onCommit(scale.valueAt(stop));
+    }
+
+    on('pointerdown', ({ clientX: x, clientY: y, pointerType }) => {
+      hold.current = { x, y, isDragging: pointerType !== 'touch', stop: index };
+    });
+    on('pointermove', ({ clientX, clientY }) => {
+      const held = hold.current;
+      if (!held || held.isDragging) return;
+      held.isDragging = Math.abs(clientX - held.x) > Math.max(SLOP, Math.abs(clientY - held.y));
+      show();
+    });
     on('input', (event) => {
       event.stopPropagation();
-      hasMoved = true;
-      fillTrack(input);
-      onPreview(scale.valueAt(input.valueAsNumber));
+      if (!hold.current) return settleAt(input.valueAsNumber);
+      hold.current.stop = input.valueAsNumber;
+      return show();
     });
-    for (const event of ['change', 'pointerup', 'touchcancel']) {
+    on('pointercancel', () => {
+      hold.current = { isScrolling: true };
+      settleAt(index);
+    });
+    for (const event of ['pointerup', 'touchend', 'touchcancel']) {
       on(event, () => {
-        if (hasMoved) onCommit(scale.valueAt(input.valueAsNumber));
-        hasMoved = false;
+        const held = hold.current;
+        hold.current = null;
+        if (held && !held.isScrolling) settleAt(held.stop);
       });
     }
     return () => listening.abort();
-  }, [onCommit, onPreview, ref, scale]);
+  }, [index, onCancel, onCommit, onPreview, ref, scale]);
 
   return (
     <FixedBlock height={TOUCH_SIZE}>

@@ -1,75 +1,46 @@
 // When one assumption is previewed, and when it is saved.
-import { useCallback, useState } from 'react';
-
+import { useCallback } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTypedCommit } from '../../../shared/hooks/useTypedCommit';
-import { dismissMessage, tellRefused } from '../../../shared/services/messages';
+import { useSavedField } from '../../../shared/hooks/useSavedField';
+import { finishTyping } from '../../../shared/services/typing';
 import { setAssumptions } from '../../../store/edits';
 import { save } from '../../../store/planStore';
 import { setDragged } from './useDraft';
 
-export function useAssumption(form, name, draft) {
-  const { methods, rules, read } = form;
+/** @param {{ shown: number, stored: number | null }} byDefault */
+export function useAssumption(form, name, draft, { shown, stored }) {
+  const { methods, read, written } = form;
   const { errors } = useFormState({ control: methods.control, name });
-  const readText = () => read(name, methods.getValues(name));
-  const [thumbValue, setThumbValue] = useState(() => readText().value);
-  /** `{ stored }` after a write has failed, until one succeeds. */
-  const [unsaved, setUnsaved] = useState(null);
+  const field = useSavedField(form, name, (value) => save(setAssumptions({ [name]: value })));
+  const { set, revert } = field;
+  const typed = read(name, field.text);
+  const isInvalid = typed.value === undefined;
 
-  const store = useCallback(
-    async (stored) => {
-      const isSaved = await save(setAssumptions({ [name]: stored }));
-      setUnsaved(isSaved ? null : { stored });
-      if (isSaved) dismissMessage();
-    },
-    [name],
-  );
-
-  const typing = useTypedCommit(() => {
-    const typed = readText();
-    if (typed.error) tellRefused(rules[name].label, typed.error);
-    else store(typed.value);
-  });
-
-  const setText = useCallback(
-    (next) => {
-      typing.cancel();
-      methods.setValue(name, rules[name].show(next));
-      methods.clearErrors(name);
-    },
-    [methods, name, rules, typing],
-  );
-
-  // A drag takes over from any typed text and its error, and then passes the form by until release.
   const preview = useCallback(
-    (next) => {
-      if (!(name in draft.getState().dragged)) setText(next);
-      setDragged(draft, { [name]: next });
+    (value) => {
+      if (isInvalid) revert();
+      finishTyping();
+      setDragged(draft, { [name]: value });
     },
-    [draft, name, setText],
+    [draft, isInvalid, name, revert],
   );
 
-  /** `stored` differs from `next` only where null stands for a default. */
+  /** A slider that rests on the default is at the default, which for spending means following. */
   const commit = useCallback(
-    (next, stored = next) => {
-      setText(next);
+    (value) => {
+      set(value, value === shown ? stored : value);
+      finishTyping();
       setDragged(draft, {});
-      setThumbValue(next);
-      store(stored);
     },
-    [draft, setText, store],
+    [draft, set, shown, stored],
   );
 
   return {
+    field,
     error: errors[name]?.message,
-    thumbValue,
+    thumbValue: (isInvalid ? read(name, written[name]) : typed).value,
     preview,
     commit,
-    retry: unsaved && (() => store(unsaved.stored)),
-    onTyped() {
-      typing.start();
-      setThumbValue(readText().value ?? thumbValue);
-    },
-    onLeft: typing.finish,
+    cancel: useCallback(() => setDragged(draft, {}), [draft]),
   };
 }

@@ -18,9 +18,19 @@ function draftOf(plan, typed, dragged) {
 export const setDragged = (draft, dragged) =>
   draft.setState(({ plan, typed }) => draftOf(plan, typed, dragged));
 
-/** @returns A zustand store of `{ assumptions, projection, dragged }`. */
+/** A drag that turns out to be a scroll is dropped, and its slider is put back by a new key. */
+export function interruptDrag(draft) {
+  const { dragged, interruptions } = draft.getState();
+  if (Object.keys(dragged).length === 0) return;
+  setDragged(draft, {});
+  draft.setState({ interruptions: interruptions + 1 });
+}
+
+/** @returns A zustand store of `{ assumptions, projection, dragged, interruptions }`. */
 export function useDraft({ methods, readAll }, plan) {
-  const [draft] = useState(() => createStore(() => draftOf(plan, {}, {})));
+  const [draft] = useState(() =>
+    createStore(() => ({ ...draftOf(plan, {}, {}), interruptions: 0 })),
+  );
 
   useLayoutEffect(() => {
     const follow = () =>

@@ -13,7 +13,7 @@ import { useFormat, usePlan, useToday } from '../../../store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
 
 import PinnedResult from '../components/PinnedResult';
-import { useDraft } from '../hooks/useDraft';
+import { interruptDrag, useDraft } from '../hooks/useDraft';
 import { assumptionFields } from '../services/assumptionFields';
 
 export default function AssumptionsScreen({ navigation }) {
@@ -40,7 +40,12 @@ export default function AssumptionsScreen({ navigation }) {
       <PageHeader title="Assumptions" />
 
       <PinnedResult draft={draft} />
-      <FormScroll hasBar gap={SPACE.sm}>
+      <FormScroll
+        testID="assumptions"
+        hasBar
+        gap={SPACE.sm}
+        onScrollBeginDrag={() => interruptDrag(draft)}
+      >
         {Object.keys(fields).map((name) => (
           <AssumptionCard
             key={name}

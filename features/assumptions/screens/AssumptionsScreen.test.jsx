@@ -1,6 +1,7 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { device } from '../../../testing/device';
-import { fire, slide, user } from '../../../testing/phoneUser';
+import { fire, pressSystemBack, settle, slide, user } from '../../../testing/phoneUser';
 import { makeSaved } from '../../../testing/plans';
 
 const saved = () => user.stored().assumptions;
@@ -20,9 +21,10 @@ test('it shows the real return, the multiple and the coast date, and they follow
   await user.type('Withdrawal rate', '5');
   user.sees(/20 × spending/);
   user.reads('pinned-result', /\$800,000/);
+  expect(device.storage.writeCount).toBe(0);
   await user.type('Inflation', '7');
   user.sees(/\s0% after inflation/);
-  expect(device.storage.writeCount).toBe(0);
+  expect(saved()).toMatchObject({ withdrawalRatePct: 5, inflationPct: 3 });
 });
 
 test.each([
@@ -107,4 +109,66 @@ test('a coast age that time has overtaken blocks no other field', async () => {
   expect(saved()).toMatchObject({ inflationPct: 2, coastAge: 65 });
   await restore('coastAge');
   expect(saved().coastAge).toBe(71);
+});
+
+test('Try again saves what the field shows now', async () => {
+  await openWith();
+  device.storage.fail('setItem');
+  await user.enter('Inflation', '2');
+  await user.type('Inflation', '2.5');
+  await user.tap('Try again');
+  expect(saved().inflationPct).toBe(2.5);
+});
+
+test('a scroll that starts on a slider saves nothing', async () => {
+  await openWith();
+  const lift = await user.holdSlider('Inflation', 0.2, 0.7);
+  await fire(screen.getByTestId('assumptions'), 'scrollBeginDrag');
+  await lift();
+  user.holds('Inflation', '3');
+  user.reads('pinned-result', /March 2048/);
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('a slider dragged away and back leaves an exact value alone', async () => {
+  await openWith({ assumptions: { nominalReturnPct: 7.1 } });
+  await (
+    await user.holdSlider('Annual return', 0.9, 0.6)
+  )();
+  user.holds('Annual return', '7.1');
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test.each([
+  ['45,0', /^Retirement spending: That could mean/, null],
+  ['4', 'Spend $4 a year?', null],
+  ['45000', /You now spend/, 45000],
+])('closing the keyboard on %s, with no blur, is leaving the field', async (text, seen, stored) => {
+  await openWith();
+  await user.type('Retirement spending', text);
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  await settle();
+  user.sees(seen);
+  expect(user.stored()).toMatchObject({
+    assumptions: { retirementSpending: stored },
+    milestones: [],
+  });
+});
+
+test('going back with half a number asks on the next screen, and records nothing', async () => {
+  await openWith();
+  await user.type('Retirement spending', '4');
+  await (Platform.OS === 'android' ? pressSystemBack() : user.tap('Dashboard'));
+  await user.tap('Cancel');
+  user.reads('fi-date', 'March 2048');
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('a slider takes a touch on its whole height, and an Android input is not right-aligned', async () => {
+  await openWith();
+  const [slider] = screen.UNSAFE_getAllByProps({ testID: 'slider' });
+  expect(slider.props.style).toEqual({ height: 44, flexDirection: 'row' });
+  expect(user.field('Inflation')).toHaveStyle({
+    textAlign: Platform.OS === 'ios' ? 'right' : 'left',
+  });
 });

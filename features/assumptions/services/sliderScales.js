@@ -13,11 +13,19 @@ export function scaleOver({ min, max }, step) {
   };
 }
 
-/** Round amounts from about a quarter to three times current spending. */
+/** Round amounts from about a quarter to three times current spending, which is itself a stop. */
 export function spendingScale(annualSpending) {
   const least = (annualSpending * 2.75) / MOST_STOPS;
   const power = 10 ** Math.floor(Math.log10(least));
   const step = Math.max(0.01, power * [1, 2, 5, 10].find((times) => power * times >= least));
   const stopNear = (amount) => clampTo(Math.round(amount / step) * step, LIMITS.spending);
-  return scaleOver({ min: stopNear(annualSpending / 4), max: stopNear(annualSpending * 3) }, step);
+  const round = scaleOver(
+    { min: stopNear(annualSpending / 4), max: stopNear(annualSpending * 3) },
+    step,
+  );
+  const current = round.indexOf(annualSpending);
+  return {
+    ...round,
+    valueAt: (index) => (index === current ? annualSpending : round.valueAt(index)),
+  };
 }

@@ -10,14 +10,10 @@ import Prompt from '../../../shared/components/Prompt';
 import { SPACE } from '../../../shared/constants/theme';
 import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
-
-import { shieldTaps } from '../../../shared/services/tapShield';
 import { startProfile } from '../../../store/edits';
 import { save, usePlanStore } from '../../../store/planStore';
 
-async function start() {
-  if (await save(startProfile(usePlanStore.getState().region.symbol))) shieldTaps();
-}
+const start = () => save(startProfile(usePlanStore.getState().region.symbol));
 
 export default function WelcomeScreen() {
   return (

@@ -1,6 +1,6 @@
 // Birth date, income and spending; and after Setup, the applied extra saving too.
 import Target from 'lucide-react-native/icons/target';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import ActionButton from '../../../shared/components/ActionButton';
 import EditHeader from '../../../shared/components/EditHeader';
 import EntryField from '../../../shared/components/EntryField';
@@ -9,12 +9,23 @@ import NoteCard from '../../../shared/components/NoteCard';
 import Page from '../../../shared/components/Page';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
 import { amountRule, birthDateRule, spendingRule } from '../../../shared/utils/entryRules';
-import { setAssumptions, setProfile } from '../../../store/edits';
+import { setProfile } from '../../../store/edits';
 import { save } from '../../../store/planStore';
 import { useFormat, usePlan, useToday } from '../../../store/selectors';
 import BirthDateField from './BirthDateField';
 
-const followSpending = () => save(setAssumptions({ retirementSpending: null }));
+const ownSpendingWords = (willFollow, amount, onPress) =>
+  willFollow
+    ? {
+        title: 'Your target will follow this spending',
+        text: 'That starts when you save.',
+        action: { label: `Keep ${amount} instead`, onPress },
+      }
+    : {
+        title: 'Your target has its own spending',
+        text: `It uses retirement spending of ${amount} a year, not the figure above.`,
+        action: { label: 'Follow current spending', onPress },
+      };
 
 /** Setup passes an `intro`, which takes the header's place. */
 export default function ProfileForm({ intro, onSaved }) {
@@ -33,14 +44,16 @@ export default function ProfileForm({ intro, onSaved }) {
     [format, isSetup, today],
   );
   const form = useEntryForm(rules, profile);
+  const [willFollow, setWillFollow] = useState(false);
 
-  const submit = () => form.submit((values) => save(setProfile(values)), onSaved);
+  const editFor = (values) => setProfile(values, willFollow ? { retirementSpending: null } : {});
+  const submit = () => form.submit((values) => save(editFor(values)), onSaved);
   const withMonthly = (text) => (amount) =>
     amount ? `${text} · ${format.wholeMoney(amount / 12)} a month` : text;
 
   return (
     <Page footer={<ActionButton label="Save" onPress={submit} />}>
-      {!isSetup && <EditHeader title="Profile" hasEdits={form.hasEdits} />}
+      {!isSetup && <EditHeader title="Profile" hasEdits={() => willFollow || form.hasEdits()} />}
       <FormScroll>
         {intro}
         <BirthDateField form={form} today={today} />
@@ -59,9 +72,9 @@ export default function ProfileForm({ intro, onSaved }) {
         {assumptions.retirementSpending !== null && (
           <NoteCard
             icon={Target}
-            title="Your target has its own spending"
-            text={`It uses retirement spending of ${format.money(assumptions.retirementSpending)} a year, not the figure above.`}
-            action={{ label: 'Follow current spending', onPress: followSpending }}
+            {...ownSpendingWords(willFollow, format.money(assumptions.retirementSpending), () =>
+              setWillFollow(!willFollow),
+            )}
           />
         )}
         {!isSetup && (

@@ -1,46 +1,35 @@
 // The currency symbol: a common one, or a short one of the user's own.
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_SYMBOL_LENGTH } from '../../../engine/limits';
-import { isCurrencySymbol } from '../../../engine/text';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import Choices from '../../../shared/components/Choices';
 import FieldFrame from '../../../shared/components/FieldFrame';
 import InputBox from '../../../shared/components/InputBox';
+import LinkButton from '../../../shared/components/LinkButton';
 import { SPACE } from '../../../shared/constants/theme';
-import { useTypedCommit } from '../../../shared/hooks/useTypedCommit';
+import { useEntryField } from '../../../shared/hooks/useEntryField';
+import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import { UNSAVED, useSavedField } from '../../../shared/hooks/useSavedField';
+import { symbolRule } from '../../../shared/utils/entryRules';
 import { setProfile } from '../../../store/edits';
 import { save } from '../../../store/planStore';
 import { useFormat, usePlan } from '../../../store/selectors';
 
 const COMMON = ['$', '€', '£', '¥', '₹', 'CHF', 'kr', 'R$'];
 const OPTIONS = COMMON.map((symbol) => ({ value: symbol, label: symbol }));
-const OWN_LABEL = 'Your own symbol';
+const RULES = { own: symbolRule('Your own symbol') };
+
+// An empty field is valid only while a common symbol is in use, and then changes nothing.
+const saveSymbol = async (currency) => currency === '' || save(setProfile({ currency }));
 
 export default function CurrencyCard() {
   const { currency, annualSpending } = usePlan().profile;
   const format = useFormat();
-  const [own, setOwn] = useState(COMMON.includes(currency) ? '' : currency);
-  const [isChecked, setChecked] = useState(false);
-
-  const symbol = own.trim();
-  const isRefused = symbol !== '' && !isCurrencySymbol(symbol);
-  const error =
-    isChecked && isRefused
-      ? `Use up to ${MAX_SYMBOL_LENGTH} letters or signs, and no digits`
-      : undefined;
-
-  const typing = useTypedCommit(() => {
-    setChecked(true);
-    if (isCurrencySymbol(symbol)) save(setProfile({ currency: symbol }));
-  });
-
-  function choose(common) {
-    typing.cancel();
-    setOwn('');
-    save(setProfile({ currency: common }));
-  }
+  const saved = useMemo(() => ({ own: COMMON.includes(currency) ? '' : currency }), [currency]);
+  const form = useEntryForm(RULES, saved);
+  const own = useSavedField(form, 'own', saveSymbol);
+  const { inputProps, error } = useEntryField(form, 'own', own);
 
   return (
     <Card title="Currency symbol">
@@ -53,22 +42,12 @@ export default function CurrencyCard() {
           columns={4}
           options={OPTIONS}
           value={currency}
-          onChange={choose}
+          onChange={(common) => own.set('', common)}
         />
-        <FieldFrame label={OWN_LABEL} error={error}>
-          <InputBox
-            label={OWN_LABEL}
-            value={own}
-            error={error}
-            autoCapitalize="none"
-            returnKeyType="done"
-            onChangeText={(text) => {
-              typing.start();
-              setOwn(text);
-            }}
-            onBlur={typing.finish}
-          />
+        <FieldFrame label={inputProps.label} error={error ?? (own.retry ? UNSAVED : undefined)}>
+          <InputBox {...inputProps} autoCapitalize="none" />
         </FieldFrame>
+        {own.retry && <LinkButton title="Try again" onPress={own.retry} />}
       </View>
     </Card>
   );

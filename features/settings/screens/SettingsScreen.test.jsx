@@ -54,8 +54,6 @@ test.each([
 
 test("the user's own symbol is used everywhere, and converts nothing", async () => {
   await openSettings();
-  await user.enter('Your own symbol', '12');
-  user.sees('Use up to 6 letters or signs, and no digits');
   await user.enter('Your own symbol', ' Ksh ');
   await user.tap('Dashboard');
   user.reads('target', 'Ksh 1,000,000');
@@ -90,4 +88,29 @@ test('an Erase that fails says so', async () => {
   await user.tap('Erase');
   user.sees("Couldn't erase everything");
   user.sees('Settings');
+});
+
+test.each([
+  ['Rs-', 'Leave out “-”, which would read as part of the amount'],
+  ['shillings', 'Use at most 6 characters'],
+  ['', 'Enter a symbol, or choose one above'],
+])('the own symbol "%s" is refused aloud, even on the way out', async (text, error) => {
+  await user.launch(makeSaved({ profile: { currency: 'Ksh' } }));
+  await user.open('Settings');
+  await user.type('Your own symbol', text);
+  await user.tap('Dashboard');
+  user.sees(`Your own symbol: ${error}`);
+  expect(user.stored().profile.currency).toBe('Ksh');
+});
+
+test('an own symbol that fails to save can be tried again, and a common one replaces it', async () => {
+  await openSettings();
+  device.storage.fail('setItem');
+  await user.enter('Your own symbol', 'Ksh');
+  await user.tap('Try again');
+  expect(user.stored().profile.currency).toBe('Ksh');
+  user.lacks(/not saved|Couldn't save/);
+  await user.tap('€');
+  user.holds('Your own symbol', '');
+  expect(user.stored().profile.currency).toBe('€');
 });

@@ -1,0 +1,142 @@
+// Fingers, tabs and long lists, where only a browser shows what a touch lands on.
+import { expect } from '@playwright/test';
+import { addAccount } from '../testing/journeys/steps';
+import { makeSaved, manyAccounts, TYPICAL } from '../testing/plans';
+import { createUser, test } from './browserUser';
+
+async function doubleTap({ page, control }, name, gapMs) {
+  const target = await control(name);
+  await target.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await page.waitForTimeout(500);
+  const { x, y, width, height } = await target.boundingBox();
+  const tap = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
+  await tap();
+  await page.waitForTimeout(gapMs);
+  await tap();
+  await page.waitForTimeout(600);
+}
+
+test('a double tap on the first account opens it, and changes nothing', async ({ user }) => {
+  await user.launch(TYPICAL);
+  await user.tap('Accounts');
+  await doubleTap(user, /^Work plan,/, 100);
+  await expect(await user.control('Retirement pre-tax')).toBeChecked();
+  await user.tap('Back');
+  await user.sees('Combined total');
+});
+
+test('a double tap on a suggestion previews it, and saves nothing', async ({ user, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await user.launch(makeSaved());
+  // Puts the row where Apply will be once the page has scrolled back to the dial.
+  const apply = await (await user.control('Apply')).boundingBox();
+  const row = await user.control(/^Earn 1 point more/);
+  const top = (await row.boundingBox()).y;
+  await page.getByTestId('dashboard').evaluate((node, y) => node.scroll(0, y), top - apply.y);
+  for (let tap = 0; tap < 2; tap++) {
+    await page.touchscreen.tap(apply.x + 40, apply.y + 20);
+    await page.waitForTimeout(100);
+  }
+  await user.reads('dial-value', '8%');
+  expect(await user.stored()).toEqual(makeSaved());
+});
+
+test('a double tap on Reset does not answer its own question', async ({ user, page }) => {
+  await user.launch({ ...makeSaved(), accounts: '{' });
+  await doubleTap(user, 'Reset', 100);
+  await user.sees('Reset the app?');
+  expect(await page.evaluate(() => localStorage.accounts)).toBe('{');
+});
+
+test('a scroll that starts on a slider scrolls the page, and a tap sets it', async ({
+  user,
+  page,
+}) => {
+  await user.launch(makeSaved());
+  await user.tap('Assumptions');
+  const { x, y } = (await user.sliderPoints('Inflation'))(0.7);
+  const lift = await user.drag((share) => ({ x: x + 4 * share, y: y - 150 * share }));
+  await user.holds('Inflation', '3');
+  await lift();
+  expect(await page.getByTestId('assumptions').evaluate((node) => node.scrollTop)).toBeGreaterThan(
+    50,
+  );
+  await expect(user.field('Inflation slider')).toHaveValue('30');
+  expect(await user.stored()).toEqual(makeSaved());
+
+  const spot = (await user.sliderPoints('Inflation'))(0.4);
+  await page.touchscreen.tap(spot.x, spot.y);
+  await expect.poll(async () => (await user.stored()).assumptions.inflationPct).toBe(6);
+});
+
+test('a slider dragged away and back leaves an exact value alone', async ({ user }) => {
+  const saved = makeSaved({ assumptions: { nominalReturnPct: 7.1 } });
+  await user.launch(saved);
+  await user.tap('Assumptions');
+  const pointAt = await user.sliderPoints('Annual return');
+  await (
+    await user.drag((share) => pointAt(0.9 - Math.abs(share - 0.5) * 0.6))
+  )();
+  await user.holds('Annual return', '7.1');
+  expect(await user.stored()).toEqual(saved);
+});
+
+test('a refused Save brings a far-off invalid balance into view', async ({ user, page }) => {
+  await user.launch(makeSaved({ accounts: manyAccounts(300) }));
+  await user.tap('Accounts');
+  await user.tap('Update balances');
+  await user.enter('Account 3', 'x');
+  const list = page.getByTestId('balances');
+  await expect(async () => {
+    await list.evaluate((node) => node.scroll(0, node.scrollHeight));
+    await expect(user.field('Account 300')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await user.tap('Save');
+  await expect(user.field('Account 3')).toBeInViewport();
+});
+
+test.describe('with a second tab', () => {
+  async function openSecond({ page }) {
+    const second = await createUser(await page.context().newPage());
+    await second.launch();
+    return second;
+  }
+
+  test('each sees and keeps what the other saves', async ({ user }) => {
+    await user.launch(makeSaved());
+    const second = await openSecond(user);
+    await user.tap('Accounts');
+    await user.tap('Update balances');
+
+    await second.tap('Accounts');
+    await addAccount(second, 'Second', '5,000');
+    await second.tap(/^Index funds,/);
+    await second.type('Balance', '110000');
+    await second.tap('Save');
+
+    await user.holds('Index funds', '$110,000');
+    await user.tap('Save');
+    await addAccount(user, 'First', '1,000');
+    for (const tab of [user, second]) await tab.reads('accounts-total', '$116,000');
+  });
+
+  test('a tab that missed an Erase does not bring the data back', async ({ user, page }) => {
+    await user.launch(makeSaved());
+    await user.tap('Step up');
+    // A page gets no event for its own change, so this stands for one that it slept through.
+    await page.evaluate(() => localStorage.clear());
+    await user.tap('Apply');
+    await user.sees('Start');
+    expect(await user.stored()).toEqual({});
+  });
+
+  test('an Erase in one returns the other to Welcome', async ({ user }) => {
+    await user.launch(makeSaved());
+    const second = await openSecond(user);
+    await second.open('Settings');
+    await second.tap('Erase all data');
+    await second.tap('Erase');
+    await user.sees('Start');
+    expect(await user.stored()).toEqual({});
+  });
+});

@@ -1,0 +1,21 @@
+// What a number's input needs beyond its props.
+export const selectAll = (input) => input.select();
+
+const LINE_BREAKS = /[\r\n]+/g;
+
+/**
+ * A browser turns a pasted line break into a space, which would join the cells 500 and 250 into
+ * "500 250". It keeps a tab. Returns a function that stops listening.
+ */
+export function keepPastedLinesApart(input) {
+  const listening = new AbortController();
+  function insert(event) {
+    const text = (event.clipboardData?.getData('text') ?? event.data ?? '').trim();
+    if (!text.match(LINE_BREAKS)) return;
+    event.preventDefault();
+    document.execCommand('insertText', false, text.replace(LINE_BREAKS, '\t'));
+  }
+  for (const name of ['paste', 'beforeinput'])
+    input.addEventListener(name, insert, { signal: listening.signal });
+  return () => listening.abort();
+}
