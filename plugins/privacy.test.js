@@ -63,6 +63,31 @@ test('iOS keeps the data out of iCloud, and declares no tracking and no collecti
   );
 });
 
+test('iOS starts through a scene, without which iOS 27 stops the app at launch', () => {
+  expect(plist('Info.plist')).toMatch(
+    /<key>UIApplicationSceneManifest<\/key>.*<key>UISceneDelegateClassName<\/key><string>\w*ExpoAppSceneDelegate</,
+  );
+  const delegate = read('ios/FireCalculator/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('UIWindow(frame:');
+});
+
+test('iOS may add a snapshot to Photos, and asks for nothing else', () => {
+  expect(plist('Info.plist').match(/\w+UsageDescription(?=<\/key><string>\w)/g)).toEqual([
+    'NSPhotoLibraryAddUsageDescription',
+  ]);
+});
+
+test("Android's date dialog turns dark together with its accent", () => {
+  const styles = read('android/app/src/main/res/values/styles.xml');
+  expect(styles).toContain('"android:datePickerDialogTheme">@style/DatePickerDialogTheme<');
+  expect(styles.match(/<style name="DatePickerDialogTheme".*/g)).toEqual([
+    '<style name="DatePickerDialogTheme" parent="Theme.AppCompat.DayNight.Dialog">',
+  ]);
+  expect(read('android/app/src/main/res/values/colors.xml')).toMatch(/colorAccent">#7C3AED/i);
+  expect(read('android/app/src/main/res/values-night/colors.xml')).toMatch(/colorAccent">#A78BFA/i);
+});
+
 test('both phones launch on the dark page colour in dark mode', () => {
   expect(read('android/app/src/main/res/values-night/colors.xml')).toMatch(
     /splashscreen_background">#0F071A/i,
