@@ -2,7 +2,7 @@
 import { StyleSheet, Text } from 'react-native';
 import { SPACE, TYPE } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
-import { fontStyle } from '../services/typography';
+import { fontStyle, scaledStyle } from '../services/typography';
 import { sizeToFit } from '../utils/textWidth';
 
 /** `maxSize` is a font size that the text must not exceed, whatever the user's text size. */
@@ -31,13 +31,14 @@ export default function AppText({
 
   return (
     <Text
-      allowFontScaling={!mustShrink}
-      maxFontSizeMultiplier={maxScale}
+      allowFontScaling={false}
       style={[
         variants[variant],
         center && styles.center,
         { color: colors[tone] },
-        mustShrink && { fontSize, lineHeight: Math.round(line * lineScale) },
+        mustShrink
+          ? { fontSize, lineHeight: Math.round(line * lineScale) }
+          : scaledStyle(TYPE[variant], scale),
         style,
       ]}
       {...props}

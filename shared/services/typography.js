@@ -1,4 +1,4 @@
-// On a phone the system scales text by itself, up to each variant's `maxScale`.
+// Text sizes on a phone, which follow the user's text size up to each variant's `maxScale`.
 import { PixelRatio } from 'react-native';
 
 export const readTextScale = () => PixelRatio.getFontScale();
@@ -9,4 +9,10 @@ export const fontStyle = ({ size, line, font }) => ({
   fontFamily: font,
   fontSize: size,
   lineHeight: line,
+});
+
+// The app scales text itself, because Android's line height ignores `maxFontSizeMultiplier`.
+export const scaledStyle = ({ size, line }, scale) => ({
+  fontSize: size * scale,
+  lineHeight: Math.round(line * scale),
 });

@@ -10,3 +10,6 @@ export function fontStyle({ size, line, font, maxScale }) {
   const scaled = (length) => `min(${length / REM}rem, ${length * maxScale}px)`;
   return { fontFamily: fontStack(font), fontSize: scaled(size), lineHeight: scaled(line) };
 }
+
+// The lengths of `fontStyle` are scaled already.
+export const scaledStyle = () => null;
