@@ -1,8 +1,9 @@
-// What surrounds each screen: its fault boundary and the bottom bar.
+// What surrounds each screen: its fault boundary, and the bottom bar or the swipe back.
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import PageHeader from '../shared/components/PageHeader';
+import SwipeBackView from '../shared/components/SwipeBackView';
 import { APP_NAME } from '../shared/constants/wording';
 import BottomBar from './BottomBar';
 import FaultBoundary from './FaultBoundary';
@@ -14,11 +15,13 @@ export default function RouteFrame({ name, children }) {
   const isCovered = useDrawerStatus() === 'open';
   if (!isFocused && !stays) return null;
 
+  // Android and browsers keep the screen's edge for a Back of their own.
+  const Frame = isInner && Platform.OS === 'ios' ? SwipeBackView : View;
   return (
-    <View style={styles.frame} inert={isCovered}>
+    <Frame style={styles.frame} inert={isCovered}>
       <FaultBoundary header={<PageHeader title={APP_NAME} />}>{children}</FaultBoundary>
       {!isInner && <BottomBar current={name} />}
-    </View>
+    </Frame>
   );
 }
 

@@ -10,6 +10,7 @@ import { PAGE_COLUMN } from '../hooks/useScrollProps';
 import AppText from './AppText';
 import Figure from './Figure';
 import IconButton from './IconButton';
+import { useSwipeBack } from './SwipeBackView';
 
 // The Dashboard's title can change on every dial step.
 const MenuButton = memo(function MenuButton() {
@@ -20,6 +21,7 @@ const MenuButton = memo(function MenuButton() {
 /** `action` is IconButton props. */
 export default function PageHeader({ title, note, testID, onBack, action }) {
   const { pageWidth } = useLook();
+  useSwipeBack(onBack);
   return (
     <View style={styles.header}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
