@@ -1,4 +1,4 @@
-// The currency symbol, export, Erase and the disclaimer.
+// The currency symbol, export, the privacy policy, Erase and the disclaimer.
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,13 +14,22 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { SPACE } from '../../../shared/constants/theme';
 import { DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
+import { dismissMessage } from '../../../shared/services/messages';
 import { erase } from '../../../store/planStore';
 import CurrencyCard from '../components/CurrencyCard';
+import PrivacySheet from '../components/PrivacySheet';
 import SnapshotStage from '../components/SnapshotStage';
 
 export default function SettingsScreen() {
   const [isExporting, setExporting] = useState(false);
+  const [isPolicyOpen, setPolicyOpen] = useState(false);
   const [isAsking, setAsking] = useState(false);
+
+  function startExport() {
+    // The last try's failure would read as this one's.
+    dismissMessage();
+    setExporting(true);
+  }
 
   return (
     <View style={styles.screen}>
@@ -33,13 +42,15 @@ export default function SettingsScreen() {
             <AppText variant="small" tone="muted" style={styles.text}>
               An image of your Dashboard, with your total and target on it.
             </AppText>
-            <ActionButton
-              label="Export snapshot"
-              disabled={isExporting}
-              onPress={() => setExporting(true)}
-            />
+            <ActionButton label="Export snapshot" disabled={isExporting} onPress={startExport} />
           </Card>
-          <NoteCard icon={ShieldCheck} tone="good" title="Your data" text={PRIVACY_NOTE} />
+          <NoteCard
+            icon={ShieldCheck}
+            tone="good"
+            title="Your data"
+            text={PRIVACY_NOTE}
+            action={{ label: 'Privacy policy', onPress: () => setPolicyOpen(true) }}
+          />
           <NoteCard icon={GraduationCap} title="Disclaimer" text={DISCLAIMER} />
           <ActionButton
             label="Erase all data"
@@ -49,6 +60,7 @@ export default function SettingsScreen() {
           />
         </FormScroll>
       </Page>
+      {isPolicyOpen && <PrivacySheet onClose={() => setPolicyOpen(false)} />}
       {isAsking && (
         <ConfirmSheet
           icon={Trash}

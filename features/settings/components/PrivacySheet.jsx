@@ -1,0 +1,47 @@
+// The privacy policy, which the stores want within reach inside the app.
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '../../../shared/components/ActionButton';
+import AppText from '../../../shared/components/AppText';
+import Prompt from '../../../shared/components/Prompt';
+import Sheet from '../../../shared/components/Sheet';
+import { SPACE } from '../../../shared/constants/theme';
+
+const POLICY = {
+  'We collect nothing':
+    'There is no sign-in, tracking or advertising. The app sends nothing that you enter to us or to anyone else.',
+  'What is on your device':
+    'Your birth date, figures and settings are kept only to work out your plan. They are in no cloud backup. Android can copy them directly to your next phone.',
+  'What you share': 'Anything you export shows your figures, and goes only where you send it.',
+  'In a browser':
+    'The app downloads its own files and checks for new ones. The site sees those requests, as any site does, but not your figures.',
+  'Deleting your data':
+    'It stays until you choose Erase all data, remove the phone app, or the browser clears this site. Copies that you exported are yours to delete.',
+};
+
+export default function PrivacySheet({ onClose }) {
+  return (
+    <Sheet label="Privacy policy" onClose={onClose}>
+      {/* A browser's focus starts here, and not on Done, which would scroll past the text. */}
+      <View tabIndex={-1} style={styles.policy}>
+        <Prompt icon={ShieldCheck} tone="good" title="Privacy policy" />
+        {Object.entries(POLICY).map(([title, text]) => (
+          <View key={title} style={styles.part}>
+            <AppText variant="label" role="heading" aria-level={3}>
+              {title}
+            </AppText>
+            <AppText variant="small" tone="muted">
+              {text}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <ActionButton label="Done" kind="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  policy: { gap: SPACE.md, outlineStyle: 'solid', outlineWidth: 0 },
+  part: { gap: 2 },
+});
