@@ -1,7 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import App from './app/App';
+import { keepOffline } from './app/keepOffline';
 
 // The launch gate hides the splash once the fonts and the saved data are in.
 preventAutoHideAsync();
 registerRootComponent(App);
+keepOffline();

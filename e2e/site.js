@@ -11,10 +11,12 @@ const PHONE = {
 };
 
 /** Resolves to the site's address. The server does not keep the process alive. */
-async function serve(folder) {
-  const server = createServer(sirv(folder)).unref();
+async function listen(answer) {
+  const server = createServer(answer).unref();
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
   return `http://127.0.0.1:${server.address().port}`;
 }
 
-module.exports = { PHONE, serve };
+const serve = (folder) => listen(sirv(folder));
+
+module.exports = { PHONE, listen, serve };

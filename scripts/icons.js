@@ -1,4 +1,4 @@
-// Draws the app's icons into assets/: the dial's arc and thumb over a rising sun.
+// Draws the app's icons into assets/ and public/: the dial's arc and thumb over a rising sun.
 const { writeFileSync } = require('node:fs');
 const { chromium } = require('@playwright/test');
 const launchOptions = require('./chromium');
@@ -18,21 +18,27 @@ const ground = (radius) => `
   <rect width="100" height="100" rx="${radius}" fill="url(#violet)" />`;
 
 const ICONS = {
-  icon: { size: 1024, art: ground(0) + GLYPH },
-  mark: { size: 384, art: ground(26) + GLYPH },
+  'assets/icon': { size: 1024, art: ground(0) + GLYPH },
+  'assets/mark': { size: 384, art: ground(26) + GLYPH },
   // Android keeps only the middle 61% of an adaptive icon clear of its mask.
-  'adaptive-icon': { size: 1024, art: `<g transform="translate(17 17) scale(0.66)">${GLYPH}</g>` },
+  'assets/adaptive-icon': {
+    size: 1024,
+    art: `<g transform="translate(17 17) scale(0.66)">${GLYPH}</g>`,
+  },
+  'public/icons/rounded-192': { size: 192, art: ground(26) + GLYPH },
+  'public/icons/rounded-512': { size: 512, art: ground(26) + GLYPH },
+  'public/icons/square-512': { size: 512, art: ground(0) + GLYPH },
 };
 
 async function drawIcons() {
-  const svg = `<svg viewBox="0 0 100 100">${ICONS.mark.art.replace(/\s+/g, ' ').replace(/> </g, '><').trim()}</svg>`;
+  const svg = `<svg viewBox="0 0 100 100">${ICONS['assets/mark'].art.replace(/\s+/g, ' ').replace(/> </g, '><').trim()}</svg>`;
   writeFileSync('assets/mark.json', `${JSON.stringify({ svg }, null, 2)}\n`);
 
   const browser = await chromium.launch(launchOptions);
   for (const [name, { size, art }] of Object.entries(ICONS)) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
     await page.setContent(`<svg viewBox="0 0 100 100" style="position:fixed;inset:0">${art}</svg>`);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: name !== 'icon' });
+    await page.screenshot({ path: `${name}.png`, omitBackground: name !== 'assets/icon' });
   }
   await browser.close();
 }
