@@ -1,5 +1,5 @@
-// Loads the site's own font files into memory. Export copies the page into a frame, which would ask
-// the server for them again, and so would fail offline.
+// Loads the site's own font files into memory. Export copies the page into a frame, which the
+// service worker does not serve. It would ask the server for them again, and so would fail offline.
 import { loadAsync } from 'expo-font';
 import { FONT_FILES } from './fontFiles';
 
