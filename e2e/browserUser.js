@@ -89,11 +89,14 @@ export async function createUser(page) {
       await ready();
     },
     async restart() {
-      await page.context().setOffline(false);
       await page.reload();
       await ready();
     },
-    goOffline: () => page.context().setOffline(true),
+    async goOffline() {
+      await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+      await page.context().setOffline(true);
+      await devtools.send('Network.clearBrowserCache');
+    },
     stored: () =>
       page.evaluate(() =>
         Object.fromEntries(

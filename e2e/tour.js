@@ -59,6 +59,9 @@ export async function tourPlan(user, saved, look) {
   }
   await user.open('Settings');
   await look('settings');
+  await user.tap(/Privacy policy$/);
+  await look('privacy');
+  await user.tap('Done');
   await user.tap('Open menu');
   await look('drawer');
   await user.tap('Profile');

@@ -105,6 +105,7 @@ export const acceptance = {
   async '10. Offline'(user) {
     await user.launch();
     await user.goOffline();
+    await user.restart();
     await completeSetup(user);
     await addAccount(user, 'Index funds', '100k', '2k');
     await user.tap('Assumptions');

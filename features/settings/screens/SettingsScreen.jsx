@@ -14,7 +14,7 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { SPACE } from '../../../shared/constants/theme';
 import { DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
-import { dismissMessage } from '../../../shared/services/messages';
+import { dismissProblem } from '../../../shared/services/messages';
 import { erase } from '../../../store/planStore';
 import CurrencyCard from '../components/CurrencyCard';
 import PrivacySheet from '../components/PrivacySheet';
@@ -27,7 +27,7 @@ export default function SettingsScreen() {
 
   function startExport() {
     // The last try's failure would read as this one's.
-    dismissMessage();
+    dismissProblem();
     setExporting(true);
   }
 
