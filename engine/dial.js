@@ -1,8 +1,15 @@
 // The dial's stops. Spending can have millions of them, so they are computed and never listed.
-import { clampTo, LIMITS, roundToCents } from './limits';
+import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
 import { leversOf } from './model';
 
 export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
+
+/** What can be saved for each mode, which is more than the dial's arc holds. */
+export const MODE_LIMITS = {
+  extraMonthly: LIMITS.amount,
+  returnPct: LIMITS.nominalReturnPct,
+  spending: LIMITS.spending,
+};
 
 const GRIDS = {
   extraMonthly: () => ({ origin: 0, step: 50, min: 0, max: 5000 }),
@@ -37,12 +44,20 @@ export function positionOf(scale, value) {
   return valueAtStop(scale, nearest) === value ? nearest : position;
 }
 
-/** The stop that lies `steps` above a value (below, if negative), or null if none lies that way. */
+/**
+ * The stop that lies `steps` above a value (below, if negative), or null if none lies that way.
+ * The dial's ends stop only a value that is inside them, and an infinite step goes to an end.
+ */
 export function nextStopValue(scale, value, steps) {
-  const position = clampTo(positionOf(scale, value), { min: -1, max: scale.lastStop + 1 });
+  const position = positionOf(scale, value);
   const from = steps > 0 ? Math.floor(position) : Math.ceil(position);
-  const stop = clampTo(from + steps, { min: 0, max: scale.lastStop });
-  return (stop - position) * Math.sign(steps) > 0 ? valueAtStop(scale, stop) : null;
+  const stop = clampTo(from + steps, {
+    min: position < 0 && Number.isFinite(steps) ? -Infinity : 0,
+    max: position > scale.lastStop && Number.isFinite(steps) ? Infinity : scale.lastStop,
+  });
+  const next = valueAtStop(scale, stop);
+  const isOnward = (stop - position) * Math.sign(steps) > 0;
+  return isOnward && isWithin(next, MODE_LIMITS[scale.mode]) ? next : null;
 }
 
 /** The part of the plan that Apply changes, with the dial's value written in. */

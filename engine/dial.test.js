@@ -28,13 +28,23 @@ test.each([
   [7.1, 7, 7.25],
   [7.001, 7, 7.25],
   [7, 6.75, 7.25],
-  [-2, null, 0],
+  [-5, null, -4.75],
+  [-2, -2.25, -1.75],
   [0, null, 0.25],
   [12, 11.75, null],
-  [14, 12, null],
+  [12.25, 12, 12.5],
+  [13.9, 13.75, 14],
+  [15, 14.75, null],
 ])('a return of %d steps down to %s and up to %s', (value, down, up) => {
   const scale = dialScale(makePlan(), 'returnPct');
   expect([nextStopValue(scale, value, -1), nextStopValue(scale, value, 1)]).toEqual([down, up]);
+});
+
+test('an infinite step goes to an end of the dial, from beyond it too', () => {
+  const scale = dialScale(makePlan(), 'returnPct');
+  expect([nextStopValue(scale, -2, Infinity), nextStopValue(scale, 14, -Infinity)]).toEqual([
+    12, 0,
+  ]);
 });
 
 test('stepping reaches every stop of a baseline with cents, and the baseline exactly', () => {

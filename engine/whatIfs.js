@@ -1,6 +1,6 @@
 // Small changes to the saved plan, and the projection that each gives.
-import { dialScale } from './dial';
-import { clampTo, LIMITS, roundToCents } from './limits';
+import { dialScale, MODE_LIMITS } from './dial';
+import { clampTo, roundToCents } from './limits';
 import { leversOf } from './model';
 import { project } from './projection';
 
@@ -11,10 +11,10 @@ const RETURN_SPREAD = 2;
 // Ten places undo float noise (8.2 − 1 is 7.199999999999999) and keep every typed digit.
 const tidy = (number) => +number.toFixed(10);
 
-function whatIf(plan, mode, change, limit) {
+function whatIf(plan, mode, change) {
   const baseline = leversOf(plan)[mode];
   const round = mode === 'returnPct' ? tidy : roundToCents;
-  const dial = { mode, value: clampTo(round(baseline + change), limit) };
+  const dial = { mode, value: clampTo(round(baseline + change), MODE_LIMITS[mode]) };
   return { dial, change: round(dial.value - baseline), projection: project({ ...plan, dial }) };
 }
 
@@ -38,14 +38,14 @@ function spendingNudge(plan) {
  */
 export const dateMovers = (plan, projection) =>
   [
-    whatIf(plan, 'extraMonthly', savingNudge(plan, projection), LIMITS.amount),
-    whatIf(plan, 'returnPct', 1, LIMITS.nominalReturnPct),
-    whatIf(plan, 'returnPct', -1, LIMITS.nominalReturnPct),
-    whatIf(plan, 'spending', -spendingNudge(plan), LIMITS.spending),
+    whatIf(plan, 'extraMonthly', savingNudge(plan, projection)),
+    whatIf(plan, 'returnPct', 1),
+    whatIf(plan, 'returnPct', -1),
+    whatIf(plan, 'spending', -spendingNudge(plan)),
   ].filter(({ change }) => change !== 0);
 
 /** Two points more, the saved return and two points less, within the limits and without repeats. */
 export const returnSpread = (plan) =>
   [RETURN_SPREAD, 0, -RETURN_SPREAD]
-    .map((change) => whatIf(plan, 'returnPct', change, LIMITS.nominalReturnPct))
+    .map((change) => whatIf(plan, 'returnPct', change))
     .filter(({ change }, index) => change !== 0 || index === 1);

@@ -50,7 +50,7 @@ test.each([
 
 test.each([
   [7.1, '7.1%', '7.25%'],
-  [-2, '−2%', '0%'],
+  [-2, '−2%', '−1.75%'],
 ])(
   'a return of %d shows as it is, snaps only when stepped, and Reset returns to it',
   async (nominalReturnPct, shown, stepped) => {
