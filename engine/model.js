@@ -6,6 +6,9 @@ const HALF_A_CENT = 0.005;
 /** Floats miss round targets: 29,000 at 2.9% must be met by a balance of 1,000,000. */
 export const covers = (balance, threshold) => balance >= threshold - HALF_A_CENT;
 
+/** The least whole amount that covers a threshold. */
+export const wholeToCover = (threshold) => Math.ceil(threshold - HALF_A_CENT);
+
 export const targetFor = (spending, withdrawalRatePct) => (spending * 100) / withdrawalRatePct;
 
 /** 1 + the real yearly return. */
@@ -22,6 +25,10 @@ export function balanceAfter(months, balance, growth, saving) {
 
 /** Calendar months since the birth month. */
 export const ageInMonths = (birthDate, today) => monthNumberOf(today) - monthNumberOf(birthDate);
+
+/** Time can overtake a stored coast age. From then on, Coast is the same as Full. */
+export const isPastCoastAge = ({ profile, assumptions }, today) =>
+  ageInMonths(profile.birthDate, today) >= assumptions.coastAge * 12;
 
 /** Summed in cents, so that the order and number of accounts add no error. */
 export function sumAccounts(accounts) {

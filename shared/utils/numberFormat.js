@@ -1,4 +1,5 @@
 // The one number formatter. It avoids Intl, which is slow on Android and incomplete on iOS.
+import { wholeToCover } from '../../engine/model';
 import { parseNumber } from './parseNumber';
 
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
@@ -34,6 +35,8 @@ export function createNumberFormat(style) {
     amount: (value) => write(value, 2, '', /^00$/),
     /** For amounts that the app worked out. */
     wholeMoney: (value) => write(value, 0, prefix, ''),
+    /** For amounts to reach. Rounded up, so that having the amount shown is enough. */
+    neededMoney: (value) => write(wholeToCover(value), 0, prefix, ''),
     /** For chart axes: "$1.5M". */
     shortMoney(value) {
       const rank = Math.min(SHORT_UNITS.length - 1, Math.floor(Math.log10(Math.max(1, value)) / 3));

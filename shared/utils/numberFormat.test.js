@@ -36,3 +36,12 @@ test('rates keep their digits unless places are given', () => {
     '40%',
   ]);
 });
+
+test('a needed amount is rounded up, but not for the noise in a float', () => {
+  expect([1142857.14, 1000000.0000000001, 500000, 0.1].map(us.neededMoney)).toEqual([
+    '$1,142,858',
+    '$1,000,000',
+    '$500,000',
+    '$1',
+  ]);
+});
