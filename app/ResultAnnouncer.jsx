@@ -2,10 +2,11 @@
 import { useAnnouncement } from '../shared/hooks/useAnnouncement';
 import { capitalised, resultPhrase } from '../shared/utils/timeFormat';
 import { usePlanStore } from '../store/planStore';
-import { selectHasSavings, selectSettled } from '../store/selectors';
+import { selectHasSavings, selectSettled, useToday } from '../store/selectors';
 
 export default function ResultAnnouncer() {
   const projection = usePlanStore((state) => selectHasSavings(state) && selectSettled(state));
-  useAnnouncement(projection && capitalised(resultPhrase(projection)));
+  const today = useToday();
+  useAnnouncement(projection && capitalised(resultPhrase(projection, today)));
   return null;
 }

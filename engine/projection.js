@@ -79,6 +79,10 @@ export function balanceAt({ series, growth, monthlySaving }, monthIndex) {
   return balanceAfter(months, series[(monthIndex - months) / 12].balance, growth, monthlySaving);
 }
 
+/** Whether a projected month has arrived. Only new balances can show that it came true. */
+export const isDue = (projection, monthIndex, today) =>
+  monthIndex > 0 && dayOfMonthIndex(projection.today, monthIndex) <= today;
+
 /** Whole percent, rounded down, so that 100 appears only with "Reached". */
 export const shownProgress = ({ fiMonthIndex, progressPct }) =>
   fiMonthIndex === 0 ? 100 : Math.min(99, Math.floor(progressPct + 1e-9));

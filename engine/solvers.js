@@ -13,8 +13,8 @@ import {
 } from './model';
 
 /** The ages that can be aimed for: from the next birthday to 100. */
-export const goalAgeLimit = ({ profile, today }) => ({
-  min: Math.min(FINAL_AGE, completedYears(profile.birthDate, today) + 1),
+export const goalAgeLimit = ({ birthDate }, today) => ({
+  min: Math.min(FINAL_AGE, completedYears(birthDate, today) + 1),
   max: FINAL_AGE,
 });
 

@@ -34,7 +34,7 @@ test.each(Object.keys(LEVERS))(
     const { best, worst, worsen } = LEVERS[mode];
     holds(
       fc.property(plans, fc.nat(), (plan, pick) => {
-        const { min, max } = goalAgeLimit(plan);
+        const { min, max } = goalAgeLimit(plan.profile, plan.today);
         const age = min + (pick % (max - min + 1));
         const reaches = (value) =>
           (project({ ...plan, dial: { mode, value } }).fiAge ?? 999) <= age;

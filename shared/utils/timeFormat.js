@@ -1,7 +1,8 @@
 // Dates, ages and shifts of the date, in words.
 
 import { dayOfMonth, monthNumberOf, yearOf } from '../../engine/calendar';
-import { NOT_REACHED } from '../constants/wording';
+import { isDue } from '../../engine/projection';
+import { BALANCES_REQUEST, NOT_REACHED } from '../constants/wording';
 
 // date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
 const MONTHS =
@@ -14,6 +15,10 @@ export const longMonth = (day) => `${monthName(day)} ${yearOf(day)}`;
 export const shortMonth = (day) => `${monthName(day).slice(0, 3)} ${yearOf(day)}`;
 export const longDay = (day) => `${dayOfMonth(day)} ${longMonth(day)}`;
 export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
+
+/** "today", or "on 31 January 2027". */
+export const dayPhrase = (day, today, writeDay = longDay) =>
+  day === today ? 'today' : `on ${writeDay(day)}`;
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
@@ -35,15 +40,23 @@ export const spoken = (text) =>
     countOf(Number(count), { y: 'year', m: 'month', d: 'day' }[unit]),
   );
 
-/** A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". */
-export function resultTitle({ fiMonthIndex, fiDate }, writeMonth = longMonth) {
+/**
+ * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
+ * has come to it, "Due March 2048".
+ */
+export function resultTitle(projection, today, writeMonth = longMonth) {
+  const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return capitalised(NOT_REACHED);
+  if (isDue(projection, fiMonthIndex, today)) return `Due ${writeMonth(fiDate)}`;
   return fiMonthIndex === 0 ? 'Reached' : writeMonth(fiDate);
 }
 
 /** The same, to follow other words: "independent in March 2048". */
-export function resultPhrase({ fiMonthIndex, fiDate }) {
+export function resultPhrase(projection, today) {
+  const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
+  if (isDue(projection, fiMonthIndex, today))
+    return `target due since ${longMonth(fiDate)}, so ${BALANCES_REQUEST}`;
   return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
 }
 
@@ -52,7 +65,7 @@ const SHIFTS = {
   later: { tone: 'bad', write: (months) => `+${spanText(months)}` },
   same: { tone: 'muted', write: () => 'no change' },
   kept: { tone: 'muted', write: () => 'still reached' },
-  gained: { tone: 'good', write: () => 'now reached' },
+  gained: { tone: 'good', write: () => 'now within reach' },
   lost: { tone: 'bad', write: () => 'no longer reached by 100' },
   never: { tone: 'muted', write: () => 'still out of reach' },
 };

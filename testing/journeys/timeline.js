@@ -48,7 +48,9 @@ export const timeline = {
     await changeBalance(user, '100000');
     await user.restart();
     await user.reads('chip-coast', /previously\sreached/);
-    expect((await user.stored()).milestones).toEqual([{ kind: 'coast', firstReachedAt: TODAY }]);
+    expect((await user.stored()).milestones).toEqual([
+      { kind: 'coast', firstReachedAt: TODAY, total: 300000 },
+    ]);
 
     await user.tap('Milestones');
     await user.reads(
@@ -68,6 +70,8 @@ export const timeline = {
       /\$100 more a month−8 m.*−1 y 11 m.*\+2 y 4 m.*\$2,000 less in retirement−10 m/,
     );
     await user.reads('spread', /At 9%Oct 2044At 7%.*Mar 2048At 5%Sep 2053/);
+    await user.reads('goal-age', '49');
+    for (let year = 0; year < 4; year++) await user.tap('A year younger');
     await user.reads('goal', /45Any one.*\$1,395.*\$26,477.*11\.32%/);
 
     await user.tap(/^Earn a yearly return/);
@@ -93,5 +97,43 @@ export const timeline = {
     await user.sees('$40,000 a year ÷ 4% = $1,000,000');
     // 1,000,000 × 1.03^(254 ÷ 12)
     await user.sees(/would read \$1,869,482/);
+  },
+
+  async 'a date that arrives with no new balance is due, until balances confirm it'(user) {
+    // 990,000 becomes 995,148 in November and 1,000,313 in December.
+    await user.launch(
+      makeSaved({ account: { balance: 990000, updatedAt: '2026-10-15T18:00:00.000Z' } }),
+    );
+    await user.reads('fi-date', 'Due December 2026');
+    await user.reads('countdown', 'update your balances');
+    await user.reads('chip-full', /due Dec 2026/);
+    await user.reads('spread', /\(yours\)Due Dec 2026/);
+    await user.tap('Milestones');
+    await user.reads('milestone-full', /^Fulldue.*due December 2026/);
+    await user.tap('Accounts');
+    await user.sees(/target due since December 2026, so update your balances$/);
+
+    await user.tap(/^Your date has arrived.*Update balances$/);
+    await user.type('Index funds', '1,002,000');
+    await user.tap('Save');
+    await user.tap('Dashboard');
+    await user.reads('fi-date', 'Reached');
+    await user.lacks('Your date has arrived');
+  },
+
+  async 'every view of the saved plan says so during a preview'(user) {
+    const note = 'Your saved plan, not the preview';
+    await user.launch(makeSaved());
+    await user.lacks(note);
+    await user.tap('Step up');
+    for (const card of ['movers', 'goal', 'spread']) await user.reads(card, new RegExp(note));
+    for (const screen of [/^Year by year/, 'Milestones', 'Accounts']) {
+      await user.tap(screen);
+      await user.sees(note);
+      if (screen instanceof RegExp) await user.tap('Back');
+    }
+    await user.tap('Dashboard');
+    await user.tap('Reset');
+    await user.lacks(note);
   },
 };

@@ -5,12 +5,13 @@ import AppText from '../../../shared/components/AppText';
 import HeroCard from '../../../shared/components/HeroCard';
 import { RADIUS, SPACE, SPLIT_COLORS } from '../../../shared/constants/theme';
 import { resultPhrase } from '../../../shared/utils/timeFormat';
-import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import { useFormat, usePlan, useSavedProjection, useToday } from '../../../store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 export default function TotalCard() {
   const format = useFormat();
   const projection = useSavedProjection();
+  const today = useToday();
   const parts = totalsByType(usePlan().accounts).map(({ type, total }) => ({
     type,
     sharePct: (total * 100) / projection.total,
@@ -22,7 +23,7 @@ export default function TotalCard() {
       testID="accounts-total"
       name="Combined total"
       figure={format.money(projection.total)}
-      text={`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection)}`}
+      text={`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection, today)}`}
     >
       {parts.length > 0 && (
         <>

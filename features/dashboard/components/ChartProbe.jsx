@@ -13,6 +13,7 @@ import { usePlanStore } from '../../../store/planStore';
 import { useFormat } from '../../../store/selectors';
 
 const LINGER_MS = 4000;
+const HOLD_MS = 200;
 const DOT = 10;
 
 function Reading({ frame, select, x }) {
@@ -66,22 +67,25 @@ export default function ChartProbe({ frame, select }) {
     return () => clearTimeout(timer);
   }, [touch]);
 
-  // Only a tap or a sideways drag reads the chart, so that the page still scrolls from it.
+  // Only a tap, a hold or a sideways drag reads the chart, so that the page still scrolls from it.
   const gesture = useMemo(() => {
+    const follow = ({ x }) => setTouch({ x });
     const lift = ({ x }) => setTouch({ x, isLifted: true });
     return Gesture.Race(
       Gesture.Pan()
         .runOnJS(true)
         .activeOffsetX([-6, 6])
         .failOffsetY([-10, 10])
-        .onUpdate(({ x }) => setTouch({ x }))
+        .onUpdate(follow)
         .onEnd(lift),
-      Gesture.Tap()
-        .withTestId('chart-tap')
+      Gesture.Pan()
+        .withTestId('chart-hold')
         .runOnJS(true)
-        .maxDuration(LINGER_MS)
-        .maxDistance(10)
-        .onStart(lift),
+        .activateAfterLongPress(HOLD_MS)
+        .onStart(follow)
+        .onUpdate(follow)
+        .onEnd(lift),
+      Gesture.Tap().withTestId('chart-tap').runOnJS(true).maxDistance(10).onStart(lift),
     );
   }, []);
 

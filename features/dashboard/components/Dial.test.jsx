@@ -84,7 +84,7 @@ test('the delta is in words where one side is never reached', async () => {
   user.reads('dial-delta', 'no longer reached by 100');
   await user.tap('Apply');
   await dragDial(user, 0, 0.5);
-  user.reads('dial-delta', 'now reached');
+  user.reads('dial-delta', 'now within reach');
 });
 
 test('each step ticks once, even if ticking fails, and a drag writes nothing', async () => {

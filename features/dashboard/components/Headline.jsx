@@ -35,7 +35,11 @@ export default function Headline({ select, isDateInHeader }) {
         {...live('title', 1)}
       />
       <View style={[styles.below, !isCramped && styles.row]}>
-        <LiveFigure testID="fi-age" tone="accent" {...live('age', 0.42)} />
+        <LiveFigure
+          testID={isDateInHeader ? undefined : 'fi-age'}
+          tone="accent"
+          {...live('age', 0.42)}
+        />
         {!isCramped && (
           <Figure variant="body" tone="muted">
             ·

@@ -30,25 +30,65 @@ test('a row scrolls to the dial', async () => {
   expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 288, animated: true });
 });
 
-test('with nothing saved, a lever that cannot do it says so, and one beyond the dial is no button', async () => {
+async function aimFor(age, from) {
+  for (let year = from; year > age; year--) await user.tap('A year younger');
+}
+
+test('with nothing saved, only saving is said to do it, and it is tried past the end of the dial', async () => {
   await user.launch(
     makeSaved({
-      profile: { annualSpending: 4000000 },
+      profile: { annualSpending: 168000 },
       account: { balance: 0, monthlyContribution: 0 },
+      assumptions: { nominalReturnPct: 3 },
     }),
   );
-  user.reads('goal', /65Any one.*no cut is enough.*even 15% falls short/);
+  user.reads('goal', /65Only saving more is enough.*no cut is enough.*even 15% falls short/);
   user.reads('movers', /more return\s?still out of reach/);
-  user.reads('spread', /At 9%Not reached by 100/);
-  expect(screen.queryByLabelText(/^Save extra each month/)).toBeNull();
+  user.reads('spread', /At 5%Not reached by 100/);
+  expect(screen.queryByLabelText(/^Spend a year in retirement/)).toBeNull();
+
+  // 4,200,000 over 420 months with no real growth.
+  await user.tap(/^Save extra each month/);
+  user.reads('dial-value', '+$10,000');
+  await user.tap('Step down');
+  user.reads('dial-value', '+$9,950');
+  await user.tap('Step up');
+  await user.tap('Apply');
+  expect(user.stored().profile.extraMonthlySaving).toBe(10000);
 });
 
-test('the age holds after its answer is applied', async () => {
+test('it opens two years before the date, and a return past the dial is applied exactly', async () => {
+  await user.launch(makeSaved());
+  user.reads('goal-age', '49');
+  await aimFor(44, 49);
+  await user.tap(/^Earn a yearly return/);
+  user.reads('dial-value', '12.45%');
+  await user.tap('Apply');
+  expect(user.stored().assumptions.nominalReturnPct).toBe(12.45);
+});
+
+test('the lead names only the levers that can do it', async () => {
+  await user.launch(makeSaved());
+  await aimFor(40, 49);
+  user.reads('goal', /Either saving more or spending less is enough.*even 15% falls short/);
+});
+
+test('the age holds after its answer is applied, with no room to spare', async () => {
   await user.launch(makeSaved());
   await user.tap(/^Save extra each month/);
   await user.tap('Apply');
-  user.reads('fi-age', 'Age 45 y');
-  user.reads('goal-age', '45');
+  user.reads('fi-age', 'Age 49 y');
+  user.reads('goal', /49Your plan gets you there just in time/);
+  user.lacks(/room to spare|could rise|could fall/);
+});
+
+test('a reached plan offers the spending that keeps it reached', async () => {
+  await user.launch(makeSaved({ account: { balance: 2000000 } }));
+  expect(screen.queryByLabelText(/^Growth needed/)).toBeNull();
+  await user.tap('Yearly spending could rise to: $80,000');
+  await user.tap('Apply');
+  user.reads('fi-date', 'Reached');
+  user.reads('goal', /Most you can spend a year\$80,000/);
 });
 
 test('a reached plan says so, from the next birthday', async () => {

@@ -9,6 +9,7 @@ import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { MILESTONE_NAMES } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
 import { usePlanStore } from '../../../store/planStore';
+import { selectRecords } from '../../../store/selectors';
 import { outlookWords } from '../services/outlookWords';
 
 const GAP = SPACE.sm;
@@ -17,8 +18,8 @@ const CHIP_PADDING = 12;
 export default function MilestoneChips({ select }) {
   const { pageWidth, lineOf } = useLook();
   const width = (pageWidth - 2 * GAP) / 3 - SPACE.sm;
-  const lines = usePlanStore(({ milestones }) =>
-    milestones.some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
+  const lines = usePlanStore((state) =>
+    selectRecords(state).some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
   );
 
   return (

@@ -4,8 +4,9 @@ import { shiftBetween } from '../../../engine/dial';
 import { dateMovers } from '../../../engine/whatIfs';
 import Card from '../../../shared/components/Card';
 import { SPACE } from '../../../shared/constants/theme';
-import { describeShift, shortMonth } from '../../../shared/utils/timeFormat';
+import { describeShift } from '../../../shared/utils/timeFormat';
 import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import SavedPlanNote from './SavedPlanNote';
 import TryRow from './TryRow';
 
 const CHANGES = {
@@ -17,21 +18,15 @@ const CHANGES = {
   spending: (format, change) => `Spend ${format.money(-change)} less in retirement`,
 };
 
-function outcomeOf(saved, projection) {
-  const shift = shiftBetween(saved, projection);
-  if (shift.kind === 'gained')
-    return { text: `reached ${shortMonth(projection.fiDate)}`, tone: 'good' };
-  return describeShift(shift);
-}
-
 export default function MoversCard({ onTry }) {
   const format = useFormat();
   const saved = useSavedProjection();
 
   return (
     <Card testID="movers" title="What moves your date" style={styles.card}>
+      <SavedPlanNote />
       {dateMovers(usePlan(), saved).map(({ dial, change, projection }) => {
-        const { text, tone } = outcomeOf(saved, projection);
+        const { text, tone } = describeShift(shiftBetween(saved, projection));
         const words = CHANGES[dial.mode](format, change);
         return (
           <TryRow key={words} text={words} value={text} tone={tone} dial={dial} onTry={onTry} />

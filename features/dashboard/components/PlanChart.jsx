@@ -7,9 +7,9 @@ import { balanceAt, horizonOf } from '../../../engine/projection';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
-import { capitalised, longMonth, resultPhrase } from '../../../shared/utils/timeFormat';
+import { capitalised, dayPhrase, longMonth, resultPhrase } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
-import { selectSaved, settledFor, useFormat } from '../../../store/selectors';
+import { selectSaved, settledFor, useFormat, useToday } from '../../../store/selectors';
 import { AXIS_FONT_SIZE, fitAxes, placeAxes } from '../services/chartFrame';
 import ChartProbe from './ChartProbe';
 import LiveLine from './LiveLine';
@@ -18,21 +18,19 @@ import SavedPlanChart from './SavedPlanChart';
 // The chart pads itself, so it reaches into the card's own padding.
 const BLEED = SPACE.md;
 
-function summaryOf(projection, format) {
+function summaryOf(projection, today, format) {
   const end = horizonOf(projection);
-  const [from, to, target] = [
-    projection.total,
-    balanceAt(projection, end),
-    projection.fiNumber,
-  ].map(format.wholeMoney);
+  const [from, to] = [projection.total, balanceAt(projection, end)].map(format.wholeMoney);
+  const target = format.neededMoney(projection.fiNumber);
   const until = longMonth(dayOfMonthIndex(projection.today, end));
-  return `Chart: the balance goes from ${from} today to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection))}.`;
+  return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
 /** `select` picks the projection to draw: the saved one, or the one that follows the dial. */
 export default function PlanChart({ select }) {
   const { cardWidth } = useLook();
   const format = useFormat();
+  const today = useToday();
   const saved = usePlanStore(selectSaved);
   const settled = usePlanStore(settledFor(select));
 
@@ -51,7 +49,7 @@ export default function PlanChart({ select }) {
       testID="chart"
       accessible
       role="img"
-      aria-label={summaryOf(settled, format)}
+      aria-label={summaryOf(settled, today, format)}
       style={styles.chart}
     >
       <View aria-hidden>

@@ -84,3 +84,10 @@ test('a touch reads out the year, age and balance, for a while', async () => {
   await settle(5000);
   expect(drawn('chart-reading')).toBeNull();
 });
+
+test('a finger held on the chart reads it out for as long as it stays', async () => {
+  await user.launch(makeSaved());
+  await touchDown(getByGestureTestId('chart-hold'), { x: liveLine()[20] + 2 });
+  await settle(5000);
+  expect(drawn('chart-reading')).toHaveTextContent('Jan 2037 · age 40 · $438,035');
+});

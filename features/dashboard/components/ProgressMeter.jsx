@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
+import { wholeToCover } from '../../../engine/model';
 import { shownProgress } from '../../../engine/projection';
 
 import Figure from '../../../shared/components/Figure';
@@ -38,7 +39,9 @@ export default function ProgressMeter({ select }) {
   const format = useFormat();
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = useSavedProjection();
-  const total = format.wholeMoney(Math.floor(saved.total));
+  // The target is rounded up, and a total that meets it by a few cents must not look short of it.
+  const least = saved.fiMonthIndex === 0 ? wholeToCover(saved.fiNumber) : 0;
+  const total = format.wholeMoney(Math.max(least, Math.floor(saved.total)));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
   const longest = `${total} of ${format.wholeMoney(saved.fiNumber * 1.5)} target 100%`;
@@ -54,7 +57,7 @@ export default function ProgressMeter({ select }) {
         variant="label"
         width={width}
         store={usePlanStore}
-        text={(state) => format.wholeMoney(select(state).fiNumber)}
+        text={(state) => format.neededMoney(select(state).fiNumber)}
       />
       <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
         target

@@ -7,15 +7,18 @@ import Spread from '../../../shared/components/Spread';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { resultTitle, shortMonth } from '../../../shared/utils/timeFormat';
-import { useFormat, usePlan } from '../../../store/selectors';
+import { useFormat, usePlan, useToday } from '../../../store/selectors';
+import SavedPlanNote from './SavedPlanNote';
 
 export default function ReturnSpreadCard() {
   const format = useFormat();
+  const today = useToday();
   const { isCramped } = useLook();
   const Cell = isCramped ? Spread : View;
 
   return (
     <Card testID="spread" title="If returns differ">
+      <SavedPlanNote />
       <View style={[styles.cells, !isCramped && styles.row]}>
         {returnSpread(usePlan()).map(({ dial, change, projection }) => (
           <Cell key={dial.value} accessible style={!isCramped && styles.column}>
@@ -23,7 +26,7 @@ export default function ReturnSpreadCard() {
               {`At ${format.percent(dial.value)}${change === 0 ? ' (yours)' : ''}`}
             </AppText>
             <AppText variant="label" tone={change === 0 ? 'accent' : 'text'} center>
-              {resultTitle(projection, shortMonth)}
+              {resultTitle(projection, today, shortMonth)}
             </AppText>
           </Cell>
         ))}

@@ -5,15 +5,18 @@ import { SPACE } from '../../../shared/constants/theme';
 import { APP_NAME, SHORT_DISCLAIMER } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
 import { longDay } from '../../../shared/utils/timeFormat';
-import { selectSaved, usePlan } from '../../../store/selectors';
+import { selectSaved, usePlan, useToday } from '../../../store/selectors';
 import Outlook from './Outlook';
 
 export default function SnapshotCard() {
   const { pageWidth } = useLook();
+  const today = useToday();
+  const balanceDay = usePlan().today;
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
       <AppText variant="tag" tone="muted" center>
-        {`${APP_NAME} · ${longDay(usePlan().today)}`}
+        {`${APP_NAME} · ${longDay(today)}`}
+        {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
       </AppText>
       <Outlook select={selectSaved} />
       <AppText variant="caption" tone="muted" center>

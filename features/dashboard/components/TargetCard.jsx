@@ -12,7 +12,7 @@ export default function TargetCard() {
     <HeroCard
       testID="target"
       name="Your target"
-      figure={format.wholeMoney(useSavedProjection().fiNumber)}
+      figure={format.neededMoney(useSavedProjection().fiNumber)}
       text={`Drawing ${rate} of it each year pays for your spending of ${format.money(leversOf(plan).spending)}.`}
     />
   );

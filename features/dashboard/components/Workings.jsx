@@ -2,14 +2,15 @@
 import { StyleSheet, View } from 'react-native';
 import { yearOf } from '../../../engine/calendar';
 import { inflatedTarget } from '../../../engine/ledger';
-import { leversOf, yearlyGrowthOf } from '../../../engine/model';
+import { isPastCoastAge, leversOf, yearlyGrowthOf } from '../../../engine/model';
+import { isDue } from '../../../engine/projection';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import { SPACE } from '../../../shared/constants/theme';
-import { NOT_REACHED } from '../../../shared/constants/wording';
+import { BALANCES_REQUEST, NOT_REACHED } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
-import { longMonth, spanText } from '../../../shared/utils/timeFormat';
-import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import { dayPhrase, longMonth, spanText } from '../../../shared/utils/timeFormat';
+import { useFormat, usePlan, useSavedProjection, useToday } from '../../../store/selectors';
 
 const LEFT_OUT = [
   [
@@ -26,19 +27,33 @@ const LEFT_OUT = [
   ],
 ];
 
-function outcomeOf({ fiMonthIndex, fiDate }) {
+function outcomeOf(projection, today) {
+  const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `The target is ${NOT_REACHED}.`;
-  return fiMonthIndex === 0
-    ? 'It meets the target today.'
-    : `It first meets the target after ${spanText(fiMonthIndex)}, in ${longMonth(fiDate)}.`;
+  if (fiMonthIndex === 0) return `It meets the target ${dayPhrase(projection.today, today)}.`;
+  const outcome = `It first meets the target after ${spanText(fiMonthIndex)}, in ${longMonth(fiDate)}.`;
+  return isDue(projection, fiMonthIndex, today)
+    ? `${outcome} That date has arrived, so ${BALANCES_REQUEST}.`
+    : outcome;
 }
 
-function stepsOf(plan, projection, { money, wholeMoney, percent, number }) {
-  const { nominalReturnPct, inflationPct, withdrawalRatePct, coastAge } = plan.assumptions;
-  const { fiNumber, fiMonthIndex, fiDate, coastNumber, ageMonths, total, monthlySaving, growth } =
-    projection;
+function coastOf(plan, { coastNumber, fiNumber, ageMonths }, today, { neededMoney }) {
+  const { coastAge } = plan.assumptions;
+  const target = neededMoney(fiNumber);
+  if (isPastCoastAge(plan, today))
+    return `Your coast age is behind you, so Coast now needs the whole ${target}.`;
+  return coastNumber < fiNumber
+    ? `${neededMoney(coastNumber)} ${dayPhrase(plan.today, today)} would grow to ${target} in the ${spanText(coastAge * 12 - ageMonths)} until you are ${coastAge}, with nothing more put in.`
+    : `With no real growth to come before ${coastAge}, Coast needs the whole ${target}.`;
+}
+
+function stepsOf(plan, projection, today, format) {
+  const { money, neededMoney, percent, number } = format;
+  const { nominalReturnPct, inflationPct, withdrawalRatePct } = plan.assumptions;
+  const { fiNumber, fiMonthIndex, fiDate, total, monthlySaving, growth } = projection;
   const yearly = yearlyGrowthOf(nominalReturnPct, inflationPct);
-  const target = wholeMoney(fiNumber);
+  const target = neededMoney(fiNumber);
+  const when = dayPhrase(plan.today, today);
   const factor = (ratePct) => number(1 + ratePct / 100);
 
   return [
@@ -52,17 +67,12 @@ function stepsOf(plan, projection, { money, wholeMoney, percent, number }) {
     ],
     [
       'Each month',
-      `The balance starts at ${money(total)}, and becomes balance × ${number(growth, 6)} + ${money(monthlySaving)}. What you put in rises with inflation. ${outcomeOf(projection)}`,
+      `The balance starts at ${money(total)} ${when}, and becomes balance × ${number(growth, 6)} + ${money(monthlySaving)}. What you put in rises with inflation. ${outcomeOf(projection, today)}`,
     ],
-    [
-      'Coast',
-      coastNumber < fiNumber
-        ? `${wholeMoney(coastNumber)} today would grow to ${target} in the ${spanText(coastAge * 12 - ageMonths)} until you are ${coastAge}, with nothing more put in.`
-        : `With no real growth to come before ${coastAge}, Coast needs the whole ${target}.`,
-    ],
+    ['Coast', coastOf(plan, projection, today, format)],
     fiMonthIndex > 0 && [
       `In the money of ${yearOf(fiDate)}`,
-      `After ${percent(inflationPct)} inflation a year, your target would read ${wholeMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys what ${target} does today.`,
+      `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${target} ${when}.`,
     ],
   ].filter(Boolean);
 }
@@ -88,7 +98,7 @@ export default function Workings() {
     <>
       <Passages
         title="How it's worked out"
-        passages={stepsOf(usePlan(), useSavedProjection(), useFormat())}
+        passages={stepsOf(usePlan(), useSavedProjection(), useToday(), useFormat())}
       />
       <Passages title="What this leaves out" passages={LEFT_OUT} />
     </>

@@ -1,6 +1,7 @@
 // What is put in, what it earns and the balance, a year at a time.
 import { StyleSheet, View } from 'react-native';
 import { yearByYear } from '../../../engine/ledger';
+import { isDue } from '../../../engine/projection';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import Figure from '../../../shared/components/Figure';
@@ -10,26 +11,29 @@ import { MILESTONE_NAMES } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { longMonth, shortMonth } from '../../../shared/utils/timeFormat';
-import { useFormat, useSavedProjection } from '../../../store/selectors';
+import { useFormat, useSavedProjection, useToday } from '../../../store/selectors';
 
 const HEADINGS = ['Up to', 'Age', 'Put in', 'Growth', 'Balance'];
 const NONE = '–';
 
-const markOf = ({ kind, monthIndex, date }) =>
-  `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? 'reached' : longMonth(date)}`;
+function markOf({ kind, monthIndex, date }, projection, today) {
+  const due = isDue(projection, monthIndex, today) ? 'due ' : '';
+  return `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? 'reached' : due + longMonth(date)}`;
+}
 
-function rowOf(format, { monthIndex, date, age, putIn, growth, balance, milestones }) {
+function rowOf(row, projection, today, format) {
+  const { monthIndex, date, age, putIn, growth, balance, milestones } = row;
   const flows = [putIn, growth].map((amount) =>
     monthIndex === 0 ? NONE : format.wholeMoney(amount),
   );
   return {
     cells: [
-      monthIndex === 0 ? 'Today' : shortMonth(date),
+      date === today ? 'Today' : shortMonth(date),
       `${age}`,
       ...flows,
       format.wholeMoney(balance),
     ],
-    marks: milestones.map(markOf).join(' · '),
+    marks: milestones.map((milestone) => markOf(milestone, projection, today)).join(' · '),
   };
 }
 
@@ -70,7 +74,9 @@ function Stacked({ cells: [date, age, putIn, growth, balance] }) {
 export default function YearTable() {
   const { colors, textScale, cardWidth } = useLook();
   const format = useFormat();
-  const rows = yearByYear(useSavedProjection()).map((row) => rowOf(format, row));
+  const projection = useSavedProjection();
+  const today = useToday();
+  const rows = yearByYear(projection).map((row) => rowOf(row, projection, today, format));
 
   // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
   const widths = HEADINGS.map(

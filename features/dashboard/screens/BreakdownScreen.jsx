@@ -4,13 +4,14 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { useLeave } from '../../../shared/hooks/useLeave';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import { useSavedPlanNote } from '../../../store/notices';
 import Workings from '../components/Workings';
 import YearTable from '../components/YearTable';
 
 export default function BreakdownScreen() {
   return (
     <Page>
-      <PageHeader title="Year by year" onBack={useLeave()} />
+      <PageHeader title="Year by year" note={useSavedPlanNote()} onBack={useLeave()} />
       <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
         <YearTable />
         <Workings />

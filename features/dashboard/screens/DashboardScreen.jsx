@@ -7,26 +7,28 @@ import Page from '../../../shared/components/Page';
 import Prompt from '../../../shared/components/Prompt';
 import { SPACE } from '../../../shared/constants/theme';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import { shieldTaps } from '../../../shared/services/tapShield';
 import { preview, usePlanStore } from '../../../store/planStore';
-import { selectHasSavings, selectHasStaleBalances, selectLive } from '../../../store/selectors';
+import { selectHasSavings, selectLive } from '../../../store/selectors';
+import BalancesNotice from '../components/BalancesNotice';
 import DashboardHeader from '../components/DashboardHeader';
 import DialCard from '../components/DialCard';
 import Insights from '../components/Insights';
 import Outlook from '../components/Outlook';
-import StaleNotice from '../components/StaleNotice';
 import { useDialReveal } from '../hooks/useDialReveal';
 
 const HEADLINE_HIDDEN_AT = 16;
 
 export default function DashboardScreen({ navigation, route }) {
   const hasSavings = usePlanStore(selectHasSavings);
-  const hasStale = usePlanStore(selectHasStaleBalances);
   const [isScrolled, setScrolled] = useState(false);
   const { scrollerProps, onTopLayout, reveal } = useDialReveal(navigation, route);
 
   const tryOnDial = useCallback(
     (dial) => {
       preview(dial);
+      // The scroll can bring Apply under the finger.
+      shieldTaps();
       reveal();
     },
     [reveal],
@@ -45,7 +47,7 @@ export default function DashboardScreen({ navigation, route }) {
         scrollEventThrottle={32}
       >
         <View onLayout={onTopLayout} style={styles.top}>
-          {hasStale && <StaleNotice />}
+          <BalancesNotice />
           <Outlook select={selectLive} isDateInHeader={isScrolled} />
           {hasSavings && <DialCard />}
         </View>

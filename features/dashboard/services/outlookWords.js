@@ -6,6 +6,9 @@ import {
   milestoneOf,
   milestoneStatus,
 } from '../../../engine/milestones';
+import { isDue } from '../../../engine/projection';
+import { BALANCES_REQUEST } from '../../../shared/constants/wording';
+import { lastResultOf } from '../../../shared/utils/lastResultOf';
 import {
   ageAt,
   countdownText,
@@ -13,6 +16,7 @@ import {
   shortDay,
   shortMonth,
 } from '../../../shared/utils/timeFormat';
+import { selectRecords } from '../../../store/selectors';
 
 // Only a chip with a record has two lines.
 const CHIPS = {
@@ -22,34 +26,39 @@ const CHIPS = {
   }),
   previous: () => ({ tone: 'caution', text: 'previously\nreached' }),
   projected: (date) => ({ tone: 'muted', text: shortMonth(date) }),
+  due: (date) => ({ tone: 'caution', text: `due ${shortMonth(date)}` }),
   never: () => ({ tone: 'muted', text: 'not by 100' }),
 };
 
-function detailsOf(projection) {
-  const { fiMonthIndex, fiDate, today } = projection;
-  if (fiDate === null) return { age: 'No date yet', countdown: 'try the dial below' };
-  const left = countdownText(calendarDifference(today, fiDate));
-  return {
-    age: `Age ${ageAt(projection, fiMonthIndex)}`,
-    countdown: fiMonthIndex > 0 ? `in ${left}` : `${left} to go`,
-  };
+function countdownOf(projection, today) {
+  const { fiMonthIndex, fiDate } = projection;
+  if (fiMonthIndex === null) return 'saving more would help';
+  if (fiMonthIndex === 0) return `${countdownText(calendarDifference(today, today))} to go`;
+  if (isDue(projection, fiMonthIndex, today)) return BALANCES_REQUEST;
+  return `in ${countdownText(calendarDifference(today, fiDate))}`;
 }
 
-function wordsFor(projection, records) {
-  const words = { title: resultTitle(projection), ...detailsOf(projection) };
+function wordsFor(projection, records, today) {
+  const { fiMonthIndex } = projection;
+  const words = {
+    title: resultTitle(projection, today),
+    age: fiMonthIndex === null ? 'No date yet' : `Age ${ageAt(projection, fiMonthIndex)}`,
+    countdown: countdownOf(projection, today),
+  };
   for (const kind of MILESTONE_KINDS) {
-    const chip = CHIPS[milestoneStatus(projection, records, kind)];
-    words[kind] = chip(milestoneOf(projection, kind).date, firstReachedOn(records, kind));
+    const { monthIndex, date } = milestoneOf(projection, kind);
+    const status = milestoneStatus(projection, records, kind);
+    const chip = status === 'projected' && isDue(projection, monthIndex, today) ? 'due' : status;
+    words[kind] = CHIPS[chip](date, firstReachedOn(records, kind));
   }
   return words;
 }
 
-// Records change only with a save, and each save makes new projections.
 const written = new WeakMap();
 
 /** `{ title, age, countdown }`, and a `{ text, tone }` for each kind of milestone. */
 export function outlookWords(state, select) {
   const projection = select(state);
-  if (!written.has(projection)) written.set(projection, wordsFor(projection, state.milestones));
-  return written.get(projection);
+  if (!written.has(projection)) written.set(projection, lastResultOf(wordsFor));
+  return written.get(projection)(projection, selectRecords(state), state.today);
 }

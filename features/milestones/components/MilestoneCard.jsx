@@ -7,7 +7,8 @@ import Sailboat from 'lucide-react-native/icons/sailboat';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { firstReachedOn, milestoneOf, milestoneStatus } from '../../../engine/milestones';
-import { ageInMonths } from '../../../engine/model';
+import { ageInMonths, isPastCoastAge } from '../../../engine/model';
+import { isDue } from '../../../engine/projection';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import ConfirmSheet from '../../../shared/components/ConfirmSheet';
@@ -18,10 +19,24 @@ import ValueRow from '../../../shared/components/ValueRow';
 import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { MILESTONE_NAMES, NOT_REACHED } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
-import { ageAt, longDay, longMonth, spanText } from '../../../shared/utils/timeFormat';
+import {
+  ageAt,
+  dayPhrase,
+  longDay,
+  longMonth,
+  shortDay,
+  spanText,
+} from '../../../shared/utils/timeFormat';
 import { clearMilestone } from '../../../store/edits';
 import { save, usePlanStore } from '../../../store/planStore';
-import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import {
+  selectHasSavings,
+  selectRecords,
+  useFormat,
+  usePlan,
+  useSavedProjection,
+  useToday,
+} from '../../../store/selectors';
 
 const ICONS = { coast: Sailboat, halfway: Mountain, full: Flag };
 
@@ -29,7 +44,9 @@ const STATUSES = {
   reached: { text: 'reached', tone: 'good', fill: 'goodTint' },
   previous: { text: 'previously reached', tone: 'caution', fill: 'cautionTint' },
   projected: { text: 'projected', tone: 'accent', fill: 'tint' },
+  due: { text: 'due', tone: 'caution', fill: 'cautionTint' },
   never: { text: NOT_REACHED, tone: 'muted', fill: 'inset' },
+  unknown: { text: 'no date yet', tone: 'muted', fill: 'inset' },
 };
 
 const MEANINGS = {
@@ -37,28 +54,39 @@ const MEANINGS = {
   full: 'When your savings can pay for your spending, and work becomes a choice.',
 };
 
-function coastMeaning(coastAge, { coastMonthIndex, fiMonthIndex }) {
-  const meaning = `When growth alone, with no more saving, would reach your target by ${coastAge}.`;
+function coastMeaning(plan, { coastMonthIndex, fiMonthIndex }, today) {
+  if (isPastCoastAge(plan, today))
+    return 'When growth alone would reach your target by your coast age. That age is behind you, so Coast comes with Full.';
+  const meaning = `When growth alone, with no more saving, would reach your target by ${plan.assumptions.coastAge}.`;
   const isWithFull = coastMonthIndex > 0 && coastMonthIndex === fiMonthIndex;
   return isWithFull
     ? `${meaning} This plan leaves no room for that, so Coast comes with Full.`
     : meaning;
 }
 
+function badgeOf(status, { hasArrived, hasSavings }) {
+  if (status === 'projected' && hasArrived) return STATUSES.due;
+  return status === 'never' && !hasSavings ? STATUSES.unknown : STATUSES[status];
+}
+
 export default function MilestoneCard({ kind }) {
   const { colors } = useLook();
   const format = useFormat();
-  const { profile, assumptions } = usePlan();
+  const plan = usePlan();
+  const today = useToday();
+  const hasSavings = usePlanStore(selectHasSavings);
   const projection = useSavedProjection();
-  const records = usePlanStore((state) => state.milestones);
+  const records = usePlanStore(selectRecords);
   const [isAsking, setAsking] = useState(false);
 
   const { monthIndex, date, amount } = milestoneOf(projection, kind);
   const status = milestoneStatus(projection, records, kind);
-  const { text, tone, fill } = STATUSES[status];
+  const hasArrived = isDue(projection, monthIndex, today);
+  const { text, tone, fill } = badgeOf(status, { hasArrived, hasSavings });
   const isReached = status === 'reached';
   const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
-  const reachedAge = reachedOn && spanText(Math.max(1, ageInMonths(profile.birthDate, reachedOn)));
+  const reachedAge =
+    reachedOn && spanText(Math.max(1, ageInMonths(plan.profile.birthDate, reachedOn)));
 
   return (
     <Card testID={`milestone-${kind}`} style={styles.card}>
@@ -78,7 +106,7 @@ export default function MilestoneCard({ kind }) {
         </Spread>
       </View>
       <AppText variant="small" tone="muted" style={styles.meaning}>
-        {MEANINGS[kind] ?? coastMeaning(assumptions.coastAge, projection)}
+        {MEANINGS[kind] ?? coastMeaning(plan, projection, today)}
       </AppText>
       {reachedOn && (
         <ValueRow text={`First reached, at ${reachedAge}`} value={longDay(reachedOn)} />
@@ -86,13 +114,19 @@ export default function MilestoneCard({ kind }) {
       {monthIndex > 0 && (
         <ValueRow
           text={`${reachedOn ? 'Again at' : 'At'} age ${ageAt(projection, monthIndex)}`}
-          value={longMonth(date)}
+          value={`${hasArrived ? 'due ' : ''}${longMonth(date)}`}
         />
       )}
-      {reachedOn && monthIndex === null && <ValueRow text="Again" value={NOT_REACHED} />}
+      {reachedOn && hasSavings && monthIndex === null && (
+        <ValueRow text="Again" value={NOT_REACHED} />
+      )}
       <ValueRow
-        text={kind === 'coast' ? 'Amount needed today' : 'Amount needed'}
-        value={format.wholeMoney(amount)}
+        text={
+          kind === 'coast'
+            ? `Amount needed ${dayPhrase(plan.today, today, shortDay)}`
+            : 'Amount needed'
+        }
+        value={format.neededMoney(amount)}
       />
       {status === 'previous' && (
         <LinkButton title="Clear this record" onPress={() => setAsking(true)} />

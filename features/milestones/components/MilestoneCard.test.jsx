@@ -32,3 +32,20 @@ test('a lapsed record that is now out of reach keeps its date', async () => {
   );
   user.reads('milestone-full', /not reached by 100/);
 });
+
+test('with no account there are amounts, rounded up, and a way to add one', async () => {
+  await openWith({ accounts: [], assumptions: { withdrawalRatePct: 3.5 } });
+  user.lacks(/not reached/);
+  user.reads('milestone-full', /no date yet.*\$1,142,858/);
+  await user.tap('Add account');
+  user.holds('Name', '');
+});
+
+test('a coast age that time has overtaken is not named, here or in the workings', async () => {
+  await openWith({ profile: { birthDate: '1954-06-01' }, assumptions: { coastAge: 71 } });
+  user.reads('milestone-coast', /That age is behind you/);
+  user.lacks(/by 71/);
+  await user.tap('Dashboard');
+  await user.tap(/^Year by year/);
+  user.sees('Your coast age is behind you, so Coast now needs the whole $1,000,000.');
+});

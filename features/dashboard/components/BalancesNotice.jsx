@@ -1,25 +1,28 @@
-// One line above the date, once any balance is over a month old.
+// One line above the date, once a balance is over a month old or a date has arrived.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../shared/components/AppText';
 import Touchable from '../../../shared/components/Touchable';
 import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import { useBalancesNotice } from '../../../store/notices';
 
-const NOTICE = 'Balances over a month old push this date later.';
 const ACTION = 'Update balances';
 
-export default function StaleNotice() {
+export default function BalancesNotice() {
   const navigation = useNavigation();
   const { colors } = useLook();
+  const notice = useBalancesNotice();
+  if (!notice) return null;
+
   return (
     <Touchable
-      label={`${NOTICE} ${ACTION}`}
+      label={`${notice}. ${ACTION}`}
       onPress={() => navigation.navigate('Balances')}
       style={[styles.notice, { backgroundColor: colors.cautionTint }]}
     >
       <AppText variant="caption" tone="caution" center>
-        {NOTICE}
+        {notice}
       </AppText>
       <AppText variant="tag" tone="accent" center>
         {ACTION}

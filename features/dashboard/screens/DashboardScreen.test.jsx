@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { user } from '../../../testing/phoneUser';
+import { makeSaved } from '../../../testing/plans';
+
+const JANUARY_31 = '2027-01-31T18:00:00.000Z';
+
+async function launchOn(day, account) {
+  jest.setSystemTime(new Date(`${day}T18:00:00.000Z`));
+  await user.launch(makeSaved({ account: { updatedAt: JANUARY_31, ...account } }));
+}
+
+async function openSnapshot() {
+  await user.open('Settings');
+  await user.tap('Export snapshot');
+  return screen.getByTestId('snapshot', { includeHiddenElements: true });
+}
+
+test.each([
+  ['2027-01-31', 'in 21 y 1 m 1 d'],
+  ['2027-02-01', 'in 21 y 1 m 0 d'],
+  ['2028-02-01', 'in 20 y 1 m 0 d'],
+])('balances of 31 January give March 2048 on %s, %s', async (day, countdown) => {
+  await launchOn(day);
+  user.reads('fi-date', 'March 2048');
+  user.reads('countdown', countdown);
+});
+
+test('old balances are never called today’s, and fresh ones are asked for', async () => {
+  await launchOn('2028-02-01');
+  user.sees('Some balances are over a month old');
+  user.lacks(/later/);
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(/\$100,000 on 31 January 2027 to/);
+  await user.tap(/^Year by year/);
+  user.lacks('Today');
+  user.reads('year-Jan 2027', /\$100,000/);
+  user.sees(/starts at \$100,000 on 31 January 2027/);
+  user.sees(/^\$263,555 on 31 January 2027 would grow/);
+  await user.tap('Back');
+  await user.tap('Milestones');
+  user.sees('Amount needed on 31 Jan 2027');
+});
+
+test('a reached plan counts down 0 long after, and aims from the real next birthday', async () => {
+  await launchOn('2030-02-01', { balance: 2000000 });
+  user.reads('countdown', '0 y 0 m 0 d to go');
+  user.reads('goal-age', '34');
+});
+
+test('a Halfway date that has arrived is due, though the balances are a day old', async () => {
+  await launchOn('2027-02-01', { balance: 499000 });
+  user.reads('chip-halfway', /due Feb 2027/);
+  user.sees('Your Halfway date has arrived');
+  await user.tap(/^Year by year/);
+  user.reads('year-Jan 2028', /Halfway: due February 2027/);
+});
+
+test('a date that has arrived is announced and exported as due', async () => {
+  // 990,000 gets there in two months, and 5,000 more a month makes it one.
+  await launchOn('2027-03-01', { balance: 990000 });
+  const lift = await user.holdDial(0, 1);
+  await lift();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Target due since February 2027, so update your balances',
+  );
+  expect(await openSnapshot()).toHaveTextContent(
+    /1 March 2027\sBalances from 31 January 2027Due March 2027/,
+  );
+});
+
+test('the snapshot of a plan with no date does not point to a dial', async () => {
+  await launchOn('2027-01-31', { balance: 0, monthlyContribution: 0 });
+  const snapshot = await openSnapshot();
+  expect(snapshot).toHaveTextContent(/No date yet/);
+  expect(snapshot).not.toHaveTextContent(/dial/);
+});
+
+test.each([
+  [1142857, '$1,142,857', '99%'],
+  [1142857.15, '$1,142,858', '100%'],
+])('at 3.5%%, a balance of %d reads %s of $1,142,858, and %s', async (balance, total, progress) => {
+  await user.launch(makeSaved({ account: { balance }, assumptions: { withdrawalRatePct: 3.5 } }));
+  user.reads('total', total);
+  user.reads('target', '$1,142,858');
+  user.reads('progress', progress);
+  await user.tap(/^Year by year/);
+  user.sees('$40,000 a year ÷ 3.5% = $1,142,858');
+});
