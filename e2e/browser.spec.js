@@ -1,8 +1,8 @@
 // What only a real layout engine, pointer and keyboard can show.
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
-import { completeSetup } from '../testing/journeys/steps';
-import { makeSaved, TYPICAL } from '../testing/plans';
+import { addAccount, completeSetup } from '../testing/journeys/steps';
+import { makeSaved, manyAccounts, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
 
 const scrolled = (page) => page.getByTestId('dashboard').evaluate((node) => node.scrollTop);
@@ -54,6 +54,69 @@ test('a touch on the chart reads it out', async ({ user, page }) => {
   await user.reads('chart-reading', 'Jan 2037 · age 40 · $438,035');
 });
 
+test('a finger held on the chart reads it out before it lifts', async ({ user, page }) => {
+  await user.launch(makeSaved());
+  const { x, y, width } = await page.getByTestId('live-line').boundingBox();
+  await user.touch('touchStart', { x: x + (width * 10) / 25, y: y + 40 });
+  await user.reads('chart-reading', 'Jan 2037 · age 40 · $438,035');
+});
+
+test('a double tap on a suggestion previews it, and presses nothing else', async ({
+  user,
+  page,
+}) => {
+  const saved = makeSaved();
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await user.launch(saved);
+  const apply = await user.control('Apply');
+  const row = await user.control(/^Save \$100 more/);
+  // A first try shows where Apply comes to rest, and the row is then put in that place.
+  await row.tap();
+  await page.waitForTimeout(600);
+  const { x, y } = await apply.boundingBox();
+  await user.tap('Reset');
+  const distance = (await row.boundingBox()).y - y;
+  await page.getByTestId('dashboard').evaluate((node, by) => node.scrollBy(0, by), distance);
+
+  await page.touchscreen.tap(x + 40, y + 20);
+  await page.touchscreen.tap(x + 40, y + 20);
+  await page.waitForTimeout(600);
+  await user.reads('dial-delta', '−8 m');
+  expect(await user.stored()).toEqual(saved);
+});
+
+for (const count of [40, 250]) {
+  test(`a new account is brought into view below ${count} others`, async ({ user, page }) => {
+    await user.launch(makeSaved({ accounts: manyAccounts(count) }));
+    await user.tap('Accounts');
+    await addAccount(user, 'Newest', '5');
+    const [row, bar] = [await user.control(/^Newest,/), page.getByRole('tablist')];
+    await expect(row).toBeInViewport(WHOLLY);
+    const clearance = async () => {
+      const { y, height } = await row.boundingBox();
+      return (await bar.boundingBox()).y - y - height;
+    };
+    await expect.poll(clearance).toBeGreaterThan(0);
+  });
+}
+
+test('a jump through 40 accounts lands on rows that are drawn already', async ({ user, page }) => {
+  await user.launch(makeSaved({ accounts: manyAccounts(40) }));
+  await user.tap('Accounts');
+  const list = page.getByTestId('accounts');
+  const last = await user.control(/^Account 40,/);
+  await expect(async () => {
+    await list.evaluate((node) => node.scroll({ top: node.scrollHeight }));
+    await expect(last).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await page.waitForTimeout(500);
+  const drawn = await list.evaluate((node) => {
+    node.scroll({ top: 1200 });
+    return node.querySelectorAll('[aria-label^="Account "]').length;
+  });
+  expect(drawn).toBe(40);
+});
+
 test('the second half of a double tap does not press the next screen', async ({ user, page }) => {
   await user.launch();
   await page.clock.install();
@@ -87,13 +150,15 @@ test.describe('on a short phone', () => {
     await user.holdDial(0, 0.1);
     await user.reads('fi-date', 'June 2045');
     await expect(page.getByTestId('fi-date')).toBeInViewport(WHOLLY);
-    await user.sees('Preview, not applied');
+    await user.sees('Age 48 y 5 m · preview only');
   });
 
   test('a row, and the surplus on Accounts, scroll to the dial', async ({ user, page }) => {
     await user.launch(TYPICAL);
     await user.tap(/^Earn a yearly return/);
     await expect(page.getByTestId('dial')).toBeInViewport(WHOLLY);
+    await user.reads('fi-age', 'Age 49 y');
+    await expect(page.getByTestId('fi-age')).toBeInViewport(WHOLLY);
     await page.getByTestId('dashboard').evaluate((node) => node.scroll(0, 0));
     await user.tap('Accounts');
     await user.tap(/Try it on the dial$/);

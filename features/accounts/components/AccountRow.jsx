@@ -12,12 +12,16 @@ import AccountCard from './AccountCard';
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 const DELETE_WIDTH = 80;
 
-function AccountRow({ account, isStale, onOpen, onDelete }) {
+/** `onSwipe` is given the ref of the row's swipeable as it starts to open. */
+function AccountRow({ account, isStale, onOpen, onSwipe, onDelete }) {
   const { colors } = useLook();
   const swipeable = useRef(null);
   // Delete exists only while uncovered, so that a keyboard or screen reader never lands on it unseen.
   const [isSwiped, setSwiped] = useState(false);
-  const uncover = useCallback(() => setSwiped(true), []);
+  const uncover = useCallback(() => {
+    setSwiped(true);
+    onSwipe(swipeable);
+  }, [onSwipe]);
   const cover = useCallback(() => setSwiped(false), []);
 
   function askToDelete() {

@@ -11,10 +11,8 @@ export default function SavingsRateCard() {
   const format = useFormat();
   const { profile } = usePlan();
   const surplus = monthlySurplus(profile, useSavedProjection());
-  const ratePct = savingsRatePct(profile);
-  if (ratePct === null) return null;
 
-  if (ratePct < 0) {
+  if (profile.annualSpending > profile.annualIncome) {
     const gap = format.money(profile.annualSpending - profile.annualIncome);
     return (
       <NoteCard
@@ -34,7 +32,7 @@ export default function SavingsRateCard() {
     <NoteCard
       icon={Lightbulb}
       tone="good"
-      title={`You keep ${format.percent(ratePct, 0)} of your take-home`}
+      title={`You keep ${format.percent(savingsRatePct(profile), 0)} of your take-home`}
       text={
         surplus > 0
           ? `At least ${format.money(surplus)} a month is in no account.`

@@ -2,7 +2,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { staleTest } from '../../../engine/finances';
 import { MAX_ACCOUNTS } from '../../../engine/limits';
@@ -12,22 +12,36 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import Prompt from '../../../shared/components/Prompt';
 import { SPACE } from '../../../shared/constants/theme';
+import { BALANCES_REASON } from '../../../shared/constants/wording';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
 import { tellProblem } from '../../../shared/services/messages';
+import { useBalancesNotice, useSavedPlanNote } from '../../../store/notices';
 import { usePlanStore } from '../../../store/planStore';
-import { selectHasSavings, selectHasStaleBalances, usePlan } from '../../../store/selectors';
+import { selectHasSavings, usePlan, useToday } from '../../../store/selectors';
 import AccountRow from '../components/AccountRow';
 import DeleteAccountSheet from '../components/DeleteAccountSheet';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
 import TotalCard from '../components/TotalCard';
+import { useNewRowReveal } from '../hooks/useNewRowReveal';
+
+// Few rows are drawn at first, so that a long list opens as fast as a short one. Then many are kept,
+// so that a fling never outruns them.
+const SCREENS_DRAWN = { atFirst: 2, scrolled: 21 };
 
 export default function AccountsScreen({ navigation }) {
-  const { accounts, today } = usePlan();
+  const { accounts } = usePlan();
   const hasSavings = usePlanStore(selectHasSavings);
-  const hasStale = usePlanStore(selectHasStaleBalances);
+  const notice = useBalancesNotice();
   const [doomed, setDoomed] = useState(null);
-  const isStale = staleTest(today);
+  const isStale = staleTest(useToday());
+  const [hasScrolled, setScrolled] = useState(false);
+
+  const swiped = useRef(null);
+  const closeOtherRow = useCallback((swipeable) => {
+    if (swiped.current !== swipeable) swiped.current?.current?.close();
+    swiped.current = swipeable;
+  }, []);
 
   const open = useCallback(({ id }) => navigation.navigate('AccountEdit', { id }), [navigation]);
   const update = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
@@ -44,16 +58,16 @@ export default function AccountsScreen({ navigation }) {
   const top = hasSavings && (
     <View style={styles.stack}>
       <TotalCard />
-      {hasStale && (
+      {notice && (
         <NoteCard
           icon={Clock}
           tone="caution"
-          title="Some balances are over a month old"
-          text="Old balances push your date later."
+          title={notice}
+          text={BALANCES_REASON}
           action={update}
         />
       )}
-      {!hasStale && accounts.length > 0 && <ActionButton kind="secondary" {...update} />}
+      {!notice && accounts.length > 0 && <ActionButton kind="secondary" {...update} />}
       <ExtraSavingRow />
     </View>
   );
@@ -73,20 +87,30 @@ export default function AccountsScreen({ navigation }) {
     <Page>
       <PageHeader
         title="Accounts"
+        note={useSavedPlanNote()}
         action={
           accounts.length > 0 && { label: 'Add account', icon: Plus, filled: true, onPress: add }
         }
       />
       <FlatList
+        testID="accounts"
         {...useScrollProps({ hasBar: true })}
+        {...useNewRowReveal(accounts.length)}
         data={accounts}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <AccountRow account={item} isStale={isStale(item)} onOpen={open} onDelete={setDoomed} />
+          <AccountRow
+            account={item}
+            isStale={isStale(item)}
+            onOpen={open}
+            onSwipe={closeOtherRow}
+            onDelete={setDoomed}
+          />
         )}
         initialNumToRender={7}
         maxToRenderPerBatch={6}
-        windowSize={2}
+        windowSize={hasScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atFirst}
+        onScroll={() => setScrolled(true)}
         ListHeaderComponent={top || null}
         ListEmptyComponent={empty}
         ListFooterComponent={hasSavings ? SavingsRateCard : null}

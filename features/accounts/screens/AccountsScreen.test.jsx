@@ -1,5 +1,6 @@
+import { screen } from '@testing-library/react-native';
 import { device } from '../../../testing/device';
-import { fire, user } from '../../../testing/phoneUser';
+import { fire, settle, user } from '../../../testing/phoneUser';
 import { makeAccount, makeSaved, manyAccounts, TYPICAL } from '../../../testing/plans';
 
 async function openWith(saved) {
@@ -79,4 +80,19 @@ test('with 500 accounts, a 501st is refused and all 500 can be updated', async (
   await user.type('Account 1', '1,200');
   await user.tap('Save');
   user.reads('accounts-total', '$101,000');
+});
+
+test('spending with no income gets its warning', async () => {
+  await openWith(makeSaved({ profile: { annualIncome: 0 } }));
+  user.sees('You spend $40,000 a year more than your take-home');
+});
+
+test('swiping a row closes the one that was open', async () => {
+  await openWith(TYPICAL);
+  await user.swipeRow(/^Work plan,/);
+  await user.swipeRow(/^HSA,/);
+  await settle(2000);
+  expect(screen.getAllByLabelText('Delete')).toHaveLength(1);
+  await user.tap('Delete');
+  user.sees(/HSA.*\$6,000/);
 });
