@@ -8,11 +8,12 @@ import { useLook } from '../../../shared/hooks/useLook';
 import { describeShift, resultTitle } from '../../../shared/utils/timeFormat';
 import { applyEdit } from '../../../store/plan';
 import { save, usePlanStore } from '../../../store/planStore';
-import { useSavedProjection } from '../../../store/selectors';
+import { useSavedProjection, useToday } from '../../../store/selectors';
 
 /** `editFor` turns the form's values into one of the store's edits. */
 export default function SaveFooter({ form, editFor, onSaved, onRefused }) {
   const { pageWidth, isCramped } = useLook();
+  const today = useToday();
   const saved = useSavedProjection();
   const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
   // A name that is still to come does not change the date.
@@ -31,7 +32,7 @@ export default function SaveFooter({ form, editFor, onSaved, onRefused }) {
           width={pageWidth}
           center
         >
-          {`${isCramped ? 'Date' : 'Your date with this'}: ${resultTitle(draft)}${moved ? ` (${moved.text})` : ''}`}
+          {`${isCramped ? 'Date' : 'Your date with this'}: ${resultTitle(draft, today)}${moved ? ` (${moved.text})` : ''}`}
         </Figure>
       )}
       <ActionButton

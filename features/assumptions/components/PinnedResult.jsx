@@ -8,11 +8,16 @@ import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { PAGE_COLUMN } from '../../../shared/hooks/useScrollProps';
 import { ageAt, resultTitle } from '../../../shared/utils/timeFormat';
-import { useFormat, useSavedProjection } from '../../../store/selectors';
+import { usePlanStore } from '../../../store/planStore';
+import {
+  selectHasSavings,
+  useFormat,
+  useSavedProjection,
+  useToday,
+} from '../../../store/selectors';
 
 const LONGEST_BESIDE = 14;
 
-const selectTitle = ({ projection }) => resultTitle(projection);
 const selectAge = ({ projection }) =>
   projection.fiMonthIndex > 0
     ? `Age ${ageAt(projection, projection.fiMonthIndex)}`
@@ -21,7 +26,11 @@ const selectAge = ({ projection }) =>
 export default function PinnedResult({ draft }) {
   const format = useFormat();
   const { cardWidth, isCramped, lineOf } = useLook();
-  const selectTarget = ({ projection }) => format.wholeMoney(projection.fiNumber);
+  const today = useToday();
+  const hasSavings = usePlanStore(selectHasSavings);
+  const selectTitle = ({ projection }) =>
+    hasSavings ? resultTitle(projection, today) : 'No date yet';
+  const selectTarget = ({ projection }) => format.neededMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
   const isLong = format.wholeMoney(useSavedProjection().fiNumber).length > LONGEST_BESIDE;

@@ -1,5 +1,6 @@
 // The assumptions, under a result that follows every drag and keystroke.
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo } from 'react';
 import { defaultAssumptions } from '../../../engine/limits';
 import { leversOf } from '../../../engine/model';
@@ -9,7 +10,9 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { SPACE } from '../../../shared/constants/theme';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
-import { useFormat, usePlan, useToday } from '../../../store/selectors';
+import { useSavedPlanNote } from '../../../store/notices';
+import { usePlanStore } from '../../../store/planStore';
+import { selectHasSavings, useFormat, usePlan, useToday } from '../../../store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
 
 import PinnedResult from '../components/PinnedResult';
@@ -21,7 +24,11 @@ export default function AssumptionsScreen({ navigation }) {
   const { profile, assumptions } = plan;
   const today = useToday();
   const format = useFormat();
-  const fields = useMemo(() => assumptionFields(format, profile, today), [format, profile, today]);
+  const hasSavings = usePlanStore(selectHasSavings);
+  const fields = useMemo(
+    () => assumptionFields(format, profile, today, hasSavings),
+    [format, hasSavings, profile, today],
+  );
   const defaults = defaultAssumptions(profile.birthDate, today);
 
   const shown = useMemo(
@@ -37,8 +44,7 @@ export default function AssumptionsScreen({ navigation }) {
 
   return (
     <Page>
-      <PageHeader title="Assumptions" />
-
+      <PageHeader title="Assumptions" note={useSavedPlanNote()} />
       <PinnedResult draft={draft} />
       <FormScroll
         testID="assumptions"
@@ -46,6 +52,17 @@ export default function AssumptionsScreen({ navigation }) {
         gap={SPACE.sm}
         onScrollBeginDrag={() => interruptDrag(draft)}
       >
+        {!hasSavings && (
+          <NoteCard
+            icon={Wallet}
+            title="Add an account to see your date"
+            text="These then move it as you change them."
+            action={{
+              label: 'Add account',
+              onPress: () => navigation.navigate('AccountEdit', { id: null }),
+            }}
+          />
+        )}
         {Object.keys(fields).map((name) => (
           <AssumptionCard
             key={name}

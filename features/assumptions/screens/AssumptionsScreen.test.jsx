@@ -172,3 +172,24 @@ test('a slider takes a touch on its whole height, and an Android input is not ri
     textAlign: Platform.OS === 'ios' ? 'right' : 'left',
   });
 });
+
+test('with no account it gives the target, rounded up, and offers to add one', async () => {
+  await openWith({ accounts: [], assumptions: { withdrawalRatePct: 3.5 } });
+  user.reads('pinned-result', /No date yet.*\$1,142,858/);
+  user.lacks(/not reached by 100/i);
+  await user.tap(/Add account$/);
+  user.sees('New account');
+});
+
+test('a 72-year-old is promised nothing by 71', async () => {
+  await openWith({ profile: { birthDate: '1954-06-01' }, assumptions: { coastAge: 71 } });
+  user.sees('That age is behind you, so Coast comes with the full target');
+});
+
+test('during a preview on the dial, it says that it shows the saved plan', async () => {
+  await user.launch(makeSaved());
+  await user.tap('Step up');
+  await user.tap('Assumptions');
+  user.sees('Your saved plan, not the preview');
+  user.reads('pinned-result', /March 2048/);
+});

@@ -1,23 +1,25 @@
 // The five assumptions as fields: each one's entry rule, slider and line of help.
 import { completedYears } from '../../../engine/calendar';
 import { coastAgeLimit, LIMITS } from '../../../engine/limits';
-import { yearlyGrowthOf } from '../../../engine/model';
+import { isPastCoastAge, yearlyGrowthOf } from '../../../engine/model';
 import { NOT_REACHED } from '../../../shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '../../../shared/utils/entryRules';
 import { longMonth } from '../../../shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
 
-function coastHelp({ assumptions: { coastAge }, projection }) {
+function coastHelp({ plan, assumptions, projection }, today) {
   const { coastMonthIndex, coastDate, fiMonthIndex } = projection;
+  if (isPastCoastAge({ ...plan, assumptions }, today))
+    return 'That age is behind you, so Coast comes with the full target';
   if (coastMonthIndex === null) return `Coast, when growth alone is enough, is ${NOT_REACHED}`;
   const when = coastMonthIndex === 0 ? 'today' : longMonth(coastDate);
   return coastMonthIndex === fiMonthIndex
     ? `Coast comes ${coastMonthIndex === 0 ? '' : 'in '}${when}, with the full target`
-    : `Coast: from ${when}, growth alone gets you there by ${coastAge}`;
+    : `Coast: from ${when}, growth alone gets you there by ${assumptions.coastAge}`;
 }
 
 /** Each is an entry rule, with a `scale`, a `unit`, and `help` as a function of the draft. */
-export function assumptionFields(format, { birthDate, annualSpending }, today) {
+export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
   const rate = (name, label, step, help) => ({
     ...percentRule(format, label, LIMITS[name]),
     scale: scaleOver(LIMITS[name], step),
@@ -51,7 +53,10 @@ export function assumptionFields(format, { birthDate, annualSpending }, today) {
       ...ageRule(format, 'Coast retirement age', ages),
       scale: scaleOver(ages, 1),
       isFixed: completedYears(birthDate, today) >= ages.max,
-      help: coastHelp,
+      help: (draft) =>
+        hasSavings
+          ? coastHelp(draft, today)
+          : 'Coast is when growth alone would get you there by this age',
     },
   };
 }
