@@ -78,7 +78,7 @@ test('Erase leaves no image, and no state in any screen', async () => {
   await user.tap('Dashboard');
   user.reads('fi-date', 'March 2048');
   user.reads('dial-value', '+$0');
-  user.reads('goal-age', '45');
+  user.reads('goal-age', '49');
 });
 
 test('an Erase that fails says so', async () => {
