@@ -1,15 +1,8 @@
 // The dial's stops. Spending can have millions of them, so they are computed and never listed.
+import { leverOf, LEVERS } from './levers';
 import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
-import { leversOf } from './model';
 
 export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
-
-/** What can be saved for each mode, which is more than the dial's arc holds. */
-export const MODE_LIMITS = {
-  extraMonthly: LIMITS.amount,
-  returnPct: LIMITS.nominalReturnPct,
-  spending: LIMITS.spending,
-};
 
 const GRIDS = {
   extraMonthly: () => ({ origin: 0, step: 50, min: 0, max: 5000 }),
@@ -27,7 +20,7 @@ const GRIDS = {
  * from 0 to `lastStop`.
  */
 export function dialScale(plan, mode) {
-  const baseline = leversOf(plan)[mode];
+  const baseline = leverOf(plan, mode);
   const grid = GRIDS[mode](baseline);
   const originStop = Math.floor((grid.origin - grid.min) / grid.step);
   const lastStop = originStop + Math.floor((grid.max - grid.origin) / grid.step);
@@ -57,14 +50,7 @@ export function nextStopValue(scale, value, steps) {
   });
   const next = valueAtStop(scale, stop);
   const isOnward = (stop - position) * Math.sign(steps) > 0;
-  return isOnward && isWithin(next, MODE_LIMITS[scale.mode]) ? next : null;
-}
-
-/** The part of the plan that Apply changes, with the dial's value written in. */
-export function applyDial({ profile, assumptions }, { mode, value }) {
-  if (mode === 'extraMonthly') return { profile: { ...profile, extraMonthlySaving: value } };
-  const field = mode === 'returnPct' ? 'nominalReturnPct' : 'retirementSpending';
-  return { assumptions: { ...assumptions, [field]: value } };
+  return isOnward && isWithin(next, LEVERS[scale.mode].limit) ? next : null;
 }
 
 /**

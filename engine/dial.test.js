@@ -1,5 +1,6 @@
 import { makePlan } from '../testing/plans';
-import { applyDial, dialScale, nextStopValue, shiftBetween, valueAtStop } from './dial';
+import { dialScale, nextStopValue, shiftBetween, valueAtStop } from './dial';
+import { withLever } from './levers';
 
 const spendingScale = (annualSpending) =>
   dialScale(makePlan({ profile: { annualSpending } }), 'spending');
@@ -61,7 +62,10 @@ test.each([
   ['spending', 'assumptions', 'retirementSpending'],
 ])('applying %s writes %s.%s alone', (mode, part, field) => {
   const plan = makePlan();
-  expect(applyDial(plan, { mode, value: 9 })).toEqual({ [part]: { ...plan[part], [field]: 9 } });
+  expect(withLever(plan, { mode, value: 9 })).toEqual({
+    ...plan,
+    [part]: { ...plan[part], [field]: 9 },
+  });
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { completedYears, localDayOf, localNoonOf, shiftMonths } from './calendar
 
 export const MAX_AMOUNT = 1e10;
 export const MAX_ACCOUNTS = 500;
+export const MAX_EVENTS = 100;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SYMBOL_LENGTH = 6;
 export const FINAL_AGE = 100;
@@ -18,7 +19,11 @@ export const LIMITS = {
   nominalReturnPct: { min: -5, max: 15 },
   inflationPct: { min: 0, max: 15 },
   withdrawalRatePct: { min: 2, max: 10 },
+  savingGrowthPct: { min: 0, max: 10 },
+  retirementTaxPct: { min: 0, max: 50 },
+  stockSharePct: { min: 0, max: 100 },
   age: { min: 16, max: 90 },
+  lockedUntilAge: { min: 16, max: FINAL_AGE },
 };
 
 export const isWithin = (value, { min, max }) =>

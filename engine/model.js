@@ -41,13 +41,6 @@ export function sumAccounts(accounts) {
   return { total: balanceCents / 100, contributions: contributionCents / 100 };
 }
 
-/** The saved value of each thing that the dial can drive, keyed by dial mode. */
-export const leversOf = ({ profile, assumptions }) => ({
-  extraMonthly: profile.extraMonthlySaving ?? 0,
-  returnPct: assumptions.nominalReturnPct,
-  spending: assumptions.retirementSpending ?? profile.annualSpending,
-});
-
 /**
  * The first whole number from `low` to `high` that passes `test`, or null. Unless `low` passes,
  * every number after one that passes must pass too.

@@ -1,7 +1,7 @@
 // Small changes to the saved plan, and the projection that each gives.
-import { dialScale, MODE_LIMITS } from './dial';
+import { dialScale } from './dial';
+import { leverOf, LEVERS } from './levers';
 import { clampTo, roundToCents } from './limits';
-import { leversOf } from './model';
 import { project } from './projection';
 
 const NUDGE = 0.05;
@@ -12,15 +12,15 @@ const RETURN_SPREAD = 2;
 const tidy = (number) => +number.toFixed(10);
 
 function whatIf(plan, mode, change) {
-  const baseline = leversOf(plan)[mode];
+  const baseline = leverOf(plan, mode);
   const round = mode === 'returnPct' ? tidy : roundToCents;
-  const dial = { mode, value: clampTo(round(baseline + change), MODE_LIMITS[mode]) };
+  const dial = { mode, value: clampTo(round(baseline + change), LEVERS[mode].limit) };
   return { dial, change: round(dial.value - baseline), projection: project({ ...plan, dial }) };
 }
 
 /** About a twentieth of what is saved. A plan that saves little is sized by its spending instead. */
 function savingNudge(plan, { monthlySaving }) {
-  const size = Math.max(monthlySaving, leversOf(plan).spending / 24) * NUDGE;
+  const size = Math.max(monthlySaving, leverOf(plan, 'spending') / 24) * NUDGE;
   return ROUND_SAVINGS.find((amount) => amount <= size) ?? ROUND_SAVINGS.at(-1);
 }
 

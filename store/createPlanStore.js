@@ -3,12 +3,11 @@ import { create } from 'zustand';
 import { localDayOf } from '../engine/calendar';
 import { defaultAssumptions } from '../engine/limits';
 import { reviseRecords } from '../engine/milestones';
-import { leversOf } from '../engine/model';
 import { createPersistence, NewerFormatError } from './persistence';
 import { applyEdit, datedPlan, isSetUp } from './plan';
+import { AT_REST, previewState } from './preview';
 import { FAILED_ERASE, failedSave, SLOW_ERASE, SLOW_SAVE } from './problems';
 
-const AT_REST = { dial: null, heldDial: null, isDragging: false };
 const PATIENCE_MS = 5000;
 
 const readToday = () => localDayOf(new Date());
@@ -129,12 +128,7 @@ export function createPlanStore(outside) {
       milestones: [],
       /** Read once, so that text in an open form never changes its meaning. */
       region: null,
-      dialMode: 'extraMonthly',
-      /**
-       * `dial` is the preview, `{ mode, value }`, or null at the baseline. During a drag, `heldDial`
-       * is what it was when the finger came down.
-       */
-      ...AT_REST,
+      ...previewState(set, get),
 
       load: () =>
         inTurn(async () => {
@@ -172,19 +166,6 @@ export function createPlanStore(outside) {
         const today = readToday();
         if (plan && get().today !== today) set({ plan: datedPlan(plan, today), today });
       },
-
-      setDialMode: (dialMode) => dialMode !== get().dialMode && set({ dialMode, ...AT_REST }),
-
-      /** Previews a value exactly, in its own mode. */
-      preview: (dial) =>
-        set({
-          dialMode: dial.mode,
-          dial: dial.value === leversOf(get().plan)[dial.mode] ? null : dial,
-        }),
-
-      resetDial: () => set(AT_REST),
-
-      setDragging: (isDragging) => set({ isDragging, heldDial: isDragging ? get().dial : null }),
     };
   });
 }

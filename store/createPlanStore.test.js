@@ -4,7 +4,7 @@ import { createMemoryStorage } from '../testing/memoryStorage';
 import { makeAccount, makeSaved, manyAccounts, NOW } from '../testing/plans';
 import { createPlanStore } from './createPlanStore';
 import {
-  keepDial,
+  setLever,
   putAccount,
   removeAccount,
   setAssumptions,
@@ -152,7 +152,7 @@ describe('saving', () => {
 
   test('a milestone is recorded with the total that met it', async () => {
     const state = await startWith();
-    await state().save(keepDial({ mode: 'returnPct', value: 12 }));
+    await state().save(setLever({ mode: 'returnPct', value: 12 }));
     expect(storage.values().milestones).toEqual([
       { kind: 'coast', firstReachedAt: '2027-01-06', total: 100000 },
     ]);
@@ -218,7 +218,7 @@ describe('random edits, failed writes and restarts', () => {
     fc
       .nat(3)
       .map((value) => [
-        keepDial({ mode: 'extraMonthly', value }),
+        setLever({ mode: 'extraMonthly', value }),
         (model) => (model.extra = value),
       ]),
     fc.tuple(id, amount, amount).map(([key, balance, spending]) => [

@@ -1,6 +1,6 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, milestones, today, now }`) to the parts that change.
-import { applyDial } from '../engine/dial';
+import { LEVERS } from '../engine/levers';
 import { defaultAssumptions } from '../engine/limits';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
@@ -45,10 +45,11 @@ export const setProfile = (fields, assumptions) => (saved) => {
   };
 };
 
-export const keepDial = (dial) => (saved) => {
-  const { profile, assumptions } = applyDial(saved, dial);
-  return profile ? { profile: changedProfile(saved, profile) } : { assumptions };
-};
+/** One lever of `engine/levers.js`, at a value. */
+export function setLever({ mode, value }) {
+  const { part, field } = LEVERS[mode];
+  return (part === 'profile' ? setProfile : setAssumptions)({ [field]: value });
+}
 
 /** Adds or replaces by id. `updatedAt` dates the balance, so other changes leave it alone. */
 export const putAccount =

@@ -3,18 +3,18 @@ import { dialScale } from '../engine/dial';
 import { staleTest } from '../engine/finances';
 import { countingRecords } from '../engine/milestones';
 import { project } from '../engine/projection';
-import { lastResultOf } from '../shared/utils/lastResultOf';
+import memoizeOne from 'memoize-one';
 import { createNumberFormat } from '../shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
 
 const projectWith = (plan, dial) => project({ ...plan, dial });
-const projectSaved = lastResultOf(projectWith);
-const projectLive = lastResultOf(projectWith);
-const projectHeld = lastResultOf(projectWith);
-const scaleOf = lastResultOf(dialScale);
-const hasStale = lastResultOf((accounts, today) => accounts.some(staleTest(today)));
-const recordsOf = lastResultOf(countingRecords);
-const formatWith = lastResultOf((region, symbol) => createNumberFormat({ ...region, symbol }));
+const projectSaved = memoizeOne(projectWith);
+const projectLive = memoizeOne(projectWith);
+const projectHeld = memoizeOne(projectWith);
+const scaleOf = memoizeOne(dialScale);
+const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
+const recordsOf = memoizeOne(countingRecords);
+const formatWith = memoizeOne((region, symbol) => createNumberFormat({ ...region, symbol }));
 
 /** The projection of the saved plan. */
 export const selectSaved = ({ plan }) => projectSaved(plan, null);

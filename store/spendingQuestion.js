@@ -1,6 +1,6 @@
 // A yearly spending of under a tenth of the last is usually a slip, and can turn a plan to "Reached".
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { leversOf } from '../engine/model';
+import { leverOf } from '../engine/levers';
 import { ask } from '../shared/services/questions';
 import { createNumberFormat } from '../shared/utils/numberFormat';
 import { applyEdit, isSetUp } from './plan';
@@ -12,7 +12,7 @@ export function askAboutSpending(state, edit) {
   const { profile, assumptions } = applyEdit(state, edit).plan;
   const cut = [
     [before.profile.annualSpending, profile.annualSpending],
-    [leversOf(before).spending, assumptions.retirementSpending ?? Infinity],
+    [leverOf(before, 'spending'), assumptions.retirementSpending ?? Infinity],
   ].find(([last, next]) => next < last / 10);
   if (!cut) return null;
 

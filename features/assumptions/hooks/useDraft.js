@@ -2,13 +2,13 @@
 // give. It is worked out once per drag step or keystroke. A field with an error counts as saved.
 import { useLayoutEffect, useState } from 'react';
 import { createStore } from 'zustand';
-import { leversOf } from '../../../engine/model';
+import { leverOf } from '../../../engine/levers';
 import { project } from '../../../engine/projection';
 
 function draftOf(plan, typed, dragged) {
   const assumptions = { ...plan.assumptions, ...typed, ...dragged };
   // Showing current spending in the field is not the same as setting it.
-  if (assumptions.retirementSpending === leversOf(plan).spending) {
+  if (assumptions.retirementSpending === leverOf(plan, 'spending')) {
     assumptions.retirementSpending = plan.assumptions.retirementSpending;
   }
   return { plan, typed, dragged, assumptions, projection: project({ ...plan, assumptions }) };

@@ -3,7 +3,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo } from 'react';
 import { defaultAssumptions } from '../../../engine/limits';
-import { leversOf } from '../../../engine/model';
+import { leverOf } from '../../../engine/levers';
 import FormScroll from '../../../shared/components/FormScroll';
 import NoteCard from '../../../shared/components/NoteCard';
 import Page from '../../../shared/components/Page';
@@ -34,7 +34,7 @@ export default function AssumptionsScreen({ navigation }) {
   const shown = useMemo(
     () => ({
       ...assumptions,
-      retirementSpending: leversOf({ profile, assumptions }).spending,
+      retirementSpending: leverOf({ profile, assumptions }, 'spending'),
       coastAge: fields.coastAge.isFixed ? defaults.coastAge : assumptions.coastAge,
     }),
     [assumptions, defaults.coastAge, fields, profile],

@@ -6,7 +6,7 @@ import LivePath from '../../../shared/components/LivePath';
 import { FONTS } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { fontStack } from '../../../shared/services/typography';
-import { lastResultOf } from '../../../shared/utils/lastResultOf';
+import memoizeOne from 'memoize-one';
 import { usePlanStore } from '../../../store/planStore';
 import { AXIS_FONT_SIZE } from '../services/chartFrame';
 import { liveOutlines, markerOutline } from '../services/chartOutlines';
@@ -26,7 +26,7 @@ export default function LiveLine({ frame, saved, settled, select }) {
   // The label steps aside while a drag moves the target, and returns on release.
   const isTargetAway = usePlanStore((state) => select(state).fiNumber !== settled.fiNumber);
   const outlinesOf = useMemo(
-    () => lastResultOf((projection) => liveOutlines(frame, projection)),
+    () => memoizeOne((projection) => liveOutlines(frame, projection)),
     [frame],
   );
   const part = (name) => ({

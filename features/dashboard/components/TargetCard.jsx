@@ -1,5 +1,5 @@
 // The target, which is known before there is any account.
-import { leversOf } from '../../../engine/model';
+import { leverOf } from '../../../engine/levers';
 import HeroCard from '../../../shared/components/HeroCard';
 import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
 
@@ -13,7 +13,7 @@ export default function TargetCard() {
       testID="target"
       name="Your target"
       figure={format.neededMoney(useSavedProjection().fiNumber)}
-      text={`Drawing ${rate} of it each year pays for your spending of ${format.money(leversOf(plan).spending)}.`}
+      text={`Drawing ${rate} of it each year pays for your spending of ${format.money(leverOf(plan, 'spending'))}.`}
     />
   );
 }

@@ -2,7 +2,8 @@
 import { StyleSheet, View } from 'react-native';
 import { yearOf } from '../../../engine/calendar';
 import { inflatedTarget } from '../../../engine/ledger';
-import { isPastCoastAge, leversOf, yearlyGrowthOf } from '../../../engine/model';
+import { leverOf } from '../../../engine/levers';
+import { isPastCoastAge, yearlyGrowthOf } from '../../../engine/model';
 import { isDue } from '../../../engine/projection';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
@@ -59,7 +60,7 @@ function stepsOf(plan, projection, today, format) {
   return [
     [
       'Target',
-      `${money(leversOf(plan).spending)} a year ÷ ${percent(withdrawalRatePct)} = ${target}`,
+      `${money(leverOf(plan, 'spending'))} a year ÷ ${percent(withdrawalRatePct)} = ${target}`,
     ],
     [
       'Return after inflation',

@@ -2,7 +2,7 @@
 import { nextStopValue } from '../../../engine/dial';
 import { tick } from '../../../shared/services/haptics';
 import { tellSuccess } from '../../../shared/services/messages';
-import { keepDial } from '../../../store/edits';
+import { setLever } from '../../../store/edits';
 import { preview, save, usePlanStore } from '../../../store/planStore';
 import { selectDialScale, selectDialValue } from '../../../store/selectors';
 
@@ -21,5 +21,5 @@ export const stepDial = (steps) => moveDial(valueAfter(usePlanStore.getState(), 
 
 export async function applyPreview() {
   const { dial } = usePlanStore.getState();
-  if (dial && (await save(keepDial(dial)))) tellSuccess('Applied');
+  if (dial && (await save(setLever(dial)))) tellSuccess('Applied');
 }

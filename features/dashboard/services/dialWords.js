@@ -1,6 +1,6 @@
 // How the dial's modes and readings are worded.
 import { shiftBetween } from '../../../engine/dial';
-import { lastResultOf } from '../../../shared/utils/lastResultOf';
+import memoizeOne from 'memoize-one';
 import { describeShift } from '../../../shared/utils/timeFormat';
 import {
   selectDialScale,
@@ -45,7 +45,7 @@ function readingOf(state, dial, projection) {
   };
 }
 
-export const selectLiveReading = lastResultOf((state) =>
+export const selectLiveReading = memoizeOne((state) =>
   readingOf(state, state.dial, selectLive(state)),
 );
 

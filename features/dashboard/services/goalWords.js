@@ -1,6 +1,6 @@
 // The rows of "Get there by age", and a lead line that is true of them.
 import { LIMITS } from '../../../engine/limits';
-import { leversOf } from '../../../engine/model';
+import { leverOf } from '../../../engine/levers';
 import { solveForAge } from '../../../engine/solvers';
 
 // A row's words are `short` while the plan misses the age. Once it makes it, they are `spare` for a
@@ -57,11 +57,11 @@ export function goalWords(plan, projection, age, format) {
   const hasTime = isReached || (isOnTime && fiAge < age);
   // A plan that is there is solved for now, so that trying a row keeps it there.
   const solved = solveForAge(plan, isReached ? ageMonths / 12 : age);
-  const saved = leversOf(plan);
+  const extraSaving = leverOf(plan, 'extraMonthly');
   const levers = Object.entries(leverWords(format));
   const possible = levers.filter(([mode]) => solved[mode] !== null);
   const hasRoom = ([mode, { isEasier }]) =>
-    hasTime && solved[mode] !== null && isEasier(solved[mode], saved[mode]);
+    hasTime && solved[mode] !== null && isEasier(solved[mode], leverOf(plan, mode));
 
   const rows = levers.map((lever) => {
     const [mode, { short, spare, tight, write, never }] = lever;
@@ -81,8 +81,8 @@ export function goalWords(plan, projection, age, format) {
   }
 
   const replaced =
-    saved.extraMonthly > 0 && !isOnTime && solved.extraMonthly !== null
-      ? `. The saving is in place of your extra ${format.money(saved.extraMonthly)}`
+    extraSaving > 0 && !isOnTime && solved.extraMonthly !== null
+      ? `. The saving is in place of your extra ${format.money(extraSaving)}`
       : '';
   return { lead: leadOf() + replaced, rows };
 }

@@ -8,7 +8,7 @@ import {
 } from '../../../engine/milestones';
 import { isDue } from '../../../engine/projection';
 import { BALANCES_REQUEST } from '../../../shared/constants/wording';
-import { lastResultOf } from '../../../shared/utils/lastResultOf';
+import memoizeOne from 'memoize-one';
 import {
   ageAt,
   countdownText,
@@ -59,6 +59,6 @@ const written = new WeakMap();
 /** `{ title, age, countdown }`, and a `{ text, tone }` for each kind of milestone. */
 export function outlookWords(state, select) {
   const projection = select(state);
-  if (!written.has(projection)) written.set(projection, lastResultOf(wordsFor));
+  if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
   return written.get(projection)(projection, selectRecords(state), state.today);
 }
