@@ -1,29 +1,53 @@
 // The projection as a table that adds up, and the target in the money of its own day.
 import { dayOfMonthIndex } from './calendar';
+import { clampTo } from './limits';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
-import { balanceAt, horizonOf, yearlyMonths } from './projection';
+import { balanceAt, horizonOf, stateIn, targetAt, yearlyMonths } from './projection';
+import { eventsIn, savingIn } from './schedule';
+import { investedIn } from './simulation';
+
+/** What was saved, what events brought or took, and what investments earned, between two months. */
+function flowsBetween(projection, from, to) {
+  const { schedule, growth } = projection;
+  const flows = { putIn: 0, events: 0, growth: 0 };
+  for (let month = from, before = stateIn(projection, from); month < to; month++) {
+    const after = stateIn(projection, month + 1);
+    const { stretch } = after;
+    flows.putIn += savingIn(schedule, stretch, month);
+    flows.events += eventsIn(schedule, stretch, month);
+    if (after.month === stretch.to) flows.events += stretch.windfall - stretch.purchase;
+    flows.growth += (Math.max(0, before.open) + investedIn(before.locked, before)) * (growth - 1);
+    before = after;
+  }
+  return flows;
+}
 
 /**
- * A row for today, then one for each period of up to 12 months, dated by its end. Amounts are whole
- * units, and growth takes up the rounding, so that each balance is the last plus `putIn` and
- * `growth`. `milestones` lists those that fall in the row's period.
+ * A row for month 0, then one for each period of up to 12 months, dated by its end. Amounts are whole
+ * units. Growth is what investments earned, give or take the rounding of the other figures, so that
+ * each balance is the last plus `putIn`, `events` and `growth`. `milestones` lists those in the period.
  */
 export function yearByYear(projection) {
-  const { today, ageMonths, monthlySaving } = projection;
+  const { today, ageMonths } = projection;
   const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
   const months = yearlyMonths(horizonOf(projection));
   const balances = months.map((month) => Math.round(balanceAt(projection, month)));
 
   return months.map((monthIndex, row) => {
     const previous = Math.max(0, row - 1);
-    const putIn = Math.round(monthlySaving * (monthIndex - months[previous]));
+    const flows = flowsBetween(projection, months[previous], monthIndex);
+    const [putIn, events, growth] = [flows.putIn, flows.events, flows.growth].map(Math.round);
+    const rounding = balances[row] - balances[previous] - putIn - events - growth;
+    const most = 2 + Math.floor(Math.abs(balances[row]) * 1e-13);
     return {
       monthIndex,
       date: dayOfMonthIndex(today, monthIndex),
       age: Math.floor((ageMonths + monthIndex) / 12),
       putIn,
-      growth: balances[row] - balances[previous] - putIn,
+      events,
+      growth: growth + clampTo(rounding, { min: -most, max: most }),
       balance: balances[row],
+      target: targetAt(projection, monthIndex),
       milestones: milestones.filter(
         (milestone) =>
           milestone.monthIndex !== null && Math.ceil(milestone.monthIndex / 12) === row,

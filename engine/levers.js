@@ -35,3 +35,6 @@ export function withLever(plan, { mode, value }) {
   const { part, field } = LEVERS[mode];
   return { ...plan, [part]: { ...plan[part], [field]: value } };
 }
+
+/** The plan with its `dial`, if it has one, written in. */
+export const withDial = (plan) => (plan.dial ? withLever(plan, plan.dial) : plan);

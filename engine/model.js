@@ -1,15 +1,13 @@
-// The arithmetic that the projection and the solvers share. All of it is in today's money.
+// The arithmetic that the engine's parts share. All of it is in today's money.
 import { monthNumberOf } from './calendar';
 
-const HALF_A_CENT = 0.005;
+export const HALF_A_CENT = 0.005;
 
 /** Floats miss round targets: 29,000 at 2.9% must be met by a balance of 1,000,000. */
 export const covers = (balance, threshold) => balance >= threshold - HALF_A_CENT;
 
 /** The least whole amount that covers a threshold. */
 export const wholeToCover = (threshold) => Math.ceil(threshold - HALF_A_CENT);
-
-export const targetFor = (spending, withdrawalRatePct) => (spending * 100) / withdrawalRatePct;
 
 /** 1 + the real yearly return. */
 export const yearlyGrowthOf = (returnPct, inflationPct) => (100 + returnPct) / (100 + inflationPct);

@@ -1,82 +1,92 @@
 // From a plan to its target, its dates and its balance year by year.
 import { dayOfMonthIndex, yearOf } from './calendar';
-import { leverOf, withLever } from './levers';
-import { FINAL_AGE } from './limits';
-import {
-  ageInMonths,
-  balanceAfter,
-  covers,
-  firstPassing,
-  monthlyGrowthOf,
-  sumAccounts,
-  targetFor,
-} from './model';
+import { coastGoal } from './coast';
+import { steadyGrowth } from './growth';
+import { withDial } from './levers';
+import { covers, monthlyGrowthOf } from './model';
+import { savingIn, scheduleOf } from './schedule';
+import { firstMonthOf, simulate, stateAt } from './simulation';
+import { enoughGoal, stopGoal, targetsOf } from './target';
+
+const amountGoal = (amount) => ({
+  isMet: ({ total }) => covers(total, amount),
+  least: () => amount,
+});
 
 /**
- * @param plan `{ profile, accounts, assumptions, today }`, and a `dial` of `{ mode, value }` or
- *   null. The dial's value replaces the saved one.
- * @returns The Projection. A month index counts from 0 for today; it and its date are null for a
- *   threshold that is not reached by 100.
+ * @param saved `{ profile, accounts, assumptions, events, today }`, and a `dial` of `{ mode, value }`
+ *   or null. The dial's value replaces the saved one.
+ * @returns The Projection. A month index counts from 0 for `today`; it and its date are null for
+ *   what does not happen by 100.
  */
 export function project(saved) {
-  const plan = saved.dial ? withLever(saved, saved.dial) : saved;
-  const { profile, accounts, assumptions, today } = plan;
-
-  const { total, contributions } = sumAccounts(accounts);
-  const monthlySaving = contributions + leverOf(plan, 'extraMonthly');
+  const plan = withDial(saved);
+  const { assumptions, today } = plan;
   const growth = monthlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-  const fiNumber = targetFor(leverOf(plan, 'spending'), assumptions.withdrawalRatePct);
-  const ageMonths = ageInMonths(profile.birthDate, today);
-  const lastMonthIndex = Math.max(0, FINAL_AGE * 12 - ageMonths);
+  const schedule = scheduleOf(plan);
+  const { ageMonths, lastMonth } = schedule;
+  const targets = targetsOf(schedule, plan);
+  const states = simulate(schedule, steadyGrowth(growth, schedule.inflation));
+  const firstMonth = (goal, until) => firstMonthOf(schedule, states, goal, until);
+
+  const enoughMonthIndex = firstMonth(enoughGoal(targets), lastMonth);
+  const mayWait = enoughMonthIndex !== null && schedule.locks.length > 0;
+  const fiMonthIndex = mayWait ? firstMonth(stopGoal(targets), lastMonth) : enoughMonthIndex;
+  const lastWorked = fiMonthIndex ?? lastMonth;
+  const fiNumber = targets.byMonth[fiMonthIndex ?? 0];
+  const hasTarget = !covers(0, fiNumber);
+  const halfwayMonthIndex = hasTarget
+    ? firstMonth(amountGoal(fiNumber / 2), lastWorked)
+    : fiMonthIndex;
+  const coast = coastGoal(schedule, targets, assumptions.coastAge, growth);
+  const coastMonthIndex = firstMonth(coast, Math.min(coast.lastMonth, lastWorked)) ?? fiMonthIndex;
 
   const series = [];
-  let year = yearOf(today);
-  let balance = total;
-  for (let month = 0; month <= lastMonthIndex; month += 12) {
-    series.push({ year: year++, balance, target: fiNumber });
-    balance = balanceAfter(12, balance, growth, monthlySaving);
+  const firstYear = yearOf(today);
+  let shortMonthIndex = null;
+  for (let index = 0; index < states.length; index++) {
+    const { month, total, open } = states[index];
+    if (open < 0 && month <= lastWorked && !covers(open, 0)) shortMonthIndex ??= month;
+    if (month % 12 === 0)
+      series.push({ year: firstYear + month / 12, balance: total, target: targets.byMonth[month] });
   }
 
-  const path = { series, growth, monthlySaving };
-  const coastMonths = assumptions.coastAge * 12 - ageMonths;
-  const coastNumberAt = (month) =>
-    growth > 1 && month < coastMonths ? fiNumber / growth ** (coastMonths - month) : fiNumber;
-
-  // The balance moves one way only, so a threshold that it gains stays gained, and bisection finds
-  // the same first month as a test in every month would.
-  const firstMonthAt = (thresholdAt) =>
-    firstPassing(0, lastMonthIndex, (month) => covers(balanceAt(path, month), thresholdAt(month)));
-  const fiMonthIndex = firstMonthAt(() => fiNumber);
-  const halfwayMonthIndex = firstMonthAt(() => fiNumber / 2);
-  const coastMonthIndex = firstMonthAt(coastNumberAt);
+  const [{ total }] = states;
   const dateOf = (month) => (month === null ? null : dayOfMonthIndex(today, month));
-
+  const share = hasTarget ? Math.min(100, (total * 100) / fiNumber) : 0;
   return {
     fiNumber,
     fiMonthIndex,
     fiDate: dateOf(fiMonthIndex),
     fiAge: fiMonthIndex === null ? null : (ageMonths + fiMonthIndex) / 12,
     series,
-    coastNumber: coastNumberAt(0),
+    coastNumber: coast.numberOf(states[0]),
     coastMonthIndex,
     coastDate: dateOf(coastMonthIndex),
     halfwayMonthIndex,
     halfwayDate: dateOf(halfwayMonthIndex),
-    progressPct: fiMonthIndex === 0 ? 100 : (total * 100) / fiNumber,
+    enoughMonthIndex,
+    shortMonthIndex,
+    progressPct: fiMonthIndex === 0 ? 100 : share,
     today,
     total,
-    monthlySaving,
+    monthlySaving: savingIn(schedule, schedule.first, 0),
     growth,
     ageMonths,
-    lastMonthIndex,
+    lastMonthIndex: lastMonth,
+    schedule,
+    targets,
+    states,
   };
 }
 
-/** A projection's balance in any month up to its last. */
-export function balanceAt({ series, growth, monthlySaving }, monthIndex) {
-  const months = monthIndex % 12;
-  return balanceAfter(months, series[(monthIndex - months) / 12].balance, growth, monthlySaving);
-}
+/** A projection's money in any month up to its last. */
+export const stateIn = ({ schedule, states }, monthIndex) => stateAt(schedule, states, monthIndex);
+
+export const balanceAt = (projection, monthIndex) => stateIn(projection, monthIndex).total;
+
+/** The target for stopping in any month up to the last. */
+export const targetAt = ({ targets }, monthIndex) => targets.byMonth[monthIndex];
 
 /** Whether a projected month has arrived. Only new balances can show that it came true. */
 export const isDue = (projection, monthIndex, today) =>

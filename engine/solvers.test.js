@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { holds, plans } from '../testing/arbitraries';
+import { holds, lives, plans } from '../testing/arbitraries';
 import { makePlan } from '../testing/plans';
 import { project, solveForAge } from './index';
 import { goalAgeLimit } from './solvers';
@@ -33,7 +33,7 @@ test.each(Object.keys(LEVERS))(
   (mode) => {
     const { best, worst, worsen } = LEVERS[mode];
     holds(
-      fc.property(plans, fc.nat(), (plan, pick) => {
+      fc.property(fc.oneof(plans, lives), fc.nat(), (plan, pick) => {
         const { min, max } = goalAgeLimit(plan.profile, plan.today);
         const age = min + (pick % (max - min + 1));
         const reaches = (value) =>

@@ -42,3 +42,87 @@ export const plans = fc
     }),
   })
   .map(makePlan);
+
+const ages = fc.oneof(fc.integer({ min: 16, max: 100 }), hundredths(16, 100));
+
+const recurring = (kinds, fields) =>
+  fc
+    .record({
+      kind: fc.constantFrom(...kinds),
+      size: fc.integer({ min: 0, max: 5000 }),
+      per: fc.constantFrom('month', 'year'),
+      fromAge: fc.option(ages, { freq: 4 }),
+      untilAge: fc.option(ages, { freq: 2 }),
+      risesWithInflation: fc.constant(true),
+      ...fields,
+    })
+    .map(({ size, fromAge, untilAge, ...event }) => ({
+      ...event,
+      amount: size * (event.per === 'year' ? 12.5 : 1),
+      fromAge,
+      untilAge: typeof fromAge === 'number' && untilAge <= fromAge ? null : untilAge,
+    }));
+
+const EVENT_SHAPES = {
+  regular: (kinds) =>
+    recurring(kinds, {
+      fromAge: fc.oneof(ages, ages, fc.constantFrom(null, 'stop')),
+      risesWithInflation: fc.boolean(),
+    }),
+  once: (kinds) =>
+    fc.record({
+      kind: fc.constantFrom(...kinds),
+      amount: hundredths(0, 600000),
+      per: fc.constant(null),
+      fromAge: ages,
+      untilAge: fc.constant(null),
+      risesWithInflation: fc.constant(true),
+    }),
+};
+
+const eventsOf = (regular, saving, once, ...more) =>
+  fc
+    .oneof(EVENT_SHAPES.regular([regular]), recurring([saving]), EVENT_SHAPES.once([once]), ...more)
+    .map((event) => ({ id: 'event', name: 'Event', isCounted: true, ...event }));
+
+export const moneyIn = eventsOf(
+  'income',
+  'saveMore',
+  'windfall',
+  recurring(['paymentEnds'], { fromAge: ages, untilAge: fc.constant(null) }),
+);
+export const moneyOut = eventsOf('cost', 'saveLess', 'purchase');
+export const events = fc.oneof(moneyIn, moneyOut);
+
+/** Plans of everyday size with events, cash, locked accounts, saving growth and tax. */
+export const lives = fc
+  .record({
+    profile: fc.record({
+      birthDate: days('1950-01-01', '2011-01-01'),
+      annualSpending: hundredths(10000, 90000),
+      extraMonthlySaving: fc.constantFrom(0, 0, 150),
+    }),
+    accounts: fc.array(
+      fc.record({
+        balance: hundredths(0, 400000),
+        monthlyContribution: fc.oneof(fc.constant(0), hundredths(0, 2000)),
+        isCash: fc.constantFrom(false, false, true),
+        lockedUntilAge: fc.option(ages, { freq: 2 }),
+      }),
+      { maxLength: 4 },
+    ),
+    assumptions: fc.record({
+      nominalReturnPct: fc.oneof(hundredths(4, 9), hundredths(-5, 15)),
+      inflationPct: hundredths(0, 6),
+      withdrawalRatePct: hundredths(2, 10),
+      coastAge: fc.integer({ min: 17, max: 90 }),
+      savingGrowthPct: fc.oneof(fc.constant(0), hundredths(0, 10)),
+      retirementTaxPct: fc.oneof(fc.constant(0), hundredths(0, 50)),
+      stockSharePct: fc.integer({ min: 0, max: 100 }),
+    }),
+    events: fc.array(events, { maxLength: 6 }),
+  })
+  .map(({ events: list, ...parts }) => ({
+    ...makePlan(parts),
+    events: list.map((event, index) => ({ ...event, id: `event-${index}` })),
+  }));

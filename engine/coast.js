@@ -1,0 +1,56 @@
+// Coast: the total from which growth alone, with no more saving, meets the target at the coast age.
+import { monthAtAge } from './events';
+import { covers } from './model';
+import { eventsIn, savingIn } from './schedule';
+import { cashIn } from './simulation';
+
+/** For each month up to the coast age: its target, less the coasting flows to come, grown to then. */
+function wantedByMonth(schedule, coastMonth, target, growth) {
+  const wanted = new Float64Array(coastMonth + 1).fill(target);
+  let amount = target;
+  for (let index = schedule.stretches.length - 1; index >= 0; index--) {
+    const stretch = schedule.stretches[index];
+    const { from, to, working, workingFixed, windfall, purchase } = stretch;
+    if (from >= coastMonth) continue;
+    if (to <= coastMonth) amount += (purchase - windfall) * growth ** (coastMonth - to);
+
+    // Coasting drops the saving, and keeps only what the plan takes out.
+    const last = Math.min(to, coastMonth);
+    wanted.fill(amount, from, last);
+    if (savingIn(schedule, stretch, from) + working + Math.min(0, workingFixed) >= 0) continue;
+    for (let month = last - 1; month >= from; month--) {
+      const flow = savingIn(schedule, stretch, month) + eventsIn(schedule, stretch, month);
+      if (flow < 0) amount -= flow * growth ** (coastMonth - month - 1);
+      wanted[month] = amount;
+    }
+  }
+  return wanted;
+}
+
+const allCashOf = (state) => state.cash + cashIn(state.locked, state);
+
+/**
+ * @returns A goal for the simulation that holds up to `lastMonth`, the last before the coast age,
+ *   with `numberOf`, the coast number of a state.
+ */
+export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
+  const coastMonth = Math.max(0, monthAtAge(coastAge, schedule.ageMonths));
+  const growth = Math.max(1, monthlyGrowth);
+  const wanted = wantedByMonth(schedule, coastMonth, targets.byMonth[coastMonth], growth);
+
+  // Cash counts as it is, and the rest has time to grow.
+  const numberFor = (amount, cash, month) =>
+    amount <= cash ? Math.max(0, amount) : cash + (amount - cash) / growth ** (coastMonth - month);
+  const numberOf = (state) => numberFor(wanted[state.month], allCashOf(state), state.month);
+
+  return {
+    lastMonth: coastMonth - 1,
+    numberOf,
+    isMet: (state) => state.month < coastMonth && covers(state.total, numberOf(state)),
+    least(before, after) {
+      const last = after.month < coastMonth ? after.month : coastMonth;
+      const amount = Math.min(wanted[last - 1], wanted[last]);
+      return numberFor(amount, Math.min(allCashOf(before), allCashOf(after)), before.month + 1);
+    },
+  };
+}

@@ -1,0 +1,30 @@
+// How investments grow, as the simulation takes it: a year at a time, so that it can cross up to
+// twelve months in one move.
+
+/**
+ * @typedef {object} GrowthYear Each list is indexed by the months gone, 0 to 12.
+ * @property {number[]} compound What 1 at the start of the year has grown to.
+ * @property {number[]} worth What 1 a month so far is worth at the start of the year.
+ * @property {number[]} fixedWorth The same for an amount that does not rise with inflation.
+ * @property {number} peak The highest of `compound`.
+ *
+ * @typedef {(yearIndex: number) => GrowthYear} Growth
+ */
+
+/** @param {(month: number) => number} factorIn The real growth factor of months 0 to 11. */
+export function growthYear(factorIn, inflation) {
+  const fade = inflation ** (-1 / 12);
+  const [compound, worth, fixedWorth] = [[1], [0], [0]];
+  for (let month = 0, grown = 1, fixed = 1; month < 12; month++, fixed *= fade) {
+    compound.push((grown *= factorIn(month)));
+    worth.push(worth[month] + 1 / grown);
+    fixedWorth.push(fixedWorth[month] + fixed / grown);
+  }
+  return { compound, worth, fixedWorth, peak: Math.max(...compound) };
+}
+
+/** @returns {Growth} */
+export function steadyGrowth(monthlyFactor, inflation) {
+  const year = growthYear(() => monthlyFactor, inflation);
+  return () => year;
+}
