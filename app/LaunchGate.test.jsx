@@ -17,6 +17,24 @@ test('after a read that fails once, Try again opens everything', async () => {
   expect(device.storage.writeCount).toBe(0);
 });
 
+test('data from 1.0 opens untouched, and the first change takes it to format 2', async () => {
+  await user.launch({ ...makeSaved(), schemaVersion: 1 });
+  user.reads('fi-date', 'March 2048');
+  expect(device.storage.writeCount).toBe(0);
+  await user.tap('Assumptions');
+  await user.enter('Inflation', '2');
+  await user.restart();
+  expect(user.stored()).toEqual(makeSaved({ assumptions: { inflationPct: 2 } }));
+});
+
+test('a launch finishes a change that was cut short', async () => {
+  const { accounts, profile } = makeSaved();
+  const old = makeSaved({ profile: { annualSpending: 90000 } });
+  await user.launch({ ...old, pending: { accounts, profile } });
+  user.reads('fi-date', 'March 2048');
+  expect(user.stored()).toEqual(makeSaved());
+});
+
 test('corrupt data stays until Reset is confirmed', async () => {
   await user.launch({ ...makeSaved(), accounts: '[{' });
   await user.tap('Try again');
@@ -28,7 +46,7 @@ test('corrupt data stays until Reset is confirmed', async () => {
 });
 
 test('a newer format asks for a newer app, and offers no Reset', async () => {
-  await user.launch({ ...makeSaved(), schemaVersion: 2 });
+  await user.launch({ ...makeSaved(), schemaVersion: 3 });
   user.sees('A newer app is needed');
   user.lacks('Reset');
   expect(device.storage.writeCount).toBe(0);

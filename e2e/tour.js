@@ -71,7 +71,7 @@ export async function tourPlan(user, saved, look) {
 export async function tourProblems(user, look) {
   await user.launch({ ...makeSaved(), accounts: '{' });
   await look('unreadable');
-  await user.page.evaluate(() => (localStorage.schemaVersion = '2'));
+  await user.page.evaluate(() => (localStorage.schemaVersion = '3'));
   await user.restart();
   await look('newer');
 }

@@ -1,10 +1,9 @@
 // The app's state. A change reaches it only after storage has taken it.
 import { create } from 'zustand';
 import { localDayOf } from '../engine/calendar';
-import { defaultAssumptions } from '../engine/limits';
 import { reviseRecords } from '../engine/milestones';
-import { createPersistence, NewerFormatError } from './persistence';
-import { applyEdit, datedPlan, isSetUp } from './plan';
+import { createPersistence } from './document/persistence';
+import { applyEdit, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 import { FAILED_ERASE, failedSave, SLOW_ERASE, SLOW_SAVE } from './problems';
 
@@ -19,15 +18,15 @@ function unlessSlow(work, onSlow) {
   return Promise.race([work, slow]).finally(() => clearTimeout(timer));
 }
 
-function stateFrom({ profile, accounts = [], assumptions, milestones = [] }) {
+function stateFrom(document) {
   const today = readToday();
-  const parts = {
-    profile: profile ? { extraMonthlySaving: 0, ...profile } : null,
-    accounts,
-    assumptions: assumptions ?? defaultAssumptions(profile?.birthDate, today),
+  return {
+    status: 'ready',
+    ...savedFrom(document, today),
+    today,
+    isPartlyErased: false,
+    ...AT_REST,
   };
-  const plan = datedPlan(parts, today);
-  return { status: 'ready', plan, milestones, today, isPartlyErased: false, ...AT_REST };
 }
 
 /**
@@ -72,25 +71,25 @@ export function createPlanStore(outside) {
         })
         .catch((error) => {
           if (latest !== reading) return;
-          set({ status: error instanceof NewerFormatError ? 'newer' : 'unreadable' });
+          set({ status: error?.kind === 'newer' ? 'newer' : 'unreadable' });
         });
       return unlessSlow(opening, () => set({ status: 'unreadable' }));
     }
 
     async function write(edit) {
       const today = readToday();
-      const before = { ...get().plan, milestones: get().milestones };
-      const { plan, milestones: records } = applyEdit({ ...get(), today }, edit);
-      const milestones = isSetUp(plan)
-        ? reviseRecords(records, isSetUp(before) ? before : plan, plan, today)
-        : records;
+      const before = get();
+      const after = applyEdit({ ...before, today }, edit);
+      if (isSetUp(after.plan)) {
+        const lastPlan = isSetUp(before.plan) ? before.plan : after.plan;
+        after.milestones = reviseRecords(after.milestones, lastPlan, after.plan, today);
+      }
 
-      const changes = Object.entries({ ...plan, milestones }).filter(
-        ([key, value]) => key !== 'today' && value !== before[key],
-      );
-      if (changes.length === 0) return;
+      // Only the keys that the edit replaced are validated and encoded.
+      const old = partsOf(before);
+      const changes = Object.entries(partsOf(after)).filter(([key, value]) => value !== old[key]);
       await persistence.write(Object.fromEntries(changes));
-      set({ plan, milestones, today, ...AT_REST });
+      if (changes.length > 0) set({ ...after, today, ...AT_REST });
     }
 
     async function saveInTurn(edit) {
@@ -107,6 +106,7 @@ export function createPlanStore(outside) {
     }
 
     async function eraseInTurn() {
+      if (isStorageShared) await read();
       latest = null;
       set({ isPartlyErased: true });
       const outcomes = await Promise.allSettled([persistence.erase(), deleteSnapshots()]);
@@ -121,11 +121,13 @@ export function createPlanStore(outside) {
       status: 'loading',
       /** Whether an Erase has begun, and nothing readable has come of it. */
       isPartlyErased: false,
-      /** `{ profile, accounts, assumptions, today }`, as the engine takes it: see `datedPlan`. */
+      /** `{ profile, accounts, assumptions, events, today }`, as the engine takes it: see `datedPlan`. */
       plan: null,
       /** The real today. */
       today: null,
       milestones: [],
+      /** One `{ day, total, fiNumber, fiDate }` for each month in which balances were saved. */
+      history: [],
       /** Read once, so that text in an open form never changes its meaning. */
       region: null,
       ...previewState(set, get),
@@ -134,7 +136,8 @@ export function createPlanStore(outside) {
         inTurn(async () => {
           await read();
           if (get().status !== 'ready') return false;
-          // Records what the stored balances already meet. If that fails, the next save does it.
+          // Finishes a change that was cut short, and records what the stored balances already
+          // meet. If that fails, the next save does it.
           await write(() => ({})).catch(() => {});
           return succeed();
         }),

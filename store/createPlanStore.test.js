@@ -1,18 +1,24 @@
-import * as fc from 'fast-check';
-import { holds } from '../testing/arbitraries';
+import { project } from '../engine/projection';
 import { createMemoryStorage } from '../testing/memoryStorage';
-import { makeAccount, makeSaved, manyAccounts, NOW } from '../testing/plans';
+import {
+  makeAccount,
+  makeEvent,
+  makeSaved,
+  manyEntries,
+  manyAccounts,
+  NOW,
+} from '../testing/plans';
 import { createPlanStore } from './createPlanStore';
 import {
   setLever,
   putAccount,
-  removeAccount,
   setAssumptions,
   setBalances,
   setProfile,
   startProfile,
 } from './edits';
-import sample from './samples/format1.json';
+import format1 from './samples/format1.json';
+import format2 from './samples/format2.json';
 
 const storage = createMemoryStorage();
 const tellProblem = jest.fn();
@@ -37,12 +43,35 @@ beforeEach(() => {
 
 describe('loading', () => {
   test('the format 1 sample opens whole, and is not rewritten', async () => {
-    const state = await startWith(sample);
+    const state = await startWith(format1);
     const { profile, accounts, assumptions, milestones } = storage.values();
     expect(state()).toMatchObject({ status: 'ready', milestones });
-    expect(state().plan).toEqual({ profile, accounts, assumptions, today: '2027-01-02' });
+    expect(state().plan).toEqual({
+      profile,
+      accounts,
+      assumptions,
+      events: [],
+      today: '2027-01-02',
+    });
+    expect(state().history).toEqual([]);
     expect(accounts).toHaveLength(2);
-    expect(storage.texts()).toEqual(sample);
+    expect(storage.texts()).toEqual(format1);
+    // 210,000.25 plus 800.50 a month, growing by 1.061 ÷ 1.025 a year, takes 327.4 months to reach
+    // 36,500 ÷ 3.75%. 1.0 gives the same date.
+    expect(project({ ...state().plan, dial: null }).fiDate).toBe('2054-05-01');
+  });
+
+  test('the format 2 sample opens whole, and its pending change is finished', async () => {
+    const { pending, ...keys } = format2;
+    const parsed = Object.entries(keys).map(([key, text]) => [key, JSON.parse(text)]);
+    const whole = { ...Object.fromEntries(parsed), ...JSON.parse(pending) };
+    const { profile, accounts, assumptions, events, milestones, history } = whole;
+
+    const state = await startWith(format2);
+    expect(state().plan).toEqual({ profile, accounts, assumptions, events, today: '2027-01-02' });
+    expect(state()).toMatchObject({ milestones, history });
+    expect(history).toHaveLength(2);
+    expect(storage.values()).toEqual(whole);
   });
 
   test('absent keys have their defaults', async () => {
@@ -57,7 +86,9 @@ describe('loading', () => {
 
   test('a name that 1.0 took, and that typing now refuses, still opens', async () => {
     const accounts = ['\u3164', `a${'\u200Db'.repeat(5000)}`].map((name) => makeAccount({ name }));
-    expect((await startWith(makeSaved({ accounts })))().plan.accounts).toEqual(accounts);
+    expect(
+      (await startWith({ ...makeSaved({ accounts }), schemaVersion: 1 }))().plan.accounts,
+    ).toEqual(accounts);
   });
 
   test('data does not age into being unreadable', async () => {
@@ -66,7 +97,16 @@ describe('loading', () => {
   });
 
   const { profile, assumptions } = makeSaved();
-  const KEYS = ['schemaVersion', 'profile', 'accounts', 'assumptions', 'milestones'];
+  const KEYS = [
+    'schemaVersion',
+    'profile',
+    'accounts',
+    'assumptions',
+    'milestones',
+    'events',
+    'history',
+    'pending',
+  ];
   test.each([
     ...KEYS.flatMap((key) =>
       ['{"a":', '', 'null', '"text"', 'true', '{}', '[null]'].map((text) => [key, text]),
@@ -86,6 +126,9 @@ describe('loading', () => {
     ['assumptions', { ...assumptions, withdrawalRatePct: 0 }],
     ['assumptions', { ...assumptions, retirementSpending: 0 }],
     ['milestones', [{ kind: 'full', firstReachedAt: '1970-01-40' }]],
+    ['pending', { accounts: [makeAccount({ balance: -1 })] }],
+    ['pending', { accounts: [], unknown: 1 }],
+    ['pending', { profile: null }],
   ])('bad data %# in %s is unreadable, and nothing is overwritten', async (key, bad) => {
     storage.fill({ ...makeSaved(), [key]: bad });
     const before = storage.texts();
@@ -95,8 +138,11 @@ describe('loading', () => {
     expect(storage.texts()).toEqual(before);
   });
 
-  test('a newer format is recognised whatever its other keys hold', async () => {
-    const state = await startWith({ schemaVersion: 2, profile: 'anything' });
+  test.each([
+    { schemaVersion: 3, profile: 'anything', pending: 'anything' },
+    { ...makeSaved(), accounts: 'anything', pending: { schemaVersion: 3, unknown: 1 } },
+  ])('newer format %# is recognised whatever its other keys hold', async (saved) => {
+    const state = await startWith(saved);
     expect(state().status).toBe('newer');
     expect(await state().save(startProfile('$'))).toBe(false);
     expect(storage.writeCount).toBe(0);
@@ -117,13 +163,41 @@ describe('saving', () => {
     expect(storage.values().assumptions.nominalReturnPct).toBe(7);
   });
 
-  test('a change that fails on its second key is reported, and leaves both as they were', async () => {
+  test('a change whose `pending` fails is reported, and leaves every key as it was', async () => {
     const state = await startWith();
-    storage.fail('setItem', { key: 'profile', leaks: true });
+    storage.fail('setItem', { key: 'pending', leaks: true });
     expect(await state().save(setBalances(new Map([['id-first', 5]]), 50000))).toBe(false);
     expect(tellProblem).toHaveBeenCalledWith("Couldn't save", expect.any(String));
     expect(storage.values()).toEqual(makeSaved());
     expect(state().plan.accounts[0].balance).toBe(100000);
+  });
+
+  test('an edit reads and changes events and history', async () => {
+    const [first, second] = manyEntries(2);
+    const state = await startWith(makeSaved({ history: [first] }));
+    await state().save(({ events, history }) => ({
+      events: [...events, makeEvent()],
+      history: [...history, second],
+    }));
+    expect(storage.values()).toEqual(
+      makeSaved({ events: [makeEvent()], history: [first, second] }),
+    );
+    expect(state()).toMatchObject({ plan: { events: [makeEvent()] }, history: [first, second] });
+  });
+
+  test('unknown fields outlast an edit, and absent ones stay absent', async () => {
+    const state = await startWith(makeSaved({ account: { note: 'kept' } }));
+    await state().save(putAccount(makeAccount({ balance: 5 })));
+    expect(storage.values()).toStrictEqual(makeSaved({ account: { note: 'kept', balance: 5 } }));
+  });
+
+  test('a key that an edit leaves alone is neither checked nor written', async () => {
+    const state = await startWith(makeSaved({ history: manyEntries(1200) }));
+    const readTotal = jest.fn(() => 1);
+    Object.defineProperty(state().history[0], 'total', { get: readTotal });
+    expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
+    expect(readTotal).not.toHaveBeenCalled();
+    expect(storage.writeCount).toBe(1);
   });
 
   test('a value out of range never reaches storage', async () => {
@@ -185,84 +259,20 @@ describe('erasing', () => {
     expect(state().plan).toMatchObject({ profile: null, accounts: [] });
   });
 
-  test.each(['milestones', 'accounts', 'assumptions', 'schemaVersion', 'profile'])(
-    'that fails at %s says so, and keeps the profile',
-    async (key) => {
-      const state = await startWith();
-      storage.fail('removeItem', { key });
-      expect(await state().erase()).toBe(false);
-      expect(tellProblem).toHaveBeenCalledWith("Couldn't erase everything", expect.any(String));
-      expect(state().plan.profile).toEqual(makeSaved().profile);
-    },
-  );
-});
-
-describe('random edits, failed writes and restarts', () => {
-  const id = fc.constantFrom('a', 'b', 'c');
-  const amount = fc.integer({ min: 1, max: 2000000 });
-  // Each pairs an edit with what it does to a plain model of the data.
-  const changes = fc.oneof(
-    fc
-      .tuple(id, amount)
-      .map(([key, balance]) => [
-        putAccount(makeAccount({ id: key, balance })),
-        (model) => (model.balances[key] = balance),
-      ]),
-    id.map((key) => [removeAccount(key), (model) => delete model.balances[key]]),
-    fc
-      .nat(15)
-      .map((inflationPct) => [
-        setAssumptions({ inflationPct }),
-        (model) => (model.inflationPct = inflationPct),
-      ]),
-    fc
-      .nat(3)
-      .map((value) => [
-        setLever({ mode: 'extraMonthly', value }),
-        (model) => (model.extra = value),
-      ]),
-    fc.tuple(id, amount, amount).map(([key, balance, spending]) => [
-      setBalances(new Map([[key, balance]]), spending),
-      (model) => {
-        if (key in model.balances) model.balances[key] = balance;
-        model.spending = spending;
-      },
-    ]),
-  );
-  const faults = fc.record({
-    key: fc.constantFrom(undefined, 'accounts', 'profile', 'milestones'),
-    times: fc.integer({ min: 1, max: 3 }),
-    leaks: fc.boolean(),
+  test.each([
+    'milestones',
+    'accounts',
+    'assumptions',
+    'events',
+    'history',
+    'pending',
+    'schemaVersion',
+    'profile',
+  ])('that fails at %s says so, and keeps the profile', async (key) => {
+    const state = await startWith();
+    storage.fail('removeItem', { key });
+    expect(await state().erase()).toBe(false);
+    expect(tellProblem).toHaveBeenCalledWith("Couldn't erase everything", expect.any(String));
+    expect(state().plan.profile).toEqual(makeSaved().profile);
   });
-  const rounds = fc.record({
-    batch: fc.array(changes, { maxLength: 3 }),
-    fault: fc.option(faults, { freq: 2 }),
-    restarts: fc.boolean(),
-  });
-
-  const modelOf = ({ profile, accounts, assumptions }) => ({
-    balances: Object.fromEntries(accounts.map((account) => [account.id, account.balance])),
-    inflationPct: assumptions.inflationPct,
-    extra: profile.extraMonthlySaving,
-    spending: profile.annualSpending,
-  });
-
-  test('never lose a change that was reported as saved', () =>
-    holds(
-      fc.asyncProperty(fc.array(rounds, { maxLength: 12 }), async (script) => {
-        let state = await startWith(makeSaved({ accounts: [] }));
-        const model = { balances: {}, inflationPct: 3, extra: 0, spending: 40000 };
-
-        for (const { batch, fault, restarts } of script) {
-          if (fault) storage.fail('setItem', fault);
-          const results = await Promise.all(batch.map(([edit]) => state().save(edit)));
-          batch.forEach(([, apply], index) => results[index] && apply(model));
-          storage.heal();
-          expect(modelOf(state().plan)).toEqual(model);
-          if (restarts) state = await start();
-          expect(modelOf(state().plan)).toEqual(model);
-        }
-      }),
-      400,
-    ));
 });

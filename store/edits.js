@@ -1,5 +1,6 @@
 // Every change that a user can save. Each returns a function from the saved data
-// (`{ profile, accounts, assumptions, milestones, today, now }`) to the parts that change.
+// (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
+// that change.
 import { LEVERS } from '../engine/levers';
 import { defaultAssumptions } from '../engine/limits';
 

@@ -1,5 +1,6 @@
 // The plan as the engine takes it, and what an edit makes of it.
 import { localDayOf } from '../engine/calendar';
+import { defaultAssumptions } from '../engine/limits';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
@@ -13,9 +14,29 @@ export function datedPlan(parts, today) {
   return { ...parts, today: day < today ? day : today };
 }
 
-/** The plan and the milestone records that one of `edits.js` would leave. */
-export function applyEdit({ plan, milestones, today }, edit) {
-  const now = new Date().toISOString();
-  const { milestones: records = milestones, ...parts } = edit({ ...plan, milestones, today, now });
-  return { plan: datedPlan({ ...plan, ...parts }, today), milestones: records };
+/** The plan, milestone records and history of a stored document, with defaults for absent keys. */
+export function savedFrom(document, today) {
+  const { profile, accounts = [], events = [], milestones = [], history = [] } = document;
+  const parts = {
+    profile: profile ? { extraMonthlySaving: 0, ...profile } : null,
+    accounts,
+    assumptions: document.assumptions ?? defaultAssumptions(profile?.birthDate, today),
+    events,
+  };
+  return { plan: datedPlan(parts, today), milestones, history };
+}
+
+/** The reverse: the value of each stored key. */
+export function partsOf({ plan, milestones, history }) {
+  const { profile, accounts, assumptions, events } = plan;
+  return { profile, accounts, assumptions, events, milestones, history };
+}
+
+/** The plan, milestone records and history that one of `edits.js` would leave. */
+export function applyEdit(state, edit) {
+  const { today } = state;
+  const before = partsOf(state);
+  const changed = edit({ ...before, today, now: new Date().toISOString() });
+  const { milestones, history, ...parts } = { ...before, ...changed };
+  return { plan: datedPlan(parts, today), milestones, history };
 }

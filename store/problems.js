@@ -1,5 +1,5 @@
 // What the user is told when storage lets them down: a title and a line of text for each case.
-import { StorageError } from './persistence';
+import { StorageError } from './document/persistence';
 
 const NO_ANSWER = "This device's storage isn't answering.";
 

@@ -23,9 +23,43 @@ export const manyAccounts = (count) =>
     }),
   );
 
-/** What storage holds, by key. `account` changes the one account; `accounts` replaces the list. */
-export const makeSaved = ({ profile, assumptions, account, accounts, milestones = [] } = {}) => ({
-  schemaVersion: 1,
+/** A pension, unless `fields` say otherwise. */
+export const makeEvent = (fields = {}) => ({
+  id: `event-${fields.name ?? 'first'}`,
+  name: 'State pension',
+  kind: 'income',
+  amount: 20000,
+  per: 'year',
+  fromAge: 67,
+  untilAge: null,
+  risesWithInflation: true,
+  isCounted: true,
+  ...fields,
+});
+
+/** `count` monthly history entries, oldest first, that end in the month before `TODAY`. */
+export const manyEntries = (count) =>
+  Array.from({ length: count }, (_, index) => ({
+    day: new Date(Date.UTC(2027, index - count, 6)).toISOString().slice(0, 10),
+    total: Math.round((100000 * (index + 1)) / count),
+    fiNumber: 1000000,
+    fiDate: '2048-03-01',
+  }));
+
+/**
+ * What storage holds, by key. `account` changes the one account; `accounts` replaces the list.
+ * `events` and `history` are absent unless given.
+ */
+export const makeSaved = ({
+  profile,
+  assumptions,
+  account,
+  accounts,
+  milestones = [],
+  events,
+  history,
+} = {}) => ({
+  schemaVersion: 2,
   profile: {
     birthDate: '1997-01-06',
     annualIncome: 70000,
@@ -46,6 +80,8 @@ export const makeSaved = ({ profile, assumptions, account, accounts, milestones 
     ...assumptions,
   },
   milestones,
+  ...(events && { events }),
+  ...(history && { history }),
 });
 
 export const makePlan = ({ today = TODAY, ...parts } = {}) => ({ ...makeSaved(parts), today });

@@ -20,7 +20,7 @@ test('leaving between Start and Save comes back to Setup', async () => {
   await user.restart();
   user.sees('About you');
   expect(user.stored()).toMatchObject({
-    schemaVersion: 1,
+    schemaVersion: 2,
     profile: { birthDate: null, currency: '£' },
   });
 });

@@ -1,0 +1,135 @@
+// Storage format 2: what each key may hold.
+//
+// The ranges and choices are literals, so that tightening a form's limit cannot make stored data
+// unreadable. Nothing depends on today's date, so data cannot age into being unreadable either.
+import {
+  array,
+  boolean,
+  check,
+  finite,
+  literal,
+  maxLength,
+  maxValue,
+  minValue,
+  nonEmpty,
+  null_,
+  nullable,
+  number,
+  object,
+  optional,
+  picklist,
+  pipe,
+  string,
+  union,
+  variant,
+} from 'valibot';
+import { isDay } from '../../engine/calendar';
+
+export const SCHEMA_VERSION = 2;
+
+const between = (min, max) => pipe(number(), minValue(min), maxValue(max));
+const stringThat = (test, message) => pipe(string(), check(test, message));
+
+/** A list of at most `most` items, no two of which share what `identify` returns. */
+const listOf = (item, most, identify) =>
+  pipe(
+    array(item),
+    maxLength(most),
+    check((items) => new Set(items.map(identify)).size === items.length, 'An entry is repeated'),
+  );
+
+const id = pipe(string(), nonEmpty());
+const amount = between(0, 1e10);
+const spending = between(0.01, 1e10);
+/** A total or a target, which can be many times the largest amount. */
+const sum = pipe(number(), finite(), minValue(0));
+/** Looser than the rules for typing, since 1.0 stored names that those refuse. */
+const text = stringThat((value) => value.trim() !== '', 'The text is blank');
+const day = stringThat(isDay, 'Not a calendar day');
+const moment = stringThat(
+  (value) => isDay(value.slice(0, 10)) && !Number.isNaN(Date.parse(value)),
+  'Not an ISO moment',
+);
+
+const profileWith = (setupFields) =>
+  object({
+    ...setupFields,
+    extraMonthlySaving: optional(amount),
+    currency: text,
+    createdAt: moment,
+    updatedAt: moment,
+    spendingUpdatedAt: optional(moment),
+  });
+
+const profile = variant('birthDate', [
+  profileWith({ birthDate: null_(), annualIncome: null_(), annualSpending: null_() }),
+  profileWith({ birthDate: day, annualIncome: amount, annualSpending: spending }),
+]);
+
+const account = object({
+  id,
+  name: text,
+  type: picklist(['pretax', 'roth', 'hsa', 'brokerage', 'cash', 'other']),
+  balance: amount,
+  monthlyContribution: amount,
+  updatedAt: moment,
+  isCash: optional(boolean()),
+  lockedUntilAge: optional(nullable(between(16, 100))),
+});
+
+const assumptions = object({
+  nominalReturnPct: between(-5, 15),
+  inflationPct: between(0, 15),
+  withdrawalRatePct: between(2, 10),
+  retirementSpending: nullable(spending),
+  coastAge: between(16, 90),
+  savingGrowthPct: optional(between(0, 10)),
+  retirementTaxPct: optional(between(0, 50)),
+  stockSharePct: optional(between(0, 100)),
+});
+
+const milestone = object({
+  kind: picklist(['coast', 'halfway', 'full']),
+  firstReachedAt: nullable(day),
+  total: optional(sum),
+  earlier: optional(object({ firstReachedAt: day, total: sum })),
+});
+
+const age = between(0, 100);
+const per = picklist(['month', 'year']);
+const eventOf = (kinds, timing) =>
+  object({
+    id,
+    name: text,
+    kind: picklist(kinds),
+    amount,
+    ...timing,
+    risesWithInflation: boolean(),
+    isCounted: boolean(),
+  });
+
+const event = variant('kind', [
+  eventOf(['income', 'cost'], {
+    per,
+    fromAge: nullable(union([age, literal('stop')])),
+    untilAge: nullable(age),
+  }),
+  eventOf(['paymentEnds'], { per, fromAge: age, untilAge: null_() }),
+  eventOf(['saveMore', 'saveLess'], { per, fromAge: nullable(age), untilAge: nullable(age) }),
+  eventOf(['windfall', 'purchase'], { per: null_(), fromAge: age, untilAge: null_() }),
+]);
+
+const historyEntry = object({ day, total: sum, fiNumber: sum, fiDate: nullable(day) });
+
+/** The schema of each key of the document. Any key may be absent. */
+export const SCHEMAS = {
+  schemaVersion: literal(SCHEMA_VERSION),
+  profile,
+  accounts: listOf(account, 500, (one) => one.id),
+  assumptions,
+  milestones: listOf(milestone, 3, (one) => one.kind),
+  events: listOf(event, 100, (one) => one.id),
+  history: listOf(historyEntry, 1200, (one) => one.day.slice(0, 7)),
+};
+
+export const DOCUMENT_KEYS = Object.keys(SCHEMAS);
