@@ -6,7 +6,7 @@ import { cashIn } from './simulation';
 
 /** For each month up to the coast age: its target, less the coasting flows to come, grown to then. */
 function wantedByMonth(schedule, coastMonth, target, growth) {
-  const wanted = new Float64Array(coastMonth + 1).fill(target);
+  const wanted = Array(coastMonth + 1).fill(target);
   let amount = target;
   for (let index = schedule.stretches.length - 1; index >= 0; index--) {
     const stretch = schedule.stretches[index];
@@ -27,7 +27,7 @@ function wantedByMonth(schedule, coastMonth, target, growth) {
   return wanted;
 }
 
-const allCashOf = (state) => state.cash + cashIn(state.locked, state);
+const allCashOf = ({ cash, locked }) => cash + cashIn(locked.pool, locked);
 
 /**
  * @returns A goal for the simulation that holds up to `lastMonth`, the last before the coast age,
@@ -37,6 +37,9 @@ export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
   const coastMonth = Math.max(0, monthAtAge(coastAge, schedule.ageMonths));
   const growth = Math.max(1, monthlyGrowth);
   const wanted = wantedByMonth(schedule, coastMonth, targets.byMonth[coastMonth], growth);
+
+  const { open, locked } = schedule.first;
+  const hasCash = open.cash + open.cashContribution + locked.cash + locked.cashContribution > 0;
 
   // Cash counts as it is, and the rest has time to grow.
   const numberFor = (amount, cash, month) =>
@@ -49,8 +52,9 @@ export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
     isMet: (state) => state.month < coastMonth && covers(state.total, numberOf(state)),
     least(before, after) {
       const last = after.month < coastMonth ? after.month : coastMonth;
-      const amount = Math.min(wanted[last - 1], wanted[last]);
-      return numberFor(amount, Math.min(allCashOf(before), allCashOf(after)), before.month + 1);
+      const amount = wanted[last] < wanted[last - 1] ? wanted[last] : wanted[last - 1];
+      const cash = hasCash ? Math.min(allCashOf(before), allCashOf(after)) : 0;
+      return numberFor(amount, cash, before.month + 1);
     },
   };
 }

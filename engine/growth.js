@@ -1,5 +1,6 @@
 // How investments grow, as the simulation takes it: a year at a time, so that it can cross up to
 // twelve months in one move.
+import { FINAL_AGE } from './limits';
 
 /**
  * @typedef {object} GrowthYear Each list is indexed by the months gone, 0 to 12.
@@ -8,7 +9,7 @@
  * @property {number[]} fixedWorth The same for an amount that does not rise with inflation.
  * @property {number} peak The highest of `compound`.
  *
- * @typedef {(yearIndex: number) => GrowthYear} Growth
+ * @typedef {GrowthYear[]} Growth One for each year of a run.
  */
 
 /** @param {(month: number) => number} factorIn The real growth factor of months 0 to 11. */
@@ -25,6 +26,5 @@ export function growthYear(factorIn, inflation) {
 
 /** @returns {Growth} */
 export function steadyGrowth(monthlyFactor, inflation) {
-  const year = growthYear(() => monthlyFactor, inflation);
-  return () => year;
+  return Array(FINAL_AGE + 1).fill(growthYear(() => monthlyFactor, inflation));
 }

@@ -8,7 +8,7 @@ import { investedIn } from './simulation';
 
 /** What was saved, what events brought or took, and what investments earned, between two months. */
 function flowsBetween(projection, from, to) {
-  const { schedule, growth } = projection;
+  const { schedule } = projection.run;
   const flows = { putIn: 0, events: 0, growth: 0 };
   for (let month = from, before = stateIn(projection, from); month < to; month++) {
     const after = stateIn(projection, month + 1);
@@ -16,7 +16,9 @@ function flowsBetween(projection, from, to) {
     flows.putIn += savingIn(schedule, stretch, month);
     flows.events += eventsIn(schedule, stretch, month);
     if (after.month === stretch.to) flows.events += stretch.windfall - stretch.purchase;
-    flows.growth += (Math.max(0, before.open) + investedIn(before.locked, before)) * (growth - 1);
+    flows.growth +=
+      (Math.max(0, before.open) + investedIn(before.locked.pool, before.locked)) *
+      (projection.growth - 1);
     before = after;
   }
   return flows;

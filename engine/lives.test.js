@@ -14,7 +14,7 @@ const dateOf = (plan) => project(plan).fiMonthIndex ?? Infinity;
 const adding = (plan, ...more) => ({ ...plan, events: [...plan.events, ...more] });
 
 function figuresOf(plan) {
-  const { schedule, targets, states, ...figures } = project(plan);
+  const { run, targets, ...figures } = project(plan);
   return figures;
 }
 

@@ -1,7 +1,7 @@
 // The arithmetic that the engine's parts share. All of it is in today's money.
 import { monthNumberOf } from './calendar';
 
-export const HALF_A_CENT = 0.005;
+const HALF_A_CENT = 0.005;
 
 /** Floats miss round targets: 29,000 at 2.9% must be met by a balance of 1,000,000. */
 export const covers = (balance, threshold) => balance >= threshold - HALF_A_CENT;

@@ -26,12 +26,15 @@ export function project(saved) {
   const schedule = scheduleOf(plan);
   const { ageMonths, lastMonth } = schedule;
   const targets = targetsOf(schedule, plan);
-  const states = simulate(schedule, steadyGrowth(growth, schedule.inflation));
-  const firstMonth = (goal, until) => firstMonthOf(schedule, states, goal, until);
+  const run = simulate(schedule, steadyGrowth(growth, schedule.inflation));
+  const { states } = run;
+  const firstMonth = (goal, until, from) => firstMonthOf(run, goal, until, from);
 
   const enoughMonthIndex = firstMonth(enoughGoal(targets), lastMonth);
   const mayWait = enoughMonthIndex !== null && schedule.locks.length > 0;
-  const fiMonthIndex = mayWait ? firstMonth(stopGoal(targets), lastMonth) : enoughMonthIndex;
+  const fiMonthIndex = mayWait
+    ? firstMonth(stopGoal(targets), lastMonth, enoughMonthIndex)
+    : enoughMonthIndex;
   const lastWorked = fiMonthIndex ?? lastMonth;
   const fiNumber = targets.byMonth[fiMonthIndex ?? 0];
   const hasTarget = !covers(0, fiNumber);
@@ -74,14 +77,13 @@ export function project(saved) {
     growth,
     ageMonths,
     lastMonthIndex: lastMonth,
-    schedule,
+    run,
     targets,
-    states,
   };
 }
 
 /** A projection's money in any month up to its last. */
-export const stateIn = ({ schedule, states }, monthIndex) => stateAt(schedule, states, monthIndex);
+export const stateIn = ({ run }, monthIndex) => stateAt(run, monthIndex);
 
 export const balanceAt = (projection, monthIndex) => stateIn(projection, monthIndex).total;
 

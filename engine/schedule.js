@@ -114,6 +114,7 @@ export function scheduleOf(plan) {
     if (month > 0) locked = combined(locked, pool, 1);
   });
 
+  const lastUnlock = Math.max(...pools.keys());
   const locks = [];
   const stretches = [];
   let [working, workingFixed, stopped, stoppedFixed] = [0, 0, 0, 0];
@@ -123,7 +124,8 @@ export function scheduleOf(plan) {
     const change = changes.get(from) ?? NO_CHANGE;
     const { windfall, purchase } = changes.get(to) ?? NO_CHANGE;
     const unlocking = pools.get(to);
-    const lockedAfter = unlocking ? combined(locked, unlocking, -1) : locked;
+    const lockedAfter =
+      to >= lastUnlock ? NO_ACCOUNTS : unlocking ? combined(locked, unlocking, -1) : locked;
     stretches.push({
       from,
       to,

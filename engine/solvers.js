@@ -42,25 +42,25 @@ export function solveForAge(plan, age) {
 
   const growthAt = (returnPct) =>
     steadyGrowth(monthlyGrowthOf(returnPct, inflationPct), schedule.inflation);
-  const runOf = (flows, growth) => simulate(flows, growth, (_, { month }) => month >= lastMonth);
-  const isInTime = (flows, states, goal) => firstMonthOf(flows, states, goal, lastMonth) !== null;
+  const runOf = (flows, growth) =>
+    simulate(flows, growth, ({ states }) => states[states.length - 1].month >= lastMonth);
+  const isInTime = (run, goal) => firstMonthOf(run, goal, lastMonth) !== null;
 
   const growth = growthAt(nominalReturnPct);
-  const states = runOf(schedule, growth);
+  const savedRun = runOf(schedule, growth);
   const goal = stopGoal(targetsOf(schedule, plan));
   const { min, max } = LIMITS.nominalReturnPct;
   const hundredths = firstPassing(min * 100, max * 100, (value) =>
-    isInTime(schedule, runOf(schedule, growthAt(value / 100)), goal),
+    isInTime(runOf(schedule, growthAt(value / 100)), goal),
   );
 
   return {
-    extraMonthly: firstAmountPassing(0, (extraSaving) => {
-      const flows = { ...schedule, extraSaving };
-      return isInTime(flows, runOf(flows, growth), goal);
-    }),
+    extraMonthly: firstAmountPassing(0, (extraSaving) =>
+      isInTime(runOf({ ...schedule, extraSaving }, growth), goal),
+    ),
     spending: mostSpending((value) => {
       const targets = targetsOf(schedule, withLever(plan, { mode: 'spending', value }));
-      return isInTime(schedule, states, stopGoal(targets));
+      return isInTime(savedRun, stopGoal(targets));
     }),
     returnPct: hundredths === null ? null : hundredths / 100,
   };
