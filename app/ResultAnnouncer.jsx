@@ -2,10 +2,10 @@
 import { useAnnouncement } from '../shared/hooks/useAnnouncement';
 import { capitalised, resultPhrase } from '../shared/utils/timeFormat';
 import { usePlanStore } from '../store/planStore';
-import { selectHasSavings, selectSettled, useToday } from '../store/selectors';
+import { selectDialPreview, selectHasSavings, useToday } from '../store/selectors';
 
 export default function ResultAnnouncer() {
-  const projection = usePlanStore((state) => selectHasSavings(state) && selectSettled(state));
+  const projection = usePlanStore((state) => selectHasSavings(state) && selectDialPreview(state).projection);
   const today = useToday();
   useAnnouncement(projection && capitalised(resultPhrase(projection, today)));
   return null;

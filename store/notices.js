@@ -3,7 +3,7 @@ import { MILESTONE_KINDS, milestoneOf } from '../engine/milestones';
 import { isDue } from '../engine/projection';
 import { MILESTONE_NAMES, SAVED_PLAN_NOTE } from '../shared/constants/wording';
 import { usePlanStore } from './planStore';
-import { selectHasStaleBalances, selectSaved, selectSettledDial } from './selectors';
+import { selectHasStaleBalances, selectSaved } from './selectors';
 
 function selectBalancesNotice(state) {
   const saved = selectSaved(state);
@@ -20,4 +20,4 @@ export const useBalancesNotice = () => usePlanStore(selectBalancesNotice);
 
 /** For whatever shows the saved plan: a line that says so during a preview, and else null. */
 export const useSavedPlanNote = () =>
-  usePlanStore((state) => (selectSettledDial(state) ? SAVED_PLAN_NOTE : null));
+  usePlanStore((state) => (state.dial ? SAVED_PLAN_NOTE : null));

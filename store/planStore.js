@@ -18,4 +18,4 @@ export const usePlanStore = createPlanStore({
 });
 
 export const { load, follow, save, erase, refreshToday } = usePlanStore.getState();
-export const { setDialMode, preview, resetDial, setDragging } = usePlanStore.getState();
+export const { setDialMode, preview, resetDial } = usePlanStore.getState();

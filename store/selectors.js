@@ -2,37 +2,27 @@
 import { dialScale } from '../engine/dial';
 import { staleTest } from '../engine/finances';
 import { countingRecords } from '../engine/milestones';
-import { project } from '../engine/projection';
 import memoizeOne from 'memoize-one';
 import { createNumberFormat } from '../shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
+import { dialPreview, savedPreview } from './preview';
 
-const projectWith = (plan, dial) => project({ ...plan, dial });
-const projectSaved = memoizeOne(projectWith);
-const projectLive = memoizeOne(projectWith);
-const projectHeld = memoizeOne(projectWith);
+const previewWith = memoizeOne((plan, milestones, today, dial) =>
+  dialPreview({ plan, milestones, today }, dial),
+);
 const scaleOf = memoizeOne(dialScale);
 const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
 const recordsOf = memoizeOne(countingRecords);
 const formatWith = memoizeOne((region, symbol) => createNumberFormat({ ...region, symbol }));
 
+export const selectSavedPreview = ({ plan }) => savedPreview(plan);
+
 /** The projection of the saved plan. */
-export const selectSaved = ({ plan }) => projectSaved(plan, null);
+export const selectSaved = (state) => selectSavedPreview(state).projection;
 
-/** The projection with the dial's preview. */
-export const selectLive = (state) =>
-  state.dial ? projectLive(state.plan, state.dial) : selectSaved(state);
-
-/** The dial, holding still for as long as a finger is on it. */
-export const selectSettledDial = (state) => (state.isDragging ? state.heldDial : state.dial);
-
-export function selectSettled(state) {
-  const dial = selectSettledDial(state);
-  return dial ? projectHeld(state.plan, dial) : selectSaved(state);
-}
-
-/** The counterpart of `selectLive` or `selectSaved` that holds still during a drag. */
-export const settledFor = (select) => (select === selectLive ? selectSettled : select);
+/** The preview of the dial where it was last left. */
+export const selectDialPreview = ({ plan, milestones, today, dial }) =>
+  previewWith(plan, milestones, today, dial);
 
 export const selectDialScale = ({ plan, dialMode }) => scaleOf(plan, dialMode);
 

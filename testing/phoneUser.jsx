@@ -1,10 +1,12 @@
 // A user of the whole app on a Jest phone preset. `e2e/browserUser.js` has the same methods.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, getDefaultNormalizer, render, screen, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
+import { Profiler } from 'react';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 import App from '../app/App';
 import { ARC, pointAt } from '../features/dashboard/services/arc';
 import { useQuestion } from '../shared/services/questions';
@@ -12,6 +14,11 @@ import { usePlanStore } from '../store/planStore';
 import { device } from './device';
 
 const MOVES = 12;
+const FRAME_MS = 17;
+const HIDDEN_TOO = { includeHiddenElements: true };
+
+/** Called for each React commit of the app. */
+export const onCommit = jest.fn();
 
 export const settle = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -35,8 +42,12 @@ export const layOut = (element, layout) =>
  */
 export async function touchDown({ handlerTag }, start) {
   let last = start;
-  const send = (name, event) =>
-    act(async () => DeviceEventEmitter.emit(name, { handlerTag, velocityX: 0, ...last, ...event }));
+  async function send(name, event) {
+    await act(async () =>
+      DeviceEventEmitter.emit(name, { handlerTag, velocityX: 0, ...last, ...event }),
+    );
+    await settle(FRAME_MS);
+  }
   const change = (oldState, state) => send('onGestureHandlerStateChange', { oldState, state });
 
   await change(State.UNDETERMINED, State.BEGAN);
@@ -46,8 +57,8 @@ export async function touchDown({ handlerTag }, start) {
       last = point;
       await send('onGestureHandlerEvent', { state: State.ACTIVE });
     },
-    async lift() {
-      await change(State.ACTIVE, State.END);
+    async lift(state = State.END) {
+      await change(State.ACTIVE, state);
       await settle(600);
     },
   };
@@ -56,10 +67,42 @@ export async function touchDown({ handlerTag }, start) {
 export const onArc = (fraction) => pointAt(fraction, ARC.radius);
 export const touchDial = (point) => touchDown(getByGestureTestId('dial'), point);
 
+// Jest does not apply animated styles and props. Reanimated keeps them beside the element's own.
+export const opacityOf = (element) => getAnimatedStyle(element).opacity;
+const isHost = (node, testID) => typeof node.type === 'string' && node.props.testID === testID;
+const isCovered = (node) => isHost(node, 'live-resting') && opacityOf(node) === 0;
+const coverText = (cover) => (opacityOf(cover) === 1 ? cover.props.jestAnimatedProps.value.text : '');
+
+function closest(node, test) {
+  return !node || test(node) ? node : closest(node.parent, test);
+}
+
+/** The outline that a live path has now. */
+export const outlineOf = (testID) =>
+  closest(screen.getByTestId(testID, HIDDEN_TOO), ({ props }) => props.jestAnimatedProps).props
+    .jestAnimatedProps.value.d;
+
+/** An element's text as a person sees it: in mid-drag, covers stand in for resting text. */
+function seenText(node) {
+  if (typeof node === 'string') return node;
+  if (isHost(node, 'live-cover')) return coverText(node);
+  return isCovered(node) ? '' : node.children.map(seenText).join('');
+}
+
+const tidy = getDefaultNormalizer();
+const isMatch = (seen, text) => (typeof text === 'string' ? seen === tidy(text) : text.test(seen));
+
+const showing = (text) => [
+  ...screen.queryAllByText(text).filter((node) => !closest(node, isCovered)),
+  ...screen
+    .queryAllByTestId('live-cover', HIDDEN_TOO)
+    .filter((cover) => coverText(cover) && isMatch(tidy(coverText(cover)), text)),
+];
+
 const field = (label) => screen.getByLabelText(label);
 
 const sliderOf = (label) =>
-  within(field(`${label} slider`)).getByTestId('slider', { includeHiddenElements: true });
+  within(field(`${label} slider`)).getByTestId('slider', HIDDEN_TOO);
 
 /** Sends one of the native slider's events: SlidingStart, ValueChange or SlidingComplete. */
 export const slide = (label, event, value) =>
@@ -87,7 +130,7 @@ export const user = {
     if (screen.isDetached === undefined) screen.unmount();
     usePlanStore.setState(usePlanStore.getInitialState(), true);
     useQuestion.setState(null, true);
-    render(<App />);
+    render(<Profiler id="app" onRender={onCommit}><App /></Profiler>);
     await settle();
     await settle();
   },
@@ -99,10 +142,9 @@ export const user = {
   async open(name) {
     await user.tap('Open menu');
     // The drawer shows itself through an animated prop, which Jest does not apply.
-    const all = { includeHiddenElements: true };
-    const menu = screen.getByLabelText('Menu', all);
+    const menu = screen.getByLabelText('Menu', HIDDEN_TOO);
     expect(menu).toHaveProp('aria-hidden', false);
-    await fire(within(menu).getByLabelText(name, all), 'press');
+    await fire(within(menu).getByLabelText(name, HIDDEN_TOO), 'press');
   },
   async type(label, text) {
     await fire(field(label), 'focus');
@@ -169,18 +211,30 @@ export const user = {
   },
   async exportSnapshot() {
     await user.tap('Export snapshot');
-    await layOut(screen.getByTestId('snapshot', { includeHiddenElements: true }), {
+    await layOut(screen.getByTestId('snapshot', HIDDEN_TOO), {
       width: 390,
       height: 480,
     });
     return shareAsync.mock.lastCall?.[0].split('/').at(-1);
   },
 
-  has: (text) => screen.queryAllByText(text).length > 0,
-  sees: (text) => expect(screen.getAllByText(text)[0]).toBeOnTheScreen(),
-  lacks: (text) => expect(screen.queryAllByText(text)).toHaveLength(0),
-  reads: (testID, text) => expect(screen.getByTestId(testID)).toHaveTextContent(text),
-  holds: (label, text) => expect(field(label)).toHaveDisplayValue(text),
+  has: (text) => showing(text).length > 0,
+  sees(text) {
+    // With no match, the query fails with a picture of the screen.
+    if (!user.has(text)) screen.getAllByText(text);
+    expect(showing(text)[0]).toBeOnTheScreen();
+  },
+  lacks: (text) => expect(showing(text)).toHaveLength(0),
+  reads(testID, text) {
+    const seen = tidy(seenText(screen.getByTestId(testID)));
+    if (typeof text === 'string') expect(seen).toBe(tidy(text));
+    else expect(seen).toMatch(text);
+  },
+  holds(label, text) {
+    const covered = closest(field(label), isCovered);
+    if (!covered) return expect(field(label)).toHaveDisplayValue(text);
+    return expect(seenText(closest(covered.parent, ({ type }) => type === 'View'))).toBe(text);
+  },
 };
 
 /** Registers journeys, the checks that also run in the browser, as Jest tests. */

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { SPACE, TOUCH_SIZE, TYPE } from '../constants/theme';
 import { useFieldBox } from '../hooks/useFieldBox';
 import { useLook } from '../hooks/useLook';
+import LiveInput from '../live/LiveInput';
 import { keepPastedLinesApart, selectAll } from '../services/numberInput';
 import { fontStyle } from '../services/typography';
 import { emsOf } from '../utils/textWidth';
@@ -12,7 +13,10 @@ import FixedBlock from './FixedBlock';
 
 const BOX_PADDING = 2 * SPACE.md;
 
-/** `compactFor` makes the small box that sits beside a label, with room for that text. */
+/**
+ * `compactFor` makes the small box that sits beside a label, with room for that text. Inside a
+ * `LiveScope`, `liveText` gives the text to show for a drag's preview.
+ */
 export default function InputBox({
   ref,
   label,
@@ -20,6 +24,7 @@ export default function InputBox({
   unit,
   compactFor,
   isNumber,
+  liveText,
   value,
   onFocus,
   onBlur,
@@ -43,6 +48,8 @@ export default function InputBox({
   const fitted = Math.max(TYPE.body.size, Math.floor((cardWidth - BOX_PADDING) / ems));
   const mustShrink = fitted < size;
 
+  const Input = liveText ? LiveInput : TextInput;
+  const live = liveText && { liveText, fontSize: Math.min(size, fitted) };
   const Box = compact ? FixedBlock : View;
   const compactSize = compact && {
     width: Math.min(cardWidth, Math.max(4, Math.ceil(ems - 0.1)) * size + BOX_PADDING),
@@ -51,8 +58,9 @@ export default function InputBox({
 
   return (
     <Box {...compactSize} style={[boxStyle, compact && styles.compactBox]}>
-      <TextInput
+      <Input
         ref={input}
+        {...live}
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error}

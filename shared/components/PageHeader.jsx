@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { memo } from 'react';
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_SIZE } from '../constants/theme';
 import { useLook } from '../hooks/useLook';
@@ -12,33 +12,31 @@ import Figure from './Figure';
 import IconButton from './IconButton';
 import { useSwipeBack } from './SwipeBackView';
 
-// The Dashboard's title can change on every dial step.
-const MenuButton = memo(function MenuButton() {
+function MenuButton() {
   const navigation = useNavigation();
   return <IconButton label="Open menu" icon={Menu} onPress={() => navigation.openDrawer()} />;
+}
+
+/** The props that make a Figure, or a LiveFigure, the header's title. */
+export const useTitleProps = () => ({
+  variant: 'title',
+  role: 'heading',
+  width: useLook().pageWidth - 2 * TOUCH_SIZE,
 });
 
-/** `action` is IconButton props. */
-export default function PageHeader({ title, note, testID, onBack, action }) {
-  const { pageWidth } = useLook();
+/** `title` and `note` are strings, or elements to put in their place. `action` is IconButton props. */
+export default function PageHeader({ title, note, onBack, action }) {
+  const titleProps = useTitleProps();
   useSwipeBack(onBack);
   return (
     <View style={styles.header}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
       <View style={styles.middle}>
-        <Figure
-          testID={testID}
-          variant="title"
-          role="heading"
-          width={pageWidth - 2 * TOUCH_SIZE}
-          center
-        >
-          {title}
-        </Figure>
+        {isValidElement(title) ? title : <Figure {...titleProps} center>{title}</Figure>}
         {note && (
-          <AppText variant="tab" tone="accent" center style={styles.note}>
-            {note}
-          </AppText>
+          <View style={styles.note}>
+            {isValidElement(note) ? note : <AppText variant="tab" tone="accent" center>{note}</AppText>}
+          </View>
         )}
       </View>
       {action ? <IconButton {...action} /> : <View style={styles.blank} />}

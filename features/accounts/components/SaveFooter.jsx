@@ -1,26 +1,23 @@
 // Save, under the date that saving would give.
 import { useWatch } from 'react-hook-form';
-import { shiftBetween } from '../../../engine/dial';
-import { project } from '../../../engine/projection';
 import ActionButton from '../../../shared/components/ActionButton';
 import Figure from '../../../shared/components/Figure';
 import { useLook } from '../../../shared/hooks/useLook';
 import { describeShift, resultTitle } from '../../../shared/utils/timeFormat';
-import { applyEdit } from '../../../store/plan';
 import { save, usePlanStore } from '../../../store/planStore';
-import { useSavedProjection, useToday } from '../../../store/selectors';
+import { previewOf } from '../../../store/preview';
+import { useToday } from '../../../store/selectors';
 
 /** `editFor` turns the form's values into one of the store's edits. */
 export default function SaveFooter({ form, editFor, onSaved, onRefused }) {
   const { pageWidth, isCramped } = useLook();
   const today = useToday();
-  const saved = useSavedProjection();
+  const state = usePlanStore();
   const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
   // A name that is still to come does not change the date.
   const isKnown = Object.keys(errors).every((name) => name === 'name');
-  const draft = isKnown && project(applyEdit(usePlanStore.getState(), editFor(values)).plan);
-  const shift = draft && shiftBetween(saved, draft);
-  const moved = shift.months > 0 && describeShift(shift);
+  const draft = isKnown && previewOf(state, editFor(values));
+  const moved = draft.shift?.months > 0 && describeShift(draft.shift);
 
   return (
     <>
@@ -32,7 +29,7 @@ export default function SaveFooter({ form, editFor, onSaved, onRefused }) {
           width={pageWidth}
           center
         >
-          {`${isCramped ? 'Date' : 'Your date with this'}: ${resultTitle(draft, today)}${moved ? ` (${moved.text})` : ''}`}
+          {`${isCramped ? 'Date' : 'Your date with this'}: ${resultTitle(draft.projection, today)}${moved ? ` (${moved.text})` : ''}`}
         </Figure>
       )}
       <ActionButton

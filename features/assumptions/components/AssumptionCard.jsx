@@ -1,6 +1,5 @@
 // One assumption: its numeric entry, its slider, a line of help, and Restore default.
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
 import LinkButton from '../../../shared/components/LinkButton';
@@ -15,17 +14,16 @@ import StopSlider from './StopSlider';
 /**
  * @param {{ shown: number, stored: number | null }} props.byDefault
  * @param {boolean} props.isDefault Whether the saved value is the default.
+ * @param {number} props.interruptions A new count puts the slider back where it rests.
  */
-export default function AssumptionCard({ form, name, draft, byDefault, isDefault }) {
+export default function AssumptionCard({ form, name, byDefault, isDefault, interruptions }) {
   const { label, scale, unit, help, isFixed, show } = form.rules[name];
   const { field, error, thumbValue, preview, commit, cancel } = useAssumption(
     form,
     name,
-    draft,
     byDefault,
   );
   const { retry } = field;
-  const interruptions = useStore(draft, (state) => state.interruptions);
 
   return (
     <Card testID={`assumption-${name}`} style={styles.card}>
@@ -33,7 +31,7 @@ export default function AssumptionCard({ form, name, draft, byDefault, isDefault
         <AppText id={`${name}-label`} variant="label">
           {label}
         </AppText>
-        <AssumptionInput form={form} name={name} draft={draft} field={field} />
+        <AssumptionInput form={form} name={name} field={field} />
       </Spread>
       {scale.lastIndex > 0 && (
         <StopSlider
@@ -48,7 +46,7 @@ export default function AssumptionCard({ form, name, draft, byDefault, isDefault
         />
       )}
       <Spread>
-        <AssumptionNote draft={draft} help={help} error={error ?? (retry ? UNSAVED : undefined)} />
+        <AssumptionNote help={help} error={error ?? (retry ? UNSAVED : undefined)} />
         {retry && <LinkButton title="Try again" variant="tag" onPress={retry} />}
         {!retry && !isFixed && (
           <LinkButton

@@ -1,24 +1,16 @@
 // An assumption's numeric entry, which also shows its slider's value during a drag.
-import { useRef } from 'react';
+import { leverOf } from '../../../engine/levers';
 import InputBox from '../../../shared/components/InputBox';
 import { useEntryField } from '../../../shared/hooks/useEntryField';
-import { useDraggedText } from '../hooks/useDraggedText';
 
-export default function AssumptionInput({ form, name, draft, field }) {
+export default function AssumptionInput({ form, name, field }) {
   const { inputProps } = useEntryField(form, name, field);
-  const { unit, isFixed, show, scale } = form.rules[name];
-  const ref = useRef(null);
-  const draggedText = useDraggedText(
-    draft,
-    ({ dragged }) => (name in dragged ? show(dragged[name]) : null),
-    ref,
-  );
+  const { mode, unit, isFixed, show, scale } = form.rules[name];
 
   return (
     <InputBox
       {...inputProps}
-      ref={ref}
-      value={draggedText ?? inputProps.value}
+      liveText={({ plan }) => show(leverOf(plan, mode))}
       compactFor={show(scale.valueAt(Math.max(0, scale.lastIndex - 1)))}
       unit={unit}
       readOnly={isFixed}

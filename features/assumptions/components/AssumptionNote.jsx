@@ -1,15 +1,15 @@
-// The line under a slider: its error, or help that follows the draft.
+// The line under a slider: its error, or help that follows the preview.
 import { StyleSheet, View } from 'react-native';
 import FieldNote from '../../../shared/components/FieldNote';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveString from '../../../shared/components/LiveString';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveFigure from '../../../shared/live/LiveFigure';
 
 const MOST_LINES = 3;
 
-export default function AssumptionNote({ draft, help, error }) {
+export default function AssumptionNote({ help, error }) {
   const { textScale, lineOf } = useLook();
-  const line = <FieldNote help={<LiveString store={draft} text={help} />} />;
+  const line = <LiveFigure wraps variant="caption" tone="muted" text={help} />;
 
   // Enlarged text, and errors, take as many lines as they need.
   return (

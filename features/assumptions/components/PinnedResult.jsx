@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../shared/components/Card';
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveFigure from '../../../shared/components/LiveFigure';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { PAGE_COLUMN } from '../../../shared/hooks/useScrollProps';
+import LiveFigure from '../../../shared/live/LiveFigure';
 import { ageAt, resultTitle } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
 import {
@@ -18,24 +18,24 @@ import {
 
 const LONGEST_BESIDE = 14;
 
-const selectAge = ({ projection }) =>
+const ageOf = ({ projection }) =>
   projection.fiMonthIndex > 0
     ? `Age ${ageAt(projection, projection.fiMonthIndex)}`
     : 'Independence';
 
-export default function PinnedResult({ draft }) {
+export default function PinnedResult() {
   const format = useFormat();
   const { cardWidth, isCramped, lineOf } = useLook();
   const today = useToday();
   const hasSavings = usePlanStore(selectHasSavings);
-  const selectTitle = ({ projection }) =>
+  const titleOf = ({ projection }) =>
     hasSavings ? resultTitle(projection, today) : 'No date yet';
-  const selectTarget = ({ projection }) => format.neededMoney(projection.fiNumber);
+  const targetOf = ({ projection }) => format.neededMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
   const isLong = format.wholeMoney(useSavedProjection().fiNumber).length > LONGEST_BESIDE;
   const isStacked = isCramped || isLong;
-  const live = { store: draft, width: isStacked ? cardWidth : cardWidth / 2 };
+  const live = { width: isStacked ? cardWidth : cardWidth / 2 };
 
   return (
     <View style={styles.column}>
@@ -45,17 +45,17 @@ export default function PinnedResult({ draft }) {
           style={!isStacked && styles.row}
         >
           <View>
-            <LiveFigure variant="caption" tone="muted" text={selectAge} {...live} />
-            <LiveFigure variant="heading" text={selectTitle} {...live} />
+            <LiveFigure variant="caption" tone="muted" text={ageOf} {...live} />
+            <LiveFigure variant="heading" text={titleOf} {...live} />
           </View>
           {isStacked ? (
-            <LiveFigure variant="tag" text={(state) => `Target ${selectTarget(state)}`} {...live} />
+            <LiveFigure variant="tag" text={(preview) => `Target ${targetOf(preview)}`} {...live} />
           ) : (
             <View style={styles.right}>
               <Figure variant="caption" tone="muted">
                 Target
               </Figure>
-              <LiveFigure variant="heading" text={selectTarget} {...live} />
+              <LiveFigure variant="heading" align="right" text={targetOf} {...live} />
             </View>
           )}
         </FixedBlock>

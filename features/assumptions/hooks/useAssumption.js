@@ -2,37 +2,43 @@
 import { useCallback } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useSavedField } from '../../../shared/hooks/useSavedField';
+import { useDrag } from '../../../shared/live/useLive';
 import { finishTyping } from '../../../shared/services/typing';
-import { setAssumptions } from '../../../store/edits';
-import { save } from '../../../store/planStore';
-import { setDragged } from './useDraft';
+import { setLever } from '../../../store/edits';
+import { save, usePlanStore } from '../../../store/planStore';
+import { formPreview } from '../services/formPreview';
 
 /** @param {{ shown: number, stored: number | null }} byDefault */
-export function useAssumption(form, name, draft, { shown, stored }) {
-  const { methods, read, written } = form;
+export function useAssumption(form, name, { shown, stored }) {
+  const { methods, read, rules, written } = form;
+  const { mode } = rules[name];
+  const drag = useDrag();
   const { errors } = useFormState({ control: methods.control, name });
-  const field = useSavedField(form, name, (value) => save(setAssumptions({ [name]: value })));
+  const field = useSavedField(form, name, (value) => save(setLever({ mode, value })));
   const { set, revert } = field;
   const typed = read(name, field.text);
   const isInvalid = typed.value === undefined;
+
+  /** A slider that rests on the default is at the default, which for spending means following. */
+  const asStored = useCallback((value) => (value === shown ? stored : value), [shown, stored]);
 
   const preview = useCallback(
     (value) => {
       if (isInvalid) revert();
       finishTyping();
-      setDragged(draft, { [name]: value });
+      const dragged = { [name]: asStored(value) };
+      drag.show(() => formPreview(usePlanStore.getState(), form, methods.getValues(), dragged));
     },
-    [draft, isInvalid, name, revert],
+    [asStored, drag, form, isInvalid, methods, name, revert],
   );
 
-  /** A slider that rests on the default is at the default, which for spending means following. */
   const commit = useCallback(
     (value) => {
-      set(value, value === shown ? stored : value);
+      set(value, asStored(value));
       finishTyping();
-      setDragged(draft, {});
+      drag.release();
     },
-    [draft, set, shown, stored],
+    [asStored, drag, set],
   );
 
   return {
@@ -41,6 +47,6 @@ export function useAssumption(form, name, draft, { shown, stored }) {
     thumbValue: (isInvalid ? read(name, written[name]) : typed).value,
     preview,
     commit,
-    cancel: useCallback(() => setDragged(draft, {}), [draft]),
+    cancel: drag.release,
   };
 }

@@ -1,7 +1,8 @@
 // The assumptions, under a result that follows every drag and keystroke.
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { defaultAssumptions } from '../../../engine/limits';
 import { leverOf } from '../../../engine/levers';
 import FormScroll from '../../../shared/components/FormScroll';
@@ -10,18 +11,74 @@ import Page from '../../../shared/components/Page';
 import PageHeader from '../../../shared/components/PageHeader';
 import { SPACE } from '../../../shared/constants/theme';
 import { useEntryForm } from '../../../shared/hooks/useEntryForm';
+import LiveScope from '../../../shared/live/LiveScope';
+import { useDrag } from '../../../shared/live/useLive';
 import { useSavedPlanNote } from '../../../store/notices';
 import { usePlanStore } from '../../../store/planStore';
 import { selectHasSavings, useFormat, usePlan, useToday } from '../../../store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
-
 import PinnedResult from '../components/PinnedResult';
-import { interruptDrag, useDraft } from '../hooks/useDraft';
 import { assumptionFields } from '../services/assumptionFields';
+import { formPreview } from '../services/formPreview';
+
+// Apart from the screen, so that a keystroke renders only what reads the preview.
+function FormScope({ form, children }) {
+  const texts = useWatch({ control: form.methods.control });
+  return <LiveScope resting={formPreview(usePlanStore(), form, texts)}>{children}</LiveScope>;
+}
+
+function Cards({ form, defaults, navigation }) {
+  const plan = usePlan();
+  const hasSavings = usePlanStore(selectHasSavings);
+  const drag = useDrag();
+  const [interruptions, setInterruptions] = useState(0);
+
+  /** A drag that turns out to be a scroll is dropped. */
+  function interruptDrag() {
+    if (!drag.isHeld()) return;
+    drag.release();
+    setInterruptions(interruptions + 1);
+  }
+
+  return (
+    <FormScroll testID="assumptions" hasBar gap={SPACE.sm} onScrollBeginDrag={interruptDrag}>
+      {!hasSavings && (
+        <NoteCard
+          icon={Wallet}
+          title="Add an account to see your date"
+          text="These then move it as you change them."
+          action={{
+            label: 'Add account',
+            onPress: () => navigation.navigate('AccountEdit', { id: null }),
+          }}
+        />
+      )}
+      {Object.entries(form.rules).map(([name, { mode }]) => (
+        <AssumptionCard
+          key={name}
+          form={form}
+          name={name}
+          byDefault={{
+            stored: defaults[name],
+            shown: leverOf({ ...plan, assumptions: defaults }, mode),
+          }}
+          isDefault={plan.assumptions[name] === defaults[name]}
+          interruptions={interruptions}
+        />
+      ))}
+      <NoteCard
+        icon={UserRound}
+        title="About you"
+        text="Your birth date, income and current spending."
+        action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
+      />
+    </FormScroll>
+  );
+}
 
 export default function AssumptionsScreen({ navigation }) {
   const plan = usePlan();
-  const { profile, assumptions } = plan;
+  const { profile } = plan;
   const today = useToday();
   const format = useFormat();
   const hasSavings = usePlanStore(selectHasSavings);
@@ -29,60 +86,27 @@ export default function AssumptionsScreen({ navigation }) {
     () => assumptionFields(format, profile, today, hasSavings),
     [format, hasSavings, profile, today],
   );
-  const defaults = defaultAssumptions(profile.birthDate, today);
+  const defaults = useMemo(() => defaultAssumptions(profile.birthDate, today), [profile, today]);
 
   const shown = useMemo(
-    () => ({
-      ...assumptions,
-      retirementSpending: leverOf({ profile, assumptions }, 'spending'),
-      coastAge: fields.coastAge.isFixed ? defaults.coastAge : assumptions.coastAge,
-    }),
-    [assumptions, defaults.coastAge, fields, profile],
+    () =>
+      Object.fromEntries(
+        Object.entries(fields).map(([name, { mode, isFixed }]) => [
+          name,
+          isFixed ? defaults[name] : leverOf(plan, mode),
+        ]),
+      ),
+    [defaults, fields, plan],
   );
   const form = useEntryForm(fields, shown);
-  const draft = useDraft(form, plan);
 
   return (
     <Page>
       <PageHeader title="Assumptions" note={useSavedPlanNote()} />
-      <PinnedResult draft={draft} />
-      <FormScroll
-        testID="assumptions"
-        hasBar
-        gap={SPACE.sm}
-        onScrollBeginDrag={() => interruptDrag(draft)}
-      >
-        {!hasSavings && (
-          <NoteCard
-            icon={Wallet}
-            title="Add an account to see your date"
-            text="These then move it as you change them."
-            action={{
-              label: 'Add account',
-              onPress: () => navigation.navigate('AccountEdit', { id: null }),
-            }}
-          />
-        )}
-        {Object.keys(fields).map((name) => (
-          <AssumptionCard
-            key={name}
-            form={form}
-            name={name}
-            draft={draft}
-            byDefault={{
-              stored: defaults[name],
-              shown: defaults[name] ?? profile.annualSpending,
-            }}
-            isDefault={assumptions[name] === defaults[name]}
-          />
-        ))}
-        <NoteCard
-          icon={UserRound}
-          title="About you"
-          text="Your birth date, income and current spending."
-          action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
-        />
-      </FormScroll>
+      <FormScope form={form}>
+        <PinnedResult />
+        <Cards form={form} defaults={defaults} navigation={navigation} />
+      </FormScope>
     </Page>
   );
 }

@@ -167,7 +167,7 @@ test('going back with half a number asks on the next screen, and records nothing
 test('a slider takes a touch on its whole height, and an Android input is not right-aligned', async () => {
   await openWith();
   const [slider] = screen.UNSAFE_getAllByProps({ testID: 'slider' });
-  expect(slider.props.style).toEqual({ height: 44, flexDirection: 'row' });
+  expect(slider.props.style).toEqual({ height: 44 });
   expect(user.field('Inflation')).toHaveStyle({
     textAlign: Platform.OS === 'ios' ? 'right' : 'left',
   });

@@ -8,18 +8,19 @@ import { balanceAt } from '../../../engine/projection';
 import Figure from '../../../shared/components/Figure';
 import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveFade from '../../../shared/live/LiveFade';
+import { useResting } from '../../../shared/live/useLive';
 import { shortMonth } from '../../../shared/utils/timeFormat';
-import { usePlanStore } from '../../../store/planStore';
 import { useFormat } from '../../../store/selectors';
 
 const LINGER_MS = 4000;
 const HOLD_MS = 200;
 const DOT = 10;
 
-function Reading({ frame, select, x }) {
+function Reading({ frame, x }) {
   const { colors } = useLook();
   const format = useFormat();
-  const projection = usePlanStore(select);
+  const { projection } = useResting();
   const years = Math.round(
     (((x - frame.left) / (frame.right - frame.left)) * frame.lastMonth) / 12,
   );
@@ -30,10 +31,11 @@ function Reading({ frame, select, x }) {
   const balance = balanceAt(projection, month);
   const age = Math.floor((projection.ageMonths + month) / 12);
   const left = frame.xOf(month);
-  const top = frame.yOf(Math.min(balance, frame.top));
+  const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
 
+  // It is a reading of the resting line, so it hides while the dial is held.
   return (
-    <>
+    <LiveFade opacity={(_, isHeld) => (isHeld ? 0 : 1)} style={StyleSheet.absoluteFill}>
       <View
         style={[
           styles.rule,
@@ -54,11 +56,11 @@ function Reading({ frame, select, x }) {
           {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}`}
         </Figure>
       </View>
-    </>
+    </LiveFade>
   );
 }
 
-export default function ChartProbe({ frame, select }) {
+export default function ChartProbe({ frame }) {
   const [touch, setTouch] = useState(null);
 
   useEffect(() => {
@@ -92,7 +94,7 @@ export default function ChartProbe({ frame, select }) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {touch && <Reading frame={frame} select={select} x={touch.x} />}
+        {touch && <Reading frame={frame} x={touch.x} />}
       </View>
     </GestureDetector>
   );

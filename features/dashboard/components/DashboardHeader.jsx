@@ -1,22 +1,28 @@
 // The header takes over the date and age once the headline has scrolled away, so that on a short
 // phone they are still in view while the dial is dragged.
-import { Text } from 'react-native';
-import PageHeader from '../../../shared/components/PageHeader';
-import { usePlanStore } from '../../../store/planStore';
-import { selectLive } from '../../../store/selectors';
-import { outlookWords } from '../services/outlookWords';
+import { StyleSheet, View } from 'react-native';
+import PageHeader, { useTitleProps } from '../../../shared/components/PageHeader';
+import LiveFigure from '../../../shared/live/LiveFigure';
+import { useOutlookWords } from '../services/outlookWords';
+
+const NOTE = { variant: 'tab', tone: 'accent' };
 
 export default function DashboardHeader({ showsDate }) {
-  const words = usePlanStore((state) => showsDate && outlookWords(state, selectLive));
-  // The cards below it describe the saved plan, so a preview says what it is.
-  const isPreview = usePlanStore((state) => showsDate && state.dial !== null);
-  if (!words) return <PageHeader title="Dashboard" />;
+  const wordsOf = useOutlookWords();
+  const titleProps = useTitleProps();
+  if (!showsDate) return <PageHeader title="Dashboard" />;
 
-  const note = (
-    <>
-      <Text testID="fi-age">{words.age}</Text>
-      {isPreview && ' · preview only'}
-    </>
+  const title = (
+    <LiveFigure testID="fi-date" {...titleProps} align="center" text={(preview) => wordsOf(preview).title} />
   );
-  return <PageHeader testID="fi-date" title={words.title} note={note} />;
+  // The cards below it describe the saved plan, so a preview says what it is.
+  const note = (
+    <View style={styles.note}>
+      <LiveFigure testID="fi-age" {...NOTE} align="right" text={(preview) => wordsOf(preview).age} />
+      <LiveFigure {...NOTE} pushes text={({ shift }) => (shift ? ' · preview only' : '')} />
+    </View>
+  );
+  return <PageHeader title={title} note={note} />;
 }
+
+const styles = StyleSheet.create({ note: { flexDirection: 'row', justifyContent: 'center' } });

@@ -1,24 +1,23 @@
 // The arc and its readout, as one control for keys and screen readers.
 import { StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 import { positionOf } from '../../../engine/dial';
 import { clampTo } from '../../../engine/limits';
 import { RADIUS } from '../../../shared/constants/theme';
-
+import { useResting } from '../../../shared/live/useLive';
 import { adjustable } from '../../../shared/utils/adjustable';
 import { spoken } from '../../../shared/utils/timeFormat';
 import { usePlanStore } from '../../../store/planStore';
-import { selectDialScale } from '../../../store/selectors';
+import { selectDialScale, useFormat } from '../../../store/selectors';
 import { ARC } from '../services/arc';
 import { onDialKey } from '../services/dialKeys';
 import { stepDial } from '../services/dialMoves';
-import { MODE_WORDS, selectSettledReading } from '../services/dialWords';
+import { dialReading, MODE_WORDS } from '../services/dialWords';
 import DialArc from './DialArc';
 import DialReadout from './DialReadout';
 
 export default function Dial() {
   const scale = usePlanStore(selectDialScale);
-  const { amount, value, shift } = usePlanStore(useShallow(selectSettledReading));
+  const { amount, value, shift } = dialReading(scale.mode, useFormat(), useResting());
   const { label, unit } = MODE_WORDS[scale.mode];
 
   return (
@@ -38,7 +37,7 @@ export default function Dial() {
       style={styles.dial}
     >
       <DialArc />
-      <DialReadout unit={unit} />
+      <DialReadout mode={scale.mode} />
     </View>
   );
 }

@@ -1,26 +1,27 @@
 // The dial's value, and the shift of the date that it gives.
+import memoizeOne from 'memoize-one';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveFigure from '../../../shared/components/LiveFigure';
-
 import { useLook } from '../../../shared/hooks/useLook';
-import { usePlanStore } from '../../../store/planStore';
+import LiveFigure from '../../../shared/live/LiveFigure';
+import { useFormat } from '../../../store/selectors';
 import { ARC } from '../services/arc';
-import { selectLiveReading } from '../services/dialWords';
+import { dialReading, MODE_WORDS } from '../services/dialWords';
 
 // The room inside the arc for the value, and for the shift at its foot. Larger text goes below it.
 const INSIDE = { value: 128, shift: 168, mostScale: 1.15 };
 
-function DialReadout({ unit }) {
+function DialReadout({ mode }) {
+  const format = useFormat();
   const { textScale, lineOf } = useLook();
   const isInside = textScale <= INSIDE.mostScale;
+  const readingOf = memoizeOne((preview) => dialReading(mode, format, preview));
   const live = (name) => ({
-    store: usePlanStore,
-    text: (state) => selectLiveReading(state)[name],
+    text: (preview) => readingOf(preview)[name],
     width: isInside ? INSIDE[name] : ARC.width,
-    center: true,
+    align: 'center',
   });
 
   return (
@@ -28,12 +29,12 @@ function DialReadout({ unit }) {
       <FixedBlock height={lineOf('display') + lineOf('caption') + lineOf('heading')}>
         <LiveFigure testID="dial-value" variant="display" {...live('value')} />
         <Figure variant="caption" tone="muted" center>
-          {unit}
+          {MODE_WORDS[mode].unit}
         </Figure>
         <LiveFigure
           testID="dial-delta"
           variant="heading"
-          tone={(state) => selectLiveReading(state).tone}
+          tone={(preview) => readingOf(preview).tone}
           style={{ height: lineOf('heading') }}
           {...live('shift')}
         />

@@ -2,23 +2,22 @@
 import { StyleSheet, View } from 'react-native';
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveFigure from '../../../shared/components/LiveFigure';
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveFigure from '../../../shared/live/LiveFigure';
+import { useResting } from '../../../shared/live/useLive';
 import { spoken } from '../../../shared/utils/timeFormat';
-import { usePlanStore } from '../../../store/planStore';
-import { settledFor } from '../../../store/selectors';
-import { outlookWords } from '../services/outlookWords';
+import { useOutlookWords } from '../services/outlookWords';
 
-export default function Headline({ select, isDateInHeader }) {
+export default function Headline({ isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
-  const { title, age, countdown } = usePlanStore((state) =>
-    outlookWords(state, settledFor(select)),
-  );
-  const live = (name, share) => ({
-    store: usePlanStore,
-    text: (state) => outlookWords(state, select)[name],
+  const wordsOf = useOutlookWords();
+  const { title, age, countdown } = wordsOf(useResting());
+  // In a row, the age and the countdown each grow away from the dot between them.
+  const live = (name, share, align) => ({
+    text: (preview) => wordsOf(preview)[name],
     width: pageWidth * (isCramped ? 1 : share),
+    align: isCramped ? 'center' : align,
   });
 
   return (
@@ -31,21 +30,20 @@ export default function Headline({ select, isDateInHeader }) {
       <LiveFigure
         testID={isDateInHeader ? undefined : 'fi-date'}
         variant="hero"
-        center
-        {...live('title', 1)}
+        {...live('title', 1, 'center')}
       />
       <View style={[styles.below, !isCramped && styles.row]}>
         <LiveFigure
           testID={isDateInHeader ? undefined : 'fi-age'}
           tone="accent"
-          {...live('age', 0.42)}
+          {...live('age', 0.42, 'right')}
         />
         {!isCramped && (
           <Figure variant="body" tone="muted">
             ·
           </Figure>
         )}
-        <LiveFigure testID="countdown" variant="body" tone="muted" {...live('countdown', 0.58)} />
+        <LiveFigure testID="countdown" variant="body" tone="muted" {...live('countdown', 0.58, 'left')} />
       </View>
     </FixedBlock>
   );

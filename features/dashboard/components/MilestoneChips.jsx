@@ -4,18 +4,19 @@ import { MILESTONE_KINDS } from '../../../engine/milestones';
 import Card from '../../../shared/components/Card';
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveFigure from '../../../shared/components/LiveFigure';
 import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { MILESTONE_NAMES } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveFigure from '../../../shared/live/LiveFigure';
 import { usePlanStore } from '../../../store/planStore';
 import { selectRecords } from '../../../store/selectors';
-import { outlookWords } from '../services/outlookWords';
+import { useOutlookWords } from '../services/outlookWords';
 
 const GAP = SPACE.sm;
 const CHIP_PADDING = 12;
 
-export default function MilestoneChips({ select }) {
+export default function MilestoneChips() {
+  const wordsOf = useOutlookWords();
   const { pageWidth, lineOf } = useLook();
   const width = (pageWidth - 2 * GAP) / 3 - SPACE.sm;
   const lines = usePlanStore((state) =>
@@ -33,12 +34,11 @@ export default function MilestoneChips({ select }) {
             {MILESTONE_NAMES[kind]}
           </Figure>
           <LiveFigure
-            store={usePlanStore}
-            text={(state) => outlookWords(state, select)[kind].text}
-            tone={(state) => outlookWords(state, select)[kind].tone}
+            text={(preview) => wordsOf(preview)[kind].text}
+            tone={(preview) => wordsOf(preview)[kind].tone}
             variant="caption"
             width={width}
-            center
+align="center"
           />
         </Card>
       ))}

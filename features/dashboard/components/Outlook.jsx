@@ -12,27 +12,27 @@ import ProgressMeter from './ProgressMeter';
 import TargetCard from './TargetCard';
 
 // Apart from the headline, which re-renders when a scroll hands its date to the header.
-const Figures = memo(function Figures({ select }) {
+const Figures = memo(function Figures() {
   return (
     <>
       <Card style={styles.card}>
-        <ProgressMeter select={select} />
-        <PlanChart select={select} />
+        <ProgressMeter />
+        <PlanChart />
       </Card>
-      <MilestoneChips select={select} />
+      <MilestoneChips />
     </>
   );
 });
 
-/** `select` picks the projection: the saved one, or the one that follows the dial. */
-function Outlook({ select, isDateInHeader }) {
+/** It shows the preview of the `LiveScope` around it. */
+function Outlook({ isDateInHeader }) {
   const hasSavings = usePlanStore(selectHasSavings);
   if (!hasSavings) return <TargetCard />;
 
   return (
     <View style={styles.stack}>
-      <Headline select={select} isDateInHeader={isDateInHeader} />
-      <Figures select={select} />
+      <Headline isDateInHeader={isDateInHeader} />
+      <Figures />
     </View>
   );
 }

@@ -6,10 +6,10 @@ import { balanceAt, horizonOf } from '../../../engine/projection';
 
 import { SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import { useResting } from '../../../shared/live/useLive';
 import { emsOf } from '../../../shared/utils/textWidth';
 import { capitalised, dayPhrase, longMonth, resultPhrase } from '../../../shared/utils/timeFormat';
-import { usePlanStore } from '../../../store/planStore';
-import { selectSaved, settledFor, useFormat, useToday } from '../../../store/selectors';
+import { useFormat, useSavedProjection, useToday } from '../../../store/selectors';
 import { AXIS_FONT_SIZE, fitAxes, placeAxes } from '../services/chartFrame';
 import ChartProbe from './ChartProbe';
 import LiveLine from './LiveLine';
@@ -26,15 +26,14 @@ function summaryOf(projection, today, format) {
   return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
-/** `select` picks the projection to draw: the saved one, or the one that follows the dial. */
-export default function PlanChart({ select }) {
+export default function PlanChart() {
   const { cardWidth } = useLook();
   const format = useFormat();
   const today = useToday();
-  const saved = usePlanStore(selectSaved);
-  const settled = usePlanStore(settledFor(select));
+  const saved = useSavedProjection();
+  const resting = useResting().projection;
 
-  const { lastMonth, top } = fitAxes([saved, settled]);
+  const { lastMonth, top } = fitAxes([saved, resting]);
   const frame = useMemo(() => {
     const width = cardWidth + 2 * BLEED;
     const labelWidth = Math.ceil(emsOf(format.shortMoney(500000)) * AXIS_FONT_SIZE);
@@ -49,13 +48,13 @@ export default function PlanChart({ select }) {
       testID="chart"
       accessible
       role="img"
-      aria-label={summaryOf(settled, today, format)}
+      aria-label={summaryOf(resting, today, format)}
       style={styles.chart}
     >
       <View aria-hidden>
         <SavedPlanChart frame={frame} projection={saved} />
-        <LiveLine frame={frame} saved={saved} settled={settled} select={select} />
-        <ChartProbe frame={frame} select={select} />
+        <LiveLine frame={frame} saved={saved} />
+        <ChartProbe frame={frame} />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { settle, touchDown, user } from '../../../testing/phoneUser';
+import { outlineOf, settle, touchDown, user } from '../../../testing/phoneUser';
 import { makeSaved } from '../../../testing/plans';
 
 const drawn = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
@@ -13,8 +13,8 @@ const savedLine = () =>
       .find(({ props }) => props.strokeWidth === 1.5).props.d,
   );
 const markers = () =>
-  ['crossing', 'edge'].filter((name) => drawn(`live-${name}`).props.d !== 'M0,0');
-const liveLine = () => numbersIn(drawn('live-line').props.d);
+  ['crossing', 'edge'].filter((name) => outlineOf(`live-${name}`) !== 'M0,0');
+const liveLine = () => numbersIn(outlineOf('live-line'));
 
 test.each([
   ['rising', {}, 'within', /from \$100,000 today .* Independent in March 2048/],
@@ -60,7 +60,7 @@ test('the crossing is marked in the month of the headline', async () => {
   await user.launch(makeSaved());
   const line = liveLine();
   const yearWidth = (line.at(-2) - line[0]) / (line.length / 2 - 1);
-  const [x] = numbersIn(drawn('live-crossing').props.d);
+  const [x] = numbersIn(outlineOf('live-crossing'));
   expect(((x - line[0]) / yearWidth) * 12).toBeCloseTo(254, 0);
 });
 

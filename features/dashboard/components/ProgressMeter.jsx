@@ -8,19 +8,19 @@ import { shownProgress } from '../../../engine/projection';
 
 import Figure from '../../../shared/components/Figure';
 import FixedBlock from '../../../shared/components/FixedBlock';
-import LiveFigure from '../../../shared/components/LiveFigure';
 import { RADIUS, SPACE, FIRM_SPRING, TYPE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveFigure from '../../../shared/live/LiveFigure';
+import { useResting } from '../../../shared/live/useLive';
 import { emsOf } from '../../../shared/utils/textWidth';
-import { usePlanStore } from '../../../store/planStore';
-import { settledFor, useFormat, useSavedProjection } from '../../../store/selectors';
+import { useFormat, useSavedProjection } from '../../../store/selectors';
 
 const BAR_HEIGHT = 8;
 const BAR_GAP = 6;
 
 // It springs to a preview on release: animating through a drag would cost the drag its frames.
-function Bar({ select }) {
-  const percent = usePlanStore((state) => shownProgress(select(state)));
+function Bar() {
+  const percent = shownProgress(useResting().projection);
   const { colors } = useLook();
   const filled = useSharedValue(percent);
   useEffect(() => {
@@ -35,7 +35,7 @@ function Bar({ select }) {
   );
 }
 
-export default function ProgressMeter({ select }) {
+export default function ProgressMeter() {
   const format = useFormat();
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = useSavedProjection();
@@ -56,8 +56,7 @@ export default function ProgressMeter({ select }) {
         testID="target"
         variant="label"
         width={width}
-        store={usePlanStore}
-        text={(state) => format.neededMoney(select(state).fiNumber)}
+pushes text={({ projection }) => format.neededMoney(projection.fiNumber)}
       />
       <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
         target
@@ -76,13 +75,12 @@ export default function ProgressMeter({ select }) {
           testID="progress"
           variant="label"
           tone="good"
-          store={usePlanStore}
-          text={(state) => `${shownProgress(select(state))}%`}
+align="right" text={({ projection }) => `${shownProgress(projection)}%`}
           style={styles.percent}
         />
       </View>
       {isStacked && target}
-      <Bar select={settledFor(select)} />
+      <Bar />
     </FixedBlock>
   );
 }

@@ -1,5 +1,5 @@
-// The axes, and the saved plan and its target as faint lines. It is too slow to redraw on each dial
-// step, so `LiveLine` is drawn over it.
+// The axes, and the saved plan as a faint line. It is too slow to redraw on each dial step, so
+// `LiveLine` is drawn over it.
 import { memo } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { yearOf } from '../../../engine/calendar';
@@ -8,14 +8,13 @@ import { FONTS } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
 import { fontStack } from '../../../shared/services/typography';
 import { useFormat } from '../../../store/selectors';
-import { AXIS_FONT_SIZE, labelEvery, pointsWithin } from '../services/chartFrame';
-
-export const TARGET_DASHES = [5, 4];
+import { AXIS_FONT_SIZE, balancePoints, labelEvery } from '../services/chartFrame';
 
 function SavedPlanChart({ frame, projection }) {
   const { colors } = useLook();
   const format = useFormat();
-  const points = pointsWithin(frame, projection);
+  const points = balancePoints(frame, projection).map(({ month, amount, isAbove }) => ({
+ month, balance: isAbove ? null : amount }));
   // Empty points carry the year axis on past the end of the line.
   const rest = yearlyMonths(frame.lastMonth).filter((month) => month > points.at(-1).month);
   const labelMonths = 12 * labelEvery(frame);
@@ -28,14 +27,6 @@ function SavedPlanChart({ frame, projection }) {
       data={[...points, ...rest.map((month) => ({ month, balance: null }))]}
       xKey="month"
       series={[{ yKey: 'balance', color: colors.faint, strokeWidth: 1.5 }]}
-      referenceLines={[
-        {
-          y: projection.fiNumber,
-          color: colors.faint,
-          strokeWidth: 1,
-          strokeDasharray: TARGET_DASHES,
-        },
-      ]}
       yDomain={[0, frame.top]}
       yAxisLabelWidth={frame.labelWidth}
       formatYLabel={(amount) => (amount === 0 ? '0' : format.shortMoney(amount))}

@@ -4,21 +4,24 @@ import AppText from '../../../shared/components/AppText';
 import { SPACE } from '../../../shared/constants/theme';
 import { APP_NAME, SHORT_DISCLAIMER } from '../../../shared/constants/wording';
 import { useLook } from '../../../shared/hooks/useLook';
+import LiveScope from '../../../shared/live/LiveScope';
 import { longDay } from '../../../shared/utils/timeFormat';
-import { selectSaved, usePlan, useToday } from '../../../store/selectors';
+import { usePlanStore } from '../../../store/planStore';
+import { selectSavedPreview, useToday } from '../../../store/selectors';
 import Outlook from './Outlook';
 
 export default function SnapshotCard() {
   const { pageWidth } = useLook();
+  const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
-  const balanceDay = usePlan().today;
+  const balanceDay = saved.plan.today;
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
       <AppText variant="tag" tone="muted" center>
         {`${APP_NAME} · ${longDay(today)}`}
         {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
       </AppText>
-      <Outlook select={selectSaved} />
+      <LiveScope resting={saved}><Outlook /></LiveScope>
       <AppText variant="caption" tone="muted" center>
         {SHORT_DISCLAIMER}
       </AppText>

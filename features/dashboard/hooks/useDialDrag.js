@@ -3,12 +3,13 @@ import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { positionOf, valueAtStop } from '../../../engine/dial';
+import { positionOf } from '../../../engine/dial';
 import { FIRM_SPRING } from '../../../shared/constants/theme';
-import { setDragging, usePlanStore } from '../../../store/planStore';
+import { useDrag } from '../../../shared/live/useLive';
+import { usePlanStore } from '../../../store/planStore';
 import { selectDialScale, selectDialValue } from '../../../store/selectors';
 import { ARC, fractionAt, isOnArc, pointAt, turnTo, withinArc } from '../services/arc';
-import { moveDial } from '../services/dialMoves';
+import { arcMoves } from '../services/dialMoves';
 
 function selectRestingFraction(state) {
   const scale = selectDialScale(state);
@@ -16,7 +17,9 @@ function selectRestingFraction(state) {
   return withinArc(positionOf(scale, selectDialValue(state)) / scale.lastStop);
 }
 
-const moveToStop = (stop) => moveDial(valueAtStop(selectDialScale(usePlanStore.getState()), stop));
+function springToRest(fraction) {
+  fraction.set(withSpring(selectRestingFraction(usePlanStore.getState()), FIRM_SPRING));
+}
 
 export function useDialDrag() {
   const lastStop = usePlanStore((state) => selectDialScale(state).lastStop);
@@ -24,19 +27,27 @@ export function useDialDrag() {
   /** `{ turn, offset, stop }` while a finger holds the arc. */
   const hold = useSharedValue(null);
 
-  const resting = usePlanStore((state) => (state.isDragging ? null : selectRestingFraction(state)));
-  useEffect(() => {
-    if (resting !== null) fraction.set(withSpring(resting, FIRM_SPRING));
-  }, [fraction, resting]);
+  const drag = useDrag();
+  const moves = useMemo(() => arcMoves(drag), [drag]);
+  useEffect(() => moves.watchStore(), [moves]);
+
+  const resting = usePlanStore(selectRestingFraction);
+  useEffect(() => springToRest(fraction), [fraction, resting]);
 
   const gesture = useMemo(() => {
+    const { grab, moveTo } = moves;
+    function release() {
+      moves.release();
+      springToRest(fraction);
+    }
+
     function follow({ turn, offset, stop }) {
       'worklet';
       const next = withinArc(turn + offset);
       const nextStop = Math.round(next * lastStop);
       fraction.set(next);
       hold.set({ turn, offset, stop: nextStop });
-      if (nextStop !== stop) scheduleOnRN(moveToStop, nextStop);
+      if (nextStop !== stop) scheduleOnRN(moveTo, nextStop);
     }
 
     return (
@@ -51,7 +62,7 @@ export function useDialDrag() {
         })
         .onBegin(({ x, y }) => {
           if (!isOnArc(x, y)) return;
-          scheduleOnRN(setDragging, true);
+          scheduleOnRN(grab);
           const turn = fractionAt(x, y);
           const thumb = pointAt(fraction.get(), ARC.radius);
           // A thumb that is picked up off centre does not jump. Elsewhere, it comes to the finger.
@@ -69,10 +80,10 @@ export function useDialDrag() {
         .onFinalize(() => {
           if (!hold.get()) return;
           hold.set(null);
-          scheduleOnRN(setDragging, false);
+          scheduleOnRN(release);
         })
     );
-  }, [fraction, hold, lastStop]);
+  }, [fraction, hold, lastStop, moves]);
 
   return { gesture, fraction };
 }

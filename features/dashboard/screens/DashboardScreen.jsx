@@ -7,9 +7,10 @@ import Page from '../../../shared/components/Page';
 import Prompt from '../../../shared/components/Prompt';
 import { SPACE } from '../../../shared/constants/theme';
 import { useScrollProps } from '../../../shared/hooks/useScrollProps';
+import LiveScope from '../../../shared/live/LiveScope';
 import { shieldTaps } from '../../../shared/services/tapShield';
 import { preview, usePlanStore } from '../../../store/planStore';
-import { selectHasSavings, selectLive } from '../../../store/selectors';
+import { selectDialPreview, selectHasSavings } from '../../../store/selectors';
 import BalancesNotice from '../components/BalancesNotice';
 import DashboardHeader from '../components/DashboardHeader';
 import DialCard from '../components/DialCard';
@@ -18,6 +19,11 @@ import Outlook from '../components/Outlook';
 import { useDialReveal } from '../hooks/useDialReveal';
 
 const HEADLINE_HIDDEN_AT = 16;
+
+// Apart from the screen, so that a new preview renders only what reads it.
+function DialScope({ children }) {
+  return <LiveScope resting={usePlanStore(selectDialPreview)}>{children}</LiveScope>;
+}
 
 export default function DashboardScreen({ navigation, route }) {
   const hasSavings = usePlanStore(selectHasSavings);
@@ -35,7 +41,7 @@ export default function DashboardScreen({ navigation, route }) {
   );
 
   return (
-    <Page>
+    <Page><DialScope>
       <DashboardHeader showsDate={hasSavings && isScrolled} />
       <ScrollView
         testID="dashboard"
@@ -48,7 +54,7 @@ export default function DashboardScreen({ navigation, route }) {
       >
         <View onLayout={onTopLayout} style={styles.top}>
           <BalancesNotice />
-          <Outlook select={selectLive} isDateInHeader={isScrolled} />
+          <Outlook isDateInHeader={isScrolled} />
           {hasSavings && <DialCard />}
         </View>
         {hasSavings ? (
@@ -67,7 +73,7 @@ export default function DashboardScreen({ navigation, route }) {
           </Prompt>
         )}
       </ScrollView>
-    </Page>
+    </DialScope></Page>
   );
 }
 

@@ -1,5 +1,5 @@
 // The chart's axes, and where a projection falls on them.
-import { balanceAfter } from '../../../engine/model';
+import { clampTo } from '../../../engine/limits';
 import { balanceAt, horizonOf, yearlyMonths } from '../../../engine/projection';
 
 export const AXIS_FONT_SIZE = 11;
@@ -20,16 +20,33 @@ function withFewGridLines(top) {
   return range ? range[1] * power : top;
 }
 
+/** A projection's `{ month, amount }` for each year, as far as `lastMonth` or its own end. */
+const balancesTo = (lastMonth, projection) =>
+  yearlyMonths(Math.min(lastMonth, projection.lastMonthIndex)).map((month) => ({
+    month,
+    amount: balanceAt(projection, month),
+  }));
+
+/** The same for its target, which holds its last value out to `lastMonth`. */
+const targetsTo = (lastMonth, { series }) =>
+  yearlyMonths(lastMonth).map((month) => ({
+    month,
+    amount: series[Math.min(Math.floor(month / 12), series.length - 1)].target,
+  }));
+
+const highest = (points) => Math.max(...points.map(({ amount }) => amount));
+
 /** Room for the saved plan and a preview, each to a few years past its crossing. */
 export function fitAxes(projections) {
   const lastMonth = Math.max(12, ...projections.map(horizonOf));
   const peakOf = (projection) => {
-    const { total, fiNumber, lastMonthIndex } = projection;
-    const atEdge = balanceAt(projection, Math.min(lastMonth, lastMonthIndex));
-    const needed = Math.max(total, fiNumber * 1.25, balanceAt(projection, horizonOf(projection)));
-    return Math.max(needed, Math.min(atEdge, fiNumber * 1.6));
+    const horizon = horizonOf(projection);
+    const target = highest(targetsTo(horizon, projection));
+    const needed = Math.max(target * 1.25, highest(balancesTo(horizon, projection)));
+    return Math.max(needed, Math.min(highest(balancesTo(lastMonth, projection)), target * 1.6));
   };
-  return { lastMonth, top: withFewGridLines(Math.max(...projections.map(peakOf))) };
+  // A plan whose income covers its spending can have no target and no balance.
+  return { lastMonth, top: withFewGridLines(Math.max(...projections.map(peakOf)) || 1) };
 }
 
 export function placeAxes(axes, { width, height, labelWidth }) {
@@ -50,24 +67,37 @@ export function placeAxes(axes, { width, height, labelWidth }) {
   };
 }
 
-/** Yearly points as far as the axes go. A line that leaves through the top ends there. */
-export function pointsWithin({ lastMonth, top }, { total, growth, monthlySaving, lastMonthIndex }) {
-  const points = [];
-  for (const month of yearlyMonths(Math.min(lastMonth, lastMonthIndex))) {
-    const last = points.at(-1);
-    const balance = last
-      ? balanceAfter(month - last.month, last.balance, growth, monthlySaving)
-      : Math.min(total, top);
-    if (balance > top) {
-      const share = (top - last.balance) / (balance - last.balance);
-      if (share > 0)
-        points.push({ month: last.month + (month - last.month) * share, balance: top });
-      break;
+/**
+ * Holds points between 0 and the top, with a new one wherever the line passes either. Those that
+ * lay over the top are marked `isAbove`: a line is not drawn there.
+ */
+function within(top, points) {
+  const held = [];
+  let last = points[0];
+  for (const point of points) {
+    const { month, amount } = point;
+    for (const edge of amount > last.amount ? [0, top] : [top, 0]) {
+      const share = (edge - last.amount) / (amount - last.amount);
+      if (share > 0 && share < 1)
+        held.push({ month: last.month + (month - last.month) * share, amount: edge });
     }
-    points.push({ month, balance });
+    held.push({ month, amount: clampTo(amount, { min: 0, max: top }), isAbove: amount > top });
+    last = point;
   }
-  return points;
+  return held;
 }
+
+export const balancePoints = ({ lastMonth, top }, projection) =>
+  within(top, balancesTo(lastMonth, projection));
+
+/** A level stretch needs only its two ends. */
+export const targetPoints = ({ lastMonth, top }, projection) =>
+  within(
+    top,
+    targetsTo(lastMonth, projection).filter(
+      ({ amount }, at, all) => amount !== all[at - 1]?.amount || amount !== all[at + 1]?.amount,
+    ),
+  );
 
 /** Years between labels, so that they never touch. */
 export function labelEvery({ lastMonth, left, right }) {

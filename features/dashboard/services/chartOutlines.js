@@ -1,5 +1,6 @@
 // SVG outlines of a projection on the chart's frame.
-import { pointsWithin } from './chartFrame';
+import { balanceAt } from '../../../engine/projection';
+import { balancePoints, targetPoints } from './chartFrame';
 
 const NOTHING = 'M0,0';
 
@@ -11,9 +12,10 @@ const pointOn = (frame, month, amount) =>
   `${tenths(frame.xOf(month))},${tenths(frame.yOf(amount))}`;
 
 /** A `crossing` within the axes is a circle. One beyond them is an arrow at that `edge`. */
-export function markerOutline(frame, { fiMonthIndex, fiNumber, total }, radius) {
+export function markerOutline(frame, projection, radius) {
+  const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return { crossing: NOTHING, edge: NOTHING };
-  const amount = Math.max(fiNumber, total);
+  const amount = Math.max(0, balanceAt(projection, fiMonthIndex));
   const start = `M${pointOn(frame, Math.min(fiMonthIndex, frame.lastMonth), Math.min(amount, frame.top))}`;
   const arrow =
     (fiMonthIndex > frame.lastMonth && ARROWS.right) || (amount > frame.top && ARROWS.top);
@@ -22,17 +24,29 @@ export function markerOutline(frame, { fiMonthIndex, fiNumber, total }, radius) 
     : { crossing: start + circle(radius), edge: NOTHING };
 }
 
+/** A line through points, with a gap wherever they are above the axes. */
+function lineThrough(frame, points) {
+  const pieces = points.map(({ month, amount, isAbove }, at) => {
+    if (isAbove) return '';
+    return `${at === 0 || points[at - 1].isAbove ? 'M' : 'L'}${pointOn(frame, month, amount)}`;
+  });
+  return pieces.join('') || NOTHING;
+}
+
+export const targetOutline = (frame, projection) =>
+  lineThrough(frame, targetPoints(frame, projection));
+
 export function liveOutlines(frame, projection) {
-  const { fiNumber, lastMonthIndex } = projection;
-  const points = pointsWithin(frame, projection).map(({ month, balance }) =>
-    pointOn(frame, month, balance),
-  );
-  const line = `M${points.join('L')}`;
-  const end = frame.xOf(Math.min(frame.lastMonth, lastMonthIndex));
+  const points = balancePoints(frame, projection);
+  const line = lineThrough(frame, points);
+  // The area runs along the top where the line has left it.
+  const rim = points.some(({ isAbove }) => isAbove)
+    ? `M${points.map(({ month, amount }) => pointOn(frame, month, amount)).join('L')}`
+    : line;
   return {
     line,
-    area: `${line}H${end}V${frame.floor}H${frame.left}z`,
-    target: fiNumber > frame.top ? NOTHING : `M${pointOn(frame, 0, fiNumber)}H${frame.right}`,
+    area: `${rim}V${frame.floor}H${frame.left}z`,
+    target: targetOutline(frame, projection),
     ...markerOutline(frame, projection, 6),
   };
 }

@@ -1,23 +1,63 @@
 // What the dial's arc, buttons and keys do.
-import { nextStopValue } from '../../../engine/dial';
+import { nextStopValue, valueAtStop } from '../../../engine/dial';
 import { tick } from '../../../shared/services/haptics';
 import { tellSuccess } from '../../../shared/services/messages';
 import { setLever } from '../../../store/edits';
 import { preview, save, usePlanStore } from '../../../store/planStore';
-import { selectDialScale, selectDialValue } from '../../../store/selectors';
+import { dialPreview } from '../../../store/preview';
+import { selectDialPreview, selectDialScale, selectDialValue } from '../../../store/selectors';
 
 /** The value that lies `steps` stops away, or null at the end of the dial. */
 export const valueAfter = (state, steps) =>
   nextStopValue(selectDialScale(state), selectDialValue(state), steps);
 
-export function moveDial(value) {
+export function stepDial(steps) {
   const state = usePlanStore.getState();
-  if (value === null || value === selectDialValue(state)) return;
+  const value = valueAfter(state, steps);
+  if (value === null) return;
   preview({ mode: state.dialMode, value });
   tick();
 }
 
-export const stepDial = (steps) => moveDial(valueAfter(usePlanStore.getState(), steps));
+/** The arc's moves. Each stop goes to the `drag`'s readout, and only the release to the store. */
+export function arcMoves(drag) {
+  /** `{ mode, value }`, once the finger has moved the dial. */
+  let held = null;
+
+  function drop() {
+    held = null;
+    drag.release();
+  }
+
+  return {
+    grab: () => drag.show(() => selectDialPreview(usePlanStore.getState())),
+
+    moveTo(stop) {
+      const state = usePlanStore.getState();
+      const value = valueAtStop(selectDialScale(state), stop);
+      if (value === (held?.value ?? selectDialValue(state))) return;
+      held = { mode: state.dialMode, value };
+      drag.show(() => dialPreview(state, held));
+      tick();
+    },
+
+    release() {
+      if (held) preview(held);
+      drop();
+    },
+
+    /** A save, a new mode or a button drops what the finger holds. Returns a function that stops. */
+    watchStore() {
+      const stop = usePlanStore.subscribe((state, last) => {
+        if (['plan', 'dialMode', 'dial'].some((key) => state[key] !== last[key])) drop();
+      });
+      return () => {
+        stop();
+        drop();
+      };
+    },
+  };
+}
 
 export async function applyPreview() {
   const { dial } = usePlanStore.getState();

@@ -1,15 +1,6 @@
 // How the dial's modes and readings are worded.
-import { shiftBetween } from '../../../engine/dial';
-import memoizeOne from 'memoize-one';
+import { leverOf } from '../../../engine/levers';
 import { describeShift } from '../../../shared/utils/timeFormat';
-import {
-  selectDialScale,
-  selectFormat,
-  selectLive,
-  selectSaved,
-  selectSettled,
-  selectSettledDial,
-} from '../../../store/selectors';
 
 export const MODE_WORDS = {
   extraMonthly: {
@@ -32,22 +23,9 @@ export const MODE_WORDS = {
   },
 };
 
-/** The dial's `amount`, and its `value`, `shift` and `tone` as shown. */
-function readingOf(state, dial, projection) {
-  const { mode, baseline } = selectDialScale(state);
-  const amount = dial?.value ?? baseline;
-  const shift = dial && describeShift(shiftBetween(selectSaved(state), projection));
-  return {
-    amount,
-    value: MODE_WORDS[mode].write(selectFormat(state), amount),
-    shift: shift?.text ?? '',
-    tone: shift?.tone,
-  };
+/** The dial's `amount` in a preview, and its `value`, `shift` and `tone` as shown. */
+export function dialReading(mode, format, { plan, shift }) {
+  const amount = leverOf(plan, mode);
+  const { text = '', tone } = shift ? describeShift(shift) : {};
+  return { amount, value: MODE_WORDS[mode].write(format, amount), shift: text, tone };
 }
-
-export const selectLiveReading = memoizeOne((state) =>
-  readingOf(state, state.dial, selectLive(state)),
-);
-
-export const selectSettledReading = (state) =>
-  readingOf(state, selectSettledDial(state), selectSettled(state));

@@ -16,7 +16,8 @@ import {
   shortDay,
   shortMonth,
 } from '../../../shared/utils/timeFormat';
-import { selectRecords } from '../../../store/selectors';
+import { usePlanStore } from '../../../store/planStore';
+import { selectRecords, useToday } from '../../../store/selectors';
 
 // Only a chip with a record has two lines.
 const CHIPS = {
@@ -56,9 +57,15 @@ function wordsFor(projection, records, today) {
 
 const written = new WeakMap();
 
-/** `{ title, age, countdown }`, and a `{ text, tone }` for each kind of milestone. */
-export function outlookWords(state, select) {
-  const projection = select(state);
-  if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
-  return written.get(projection)(projection, selectRecords(state), state.today);
+/**
+ * @returns A function from a preview to `{ title, age, countdown }`, and a `{ text, tone }` for each
+ *   kind of milestone.
+ */
+export function useOutlookWords() {
+  const records = usePlanStore(selectRecords);
+  const today = useToday();
+  return ({ projection }) => {
+    if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
+    return written.get(projection)(projection, records, today);
+  };
 }

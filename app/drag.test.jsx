@@ -1,0 +1,146 @@
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import * as engine from '../engine/projection';
+import { setAssumptions } from '../store/edits';
+import { save, usePlanStore } from '../store/planStore';
+import {
+  fire,
+  onArc,
+  onCommit,
+  opacityOf,
+  outlineOf,
+  settle,
+  slide,
+  touchDial,
+  user,
+} from '../testing/phoneUser';
+import { makeSaved } from '../testing/plans';
+
+const HIDDEN_TOO = { includeHiddenElements: true };
+const coversShown = () =>
+  screen.getAllByTestId('live-cover', HIDDEN_TOO).filter((cover) => opacityOf(cover) === 1);
+
+async function launch() {
+  await user.launch(makeSaved());
+  await settle(1000);
+}
+
+/** Runs steps, and expects that neither React nor the store heard of any. */
+async function expectQuiet(steps) {
+  await settle(1000);
+  const before = usePlanStore.getState();
+  expect(onCommit).toHaveBeenCalled();
+  onCommit.mockClear();
+  await steps();
+  expect(onCommit).toHaveBeenCalledTimes(0);
+  expect(usePlanStore.getState()).toBe(before);
+}
+
+async function sweepDial(fractions) {
+  const finger = await touchDial(onArc(fractions[0]));
+  for (const fraction of fractions) await finger.moveTo(onArc(fraction));
+  return finger;
+}
+const range = (from, to) =>
+  Array.from({ length: Math.abs(to - from) + 1 }, (_, step) => from + step * Math.sign(to - from));
+
+test.each([0, 200])('the dial makes no commit in 190 steps, scrolled by %d', async (y) => {
+  await launch();
+  await fire(screen.getByTestId('dashboard'), 'scroll', { nativeEvent: { contentOffset: { y } } });
+  const line = outlineOf('live-line');
+  let finger;
+  await expectQuiet(async () => {
+    finger = await sweepDial([...range(0, 100), ...range(99, 10)].map((stop) => stop / 100));
+  });
+  user.reads('fi-date', 'June 2045');
+  user.reads('fi-age', 'Age 48 y 5 m');
+  user.reads('dial-value', '+$500');
+  expect(user.has('· preview only')).toBe(y > 0);
+  expect(outlineOf('live-line')).not.toBe(line);
+  expect(screen.getByTestId('fi-date')).toHaveTextContent('March 2048');
+
+  await finger.lift();
+  expect(screen.getByTestId('fi-date')).toHaveTextContent('June 2045');
+  expect(coversShown()).toHaveLength(0);
+});
+
+test('nor does a change of tone, size or target', async () => {
+  await launch();
+  await user.tap('Return');
+  let finger;
+  await expectQuiet(async () => {
+    finger = await sweepDial([...range(28, 48), ...range(47, 0)].map((stop) => stop / 48));
+  });
+  const [delta] = screen.getByTestId('dial-delta').findAll((node) => coversShown().includes(node));
+  user.reads('dial-delta', 'no longer reached by 100');
+  expect(getAnimatedStyle(delta).color).toBe('#B91C1C');
+  expect(getAnimatedStyle(delta).fontSize).toBeLessThan(18);
+  await finger.lift();
+
+  await user.tap('Spending');
+  await expectQuiet(() => sweepDial(range(40, 25).map((stop) => stop / 80)));
+  user.reads('target', '$812,500');
+  expect(opacityOf(screen.getByTestId('target-label', HIDDEN_TOO))).toBe(0);
+});
+
+test.each([
+  ['Annual return', range(0, 56), '9', /October 2044/],
+  ['Withdrawal rate', null, '10', /\$400,000/],
+  ['Retirement spending', range(30, 0), '$10,000', /\$250,000/],
+])('the %s slider makes no commit', async (label, stops, text, result) => {
+  await launch();
+  await user.tap('Assumptions');
+  await expectQuiet(async () => {
+    if (!stops) return user.holdSlider(label, 0, 1);
+    await slide(label, 'SlidingStart', stops[0]);
+    for (const stop of stops) await slide(label, 'ValueChange', stop);
+  });
+  user.holds(label, text);
+  user.reads('pinned-result', result);
+});
+
+test('the old date never shows between the last step and the release', async () => {
+  await launch();
+  const finger = await sweepDial([0, 0.05, 0.1]);
+  onCommit.mockImplementationOnce(() => expect(coversShown()).not.toHaveLength(0)).mockClear();
+  await finger.lift();
+  expect(onCommit).toHaveBeenCalled();
+  user.reads('fi-date', 'June 2045');
+});
+
+test('a cancelled gesture keeps the preview where it was', async () => {
+  await launch();
+  await (await sweepDial([0, 0.05, 0.1])).lift(State.CANCELLED);
+  expect(screen.getByTestId('dial-value')).toHaveTextContent('+$500');
+  expect(user.control('Apply')).toBeEnabled();
+});
+
+test.each([
+  ['a new mode', () => user.tap('Return'), '7%', 'March 2048'],
+  ['a save', () => act(() => save(setAssumptions({ nominalReturnPct: 9 }))), '+$0', 'October 2044'],
+])('%s in mid-drag drops what the finger holds', async (_, interrupt, value, date) => {
+  await launch();
+  const finger = await sweepDial([0, 0.05, 0.1]);
+  await interrupt();
+  await settle();
+  user.reads('fi-date', date);
+  await finger.lift();
+  user.reads('dial-value', value);
+  expect(user.control('Apply')).toBeDisabled();
+});
+
+test('a fault in a step goes to the boundary', async () => {
+  await launch();
+  const finger = await sweepDial([0]);
+  console.error.mockImplementation(() => {});
+  const project = jest.spyOn(engine, 'project').mockImplementation(() => {
+    throw new Error('A fault');
+  });
+  await finger.moveTo(onArc(0.1));
+  project.mockRestore();
+  console.error.mockReset();
+  user.sees('Something went wrong');
+  await user.tap('Try again');
+  user.reads('fi-date', 'March 2048');
+});

@@ -1,0 +1,66 @@
+// Swaps resting text for a leaf's reading while a finger is down. A Text's string is a child, which
+// only React can change. A TextInput's is a prop, which Reanimated can.
+import { StyleSheet, TextInput, View } from 'react-native';
+import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
+
+const AnimatedInput = Animated.createAnimatedComponent(TextInput);
+
+/**
+ * @param props.leaf Reads `{ text, color, fontSize, lines, length }`.
+ * @param props.place Where the cover lies, measured from the resting text.
+ */
+export default function Covered({
+  leaf: { readout, id, resting },
+  lineHeight = 0,
+  place,
+  multiline,
+  coverStyle,
+  children,
+  ...props
+}) {
+  const { color, fontSize, lines, length } = resting;
+
+  // The hidden text takes the reading's room, so that what lies beside and below it makes way.
+  const hiding = useAnimatedStyle(() => {
+    const live = readout.get()[id];
+    return {
+      opacity: live ? 0 : 1,
+      marginRight: live ? live.length - length : 0,
+      marginBottom: live ? (live.lines - lines) * lineHeight : 0,
+    };
+  });
+  const showing = useAnimatedStyle(() => {
+    const live = readout.get()[id];
+    return {
+      opacity: live ? 1 : 0,
+      color: live?.color ?? color,
+      fontSize: live?.fontSize ?? fontSize,
+    };
+  });
+  // Reanimated hands props that have settled back to React, whose TextInput ignores `text`.
+  const words = useAnimatedProps(() => {
+    const text = readout.get()[id]?.text ?? '';
+    return { text, defaultValue: text };
+  });
+
+  return (
+    <View {...props}>
+      <Animated.View testID="live-resting" style={hiding}>
+        {children}
+      </Animated.View>
+      <View aria-hidden style={[styles.place, place]}>
+        <AnimatedInput
+          testID="live-cover"
+          animatedProps={words}
+          editable={false}
+          multiline={multiline}
+          scrollEnabled={false}
+          allowFontScaling={false}
+          style={[coverStyle, showing]}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ place: { position: 'absolute', pointerEvents: 'none' } });

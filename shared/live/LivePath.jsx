@@ -1,0 +1,13 @@
+// An SVG path whose `outline` is a function of the preview, and follows a drag.
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import { Path } from 'react-native-svg';
+import { useLeaf } from './useLive';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+export default function LivePath({ outline, ...props }) {
+  const { readout, id, resting } = useLeaf(outline);
+  // An animated prop wins over React's for good, so the resting outline goes the same way.
+  const animatedProps = useAnimatedProps(() => ({ d: readout.get()[id] ?? resting }));
+  return <AnimatedPath animatedProps={animatedProps} {...props} />;
+}
