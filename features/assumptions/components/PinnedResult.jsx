@@ -28,8 +28,7 @@ export default function PinnedResult() {
   const { cardWidth, isCramped, lineOf } = useLook();
   const today = useToday();
   const hasSavings = usePlanStore(selectHasSavings);
-  const titleOf = ({ projection }) =>
-    hasSavings ? resultTitle(projection, today) : 'No date yet';
+  const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection, today) : 'No date yet');
   const targetOf = ({ projection }) => format.neededMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.

@@ -51,7 +51,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
     <View {...adjustable(`${label} slider`, valueText, adjust)}>
       <View aria-hidden>
         <NativeSlider
- {...WRAPPER_PROPS}
+          {...WRAPPER_PROPS}
           testID="slider"
           value={index}
           minimumValue={0}

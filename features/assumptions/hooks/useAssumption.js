@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useSavedField } from '../../../shared/hooks/useSavedField';
 import { useDrag } from '../../../shared/live/useLive';
 import { finishTyping } from '../../../shared/services/typing';
-import { setLever } from '../../../store/edits';
+import { setAssumptions } from '../../../store/edits';
 import { save, usePlanStore } from '../../../store/planStore';
 import { formPreview } from '../services/formPreview';
 
@@ -14,7 +14,7 @@ export function useAssumption(form, name, { shown, stored }) {
   const { mode } = rules[name];
   const drag = useDrag();
   const { errors } = useFormState({ control: methods.control, name });
-  const field = useSavedField(form, name, (value) => save(setLever({ mode, value })));
+  const field = useSavedField(form, name, (value) => save(setAssumptions({ [name]: value })));
   const { set, revert } = field;
   const typed = read(name, field.text);
   const isInvalid = typed.value === undefined;
@@ -26,10 +26,10 @@ export function useAssumption(form, name, { shown, stored }) {
     (value) => {
       if (isInvalid) revert();
       finishTyping();
-      const dragged = { [name]: asStored(value) };
+      const dragged = { mode, value: asStored(value) };
       drag.show(() => formPreview(usePlanStore.getState(), form, methods.getValues(), dragged));
     },
-    [asStored, drag, form, isInvalid, methods, name, revert],
+    [asStored, drag, form, isInvalid, methods, mode, revert],
   );
 
   const commit = useCallback(
