@@ -5,7 +5,9 @@ import { usePlanStore } from '../store/planStore';
 import { selectDialPreview, selectHasSavings, useToday } from '../store/selectors';
 
 export default function ResultAnnouncer() {
-  const projection = usePlanStore((state) => selectHasSavings(state) && selectDialPreview(state).projection);
+  const projection = usePlanStore(
+    (state) => selectHasSavings(state) && selectDialPreview(state).projection,
+  );
   const today = useToday();
   useAnnouncement(projection && capitalised(resultPhrase(projection, today)));
   return null;

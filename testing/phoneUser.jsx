@@ -1,6 +1,13 @@
 // A user of the whole app on a Jest phone preset. `e2e/browserUser.js` has the same methods.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, getDefaultNormalizer, render, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  getDefaultNormalizer,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Profiler } from 'react';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
@@ -71,7 +78,8 @@ export const touchDial = (point) => touchDown(getByGestureTestId('dial'), point)
 export const opacityOf = (element) => getAnimatedStyle(element).opacity;
 const isHost = (node, testID) => typeof node.type === 'string' && node.props.testID === testID;
 const isCovered = (node) => isHost(node, 'live-resting') && opacityOf(node) === 0;
-const coverText = (cover) => (opacityOf(cover) === 1 ? cover.props.jestAnimatedProps.value.text : '');
+const coverText = (cover) =>
+  opacityOf(cover) === 1 ? cover.props.jestAnimatedProps.value.text : '';
 
 function closest(node, test) {
   return !node || test(node) ? node : closest(node.parent, test);
@@ -101,8 +109,7 @@ const showing = (text) => [
 
 const field = (label) => screen.getByLabelText(label);
 
-const sliderOf = (label) =>
-  within(field(`${label} slider`)).getByTestId('slider', HIDDEN_TOO);
+const sliderOf = (label) => within(field(`${label} slider`)).getByTestId('slider', HIDDEN_TOO);
 
 /** Sends one of the native slider's events: SlidingStart, ValueChange or SlidingComplete. */
 export const slide = (label, event, value) =>
@@ -130,7 +137,11 @@ export const user = {
     if (screen.isDetached === undefined) screen.unmount();
     usePlanStore.setState(usePlanStore.getInitialState(), true);
     useQuestion.setState(null, true);
-    render(<Profiler id="app" onRender={onCommit}><App /></Profiler>);
+    render(
+      <Profiler id="app" onRender={onCommit}>
+        <App />
+      </Profiler>,
+    );
     await settle();
     await settle();
   },

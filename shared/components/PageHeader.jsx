@@ -32,10 +32,22 @@ export default function PageHeader({ title, note, onBack, action }) {
     <View style={styles.header}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
       <View style={styles.middle}>
-        {isValidElement(title) ? title : <Figure {...titleProps} center>{title}</Figure>}
+        {isValidElement(title) ? (
+          title
+        ) : (
+          <Figure {...titleProps} center>
+            {title}
+          </Figure>
+        )}
         {note && (
           <View style={styles.note}>
-            {isValidElement(note) ? note : <AppText variant="tab" tone="accent" center>{note}</AppText>}
+            {isValidElement(note) ? (
+              note
+            ) : (
+              <AppText variant="tab" tone="accent" center>
+                {note}
+              </AppText>
+            )}
           </View>
         )}
       </View>

@@ -16,7 +16,12 @@ export default function LiveInput({ liveText, fontSize, ...props }) {
   }));
 
   return (
-    <Covered leaf={leaf} style={styles.box} place={StyleSheet.absoluteFill} coverStyle={props.style}>
+    <Covered
+      leaf={leaf}
+      style={styles.box}
+      place={StyleSheet.absoluteFill}
+      coverStyle={props.style}
+    >
       <TextInput {...props} style={[props.style, styles.input]} />
     </Covered>
   );

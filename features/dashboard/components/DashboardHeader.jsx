@@ -13,12 +13,22 @@ export default function DashboardHeader({ showsDate }) {
   if (!showsDate) return <PageHeader title="Dashboard" />;
 
   const title = (
-    <LiveFigure testID="fi-date" {...titleProps} align="center" text={(preview) => wordsOf(preview).title} />
+    <LiveFigure
+      testID="fi-date"
+      {...titleProps}
+      align="center"
+      text={(preview) => wordsOf(preview).title}
+    />
   );
   // The cards below it describe the saved plan, so a preview says what it is.
   const note = (
     <View style={styles.note}>
-      <LiveFigure testID="fi-age" {...NOTE} align="right" text={(preview) => wordsOf(preview).age} />
+      <LiveFigure
+        testID="fi-age"
+        {...NOTE}
+        align="right"
+        text={(preview) => wordsOf(preview).age}
+      />
       <LiveFigure {...NOTE} pushes text={({ shift }) => (shift ? ' · preview only' : '')} />
     </View>
   );

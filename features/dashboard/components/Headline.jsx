@@ -43,7 +43,12 @@ export default function Headline({ isDateInHeader }) {
             ·
           </Figure>
         )}
-        <LiveFigure testID="countdown" variant="body" tone="muted" {...live('countdown', 0.58, 'left')} />
+        <LiveFigure
+          testID="countdown"
+          variant="body"
+          tone="muted"
+          {...live('countdown', 0.58, 'left')}
+        />
       </View>
     </FixedBlock>
   );

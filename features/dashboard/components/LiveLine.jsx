@@ -30,7 +30,9 @@ function TargetLabel({ frame }) {
       opacity={(preview) => (firstTarget(preview) === firstTarget(resting) ? 1 : 0)}
       style={[styles.label, { top, left: frame.left + 12 }]}
     >
-      <AppText variant="tab" tone="good">Target</AppText>
+      <AppText variant="tab" tone="good">
+        Target
+      </AppText>
     </LiveFade>
   );
 }
@@ -46,23 +48,30 @@ export default function LiveLine({ frame, saved }) {
     outline: ({ projection }) => outlinesOf(projection)[name],
   });
 
-  return (<>
-    <TargetLabel frame={frame} />
-    <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
-      <Path d={targetOutline(frame, saved)} {...DASHED} stroke={colors.faint} strokeWidth={1} />
-      <LivePath {...part('area')} fill={colors.violet} fillOpacity={0.12} />
-      <LivePath {...part('target')} {...DASHED} stroke={colors.good} strokeWidth={1.5} />
-      <Path d={markerOutline(frame, saved, 3.5).crossing} fill={colors.faint} />
-      <LivePath {...part('line')} {...ROUND} fill="none" stroke={colors.violet} strokeWidth={3} />
-      <LivePath {...part('crossing')} fill={colors.card} stroke={colors.violet} strokeWidth={2.5} />
-      <LivePath
-        {...part('edge')}
-        {...ROUND}
-        fill={colors.violet}
-        stroke={colors.violet}
-        strokeWidth={2}
-      />
-    </Svg></>
+  return (
+    <>
+      <TargetLabel frame={frame} />
+      <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
+        <Path d={targetOutline(frame, saved)} {...DASHED} stroke={colors.faint} strokeWidth={1} />
+        <LivePath {...part('area')} fill={colors.violet} fillOpacity={0.12} />
+        <LivePath {...part('target')} {...DASHED} stroke={colors.good} strokeWidth={1.5} />
+        <Path d={markerOutline(frame, saved, 3.5).crossing} fill={colors.faint} />
+        <LivePath {...part('line')} {...ROUND} fill="none" stroke={colors.violet} strokeWidth={3} />
+        <LivePath
+          {...part('crossing')}
+          fill={colors.card}
+          stroke={colors.violet}
+          strokeWidth={2.5}
+        />
+        <LivePath
+          {...part('edge')}
+          {...ROUND}
+          fill={colors.violet}
+          stroke={colors.violet}
+          strokeWidth={2}
+        />
+      </Svg>
+    </>
   );
 }
 

@@ -38,7 +38,7 @@ export default function MilestoneChips() {
             tone={(preview) => wordsOf(preview)[kind].tone}
             variant="caption"
             width={width}
-align="center"
+            align="center"
           />
         </Card>
       ))}

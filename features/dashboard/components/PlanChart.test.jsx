@@ -12,8 +12,7 @@ const savedLine = () =>
       .UNSAFE_getAllByType(Path)
       .find(({ props }) => props.strokeWidth === 1.5).props.d,
   );
-const markers = () =>
-  ['crossing', 'edge'].filter((name) => outlineOf(`live-${name}`) !== 'M0,0');
+const markers = () => ['crossing', 'edge'].filter((name) => outlineOf(`live-${name}`) !== 'M0,0');
 const liveLine = () => numbersIn(outlineOf('live-line'));
 
 test.each([

@@ -56,7 +56,8 @@ export default function ProgressMeter() {
         testID="target"
         variant="label"
         width={width}
-pushes text={({ projection }) => format.neededMoney(projection.fiNumber)}
+        pushes
+        text={({ projection }) => format.neededMoney(projection.fiNumber)}
       />
       <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
         target
@@ -75,7 +76,8 @@ pushes text={({ projection }) => format.neededMoney(projection.fiNumber)}
           testID="progress"
           variant="label"
           tone="good"
-align="right" text={({ projection }) => `${shownProgress(projection)}%`}
+          align="right"
+          text={({ projection }) => `${shownProgress(projection)}%`}
           style={styles.percent}
         />
       </View>

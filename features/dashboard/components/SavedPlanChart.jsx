@@ -14,7 +14,9 @@ function SavedPlanChart({ frame, projection }) {
   const { colors } = useLook();
   const format = useFormat();
   const points = balancePoints(frame, projection).map(({ month, amount, isAbove }) => ({
- month, balance: isAbove ? null : amount }));
+    month,
+    balance: isAbove ? null : amount,
+  }));
   // Empty points carry the year axis on past the end of the line.
   const rest = yearlyMonths(frame.lastMonth).filter((month) => month > points.at(-1).month);
   const labelMonths = 12 * labelEvery(frame);

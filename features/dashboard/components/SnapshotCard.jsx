@@ -21,7 +21,9 @@ export default function SnapshotCard() {
         {`${APP_NAME} · ${longDay(today)}`}
         {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
       </AppText>
-      <LiveScope resting={saved}><Outlook /></LiveScope>
+      <LiveScope resting={saved}>
+        <Outlook />
+      </LiveScope>
       <AppText variant="caption" tone="muted" center>
         {SHORT_DISCLAIMER}
       </AppText>

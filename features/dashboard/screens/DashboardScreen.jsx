@@ -41,39 +41,41 @@ export default function DashboardScreen({ navigation, route }) {
   );
 
   return (
-    <Page><DialScope>
-      <DashboardHeader showsDate={hasSavings && isScrolled} />
-      <ScrollView
-        testID="dashboard"
-        {...useScrollProps({ hasBar: true })}
-        {...scrollerProps}
-        onScroll={({ nativeEvent }) =>
-          setScrolled(nativeEvent.contentOffset.y > HEADLINE_HIDDEN_AT)
-        }
-        scrollEventThrottle={32}
-      >
-        <View onLayout={onTopLayout} style={styles.top}>
-          <BalancesNotice />
-          <Outlook isDateInHeader={isScrolled} />
-          {hasSavings && <DialCard />}
-        </View>
-        {hasSavings ? (
-          <Insights onTry={tryOnDial} />
-        ) : (
-          <Prompt
-            icon={Wallet}
-            title="Complete Setup to see your date"
-            text="Add an account with what you have saved, and what you put in each month."
-            style={styles.prompt}
-          >
-            <ActionButton
-              label="Add account"
-              onPress={() => navigation.navigate('AccountEdit', { id: null })}
-            />
-          </Prompt>
-        )}
-      </ScrollView>
-    </DialScope></Page>
+    <Page>
+      <DialScope>
+        <DashboardHeader showsDate={hasSavings && isScrolled} />
+        <ScrollView
+          testID="dashboard"
+          {...useScrollProps({ hasBar: true })}
+          {...scrollerProps}
+          onScroll={({ nativeEvent }) =>
+            setScrolled(nativeEvent.contentOffset.y > HEADLINE_HIDDEN_AT)
+          }
+          scrollEventThrottle={32}
+        >
+          <View onLayout={onTopLayout} style={styles.top}>
+            <BalancesNotice />
+            <Outlook isDateInHeader={isScrolled} />
+            {hasSavings && <DialCard />}
+          </View>
+          {hasSavings ? (
+            <Insights onTry={tryOnDial} />
+          ) : (
+            <Prompt
+              icon={Wallet}
+              title="Complete Setup to see your date"
+              text="Add an account with what you have saved, and what you put in each month."
+              style={styles.prompt}
+            >
+              <ActionButton
+                label="Add account"
+                onPress={() => navigation.navigate('AccountEdit', { id: null })}
+              />
+            </Prompt>
+          )}
+        </ScrollView>
+      </DialScope>
+    </Page>
   );
 }
 
