@@ -15,12 +15,6 @@ export const yearlyGrowthOf = (returnPct, inflationPct) => (100 + returnPct) / (
 export const monthlyGrowthOf = (returnPct, inflationPct) =>
   yearlyGrowthOf(returnPct, inflationPct) ** (1 / 12);
 
-/** The monthly loop. */
-export function balanceAfter(months, balance, growth, saving) {
-  for (let left = months; left > 0; left--) balance = balance * growth + saving;
-  return balance;
-}
-
 /** Calendar months since the birth month. */
 export const ageInMonths = (birthDate, today) => monthNumberOf(today) - monthNumberOf(birthDate);
 

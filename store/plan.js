@@ -1,16 +1,22 @@
 // The plan as the engine takes it, and what an edit makes of it.
+import memoizeOne from 'memoize-one';
 import { localDayOf } from '../engine/calendar';
 import { defaultAssumptions } from '../engine/limits';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
+
+// Every step of a drag dates a plan with the same accounts.
+const newestDayOf = memoizeOne((accounts) => {
+  const moments = accounts.map(({ updatedAt }) => Date.parse(updatedAt));
+  return accounts.length > 0 ? localDayOf(new Date(Math.max(...moments))) : null;
+});
 
 /**
  * Gives a plan the day that it is projected from: that of its newest balance, and never later than
  * the real today. So the date holds still between updates, and the total is the sum that was entered.
  */
 export function datedPlan(parts, today) {
-  const newest = Math.max(...parts.accounts.map(({ updatedAt }) => Date.parse(updatedAt)));
-  const day = parts.accounts.length > 0 ? localDayOf(new Date(newest)) : today;
+  const day = newestDayOf(parts.accounts) ?? today;
   return { ...parts, today: day < today ? day : today };
 }
 
