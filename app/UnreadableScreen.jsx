@@ -2,9 +2,8 @@
 
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import ButtonPair from '../shared/components/ButtonPair';
-import ConfirmSheet from '../shared/components/ConfirmSheet';
+import { ask } from '../shared/services/questions';
 import { tellProblem } from '../shared/services/messages';
 import { erase, load, usePlanStore } from '../store/planStore';
 import ProblemPage from './ProblemPage';
@@ -13,8 +12,17 @@ async function tryAgain() {
   if (!(await load())) tellProblem('That did not work either');
 }
 
+async function askToReset() {
+  const isConfirmed = await ask({
+    icon: Trash,
+    title: 'Reset the app?',
+    text: 'Everything saved on this device is erased. This cannot be undone.',
+    confirmLabel: 'Reset',
+  });
+  if (isConfirmed) erase();
+}
+
 export default function UnreadableScreen() {
-  const [isAsking, setAsking] = useState(false);
   const isPartlyErased = usePlanStore((state) => state.isPartlyErased);
 
   return (
@@ -29,21 +37,10 @@ export default function UnreadableScreen() {
       }
       footer={
         <ButtonPair
-          first={{ label: 'Reset', onPress: () => setAsking(true) }}
+          first={{ label: 'Reset', onPress: askToReset }}
           second={{ label: 'Try again', onPress: tryAgain }}
         />
       }
-    >
-      {isAsking && (
-        <ConfirmSheet
-          icon={Trash}
-          title="Reset the app?"
-          text="Everything saved on this device is erased. This cannot be undone."
-          confirmLabel="Reset"
-          onConfirm={erase}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </ProblemPage>
+    />
   );
 }

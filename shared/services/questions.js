@@ -12,7 +12,7 @@ export function ask(question) {
   useQuestion.getState()?.answer(false);
   return new Promise((resolve) => {
     function answer(isConfirmed) {
-      if (useQuestion.getState()?.answer === answer) useQuestion.setState(null, true);
+      useQuestion.setState(null, true);
       resolve(isConfirmed);
     }
     useQuestion.setState({ ...question, answer }, true);

@@ -7,13 +7,14 @@ import AppText from '../../../shared/components/AppText';
 import Touchable from '../../../shared/components/Touchable';
 import { RADIUS, SPACE } from '../../../shared/constants/theme';
 import { useLook } from '../../../shared/hooks/useLook';
+import { deleteAccount } from '../services/deleteAccount';
 import AccountCard from './AccountCard';
 
 const DELETE_ACTION = [{ name: 'delete', label: 'Delete' }];
 const DELETE_WIDTH = 80;
 
 /** `onSwipe` is given the ref of the row's swipeable as it starts to open. */
-function AccountRow({ account, isStale, onOpen, onSwipe, onDelete }) {
+function AccountRow({ account, isStale, onOpen, onSwipe }) {
   const { colors } = useLook();
   const swipeable = useRef(null);
   // Delete exists only while uncovered, so that a keyboard or screen reader never lands on it unseen.
@@ -26,7 +27,7 @@ function AccountRow({ account, isStale, onOpen, onSwipe, onDelete }) {
 
   function askToDelete() {
     swipeable.current.close();
-    onDelete(account);
+    deleteAccount(account);
   }
 
   const renderDelete = () => (

@@ -1,8 +1,7 @@
 // The extra saving applied from the dial, which belongs to no account.
 import Gauge from 'lucide-react-native/icons/gauge';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import ConfirmSheet from '../../../shared/components/ConfirmSheet';
+import { ask } from '../../../shared/services/questions';
 import IconButton from '../../../shared/components/IconButton';
 import NoteCard from '../../../shared/components/NoteCard';
 import { setProfile } from '../../../store/edits';
@@ -12,22 +11,21 @@ import { useFormat, usePlan } from '../../../store/selectors';
 export default function ExtraSavingRow() {
   const { extraMonthlySaving } = usePlan().profile;
   const amount = useFormat().money(extraMonthlySaving);
-  const [isAsking, setAsking] = useState(false);
   if (extraMonthlySaving === 0) return null;
+
+  async function askToRemove() {
+    const isConfirmed = await ask({
+      icon: Gauge,
+      title: 'Remove the extra saving?',
+      text: `Your plan stops counting this ${amount} a month. Your accounts stay as they are.`,
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed) save(setProfile({ extraMonthlySaving: 0 }));
+  }
 
   return (
     <NoteCard icon={Gauge} title="Extra saving" text={`+${amount} a month, from the dial`}>
-      <IconButton label="Remove extra saving" icon={X} onPress={() => setAsking(true)} />
-      {isAsking && (
-        <ConfirmSheet
-          icon={Gauge}
-          title="Remove the extra saving?"
-          text={`Your plan stops counting this ${amount} a month. Your accounts stay as they are.`}
-          confirmLabel="Remove"
-          onConfirm={() => save(setProfile({ extraMonthlySaving: 0 }))}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      <IconButton label="Remove extra saving" icon={X} onPress={askToRemove} />
     </NoteCard>
   );
 }

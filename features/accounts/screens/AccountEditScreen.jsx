@@ -15,7 +15,7 @@ import { useLeave } from '../../../shared/hooks/useLeave';
 import { amountRule, nameRule, textRule } from '../../../shared/utils/entryRules';
 import { putAccount } from '../../../store/edits';
 import { useFormat, usePlan } from '../../../store/selectors';
-import DeleteAccountSheet from '../components/DeleteAccountSheet';
+import { deleteAccount } from '../services/deleteAccount';
 import SaveFooter from '../components/SaveFooter';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
@@ -31,7 +31,6 @@ export default function AccountEditScreen({ route }) {
       ? { id: randomUUID(), type: ACCOUNT_TYPES[0] }
       : accounts.find(({ id }) => id === route.params.id),
   );
-  const [isAsking, setAsking] = useState(false);
 
   const rules = useMemo(
     () => ({
@@ -59,7 +58,12 @@ export default function AccountEditScreen({ route }) {
         title={isNew ? 'New account' : 'Edit account'}
         hasEdits={form.hasEdits}
         action={
-          !isNew && { label: 'Delete', icon: Trash, tone: 'bad', onPress: () => setAsking(true) }
+          !isNew && {
+            label: 'Delete',
+            icon: Trash,
+            tone: 'bad',
+            onPress: async () => (await deleteAccount(account)) && leave(),
+          }
         }
       />
       <FormScroll>
@@ -95,9 +99,6 @@ export default function AccountEditScreen({ route }) {
           help="Include any employer match. It is in today's money, so it rises with inflation."
         />
       </FormScroll>
-      {isAsking && (
-        <DeleteAccountSheet account={account} onDeleted={leave} onClose={() => setAsking(false)} />
-      )}
     </Page>
   );
 }

@@ -19,7 +19,6 @@ import { useBalancesNotice, useSavedPlanNote } from '../../../store/notices';
 import { usePlanStore } from '../../../store/planStore';
 import { selectHasSavings, usePlan, useToday } from '../../../store/selectors';
 import AccountRow from '../components/AccountRow';
-import DeleteAccountSheet from '../components/DeleteAccountSheet';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
 import TotalCard from '../components/TotalCard';
@@ -33,7 +32,6 @@ export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
   const hasSavings = usePlanStore(selectHasSavings);
   const notice = useBalancesNotice();
-  const [doomed, setDoomed] = useState(null);
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
 
@@ -104,7 +102,6 @@ export default function AccountsScreen({ navigation }) {
             isStale={isStale(item)}
             onOpen={open}
             onSwipe={closeOtherRow}
-            onDelete={setDoomed}
           />
         )}
         initialNumToRender={7}
@@ -115,7 +112,6 @@ export default function AccountsScreen({ navigation }) {
         ListEmptyComponent={empty}
         ListFooterComponent={hasSavings ? SavingsRateCard : null}
       />
-      {doomed && <DeleteAccountSheet account={doomed} onClose={() => setDoomed(null)} />}
     </Page>
   );
 }

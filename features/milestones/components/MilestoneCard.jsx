@@ -4,14 +4,13 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Flag from 'lucide-react-native/icons/flag';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Sailboat from 'lucide-react-native/icons/sailboat';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { firstReachedOn, milestoneOf, milestoneStatus } from '../../../engine/milestones';
 import { ageInMonths, isPastCoastAge } from '../../../engine/model';
 import { isDue } from '../../../engine/projection';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
-import ConfirmSheet from '../../../shared/components/ConfirmSheet';
+import { ask } from '../../../shared/services/questions';
 import IconDisc from '../../../shared/components/IconDisc';
 import LinkButton from '../../../shared/components/LinkButton';
 import Spread from '../../../shared/components/Spread';
@@ -77,7 +76,6 @@ export default function MilestoneCard({ kind }) {
   const hasSavings = usePlanStore(selectHasSavings);
   const projection = useSavedProjection();
   const records = usePlanStore(selectRecords);
-  const [isAsking, setAsking] = useState(false);
 
   const { monthIndex, date, amount } = milestoneOf(projection, kind);
   const status = milestoneStatus(projection, records, kind);
@@ -87,6 +85,16 @@ export default function MilestoneCard({ kind }) {
   const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
   const reachedAge =
     reachedOn && spanText(Math.max(1, ageInMonths(plan.profile.birthDate, reachedOn)));
+
+  async function askToClear() {
+    const isConfirmed = await ask({
+      icon: Eraser,
+      title: 'Clear this record?',
+      text: `The app forgets that you reached ${MILESTONE_NAMES[kind]} on ${longDay(reachedOn)}. Do this if a typo caused it.`,
+      confirmLabel: 'Clear',
+    });
+    if (isConfirmed) save(clearMilestone(kind));
+  }
 
   return (
     <Card testID={`milestone-${kind}`} style={styles.card}>
@@ -128,19 +136,7 @@ export default function MilestoneCard({ kind }) {
         }
         value={format.neededMoney(amount)}
       />
-      {status === 'previous' && (
-        <LinkButton title="Clear this record" onPress={() => setAsking(true)} />
-      )}
-      {isAsking && (
-        <ConfirmSheet
-          icon={Eraser}
-          title="Clear this record?"
-          text={`The app forgets that you reached ${MILESTONE_NAMES[kind]} on ${longDay(reachedOn)}. Do this if a typo caused it.`}
-          confirmLabel="Clear"
-          onConfirm={() => save(clearMilestone(kind))}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {status === 'previous' && <LinkButton title="Clear this record" onPress={askToClear} />}
     </Card>
   );
 }

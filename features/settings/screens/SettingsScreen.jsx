@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionButton from '../../../shared/components/ActionButton';
 import AppText from '../../../shared/components/AppText';
 import Card from '../../../shared/components/Card';
-import ConfirmSheet from '../../../shared/components/ConfirmSheet';
+import { ask } from '../../../shared/services/questions';
 import FormScroll from '../../../shared/components/FormScroll';
 import NoteCard from '../../../shared/components/NoteCard';
 import Page from '../../../shared/components/Page';
@@ -20,10 +20,19 @@ import CurrencyCard from '../components/CurrencyCard';
 import PrivacySheet from '../components/PrivacySheet';
 import SnapshotStage from '../components/SnapshotStage';
 
+async function askToErase() {
+  const isConfirmed = await ask({
+    icon: Trash,
+    title: 'Erase all data?',
+    text: 'Your profile, accounts, assumptions and milestones leave this device. There is no backup, so this cannot be undone.',
+    confirmLabel: 'Erase',
+  });
+  if (isConfirmed) erase();
+}
+
 export default function SettingsScreen() {
   const [isExporting, setExporting] = useState(false);
   const [isPolicyOpen, setPolicyOpen] = useState(false);
-  const [isAsking, setAsking] = useState(false);
 
   function startExport() {
     // The last try's failure would read as this one's.
@@ -56,21 +65,11 @@ export default function SettingsScreen() {
             label="Erase all data"
             kind="warning"
             disabled={isExporting}
-            onPress={() => setAsking(true)}
+            onPress={askToErase}
           />
         </FormScroll>
       </Page>
       {isPolicyOpen && <PrivacySheet onClose={() => setPolicyOpen(false)} />}
-      {isAsking && (
-        <ConfirmSheet
-          icon={Trash}
-          title="Erase all data?"
-          text="Your profile, accounts, assumptions and milestones leave this device. There is no backup, so this cannot be undone."
-          confirmLabel="Erase"
-          onConfirm={erase}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </View>
   );
 }
