@@ -7,7 +7,7 @@ const globals = require('globals');
 const LAYERS = ['app', 'features', 'store', 'shared', 'engine'];
 const BORROWED = {
   onboarding: ['./profile/components/ProfileForm.jsx'],
-  settings: ['./dashboard/components/SnapshotCard.jsx'],
+  settings: ['./dashboard/outlook/SnapshotCard.jsx'],
 };
 const TESTS = ['**/*.test.{js,jsx}', 'testing/**'];
 
@@ -27,6 +27,7 @@ module.exports = defineConfig([
   { ignores: ['dist', 'build', 'android', 'ios', '.expo', 'test-results'] },
   expo,
   {
+    settings: { 'import/resolver': { typescript: { project: `${__dirname}/jsconfig.json` } } },
     rules: {
       'import/no-restricted-paths': [
         'error',

@@ -1,7 +1,10 @@
 // `.test.js` files hold logic and run once. `.test.jsx` files run on both phone presets.
 const GESTURES = '<rootDir>/node_modules/react-native-gesture-handler/src';
 
+const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+
 const shared = {
+  moduleNameMapper: ALIAS,
   testEnvironment: '<rootDir>/testing/environment.js',
   modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/dist/'],
 };
@@ -15,6 +18,7 @@ const phone = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/testing/phoneSetup.js'],
   moduleNameMapper: {
+    ...ALIAS,
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     // As in Metro, all from source: the compiled Swipeable has no worklets.

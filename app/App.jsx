@@ -2,12 +2,12 @@
 import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import LookProvider from '../shared/components/LookProvider';
-import MessageHost from '../shared/components/MessageHost';
-import TapShield from '../shared/components/TapShield';
+import TapShield from '@/shared/components/layout/TapShield';
 import FaultBoundary from './FaultBoundary';
-import LaunchGate from './LaunchGate';
-import QuestionHost from './QuestionHost';
+import LookProvider from './hosts/LookProvider';
+import MessageHost from './hosts/MessageHost';
+import QuestionHost from './hosts/QuestionHost';
+import LaunchGate from './launch/LaunchGate';
 
 export default function App() {
   return (

@@ -2,8 +2,8 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Component } from 'react';
-import ActionButton from '../shared/components/ActionButton';
-import { resetDial } from '../store/planStore';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import { resetDial } from '@/store/planStore';
 import ProblemPage from './ProblemPage';
 
 export default class FaultBoundary extends Component {

@@ -1,8 +1,8 @@
 // A whole page that says what went wrong, with the ways on in its footer.
 import { ScrollView, StyleSheet } from 'react-native';
-import Page from '../shared/components/Page';
-import Prompt from '../shared/components/Prompt';
-import { useScrollProps } from '../shared/hooks/useScrollProps';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 
 export default function ProblemPage({ header, footer, children, ...prompt }) {
   return (

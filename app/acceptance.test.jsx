@@ -1,4 +1,4 @@
-import { acceptance } from '../testing/journeys/acceptance';
-import { runJourneys } from '../testing/phoneUser';
+import { acceptance } from '@/testing/journeys/acceptance';
+import { runJourneys } from '@/testing/phoneUser';
 
 describe('acceptance', () => runJourneys(acceptance));

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import * as engine from '../engine/projection';
-import { setAssumptions } from '../store/edits';
-import { save, usePlanStore } from '../store/planStore';
+import * as engine from '@/engine/projection';
+import { setAssumptions } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
 import {
   fire,
   onArc,
@@ -14,8 +14,8 @@ import {
   slide,
   touchDial,
   user,
-} from '../testing/phoneUser';
-import { makeSaved } from '../testing/plans';
+} from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 const coversShown = () =>

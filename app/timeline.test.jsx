@@ -1,4 +1,4 @@
-import { timeline } from '../testing/journeys/timeline';
-import { runJourneys } from '../testing/phoneUser';
+import { timeline } from '@/testing/journeys/timeline';
+import { runJourneys } from '@/testing/phoneUser';
 
 runJourneys(timeline);

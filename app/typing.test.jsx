@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
-import { amounts, holds } from '../testing/arbitraries';
-import { device } from '../testing/device';
-import { typing } from '../testing/journeys/typing';
-import { runJourneys, user } from '../testing/phoneUser';
-import { makeSaved } from '../testing/plans';
+import { amounts, holds } from '@/testing/arbitraries';
+import { device } from '@/testing/device';
+import { typing } from '@/testing/journeys/typing';
+import { runJourneys, user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 runJourneys(typing);
 

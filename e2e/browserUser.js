@@ -1,6 +1,6 @@
 // A user of the web build. `testing/phoneUser.jsx` has the same methods for Jest.
 import { test as base, expect } from '@playwright/test';
-import { ARC, pointAt } from '../features/dashboard/services/arc';
+import { ARC, pointAt } from '../features/dashboard/dial/arc';
 import { NOW } from '../testing/plans';
 
 const MOVES = 12;

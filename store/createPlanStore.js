@@ -1,7 +1,7 @@
 // The app's state. A change reaches it only after storage has taken it.
 import { create } from 'zustand';
-import { localDayOf } from '../engine/calendar';
-import { reviseRecords } from '../engine/milestones';
+import { localDayOf } from '@/engine/calendar';
+import { reviseRecords } from '@/engine/milestones';
 import { createPersistence } from './document/persistence';
 import { applyEdit, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';

@@ -1,13 +1,6 @@
-import { project } from '../engine/projection';
-import { createMemoryStorage } from '../testing/memoryStorage';
-import {
-  makeAccount,
-  makeEvent,
-  makeSaved,
-  manyEntries,
-  manyAccounts,
-  NOW,
-} from '../testing/plans';
+import { project } from '@/engine/projection';
+import { createMemoryStorage } from '@/testing/memoryStorage';
+import { makeAccount, makeEvent, makeSaved, manyEntries, manyAccounts, NOW } from '@/testing/plans';
 import { createPlanStore } from './createPlanStore';
 import {
   setLever,

@@ -1,8 +1,8 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change.
-import { LEVERS } from '../engine/levers';
-import { defaultAssumptions } from '../engine/limits';
+import { LEVERS } from '@/engine/levers';
+import { defaultAssumptions } from '@/engine/limits';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>

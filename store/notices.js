@@ -1,7 +1,7 @@
 // What several screens say about the plan that they show.
-import { MILESTONE_KINDS, milestoneOf } from '../engine/milestones';
-import { isDue } from '../engine/projection';
-import { MILESTONE_NAMES, SAVED_PLAN_NOTE } from '../shared/constants/wording';
+import { MILESTONE_KINDS, milestoneOf } from '@/engine/milestones';
+import { isDue } from '@/engine/projection';
+import { MILESTONE_NAMES, SAVED_PLAN_NOTE } from '@/shared/constants/wording';
 import { usePlanStore } from './planStore';
 import { selectHasStaleBalances, selectSaved } from './selectors';
 

@@ -1,7 +1,7 @@
 // The plan as the engine takes it, and what an edit makes of it.
 import memoizeOne from 'memoize-one';
-import { localDayOf } from '../engine/calendar';
-import { defaultAssumptions } from '../engine/limits';
+import { localDayOf } from '@/engine/calendar';
+import { defaultAssumptions } from '@/engine/limits';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 

@@ -1,8 +1,8 @@
 // A preview is an unsaved edit of the plan. The store keeps one, the dial's, between drags.
 import memoizeOne from 'memoize-one';
-import { shiftBetween } from '../engine/dial';
-import { leverOf } from '../engine/levers';
-import { project } from '../engine/projection';
+import { shiftBetween } from '@/engine/dial';
+import { leverOf } from '@/engine/levers';
+import { project } from '@/engine/projection';
 import { setLever } from './edits';
 import { applyEdit } from './plan';
 

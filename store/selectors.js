@@ -1,9 +1,9 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
-import { dialScale } from '../engine/dial';
-import { staleTest } from '../engine/finances';
-import { countingRecords } from '../engine/milestones';
 import memoizeOne from 'memoize-one';
-import { createNumberFormat } from '../shared/utils/numberFormat';
+import { dialScale } from '@/engine/dial';
+import { staleTest } from '@/engine/finances';
+import { countingRecords } from '@/engine/milestones';
+import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
 import { dialPreview, savedPreview } from './preview';
 

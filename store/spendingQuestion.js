@@ -1,8 +1,8 @@
 // A yearly spending of under a tenth of the last is usually a slip, and can turn a plan to "Reached".
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { leverOf } from '../engine/levers';
-import { ask } from '../shared/services/questions';
-import { createNumberFormat } from '../shared/utils/numberFormat';
+import { leverOf } from '@/engine/levers';
+import { ask } from '@/shared/services/questions';
+import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { applyEdit, isSetUp } from './plan';
 
 /** Asks the user if an edit makes such a cut, and resolves to their answer; else returns null. */

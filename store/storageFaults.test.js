@@ -1,8 +1,8 @@
 // The store on storage that fails, or is cut off, in the middle of a change.
 import * as fc from 'fast-check';
-import { holds } from '../testing/arbitraries';
-import { createMemoryStorage } from '../testing/memoryStorage';
-import { makeAccount, makeEvent, makeSaved, manyEntries, NOW } from '../testing/plans';
+import { holds } from '@/testing/arbitraries';
+import { createMemoryStorage } from '@/testing/memoryStorage';
+import { makeAccount, makeEvent, makeSaved, manyEntries, NOW } from '@/testing/plans';
 import { createPlanStore } from './createPlanStore';
 import { putAccount, removeAccount, setAssumptions, setBalances, setLever } from './edits';
 import { partsOf } from './plan';

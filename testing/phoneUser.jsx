@@ -15,7 +15,7 @@ import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import App from '../app/App';
-import { ARC, pointAt } from '../features/dashboard/services/arc';
+import { ARC, pointAt } from '../features/dashboard/dial/arc';
 import { useQuestion } from '../shared/services/questions';
 import { usePlanStore } from '../store/planStore';
 import { device } from './device';

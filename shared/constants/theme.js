@@ -53,11 +53,19 @@ const DARK = {
 
 export const PALETTES = { light: LIGHT, dark: DARK };
 
-export const SPACE = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32 };
+export const SPACE = { xs: 4, sm: 8, mid: 12, md: 16, lg: 24, xl: 32 };
 export const RADIUS = { small: 10, control: 16, card: 24, sheet: 32, round: 999 };
 export const TOUCH_SIZE = 44;
 export const MAX_PAGE_WIDTH = 600;
 export const BOTTOM_BAR_HEIGHT = 64;
+
+/** The style of anything that spans the page, inside its margins. */
+export const PAGE_COLUMN = {
+  width: '100%',
+  maxWidth: MAX_PAGE_WIDTH,
+  alignSelf: 'center',
+  paddingHorizontal: SPACE.md,
+};
 
 export const SHADOW = {
   card: { boxShadow: '0 2px 8px rgba(139, 92, 246, 0.06)' },

@@ -1,7 +1,7 @@
 // A Figure that follows a drag.
-import { TYPE } from '../constants/theme';
-import { useLook } from '../hooks/useLook';
-import { emsOf, sizeToFit } from '../utils/textWidth';
+import { emsOf, sizeToFit } from '@/shared/components/text/textWidth';
+import { TYPE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
 import LiveText from './LiveText';
 import { useLeaf } from './useLive';
 

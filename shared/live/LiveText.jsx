@@ -1,9 +1,9 @@
 // How a phone draws a LiveFigure: real text, with a cover for the steps of a drag.
 import { StyleSheet } from 'react-native';
-import AppText from '../components/AppText';
-import { DIGITS } from '../components/Figure';
-import { SPACE, TYPE } from '../constants/theme';
-import { useLook } from '../hooks/useLook';
+import AppText from '@/shared/components/text/AppText';
+import { DIGITS } from '@/shared/components/text/Figure';
+import { SPACE, TYPE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
 import Covered from './Covered';
 
 // The cover is clear and takes no touch, so it can be taller than any text that it will hold.

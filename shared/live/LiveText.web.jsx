@@ -1,7 +1,7 @@
 // How a browser draws a LiveFigure: real text, of which a step rewrites only what has changed.
 import { useRef } from 'react';
-import AppText from '../components/AppText';
-import { DIGITS } from '../components/Figure';
+import AppText from '@/shared/components/text/AppText';
+import { DIGITS } from '@/shared/components/text/Figure';
 import { useLiveNode } from './useLiveNode';
 
 export default function LiveText({ leaf, variant, align, fullSize, wraps, role, testID, style }) {

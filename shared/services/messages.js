@@ -13,7 +13,7 @@ const teller = (type, duration) => (message, description) => {
 export const tellSuccess = teller('success', 1800);
 export const tellProblem = teller('danger', 5000);
 
-export const tellRefused = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
+export const tellNotSaved = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
 
 /** A problem that has since been put right should not stay on screen. */
 export function dismissProblem() {

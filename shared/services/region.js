@@ -1,7 +1,7 @@
 // How the device's region writes numbers, and its currency symbol.
 import { getLocales } from 'expo-localization';
-import { DEFAULT_SYMBOL } from '../../engine/limits';
-import { symbolProblem } from '../../engine/text';
+import { DEFAULT_SYMBOL } from '@/engine/limits';
+import { symbolProblem } from '@/engine/text';
 
 const LAKH_REGIONS = ['IN', 'BD', 'NP', 'BT'];
 

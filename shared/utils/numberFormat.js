@@ -1,6 +1,6 @@
 // The one number formatter. It avoids Intl, which is slow on Android and incomplete on iOS.
-import { wholeToCover } from '../../engine/model';
-import { parseNumber } from './parseNumber';
+import { wholeToCover } from '@/engine/model';
+import { parseNumber } from '@/shared/forms/rules/parseNumber';
 
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
 const LAKHS = /\B(?=(\d{2})*\d{3}$)/g;

@@ -1,8 +1,5 @@
-// Dates, ages and shifts of the date, in words.
-
-import { dayOfMonth, monthNumberOf, yearOf } from '../../engine/calendar';
-import { isDue } from '../../engine/projection';
-import { BALANCES_REQUEST, NOT_REACHED } from '../constants/wording';
+// Dates, ages and spans of time, in words.
+import { dayOfMonth, monthNumberOf, yearOf } from '@/engine/calendar';
 
 // date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
 const MONTHS =
@@ -39,39 +36,3 @@ export const spoken = (text) =>
   text.replace(/(\d+) ([ymd])\b/g, (_, count, unit) =>
     countOf(Number(count), { y: 'year', m: 'month', d: 'day' }[unit]),
   );
-
-/**
- * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
- * has come to it, "Due March 2048".
- */
-export function resultTitle(projection, today, writeMonth = longMonth) {
-  const { fiMonthIndex, fiDate } = projection;
-  if (fiMonthIndex === null) return capitalised(NOT_REACHED);
-  if (isDue(projection, fiMonthIndex, today)) return `Due ${writeMonth(fiDate)}`;
-  return fiMonthIndex === 0 ? 'Reached' : writeMonth(fiDate);
-}
-
-/** The same, to follow other words: "independent in March 2048". */
-export function resultPhrase(projection, today) {
-  const { fiMonthIndex, fiDate } = projection;
-  if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
-  if (isDue(projection, fiMonthIndex, today))
-    return `target due since ${longMonth(fiDate)}, so ${BALANCES_REQUEST}`;
-  return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
-}
-
-const SHIFTS = {
-  earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },
-  later: { tone: 'bad', write: (months) => `+${spanText(months)}` },
-  same: { tone: 'muted', write: () => 'no change' },
-  kept: { tone: 'muted', write: () => 'still reached' },
-  gained: { tone: 'good', write: () => 'now within reach' },
-  lost: { tone: 'bad', write: () => 'no longer reached by 100' },
-  never: { tone: 'muted', write: () => 'still out of reach' },
-};
-
-/** The text and colour for a result of the engine's `shiftBetween`. */
-export const describeShift = ({ kind, months }) => ({
-  text: SHIFTS[kind].write(months),
-  tone: SHIFTS[kind].tone,
-});

@@ -1,5 +1,5 @@
-import { ACCOUNT_TYPES, LIMITS, MAX_ACCOUNTS, MAX_EVENTS } from '../../engine/limits';
-import { makeAccount, makeEvent, makeSaved, manyAccounts, manyEntries } from '../../testing/plans';
+import { ACCOUNT_TYPES, LIMITS, MAX_ACCOUNTS, MAX_EVENTS } from '@/engine/limits';
+import { makeAccount, makeEvent, makeSaved, manyAccounts, manyEntries } from '@/testing/plans';
 import { decode, openDocument } from './open';
 
 const fault = (kind, path) => expect.objectContaining({ kind, path });

@@ -23,7 +23,7 @@ import {
   union,
   variant,
 } from 'valibot';
-import { isDay } from '../../engine/calendar';
+import { isDay } from '@/engine/calendar';
 
 export const SCHEMA_VERSION = 2;
 

@@ -1,15 +1,15 @@
 // An account's name, type, balance and monthly contribution.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf } from '../../../engine/finances';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import Figure from '../../../shared/components/Figure';
-import IconDisc from '../../../shared/components/IconDisc';
-import Spread from '../../../shared/components/Spread';
-import { SPACE } from '../../../shared/constants/theme';
-import { useLook } from '../../../shared/hooks/useLook';
-import { shortDay } from '../../../shared/utils/timeFormat';
-import { useFormat } from '../../../store/selectors';
+import { balanceDayOf } from '@/engine/finances';
+import Card from '@/shared/components/cards/Card';
+import IconDisc from '@/shared/components/cards/IconDisc';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { shortDay } from '@/shared/utils/timeFormat';
+import { useFormat } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 const ICON_NEEDS = 280;
@@ -27,20 +27,20 @@ export default function AccountCard({ account, isStale, ...button }) {
     <Card label={label} style={styles.card} {...button}>
       {cardWidth / textScale >= ICON_NEEDS && <IconDisc icon={icon} />}
       <View style={styles.lines}>
-        <Spread>
+        <WrapRow>
           <AppText variant="strong" style={styles.words}>
             {account.name}
           </AppText>
           <Figure>{balance}</Figure>
-        </Spread>
-        <Spread>
+        </WrapRow>
+        <WrapRow>
           <AppText variant="caption" tone="muted" style={styles.words}>
             {type}
           </AppText>
           <Figure variant="caption" tone="muted">
             {monthly}
           </Figure>
-        </Spread>
+        </WrapRow>
         {age && (
           <AppText variant="caption" tone="caution">
             {age}
@@ -52,7 +52,7 @@ export default function AccountCard({ account, isStale, ...button }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.mid },
   lines: { flex: 1, gap: 2 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 0, textAlign: 'left' },
 });

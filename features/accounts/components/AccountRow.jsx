@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { memo, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import AppText from '../../../shared/components/AppText';
-import Touchable from '../../../shared/components/Touchable';
-import { RADIUS, SPACE } from '../../../shared/constants/theme';
-import { useLook } from '../../../shared/hooks/useLook';
+import Touchable from '@/shared/components/buttons/Touchable';
+import AppText from '@/shared/components/text/AppText';
+import { RADIUS, SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
 import { deleteAccount } from '../services/deleteAccount';
 import AccountCard from './AccountCard';
 

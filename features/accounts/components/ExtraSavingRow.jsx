@@ -1,12 +1,12 @@
 // The extra saving applied from the dial, which belongs to no account.
 import Gauge from 'lucide-react-native/icons/gauge';
 import X from 'lucide-react-native/icons/x';
-import { ask } from '../../../shared/services/questions';
-import IconButton from '../../../shared/components/IconButton';
-import NoteCard from '../../../shared/components/NoteCard';
-import { setProfile } from '../../../store/edits';
-import { save } from '../../../store/planStore';
-import { useFormat, usePlan } from '../../../store/selectors';
+import IconButton from '@/shared/components/buttons/IconButton';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import { ask } from '@/shared/services/questions';
+import { setProfile } from '@/store/edits';
+import { save } from '@/store/planStore';
+import { useFormat, usePlan } from '@/store/selectors';
 
 export default function ExtraSavingRow() {
   const { extraMonthlySaving } = usePlan().profile;

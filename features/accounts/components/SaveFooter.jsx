@@ -1,12 +1,12 @@
 // Save, under the date that saving would give.
 import { useWatch } from 'react-hook-form';
-import ActionButton from '../../../shared/components/ActionButton';
-import Figure from '../../../shared/components/Figure';
-import { useLook } from '../../../shared/hooks/useLook';
-import { describeShift, resultTitle } from '../../../shared/utils/timeFormat';
-import { save, usePlanStore } from '../../../store/planStore';
-import { previewOf } from '../../../store/preview';
-import { useToday } from '../../../store/selectors';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Figure from '@/shared/components/text/Figure';
+import { useLook } from '@/shared/hooks/useLook';
+import { describeShift, resultTitle } from '@/shared/utils/resultWords';
+import { save, usePlanStore } from '@/store/planStore';
+import { previewOf } from '@/store/preview';
+import { useToday } from '@/store/selectors';
 
 /** `editFor` turns the form's values into one of the store's edits. */
 export default function SaveFooter({ form, editFor, onSaved, onRefused }) {

@@ -1,10 +1,10 @@
 // The savings rate, and any surplus that goes into no account, with a way to try it on the dial.
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { dialForSurplus, monthlySurplus, savingsRatePct } from '../../../engine/finances';
-import NoteCard from '../../../shared/components/NoteCard';
-import { preview } from '../../../store/planStore';
-import { useFormat, usePlan, useSavedProjection } from '../../../store/selectors';
+import { dialForSurplus, monthlySurplus, savingsRatePct } from '@/engine/finances';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import { preview } from '@/store/planStore';
+import { useFormat, usePlan, useSavedProjection } from '@/store/selectors';
 
 export default function SavingsRateCard() {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 // The combined total, the monthly total, the date that they give, and the split by type.
 import { StyleSheet, View } from 'react-native';
-import { totalsByType } from '../../../engine/finances';
-import AppText from '../../../shared/components/AppText';
-import HeroCard from '../../../shared/components/HeroCard';
-import { RADIUS, SPACE, SPLIT_COLORS } from '../../../shared/constants/theme';
-import { resultPhrase } from '../../../shared/utils/timeFormat';
-import { useFormat, usePlan, useSavedProjection, useToday } from '../../../store/selectors';
+import { totalsByType } from '@/engine/finances';
+import HeroCard from '@/shared/components/cards/HeroCard';
+import AppText from '@/shared/components/text/AppText';
+import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
+import { resultPhrase } from '@/shared/utils/resultWords';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 export default function TotalCard() {
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: 2,
     height: 8,
-    marginVertical: SPACE.md - SPACE.xs,
+    marginVertical: SPACE.mid,
     borderRadius: RADIUS.round,
     overflow: 'hidden',
   },

@@ -1,9 +1,9 @@
 import { act } from '@testing-library/react-native';
 import { BackHandler, TextInput } from 'react-native';
-import { device } from '../../../testing/device';
-import { addAccount } from '../../../testing/journeys/steps';
-import { fire, settle, user } from '../../../testing/phoneUser';
-import { makeSaved, TYPICAL } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { addAccount } from '@/testing/journeys/steps';
+import { fire, settle, user } from '@/testing/phoneUser';
+import { makeSaved, TYPICAL } from '@/testing/plans';
 
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { device } from '../../../testing/device';
-import { fire, settle, user } from '../../../testing/phoneUser';
-import { makeAccount, makeSaved, manyAccounts, TYPICAL } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { fire, settle, user } from '@/testing/phoneUser';
+import { makeAccount, makeSaved, manyAccounts, TYPICAL } from '@/testing/plans';
 
 async function openWith(saved) {
   await user.launch(saved);

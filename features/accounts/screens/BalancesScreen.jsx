@@ -1,20 +1,20 @@
 // Every balance in one pass, and annual spending for review.
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList } from 'react-native';
-import { balanceDayOf } from '../../../engine/finances';
-import AppText from '../../../shared/components/AppText';
-import EditHeader from '../../../shared/components/EditHeader';
-import EntryField from '../../../shared/components/EntryField';
-import Page from '../../../shared/components/Page';
-import { SPACE } from '../../../shared/constants/theme';
-import { useEntryForm } from '../../../shared/hooks/useEntryForm';
-import { useFieldReveal } from '../../../shared/hooks/useFieldReveal';
-import { useLeave } from '../../../shared/hooks/useLeave';
-import { useScrollProps } from '../../../shared/hooks/useScrollProps';
-import { amountRule, spendingRule } from '../../../shared/utils/entryRules';
-import { shortDay } from '../../../shared/utils/timeFormat';
-import { setBalances } from '../../../store/edits';
-import { useFormat, usePlan } from '../../../store/selectors';
+import { balanceDayOf } from '@/engine/finances';
+import Page from '@/shared/components/layout/Page';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import EditHeader from '@/shared/forms/EditHeader';
+import EntryField from '@/shared/forms/fields/EntryField';
+import { amountRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { useFieldReveal } from '@/shared/forms/useFieldReveal';
+import { useLeave } from '@/shared/hooks/useLeave';
+import { shortDay } from '@/shared/utils/timeFormat';
+import { setBalances } from '@/store/edits';
+import { useFormat, usePlan } from '@/store/selectors';
 import SaveFooter from '../components/SaveFooter';
 import { TYPE_LOOKS } from '../services/accountTypes';
 

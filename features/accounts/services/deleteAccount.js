@@ -1,9 +1,9 @@
 // Asks, and then deletes an account.
 import Trash from 'lucide-react-native/icons/trash';
-import { ask } from '../../../shared/services/questions';
-import { removeAccount } from '../../../store/edits';
-import { save, usePlanStore } from '../../../store/planStore';
-import { selectFormat } from '../../../store/selectors';
+import { ask } from '@/shared/services/questions';
+import { removeAccount } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
+import { selectFormat } from '@/store/selectors';
 
 /** Resolves to whether it was deleted. */
 export async function deleteAccount({ id, name, balance }) {

@@ -1,15 +1,57 @@
 // One assumption: its numeric entry, its slider, a line of help, and Restore default.
-import { StyleSheet } from 'react-native';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import LinkButton from '../../../shared/components/LinkButton';
-import Spread from '../../../shared/components/Spread';
-import { SPACE } from '../../../shared/constants/theme';
-import { UNSAVED } from '../../../shared/hooks/useSavedField';
+import { StyleSheet, View } from 'react-native';
+import { leverOf } from '@/engine/levers';
+import LinkButton from '@/shared/components/buttons/LinkButton';
+import Card from '@/shared/components/cards/Card';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import FieldNote from '@/shared/forms/fields/FieldNote';
+import InputBox from '@/shared/forms/fields/InputBox';
+import { useEntryField } from '@/shared/forms/fields/useEntryField';
+import { UNSAVED } from '@/shared/forms/useSavedField';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFigure from '@/shared/live/LiveFigure';
 import { useAssumption } from '../hooks/useAssumption';
-import AssumptionInput from './AssumptionInput';
-import AssumptionNote from './AssumptionNote';
 import StopSlider from './StopSlider';
+
+/** An assumption's numeric entry, which also shows its slider's value during a drag. */
+function AssumptionInput({ form, name, field }) {
+  const { inputProps } = useEntryField(form, name, field);
+  const { mode, unit, isFixed, show, scale } = form.rules[name];
+
+  return (
+    <InputBox
+      {...inputProps}
+      liveText={({ plan }) => show(leverOf(plan, mode))}
+      compactFor={show(scale.valueAt(Math.max(0, scale.lastIndex - 1)))}
+      unit={unit}
+      readOnly={isFixed}
+    />
+  );
+}
+
+const MOST_LINES = 3;
+
+/** The line under a slider: its error, or help that follows the preview. */
+function AssumptionNote({ help, error }) {
+  const { textScale, lineOf } = useLook();
+  const line = <LiveFigure wraps variant="caption" tone="muted" text={help} />;
+
+  // Enlarged text, and errors, take as many lines as they need.
+  return (
+    <View style={styles.note}>
+      <FieldNote error={error} />
+      {!error && textScale > 1 && line}
+      {!error && textScale <= 1 && (
+        <FixedBlock height={MOST_LINES * lineOf('caption')} style={styles.middle}>
+          {line}
+        </FixedBlock>
+      )}
+    </View>
+  );
+}
 
 /**
  * @param {{ shown: number, stored: number | null }} props.byDefault
@@ -27,12 +69,12 @@ export default function AssumptionCard({ form, name, byDefault, isDefault, inter
 
   return (
     <Card testID={`assumption-${name}`} style={styles.card}>
-      <Spread style={styles.top}>
+      <WrapRow style={styles.top}>
         <AppText id={`${name}-label`} variant="label">
           {label}
         </AppText>
         <AssumptionInput form={form} name={name} field={field} />
-      </Spread>
+      </WrapRow>
       {scale.lastIndex > 0 && (
         <StopSlider
           key={interruptions}
@@ -45,7 +87,7 @@ export default function AssumptionCard({ form, name, byDefault, isDefault, inter
           onCancel={cancel}
         />
       )}
-      <Spread>
+      <WrapRow>
         <AssumptionNote help={help} error={error ?? (retry ? UNSAVED : undefined)} />
         {retry && <LinkButton title="Try again" variant="tag" onPress={retry} />}
         {!retry && !isFixed && (
@@ -58,12 +100,14 @@ export default function AssumptionCard({ form, name, byDefault, isDefault, inter
             onPress={() => commit(byDefault.shown)}
           />
         )}
-      </Spread>
+      </WrapRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.md - SPACE.xs, paddingBottom: SPACE.xs },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  middle: { justifyContent: 'center' },
+  card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
   top: { rowGap: SPACE.xs },
 });

@@ -1,20 +1,15 @@
 // The date, age and target, which stay in view above the fields.
 import { StyleSheet, View } from 'react-native';
-import Card from '../../../shared/components/Card';
-import Figure from '../../../shared/components/Figure';
-import FixedBlock from '../../../shared/components/FixedBlock';
-import { SPACE } from '../../../shared/constants/theme';
-import { useLook } from '../../../shared/hooks/useLook';
-import { PAGE_COLUMN } from '../../../shared/hooks/useScrollProps';
-import LiveFigure from '../../../shared/live/LiveFigure';
-import { ageAt, resultTitle } from '../../../shared/utils/timeFormat';
-import { usePlanStore } from '../../../store/planStore';
-import {
-  selectHasSavings,
-  useFormat,
-  useSavedProjection,
-  useToday,
-} from '../../../store/selectors';
+import Card from '@/shared/components/cards/Card';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import Figure from '@/shared/components/text/Figure';
+import { PAGE_COLUMN, SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFigure from '@/shared/live/LiveFigure';
+import { resultTitle } from '@/shared/utils/resultWords';
+import { ageAt } from '@/shared/utils/timeFormat';
+import { usePlanStore } from '@/store/planStore';
+import { selectHasSavings, useFormat, useSavedProjection, useToday } from '@/store/selectors';
 
 const LONGEST_BESIDE = 14;
 

@@ -3,10 +3,10 @@
 import NativeSlider from '@react-native-community/slider/dist/RNCSliderNativeComponent';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clampTo } from '../../../engine/limits';
-import { TOUCH_SIZE } from '../../../shared/constants/theme';
-import { useLook } from '../../../shared/hooks/useLook';
-import { adjustable } from '../../../shared/utils/adjustable';
+import { clampTo } from '@/engine/limits';
+import { TOUCH_SIZE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { adjustable } from '@/shared/utils/adjustable';
 
 // What the wrapper would pass. Without the limits, the thumb is held at 0.
 const WRAPPER_PROPS = {

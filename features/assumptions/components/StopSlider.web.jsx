@@ -1,9 +1,9 @@
 // The slider on the web is the browser's own: the library's has no keys and no value to announce.
 import { memo, useEffect, useLayoutEffect, useRef } from 'react';
-import FixedBlock from '../../../shared/components/FixedBlock';
-import { TOUCH_SIZE } from '../../../shared/constants/theme';
-import { useLook } from '../../../shared/hooks/useLook';
-import { useOwnMoves } from '../../../shared/hooks/useOwnMoves';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import { TOUCH_SIZE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { useStopMoveEvents } from '@/shared/hooks/useStopMoveEvents';
 
 const TRACK =
   'height: 6px; border-radius: 3px; background: linear-gradient(to right, var(--done) var(--at), var(--rest) 0);';
@@ -26,7 +26,7 @@ function moveThumb(input, index) {
 
 function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCancel }) {
   const { colors } = useLook();
-  const ref = useOwnMoves();
+  const ref = useStopMoveEvents();
   const index = scale.indexOf(value);
   /** While a pointer is down: `{ x, y, isDragging, isScrolling, stop }`. */
   const hold = useRef(null);

@@ -1,11 +1,11 @@
 // When one assumption is previewed, and when it is saved.
 import { useCallback } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useSavedField } from '../../../shared/hooks/useSavedField';
-import { useDrag } from '../../../shared/live/useLive';
-import { finishTyping } from '../../../shared/services/typing';
-import { setAssumptions } from '../../../store/edits';
-import { save, usePlanStore } from '../../../store/planStore';
+import { finishTyping } from '@/shared/forms/typing';
+import { useSavedField } from '@/shared/forms/useSavedField';
+import { useDrag } from '@/shared/live/useLive';
+import { setAssumptions } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
 import { formPreview } from '../services/formPreview';
 
 /** @param {{ shown: number, stored: number | null }} byDefault */

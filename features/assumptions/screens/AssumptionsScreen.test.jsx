@@ -1,8 +1,8 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { device } from '../../../testing/device';
-import { fire, pressSystemBack, settle, slide, user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { fire, pressSystemBack, settle, slide, user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 const saved = () => user.stored().assumptions;
 const restore = (name) =>

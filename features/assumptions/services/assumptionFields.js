@@ -1,11 +1,11 @@
 // The assumptions as fields: each one's lever, entry rule, slider and line of help.
-import { completedYears } from '../../../engine/calendar';
-import { LEVERS } from '../../../engine/levers';
-import { coastAgeLimit } from '../../../engine/limits';
-import { isPastCoastAge, yearlyGrowthOf } from '../../../engine/model';
-import { NOT_REACHED } from '../../../shared/constants/wording';
-import { ageRule, percentRule, spendingRule } from '../../../shared/utils/entryRules';
-import { longMonth } from '../../../shared/utils/timeFormat';
+import { completedYears } from '@/engine/calendar';
+import { LEVERS } from '@/engine/levers';
+import { coastAgeLimit } from '@/engine/limits';
+import { isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
+import { NOT_REACHED } from '@/shared/constants/wording';
+import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { longMonth } from '@/shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
 
 function coastHelp({ plan, projection }, today) {

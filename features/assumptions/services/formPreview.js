@@ -1,7 +1,7 @@
 // The preview of the assumptions as the form shows them, saved or not.
-import { leverOf } from '../../../engine/levers';
-import { setLever } from '../../../store/edits';
-import { previewOf } from '../../../store/preview';
+import { leverOf } from '@/engine/levers';
+import { setLever } from '@/store/edits';
+import { previewOf } from '@/store/preview';
 
 const setLevers = (settings) => (saved) =>
   settings.reduce((parts, one) => ({ ...parts, ...setLever(one)({ ...saved, ...parts }) }), {});

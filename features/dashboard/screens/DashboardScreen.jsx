@@ -2,21 +2,21 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import ActionButton from '../../../shared/components/ActionButton';
-import Page from '../../../shared/components/Page';
-import Prompt from '../../../shared/components/Prompt';
-import { SPACE } from '../../../shared/constants/theme';
-import { useScrollProps } from '../../../shared/hooks/useScrollProps';
-import LiveScope from '../../../shared/live/LiveScope';
-import { shieldTaps } from '../../../shared/services/tapShield';
-import { preview, usePlanStore } from '../../../store/planStore';
-import { selectDialPreview, selectHasSavings } from '../../../store/selectors';
-import BalancesNotice from '../components/BalancesNotice';
-import DashboardHeader from '../components/DashboardHeader';
-import DialCard from '../components/DialCard';
-import Insights from '../components/Insights';
-import Outlook from '../components/Outlook';
-import { useDialReveal } from '../hooks/useDialReveal';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { SPACE } from '@/shared/constants/theme';
+import LiveScope from '@/shared/live/LiveScope';
+import { shieldTaps } from '@/shared/services/tapShield';
+import { preview, usePlanStore } from '@/store/planStore';
+import { selectDialPreview, selectHasSavings } from '@/store/selectors';
+import DialCard from '../dial/DialCard';
+import { useDialReveal } from '../dial/useDialReveal';
+import Insights from '../insights/Insights';
+import BalancesNotice from '../outlook/BalancesNotice';
+import DashboardHeader from '../outlook/DashboardHeader';
+import Outlook from '../outlook/Outlook';
 
 const HEADLINE_HIDDEN_AT = 16;
 

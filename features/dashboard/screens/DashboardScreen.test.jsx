@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 const JANUARY_31 = '2027-01-31T18:00:00.000Z';
 

@@ -5,19 +5,19 @@ import Flag from 'lucide-react-native/icons/flag';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { StyleSheet, View } from 'react-native';
-import { firstReachedOn, milestoneOf, milestoneStatus } from '../../../engine/milestones';
-import { ageInMonths, isPastCoastAge } from '../../../engine/model';
-import { isDue } from '../../../engine/projection';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import { ask } from '../../../shared/services/questions';
-import IconDisc from '../../../shared/components/IconDisc';
-import LinkButton from '../../../shared/components/LinkButton';
-import Spread from '../../../shared/components/Spread';
-import ValueRow from '../../../shared/components/ValueRow';
-import { RADIUS, SPACE } from '../../../shared/constants/theme';
-import { MILESTONE_NAMES, NOT_REACHED } from '../../../shared/constants/wording';
-import { useLook } from '../../../shared/hooks/useLook';
+import { firstReachedOn, milestoneOf, milestoneStatus } from '@/engine/milestones';
+import { ageInMonths, isPastCoastAge } from '@/engine/model';
+import { isDue } from '@/engine/projection';
+import LinkButton from '@/shared/components/buttons/LinkButton';
+import Card from '@/shared/components/cards/Card';
+import IconDisc from '@/shared/components/cards/IconDisc';
+import ValueRow from '@/shared/components/cards/ValueRow';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import { RADIUS, SPACE } from '@/shared/constants/theme';
+import { MILESTONE_NAMES, NOT_REACHED } from '@/shared/constants/wording';
+import { useLook } from '@/shared/hooks/useLook';
+import { ask } from '@/shared/services/questions';
 import {
   ageAt,
   dayPhrase,
@@ -25,9 +25,9 @@ import {
   longMonth,
   shortDay,
   spanText,
-} from '../../../shared/utils/timeFormat';
-import { clearMilestone } from '../../../store/edits';
-import { save, usePlanStore } from '../../../store/planStore';
+} from '@/shared/utils/timeFormat';
+import { clearMilestone } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
 import {
   selectHasSavings,
   selectRecords,
@@ -35,7 +35,7 @@ import {
   usePlan,
   useSavedProjection,
   useToday,
-} from '../../../store/selectors';
+} from '@/store/selectors';
 
 const ICONS = { coast: Sailboat, halfway: Mountain, full: Flag };
 
@@ -100,7 +100,7 @@ export default function MilestoneCard({ kind }) {
     <Card testID={`milestone-${kind}`} style={styles.card}>
       <View style={styles.top}>
         <IconDisc icon={isReached ? Check : ICONS[kind]} tone={isReached ? 'good' : 'accent'} />
-        <Spread style={styles.name}>
+        <WrapRow style={styles.name}>
           <AppText variant="heading" role="heading" aria-level={2}>
             {MILESTONE_NAMES[kind]}
           </AppText>
@@ -111,7 +111,7 @@ export default function MilestoneCard({ kind }) {
           >
             {text}
           </AppText>
-        </Spread>
+        </WrapRow>
       </View>
       <AppText variant="small" tone="muted" style={styles.meaning}>
         {MEANINGS[kind] ?? coastMeaning(plan, projection, today)}
@@ -143,7 +143,7 @@ export default function MilestoneCard({ kind }) {
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACE.xs },
-  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md - SPACE.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.mid },
   name: { flex: 1 },
   badge: {
     flexShrink: 1,

@@ -1,5 +1,5 @@
-import { user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 async function openWith(parts) {
   await user.launch(makeSaved(parts));

@@ -1,18 +1,18 @@
 // Coast, Halfway and Full.
 import Clock from 'lucide-react-native/icons/clock';
 import { ScrollView, StyleSheet } from 'react-native';
-import { MILESTONE_KINDS } from '../../../engine/milestones';
-import ActionButton from '../../../shared/components/ActionButton';
-import NoteCard from '../../../shared/components/NoteCard';
-import Page from '../../../shared/components/Page';
-import PageHeader from '../../../shared/components/PageHeader';
-import Prompt from '../../../shared/components/Prompt';
-import { SPACE } from '../../../shared/constants/theme';
-import { BALANCES_REASON } from '../../../shared/constants/wording';
-import { useScrollProps } from '../../../shared/hooks/useScrollProps';
-import { useBalancesNotice, useSavedPlanNote } from '../../../store/notices';
-import { usePlanStore } from '../../../store/planStore';
-import { selectHasSavings } from '../../../store/selectors';
+import { MILESTONE_KINDS } from '@/engine/milestones';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { SPACE } from '@/shared/constants/theme';
+import { BALANCES_REASON } from '@/shared/constants/wording';
+import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
+import { usePlanStore } from '@/store/planStore';
+import { selectHasSavings } from '@/store/selectors';
 import MilestoneCard from '../components/MilestoneCard';
 
 export default function MilestonesScreen({ navigation }) {

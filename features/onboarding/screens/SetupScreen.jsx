@@ -1,7 +1,7 @@
 // The profile form on first launch. Once it is saved, the launch gate opens Accounts.
 import UserRound from 'lucide-react-native/icons/user-round';
-import Prompt from '../../../shared/components/Prompt';
-import ProfileForm from '../../profile/components/ProfileForm';
+import ProfileForm from '@/features/profile/components/ProfileForm';
+import Prompt from '@/shared/components/cards/Prompt';
 
 export default function SetupScreen() {
   return (

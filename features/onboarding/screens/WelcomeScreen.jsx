@@ -2,16 +2,16 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import ActionButton from '../../../shared/components/ActionButton';
-import BrandMark from '../../../shared/components/BrandMark';
-import NoteCard from '../../../shared/components/NoteCard';
-import Page from '../../../shared/components/Page';
-import Prompt from '../../../shared/components/Prompt';
-import { SPACE } from '../../../shared/constants/theme';
-import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
-import { useScrollProps } from '../../../shared/hooks/useScrollProps';
-import { startProfile } from '../../../store/edits';
-import { save, usePlanStore } from '../../../store/planStore';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import BrandMark from '@/shared/components/cards/BrandMark';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { SPACE } from '@/shared/constants/theme';
+import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
+import { startProfile } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
 
 const start = () => save(startProfile(usePlanStore.getState().region.symbol));
 

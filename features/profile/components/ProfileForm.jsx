@@ -1,18 +1,52 @@
 // Birth date, income and spending; and after Setup, the applied extra saving too.
 import Target from 'lucide-react-native/icons/target';
 import { useMemo, useState } from 'react';
-import ActionButton from '../../../shared/components/ActionButton';
-import EditHeader from '../../../shared/components/EditHeader';
-import EntryField from '../../../shared/components/EntryField';
-import FormScroll from '../../../shared/components/FormScroll';
-import NoteCard from '../../../shared/components/NoteCard';
-import Page from '../../../shared/components/Page';
-import { useEntryForm } from '../../../shared/hooks/useEntryForm';
-import { amountRule, birthDateRule, spendingRule } from '../../../shared/utils/entryRules';
-import { setProfile } from '../../../store/edits';
-import { save } from '../../../store/planStore';
-import { useFormat, usePlan, useToday } from '../../../store/selectors';
-import BirthDateField from './BirthDateField';
+import { useController } from 'react-hook-form';
+import { completedYears, shiftMonths } from '@/engine/calendar';
+import { birthDateLimit } from '@/engine/limits';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import Page from '@/shared/components/layout/Page';
+import EditHeader from '@/shared/forms/EditHeader';
+import DayPicker from '@/shared/forms/fields/DayPicker';
+import EntryField from '@/shared/forms/fields/EntryField';
+import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import FormScroll from '@/shared/forms/FormScroll';
+import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { setProfile } from '@/store/edits';
+import { save } from '@/store/planStore';
+import { useFormat, usePlan, useToday } from '@/store/selectors';
+
+const STARTING_AGE = 30;
+
+/** The profile form's birth date, with the age that it gives. */
+function BirthDateField({ form, today }) {
+  const { field, fieldState } = useController({ control: form.methods.control, name: 'birthDate' });
+  const { label } = form.rules.birthDate;
+  const { value: day } = form.read('birthDate', field.value);
+  const error = fieldState.error?.message;
+
+  // Someone who has since turned 91 must still find their own date in the picker.
+  const { min, max } = birthDateLimit(today);
+  const limit = { min: day < min ? day : min, max: day > max ? day : max };
+
+  return (
+    <FieldFrame
+      label={label}
+      help={day ? `You are ${completedYears(day, today)}` : 'It gives your age at each milestone'}
+      error={error}
+    >
+      <DayPicker
+        {...field}
+        label={label}
+        error={error}
+        limit={limit}
+        start={shiftMonths(today, -12 * STARTING_AGE)}
+      />
+    </FieldFrame>
+  );
+}
 
 const ownSpendingWords = (willFollow, amount, onPress) =>
   willFollow

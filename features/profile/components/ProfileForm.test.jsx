@@ -1,10 +1,10 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { device } from '../../../testing/device';
-import { completeSetup } from '../../../testing/journeys/steps';
-import { user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { completeSetup } from '@/testing/journeys/steps';
+import { user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 async function openPicker() {
   await user.tap('Birth date');

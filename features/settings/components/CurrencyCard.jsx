@@ -1,20 +1,20 @@
 // The currency symbol: a common one, or a short one of the user's own.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import Choices from '../../../shared/components/Choices';
-import FieldFrame from '../../../shared/components/FieldFrame';
-import InputBox from '../../../shared/components/InputBox';
-import LinkButton from '../../../shared/components/LinkButton';
-import { SPACE } from '../../../shared/constants/theme';
-import { useEntryField } from '../../../shared/hooks/useEntryField';
-import { useEntryForm } from '../../../shared/hooks/useEntryForm';
-import { UNSAVED, useSavedField } from '../../../shared/hooks/useSavedField';
-import { symbolRule } from '../../../shared/utils/entryRules';
-import { setProfile } from '../../../store/edits';
-import { save } from '../../../store/planStore';
-import { useFormat, usePlan } from '../../../store/selectors';
+import LinkButton from '@/shared/components/buttons/LinkButton';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import Choices from '@/shared/forms/fields/Choices';
+import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import InputBox from '@/shared/forms/fields/InputBox';
+import { useEntryField } from '@/shared/forms/fields/useEntryField';
+import { symbolRule } from '@/shared/forms/rules/entryRules';
+import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { UNSAVED, useSavedField } from '@/shared/forms/useSavedField';
+import { setProfile } from '@/store/edits';
+import { save } from '@/store/planStore';
+import { useFormat, usePlan } from '@/store/selectors';
 
 const COMMON = ['$', '€', '£', '¥', '₹', 'CHF', 'kr', 'R$'];
 const OPTIONS = COMMON.map((symbol) => ({ value: symbol, label: symbol }));
@@ -53,4 +53,4 @@ export default function CurrencyCard() {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: SPACE.md - SPACE.xs } });
+const styles = StyleSheet.create({ stack: { gap: SPACE.mid } });

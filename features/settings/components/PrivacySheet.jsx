@@ -1,11 +1,11 @@
 // The privacy policy, which the stores want within reach inside the app.
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
-import ActionButton from '../../../shared/components/ActionButton';
-import AppText from '../../../shared/components/AppText';
-import Prompt from '../../../shared/components/Prompt';
-import Sheet from '../../../shared/components/Sheet';
-import { SPACE } from '../../../shared/constants/theme';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Prompt from '@/shared/components/cards/Prompt';
+import Sheet from '@/shared/components/layout/Sheet';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
 
 const POLICY = {
   'We collect nothing':

@@ -1,6 +1,6 @@
 // The way to the privacy policy.
-import { user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 test('the privacy policy opens from Settings, and closes', async () => {
   await user.launch(makeSaved());

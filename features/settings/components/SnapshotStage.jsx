@@ -2,10 +2,10 @@
 // screens are detached, so the live Dashboard cannot be captured from here.
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLook } from '../../../shared/hooks/useLook';
-import { tellProblem } from '../../../shared/services/messages';
-import { useToday } from '../../../store/selectors';
-import SnapshotCard from '../../dashboard/components/SnapshotCard';
+import SnapshotCard from '@/features/dashboard/outlook/SnapshotCard';
+import { useLook } from '@/shared/hooks/useLook';
+import { tellProblem } from '@/shared/services/messages';
+import { useToday } from '@/store/selectors';
 import { shareSnapshot } from '../services/shareSnapshot';
 
 const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));

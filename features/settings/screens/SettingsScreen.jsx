@@ -4,18 +4,18 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import ActionButton from '../../../shared/components/ActionButton';
-import AppText from '../../../shared/components/AppText';
-import Card from '../../../shared/components/Card';
-import { ask } from '../../../shared/services/questions';
-import FormScroll from '../../../shared/components/FormScroll';
-import NoteCard from '../../../shared/components/NoteCard';
-import Page from '../../../shared/components/Page';
-import PageHeader from '../../../shared/components/PageHeader';
-import { SPACE } from '../../../shared/constants/theme';
-import { DISCLAIMER, PRIVACY_NOTE } from '../../../shared/constants/wording';
-import { dismissProblem } from '../../../shared/services/messages';
-import { erase } from '../../../store/planStore';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Card from '@/shared/components/cards/Card';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
+import FormScroll from '@/shared/forms/FormScroll';
+import { dismissProblem } from '@/shared/services/messages';
+import { ask } from '@/shared/services/questions';
+import { erase } from '@/store/planStore';
 import CurrencyCard from '../components/CurrencyCard';
 import PrivacySheet from '../components/PrivacySheet';
 import SnapshotStage from '../components/SnapshotStage';
@@ -76,5 +76,5 @@ export default function SettingsScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
-  text: { marginBottom: SPACE.md - SPACE.xs },
+  text: { marginBottom: SPACE.mid },
 });

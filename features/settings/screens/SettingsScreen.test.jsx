@@ -1,10 +1,10 @@
 import { screen, within } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
-import { device } from '../../../testing/device';
-import { addAccount, completeSetup } from '../../../testing/journeys/steps';
-import { user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { addAccount, completeSetup } from '@/testing/journeys/steps';
+import { user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 const SNAPSHOT = 'file:///cache/snapshots/fire-calculator-2027-01-06.png';
 const HIDDEN = { includeHiddenElements: true };

@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
-import { device } from '../../../testing/device';
-import { layOut, settle, user } from '../../../testing/phoneUser';
-import { makeSaved } from '../../../testing/plans';
+import { device } from '@/testing/device';
+import { layOut, settle, user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
 
 const NAME = 'fire-calculator-2027-01-06.png';
 const SNAPSHOT = `file:///cache/snapshots/${NAME}`;

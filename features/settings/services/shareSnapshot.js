@@ -1,7 +1,7 @@
 // Captures a view into the cache, and opens the share sheet. Cancelling resolves like sharing does.
 import { shareAsync } from 'expo-sharing';
 import { captureRef, releaseCapture } from 'react-native-view-shot';
-import { keepSnapshot } from '../../../shared/services/snapshotFiles';
+import { keepSnapshot } from '@/shared/services/snapshotFiles';
 
 export async function shareSnapshot(view, name) {
   const capture = await captureRef(view, { format: 'png', result: 'tmpfile' });

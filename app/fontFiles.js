@@ -1,8 +1,0 @@
-// The three weights of Inter that the theme uses.
-import { FONTS } from '../shared/constants/theme';
-
-export const FONT_FILES = {
-  [FONTS.regular]: require('../assets/fonts/Inter-Regular.ttf'),
-  [FONTS.semibold]: require('../assets/fonts/Inter-SemiBold.ttf'),
-  [FONTS.bold]: require('../assets/fonts/Inter-Bold.ttf'),
-};

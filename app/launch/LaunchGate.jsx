@@ -1,0 +1,79 @@
+// Loads the fonts and the saved data, then shows the part of the app that the data calls for.
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { useLook } from '@/shared/hooks/useLook';
+import { deleteSnapshots } from '@/shared/services/snapshotFiles';
+import { shieldTaps } from '@/shared/services/tapShield';
+import { watchStorage } from '@/store/otherTabs';
+import { isSetUp } from '@/store/plan';
+import { follow, load, refreshToday, usePlanStore } from '@/store/planStore';
+import { loadFonts } from './loadFonts';
+
+// A launch needs one of these, so each is loaded when it is called for.
+const STAGES = {
+  welcome: () => require('@/features/onboarding/screens/WelcomeScreen'),
+  setup: () => require('@/features/onboarding/screens/SetupScreen'),
+  main: () => require('../navigation/AppDrawer'),
+  unreadable: () => require('./UnreadableScreen'),
+  newer: () => require('./NewerDataScreen'),
+};
+
+function selectStage({ status, plan }) {
+  if (status !== 'ready') return status;
+  if (!plan.profile) return 'welcome';
+  return isSetUp(plan) ? 'main' : 'setup';
+}
+
+/** Keeps the store's `today` right: at midnight, and on coming to the foreground. */
+function useFreshToday() {
+  useEffect(() => {
+    let timer;
+    function refresh() {
+      refreshToday();
+      clearTimeout(timer);
+      timer = setTimeout(refresh, startOfTomorrow() - Date.now());
+    }
+    refresh();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') refresh();
+    });
+    return () => {
+      clearTimeout(timer);
+      subscription.remove();
+    };
+  }, []);
+}
+
+export default function LaunchGate() {
+  const { colors } = useLook();
+  const [areFontsDue, setFontsDue] = useState(true);
+  const stage = usePlanStore(selectStage);
+  const isWaiting = stage === 'loading' || areFontsDue;
+
+  const [firstRoute, setFirstRoute] = useState('Dashboard');
+  if (stage === 'setup' && firstRoute !== 'Accounts') setFirstRoute('Accounts');
+
+  useFreshToday();
+  useEffect(() => {
+    load();
+    // Without its fonts the app still works, in the system's.
+    Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
+    // One that will not go is tried again at the next launch, and on Erase, which reports it.
+    deleteSnapshots().catch(() => {});
+    return watchStorage(follow);
+  }, []);
+  useEffect(shieldTaps, [stage]);
+  useEffect(() => {
+    setBackgroundColorAsync(colors.page);
+  }, [colors]);
+  useEffect(() => {
+    if (!isWaiting) hideSplash();
+  }, [isWaiting]);
+
+  if (isWaiting) return null;
+  const Stage = STAGES[stage]().default;
+  return <Stage firstRoute={firstRoute} />;
+}

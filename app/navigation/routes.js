@@ -1,0 +1,60 @@
+// Every route. One with an `icon` is in the drawer.
+import Flag from 'lucide-react-native/icons/flag';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import Settings from 'lucide-react-native/icons/settings';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
+
+/**
+ * `screen` is a function, so that a screen's code first runs when it is opened. A route that `stays`
+ * remains mounted while hidden and keeps its scroll position; the others start afresh each time.
+ * `isInner` routes have a Back button, and neither the menu nor the bottom bar.
+ */
+export const ROUTES = {
+  Dashboard: {
+    screen: () => require('@/features/dashboard/screens/DashboardScreen').default,
+    icon: LayoutDashboard,
+    isTab: true,
+    stays: true,
+  },
+  Accounts: {
+    screen: () => require('@/features/accounts/screens/AccountsScreen').default,
+    icon: Wallet,
+    isTab: true,
+    stays: true,
+  },
+  Assumptions: {
+    screen: () => require('@/features/assumptions/screens/AssumptionsScreen').default,
+    icon: SlidersHorizontal,
+    isTab: true,
+  },
+  Milestones: {
+    screen: () => require('@/features/milestones/screens/MilestonesScreen').default,
+    icon: Flag,
+    isTab: true,
+  },
+  Profile: {
+    screen: () => require('@/features/profile/screens/ProfileScreen').default,
+    icon: UserRound,
+    isInner: true,
+  },
+  Settings: {
+    screen: () => require('@/features/settings/screens/SettingsScreen').default,
+    icon: Settings,
+  },
+  AccountEdit: {
+    screen: () => require('@/features/accounts/screens/AccountEditScreen').default,
+    isInner: true,
+  },
+  Balances: {
+    screen: () => require('@/features/accounts/screens/BalancesScreen').default,
+    isInner: true,
+  },
+  Breakdown: {
+    screen: () => require('@/features/breakdown/screens/BreakdownScreen').default,
+    isInner: true,
+  },
+};
+
+export const routesWith = (field) => Object.entries(ROUTES).filter(([, route]) => route[field]);

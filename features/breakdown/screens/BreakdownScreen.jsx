@@ -1,0 +1,21 @@
+// Year by year, and how it's worked out.
+import { ScrollView } from 'react-native';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { useLeave } from '@/shared/hooks/useLeave';
+import { useSavedPlanNote } from '@/store/notices';
+import Workings from '../components/Workings';
+import YearTable from '../components/YearTable';
+
+export default function BreakdownScreen() {
+  return (
+    <Page>
+      <PageHeader title="Year by year" note={useSavedPlanNote()} onBack={useLeave()} />
+      <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
+        <YearTable />
+        <Workings />
+      </ScrollView>
+    </Page>
+  );
+}

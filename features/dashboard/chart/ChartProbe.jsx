@@ -1,0 +1,120 @@
+// Reads out the year, age and balance where the chart is touched.
+import { useEffect, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { dayOfMonthIndex } from '@/engine/calendar';
+import { clampTo } from '@/engine/limits';
+import { balanceAt } from '@/engine/projection';
+import Figure from '@/shared/components/text/Figure';
+import { RADIUS, SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
+import { useResting } from '@/shared/live/useLive';
+import { shortMonth } from '@/shared/utils/timeFormat';
+import { useFormat } from '@/store/selectors';
+
+const LINGER_MS = 4000;
+const HOLD_MS = 200;
+const DOT = 10;
+
+function Reading({ frame, x }) {
+  const { colors } = useLook();
+  const format = useFormat();
+  const { projection } = useResting();
+  const years = Math.round(
+    (((x - frame.left) / (frame.right - frame.left)) * frame.lastMonth) / 12,
+  );
+  const month = clampTo(years * 12, {
+    min: 0,
+    max: Math.min(frame.lastMonth, projection.lastMonthIndex),
+  });
+  const balance = balanceAt(projection, month);
+  const age = Math.floor((projection.ageMonths + month) / 12);
+  const left = frame.xOf(month);
+  const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
+
+  // It is a reading of the resting line, so it hides while the dial is held.
+  return (
+    <LiveFade opacity={(_, isHeld) => (isHeld ? 0 : 1)} style={StyleSheet.absoluteFill}>
+      <View
+        style={[
+          styles.rule,
+          {
+            left,
+            top: frame.ceiling,
+            height: frame.floor - frame.ceiling,
+            backgroundColor: colors.outline,
+          },
+        ]}
+      />
+      <View style={[styles.dot, { left, top, backgroundColor: colors.accent }]} />
+      <View
+        style={[styles.cover, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.card }]}
+      />
+      <View style={[styles.bubble, { top: frame.floor + SPACE.xs, backgroundColor: colors.text }]}>
+        <Figure testID="chart-reading" variant="tag" tone="card" width={frame.width - 2 * SPACE.lg}>
+          {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}`}
+        </Figure>
+      </View>
+    </LiveFade>
+  );
+}
+
+export default function ChartProbe({ frame }) {
+  const [touch, setTouch] = useState(null);
+
+  useEffect(() => {
+    if (!touch?.isLifted) return undefined;
+    const timer = setTimeout(() => setTouch(null), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [touch]);
+
+  // Only a tap, a hold or a sideways drag reads the chart, so that the page still scrolls from it.
+  const gesture = useMemo(() => {
+    const follow = ({ x }) => setTouch({ x });
+    const lift = ({ x }) => setTouch({ x, isLifted: true });
+    return Gesture.Race(
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-6, 6])
+        .failOffsetY([-10, 10])
+        .onUpdate(follow)
+        .onEnd(lift),
+      Gesture.Pan()
+        .withTestId('chart-hold')
+        .runOnJS(true)
+        .activateAfterLongPress(HOLD_MS)
+        .onStart(follow)
+        .onUpdate(follow)
+        .onEnd(lift),
+      Gesture.Tap().withTestId('chart-tap').runOnJS(true).maxDistance(10).onStart(lift),
+    );
+  }, []);
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {touch && <Reading frame={frame} x={touch.x} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { position: 'absolute', width: 1 },
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: RADIUS.round,
+  },
+  cover: { position: 'absolute', left: 2, right: 2, height: 18, borderRadius: RADIUS.round },
+  bubble: {
+    position: 'absolute',
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.mid,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,63 @@
+// Balance against target by year. The axes hold still under the finger, and refit on release.
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { dayOfMonthIndex } from '@/engine/calendar';
+import { balanceAt, horizonOf } from '@/engine/projection';
+import { emsOf } from '@/shared/components/text/textWidth';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { useResting } from '@/shared/live/useLive';
+import { resultPhrase } from '@/shared/utils/resultWords';
+import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
+import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import { AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
+import ChartProbe from './ChartProbe';
+import LiveLine from './LiveLine';
+import SavedPlanChart from './SavedPlanChart';
+
+// The chart pads itself, so it reaches into the card's own padding.
+const BLEED = SPACE.md;
+
+function summaryOf(projection, today, format) {
+  const end = horizonOf(projection);
+  const [from, to] = [projection.total, balanceAt(projection, end)].map(format.wholeMoney);
+  const target = format.neededMoney(projection.fiNumber);
+  const until = longMonth(dayOfMonthIndex(projection.today, end));
+  return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection, today))}.`;
+}
+
+export default function PlanChart() {
+  const { cardWidth } = useLook();
+  const format = useFormat();
+  const today = useToday();
+  const saved = useSavedProjection();
+  const resting = useResting().projection;
+
+  const { lastMonth, top } = fitAxes([saved, resting]);
+  const frame = useMemo(() => {
+    const width = cardWidth + 2 * BLEED;
+    const labelWidth = Math.ceil(emsOf(format.shortMoney(500000)) * AXIS_FONT_SIZE);
+    return placeAxes(
+      { lastMonth, top },
+      { width, height: Math.max(150, Math.round(width * 0.42)), labelWidth },
+    );
+  }, [cardWidth, format, lastMonth, top]);
+
+  return (
+    <View
+      testID="chart"
+      accessible
+      role="img"
+      aria-label={summaryOf(resting, today, format)}
+      style={styles.chart}
+    >
+      <View aria-hidden>
+        <SavedPlanChart frame={frame} projection={saved} />
+        <LiveLine frame={frame} saved={saved} />
+        <ChartProbe frame={frame} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { marginHorizontal: -BLEED } });

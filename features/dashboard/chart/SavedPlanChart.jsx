@@ -1,0 +1,56 @@
+// The axes, and the saved plan as a faint line. It is too slow to redraw on each dial step, so
+// `LiveLine` is drawn over it.
+import { memo } from 'react';
+import { LineChart } from 'react-native-chart-kit/v2';
+import { yearOf } from '@/engine/calendar';
+import { yearlyMonths } from '@/engine/projection';
+import { fontStack } from '@/shared/components/text/typography';
+import { FONTS } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { useFormat } from '@/store/selectors';
+import { AXIS_FONT_SIZE, balancePoints, labelEvery } from './chartFrame';
+
+function SavedPlanChart({ frame, projection }) {
+  const { colors } = useLook();
+  const format = useFormat();
+  const points = balancePoints(frame, projection).map(({ month, amount, isAbove }) => ({
+    month,
+    balance: isAbove ? null : amount,
+  }));
+  // Empty points carry the year axis on past the end of the line.
+  const rest = yearlyMonths(frame.lastMonth).filter((month) => month > points.at(-1).month);
+  const labelMonths = 12 * labelEvery(frame);
+
+  return (
+    <LineChart
+      testID="saved-chart"
+      width={frame.width}
+      height={frame.height}
+      data={[...points, ...rest.map((month) => ({ month, balance: null }))]}
+      xKey="month"
+      series={[{ yKey: 'balance', color: colors.faint, strokeWidth: 1.5 }]}
+      yDomain={[0, frame.top]}
+      yAxisLabelWidth={frame.labelWidth}
+      formatYLabel={(amount) => (amount === 0 ? '0' : format.shortMoney(amount))}
+      formatXLabel={(month) =>
+        month % labelMonths === 0 ? `${yearOf(projection.today) + month / 12}` : ''
+      }
+      labelStrategy="show"
+      axisLabelAnimation={false}
+      decimation={false}
+      legend={false}
+      showDots={false}
+      showHorizontalGridLines
+      theme={{
+        background: 'transparent',
+        plotBackground: 'transparent',
+        grid: colors.track,
+        text: colors.muted,
+        mutedText: colors.muted,
+        typography: { fontFamily: fontStack(FONTS.regular), axisLabelSize: AXIS_FONT_SIZE },
+      }}
+    />
+  );
+}
+
+export default memo(SavedPlanChart);

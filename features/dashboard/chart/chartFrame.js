@@ -1,0 +1,106 @@
+// The chart's axes, and where a projection falls on them.
+import { clampTo } from '@/engine/limits';
+import { balanceAt, horizonOf, yearlyMonths } from '@/engine/projection';
+
+export const AXIS_FONT_SIZE = 11;
+
+// chart-kit does not report its plot area, so these repeat its padding. A test holds them to it.
+const PADDING = { top: 16, right: 18, bottom: 34, left: 18 };
+
+// chart-kit picks its own grid, and draws five or six lines for a top in one of these ranges.
+const CROWDED = [
+  [1, 1.3],
+  [2.5, 2.9],
+  [5, 5.7],
+];
+
+function withFewGridLines(top) {
+  const power = 10 ** Math.floor(Math.log10(top));
+  const range = CROWDED.find(([from, to]) => top >= from * power && top < to * power);
+  return range ? range[1] * power : top;
+}
+
+/** A projection's `{ month, amount }` for each year, as far as `lastMonth` or its own end. */
+const balancesTo = (lastMonth, projection) =>
+  yearlyMonths(Math.min(lastMonth, projection.lastMonthIndex)).map((month) => ({
+    month,
+    amount: balanceAt(projection, month),
+  }));
+
+/** The same for its target, which holds its last value out to `lastMonth`. */
+const targetsTo = (lastMonth, { series }) =>
+  yearlyMonths(lastMonth).map((month) => ({
+    month,
+    amount: series[Math.min(Math.floor(month / 12), series.length - 1)].target,
+  }));
+
+const highest = (points) => Math.max(...points.map(({ amount }) => amount));
+
+/** Room for the saved plan and a preview, each to a few years past its crossing. */
+export function fitAxes(projections) {
+  const lastMonth = Math.max(12, ...projections.map(horizonOf));
+  const peakOf = (projection) => {
+    const horizon = horizonOf(projection);
+    const target = highest(targetsTo(horizon, projection));
+    const needed = Math.max(target * 1.25, highest(balancesTo(horizon, projection)));
+    return Math.max(needed, Math.min(highest(balancesTo(lastMonth, projection)), target * 1.6));
+  };
+  // A plan whose income covers its spending can have no target and no balance.
+  return { lastMonth, top: withFewGridLines(Math.max(...projections.map(peakOf)) || 1) };
+}
+
+export function placeAxes(axes, { width, height, labelWidth }) {
+  const left = PADDING.left + labelWidth;
+  const right = width - PADDING.right;
+  const floor = height - PADDING.bottom;
+  return {
+    ...axes,
+    width,
+    height,
+    labelWidth,
+    left,
+    right,
+    floor,
+    ceiling: PADDING.top,
+    xOf: (month) => left + ((right - left) * month) / axes.lastMonth,
+    yOf: (amount) => floor - ((floor - PADDING.top) * amount) / axes.top,
+  };
+}
+
+/**
+ * Holds points between 0 and the top, with a new one wherever the line passes either. Those that
+ * lay over the top are marked `isAbove`: a line is not drawn there.
+ */
+function within(top, points) {
+  const held = [];
+  let last = points[0];
+  for (const point of points) {
+    const { month, amount } = point;
+    for (const edge of amount > last.amount ? [0, top] : [top, 0]) {
+      const share = (edge - last.amount) / (amount - last.amount);
+      if (share > 0 && share < 1)
+        held.push({ month: last.month + (month - last.month) * share, amount: edge });
+    }
+    held.push({ month, amount: clampTo(amount, { min: 0, max: top }), isAbove: amount > top });
+    last = point;
+  }
+  return held;
+}
+
+export const balancePoints = ({ lastMonth, top }, projection) =>
+  within(top, balancesTo(lastMonth, projection));
+
+/** A level stretch needs only its two ends. */
+export const targetPoints = ({ lastMonth, top }, projection) =>
+  within(
+    top,
+    targetsTo(lastMonth, projection).filter(
+      ({ amount }, at, all) => amount !== all[at - 1]?.amount || amount !== all[at + 1]?.amount,
+    ),
+  );
+
+/** Years between labels, so that they never touch. */
+export function labelEvery({ lastMonth, left, right }) {
+  const least = (lastMonth / 12) * (44 / (right - left));
+  return [1, 2, 5, 10, 20].find((years) => years >= least) ?? 40;
+}

@@ -1,0 +1,52 @@
+// SVG outlines of a projection on the chart's frame.
+import { balanceAt } from '@/engine/projection';
+import { balancePoints, targetPoints } from './chartFrame';
+
+const NOTHING = 'M0,0';
+
+const ARROWS = { right: 'm-4,-7l11,7l-11,7z', top: 'm-7,4l7,-11l7,11z' };
+const circle = (radius) =>
+  `m${-radius},0${[2, -2].map((side) => `a${radius},${radius} 0 1 0 ${side * radius},0`).join('')}z`;
+const tenths = (length) => Math.round(length * 10) / 10;
+const pointOn = (frame, month, amount) =>
+  `${tenths(frame.xOf(month))},${tenths(frame.yOf(amount))}`;
+
+/** A `crossing` within the axes is a circle. One beyond them is an arrow at that `edge`. */
+export function markerOutline(frame, projection, radius) {
+  const { fiMonthIndex } = projection;
+  if (fiMonthIndex === null) return { crossing: NOTHING, edge: NOTHING };
+  const amount = Math.max(0, balanceAt(projection, fiMonthIndex));
+  const start = `M${pointOn(frame, Math.min(fiMonthIndex, frame.lastMonth), Math.min(amount, frame.top))}`;
+  const arrow =
+    (fiMonthIndex > frame.lastMonth && ARROWS.right) || (amount > frame.top && ARROWS.top);
+  return arrow
+    ? { crossing: NOTHING, edge: start + arrow }
+    : { crossing: start + circle(radius), edge: NOTHING };
+}
+
+/** A line through points, with a gap wherever they are above the axes. */
+function lineThrough(frame, points) {
+  const pieces = points.map(({ month, amount, isAbove }, at) => {
+    if (isAbove) return '';
+    return `${at === 0 || points[at - 1].isAbove ? 'M' : 'L'}${pointOn(frame, month, amount)}`;
+  });
+  return pieces.join('') || NOTHING;
+}
+
+export const targetOutline = (frame, projection) =>
+  lineThrough(frame, targetPoints(frame, projection));
+
+export function liveOutlines(frame, projection) {
+  const points = balancePoints(frame, projection);
+  const line = lineThrough(frame, points);
+  // The area runs along the top where the line has left it.
+  const rim = points.some(({ isAbove }) => isAbove)
+    ? `M${points.map(({ month, amount }) => pointOn(frame, month, amount)).join('L')}`
+    : line;
+  return {
+    line,
+    area: `${rim}V${frame.floor}H${frame.left}z`,
+    target: targetOutline(frame, projection),
+    ...markerOutline(frame, projection, 6),
+  };
+}

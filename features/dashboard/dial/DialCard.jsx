@@ -1,0 +1,73 @@
+// The dial with its modes, step buttons, Reset and Apply.
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DIAL_MODES } from '@/engine/dial';
+import ButtonPair from '@/shared/components/buttons/ButtonPair';
+import IconButton from '@/shared/components/buttons/IconButton';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import Choices from '@/shared/forms/fields/Choices';
+import { useLook } from '@/shared/hooks/useLook';
+import { resetDial, setDialMode, usePlanStore } from '@/store/planStore';
+import { ARC } from './arc';
+import Dial from './Dial';
+import { applyPreview, stepDial, valueAfter } from './dialMoves';
+import { MODE_WORDS } from './dialWords';
+
+const MODE_OPTIONS = DIAL_MODES.map((value) => ({ value, label: MODE_WORDS[value].label }));
+
+function StepButton({ steps, ...props }) {
+  const isAtEnd = usePlanStore((state) => valueAfter(state, steps) === null);
+  return <IconButton disabled={isAtEnd} onPress={() => stepDial(steps)} {...props} />;
+}
+
+function Decision() {
+  const disabled = usePlanStore((state) => state.dial === null);
+  return (
+    <ButtonPair
+      first={{ label: 'Reset', disabled, onPress: resetDial }}
+      second={{ label: 'Apply', disabled, onPress: applyPreview }}
+    />
+  );
+}
+
+function DialCard() {
+  const mode = usePlanStore((state) => state.dialMode);
+  // On a narrow phone the step buttons move up into the corners that the arc leaves free.
+  const hasRoom = useLook().cardWidth >= ARC.width + TOUCH_SIZE + SPACE.lg;
+  const top = hasRoom ? TOUCH_SIZE : SPACE.xs;
+
+  return (
+    <Card style={styles.card}>
+      <Choices
+        segmented
+        label="What the dial changes"
+        options={MODE_OPTIONS}
+        value={mode}
+        onChange={setDialMode}
+      />
+      <View style={!hasRoom && styles.lowered}>
+        <Dial />
+        <StepButton label="Step down" icon={Minus} steps={-1} style={[styles.down, { top }]} />
+        <StepButton label="Step up" icon={Plus} steps={1} style={[styles.up, { top }]} />
+      </View>
+      <Decision />
+      <AppText variant="caption" tone="muted" center style={styles.note}>
+        {MODE_WORDS[mode].note}
+      </AppText>
+    </Card>
+  );
+}
+
+export default memo(DialCard);
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.mid, paddingBottom: SPACE.sm },
+  lowered: { paddingTop: SPACE.sm },
+  down: { position: 'absolute', left: 0 },
+  up: { position: 'absolute', right: 0 },
+  note: { marginTop: SPACE.sm - 2 },
+});

@@ -1,0 +1,83 @@
+// What the dial's arc, buttons and keys do.
+import { nextStopValue, valueAtStop } from '@/engine/dial';
+import { tick } from '@/shared/services/haptics';
+import { tellSuccess } from '@/shared/services/messages';
+import { setLever } from '@/store/edits';
+import { preview, save, usePlanStore } from '@/store/planStore';
+import { dialPreview } from '@/store/preview';
+import { selectDialPreview, selectDialScale, selectDialValue } from '@/store/selectors';
+
+/** The value that lies `steps` stops away, or null at the end of the dial. */
+export const valueAfter = (state, steps) =>
+  nextStopValue(selectDialScale(state), selectDialValue(state), steps);
+
+export function stepDial(steps) {
+  const state = usePlanStore.getState();
+  const value = valueAfter(state, steps);
+  if (value === null) return;
+  preview({ mode: state.dialMode, value });
+  tick();
+}
+
+const STEPS = {
+  ArrowRight: 1,
+  ArrowUp: 1,
+  ArrowLeft: -1,
+  ArrowDown: -1,
+  PageUp: 10,
+  PageDown: -10,
+  End: Infinity,
+  Home: -Infinity,
+};
+
+/** The dial's keys on the web, each as a number of steps. */
+export function onDialKey(event) {
+  if (!(event.key in STEPS)) return;
+  event.preventDefault();
+  stepDial(STEPS[event.key]);
+}
+
+/** The arc's moves. Each stop goes to the `drag`'s readout, and only the release to the store. */
+export function arcMoves(drag) {
+  /** `{ mode, value }`, once the finger has moved the dial. */
+  let held = null;
+
+  function drop() {
+    held = null;
+    drag.release();
+  }
+
+  return {
+    grab: () => drag.show(() => selectDialPreview(usePlanStore.getState())),
+
+    moveTo(stop) {
+      const state = usePlanStore.getState();
+      const value = valueAtStop(selectDialScale(state), stop);
+      if (value === (held?.value ?? selectDialValue(state))) return;
+      held = { mode: state.dialMode, value };
+      drag.show(() => dialPreview(state, held));
+      tick();
+    },
+
+    release() {
+      if (held) preview(held);
+      drop();
+    },
+
+    /** A save, a new mode or a button drops what the finger holds. Returns a function that stops. */
+    watchStore() {
+      const stop = usePlanStore.subscribe((state, last) => {
+        if (['plan', 'dialMode', 'dial'].some((key) => state[key] !== last[key])) drop();
+      });
+      return () => {
+        stop();
+        drop();
+      };
+    },
+  };
+}
+
+export async function applyPreview() {
+  const { dial } = usePlanStore.getState();
+  if (dial && (await save(setLever(dial)))) tellSuccess('Applied');
+}

@@ -1,0 +1,89 @@
+// The dial's gesture. The thumb moves on the UI thread, and JavaScript hears only of a new stop.
+import { useEffect, useMemo } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { useSharedValue, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { positionOf } from '@/engine/dial';
+import { FIRM_SPRING } from '@/shared/constants/theme';
+import { useDrag } from '@/shared/live/useLive';
+import { usePlanStore } from '@/store/planStore';
+import { selectDialScale, selectDialValue } from '@/store/selectors';
+import { ARC, fractionAt, isOnArc, pointAt, turnTo, withinArc } from './arc';
+import { arcMoves } from './dialMoves';
+
+function selectRestingFraction(state) {
+  const scale = selectDialScale(state);
+  if (scale.lastStop === 0) return 0.5;
+  return withinArc(positionOf(scale, selectDialValue(state)) / scale.lastStop);
+}
+
+function springToRest(fraction) {
+  fraction.set(withSpring(selectRestingFraction(usePlanStore.getState()), FIRM_SPRING));
+}
+
+export function useDialDrag() {
+  const lastStop = usePlanStore((state) => selectDialScale(state).lastStop);
+  const fraction = useSharedValue(selectRestingFraction(usePlanStore.getState()));
+  /** `{ turn, offset, stop }` while a finger holds the arc. */
+  const hold = useSharedValue(null);
+
+  const drag = useDrag();
+  const moves = useMemo(() => arcMoves(drag), [drag]);
+  useEffect(() => moves.watchStore(), [moves]);
+
+  const resting = usePlanStore(selectRestingFraction);
+  useEffect(() => springToRest(fraction), [fraction, resting]);
+
+  const gesture = useMemo(() => {
+    const { grab, moveTo } = moves;
+    function release() {
+      moves.release();
+      springToRest(fraction);
+    }
+
+    function follow({ turn, offset, stop }) {
+      'worklet';
+      const next = withinArc(turn + offset);
+      const nextStop = Math.round(next * lastStop);
+      fraction.set(next);
+      hold.set({ turn, offset, stop: nextStop });
+      if (nextStop !== stop) scheduleOnRN(moveTo, nextStop);
+    }
+
+    return (
+      Gesture.Pan()
+        .withTestId('dial')
+        .enabled(lastStop > 0)
+        .maxPointers(1)
+        // At 0, Android would take the touch from the scroll view before `onTouchesDown` can refuse it.
+        .minDistance(1)
+        .onTouchesDown(({ allTouches: [{ x, y }] }, manager) => {
+          if (!isOnArc(x, y)) manager.fail();
+        })
+        .onBegin(({ x, y }) => {
+          if (!isOnArc(x, y)) return;
+          scheduleOnRN(grab);
+          const turn = fractionAt(x, y);
+          const thumb = pointAt(fraction.get(), ARC.radius);
+          // A thumb that is picked up off centre does not jump. Elsewhere, it comes to the finger.
+          const isOnThumb = Math.hypot(x - thumb.x, y - thumb.y) <= ARC.reach;
+          follow(
+            isOnThumb
+              ? { turn, offset: fraction.get() - turn, stop: Math.round(fraction.get() * lastStop) }
+              : { turn, offset: 0, stop: null },
+          );
+        })
+        .onUpdate(({ x, y }) => {
+          const held = hold.get();
+          if (held) follow({ ...held, turn: turnTo(held.turn, x, y) });
+        })
+        .onFinalize(() => {
+          if (!hold.get()) return;
+          hold.set(null);
+          scheduleOnRN(release);
+        })
+    );
+  }, [fraction, hold, lastStop, moves]);
+
+  return { gesture, fraction };
+}

@@ -1,0 +1,90 @@
+// Get there by age: what each lever alone would have to be.
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clampTo, defaultAssumptions } from '@/engine/limits';
+import { goalAgeLimit } from '@/engine/solvers';
+import IconButton from '@/shared/components/buttons/IconButton';
+import Card from '@/shared/components/cards/Card';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { goalWords } from './goalWords';
+import SavedPlanNote from './SavedPlanNote';
+import TryRow from './TryRow';
+
+/** Two years before the projected age; with none, a round age that is some way off. */
+function suggestedAge({ fiAge, ageMonths }) {
+  if (fiAge !== null) return Math.floor(fiAge) - 2;
+  return Math.max(defaultAssumptions(null).coastAge, Math.ceil(ageMonths / 60 + 1) * 5);
+}
+
+export default function GoalAgeCard({ onTry }) {
+  const format = useFormat();
+  const plan = usePlan();
+  const saved = useSavedProjection();
+  const [chosen, setChosen] = useState(null);
+
+  const { min, max } = goalAgeLimit(plan.profile, useToday());
+  // A later age changes nothing for a plan that is there already.
+  const limit = { min, max: saved.fiMonthIndex === 0 ? min : max };
+  const age = clampTo(chosen ?? suggestedAge(saved), limit);
+  const { lead, rows } = goalWords(plan, saved, age, format);
+  useAnnouncement(
+    chosen && `By ${age}. ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
+  );
+
+  // The age holds once a row is tried, or applying it would move the suggestion on.
+  function tryRow(dial) {
+    setChosen(age);
+    onTry(dial);
+  }
+
+  return (
+    <Card testID="goal" style={styles.card}>
+      <WrapRow>
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+          Get there by age
+        </AppText>
+        <View style={styles.stepper}>
+          <IconButton
+            label="A year younger"
+            icon={Minus}
+            disabled={age <= limit.min}
+            onPress={() => setChosen(age - 1)}
+          />
+          <Figure testID="goal-age" role="status" variant="heading" center style={styles.age}>
+            {`${age}`}
+          </Figure>
+          <IconButton
+            label="A year older"
+            icon={Plus}
+            disabled={age >= limit.max}
+            onPress={() => setChosen(age + 1)}
+          />
+        </View>
+      </WrapRow>
+      <AppText variant="caption" tone="muted" style={styles.lead}>
+        {lead}
+      </AppText>
+      <SavedPlanNote />
+      <View role="status">
+        {rows.map((row) => (
+          <TryRow key={row.dial.mode} {...row} onTry={tryRow} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
+  title: { flexShrink: 1 },
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  age: { minWidth: TOUCH_SIZE },
+  lead: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
+});

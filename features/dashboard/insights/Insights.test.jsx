@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
+import * as solvers from '@/engine/solvers';
+import * as whatIfs from '@/engine/whatIfs';
+import { dragDial } from '@/testing/journeys/steps';
+import { layOut, user } from '@/testing/phoneUser';
+import { makeSaved } from '@/testing/plans';
+
+test('the cards do no work while the dial moves', async () => {
+  const work = [
+    jest.spyOn(solvers, 'solveForAge'),
+    jest.spyOn(whatIfs, 'dateMovers'),
+    jest.spyOn(whatIfs, 'returnSpread'),
+  ];
+  await user.launch(makeSaved());
+  const counts = () => work.map((spy) => spy.mock.calls.length);
+  const before = counts();
+  expect(before).not.toContain(0);
+  await dragDial(user, 0, 0.5);
+  expect(counts()).toEqual(before);
+});
+
+test('a row scrolls to the dial', async () => {
+  await user.launch(makeSaved());
+  await layOut(screen.getByTestId('dashboard'), { height: 500 });
+  await layOut(screen.getByTestId('dial'), { height: 700 });
+  await user.tap(/^Save \$100 more/);
+  user.reads('dial-delta', '−8 m');
+  // The foot of the dial comes to rest 8 above the bottom bar, which is 64 high and floats by 16.
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 288, animated: true });
+});
+
+async function aimFor(age, from) {
+  for (let year = from; year > age; year--) await user.tap('A year younger');
+}
+
+test('with nothing saved, only saving is said to do it, and it is tried past the end of the dial', async () => {
+  await user.launch(
+    makeSaved({
+      profile: { annualSpending: 168000 },
+      account: { balance: 0, monthlyContribution: 0 },
+      assumptions: { nominalReturnPct: 3 },
+    }),
+  );
+  user.reads('goal', /65Only saving more is enough.*no cut is enough.*even 15% falls short/);
+  user.reads('movers', /more return\s?still out of reach/);
+  user.reads('spread', /At 5%Not reached by 100/);
+  expect(screen.queryByLabelText(/^Spend a year in retirement/)).toBeNull();
+
+  // 4,200,000 over 420 months with no real growth.
+  await user.tap(/^Save extra each month/);
+  user.reads('dial-value', '+$10,000');
+  await user.tap('Step down');
+  user.reads('dial-value', '+$9,950');
+  await user.tap('Step up');
+  await user.tap('Apply');
+  expect(user.stored().profile.extraMonthlySaving).toBe(10000);
+});
+
+test('it opens two years before the date, and a return past the dial is applied exactly', async () => {
+  await user.launch(makeSaved());
+  user.reads('goal-age', '49');
+  await aimFor(44, 49);
+  await user.tap(/^Earn a yearly return/);
+  user.reads('dial-value', '12.45%');
+  await user.tap('Apply');
+  expect(user.stored().assumptions.nominalReturnPct).toBe(12.45);
+});
+
+test('the lead names only the levers that can do it', async () => {
+  await user.launch(makeSaved());
+  await aimFor(40, 49);
+  user.reads('goal', /Either saving more or spending less is enough.*even 15% falls short/);
+});
+
+test('the age holds after its answer is applied, with no room to spare', async () => {
+  await user.launch(makeSaved());
+  await user.tap(/^Save extra each month/);
+  await user.tap('Apply');
+  user.reads('fi-age', 'Age 49 y');
+  user.reads('goal', /49Your plan gets you there just in time/);
+  user.lacks(/room to spare|could rise|could fall/);
+});
+
+test('a reached plan offers the spending that keeps it reached', async () => {
+  await user.launch(makeSaved({ account: { balance: 2000000 } }));
+  expect(screen.queryByLabelText(/^Growth needed/)).toBeNull();
+  await user.tap('Yearly spending could rise to: $80,000');
+  await user.tap('Apply');
+  user.reads('fi-date', 'Reached');
+  user.reads('goal', /Most you can spend a year\$80,000/);
+});
+
+test('a reached plan says so, from the next birthday', async () => {
+  await user.launch(makeSaved({ account: { balance: 2000000 } }));
+  user.reads('goal', /31You are there already.*Growth needednone/);
+  user.reads('movers', /less return\s?still reached/);
+  expect(user.control('A year younger')).toBeDisabled();
+  await user.tap(/^Year by year/);
+  user.reads('year-Today', /Coast: reached · Halfway: reached · Full: reached/);
+  user.sees(/It meets the target today/);
+});

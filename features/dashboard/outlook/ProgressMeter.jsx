@@ -1,0 +1,93 @@
+// The total against the target, in figures and as a bar.
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { wholeToCover } from '@/engine/model';
+import { shownProgress } from '@/engine/projection';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import Figure from '@/shared/components/text/Figure';
+import { emsOf } from '@/shared/components/text/textWidth';
+import { RADIUS, SPACE, FIRM_SPRING, TYPE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFigure from '@/shared/live/LiveFigure';
+import { useResting } from '@/shared/live/useLive';
+import { useFormat, useSavedProjection } from '@/store/selectors';
+
+const BAR_HEIGHT = 8;
+const BAR_GAP = 6;
+
+// It springs to a preview on release: animating through a drag would cost the drag its frames.
+function Bar() {
+  const percent = shownProgress(useResting().projection);
+  const { colors } = useLook();
+  const filled = useSharedValue(percent);
+  useEffect(() => {
+    filled.set(withSpring(percent, FIRM_SPRING));
+  }, [filled, percent]);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: `${filled.get() - 100}%` }] }));
+
+  return (
+    <View aria-hidden style={[styles.track, { backgroundColor: colors.track }]}>
+      <Animated.View style={[styles.fill, { backgroundColor: colors.progress }, slide]} />
+    </View>
+  );
+}
+
+export default function ProgressMeter() {
+  const format = useFormat();
+  const { cardWidth, textScale, lineOf } = useLook();
+  const saved = useSavedProjection();
+  // The target is rounded up, and a total that meets it by a few cents must not look short of it.
+  const least = saved.fiMonthIndex === 0 ? wholeToCover(saved.fiNumber) : 0;
+  const total = format.wholeMoney(Math.max(least, Math.floor(saved.total)));
+
+  // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
+  const longest = `${total} of ${format.wholeMoney(saved.fiNumber * 1.5)} target 100%`;
+  const isStacked = emsOf(longest) * TYPE.label.size * textScale > cardWidth * 1.08;
+  const width = cardWidth * (isStacked ? 0.62 : 1);
+  const target = (
+    <View style={styles.words}>
+      <Figure variant="small" tone="muted" width={cardWidth * 0.08}>
+        of
+      </Figure>
+      <LiveFigure
+        testID="target"
+        variant="label"
+        width={width}
+        pushes
+        text={({ projection }) => format.neededMoney(projection.fiNumber)}
+      />
+      <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
+        target
+      </Figure>
+    </View>
+  );
+
+  return (
+    <FixedBlock accessible height={lineOf('label') * (isStacked ? 2 : 1) + BAR_GAP + BAR_HEIGHT}>
+      <View style={styles.words}>
+        <Figure testID="total" variant="label" width={width}>
+          {total}
+        </Figure>
+        {!isStacked && target}
+        <LiveFigure
+          testID="progress"
+          variant="label"
+          tone="good"
+          align="right"
+          text={({ projection }) => `${shownProgress(projection)}%`}
+          style={styles.percent}
+        />
+      </View>
+      {isStacked && target}
+      <Bar />
+    </FixedBlock>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  percent: { marginLeft: 'auto' },
+  track: { height: BAR_HEIGHT, marginTop: BAR_GAP, borderRadius: RADIUS.round, overflow: 'hidden' },
+  fill: { flex: 1, borderRadius: RADIUS.round },
+});

@@ -1,0 +1,34 @@
+// The Dashboard of the saved plan, as it is exported.
+import { StyleSheet, View } from 'react-native';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { APP_NAME, SHORT_DISCLAIMER } from '@/shared/constants/wording';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveScope from '@/shared/live/LiveScope';
+import { longDay } from '@/shared/utils/timeFormat';
+import { usePlanStore } from '@/store/planStore';
+import { selectSavedPreview, useToday } from '@/store/selectors';
+import Outlook from './Outlook';
+
+export default function SnapshotCard() {
+  const { pageWidth } = useLook();
+  const saved = usePlanStore(selectSavedPreview);
+  const today = useToday();
+  const balanceDay = saved.plan.today;
+  return (
+    <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
+      <AppText variant="tag" tone="muted" center>
+        {`${APP_NAME} · ${longDay(today)}`}
+        {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
+      </AppText>
+      <LiveScope resting={saved}>
+        <Outlook />
+      </LiveScope>
+      <AppText variant="caption" tone="muted" center>
+        {SHORT_DISCLAIMER}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.sm } });

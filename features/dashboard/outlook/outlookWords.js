@@ -1,0 +1,61 @@
+// The words of the headline and the chips, written once per projection for all that show them.
+import memoizeOne from 'memoize-one';
+import { calendarDifference } from '@/engine/calendar';
+import { firstReachedOn, MILESTONE_KINDS, milestoneOf, milestoneStatus } from '@/engine/milestones';
+import { isDue } from '@/engine/projection';
+import { BALANCES_REQUEST } from '@/shared/constants/wording';
+import { resultTitle } from '@/shared/utils/resultWords';
+import { ageAt, countdownText, shortDay, shortMonth } from '@/shared/utils/timeFormat';
+import { usePlanStore } from '@/store/planStore';
+import { selectRecords, useToday } from '@/store/selectors';
+
+// Only a chip with a record has two lines.
+const CHIPS = {
+  reached: (_, since) => ({
+    tone: 'good',
+    text: since ? `reached\n${shortDay(since)}` : 'reached',
+  }),
+  previous: () => ({ tone: 'caution', text: 'previously\nreached' }),
+  projected: (date) => ({ tone: 'muted', text: shortMonth(date) }),
+  due: (date) => ({ tone: 'caution', text: `due ${shortMonth(date)}` }),
+  never: () => ({ tone: 'muted', text: 'not by 100' }),
+};
+
+function countdownOf(projection, today) {
+  const { fiMonthIndex, fiDate } = projection;
+  if (fiMonthIndex === null) return 'saving more would help';
+  if (fiMonthIndex === 0) return `${countdownText(calendarDifference(today, today))} to go`;
+  if (isDue(projection, fiMonthIndex, today)) return BALANCES_REQUEST;
+  return `in ${countdownText(calendarDifference(today, fiDate))}`;
+}
+
+function wordsFor(projection, records, today) {
+  const { fiMonthIndex } = projection;
+  const words = {
+    title: resultTitle(projection, today),
+    age: fiMonthIndex === null ? 'No date yet' : `Age ${ageAt(projection, fiMonthIndex)}`,
+    countdown: countdownOf(projection, today),
+  };
+  for (const kind of MILESTONE_KINDS) {
+    const { monthIndex, date } = milestoneOf(projection, kind);
+    const status = milestoneStatus(projection, records, kind);
+    const chip = status === 'projected' && isDue(projection, monthIndex, today) ? 'due' : status;
+    words[kind] = CHIPS[chip](date, firstReachedOn(records, kind));
+  }
+  return words;
+}
+
+const written = new WeakMap();
+
+/**
+ * @returns A function from a preview to `{ title, age, countdown }`, and a `{ text, tone }` for each
+ *   kind of milestone.
+ */
+export function useOutlookWords() {
+  const records = usePlanStore(selectRecords);
+  const today = useToday();
+  return ({ projection }) => {
+    if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
+    return written.get(projection)(projection, records, today);
+  };
+}

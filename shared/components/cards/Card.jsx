@@ -1,0 +1,30 @@
+// A rounded surface, with an optional title. With `onPress` and a `label` it is a button.
+import { StyleSheet, View } from 'react-native';
+import Touchable from '@/shared/components/buttons/Touchable';
+import AppText from '@/shared/components/text/AppText';
+import { RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+
+export default function Card({ title, tinted, style, children, ...props }) {
+  const { colors } = useLook();
+  const Surface = props.onPress ? Touchable : View;
+  const fill = tinted
+    ? { backgroundColor: colors.tint, borderColor: colors.tintBorder }
+    : { backgroundColor: colors.card, borderColor: colors.border };
+
+  return (
+    <Surface style={[styles.card, fill, style]} {...props}>
+      {title && (
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { ...SHADOW.card, padding: SPACE.md, borderRadius: RADIUS.card, borderWidth: 1 },
+  title: { marginBottom: SPACE.sm },
+});

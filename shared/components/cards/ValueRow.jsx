@@ -1,0 +1,58 @@
+// A ruled line of a card: words on the left, a figure on the right. With `onPress` it is a button.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import Touchable from '@/shared/components/buttons/Touchable';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { spoken } from '@/shared/utils/timeFormat';
+
+const CHEVRON = 16;
+
+export default function ValueRow({ text, value, tone, hint, onPress }) {
+  const { colors, cardWidth } = useLook();
+  const style = [styles.row, { borderColor: colors.border }];
+  const line = (
+    <WrapRow style={styles.line}>
+      <AppText variant="small" style={styles.text}>
+        {text}
+      </AppText>
+      <Figure variant="label" tone={tone} width={cardWidth - CHEVRON - SPACE.xs}>
+        {value}
+      </Figure>
+    </WrapRow>
+  );
+
+  if (!onPress)
+    return (
+      <View accessible style={style}>
+        {line}
+      </View>
+    );
+  return (
+    <Touchable
+      label={`${text}: ${spoken(value)}`}
+      accessibilityHint={hint}
+      onPress={onPress}
+      style={style}
+    >
+      {line}
+      <ChevronRight size={CHEVRON} color={colors.outline} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: TOUCH_SIZE,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+  },
+  line: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 0 },
+});

@@ -1,0 +1,68 @@
+// A sheet that rises from the foot of the screen. Render it only while it is open.
+import { useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { shieldTaps } from '@/shared/services/tapShield';
+import TapShield from './TapShield';
+
+const RISE = 120;
+
+export default function Sheet({ label, onClose, children }) {
+  const { colors } = useLook();
+  const { bottom } = useSafeAreaInsets();
+  const translateY = useSharedValue(RISE);
+  useEffect(() => {
+    Keyboard.dismiss();
+    shieldTaps();
+    translateY.set(withSpring(0, FIRM_SPRING));
+    return shieldTaps;
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      <View
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+      >
+        <Animated.View
+          style={[styles.sheet, { backgroundColor: colors.card, transform: [{ translateY }] }]}
+        >
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+        <Pressable role="button" aria-label="Close" style={styles.outside} onPress={onClose} />
+        <TapShield />
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reversed, so that focus starts in the sheet and not on the space above it.
+  scrim: { flex: 1, flexDirection: 'column-reverse' },
+  outside: { flex: 1 },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_PAGE_WIDTH,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  content: { paddingHorizontal: SPACE.lg, gap: SPACE.lg },
+});

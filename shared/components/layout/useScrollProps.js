@@ -1,0 +1,23 @@
+// Props that give a ScrollView or FlatList the page's margins, and room for the bottom bar.
+import { useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BOTTOM_BAR_HEIGHT, PAGE_COLUMN, SPACE } from '@/shared/constants/theme';
+
+/** How far above the screen's foot the bottom bar floats. */
+export const useBarLift = () => Math.max(useSafeAreaInsets().bottom, SPACE.md);
+
+export function useScrollProps({ hasBar = false, gap = SPACE.sm } = {}) {
+  const lift = useBarLift();
+  return useMemo(
+    () => ({
+      keyboardShouldPersistTaps: 'handled',
+      contentContainerStyle: {
+        ...PAGE_COLUMN,
+        flexGrow: 1,
+        gap,
+        paddingBottom: SPACE.md + (hasBar ? BOTTOM_BAR_HEIGHT + lift : 0),
+      },
+    }),
+    [gap, hasBar, lift],
+  );
+}

@@ -1,0 +1,109 @@
+// A text input in its box.
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import AppText from '@/shared/components/text/AppText';
+import { emsOf } from '@/shared/components/text/textWidth';
+import { fontStyle } from '@/shared/components/text/typography';
+import { SPACE, TOUCH_SIZE, TYPE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveInput from '@/shared/live/LiveInput';
+import { keepPastedLinesApart, selectAll } from './numberInput';
+import { useFieldBox } from './useFieldBox';
+
+const BOX_PADDING = 2 * SPACE.md;
+
+/**
+ * `compactFor` makes the small box that sits beside a label, with room for that text. Inside a
+ * `LiveScope`, `liveText` gives the text to show for a drag's preview.
+ */
+export default function InputBox({
+  ref,
+  label,
+  error,
+  unit,
+  compactFor,
+  isNumber,
+  liveText,
+  value,
+  onFocus,
+  onBlur,
+  ...props
+}) {
+  const { colors, scheme, textScale, cardWidth, lineOf } = useLook();
+  const { isFocused, boxStyle, focusProps } = useFieldBox(error, onBlur, onFocus);
+  const input = useRef(null);
+  useImperativeHandle(ref, () => input.current, []);
+  useEffect(() => (isNumber ? keepPastedLinesApart(input.current) : undefined), [isNumber]);
+  // After the render that takes out the grouping, and never again while the caret is in the field.
+  const selectText = useEffectEvent(() => isNumber && selectAll(input.current, value));
+  useLayoutEffect(() => {
+    if (isFocused) selectText();
+  }, [isFocused]);
+  const compact = compactFor !== undefined;
+
+  // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
+  const size = TYPE.body.size * Math.min(textScale, TYPE.body.maxScale);
+  const ems = Math.max(emsOf(value), emsOf(compactFor ?? '')) + emsOf(unit ?? '');
+  const fitted = Math.max(TYPE.body.size, Math.floor((cardWidth - BOX_PADDING) / ems));
+  const mustShrink = fitted < size;
+
+  const Input = liveText ? LiveInput : TextInput;
+  const live = liveText && { liveText, fontSize: Math.min(size, fitted) };
+  const Box = compact ? FixedBlock : View;
+  const compactSize = compact && {
+    width: Math.min(cardWidth, Math.max(4, Math.ceil(ems - 0.1)) * size + BOX_PADDING),
+    height: Math.max(TOUCH_SIZE, lineOf('body') + SPACE.md) + 4,
+  };
+
+  return (
+    <Box {...compactSize} style={[boxStyle, compact && styles.compactBox]}>
+      <Input
+        ref={input}
+        {...live}
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error}
+        value={value}
+        autoComplete="off"
+        autoCorrect={false}
+        allowFontScaling={!mustShrink}
+        maxFontSizeMultiplier={TYPE.body.maxScale}
+        keyboardAppearance={scheme}
+        placeholderTextColor={colors.muted}
+        selectionColor={`${colors.violet}99`}
+        {...focusProps}
+        style={[
+          styles.input,
+          compact && styles.compactInput,
+          { color: colors.text },
+          mustShrink && { fontSize: fitted },
+        ]}
+        {...props}
+      />
+      {unit && <AppText variant="strong">{unit}</AppText>}
+    </Box>
+  );
+}
+
+// A line height would push a single-line input's text off centre on iOS.
+const inputFont = (type) => ({ ...fontStyle(type), lineHeight: undefined });
+
+const styles = StyleSheet.create({
+  input: {
+    ...inputFont(TYPE.body),
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: 0,
+    paddingVertical: SPACE.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  compactBox: { minHeight: TOUCH_SIZE, paddingHorizontal: SPACE.sm + 2 },
+  // On Android, a right-aligned input keeps a touch that began a scroll, and opens the keyboard.
+  compactInput: {
+    ...inputFont(TYPE.strong),
+    textAlign: Platform.OS === 'android' ? 'left' : 'right',
+  },
+});

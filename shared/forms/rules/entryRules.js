@@ -1,0 +1,139 @@
+// How a field's text becomes a value, and back.
+import { Platform } from 'react-native';
+import { isDay } from '@/engine/calendar';
+import {
+  birthDateLimit,
+  isWithin,
+  LIMITS,
+  MAX_NAME_LENGTH,
+  MAX_SYMBOL_LENGTH,
+} from '@/engine/limits';
+import { nameProblem, symbolProblem } from '@/engine/text';
+import { shortDay } from '@/shared/utils/timeFormat';
+
+/**
+ * @typedef {object} EntryRule
+ * @property {string} label
+ * @property {(text: string) => { value: * } | { error: string }} read
+ * @property {(value: *) => string} write The text to edit: "40000".
+ * @property {(value: *) => string} show The text at rest: "$40,000".
+ * @property {object} [input] Props for the text input.
+ */
+
+// The iOS decimal pad has no minus key.
+const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+const LONGEST_QUOTE = 16;
+
+function quoted(text) {
+  const characters = [...text.replace(/\t/g, ' ')];
+  const cut = characters.length > LONGEST_QUOTE ? '…' : '';
+  return `“${characters.slice(0, LONGEST_QUOTE).join('')}${cut}”`;
+}
+
+const orEmpty = (write) => (value) => (value === null || value === undefined ? '' : write(value));
+
+/** `describe` gives the advice for a kind of problem. */
+function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
+  const ungrouped = (text) => text.split(format.group).join('');
+
+  function read(text) {
+    const { value, error, readings, part } = format.parse(text, kind);
+    if (error === 'required' && whenEmpty !== undefined) return { value: whenEmpty };
+    if (error === 'ambiguous') {
+      const written = readings.map((reading) => format.number(reading, 2));
+      const [shown, plain] = [written, written.map(ungrouped)].map((list) => list.join(' or '));
+      return { error: `That could mean ${shown}. Type ${plain}` };
+    }
+    if (isWithin(value, limit)) return { value };
+    const advice = describe(error ?? (value < limit.min ? 'low' : 'high'));
+    return { error: part ? `Couldn't read ${quoted(part)}. ${advice}` : advice };
+  }
+
+  const write = (value) =>
+    ungrouped(kind === 'money' ? format.amount(value) : format.number(value));
+  const keypad = kind === 'whole' ? 'number-pad' : 'decimal-pad';
+  return {
+    label,
+    read,
+    write: orEmpty(write),
+    show: orEmpty(show),
+    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, isNumber: true },
+  };
+}
+
+function moneyRule(format, { tooLittle, ...rule }) {
+  const messages = {
+    required: tooLittle,
+    low: tooLittle,
+    high: `Enter at most ${format.money(rule.limit.max)}`,
+    'under a cent': `That is less than ${format.money(0.01)}, the smallest amount`,
+    'not a number': `Enter one number, such as ${format.number(1500)}`,
+  };
+  const describe = (problem) => messages[problem];
+  return numberRule(format, { ...rule, kind: 'money', show: format.money, describe });
+}
+
+/** An amount of zero or more. With `whenEmpty`, an empty field has that value. */
+export const amountRule = (format, label, whenEmpty) =>
+  moneyRule(format, { label, limit: LIMITS.amount, tooLittle: 'Enter 0 or more', whenEmpty });
+
+export const spendingRule = (format, label) =>
+  moneyRule(format, { label, limit: LIMITS.spending, tooLittle: 'Enter spending above zero' });
+
+export const percentRule = (format, label, limit) =>
+  numberRule(format, {
+    label,
+    kind: 'percent',
+    limit,
+    show: format.number,
+    describe: () =>
+      `Enter a rate from ${format.percent(limit.min)} to ${format.percent(limit.max)}`,
+  });
+
+export const ageRule = (format, label, limit) =>
+  numberRule(format, {
+    label,
+    kind: 'whole',
+    limit,
+    show: format.number,
+    describe: () => `Enter a whole age from ${limit.min} to ${limit.max}`,
+  });
+
+/** A field whose text is its value. `problemWith` gives the error for a text, if it has one. */
+export const textRule = (label, problemWith = () => null) => ({
+  label,
+  write: orEmpty(String),
+  show: orEmpty(String),
+  read(typed) {
+    const value = typed.trim();
+    const error = problemWith(value);
+    return error ? { error } : { value };
+  },
+});
+
+export const nameRule = (label) =>
+  textRule(
+    label,
+    (name) =>
+      ({ blank: 'Enter a name', long: `Use at most ${MAX_NAME_LENGTH} characters` })[
+        nameProblem(name)?.kind
+      ],
+  );
+
+export const symbolRule = (label) =>
+  textRule(label, (symbol) => {
+    const { kind, part = '' } = symbolProblem(symbol) ?? {};
+    return {
+      blank: 'Enter a symbol, or choose one above',
+      long: `Use at most ${MAX_SYMBOL_LENGTH} characters`,
+      numeric: `Leave out ${quoted(part)}, which would read as part of the amount`,
+    }[kind];
+  });
+
+export const birthDateRule = (label, today) =>
+  textRule(label, (day) => {
+    if (day === '') return 'Choose your birth date';
+    const { min, max } = birthDateLimit(today);
+    if (isDay(day) && day >= min && day <= max) return null;
+    return `Age must be ${LIMITS.age.min} to ${LIMITS.age.max}: born from ${shortDay(min)} to ${shortDay(max)}`;
+  });

@@ -1,0 +1,89 @@
+// react-hook-form over entry rules: fields hold text, and rules turn it into values.
+import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { tellNotSaved } from '@/shared/services/messages';
+
+/**
+ * @param {Record<string, import('../utils/entryRules').EntryRule>} rules In the order of the fields.
+ * @param {object} saved The stored value of each field, where it has one.
+ */
+export function useEntryForm(rules, saved) {
+  const written = useMemo(
+    () =>
+      Object.fromEntries(Object.keys(rules).map((name) => [name, rules[name].write(saved[name])])),
+    [rules, saved],
+  );
+
+  // Text that was left alone keeps its stored value, even one that time has put out of range.
+  const read = useCallback(
+    (name, text) =>
+      text === written[name] && (saved[name] ?? null) !== null
+        ? { value: saved[name] }
+        : rules[name].read(text),
+    [rules, saved, written],
+  );
+
+  const readAll = useCallback(
+    (texts) => {
+      const values = {};
+      const errors = {};
+      for (const name of Object.keys(rules)) {
+        const { value, error } = read(name, texts[name]);
+        if (error) errors[name] = { type: 'entry', message: error };
+        else values[name] = value;
+      }
+      return { values, errors };
+    },
+    [read, rules],
+  );
+
+  const methods = useForm({ defaultValues: written, mode: 'onTouched', resolver: readAll });
+
+  // A field that was left alone follows its stored value, which another browser tab can change.
+  const lastWritten = useRef(written);
+  useLayoutEffect(() => {
+    for (const [name, text] of Object.entries(written)) {
+      const last = lastWritten.current[name];
+      if (text !== last && methods.getValues(name) === last) methods.setValue(name, text);
+    }
+    lastWritten.current = written;
+  }, [methods, written]);
+
+  // A tap is ignored while a save is under way, and after one has succeeded.
+  const isTaken = useRef(false);
+  const submit = useCallback(
+    (save, onSaved, onRefused) =>
+      methods.handleSubmit(
+        async (values) => {
+          if (isTaken.current) return;
+          isTaken.current = true;
+          isTaken.current = await save(values);
+          if (isTaken.current) onSaved?.();
+        },
+        (errors) => {
+          const [[name, { message }]] = Object.entries(errors);
+          tellNotSaved(rules[name].label, message);
+          onRefused?.(name);
+        },
+      )(),
+    [methods, rules],
+  );
+
+  return useMemo(
+    () => ({
+      methods,
+      rules,
+      /** The text of each stored value. */
+      written,
+      read,
+      readAll,
+      /**
+       * `save` takes the values, and resolves to whether they were stored; if so, `onSaved` runs.
+       * `onRefused` gets the name of the first field with an error.
+       */
+      submit,
+      hasEdits: () => Object.keys(rules).some((name) => methods.getValues(name) !== written[name]),
+    }),
+    [methods, rules, read, readAll, submit, written],
+  );
+}
