@@ -28,3 +28,13 @@ export function monthsOf({ fromAge, untilAge }, ageMonths) {
 }
 
 export const yearlyAmountOf = ({ amount, per }) => (per === 'month' ? amount * 12 : amount);
+
+/**
+ * Where an event stands for someone who is `ageMonths` old. One that waits for work to stop is ahead.
+ * @returns {'ahead' | 'begun' | 'past'}
+ */
+export function statusOf(event, ageMonths) {
+  const { from, until } = monthsOf(event, ageMonths);
+  if (until <= 0 || (EVENT_KINDS[event.kind].isOnce && from <= 0)) return 'past';
+  return from > 0 || event.fromAge === 'stop' ? 'ahead' : 'begun';
+}

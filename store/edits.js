@@ -81,3 +81,21 @@ export const setBalances = (balances, annualSpending) => (saved) => ({
 export const clearMilestone =
   (kind) =>
   ({ milestones }) => ({ milestones: milestones.filter((record) => record.kind !== kind) });
+
+/** Adds or replaces by id. */
+export const putEvent =
+  (fields) =>
+  ({ events }) => {
+    const old = events.find(({ id }) => id === fields.id);
+    if (!old) return { events: [...events, fields] };
+    const event = withFields(old, fields);
+    return { events: event === old ? events : events.map((one) => (one === old ? event : one)) };
+  };
+
+export const setEventCounted =
+  (id, isCounted) =>
+  ({ events }) => ({ events: events.map((one) => (one.id === id ? { ...one, isCounted } : one)) });
+
+export const removeEvent =
+  (id) =>
+  ({ events }) => ({ events: events.filter((event) => event.id !== id) });

@@ -1,8 +1,8 @@
 // The sizes that a phone is given, at each of the user's text sizes.
 import { act, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import LookProvider from './LookProvider';
 import AppText from '@/shared/components/text/AppText';
+import LookProvider from './LookProvider';
 
 const setTextScale = (fontScale) =>
   act(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } }));

@@ -1,5 +1,5 @@
 // react-hook-form over entry rules: fields hold text, and rules turn it into values.
-import { useCallback, useLayoutEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { tellNotSaved } from '@/shared/services/messages';
 
@@ -27,10 +27,15 @@ export function useEntryForm(rules, saved) {
     (texts) => {
       const values = {};
       const errors = {};
-      for (const name of Object.keys(rules)) {
+      const asked = Object.keys(rules).filter((name) => rules[name].isAsked?.(texts) ?? true);
+      for (const name of asked) {
         const { value, error } = read(name, texts[name]);
         if (error) errors[name] = { type: 'entry', message: error };
         else values[name] = value;
+      }
+      for (const name of asked) {
+        const message = name in values && rules[name].check?.(values);
+        if (message) errors[name] = { type: 'entry', message };
       }
       return { values, errors };
     },
@@ -48,6 +53,18 @@ export function useEntryForm(rules, saved) {
     }
     lastWritten.current = written;
   }, [methods, written]);
+
+  // react-hook-form checks only the field that changed, and a `check` depends on the others.
+  useEffect(() => {
+    const checked = Object.keys(rules).filter((name) => rules[name].check);
+    function checkAgain() {
+      for (const name of checked) {
+        const { error, isTouched } = methods.getFieldState(name);
+        if (error || isTouched) methods.trigger(name);
+      }
+    }
+    return methods.subscribe({ formState: { values: true }, callback: checkAgain });
+  }, [methods, rules]);
 
   // A tap is ignored while a save is under way, and after one has succeeded.
   const isTaken = useRef(false);

@@ -11,11 +11,12 @@ import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
 import { amountRule, nameRule, textRule } from '@/shared/forms/rules/entryRules';
+import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { putAccount } from '@/store/edits';
 import { useFormat, usePlan } from '@/store/selectors';
-import SaveFooter from '../components/SaveFooter';
+import { useDraftResult } from '@/store/useDraftResult';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
 
@@ -49,7 +50,7 @@ export default function AccountEditScreen({ route }) {
       footer={
         <SaveFooter
           form={form}
-          editFor={(values) => putAccount({ ...values, id: account.id })}
+          {...useDraftResult((values) => putAccount({ ...values, id: account.id }))}
           onSaved={leave}
         />
       }

@@ -9,13 +9,14 @@ import { SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
 import { amountRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { shortDay } from '@/shared/utils/timeFormat';
 import { setBalances } from '@/store/edits';
 import { useFormat, usePlan } from '@/store/selectors';
-import SaveFooter from '../components/SaveFooter';
+import { useDraftResult } from '@/store/useDraftResult';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
@@ -72,7 +73,12 @@ export default function BalancesScreen() {
   return (
     <Page
       footer={
-        <SaveFooter form={form} editFor={editFor} onSaved={leave} onRefused={scrollToField} />
+        <SaveFooter
+          form={form}
+          {...useDraftResult(editFor)}
+          onSaved={leave}
+          onRefused={scrollToField}
+        />
       }
     >
       <EditHeader title="Update balances" hasEdits={form.hasEdits} />

@@ -17,6 +17,8 @@ import { shortDay } from '@/shared/utils/timeFormat';
  * @property {(text: string) => { value: * } | { error: string }} read
  * @property {(value: *) => string} write The text to edit: "40000".
  * @property {(value: *) => string} show The text at rest: "$40,000".
+ * @property {(texts: object) => boolean} [isAsked] False leaves the field out, given the others.
+ * @property {(values: object) => string | null} [check] An error that depends on other fields.
  * @property {object} [input] Props for the text input.
  */
 
@@ -98,6 +100,24 @@ export const ageRule = (format, label, limit) =>
     show: format.number,
     describe: () => `Enter a whole age from ${limit.min} to ${limit.max}`,
   });
+
+/** An age that may have a fraction, as 59½ has. With `whenEmpty`, an empty field has that value. */
+export const exactAgeRule = (format, label, limit, whenEmpty) =>
+  numberRule(format, {
+    label,
+    kind: 'years',
+    limit,
+    whenEmpty,
+    show: format.number,
+    describe: () => `Enter an age from ${limit.min} to ${limit.max}`,
+  });
+
+/** A field that holds its value as it is, and not as text: a choice or a switch. */
+export const choiceRule = (label) => ({
+  label,
+  write: (value) => value,
+  read: (value) => ({ value }),
+});
 
 /** A field whose text is its value. `problemWith` gives the error for a text, if it has one. */
 export const textRule = (label, problemWith = () => null) => ({

@@ -12,7 +12,8 @@ const MULTIPLIERS = Object.entries({
   9: 'b|bn|mrd|billion',
 }).map(([power, words]) => ({ power, pattern: new RegExp(`^(?:${words})${WORD_END}\\.?`, 'i') }));
 
-const UNITS = { money: CURRENCY, percent: /^%/, whole: /^y(?:ears?)?\b/i };
+const YEARS = /^y(?:ears?)?\b/i;
+const UNITS = { money: CURRENCY, percent: /^%/, whole: YEARS, years: YEARS };
 const DIGITS = /^[\d.,](?:[\d.,' ]*[\d.,])?/;
 
 // In threes, or the Indian way in twos before the last three.
@@ -40,6 +41,10 @@ const normalise = (text) =>
 /** Rewrites an accountant's "(500)" and a price tag's "500,-". */
 const withPlainMarks = (text) =>
   text.replace(/^\((.*)\)$/, '-$1').replace(/(\d)[.,:/]--?(?![\d-])/, '$1');
+
+const FRACTIONS = { '¼': '.25', '½': '.5', '¾': '.75', ' 1/2': '.5' };
+const withPlainFraction = (text) =>
+  text.replace(/(\d) ?([¼½¾]| 1\/2\b)/, (_, digit, fraction) => digit + FRACTIONS[fraction]);
 
 /**
  * Takes a text apart from the left. `powers` are the powers of ten that it may be multiplied by,
@@ -101,7 +106,7 @@ function moneyReadings(digits, { decimal, group = decimal === '.' ? ',' : '.' },
 }
 
 /**
- * @param {'money' | 'percent' | 'whole'} kind
+ * @param {'money' | 'percent' | 'whole' | 'years'} kind
  * @param {{ decimal: string, group?: string, symbol?: string }} style The region's marks, and the
  *   user's symbol.
  * @returns {{ value: number } | { error: 'required' | 'under a cent' } |
@@ -114,7 +119,7 @@ export function parseNumber(typed, kind, style) {
   const text = normalise(typed);
   if (text === '' || text.toLowerCase() === symbol) return { error: 'required' };
 
-  const parts = split(isMoney ? withPlainMarks(text) : text, kind, symbol);
+  const parts = split(isMoney ? withPlainMarks(text) : withPlainFraction(text), kind, symbol);
   const { sign, digits, powers, hasMultiplier, rest } = parts;
   const refusal = { error: 'not a number', part: rest || digits };
   if (rest) return refusal;

@@ -1,0 +1,29 @@
+// What a spending field must say about events, so that nothing is counted twice or left out.
+import { statusOf } from '@/engine/events';
+import { ageInMonths } from '@/engine/model';
+import { usePlanStore } from './planStore';
+
+const MOST_NAMED = 3;
+
+function namesOf(events) {
+  const names = events.map(({ name }) => `“${name}”`);
+  if (names.length > MOST_NAMED)
+    names.splice(MOST_NAMED - 1, Infinity, `${names.length - MOST_NAMED + 1} more`);
+  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+}
+
+function selectPaymentsNote({ plan: { events, profile }, today }) {
+  const counted = (kind) => events.filter((event) => event.isCounted && event.kind === kind);
+  const payments = counted('paymentEnds');
+  const costs = counted('cost').filter(
+    (event) => statusOf(event, ageInMonths(profile.birthDate, today)) === 'begun',
+  );
+  const sentences = [
+    payments.length > 0 && `Include ${namesOf(payments)}, which your events take off again.`,
+    costs.length > 0 && `Leave out ${namesOf(costs)}, which your events add on.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || null;
+}
+
+/** A sentence or two that name the payments which spending includes and leaves out; or null. */
+export const usePaymentsNote = () => usePlanStore(selectPaymentsNote);
