@@ -1,6 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change.
+import { foldedIn, isDueToFold } from '@/engine/fold';
 import { LEVERS } from '@/engine/levers';
 import { defaultAssumptions } from '@/engine/limits';
 
@@ -95,6 +96,12 @@ export const putEvent =
 export const setEventCounted =
   (id, isCounted) =>
   ({ events }) => ({ events: events.map((one) => (one.id === id ? { ...one, isCounted } : one)) });
+
+/** Moves an event that time has reached into the plan's own figures. A second tap finds it gone. */
+export const foldEvent = (id) => (saved) => {
+  const event = saved.events.find((one) => one.id === id);
+  return event && isDueToFold(event, saved.profile, saved.today) ? foldedIn(saved, event) : {};
+};
 
 export const removeEvent =
   (id) =>
