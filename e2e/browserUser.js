@@ -107,12 +107,13 @@ export async function createUser(page) {
     async control(name) {
       const dialog = page.getByRole('dialog');
       const scope = (await page.locator('[aria-modal]').count()) ? dialog : page;
-      const [button, tab, radio] = ['button', 'tab', 'radio'].map((role) =>
+      const [button, tab, radio, toggle] = ['button', 'tab', 'radio', 'switch'].map((role) =>
         scope.getByRole(role, { name, exact: true }),
       );
-      return button.or(tab).or(radio).and(page.locator(':not([inert] *)')).first();
+      return button.or(tab).or(radio).or(toggle).and(page.locator(':not([inert] *)')).first();
     },
     tap: async (name) => (await user.control(name)).tap(),
+    choose: (group, name) => field(group).getByRole('radio', { name }).tap(),
     async open(screen) {
       await user.tap('Open menu');
       await page

@@ -3,14 +3,14 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { EXTREME, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
-import { setTextScale, tourFirstRun, tourPlan, tourProblems } from './tour';
+import { setTextScale, tourFirstRun, tourLife, tourPlan, tourProblems } from './tour';
 
 /** Runs in the page: controls smaller than a thumb, and text that spills out of its box or the screen. */
 function findMisfits() {
   const isShown = (node) => node.checkVisibility() && !node.closest('[inert]');
   const all = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
 
-  const small = all('button, input, [role=tab], [role=radio], [role=slider]').filter(
+  const small = all('button, input, [role=tab], [role=radio], [role=switch], [role=slider]').filter(
     (node) => Math.min(node.offsetWidth, node.offsetHeight) < 44,
   );
   const spilt = all('[dir=auto]:not(input)').filter((node) => {
@@ -47,6 +47,7 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
     const TOURS = {
       'first run': tourFirstRun,
       'a plan': (user, look) => tourPlan(user, saved, look),
+      'a life': (user, look) => tourLife(user, saved, look),
       problems: tourProblems,
     };
     for (const [name, tour] of Object.entries(TOURS)) {

@@ -1,5 +1,6 @@
 // Walks through every screen and sheet, and calls `look` with a name at each.
-import { makeSaved } from '../testing/plans';
+import { busyLife } from '../testing/lives';
+import { makeEvent, makeSaved } from '../testing/plans';
 
 export async function tourFirstRun(user, look) {
   await user.launch();
@@ -18,6 +19,15 @@ export async function tourFirstRun(user, look) {
   await user.tap('Add account');
   await user.tap('Save');
   await look('account-errors');
+  await user.tap('Back');
+  await user.tap('Events');
+  await look('events-empty');
+  await user.tap('Add event');
+  await look('event-choices');
+  await user.tap(/^A cost/);
+  await user.type('Ends at age', '20');
+  await user.tap('Save');
+  await look('event-errors');
 }
 
 export async function tourPlan(user, saved, look) {
@@ -66,6 +76,30 @@ export async function tourPlan(user, saved, look) {
   await look('drawer');
   await user.tap('Profile');
   await look('profile');
+}
+
+/** A plan with events, cash and locked accounts, one payment of which has ended. */
+export async function tourLife(user, saved, look) {
+  const { accounts, events } = busyLife(8, 6);
+  const ended = makeEvent({
+    name: 'Wm'.repeat(20),
+    kind: 'paymentEnds',
+    amount: 3600,
+    fromAge: 29,
+  });
+  await user.launch({ ...saved, accounts, events: [...events, ended] });
+  await look('life');
+  await user.tap(/^Year by year/);
+  await look('life-table');
+  await user.tap('Back');
+  await user.tap('Events');
+  await look('events');
+  await user.tap(/^Event 1,/);
+  await look('event');
+  await user.tap('Back');
+  await user.tap('Assumptions');
+  await user.tap('More');
+  await look('more');
 }
 
 export async function tourProblems(user, look) {

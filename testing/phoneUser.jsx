@@ -121,7 +121,7 @@ function control(name) {
   const scope = sheet ? within(sheet) : screen;
   const found = scope
     .getAllByLabelText(name)
-    .filter(({ props }) => ['button', 'tab', 'radio'].includes(props.role));
+    .filter(({ props }) => ['button', 'tab', 'radio', 'switch'].includes(props.role));
   return found.at(-1);
 }
 
@@ -150,6 +150,7 @@ export const user = {
   stored: () => device.storage.values(),
 
   tap: (name) => fire(control(name), 'press'),
+  choose: (group, name) => fire(within(screen.getByLabelText(group)).getByLabelText(name), 'press'),
   async open(name) {
     await user.tap('Open menu');
     // The drawer shows itself through an animated prop, which Jest does not apply.

@@ -12,6 +12,9 @@ import { routesWith } from './routes';
 // VoiceOver has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+// On a narrower page, only the current tab keeps its label.
+const ALL_LABELS_NEED = 340;
+
 function watchKeyboard(onChange) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
     Keyboard.addListener(event, onChange),
@@ -44,9 +47,11 @@ function BottomBar({ current }) {
               style={[styles.tab, isCurrent && { backgroundColor: colors.tint }]}
             >
               <Icon size={21} color={colors[tone]} strokeWidth={isCurrent ? 2.2 : 1.7} />
-              <AppText variant="tab" tone={tone}>
-                {name}
-              </AppText>
+              {(isCurrent || pageWidth >= ALL_LABELS_NEED) && (
+                <AppText variant="tab" tone={tone}>
+                  {name}
+                </AppText>
+              )}
             </Touchable>
           );
         })}

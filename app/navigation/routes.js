@@ -1,4 +1,5 @@
 // Every route. One with an `icon` is in the drawer.
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
@@ -24,6 +25,12 @@ export const ROUTES = {
     isTab: true,
     stays: true,
   },
+  Events: {
+    screen: () => require('@/features/events/screens/EventsScreen').default,
+    icon: CalendarRange,
+    isTab: true,
+    stays: true,
+  },
   Assumptions: {
     screen: () => require('@/features/assumptions/screens/AssumptionsScreen').default,
     icon: SlidersHorizontal,
@@ -45,6 +52,10 @@ export const ROUTES = {
   },
   AccountEdit: {
     screen: () => require('@/features/accounts/screens/AccountEditScreen').default,
+    isInner: true,
+  },
+  EventEdit: {
+    screen: () => require('@/features/events/screens/EventEditScreen').default,
     isInner: true,
   },
   Balances: {

@@ -5,8 +5,10 @@ import { useLeave } from '@/shared/hooks/useLeave';
 import { ask } from '@/shared/services/questions';
 import { useSystemBack } from './useSystemBack';
 
-export default function EditHeader({ hasEdits, ...props }) {
-  const leave = useLeave();
+/** `onLeave` takes the place of leaving the screen. */
+export default function EditHeader({ hasEdits, onLeave, ...props }) {
+  const leaveScreen = useLeave();
+  const leave = onLeave ?? leaveScreen;
 
   async function askToDiscard() {
     const isConfirmed = await ask({

@@ -15,6 +15,7 @@ import FormScroll from '@/shared/forms/FormScroll';
 import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { setProfile } from '@/store/edits';
+import { usePaymentsNote } from '@/store/payments';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useToday } from '@/store/selectors';
 
@@ -66,6 +67,7 @@ export default function ProfileForm({ intro, onSaved }) {
   const { profile, assumptions } = usePlan();
   const today = useToday();
   const format = useFormat();
+  const paymentsNote = usePaymentsNote();
   const isSetup = Boolean(intro);
 
   const rules = useMemo(
@@ -101,7 +103,11 @@ export default function ProfileForm({ intro, onSaved }) {
           form={form}
           name="annualSpending"
           next={isSetup ? undefined : 'extraMonthlySaving'}
-          help={withMonthly('All that you spend in a year')}
+          help={(amount) =>
+            [withMonthly('All that you spend in a year')(amount), paymentsNote]
+              .filter(Boolean)
+              .join('\n')
+          }
         />
         {assumptions.retirementSpending !== null && (
           <NoteCard

@@ -23,6 +23,12 @@ export default function Touchable({ label, role = 'button', disabled, style, onP
         onPress(event);
         finishTyping();
       }}
+      // On the space bar, react-native-web presses only a button.
+      onKeyDown={(event) => {
+        if (event.key !== ' ' || role === 'button') return;
+        event.preventDefault();
+        onPress(event);
+      }}
       onPressIn={() => scale.set(withSpring(0.96, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
       style={[styles.target, disabled && styles.disabled, style, shrink]}

@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
-const TINTS = { accent: 'tint', good: 'goodTint', caution: 'cautionTint', bad: 'badTint' };
+const TINTS = {
+  accent: 'tint',
+  good: 'goodTint',
+  caution: 'cautionTint',
+  bad: 'badTint',
+  muted: 'inset',
+};
 
 export default function IconDisc({ icon: Icon, size = 40, tone = 'accent' }) {
   const { colors } = useLook();

@@ -1,4 +1,4 @@
-// A card with an icon, a title and a line of text. With `action`, the whole card is its button.
+// A card with an icon, a title and a line of text. With `action` or `onPress`, the whole card is its button.
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
@@ -7,9 +7,13 @@ import Card from './Card';
 import IconDisc from './IconDisc';
 
 /** @param {{ label: string, onPress: () => void }} [props.action] */
-export default function NoteCard({ icon, tone, title, text, action, children }) {
+export default function NoteCard({ icon, tone, title, text, action, onPress, children }) {
   const { isCramped } = useLook();
-  const button = action && { ...action, label: `${title}. ${text} ${action.label}` };
+  const press = action?.onPress ?? onPress;
+  const button = press && {
+    onPress: press,
+    label: `${title}. ${text} ${action?.label ?? ''}`.trim(),
+  };
   return (
     <Card style={[styles.card, !isCramped && styles.row]} {...button}>
       {!isCramped && <IconDisc icon={icon} tone={tone} />}

@@ -39,12 +39,6 @@ export default function Choices({ label, options, value, onChange, segmented, co
             label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            // react-native-web presses a radio on Enter only.
-            onKeyDown={(event) => {
-              if (event.key !== ' ') return;
-              event.preventDefault();
-              onChange(option.value);
-            }}
             style={styleOf(isChosen)}
           >
             <AppText

@@ -3,15 +3,16 @@ import FieldFrame from './FieldFrame';
 import InputBox from './InputBox';
 import { useEntryField } from './useEntryField';
 
-/** `help` is text, or a function of the field's value, which is undefined until the text is valid. */
-export default function EntryField({ form, name, next, help, ...props }) {
+/** `help` is text, or a function of the field's value, which is undefined until the text is valid. `children` go between the label and the box. */
+export default function EntryField({ form, name, next, help, hidesLabel, children, ...props }) {
   const { value, error, inputProps } = useEntryField(form, name, { next });
   return (
     <FieldFrame
-      label={inputProps.label}
+      label={!hidesLabel && inputProps.label}
       help={typeof help === 'function' ? help(value) : help}
       error={error}
     >
+      {children}
       <InputBox {...inputProps} {...props} />
     </FieldFrame>
   );

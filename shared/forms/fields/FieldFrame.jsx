@@ -7,9 +7,11 @@ import FieldNote from './FieldNote';
 export default function FieldFrame({ label, help, error, children }) {
   return (
     <View style={styles.frame}>
-      <AppText variant="label" style={styles.label}>
-        {label}
-      </AppText>
+      {label && (
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {children}
       <FieldNote help={help} error={error} />
     </View>

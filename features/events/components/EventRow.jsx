@@ -1,0 +1,100 @@
+// One event: what it is, how far it moves the date, and a switch to try the plan without it.
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shiftBetween } from '@/engine/dial';
+import { statusOf } from '@/engine/events';
+import { ageInMonths } from '@/engine/model';
+import { project } from '@/engine/projection';
+import Toggle from '@/shared/components/buttons/Toggle';
+import Touchable from '@/shared/components/buttons/Touchable';
+import Card from '@/shared/components/cards/Card';
+import IconDisc from '@/shared/components/cards/IconDisc';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import { describeShift } from '@/shared/utils/resultWords';
+import { spoken } from '@/shared/utils/timeFormat';
+import { setEventCounted } from '@/store/edits';
+import { save } from '@/store/planStore';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { choiceOf } from '../services/eventChoices';
+import { summaryOf } from '../services/eventWords';
+
+const ICON_NEEDS = 290;
+
+/** The `text` and `tone` of an event's effect. `isLong` ones go under its name, as a `note` does. */
+function effectOf(event, plan, saved, today) {
+  const isPastOn = (day) => statusOf(event, ageInMonths(plan.profile.birthDate, day)) === 'past';
+  if (!event.isCounted) return { text: 'off', tone: 'muted' };
+  if (isPastOn(today)) {
+    const note = isPastOn(plan.today)
+      ? 'Taken to be in your balances now'
+      : 'Counted until you update your balances';
+    return { text: 'past', tone: 'muted', note };
+  }
+  const without = project({ ...plan, events: plan.events.filter((one) => one !== event) });
+  const shift = shiftBetween(without, saved);
+  return { ...describeShift(shift), isLong: !shift.months && shift.kind !== 'same' };
+}
+
+function EventRow({ event, onOpen }) {
+  const { cardWidth, textScale, isCramped } = useLook();
+  const plan = usePlan();
+  const saved = useSavedProjection();
+  const today = useToday();
+  const summary = summaryOf(event, useFormat());
+  const { text, tone, note, isLong } = useMemo(
+    () => effectOf(event, plan, saved, today),
+    [event, plan, saved, today],
+  );
+  const isBelow = isLong || isCramped;
+  const effect = (
+    <AppText variant="label" tone={tone}>
+      {text}
+    </AppText>
+  );
+
+  return (
+    <Card testID={`event-${event.name}`} style={styles.card}>
+      <Touchable
+        label={[event.name, summary, spoken(text), note].filter(Boolean).join(', ')}
+        onPress={() => onOpen(event)}
+        style={styles.opener}
+      >
+        {cardWidth / textScale >= ICON_NEEDS && (
+          <IconDisc icon={choiceOf(event).icon} tone={event.isCounted ? 'accent' : 'muted'} />
+        )}
+        <View style={styles.words}>
+          <AppText variant="strong" style={styles.name}>
+            {event.name}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {note ? `${summary}\n${note}` : summary}
+          </AppText>
+          {isBelow && effect}
+        </View>
+        {!isBelow && effect}
+      </Touchable>
+      <Toggle
+        label={`Count ${event.name}`}
+        isOn={event.isCounted}
+        onChange={(isOn) => save(setEventCounted(event.id, isOn))}
+      />
+    </Card>
+  );
+}
+
+export default memo(EventRow);
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingVertical: SPACE.mid,
+    paddingHorizontal: SPACE.mid,
+  },
+  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm + 2 },
+  words: { flex: 1, minWidth: 0 },
+  name: { textAlign: 'left' },
+});

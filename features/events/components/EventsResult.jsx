@@ -1,0 +1,55 @@
+// The date with the events, how it compares with the date without them, and their timeline.
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { shiftBetween } from '@/engine/dial';
+import { project } from '@/engine/projection';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE } from '@/shared/constants/theme';
+import { describeShift, resultTitle } from '@/shared/utils/resultWords';
+import { spanText } from '@/shared/utils/timeFormat';
+import { usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import Timeline from './Timeline';
+
+export default function EventsResult() {
+  const plan = usePlan();
+  const saved = useSavedProjection();
+  const today = useToday();
+  const without = useMemo(() => project({ ...plan, events: [] }), [plan]);
+  const shift = shiftBetween(without, saved);
+
+  return (
+    <Card tinted testID="events-result" style={styles.card}>
+      <AppText variant="caption" tone="muted" center>
+        With these events
+      </AppText>
+      <Figure testID="events-date" variant="display" role="status" center>
+        {resultTitle(saved, today)}
+      </Figure>
+      <AppText variant="small" center style={styles.comparison}>
+        {shift.months > 0 && (
+          <AppText variant="label" tone={describeShift(shift).tone}>
+            {`${spanText(shift.months)} ${shift.kind}`}
+          </AppText>
+        )}
+        {shift.months > 0 ? ' than without them\n' : ''}
+        <AppText variant={shift.months > 0 ? 'caption' : 'small'} tone="muted">
+          {without.fiMonthIndex === saved.fiMonthIndex
+            ? 'The same as without them'
+            : `Without them: ${resultTitle(without, today)}`}
+        </AppText>
+      </AppText>
+      <Timeline
+        events={plan.events.filter(({ isCounted }) => isCounted)}
+        age={saved.ageMonths / 12}
+        stopAge={saved.fiAge}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.mid },
+  comparison: { marginBottom: SPACE.xs },
+});

@@ -1,0 +1,75 @@
+// Changes the event with the route's `id`, or adds one, from the route's `choice` or from a list of them.
+import { randomUUID } from 'expo-crypto';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { completedYears } from '@/engine/calendar';
+import { MAX_EVENTS, roundToCents } from '@/engine/limits';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { useLeave } from '@/shared/hooks/useLeave';
+import { shieldTaps } from '@/shared/services/tapShield';
+import { usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import EventForm from '../components/EventForm';
+import { choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
+
+function ChoiceList({ isFull, onChoose }) {
+  return (
+    <Page>
+      <PageHeader title="Add an event" onBack={useLeave()} />
+      <ScrollView tabIndex={0} {...useScrollProps()}>
+        {isFull ? (
+          <Prompt
+            icon={CalendarRange}
+            title={`${MAX_EVENTS} events is the limit`}
+            text="Combine or delete some to add another."
+          />
+        ) : (
+          Object.values(EVENT_CHOICES).map((choice) => (
+            <NoteCard
+              key={choice.label}
+              icon={choice.icon}
+              title={choice.label}
+              text={choice.examples}
+              onPress={() => onChoose(choice)}
+            />
+          ))
+        )}
+      </ScrollView>
+    </Page>
+  );
+}
+
+export default function EventEditScreen({ route: { params } }) {
+  const { events, profile } = usePlan();
+  const { fiAge, monthlySaving } = useSavedProjection();
+  const age = completedYears(profile.birthDate, useToday());
+  const isFull = events.length >= MAX_EVENTS;
+
+  // A new event has its id from the start, so that saving twice cannot make two.
+  function start(choice) {
+    const person = {
+      age,
+      stopAge: Math.ceil(Math.max(age, fiAge)),
+      saving: roundToCents(monthlySaving),
+    };
+    return { choice, event: newEvent(randomUUID(), choice, person), isNew: true };
+  }
+  const [opened, setOpened] = useState(() => {
+    const event = events.find(({ id }) => id === params.id);
+    if (event) return { choice: choiceOf(event), event, isNew: false };
+    return params.choice && !isFull ? start(EVENT_CHOICES[params.choice]) : null;
+  });
+
+  function show(next) {
+    setOpened(next);
+    shieldTaps();
+  }
+
+  if (!opened) return <ChoiceList isFull={isFull} onChoose={(choice) => show(start(choice))} />;
+  const cameFromList = opened.isNew && !params.choice;
+  return <EventForm {...opened} onBack={cameFromList ? () => show(null) : undefined} />;
+}

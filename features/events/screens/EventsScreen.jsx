@@ -1,0 +1,84 @@
+// Life events: the date with them, and a row for each.
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { isDueToFold } from '@/engine/fold';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useNewRowReveal } from '@/shared/components/layout/useNewRowReveal';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useSavedPlanNote } from '@/store/notices';
+import { usePlan, useToday } from '@/store/selectors';
+import EventRow from '../components/EventRow';
+import EventsResult from '../components/EventsResult';
+import FoldOffer from '../components/FoldOffer';
+
+export default function EventsScreen({ navigation }) {
+  const { events, profile } = usePlan();
+  const today = useToday();
+  const open = useCallback(({ id }) => navigation.navigate('EventEdit', { id }), [navigation]);
+  const add = { label: 'Add event', onPress: () => navigation.navigate('EventEdit', {}) };
+  const hasEvents = events.length > 0;
+  const due = events.filter((event) => isDueToFold(event, profile, today));
+
+  const top = (
+    <View style={styles.stack}>
+      <EventsResult />
+      {due.map((event) => (
+        <FoldOffer key={event.id} event={event} />
+      ))}
+    </View>
+  );
+
+  const empty = (
+    <Prompt
+      icon={CalendarRange}
+      title="What will change along the way?"
+      text="Add money that starts or stops at an age: a pension, a mortgage that ends, children's costs, a career break or a big purchase. You will see what each does to your date."
+      style={styles.empty}
+    >
+      <ActionButton {...add} />
+    </Prompt>
+  );
+
+  const footnote = (
+    <AppText variant="caption" tone="muted" center>
+      Each figure is how far that event moves your date. Switch one off to try life without it.
+    </AppText>
+  );
+
+  return (
+    <Page>
+      <PageHeader
+        title="Life events"
+        note={useSavedPlanNote()}
+        action={hasEvents && { ...add, icon: Plus, filled: true }}
+      />
+      <FlatList
+        testID="events"
+        {...useScrollProps({ hasBar: true })}
+        {...useNewRowReveal(events.length)}
+        data={events}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <EventRow event={item} onOpen={open} />}
+        // Each row projects the plan without its event, so few are drawn beyond the screen.
+        initialNumToRender={7}
+        maxToRenderPerBatch={6}
+        windowSize={3}
+        ListHeaderComponent={hasEvents ? top : null}
+        ListEmptyComponent={empty}
+        ListFooterComponent={hasEvents ? footnote : null}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
+  empty: { marginVertical: 'auto', paddingBottom: SPACE.lg },
+});

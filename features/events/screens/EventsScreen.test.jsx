@@ -1,0 +1,192 @@
+import { device } from '@/testing/device';
+import { busyLife } from '@/testing/lives';
+import { settle, user } from '@/testing/phoneUser';
+import { makeEvent, makeSaved } from '@/testing/plans';
+
+const AMOUNT = 'Amount, after tax';
+const ROOF = makeEvent({ name: 'Roof', kind: 'purchase', amount: 30000, per: null, fromAge: 36 });
+const loan = (fromAge) =>
+  makeEvent({ name: 'Car', kind: 'paymentEnds', amount: 300, per: 'month', fromAge });
+
+async function openWith(parts) {
+  await user.launch(makeSaved(parts));
+  await user.tap('Events');
+}
+
+async function add(choice, parts) {
+  await openWith(parts);
+  await user.tap('Add event');
+  await user.tap(choice);
+}
+
+test.each([
+  [/^Pension/, { kind: 'income', per: 'year', fromAge: 67, untilAge: null }],
+  [/^Part-time/, { kind: 'income', per: 'year', fromAge: 'stop', untilAge: 57 }],
+  [/^A mortgage/, { kind: 'paymentEnds', per: 'month', fromAge: 45, untilAge: null }],
+  [/^A cost/, { kind: 'cost', per: 'year', fromAge: 31, untilAge: 35 }],
+  [/^Saving more/, { kind: 'saveMore', per: 'month', fromAge: 31, untilAge: null }],
+  [/^A career break/, { kind: 'saveLess', per: 'month', fromAge: 31, untilAge: 32 }],
+  [/^A big purchase/, { kind: 'purchase', per: null, fromAge: 35, untilAge: null }],
+  [/^A windfall/, { kind: 'windfall', per: null, fromAge: 40, untilAge: null }],
+])('%s needs only an amount, and is stored with all of its fields', async (choice, fields) => {
+  await add(choice);
+  await user.type(AMOUNT, '900');
+  await user.tap('Save');
+  expect(user.stored().events).toEqual([
+    {
+      id: expect.any(String),
+      name: expect.any(String),
+      amount: 900,
+      risesWithInflation: true,
+      isCounted: true,
+      ...fields,
+    },
+  ]);
+});
+
+test('the form shows the month of an age, and the date as it is typed, and saves nothing early', async () => {
+  await add(/^Pension/);
+  user.sees('January 2064');
+  await user.type(AMOUNT, '20k');
+  user.reads('draft-result', /July 2045 \(−2 y 8 m\)/);
+  await user.tap('Rises with inflation');
+  user.reads('draft-result', /June 2047/);
+  await user.type('Starts at age', '59½');
+  user.sees('July 2056');
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('an end before its start is refused at the field, and mending the start clears it', async () => {
+  await add(/^A cost/);
+  await user.type(AMOUNT, '12000');
+  await user.enter('Starts at age', '48');
+  await user.tap('Save');
+  user.sees('It must end after it starts, at 48');
+  user.holds(AMOUNT, '12000');
+  await user.type('Starts at age', '33');
+  user.lacks('It must end after it starts, at 48');
+  user.lacks('It must end after it starts, at 33');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ fromAge: 33, untilAge: 35, amount: 12000 }]);
+});
+
+test('a mistyped age that is no longer asked for blocks nothing, and comes back as typed', async () => {
+  await add(/^A cost/);
+  await user.type(AMOUNT, '100');
+  await user.enter('Ends at age', '3');
+  await user.choose('Ends', 'Never');
+  await user.choose('Ends', 'At an age');
+  user.holds('Ends at age', '3');
+  await user.choose('Ends', 'Never');
+  await user.choose('Starts', 'When I stop');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ fromAge: 'stop', untilAge: null }]);
+});
+
+test.each([
+  [/^A big purchase/, 'At age', '30', /^Choose an age that is still to come/],
+  [/^A mortgage/, 'Ends at age', '29', /^Choose an age that is still to come/],
+  [/^A mortgage/, AMOUNT, '3400', /^That is more than your spending of \$40,000 a year/],
+])('%s with %s of %s is refused', async (choice, label, text, error) => {
+  await add(choice);
+  await user.type(AMOUNT, '100');
+  await user.type(label, text);
+  await user.tap('Save');
+  user.sees(error);
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('Back from a new form asks, and returns to the choices', async () => {
+  await add(/^A windfall/);
+  await user.type(AMOUNT, '5');
+  await user.tap('Back');
+  await user.tap('Discard');
+  await user.tap(/^A big purchase/);
+  user.holds(AMOUNT, '');
+});
+
+test('a double tap on Save makes one event', async () => {
+  await add(/^A career break/);
+  const release = device.storage.stall('setItem');
+  await user.tap('Save');
+  await user.tap('Save');
+  release();
+  await settle();
+  expect(user.stored().events).toMatchObject([{ amount: 2000 }]);
+});
+
+test('the switch tries life without an event, and keeps it', async () => {
+  await openWith({ events: [makeEvent()] });
+  user.reads(
+    'events-result',
+    /July 20452 y 8 m earlier than without them\sWithout them: March 2048/,
+  );
+  user.reads('event-State pension', /\$20,000 a year from 67−2 y 8 m/);
+  await user.tap('Count State pension');
+  user.reads('events-date', 'March 2048');
+  user.reads('event-State pension', /off$/);
+  await user.tap(/^State pension,/);
+  await user.edit(AMOUNT, 1, ['Backspace', '3']);
+  await user.tap('Save');
+  expect(user.stored().events).toEqual([makeEvent({ amount: 30000, isCounted: false })]);
+});
+
+test('Delete asks first', async () => {
+  await openWith({ events: [ROOF] });
+  await user.tap(/^Roof,/);
+  await user.tap('Delete');
+  await user.tap('Cancel');
+  expect(user.stored().events).toEqual([ROOF]);
+  await user.tap('Delete');
+  await user.tap('Delete');
+  user.sees('What will change along the way?');
+});
+
+test('a one-off that time has passed reads "past", and can still be renamed', async () => {
+  jest.setSystemTime(new Date('2033-02-06T18:00:00Z'));
+  await openWith({ events: [ROOF] });
+  user.reads('event-Roof', /Counted until you update your balancespast/);
+  await user.tap(/^Roof,/);
+  await user.type('Name', 'New roof');
+  await user.tap('Save');
+  await user.tap('Accounts');
+  await user.tap(/Update balances$/);
+  await user.tap('Save');
+  await user.tap('Events');
+  user.reads('event-New roof', /Taken to be in your balances nowpast/);
+});
+
+test('a payment that has ended folds in with one tap, however often it is pressed', async () => {
+  await openWith({ events: [loan(30), ROOF] });
+  user.sees(/^Take \$3,600 a year off your spending.*Your date stays the same\.$/);
+  const release = device.storage.stall('setItem');
+  await user.tap(/Update my plan$/);
+  await user.tap(/Update my plan$/);
+  release();
+  await settle();
+  expect(user.stored()).toMatchObject({
+    profile: { annualSpending: 36400, extraMonthlySaving: 300 },
+    events: [ROOF],
+  });
+});
+
+test('a payment that ended after the last balances asks for those first', async () => {
+  jest.setSystemTime(new Date('2028-02-06T18:00:00Z'));
+  await openWith({ events: [loan(31)] });
+  await user.tap(/^“Car” has ended.*Update balances$/);
+  await user.tap('Save');
+  user.sees('Update my plan');
+});
+
+test('the spending field names what it includes, and what it leaves out', async () => {
+  const school = makeEvent({ name: 'School', kind: 'cost', fromAge: null, untilAge: 40 });
+  await user.launch(makeSaved({ events: [loan(35), school, ROOF] }));
+  await user.open('Profile');
+  user.sees(/Include “Car”, which your events take off again\. Leave out “School”/);
+});
+
+test('a 101st event is refused', async () => {
+  await openWith(busyLife(100, 1));
+  await user.tap('Add event');
+  user.sees('100 events is the limit');
+});
