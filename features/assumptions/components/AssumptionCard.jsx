@@ -54,11 +54,19 @@ function AssumptionNote({ help, error }) {
 }
 
 /**
- * @param {{ shown: number, stored: number | null }} props.byDefault
+ * @param {{ shown: number, stored?: number | null }} props.byDefault
  * @param {boolean} props.isDefault Whether the saved value is the default.
+ * @param {string | null} [props.remark] A sentence of any length, under the help.
  * @param {number} props.interruptions A new count puts the slider back where it rests.
  */
-export default function AssumptionCard({ form, name, byDefault, isDefault, interruptions }) {
+export default function AssumptionCard({
+  form,
+  name,
+  byDefault,
+  isDefault,
+  remark,
+  interruptions,
+}) {
   const { label, scale, unit, help, isFixed, show } = form.rules[name];
   const { field, error, thumbValue, preview, commit, cancel } = useAssumption(
     form,
@@ -101,12 +109,14 @@ export default function AssumptionCard({ form, name, byDefault, isDefault, inter
           />
         )}
       </WrapRow>
+      <FieldNote help={remark} style={styles.remark} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   note: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  remark: { paddingBottom: SPACE.mid },
   middle: { justifyContent: 'center' },
   card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
   top: { rowGap: SPACE.xs },

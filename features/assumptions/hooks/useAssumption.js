@@ -8,13 +8,15 @@ import { setAssumptions } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { formPreview } from '../services/formPreview';
 
-/** @param {{ shown: number, stored: number | null }} byDefault */
+/** @param {{ shown: number, stored?: number | null }} byDefault */
 export function useAssumption(form, name, { shown, stored }) {
   const { methods, read, rules, written } = form;
-  const { mode } = rules[name];
+  const { mode, isOptional } = rules[name];
   const drag = useDrag();
   const { errors } = useFormState({ control: methods.control, name });
-  const field = useSavedField(form, name, (value) => save(setAssumptions({ [name]: value })));
+  const field = useSavedField(form, name, (value) =>
+    save(setAssumptions({ [name]: isOptional && value === shown ? undefined : value })),
+  );
   const { set, revert } = field;
   const typed = read(name, field.text);
   const isInvalid = typed.value === undefined;

@@ -14,9 +14,11 @@ import { useEntryForm } from '@/shared/forms/useEntryForm';
 import LiveScope from '@/shared/live/LiveScope';
 import { useDrag } from '@/shared/live/useLive';
 import { useSavedPlanNote } from '@/store/notices';
+import { usePaymentsNote } from '@/store/payments';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, useFormat, usePlan, useToday } from '@/store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
+import MoreAssumptions from '../components/MoreAssumptions';
 import PinnedResult from '../components/PinnedResult';
 import { assumptionFields } from '../services/assumptionFields';
 import { formPreview } from '../services/formPreview';
@@ -30,6 +32,7 @@ function FormScope({ form, children }) {
 function Cards({ form, defaults, navigation }) {
   const plan = usePlan();
   const hasSavings = usePlanStore(selectHasSavings);
+  const paymentsNote = usePaymentsNote();
   const drag = useDrag();
   const [interruptions, setInterruptions] = useState(0);
 
@@ -39,6 +42,20 @@ function Cards({ form, defaults, navigation }) {
     drag.release();
     setInterruptions(interruptions + 1);
   }
+
+  const defaultOf = (name) => leverOf({ ...plan, assumptions: defaults }, form.rules[name].mode);
+
+  const cardFor = (name) => (
+    <AssumptionCard
+      key={name}
+      form={form}
+      name={name}
+      byDefault={{ stored: defaults[name], shown: defaultOf(name) }}
+      isDefault={plan.assumptions[name] === defaults[name]}
+      remark={name === 'retirementSpending' ? paymentsNote : null}
+      interruptions={interruptions}
+    />
+  );
 
   return (
     <FormScroll testID="assumptions" hasBar gap={SPACE.sm} onScrollBeginDrag={interruptDrag}>
@@ -53,19 +70,10 @@ function Cards({ form, defaults, navigation }) {
           }}
         />
       )}
-      {Object.entries(form.rules).map(([name, { mode }]) => (
-        <AssumptionCard
-          key={name}
-          form={form}
-          name={name}
-          byDefault={{
-            stored: defaults[name],
-            shown: leverOf({ ...plan, assumptions: defaults }, mode),
-          }}
-          isDefault={plan.assumptions[name] === defaults[name]}
-          interruptions={interruptions}
-        />
-      ))}
+      {Object.keys(form.rules)
+        .filter((name) => !form.rules[name].isOptional)
+        .map(cardFor)}
+      <MoreAssumptions form={form} defaultOf={defaultOf} cardFor={cardFor} />
       <NoteCard
         icon={UserRound}
         title="About you"

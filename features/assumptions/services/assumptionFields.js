@@ -1,6 +1,7 @@
 // The assumptions as fields: each one's lever, entry rule, slider and line of help.
 import { completedYears } from '@/engine/calendar';
-import { LEVERS } from '@/engine/levers';
+import { EVENT_KINDS } from '@/engine/events';
+import { leverOf, LEVERS } from '@/engine/levers';
 import { coastAgeLimit } from '@/engine/limits';
 import { isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
 import { NOT_REACHED } from '@/shared/constants/wording';
@@ -12,16 +13,36 @@ function coastHelp({ plan, projection }, today) {
   const { coastMonthIndex, coastDate, fiMonthIndex } = projection;
   if (isPastCoastAge(plan, today))
     return 'That age is behind you, so Coast comes with the full target';
-  if (coastMonthIndex === null) return `Coast, when growth alone is enough, is ${NOT_REACHED}`;
+  if (coastMonthIndex === null) return `Coast, when you could stop saving, is ${NOT_REACHED}`;
   const when = coastMonthIndex === 0 ? 'today' : longMonth(coastDate);
   return coastMonthIndex === fiMonthIndex
     ? `Coast comes ${coastMonthIndex === 0 ? '' : 'in '}${when}, with the full target`
-    : `Coast: from ${when}, growth alone gets you there by ${plan.assumptions.coastAge}`;
+    : `Coast: stop saving from ${when} and still get there by ${plan.assumptions.coastAge}`;
+}
+
+function returnHelp({ assumptions, accounts }, format) {
+  const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
+  const meaning = accounts.some(({ isCash }) => isCash)
+    ? 'On invested money, before inflation'
+    : 'Average growth, before inflation';
+  return `${meaning}\n${format.percent((growth - 1) * 100, 2)} after inflation`;
+}
+
+function withdrawalHelp(plan, format) {
+  const multiple = format.number(100 / plan.assumptions.withdrawalRatePct, 1);
+  const others = [
+    leverOf(plan, 'retirementTaxPct') > 0 && 'tax',
+    plan.events.some(({ kind, isCounted }) => isCounted && !EVENT_KINDS[kind].needsWork) &&
+      'events',
+  ].filter(Boolean);
+  const rest = others.length > 0 ? `, adjusted for ${others.join(' and ')}` : '';
+  return `What you draw each year\nTarget is ${multiple} × spending${rest}`;
 }
 
 /**
  * The fields, by the name that each is stored under. Each is an entry rule with its lever's `mode`,
- * a `scale`, a `unit`, and `help` as a function of the preview.
+ * a `scale`, a `unit`, and `help` as a function of the preview. One that `isOptional` sits under
+ * "More", and is stored only while it differs from its default.
  */
 export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
   const rate = (mode, label, step, help) => ({
@@ -31,21 +52,16 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
     unit: '%',
     help,
   });
+  const optionalRate = (mode, label, step, help) => ({
+    ...rate(mode, label, step, () => help),
+    isOptional: true,
+  });
   const ages = coastAgeLimit(birthDate, today);
 
   const rows = [
-    rate('returnPct', 'Annual return', 0.25, ({ plan: { assumptions } }) => {
-      const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-      return `Average growth, before inflation\n${format.percent((growth - 1) * 100, 2)} after inflation`;
-    }),
+    rate('returnPct', 'Annual return', 0.25, ({ plan }) => returnHelp(plan, format)),
     rate('inflationPct', 'Inflation', 0.1, () => 'Saving and spending rise with it'),
-    rate(
-      'withdrawalRatePct',
-      'Withdrawal rate',
-      0.1,
-      ({ plan }) =>
-        `What you draw each year\nTarget is ${format.number(100 / plan.assumptions.withdrawalRatePct, 1)} × spending`,
-    ),
+    rate('withdrawalRatePct', 'Withdrawal rate', 0.1, ({ plan }) => withdrawalHelp(plan, format)),
     {
       mode: 'spending',
       ...spendingRule(format, 'Retirement spending'),
@@ -63,8 +79,20 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
       help: (preview) =>
         hasSavings
           ? coastHelp(preview, today)
-          : 'Coast is when growth alone would get you there by this age',
+          : 'Coast is when you could stop saving and still get there by this age',
     },
+    optionalRate(
+      'savingGrowthPct',
+      'Saving growth',
+      0.25,
+      'How much your contributions rise each year, on top of inflation',
+    ),
+    optionalRate(
+      'retirementTaxPct',
+      'Tax in retirement',
+      1,
+      'The average tax on what you draw from your savings',
+    ),
   ];
   return Object.fromEntries(rows.map((row) => [LEVERS[row.mode].field, row]));
 }
