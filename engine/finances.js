@@ -1,7 +1,8 @@
 // What the profile and accounts say about today, apart from the projection.
 import { localDayOf, shiftMonths } from './calendar';
+import { monthAtAge } from './events';
 import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
-import { sumAccounts } from './model';
+import { ageInMonths, sumAccounts } from './model';
 
 /** The share of take-home income that is not spent, or null with no income. */
 export const savingsRatePct = ({ annualIncome, annualSpending }) =>
@@ -28,6 +29,13 @@ export const totalsByType = (accounts) =>
     type,
     total: sumAccounts(accounts.filter((account) => account.type === type)).total,
   })).filter(({ total }) => total > 0);
+
+/** An account opens in the month that its age falls in. With no age, it is never locked. */
+export const isStillLocked = (lockedUntilAge, birthDate, today) =>
+  monthAtAge(lockedUntilAge ?? 0, ageInMonths(birthDate, today)) > 0;
+
+/** A cash account from 1.0, whose owner has not yet said how it grows. It counts as invested. */
+export const isUndecidedCash = ({ type, isCash }) => type === 'cash' && isCash === undefined;
 
 export const balanceDayOf = (account) => localDayOf(new Date(account.updatedAt));
 

@@ -1,6 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change.
+import { isUndecidedCash } from '@/engine/finances';
 import { foldedIn, isDueToFold } from '@/engine/fold';
 import { LEVERS } from '@/engine/levers';
 import { defaultAssumptions } from '@/engine/limits';
@@ -53,17 +54,36 @@ export function setLever({ mode, value }) {
   return (part === 'profile' ? setProfile : setAssumptions)({ [field]: value });
 }
 
+/** An account's fields, less the optional ones that have never been set. */
+function withoutUnset({ isCash, lockedUntilAge, ...fields }, old = {}) {
+  // Becoming a cash account settles how it grows, so that it is not taken for one from 1.0.
+  const becomesCash = fields.type === 'cash' && old.type !== 'cash';
+  const isSet = (value, was) => value !== undefined && Boolean(value || was);
+  return {
+    ...fields,
+    ...(isSet(isCash, old.isCash || becomesCash) && { isCash }),
+    ...(isSet(lockedUntilAge, old.lockedUntilAge) && { lockedUntilAge }),
+  };
+}
+
 /** Adds or replaces by id. `updatedAt` dates the balance, so other changes leave it alone. */
 export const putAccount =
   (fields) =>
   ({ accounts, now }) => {
     const old = accounts.find(({ id }) => id === fields.id);
     const updatedAt = old?.balance === fields.balance ? old.updatedAt : now;
-    const account = { ...old, ...fields, updatedAt };
+    const account = { ...old, ...withoutUnset(fields, old), updatedAt };
     return {
       accounts: old ? accounts.map((one) => (one === old ? account : one)) : [...accounts, account],
     };
   };
+
+/** Says how every cash account from 1.0 grows. */
+export const decideCash =
+  (isCash) =>
+  ({ accounts }) => ({
+    accounts: accounts.map((one) => (isUndecidedCash(one) ? { ...one, isCash } : one)),
+  });
 
 export const removeAccount =
   (id) =>

@@ -1,6 +1,6 @@
-// An account's name, type, balance and monthly contribution.
+// An account's name, type, balance and monthly contribution, and whether it is locked or cash.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf } from '@/engine/finances';
+import { balanceDayOf, isStillLocked } from '@/engine/finances';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -9,6 +9,7 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { shortDay } from '@/shared/utils/timeFormat';
+import { usePlanStore } from '@/store/planStore';
 import { useFormat } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
@@ -21,7 +22,14 @@ export default function AccountCard({ account, isStale, ...button }) {
   const balance = format.money(account.balance);
   const monthly = `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
   const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
-  const label = [account.name, type, balance, monthly, age].filter(Boolean).join(', ');
+  const isLocked = usePlanStore(({ plan, today }) =>
+    isStillLocked(account.lockedUntilAge, plan.profile.birthDate, today),
+  );
+  const traits = [
+    isLocked && `Locked until ${format.number(account.lockedUntilAge, 2)}`,
+    account.isCash && 'Keeps pace with inflation',
+  ].filter(Boolean);
+  const label = [account.name, type, balance, monthly, ...traits, age].filter(Boolean).join(', ');
 
   return (
     <Card label={label} style={styles.card} {...button}>
@@ -41,6 +49,7 @@ export default function AccountCard({ account, isStale, ...button }) {
             {monthly}
           </Figure>
         </WrapRow>
+        {traits.length > 0 && <AppText variant="caption">{traits.join(' · ')}</AppText>}
         {age && (
           <AppText variant="caption" tone="caution">
             {age}

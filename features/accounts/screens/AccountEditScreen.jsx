@@ -2,47 +2,61 @@
 import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
-import { Controller } from 'react-hook-form';
-import { ACCOUNT_TYPES } from '@/engine/limits';
+import { useWatch } from 'react-hook-form';
+import { ACCOUNT_TYPES, LIMITS } from '@/engine/limits';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
-import Choices from '@/shared/forms/fields/Choices';
+import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
-import { amountRule, nameRule, textRule } from '@/shared/forms/rules/entryRules';
+import { amountRule, choiceRule, exactAgeRule, nameRule } from '@/shared/forms/rules/entryRules';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
+import { useLook } from '@/shared/hooks/useLook';
 import { putAccount } from '@/store/edits';
 import { useFormat, usePlan } from '@/store/selectors';
 import { useDraftResult } from '@/store/useDraftResult';
+import BalanceField from '../components/BalanceField';
+import LockField from '../components/LockField';
+import { useCashFollowsType } from '../hooks/useCashFollowsType';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
 
 const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
+const GROWTH_OPTIONS = [
+  { value: false, label: 'Invested' },
+  { value: true, label: 'Keeps pace with inflation' },
+];
 
 export default function AccountEditScreen({ route }) {
   const { accounts } = usePlan();
   const format = useFormat();
+  const { textScale } = useLook();
   const isNew = route.params.id === null;
   // A new account has its id from the start, so that saving twice cannot make two.
-  const [account] = useState(() =>
-    isNew
+  const [account] = useState(() => ({
+    isCash: false,
+    ...(isNew
       ? { id: randomUUID(), type: ACCOUNT_TYPES[0] }
-      : accounts.find(({ id }) => id === route.params.id),
-  );
+      : accounts.find(({ id }) => id === route.params.id)),
+  }));
 
   const rules = useMemo(
     () => ({
       name: nameRule('Name'),
-      type: textRule('Type'),
+      type: choiceRule('Type'),
       balance: amountRule(format, 'Balance'),
       monthlyContribution: amountRule(format, 'Monthly contribution', 0),
+      isCash: choiceRule('Growth'),
+      lockedUntilAge: exactAgeRule(format, 'Locked until age', LIMITS.lockedUntilAge, null),
     }),
     [format],
   );
   const form = useEntryForm(rules, account);
+  const [type, isCash] = useWatch({ control: form.methods.control, name: ['type', 'isCash'] });
+  const { chooseType, chooseGrowth } = useCashFollowsType(form);
   const leave = useLeave();
 
   return (
@@ -69,29 +83,20 @@ export default function AccountEditScreen({ route }) {
       />
       <FormScroll>
         <EntryField form={form} name="name" next="balance" placeholder="Work plan, index funds…" />
-        <Controller
-          control={form.methods.control}
-          name="type"
-          render={({ field }) => (
-            <FieldFrame
-              label="Type"
-              help="Every type earns the same return here, cash too. Tax is not modelled."
-            >
-              <Choices
-                label="Type"
-                columns={2}
-                options={TYPE_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            </FieldFrame>
-          )}
-        />
-        <EntryField
+        <FieldFrame label="Type" help={`Such as ${TYPE_LOOKS[type].examples}`}>
+          <ChoiceField
+            form={form}
+            name="type"
+            columns={2}
+            options={TYPE_OPTIONS}
+            onChange={chooseType}
+          />
+        </FieldFrame>
+        <BalanceField
           form={form}
           name="balance"
           next="monthlyContribution"
-          help="What it holds today"
+          help="What it holds today. A debt goes under Events."
         />
         <EntryField
           form={form}
@@ -99,6 +104,24 @@ export default function AccountEditScreen({ route }) {
           placeholder={format.money(0)}
           help="Include any employer match. It is in today's money, so it rises with inflation."
         />
+        <FieldFrame
+          label="Growth"
+          help={
+            isCash
+              ? 'It holds its value, and earns nothing more.'
+              : 'It earns the annual return in Assumptions.'
+          }
+        >
+          <ChoiceField
+            form={form}
+            name="isCash"
+            segmented={textScale <= 1}
+            columns={2}
+            options={GROWTH_OPTIONS}
+            onChange={chooseGrowth}
+          />
+        </FieldFrame>
+        <LockField form={form} type={type} />
       </FormScroll>
     </Page>
   );

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { staleTest } from '@/engine/finances';
+import { isUndecidedCash, staleTest } from '@/engine/finances';
 import { MAX_ACCOUNTS } from '@/engine/limits';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import NoteCard from '@/shared/components/cards/NoteCard';
@@ -19,6 +19,7 @@ import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, usePlan, useToday } from '@/store/selectors';
 import AccountRow from '../components/AccountRow';
+import CashOffer from '../components/CashOffer';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
 import TotalCard from '../components/TotalCard';
@@ -30,6 +31,7 @@ const SCREENS_DRAWN = { atFirst: 2, scrolled: 21 };
 
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
+  const undecided = accounts.filter(isUndecidedCash);
   const hasSavings = usePlanStore(selectHasSavings);
   const notice = useBalancesNotice();
   const isStale = staleTest(useToday());
@@ -66,6 +68,7 @@ export default function AccountsScreen({ navigation }) {
         />
       )}
       {!notice && accounts.length > 0 && <ActionButton kind="secondary" {...update} />}
+      {undecided.length > 0 && <CashOffer accounts={undecided} />}
       <ExtraSavingRow />
     </View>
   );

@@ -15,8 +15,10 @@ import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { shortDay } from '@/shared/utils/timeFormat';
 import { setBalances } from '@/store/edits';
+import { usePaymentsNote } from '@/store/payments';
 import { useFormat, usePlan } from '@/store/selectors';
 import { useDraftResult } from '@/store/useDraftResult';
+import BalanceField from '../components/BalanceField';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
@@ -65,10 +67,11 @@ export default function BalancesScreen() {
     else list.current.scrollToIndex({ index, viewPosition: 0.3, animated: false });
   }
 
-  const spendingHelp =
+  const review =
     assumptions.retirementSpending === null
       ? 'Prices rise too. Is this still what a year costs you?'
       : `Prices rise too. Your target uses retirement spending of ${format.money(assumptions.retirementSpending)}, set in Assumptions.`;
+  const spendingHelp = [review, usePaymentsNote()].filter(Boolean).join(' ');
 
   return (
     <Page
@@ -100,7 +103,7 @@ export default function BalancesScreen() {
           </AppText>
         }
         renderItem={({ item, index }) => (
-          <EntryField
+          <BalanceField
             form={form}
             name={fieldName(index)}
             next={index + 1 < accounts.length ? fieldName(index + 1) : 'annualSpending'}

@@ -1,0 +1,48 @@
+// A balance. One below zero is a debt, so the field says how to enter that, and leads there.
+import { useNavigation } from '@react-navigation/native';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import NoteCard from '@/shared/components/cards/NoteCard';
+import { SPACE } from '@/shared/constants/theme';
+import EntryField from '@/shared/forms/fields/EntryField';
+import { ask } from '@/shared/services/questions';
+import { useFormat } from '@/store/selectors';
+
+export default function BalanceField({ form, name, ...props }) {
+  const navigation = useNavigation();
+  const text = useWatch({ control: form.methods.control, name });
+  const { value, readings } = useFormat().parse(text, 'money');
+  const isDebt = (value ?? readings?.[0]) < 0;
+
+  async function askToLeave() {
+    const isConfirmed = await ask({
+      icon: HandCoins,
+      tone: 'caution',
+      title: 'Leave to add the loan?',
+      text: 'What you typed here has not been saved. To keep it, enter 0 or more and save first.',
+      cancelLabel: 'Keep editing',
+      confirmLabel: 'Discard',
+    });
+    if (!isConfirmed) return;
+    // Back from the loan must not return to this form, emptied.
+    navigation.goBack();
+    navigation.navigate('EventEdit', { choice: 'loan' });
+  }
+
+  return (
+    <View style={styles.stack}>
+      <EntryField form={form} name={name} {...props} />
+      {isDebt && (
+        <NoteCard
+          icon={HandCoins}
+          title="Is this a debt?"
+          text="Count its payments in your annual spending, and say when they end."
+          action={{ label: 'Add a mortgage or loan', onPress: askToLeave }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });
