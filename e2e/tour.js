@@ -1,6 +1,6 @@
 // Walks through every screen and sheet, and calls `look` with a name at each.
 import { busyLife } from '../testing/lives';
-import { makeEvent, makeSaved } from '../testing/plans';
+import { makeAccount, makeEvent, makeSaved } from '../testing/plans';
 
 export async function tourFirstRun(user, look) {
   await user.launch();
@@ -61,7 +61,10 @@ export async function tourPlan(user, saved, look) {
   await user.page.waitForTimeout(600);
   await user.tap(row);
   await look('account');
+  await user.type('Balance', '-5');
+  await look('debt');
   await user.tap('Back');
+  await user.tap('Discard');
 
   for (const tab of ['Assumptions', 'Milestones']) {
     await user.tap(tab);
@@ -87,11 +90,17 @@ export async function tourLife(user, saved, look) {
     amount: 3600,
     fromAge: 29,
   });
-  await user.launch({ ...saved, accounts, events: [...events, ended] });
+  await user.launch({
+    ...saved,
+    accounts: [...accounts, makeAccount({ type: 'cash' })],
+    events: [...events, ended],
+  });
   await look('life');
   await user.tap(/^Year by year/);
   await look('life-table');
   await user.tap('Back');
+  await user.tap('Accounts');
+  await look('life-accounts');
   await user.tap('Events');
   await look('events');
   await user.tap(/^Event 1,/);

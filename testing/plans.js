@@ -18,6 +18,7 @@ export const manyAccounts = (count) =>
     makeAccount({
       name: `Account ${index + 1}`,
       type: ['pretax', 'roth', 'hsa', 'brokerage', 'cash', 'other'][index % 6],
+      isCash: false,
       balance: 100000 / count,
       monthlyContribution: 2000 / count,
     }),

@@ -36,12 +36,14 @@ export default function AccountEditScreen({ route }) {
   const { textScale } = useLook();
   const isNew = route.params.id === null;
   // A new account has its id from the start, so that saving twice cannot make two.
-  const [account] = useState(() => ({
-    isCash: false,
-    ...(isNew
+  const [opened] = useState(() =>
+    isNew
       ? { id: randomUUID(), type: ACCOUNT_TYPES[0] }
-      : accounts.find(({ id }) => id === route.params.id)),
-  }));
+      : accounts.find(({ id }) => id === route.params.id),
+  );
+  // Another browser tab may change it, or delete it, while the form is open.
+  const stored = (!isNew && accounts.find(({ id }) => id === opened.id)) || opened;
+  const account = useMemo(() => ({ isCash: false, ...stored }), [stored]);
 
   const rules = useMemo(
     () => ({

@@ -11,6 +11,7 @@ import NoteCard from '@/shared/components/cards/NoteCard';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
+import { useNewRowReveal } from '@/shared/components/layout/useNewRowReveal';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
 import { BALANCES_REASON } from '@/shared/constants/wording';
@@ -23,7 +24,6 @@ import CashOffer from '../components/CashOffer';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
 import TotalCard from '../components/TotalCard';
-import { useNewRowReveal } from '../hooks/useNewRowReveal';
 
 // Few rows are drawn at first, so that a long list opens as fast as a short one. Then many are kept,
 // so that a fling never outruns them.

@@ -135,6 +135,13 @@ describe('a debt', () => {
     user.holds(field, '-12,000');
     await user.edit(field, 1, ['Backspace']);
     user.lacks('Is this a debt?');
+
+    await user.type(field, '-12,000');
+    await user.tap(/Add a mortgage or loan$/);
+    await user.tap('Discard');
+    user.holds('Name', 'Mortgage');
+    await user.tap('Back');
+    user.sees('Combined total');
   });
 
   test('Update balances names the payments that spending includes', async () => {

@@ -1,8 +1,8 @@
 // Scrolls a list to a row that was added at its end, once its screen is in view again.
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useBarLift } from './useScrollProps';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
+import { useBarLift } from './useScrollProps';
 
 const TRY_EVERY_MS = 50;
 // Rows are measured a moment after they are drawn, so the first scroll that works can fall short.

@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
   apart: { gap: SPACE.sm },
   joined: { borderRadius: RADIUS.control },
   segment: {
+    maxWidth: '100%',
     flexGrow: 1,
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.control,
