@@ -1,5 +1,7 @@
 // The projection as a table that adds up, and the target in the money of its own day.
 import { dayOfMonthIndex } from './calendar';
+import { EVENT_KINDS } from './events';
+import { eventStarts } from './eventStarts';
 import { clampTo } from './limits';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
 import { balanceAt, horizonOf, stateIn, targetAt, yearlyMonths } from './projection';
@@ -27,12 +29,19 @@ function flowsBetween(projection, from, to) {
 /**
  * A row for month 0, then one for each period of up to 12 months, dated by its end. Amounts are whole
  * units. Growth is what investments earned, give or take the rounding of the other figures, so that
- * each balance is the last plus `putIn`, `events` and `growth`. `milestones` lists those in the period.
+ * each balance is the last plus `putIn`, `events` and `growth`. `milestones` lists those in the period,
+ * and `starts` those of `planEvents` that are first paid in it, for someone who keeps working.
  */
-export function yearByYear(projection) {
+export function yearByYear(projection, planEvents = []) {
   const { today, ageMonths } = projection;
   const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
   const months = yearlyMonths(horizonOf(projection));
+  const firstSteps = eventStarts(planEvents, { ageMonths, fiMonthIndex: null })
+    .filter(({ monthIndex }) => monthIndex > 0)
+    .map(({ event, monthIndex }) => ({
+      event,
+      step: EVENT_KINDS[event.kind].isOnce ? monthIndex : monthIndex + 1,
+    }));
   const balances = months.map((month) => Math.round(balanceAt(projection, month)));
 
   return months.map((monthIndex, row) => {
@@ -50,6 +59,9 @@ export function yearByYear(projection) {
       growth: growth + clampTo(rounding, { min: -most, max: most }),
       balance: balances[row],
       target: targetAt(projection, monthIndex),
+      starts: firstSteps
+        .filter(({ step }) => Math.ceil(step / 12) === row)
+        .map(({ event }) => event),
       milestones: milestones.filter(
         (milestone) =>
           milestone.monthIndex !== null && Math.ceil(milestone.monthIndex / 12) === row,

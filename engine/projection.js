@@ -90,6 +90,14 @@ export const balanceAt = (projection, monthIndex) => stateIn(projection, monthIn
 /** The target for stopping in any month up to the last. */
 export const targetAt = ({ targets }, monthIndex) => targets.byMonth[monthIndex];
 
+export const highestTarget = ({ targets }) => Math.max(...targets.byMonth);
+
+/** Whether the target depends on the month of stopping. */
+export const hasMovingTarget = ({ targets }) => targets.needs.steadyFrom > 0;
+
+/** Whether any account is still locked. */
+export const hasLocks = ({ targets }) => targets.bridges.length > 0;
+
 /** Whether a projected month has arrived. Only new balances can show that it came true. */
 export const isDue = (projection, monthIndex, today) =>
   monthIndex > 0 && dayOfMonthIndex(projection.today, monthIndex) <= today;

@@ -1,7 +1,7 @@
-// A projection's date, and a shift of it, in words.
+// A projection's date, what stands in its way, and a shift of it, in words.
 import { isDue } from '@/engine/projection';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
-import { capitalised, longMonth, spanText } from './timeFormat';
+import { capitalised, dayPhrase, longMonth, shortDay, shortMonth, spanText } from './timeFormat';
 
 /**
  * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
@@ -22,6 +22,16 @@ export function resultPhrase(projection, today) {
     return `target due since ${longMonth(fiDate)}, so ${BALANCES_REQUEST}`;
   return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
 }
+
+/** A result of the engine's `lockDelayOf`, as a sentence. */
+export function lockSentence({ monthIndex, date, missing }, today, format) {
+  const when = monthIndex === 0 ? dayPhrase(date, today, shortDay) : `in ${shortMonth(date)}`;
+  return `Locked accounts hold you back. Your total is enough ${when}, but you'd be ${format.neededMoney(missing)} short outside them.`;
+}
+
+/** A result of the engine's `shortfallOf`, as a sentence. */
+export const shortfallSentence = ({ date, missing, deepens }, format) =>
+  `Your savings run short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}.`;
 
 const SHIFTS = {
   earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },
