@@ -4,6 +4,7 @@ import { getAnimatedStyle } from 'react-native-reanimated';
 import * as engine from '@/engine/projection';
 import { setAssumptions } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
+import { busyLife, lifeNamed } from '@/testing/lives';
 import {
   fire,
   onArc,
@@ -15,7 +16,8 @@ import {
   touchDial,
   user,
 } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeEvent, makeSaved } from '@/testing/plans';
+import { savedLife } from '@/testing/savedLives';
 
 const HIDDEN_TOO = { includeHiddenElements: true };
 const coversShown = () =>
@@ -83,6 +85,28 @@ test('nor does a change of tone, size or target', async () => {
   await expectQuiet(() => sweepDial(range(40, 25).map((stop) => stop / 80)));
   user.reads('target', '$812,500');
   expect(opacityOf(screen.getByTestId('target-label', HIDDEN_TOO))).toBe(0);
+});
+
+test('nor does a plan with events and locks', async () => {
+  const { accounts, events } = busyLife(20, 10);
+  const partTime = makeEvent({ name: 'Part-time', amount: 5000, fromAge: 'stop', untilAge: 60 });
+  await user.launch(makeSaved({ accounts, events: [...events, partTime] }));
+  await user.tap('Spending');
+  const outlines = () => ['target', 'crossing', 'events-in'].map((id) => outlineOf(`live-${id}`));
+  const before = outlines();
+  await expectQuiet(() => sweepDial(range(40, 10).map((stop) => stop / 80)));
+  outlines().forEach((outline, at) => expect(outline).not.toBe(before[at]));
+});
+
+test.each([
+  ['25,', 'Extra saving', 'shortfall-line', /short in Jan 2033/, /cover every cost/],
+  ['all locked', 'Spending', 'lock-line', /enough in Mar 2048/, /don't hold you back/],
+])('nor does the line of "%s", as it clears', async (name, mode, line, before, after) => {
+  await user.launch(savedLife(lifeNamed(name)));
+  await user.tap(mode);
+  user.reads(line, before);
+  await expectQuiet(() => sweepDial(range(0, 20).map((stop) => stop / 20)));
+  user.reads(line, after);
 });
 
 test.each([

@@ -2,8 +2,9 @@
 import { expect } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { addAccount, completeSetup } from '../testing/journeys/steps';
-import { makeSaved, manyAccounts, TYPICAL } from '../testing/plans';
+import { makeAccount, makeEvent, makeSaved, manyAccounts, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
+import { setTextScale } from './tour';
 
 const scrolled = (page) => page.getByTestId('dashboard').evaluate((node) => node.scrollTop);
 const WHOLLY = { ratio: 1 };
@@ -152,6 +153,43 @@ test.describe('on a short phone', () => {
     await expect(page.getByTestId('fi-date')).toBeInViewport(WHOLLY);
     await user.sees('Age 48 y 5 m · preview only');
   });
+
+  for (const scale of [1, 2]) {
+    test(`a lock and a shortfall are above the fold and never move the dial, at text size ${scale}`, async ({
+      user,
+      page,
+    }) => {
+      await setTextScale(user, scale);
+      await user.launch(
+        makeSaved({
+          accounts: [makeAccount({ lockedUntilAge: 57 })],
+          events: [makeEvent({ kind: 'cost', amount: 9000, fromAge: 35, untilAge: 38 })],
+        }),
+      );
+      await user.reads('shortfall-line', 'Your savings run short in Feb 2032, by $27,000 in all.');
+      await user.reads('lock-line', /^Locked accounts hold you back/);
+      const [shortfall, lock, bar] = await Promise.all(
+        [
+          page.getByTestId('shortfall-line'),
+          page.getByTestId('lock-line'),
+          page.getByRole('tablist'),
+        ].map((node) => node.boundingBox()),
+      );
+      expect(shortfall.y + shortfall.height).toBeLessThanOrEqual(lock.y);
+      expect(lock.y + lock.height).toBeLessThanOrEqual(bar.y);
+
+      const dialPlace = async () =>
+        (await page.getByTestId('dial').boundingBox()).y + (await scrolled(page));
+      const place = await dialPlace();
+      const lockAtRest = await page.getByTestId('lock-line').textContent();
+      const lift = await user.holdDial(0, 1);
+      await user.reads('shortfall-line', /cover every cost/);
+      await expect(page.getByTestId('lock-line')).not.toHaveText(lockAtRest);
+      expect(await dialPlace()).toBe(place);
+      await lift();
+      expect(await dialPlace()).toBe(place);
+    });
+  }
 
   test('a row, and the surplus on Accounts, scroll to the dial', async ({ user, page }) => {
     await user.launch(TYPICAL);

@@ -1,6 +1,7 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
 import { dialScale } from '@/engine/dial';
+import { EVENT_KINDS } from '@/engine/events';
 import { staleTest } from '@/engine/finances';
 import { countingRecords } from '@/engine/milestones';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
@@ -28,9 +29,15 @@ export const selectDialScale = ({ plan, dialMode }) => scaleOf(plan, dialMode);
 
 export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(state).baseline;
 
-/** False until there is an account or some extra saving to project. */
-export const selectHasSavings = ({ plan }) =>
-  plan.accounts.length > 0 || plan.profile.extraMonthlySaving > 0;
+/** True until there is an account or some extra saving. */
+export const selectNeedsAccount = ({ plan }) =>
+  plan.accounts.length === 0 && !(plan.profile.extraMonthlySaving > 0);
+
+const bringsMoney = ({ kind, isCounted }) => isCounted && EVENT_KINDS[kind].sign > 0;
+
+/** False until there is money to project: an account, extra saving, or an event that brings some. */
+export const selectHasSavings = (state) =>
+  !selectNeedsAccount(state) || state.plan.events.some(bringsMoney);
 
 export const selectHasStaleBalances = ({ plan, today }) => hasStale(plan.accounts, today);
 

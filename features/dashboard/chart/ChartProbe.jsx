@@ -1,10 +1,12 @@
-// Reads out the year, age and balance where the chart is touched.
+// Reads out the year, age, balance, a target that moves, and any events where the chart is touched.
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { dayOfMonthIndex } from '@/engine/calendar';
+import { eventStarts } from '@/engine/eventStarts';
 import { clampTo } from '@/engine/limits';
-import { balanceAt } from '@/engine/projection';
+import { balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
+import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -20,7 +22,7 @@ const DOT = 10;
 function Reading({ frame, x }) {
   const { colors } = useLook();
   const format = useFormat();
-  const { projection } = useResting();
+  const { plan, projection } = useResting();
   const years = Math.round(
     (((x - frame.left) / (frame.right - frame.left)) * frame.lastMonth) / 12,
   );
@@ -32,6 +34,12 @@ function Reading({ frame, x }) {
   const age = Math.floor((projection.ageMonths + month) / 12);
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
+  const target = hasMovingTarget(projection)
+    ? `\n${format.neededMoney(targetAt(projection, month))} needed to stop`
+    : '';
+  const events = eventStarts(plan.events, projection)
+    .filter(({ monthIndex }) => Math.round(monthIndex / 12) === Math.round(month / 12))
+    .map(({ event }) => event.name);
 
   // It is a reading of the resting line, so it hides while the dial is held.
   return (
@@ -51,9 +59,27 @@ function Reading({ frame, x }) {
       <View
         style={[styles.cover, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.card }]}
       />
-      <View style={[styles.bubble, { top: frame.floor + SPACE.xs, backgroundColor: colors.text }]}>
-        <Figure testID="chart-reading" variant="tag" tone="card" width={frame.width - 2 * SPACE.lg}>
-          {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}`}
+      {events.length > 0 && (
+        <AppText
+          testID="chart-events"
+          variant="tab"
+          numberOfLines={1}
+          style={[styles.events, { backgroundColor: colors.card }]}
+        >
+          {events.join(', ')}
+        </AppText>
+      )}
+      <View
+        style={[styles.bubble, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.text }]}
+      >
+        <Figure
+          testID="chart-reading"
+          variant={target ? 'tab' : 'tag'}
+          tone="card"
+          center
+          width={frame.width - 2 * SPACE.lg}
+        >
+          {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}${target}`}
         </Figure>
       </View>
     </LiveFade>
@@ -109,12 +135,20 @@ const styles = StyleSheet.create({
     margin: -DOT / 2,
     borderRadius: RADIUS.round,
   },
-  cover: { position: 'absolute', left: 2, right: 2, height: 18, borderRadius: RADIUS.round },
+  cover: {
+    position: 'absolute',
+    left: 2,
+    right: 2,
+    bottom: 2,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  events: { position: 'absolute', top: 1, alignSelf: 'center', maxWidth: '90%' },
   bubble: {
     position: 'absolute',
     alignSelf: 'center',
     paddingHorizontal: SPACE.mid,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.round,
+    paddingVertical: 2,
+    borderRadius: RADIUS.small,
   },
 });

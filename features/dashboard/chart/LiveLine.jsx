@@ -1,41 +1,16 @@
-// The part of the chart that moves with the dial: the balance, the target and the crossing.
+// The part of the chart that moves with the dial: the balance, the target, events and the crossing.
 import memoizeOne from 'memoize-one';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import AppText from '@/shared/components/text/AppText';
-import { TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import LiveFade from '@/shared/live/LiveFade';
 import LivePath from '@/shared/live/LivePath';
-import { useResting } from '@/shared/live/useLive';
 import { liveOutlines, markerOutline, targetOutline } from './chartOutlines';
+import EventMarks from './EventMarks';
+import TargetLabel from './TargetLabel';
 
 const DASHED = { fill: 'none', strokeDasharray: '5,4' };
 const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' };
-
-const firstTarget = ({ projection }) => projection.series[0].target;
-
-/** It lies above the target line, unless the balance starts too close to it there. */
-function TargetLabel({ frame }) {
-  const resting = useResting();
-  const y = frame.yOf(firstTarget(resting));
-  const isCrowded = frame.yOf(resting.projection.total) < y + 8 && y + 16 < frame.floor;
-  const top = isCrowded ? y + 3 : y - 2 - TYPE.tab.line;
-
-  // It steps aside while a drag moves the target, and returns on release.
-  return (
-    <LiveFade
-      testID="target-label"
-      opacity={(preview) => (firstTarget(preview) === firstTarget(resting) ? 1 : 0)}
-      style={[styles.label, { top, left: frame.left + 12 }]}
-    >
-      <AppText variant="tab" tone="good">
-        Target
-      </AppText>
-    </LiveFade>
-  );
-}
 
 export default function LiveLine({ frame, saved }) {
   const { colors } = useLook();
@@ -57,6 +32,7 @@ export default function LiveLine({ frame, saved }) {
         <LivePath {...part('target')} {...DASHED} stroke={colors.good} strokeWidth={1.5} />
         <Path d={markerOutline(frame, saved, 3.5).crossing} fill={colors.faint} />
         <LivePath {...part('line')} {...ROUND} fill="none" stroke={colors.violet} strokeWidth={3} />
+        <EventMarks frame={frame} saved={saved} />
         <LivePath
           {...part('crossing')}
           fill={colors.card}
@@ -74,5 +50,3 @@ export default function LiveLine({ frame, saved }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ label: { position: 'absolute' } });

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayOfMonthIndex } from '@/engine/calendar';
-import { balanceAt, horizonOf } from '@/engine/projection';
+import { balanceAt, hasMovingTarget, horizonOf, targetAt } from '@/engine/projection';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -10,7 +10,8 @@ import { useResting } from '@/shared/live/useLive';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
 import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
-import { AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
+import AgeAxis from './AgeAxis';
+import { AGES_HEIGHT, AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
 import ChartProbe from './ChartProbe';
 import LiveLine from './LiveLine';
 import SavedPlanChart from './SavedPlanChart';
@@ -18,12 +19,20 @@ import SavedPlanChart from './SavedPlanChart';
 // The chart pads itself, so it reaches into the card's own padding.
 const BLEED = SPACE.md;
 
+function targetPhrase(projection, end, { neededMoney }) {
+  const target = neededMoney(projection.fiNumber);
+  if (!hasMovingTarget(projection)) return `a target of ${target}`;
+  const [from, to] = [0, end].map((month) => neededMoney(targetAt(projection, month)));
+  const atDate = projection.fiMonthIndex > 0 ? `, and is ${target} at your date` : '';
+  return `a target that goes from ${from} to ${to}${atDate}`;
+}
+
 function summaryOf(projection, today, format) {
   const end = horizonOf(projection);
   const [from, to] = [projection.total, balanceAt(projection, end)].map(format.wholeMoney);
-  const target = format.neededMoney(projection.fiNumber);
+  const target = targetPhrase(projection, end, format);
   const until = longMonth(dayOfMonthIndex(projection.today, end));
-  return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against a target of ${target}. ${capitalised(resultPhrase(projection, today))}.`;
+  return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
 export default function PlanChart() {
@@ -51,8 +60,9 @@ export default function PlanChart() {
       aria-label={summaryOf(resting, today, format)}
       style={styles.chart}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.drawing}>
         <SavedPlanChart frame={frame} projection={saved} />
+        <AgeAxis frame={frame} ageMonths={saved.ageMonths} />
         <LiveLine frame={frame} saved={saved} />
         <ChartProbe frame={frame} />
       </View>
@@ -60,4 +70,7 @@ export default function PlanChart() {
   );
 }
 
-const styles = StyleSheet.create({ chart: { marginHorizontal: -BLEED } });
+const styles = StyleSheet.create({
+  chart: { marginHorizontal: -BLEED },
+  drawing: { paddingBottom: AGES_HEIGHT },
+});

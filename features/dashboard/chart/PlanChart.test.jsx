@@ -2,7 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Path } from 'react-native-svg';
 import { outlineOf, settle, touchDown, user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeEvent, makeSaved } from '@/testing/plans';
 
 const drawn = (testID) => screen.queryByTestId(testID, { includeHiddenElements: true });
 const numbersIn = (path) => path.match(/-?[\d.]+/g).map(Number);
@@ -61,6 +61,40 @@ test('the crossing is marked in the month of the headline', async () => {
   const yearWidth = (line.at(-2) - line[0]) / (line.length / 2 - 1);
   const [x] = numbersIn(outlineOf('live-crossing'));
   expect(((x - line[0]) / yearWidth) * 12).toBeCloseTo(254, 0);
+});
+
+test.each([
+  ['a windfall that makes the date', { kind: 'windfall', amount: 600000, fromAge: 40.4 }],
+  ['a purchase just after the date', { kind: 'purchase', amount: 300000, fromAge: 55.9 }],
+])('with %s, the crossing is on the line', async (_, event) => {
+  await user.launch(makeSaved({ events: [makeEvent({ ...event, per: null })] }));
+  const [x, y] = numbersIn(outlineOf('live-crossing'));
+  expect(outlineOf('live-line')).toContain(`L${x},${y}`);
+});
+
+test('a target that moves is named, read out and spoken, and counted events are marked', async () => {
+  const roof = { name: 'Roof', kind: 'purchase', amount: 0, per: null };
+  const events = [
+    makeEvent(),
+    makeEvent({ ...roof, fromAge: 40 }),
+    makeEvent({ ...roof, name: 'Off', fromAge: 45, isCounted: false }),
+    makeEvent({ ...roof, name: 'Past', fromAge: 29 }),
+  ];
+  await user.launch(makeSaved({ events }));
+  expect(drawn('target-label')).toHaveTextContent('Needed to stop');
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(
+    /a target that goes from \$964,556 to \$[\d,]+, and is \$845,058 at your date/,
+  );
+  // The one dot is under the tenth year. The pension starts beyond the axes.
+  const x = liveLine()[20];
+  expect(outlineOf('live-events-out').match(/M[\d.]+/g)).toEqual([`M${x}`]);
+  expect(outlineOf('live-events-in')).toBe('M0,0');
+
+  await touchDown(getByGestureTestId('chart-hold'), { x });
+  expect(drawn('chart-reading')).toHaveTextContent(
+    'Jan 2037 · age 40 · $438,035 $921,327 needed to stop',
+  );
+  expect(drawn('chart-events')).toHaveTextContent('Roof');
 });
 
 test('the axes hold still under the finger, with an edge marker, and refit on release', async () => {

@@ -8,7 +8,7 @@ import { fontStack } from '@/shared/components/text/typography';
 import { FONTS } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useFormat } from '@/store/selectors';
-import { AXIS_FONT_SIZE, balancePoints, labelEvery } from './chartFrame';
+import { AXIS_FONT_SIZE, balancePoints, labelledMonths } from './chartFrame';
 
 function SavedPlanChart({ frame, projection }) {
   const { colors } = useLook();
@@ -19,7 +19,7 @@ function SavedPlanChart({ frame, projection }) {
   }));
   // Empty points carry the year axis on past the end of the line.
   const rest = yearlyMonths(frame.lastMonth).filter((month) => month > points.at(-1).month);
-  const labelMonths = 12 * labelEvery(frame);
+  const labelled = labelledMonths(frame);
 
   return (
     <LineChart
@@ -33,9 +33,10 @@ function SavedPlanChart({ frame, projection }) {
       yAxisLabelWidth={frame.labelWidth}
       formatYLabel={(amount) => (amount === 0 ? '0' : format.shortMoney(amount))}
       formatXLabel={(month) =>
-        month % labelMonths === 0 ? `${yearOf(projection.today) + month / 12}` : ''
+        labelled.includes(month) ? `${yearOf(projection.today) + month / 12}` : ''
       }
       labelStrategy="show"
+      edgeLabelPolicy="show"
       axisLabelAnimation={false}
       decimation={false}
       legend={false}

@@ -1,8 +1,11 @@
 // The chart's axes, and where a projection falls on them.
 import { clampTo } from '@/engine/limits';
-import { balanceAt, horizonOf, yearlyMonths } from '@/engine/projection';
+import { balanceAt, horizonOf, targetAt, yearlyMonths } from '@/engine/projection';
 
 export const AXIS_FONT_SIZE = 11;
+
+/** What the row of ages adds below chart-kit's own height. */
+export const AGES_HEIGHT = 8;
 
 // chart-kit does not report its plot area, so these repeat its padding. A test holds them to it.
 const PADDING = { top: 16, right: 18, bottom: 34, left: 18 };
@@ -20,18 +23,35 @@ function withFewGridLines(top) {
   return range ? range[1] * power : top;
 }
 
+/** The months on either side of each windfall and purchase, where both lines jump. */
+const jumpMonths = ({ run }) =>
+  run.schedule.stretches.flatMap(({ to, windfall, purchase }) =>
+    windfall || purchase ? [to - 1, to] : [],
+  );
+
+/** Each year up to `lastMonth`, and those of `more` that fall between two. */
+function monthsTo(lastMonth, more) {
+  const between = more.filter((month) => month % 12 > 0 && month < lastMonth);
+  const years = yearlyMonths(lastMonth);
+  return between.length > 0 ? [...new Set([...years, ...between])].sort((a, b) => a - b) : years;
+}
+
 /** A projection's `{ month, amount }` for each year, as far as `lastMonth` or its own end. */
-const balancesTo = (lastMonth, projection) =>
-  yearlyMonths(Math.min(lastMonth, projection.lastMonthIndex)).map((month) => ({
+function balancesTo(lastMonth, projection) {
+  const { fiMonthIndex, lastMonthIndex, run } = projection;
+  // Events can bend the line within a year, so it is taken through the crossing's marker.
+  const bends = run.schedule.stretches.length > 1 ? [fiMonthIndex, ...jumpMonths(projection)] : [];
+  return monthsTo(Math.min(lastMonth, lastMonthIndex), bends).map((month) => ({
     month,
     amount: balanceAt(projection, month),
   }));
+}
 
 /** The same for its target, which holds its last value out to `lastMonth`. */
-const targetsTo = (lastMonth, { series }) =>
-  yearlyMonths(lastMonth).map((month) => ({
+const targetsTo = (lastMonth, projection) =>
+  monthsTo(lastMonth, jumpMonths(projection)).map((month) => ({
     month,
-    amount: series[Math.min(Math.floor(month / 12), series.length - 1)].target,
+    amount: targetAt(projection, Math.min(month, projection.lastMonthIndex)),
   }));
 
 const highest = (points) => Math.max(...points.map(({ amount }) => amount));
@@ -99,8 +119,9 @@ export const targetPoints = ({ lastMonth, top }, projection) =>
     ),
   );
 
-/** Years between labels, so that they never touch. */
-export function labelEvery({ lastMonth, left, right }) {
+/** The months that get a year and an age, far enough apart that they never touch. */
+export function labelledMonths({ lastMonth, left, right }) {
   const least = (lastMonth / 12) * (44 / (right - left));
-  return [1, 2, 5, 10, 20].find((years) => years >= least) ?? 40;
+  const every = [1, 2, 5, 10, 20].find((years) => years >= least) ?? 40;
+  return yearlyMonths(lastMonth).filter((month) => month % (12 * every) === 0);
 }

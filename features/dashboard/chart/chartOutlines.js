@@ -2,7 +2,7 @@
 import { balanceAt } from '@/engine/projection';
 import { balancePoints, targetPoints } from './chartFrame';
 
-const NOTHING = 'M0,0';
+export const NOTHING = 'M0,0';
 
 const ARROWS = { right: 'm-4,-7l11,7l-11,7z', top: 'm-7,4l7,-11l7,11z' };
 const circle = (radius) =>
@@ -22,6 +22,21 @@ export function markerOutline(frame, projection, radius) {
   return arrow
     ? { crossing: NOTHING, edge: start + arrow }
     : { crossing: start + circle(radius), edge: NOTHING };
+}
+
+const DOT_ROOM = 8;
+const EVENT_DOT = circle(3.5);
+
+/** A dot on the floor for each of `eventStarts` within the axes. Those close together share one. */
+export function eventDots(frame, starts) {
+  const months = starts.map(({ monthIndex }) => monthIndex).sort((a, b) => a - b);
+  let [dots, lastX] = ['', -Infinity];
+  for (const month of months) {
+    if (month > frame.lastMonth || frame.xOf(month) < lastX + DOT_ROOM) continue;
+    lastX = frame.xOf(month);
+    dots += `M${pointOn(frame, month, 0)}${EVENT_DOT}`;
+  }
+  return dots;
 }
 
 /** A line through points, with a gap wherever they are above the axes. */

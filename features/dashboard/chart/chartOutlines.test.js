@@ -3,6 +3,12 @@ import { targetOutline } from './chartOutlines';
 // One unit across for each month, and 100 up from a floor at 100.
 const FRAME = { lastMonth: 48, top: 100, xOf: (month) => month, yOf: (amount) => 100 - amount };
 
+const withYearly = (targets) => ({
+  targets: { byMonth: targets.flatMap((target) => Array(12).fill(target)) },
+  lastMonthIndex: (targets.length - 1) * 12,
+  run: { schedule: { stretches: [] } },
+});
+
 test.each([
   ['level', [40, 40, 40, 40, 40], 'M0,60L48,60'],
   ['falling, then level', [80, 60, 40, 40, 40], 'M0,20L12,40L24,60L48,60'],
@@ -11,5 +17,5 @@ test.each([
   ['below zero and back', [50, -50, 50, 50, 50], 'M0,50L6,100L12,100L18,100L24,50L48,50'],
   ['wholly above', [150, 150, 150, 150, 150], 'M0,0'],
 ])('a line that is %s', (_, targets, outline) => {
-  expect(targetOutline(FRAME, { series: targets.map((target) => ({ target })) })).toBe(outline);
+  expect(targetOutline(FRAME, withYearly(targets))).toBe(outline);
 });

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIAL_MODES } from '@/engine/dial';
+import { hasCash } from '@/engine/model';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';
@@ -12,6 +13,7 @@ import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import { useLook } from '@/shared/hooks/useLook';
 import { resetDial, setDialMode, usePlanStore } from '@/store/planStore';
+import { usePlan } from '@/store/selectors';
 import { ARC } from './arc';
 import Dial from './Dial';
 import { applyPreview, stepDial, valueAfter } from './dialMoves';
@@ -36,6 +38,8 @@ function Decision() {
 
 function DialCard() {
   const mode = usePlanStore((state) => state.dialMode);
+  const { note, noteWithCash = note } = MODE_WORDS[mode];
+  const isPartlyCash = hasCash(usePlan());
   // On a narrow phone the step buttons move up into the corners that the arc leaves free.
   const hasRoom = useLook().cardWidth >= ARC.width + TOUCH_SIZE + SPACE.lg;
   const top = hasRoom ? TOUCH_SIZE : SPACE.xs;
@@ -56,7 +60,7 @@ function DialCard() {
       </View>
       <Decision />
       <AppText variant="caption" tone="muted" center style={styles.note}>
-        {MODE_WORDS[mode].note}
+        {isPartlyCash ? noteWithCash : note}
       </AppText>
     </Card>
   );

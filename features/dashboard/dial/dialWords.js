@@ -14,6 +14,7 @@ export const MODE_WORDS = {
     write: (format, value) => format.percent(value),
     unit: 'a year',
     note: 'Before inflation, on every account',
+    noteWithCash: 'Before inflation, on what is invested',
   },
   spending: {
     label: 'Spending',

@@ -1,7 +1,7 @@
 // Get there by age: what each lever alone would have to be.
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampTo, defaultAssumptions } from '@/engine/limits';
 import { goalAgeLimit } from '@/engine/solvers';
@@ -33,7 +33,10 @@ export default function GoalAgeCard({ onTry }) {
   // A later age changes nothing for a plan that is there already.
   const limit = { min, max: saved.fiMonthIndex === 0 ? min : max };
   const age = clampTo(chosen ?? suggestedAge(saved), limit);
-  const { lead, rows } = goalWords(plan, saved, age, format);
+  const { lead, rows } = useMemo(
+    () => goalWords(plan, saved, age, format),
+    [plan, saved, age, format],
+  );
   useAnnouncement(
     chosen && `By ${age}. ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
   );

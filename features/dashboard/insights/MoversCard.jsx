@@ -1,4 +1,5 @@
 // What moves your date: four small changes, and the shift that each gives.
+import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shiftBetween } from '@/engine/dial';
 import { dateMovers } from '@/engine/whatIfs';
@@ -21,11 +22,13 @@ const CHANGES = {
 export default function MoversCard({ onTry }) {
   const format = useFormat();
   const saved = useSavedProjection();
+  const plan = usePlan();
+  const movers = useMemo(() => dateMovers(plan, saved), [plan, saved]);
 
   return (
     <Card testID="movers" title="What moves your date" style={styles.card}>
       <SavedPlanNote />
-      {dateMovers(usePlan(), saved).map(({ dial, change, projection }) => {
+      {movers.map(({ dial, change, projection }) => {
         const { text, tone } = describeShift(shiftBetween(saved, projection));
         const words = CHANGES[dial.mode](format, change);
         return (

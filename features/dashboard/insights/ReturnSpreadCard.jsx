@@ -1,4 +1,5 @@
 // If returns differ: the date at two points more and less.
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { returnSpread } from '@/engine/whatIfs';
 import Card from '@/shared/components/cards/Card';
@@ -14,6 +15,8 @@ import SavedPlanNote from './SavedPlanNote';
 export default function ReturnSpreadCard() {
   const format = useFormat();
   const today = useToday();
+  const plan = usePlan();
+  const spread = useMemo(() => returnSpread(plan), [plan]);
   const { isCramped } = useLook();
   const Cell = isCramped ? WrapRow : View;
 
@@ -21,7 +24,7 @@ export default function ReturnSpreadCard() {
     <Card testID="spread" title="If returns differ">
       <SavedPlanNote />
       <View style={[styles.cells, !isCramped && styles.row]}>
-        {returnSpread(usePlan()).map(({ dial, change, projection }) => (
+        {spread.map(({ dial, change, projection }) => (
           <Cell key={dial.value} accessible style={!isCramped && styles.column}>
             <AppText variant="caption" tone="muted">
               {`At ${format.percent(dial.value)}${change === 0 ? ' (yours)' : ''}`}

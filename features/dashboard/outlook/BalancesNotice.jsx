@@ -1,4 +1,4 @@
-// One line above the date, once a balance is over a month old or a date has arrived.
+// One line above the date that asks for balances: fresh ones, or the first for a plan of events alone.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
@@ -6,26 +6,37 @@ import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useBalancesNotice } from '@/store/notices';
+import { usePlanStore } from '@/store/planStore';
+import { selectHasSavings, selectNeedsAccount } from '@/store/selectors';
 
-const ACTION = 'Update balances';
+const UPDATE = { action: 'Update balances', route: ['Balances'] };
+const SET_UP = {
+  notice: 'Only your events count so far',
+  action: 'Add an account to complete Setup',
+  route: ['AccountEdit', { id: null }],
+};
 
 export default function BalancesNotice() {
   const navigation = useNavigation();
   const { colors } = useLook();
-  const notice = useBalancesNotice();
+  const isEventsAlone = usePlanStore(
+    (state) => selectHasSavings(state) && selectNeedsAccount(state),
+  );
+  const update = { ...UPDATE, notice: useBalancesNotice() };
+  const { notice, action, route } = isEventsAlone ? SET_UP : update;
   if (!notice) return null;
 
   return (
     <Touchable
-      label={`${notice}. ${ACTION}`}
-      onPress={() => navigation.navigate('Balances')}
+      label={`${notice}. ${action}`}
+      onPress={() => navigation.navigate(...route)}
       style={[styles.notice, { backgroundColor: colors.cautionTint }]}
     >
       <AppText variant="caption" tone="caution" center>
         {notice}
       </AppText>
       <AppText variant="tag" tone="accent" center>
-        {ACTION}
+        {action}
       </AppText>
     </Touchable>
   );

@@ -2,14 +2,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { leverOf } from '@/engine/levers';
+import { targetParts } from '@/engine/targetParts';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, useFormat, usePlan, useSavedProjection } from '@/store/selectors';
 import PlanChart from '../chart/PlanChart';
 import Headline from './Headline';
 import MilestoneChips from './MilestoneChips';
+import Obstacles, { useObstacles } from './Obstacles';
 import ProgressMeter from './ProgressMeter';
 
 /** The target, which is known before there is any account. */
@@ -17,25 +20,40 @@ function TargetCard() {
   const format = useFormat();
   const plan = usePlan();
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
+  const spending = format.money(leverOf(plan, 'spending'));
+  const saved = useSavedProjection();
+  const [, ...added] = targetParts(plan, saved);
+  const extras = [...new Set(added.map(({ kind }) => (kind === 'tax' ? 'tax' : 'your events')))];
 
   return (
     <HeroCard
       testID="target"
       name="Your target"
-      figure={format.neededMoney(useSavedProjection().fiNumber)}
-      text={`Drawing ${rate} of it each year pays for your spending of ${format.money(leverOf(plan, 'spending'))}.`}
+      figure={format.neededMoney(saved.fiNumber)}
+      text={
+        extras.length > 0
+          ? `Enough to stop today. It pays for your spending of ${spending} a year, and for ${extras.join(' and ')}.`
+          : `Drawing ${rate} of it each year pays for your spending of ${spending}.`
+      }
     />
   );
 }
 
 // Apart from the headline, which re-renders when a scroll hands its date to the header.
 const Figures = memo(function Figures() {
+  const obstacles = useObstacles();
+  // Below the chart they stay in view from the dial. Longer ones would fall below the fold there.
+  const isLong = useLook().isCramped || obstacles.length > 1;
+  const lines = <Obstacles obstacles={obstacles} />;
+
   return (
     <>
+      {isLong && lines}
       <Card style={styles.card}>
         <ProgressMeter />
         <PlanChart />
       </Card>
+      {!isLong && lines}
       <MilestoneChips />
     </>
   );

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { wholeToCover } from '@/engine/model';
-import { shownProgress } from '@/engine/projection';
+import { highestTarget, shownProgress } from '@/engine/projection';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
@@ -42,7 +42,7 @@ export default function ProgressMeter() {
   const total = format.wholeMoney(Math.max(least, Math.floor(saved.total)));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
-  const longest = `${total} of ${format.wholeMoney(saved.fiNumber * 1.5)} target 100%`;
+  const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} target 100%`;
   const isStacked = emsOf(longest) * TYPE.label.size * textScale > cardWidth * 1.08;
   const width = cardWidth * (isStacked ? 0.62 : 1);
   const target = (

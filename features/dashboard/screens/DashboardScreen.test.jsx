@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeEvent, makeSaved } from '@/testing/plans';
 
 const JANUARY_31 = '2027-01-31T18:00:00.000Z';
 
@@ -66,6 +66,22 @@ test('a date that has arrived is announced and exported as due', async () => {
   expect(await openSnapshot()).toHaveTextContent(
     /1 March 2027\sBalances from 31 January 2027Due March 2027/,
   );
+});
+
+test('a pension and no account has a date, and still asks for Setup to be completed', async () => {
+  await user.launch(makeSaved({ accounts: [], events: [makeEvent({ amount: 41000 })] }));
+  user.reads('fi-date', 'January 2064');
+  await user.tap(/Add an account to complete Setup$/);
+  user.holds('Name', '');
+});
+
+test('costs and no account leave the target, which says what it pays for', async () => {
+  const events = [makeEvent({ kind: 'cost', amount: 8000, fromAge: null })];
+  await user.launch(makeSaved({ accounts: [], events, assumptions: { retirementTaxPct: 20 } }));
+  // 25 × 48,000 ÷ 0.8
+  user.reads('target', '$1,500,000');
+  user.sees(/spending of \$40,000 a year, and for your events and tax\.$/);
+  user.sees('Complete Setup to see your date');
 });
 
 test('the snapshot of a plan with no date does not point to a dial', async () => {

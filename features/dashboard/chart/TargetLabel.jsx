@@ -1,0 +1,59 @@
+// The name of the target line, placed clear of both lines.
+import { StyleSheet } from 'react-native';
+import { balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
+import AppText from '@/shared/components/text/AppText';
+import { emsOf } from '@/shared/components/text/textWidth';
+import { TYPE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
+import { useResting } from '@/shared/live/useLive';
+
+const INSET = 12;
+const GAP = 3;
+const SAMPLES = 12;
+
+const firstTarget = ({ projection }) => projection.series[0].target;
+
+/** Just above the target line; or below it, or above both, where the balance is in the way. */
+function topOf(frame, projection, text) {
+  const { size, line } = TYPE.tab;
+  const reach = (frame.lastMonth * (INSET + emsOf(text) * size)) / (frame.right - frame.left);
+  const months = Array.from({ length: SAMPLES + 1 }, (_, at) =>
+    Math.min(projection.lastMonthIndex, Math.round((reach * at) / SAMPLES)),
+  );
+  const [target, balance] = [targetAt, balanceAt].map((amountAt) => {
+    const ys = months.map((month) => frame.yOf(amountAt(projection, month)));
+    return { top: Math.min(...ys), bottom: Math.max(...ys) };
+  });
+  const isClear = (top) =>
+    top + line < frame.floor && (balance.bottom < top - GAP || balance.top > top + line + GAP);
+  const above = (y) => Math.max(0, y - GAP - line);
+  return (
+    [above(target.top), target.bottom + GAP].find(isClear) ??
+    above(Math.min(target.top, balance.top))
+  );
+}
+
+export default function TargetLabel({ frame }) {
+  const { colors } = useLook();
+  const resting = useResting();
+  const text = hasMovingTarget(resting.projection) ? 'Needed to stop' : 'Target';
+
+  // It steps aside while a drag moves the target, and returns on release.
+  return (
+    <LiveFade
+      testID="target-label"
+      opacity={(preview) => (firstTarget(preview) === firstTarget(resting) ? 1 : 0)}
+      style={[
+        styles.label,
+        { top: topOf(frame, resting.projection, text), left: frame.left + INSET },
+      ]}
+    >
+      <AppText variant="tab" tone="good" style={{ backgroundColor: colors.card }}>
+        {text}
+      </AppText>
+    </LiveFade>
+  );
+}
+
+const styles = StyleSheet.create({ label: { position: 'absolute' } });
