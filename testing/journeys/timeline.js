@@ -1,5 +1,5 @@
 // Journeys through the dial, the assumptions and the cards that explain the date.
-import { makeSaved, TODAY } from '../plans';
+import { makeEvent, makeSaved, TODAY } from '../plans';
 import { changeBalance, dragDial } from './steps';
 
 export const timeline = {
@@ -97,6 +97,25 @@ export const timeline = {
     await user.sees('$40,000 a year ÷ 4% = $1,000,000');
     // 1,000,000 × 1.03^(254 ÷ 12)
     await user.sees(/would read \$1,869,482/);
+  },
+
+  async 'the target is built from its parts, and the table shows events'(user) {
+    const events = [
+      makeEvent(),
+      makeEvent({ name: 'Roof', kind: 'purchase', amount: 30000, per: null, fromAge: 60 }),
+      makeEvent({ name: 'Rent', amount: 500, per: 'month', fromAge: 58.5, untilAge: 61 }),
+    ];
+    await user.launch(
+      makeSaved({ profile: { birthDate: '1969-01-06' }, account: { balance: 900000 }, events }),
+    );
+    await user.tap(/^Year by year/);
+    await user.reads('year-Jan 2028', /\+\$3,000.*Rent starts/);
+    await user.reads('year-Jan 2029', /−\$24,000.*Roof/);
+    // The pension covers 192 of the 300 months that are weighed, and the rent 30.
+    await user.reads(
+      'target-parts',
+      '25 × spending of $40,000$1,000,000Less State pension−$320,000Plus Roof+$30,000Less Rent−$15,000Your target$695,000',
+    );
   },
 
   async 'a date that arrives with no new balance is due, until balances confirm it'(user) {

@@ -1,7 +1,7 @@
-// What is put in, what it earns and the balance, a year at a time.
+// What is put in, what events bring or take, the growth, the balance and the target, a year at a time.
 import { StyleSheet, View } from 'react-native';
 import { yearByYear } from '@/engine/ledger';
-import { isDue } from '@/engine/projection';
+import { hasMovingTarget, isDue } from '@/engine/projection';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -11,9 +11,19 @@ import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
-import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 
-const HEADINGS = ['Up to', 'Age', 'Put in', 'Growth', 'Balance'];
+const HEADINGS = {
+  date: 'Up to',
+  age: 'Age',
+  putIn: 'Put in',
+  events: 'Events',
+  growth: 'Growth',
+  balance: 'Balance',
+  target: 'Target',
+};
+/** Only some plans have these. Where they do not fit as columns, they get a line under each row. */
+const EXTRAS = ['events', 'target'];
 const NONE = '–';
 
 function markOf({ kind, monthIndex, date }, projection, today) {
@@ -21,52 +31,73 @@ function markOf({ kind, monthIndex, date }, projection, today) {
   return `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? 'reached' : due + longMonth(date)}`;
 }
 
+const VERBS = { windfall: '', purchase: '', paymentEnds: ': no more to pay' };
+const startOf = ({ name, kind }) => name + (VERBS[kind] ?? ' starts');
+
 function rowOf(row, projection, today, format) {
-  const { monthIndex, date, age, putIn, growth, balance, milestones } = row;
-  const flows = [putIn, growth].map((amount) =>
-    monthIndex === 0 ? NONE : format.wholeMoney(amount),
-  );
+  const { monthIndex, date, age, putIn, events, growth, balance, target } = row;
+  const flow = (amount) => (monthIndex === 0 ? NONE : format.wholeMoney(amount));
   return {
-    cells: [
-      date === today ? 'Today' : shortMonth(date),
-      `${age}`,
-      ...flows,
-      format.wholeMoney(balance),
-    ],
-    marks: milestones.map((milestone) => markOf(milestone, projection, today)).join(' · '),
+    cells: {
+      date: date === today ? 'Today' : shortMonth(date),
+      age: `${age}`,
+      putIn: flow(putIn),
+      events: events === 0 ? NONE : `${events > 0 ? '+' : ''}${flow(events)}`,
+      growth: flow(growth),
+      balance: format.wholeMoney(balance),
+      target: format.neededMoney(target),
+    },
+    starts: row.starts.map(startOf).join(' · '),
+    marks: row.milestones.map((milestone) => markOf(milestone, projection, today)).join(' · '),
   };
 }
 
-function Columns({ cells, widths, isHeader }) {
+function Columns({ cells, columns, isHeader }) {
   return (
     <View aria-hidden={isHeader} style={[styles.columns, isHeader && styles.year]}>
-      {cells.map((cell, column) => (
+      {columns.map(({ name, width }) => (
         <Figure
-          key={HEADINGS[column]}
-          variant={isHeader || column === cells.length - 1 ? 'tag' : 'caption'}
+          key={name}
+          variant={isHeader || name === 'balance' ? 'tag' : 'caption'}
           tone={isHeader ? 'muted' : 'text'}
-          style={{ flexGrow: 1, width: widths[column], textAlign: column === 0 ? 'left' : 'right' }}
+          style={{ flexGrow: 1, width, textAlign: name === 'date' ? 'left' : 'right' }}
         >
-          {cell}
+          {cells[name]}
         </Figure>
       ))}
     </View>
   );
 }
 
-function Stacked({ cells: [date, age, putIn, growth, balance] }) {
+/** Cells with their headings, in place of columns. The target keeps to the side of the balance. */
+function Labelled({ cells, names }) {
+  const { isCramped } = useLook();
+  const filled = names.filter((name) => cells[name] !== NONE);
+  if (filled.length === 0) return null;
+  return (
+    <WrapRow>
+      {filled.map((name) => (
+        <Figure
+          key={name}
+          variant="caption"
+          tone="muted"
+          style={name === 'target' && !isCramped && styles.target}
+        >
+          {`${HEADINGS[name]} ${cells[name]}`}
+        </Figure>
+      ))}
+    </WrapRow>
+  );
+}
+
+function Stacked({ cells }) {
   return (
     <>
       <WrapRow>
-        <AppText variant="label">{`${date} · age ${age}`}</AppText>
-        <Figure variant="label">{balance}</Figure>
+        <AppText variant="label">{`${cells.date} · age ${cells.age}`}</AppText>
+        <Figure variant="label">{cells.balance}</Figure>
       </WrapRow>
-      {putIn !== NONE && (
-        <WrapRow>
-          <Figure variant="caption" tone="muted">{`Put in ${putIn}`}</Figure>
-          <Figure variant="caption" tone="muted">{`Growth ${growth}`}</Figure>
-        </WrapRow>
-      )}
+      <Labelled cells={cells} names={['putIn', 'growth']} />
     </>
   );
 }
@@ -76,35 +107,43 @@ export default function YearTable() {
   const format = useFormat();
   const projection = useSavedProjection();
   const today = useToday();
-  const rows = yearByYear(projection).map((row) => rowOf(row, projection, today, format));
+  const rows = yearByYear(projection, usePlan().events).map((row) =>
+    rowOf(row, projection, today, format),
+  );
+  const has = {
+    events: rows.some(({ cells }) => cells.events !== NONE),
+    target: hasMovingTarget(projection),
+  };
+  const names = Object.keys(HEADINGS).filter((name) => has[name] ?? true);
 
   // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
-  const widths = HEADINGS.map(
-    (heading, column) =>
-      TYPE.caption.size *
-        textScale *
-        Math.max(emsOf(heading), ...rows.map(({ cells }) => emsOf(cells[column]))) +
-      2,
+  const all = names.map((name) => {
+    const ems = Math.max(emsOf(HEADINGS[name]), ...rows.map(({ cells }) => emsOf(cells[name])));
+    return { name, width: TYPE.caption.size * textScale * ems + 2 };
+  });
+  const columns = [all, all.filter(({ name }) => !EXTRAS.includes(name))].find(
+    (some) => some.reduce((sum, { width }) => sum + width, 0) <= cardWidth,
   );
-  const fits = widths.reduce((sum, width) => sum + width) <= cardWidth;
+  const below = columns === all ? [] : EXTRAS.filter((name) => has[name]);
 
   return (
     <Card style={styles.card}>
-      {fits && <Columns isHeader cells={HEADINGS} widths={widths} />}
+      {columns && <Columns isHeader cells={HEADINGS} columns={columns} />}
       <View role="list">
-        {rows.map(({ cells, marks }) => (
+        {rows.map(({ cells, starts, marks }) => (
           <View
-            key={cells[0]}
-            testID={`year-${cells[0]}`}
+            key={cells.date}
+            testID={`year-${cells.date}`}
             role="listitem"
             accessible
-            aria-label={[
-              ...HEADINGS.map((heading, column) => `${heading} ${cells[column]}`),
-              marks,
-            ].join(', ')}
+            aria-label={[...names.map((name) => `${HEADINGS[name]} ${cells[name]}`), starts, marks]
+              .filter(Boolean)
+              .join(', ')}
             style={[styles.year, marks !== '' && { backgroundColor: colors.tint }]}
           >
-            {fits ? <Columns cells={cells} widths={widths} /> : <Stacked cells={cells} />}
+            {columns ? <Columns cells={cells} columns={columns} /> : <Stacked cells={cells} />}
+            <Labelled cells={cells} names={below} />
+            {starts !== '' && <AppText variant="tag">{starts}</AppText>}
             {marks !== '' && (
               <AppText variant="tag" tone="accent">
                 {marks}
@@ -114,8 +153,9 @@ export default function YearTable() {
         ))}
       </View>
       <AppText variant="caption" tone="muted" style={styles.year}>
-        In today&apos;s money, if you keep saving and draw nothing. Growth is what is left after
-        inflation.
+        In today&apos;s money, if you keep saving and draw nothing
+        {has.events && ' but what your events take'}. Growth is what is left after inflation.
+        {has.target && ' Each target is what you would need to stop in that month.'}
       </AppText>
     </Card>
   );
@@ -125,4 +165,5 @@ const styles = StyleSheet.create({
   card: { padding: SPACE.sm },
   year: { rowGap: 2, padding: SPACE.sm, borderRadius: RADIUS.control },
   columns: { flexDirection: 'row' },
+  target: { marginLeft: 'auto' },
 });

@@ -6,8 +6,8 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { StyleSheet, View } from 'react-native';
 import { firstReachedOn, milestoneOf, milestoneStatus } from '@/engine/milestones';
-import { ageInMonths, isPastCoastAge } from '@/engine/model';
-import { isDue } from '@/engine/projection';
+import { ageInMonths } from '@/engine/model';
+import { hasMovingTarget, isDue } from '@/engine/projection';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
@@ -36,6 +36,7 @@ import {
   useSavedProjection,
   useToday,
 } from '@/store/selectors';
+import { MEANINGS } from '../services/meanings';
 
 const ICONS = { coast: Sailboat, halfway: Mountain, full: Flag };
 
@@ -47,21 +48,6 @@ const STATUSES = {
   never: { text: NOT_REACHED, tone: 'muted', fill: 'inset' },
   unknown: { text: 'no date yet', tone: 'muted', fill: 'inset' },
 };
-
-const MEANINGS = {
-  halfway: 'When your savings are half of your target.',
-  full: 'When your savings can pay for your spending, and work becomes a choice.',
-};
-
-function coastMeaning(plan, { coastMonthIndex, fiMonthIndex }, today) {
-  if (isPastCoastAge(plan, today))
-    return 'When growth alone would reach your target by your coast age. That age is behind you, so Coast comes with Full.';
-  const meaning = `When growth alone, with no more saving, would reach your target by ${plan.assumptions.coastAge}.`;
-  const isWithFull = coastMonthIndex > 0 && coastMonthIndex === fiMonthIndex;
-  return isWithFull
-    ? `${meaning} This plan leaves no room for that, so Coast comes with Full.`
-    : meaning;
-}
 
 function badgeOf(status, { hasArrived, hasSavings }) {
   if (status === 'projected' && hasArrived) return STATUSES.due;
@@ -85,6 +71,9 @@ export default function MilestoneCard({ kind }) {
   const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
   const reachedAge =
     reachedOn && spanText(Math.max(1, ageInMonths(plan.profile.birthDate, reachedOn)));
+  // With no date, a target that moves is the one for stopping now.
+  const isAmountForNow =
+    kind === 'coast' || (projection.fiMonthIndex === null && hasMovingTarget(projection));
 
   async function askToClear() {
     const isConfirmed = await ask({
@@ -114,7 +103,7 @@ export default function MilestoneCard({ kind }) {
         </WrapRow>
       </View>
       <AppText variant="small" tone="muted" style={styles.meaning}>
-        {MEANINGS[kind] ?? coastMeaning(plan, projection, today)}
+        {MEANINGS[kind]({ plan, projection, today, format })}
       </AppText>
       {reachedOn && (
         <ValueRow text={`First reached, at ${reachedAge}`} value={longDay(reachedOn)} />
@@ -130,7 +119,7 @@ export default function MilestoneCard({ kind }) {
       )}
       <ValueRow
         text={
-          kind === 'coast'
+          isAmountForNow
             ? `Amount needed ${dayPhrase(plan.today, today, shortDay)}`
             : 'Amount needed'
         }

@@ -1,0 +1,157 @@
+// Every worked case, through each screen that shows its result.
+import { screen, within } from '@testing-library/react-native';
+import cases from '@/testing/cases/lives.json';
+import { busyLife, lifeNamed } from '@/testing/lives';
+import { user } from '@/testing/phoneUser';
+import { makeSaved, TODAY } from '@/testing/plans';
+import { reference } from '@/testing/reference';
+import { savedLife } from '@/testing/savedLives';
+
+const HIDDEN_TOO = { includeHiddenElements: true };
+
+const money = (amount) => `$${(Math.ceil(amount - 0.005) || 0).toLocaleString('en-US')}`;
+const monthOf = (day, month = 'long') =>
+  new Date(day).toLocaleDateString('en-US', { month, year: 'numeric', timeZone: 'UTC' });
+const dayAt = (monthIndex) => Date.UTC(2027, monthIndex);
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+const textIn = (testID) => textOf(screen.getByTestId(testID, HIDDEN_TOO));
+const amountsIn = (text) =>
+  text
+    .match(/−?\$\d{1,3}(,\d{3})*/g)
+    .map((amount) => +amount.replace('−', '-').replace(/[$,]/g, ''));
+const sum = (amounts) => amounts.reduce((total, amount) => total + amount, 0);
+const expectWholeWords = () =>
+  expect(textOf(screen.root)).not.toMatch(/NaN|undefined|null|Infinity|false/);
+
+function titleOf(monthIndex, month) {
+  if (monthIndex === null) return 'Not reached by 100';
+  return monthIndex === 0 ? 'Reached' : monthOf(dayAt(monthIndex), month);
+}
+
+function expectPartsToAddUp() {
+  const rows = within(screen.getByTestId('target-parts')).getAllByText(/^[+−]?\$[\d,]+$/);
+  const amounts = rows.flatMap((row) => amountsIn(textOf(row)));
+  expect(sum(amounts.slice(0, -1))).toBe(amounts.at(-1));
+  return amounts;
+}
+
+/** The model's date with one assumption changed. */
+const dateWith = (input, change) =>
+  reference({ ...input, assumptions: { ...input.assumptions, ...change } }).indexes.fiMonthIndex;
+
+function checkDashboard({ input, expected }) {
+  const { fiNumber, fiMonthIndex, enoughMonthIndex, shortMonthIndex } = expected;
+  user.reads('fi-date', titleOf(fiMonthIndex));
+  user.reads('target', money(fiNumber));
+  const total = sum(input.accounts.map(({ balance }) => balance));
+  const share = fiNumber && Math.min(99, Math.floor((total * 100) / fiNumber + 1e-9));
+  user.reads('progress', `${fiMonthIndex === 0 ? 100 : share}%`);
+  expect(user.has('saving more would help')).toBe(fiMonthIndex === null);
+
+  const heldBack = user.has(/^Locked accounts hold you back/);
+  expect(heldBack).toBe(enoughMonthIndex !== fiMonthIndex);
+  if (heldBack) expect(textIn('lock-line')).toContain(titleOf(enoughMonthIndex, 'short'));
+  expect(user.has(/ short in /)).toBe(shortMonthIndex !== null);
+  if (shortMonthIndex)
+    expect(textIn('shortfall-line')).toContain(titleOf(shortMonthIndex, 'short'));
+
+  const atNine = dateWith(input, { nominalReturnPct: 9 });
+  expect(textIn('spread')).toContain(
+    `At 9%${titleOf(atNine, 'short')}At 7% (yours)${titleOf(fiMonthIndex, 'short')}`,
+  );
+  const atEight = dateWith(input, { nominalReturnPct: 8 });
+  const [, years = 0, months = 0] = textIn('movers').match(
+    /more return(?:−(?:(\d+) y ?)?(?:(\d+) m)?)?/,
+  );
+  expect(years * 12 + +months).toBe(fiMonthIndex - atEight);
+
+  const [spending] =
+    textIn('goal').match(/(?<=(?:in retirement|rise to|spend a year)\$)[\d,]+/) ?? [];
+  if (!spending) return user.reads('goal', /no cut is enough/);
+  const monthsToGoal = (textIn('goal-age') - (2027 - input.profile.birthDate.slice(0, 4))) * 12;
+  const isInTime = (retirementSpending) =>
+    (dateWith(input, { retirementSpending }) ?? Infinity) <=
+    (fiMonthIndex === 0 ? 0 : monthsToGoal);
+  const most = +spending.replaceAll(',', '');
+  return expect([isInTime(most), isInTime(most + 1)]).toEqual([true, false]);
+}
+
+function checkBreakdown({ input, expected }) {
+  const { fiNumber, enoughMonthIndex, coastNumber } = expected;
+  const rows = screen.getAllByTestId(/^year-/).map(({ props }) => props['aria-label']);
+  const cell = (row, name) => amountsIn(row.match(`${name} [+−]?\\$[\\d,]+`)?.[0] ?? '$0')[0];
+  rows.slice(1).forEach((row, last) => {
+    const flows = ['Put in', 'Events', 'Growth'].map((name) => cell(row, name));
+    expect(cell(rows[last], 'Balance') + sum(flows)).toBe(cell(row, 'Balance'));
+  });
+  if (input.events.length === 0) expect(rows.join()).not.toMatch(/Events|Target/);
+  const [first, last] = [0, -1].map((at) => money(expected.seriesSample.at(at).target));
+  if (first !== last) expect(rows[0]).toContain(`Target ${first}`);
+
+  const workings = textIn('workings');
+  if (screen.queryByTestId('target-parts'))
+    expect(money(expectPartsToAddUp().at(-1))).toBe(money(fiNumber));
+  else
+    expect([money(fiNumber), workings]).toEqual([
+      '$1,000,000',
+      expect.stringContaining('4% = $1,000,000'),
+    ]);
+  expect(workings).toContain(`${money(coastNumber)} today`);
+  if (enoughMonthIndex > 0)
+    expect(workings).toMatch(
+      new RegExp(`first meets the target [^.]*${titleOf(enoughMonthIndex)}`),
+    );
+}
+
+function checkMilestones({ expected: { fiNumber, fiDate, coastNumber, coastDate, halfwayDate } }) {
+  for (const [kind, date, amount] of [
+    ['coast', coastDate, coastNumber],
+    ['halfway', halfwayDate, fiNumber / 2],
+    ['full', fiDate, fiNumber],
+  ]) {
+    const card = textIn(`milestone-${kind}`);
+    expect(card).toContain(date === null ? 'not reached by 100' : monthOf(date));
+    expect(card.includes('First reached')).toBe(date === TODAY);
+    expect(card.slice(card.lastIndexOf('$'))).toBe(money(amount));
+  }
+  expect(user.has(/half of your target/)).toBe(fiNumber > 0);
+}
+
+test.each(cases.filter(({ input }) => !input.dial))('$name', async (life) => {
+  await user.launch(savedLife(life));
+  checkDashboard(life);
+  await user.tap(/^Year by year/);
+  checkBreakdown(life);
+  expectWholeWords();
+  await user.tap('Back');
+  await user.tap('Milestones');
+  checkMilestones(life);
+  expectWholeWords();
+  await user.open('Settings');
+  await user.tap('Export snapshot');
+  expect(textIn('snapshot')).toContain(titleOf(life.expected.fiMonthIndex));
+  expect(textIn('snapshot')).toContain(money(life.expected.fiNumber));
+  expectWholeWords();
+});
+
+test('a pension, and the dial at 500 extra', async () => {
+  await user.launch(savedLife(lifeNamed('a pension, and the dial')));
+  await user.holdDial(0, 0.1);
+  user.reads('fi-date', 'June 2043');
+  user.reads('target', '$868,772');
+  user.reads('chip-coast', /Jul 2028/);
+});
+
+test('with everything locked, the 70 months until it opens are what is missing', async () => {
+  await user.launch(savedLife(lifeNamed('all locked')));
+  user.reads('lock-line', /enough in Mar 2048, but you'd be \$233,334 short outside them/);
+});
+
+test('the parts of 100 events are folded until asked for, and add up either way', async () => {
+  await user.launch(makeSaved(busyLife(100, 10)));
+  await user.tap(/^Year by year/);
+  expect(expectPartsToAddUp()).toHaveLength(10);
+  await user.tap(/^Show all/);
+  expect(expectPartsToAddUp().length).toBeGreaterThan(40);
+});
