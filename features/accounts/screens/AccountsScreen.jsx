@@ -18,7 +18,7 @@ import { BALANCES_REASON } from '@/shared/constants/wording';
 import { tellProblem } from '@/shared/services/messages';
 import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, usePlan, useToday } from '@/store/selectors';
+import { selectNeedsAccount, usePlan, useToday } from '@/store/selectors';
 import AccountRow from '../components/AccountRow';
 import CashOffer from '../components/CashOffer';
 import ExtraSavingRow from '../components/ExtraSavingRow';
@@ -32,7 +32,7 @@ const SCREENS_DRAWN = { atFirst: 2, scrolled: 21 };
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
   const undecided = accounts.filter(isUndecidedCash);
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = !usePlanStore(selectNeedsAccount);
   const notice = useBalancesNotice();
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
