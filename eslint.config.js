@@ -42,7 +42,12 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         {
-          patterns: [{ regex: '^(?!\\./|date-fns/)', message: 'The engine is plain arithmetic.' }],
+          patterns: [
+            {
+              regex: '^(?!\\.\\.?/|date-fns/|memoize-one$)',
+              message: 'The engine is plain arithmetic.',
+            },
+          ],
         },
       ],
       'no-restricted-syntax': [

@@ -1,6 +1,7 @@
 // How investments grow, as the simulation takes it: a year at a time, so that it can cross up to
 // twelve months in one move.
 import { FINAL_AGE } from './limits';
+import { monthlyGrowthOf } from './model';
 
 /**
  * @typedef {object} GrowthYear Each list is indexed by the months gone, 0 to 12.
@@ -13,8 +14,8 @@ import { FINAL_AGE } from './limits';
  */
 
 /** @param {(month: number) => number} factorIn The real growth factor of months 0 to 11. */
-export function growthYear(factorIn, inflation) {
-  const fade = inflation ** (-1 / 12);
+export function growthYear(factorIn, inflationPct) {
+  const fade = (1 + inflationPct / 100) ** (-1 / 12);
   const [compound, worth, fixedWorth] = [[1], [0], [0]];
   for (let month = 0, grown = 1, fixed = 1; month < 12; month++, fixed *= fade) {
     compound.push((grown *= factorIn(month)));
@@ -24,7 +25,8 @@ export function growthYear(factorIn, inflation) {
   return { compound, worth, fixedWorth, peak: Math.max(...compound) };
 }
 
-/** @returns {Growth} */
-export function steadyGrowth(monthlyFactor, inflation) {
-  return Array(FINAL_AGE + 1).fill(growthYear(() => monthlyFactor, inflation));
+/** @returns {Growth} The plan's own return, in every month. */
+export function steadyGrowth({ assumptions: { nominalReturnPct, inflationPct } }) {
+  const factor = monthlyGrowthOf(nominalReturnPct, inflationPct);
+  return Array(FINAL_AGE + 1).fill(growthYear(() => factor, inflationPct));
 }

@@ -5,7 +5,7 @@ import { steadyGrowth } from './growth';
 import { withDial } from './levers';
 import { covers, monthlyGrowthOf } from './model';
 import { savingIn, scheduleOf } from './schedule';
-import { firstMonthOf, simulate, stateAt } from './simulation';
+import { firstMonthOf, indexAt, simulate, stateAt } from './simulation';
 import { enoughGoal, stopGoal, targetsOf } from './target';
 
 const amountGoal = (amount) => ({
@@ -26,14 +26,14 @@ export function project(saved) {
   const schedule = scheduleOf(plan);
   const { ageMonths, lastMonth } = schedule;
   const targets = targetsOf(schedule, plan);
-  const run = simulate(schedule, steadyGrowth(growth, schedule.inflation));
+  const run = simulate(schedule, steadyGrowth(plan));
   const { states } = run;
   const firstMonth = (goal, until, from) => firstMonthOf(run, goal, until, from);
 
   const enoughMonthIndex = firstMonth(enoughGoal(targets), lastMonth);
   const mayWait = enoughMonthIndex !== null && schedule.locks.length > 0;
   const fiMonthIndex = mayWait
-    ? firstMonth(stopGoal(targets), lastMonth, enoughMonthIndex)
+    ? firstMonth(stopGoal(targets), lastMonth, indexAt(run, enoughMonthIndex))
     : enoughMonthIndex;
   const lastWorked = fiMonthIndex ?? lastMonth;
   const fiNumber = targets.byMonth[fiMonthIndex ?? 0];

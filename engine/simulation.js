@@ -135,10 +135,14 @@ export function simulate(schedule, growth, isDone) {
   return run;
 }
 
+/** The index of a run's first state in or after a month. */
+export const indexAt = ({ states }, month) =>
+  firstPassing(0, states.length - 1, (at) => states[at].month >= month);
+
 /** The state in any month of a run. */
 export function stateAt(run, month) {
   const { states } = run;
-  const index = firstPassing(0, states.length - 1, (at) => states[at].month >= month);
+  const index = indexAt(run, month);
   if (states[index].month === month) return states[index];
   const isThere = (state) => state.month === month;
   return advance(run, states[index - 1], states[index].stretch, month, false, isThere);
@@ -151,15 +155,19 @@ export function stateAt(run, month) {
  *   up to and including the next. It lets a search pass over most years.
  */
 
-/** The first month of a run, up to `lastMonth`, that meets a goal; or null. None before `first` does. */
-export function firstMonthOf(run, goal, lastMonth, first = 0) {
+/**
+ * The first month of a run, up to `lastMonth`, that meets a goal; or null. It looks only at the months
+ * that lead to the state `firstIndex` and beyond.
+ */
+export function firstMonthOf(run, goal, lastMonth, firstIndex = 0) {
   const { states } = run;
   const { isMet, least } = goal;
-  let before = states[0];
-  let found = first === 0 && isMet(before) ? before : null;
-  for (let index = 1; !found && before.month < lastMonth; index++) {
+  let index = firstIndex || 1;
+  let before = states[index - 1];
+  let found = firstIndex === 0 && isMet(before) ? before : null;
+  for (; !found && before.month < lastMonth; index++) {
     const after = states[index];
-    if (after.month >= first && after.ceiling + MARGIN >= least(before, after)) {
+    if (after.ceiling + MARGIN >= least(before, after)) {
       const between = advance(run, before, after.stretch, after.month - 1, true, isMet);
       found = between ?? (isMet(after) ? after : null);
     }

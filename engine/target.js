@@ -1,7 +1,6 @@
 // What it takes to stop working in each month. docs/calculation.md has the rule and its reasons.
-import { leverOf } from './levers';
 import { covers } from './model';
-import { fixedWorthIn } from './schedule';
+import { needsOf } from './needs';
 import { cashIn, investedIn } from './simulation';
 
 /** The weights of the steps after stopping: `flat` of 1, then each `decay` times the last. */
@@ -12,48 +11,24 @@ function weightsOf(withdrawalRatePct) {
 }
 
 /**
- * What must be drawn from savings in each step once work has stopped.
- * @returns {{ steps: number[], turns: number[], steadyFrom: number, yearlyAfter: number }} `steps` is indexed by
- *   step, and `turns` are the steps after which money starts to come in. After month `steadyFrom` the need does not change, and `yearlyAfter` goes on for ever.
+ * The need of each step, indexed by step; `turns`, the steps after which money starts to come in; and
+ * `steadyFrom`, the month after which the need never changes.
  */
-export function needsOf(schedule, plan) {
-  const { stretches, after, lastMonth } = schedule;
-  const spending = leverOf(plan, 'spending');
-  const kept = 1 - leverOf(plan, 'retirementTaxPct') / 100;
-  const taxed = (amount) => (amount > 0 ? amount / kept : amount);
-  const yearlyIn = ({ stopped, stoppedFixed }, month) =>
-    taxed(
-      spending - 12 * (stopped + (stoppedFixed && stoppedFixed * fixedWorthIn(schedule, month))),
-    );
-
-  const steps = Array(lastMonth + 1).fill(0);
-  const lastYearly = yearlyIn(after, lastMonth);
-  const fade = fixedWorthIn(schedule, 1);
+function stepsOf({ spells, fade, yearlyAfter }, lastMonth) {
+  const steps = Array(lastMonth + 1).fill(yearlyAfter / 12);
   const turns = [];
   let steadyFrom = 0;
-  for (let index = 0; index < stretches.length; index++) {
-    const stretch = stretches[index];
-    const { from, to, stoppedFixed, windfall, purchase } = stretch;
-    const yearly = yearlyIn(stretch, from);
-    steps.fill(yearly / 12, from + 1, to + 1);
-    if (stoppedFixed) {
-      const uncovered = spending / 12 - stretch.stopped;
-      let fixed = stoppedFixed * fixedWorthIn(schedule, from);
-      for (let step = from + 1; step <= to; step++, fixed *= fade) {
-        const need = uncovered - fixed;
-        steps[step] = need > 0 ? need / kept : need;
-      }
-    }
-    steps[to] += taxed(purchase) - windfall;
-    if (yearly !== lastYearly || stoppedFixed || windfall || purchase) steadyFrom = to;
-
-    // Only the steps around a change, or a stretch in which money comes in, can hold a turn.
-    const hasSurplus = steps[from + 1] < 0 || steps[to - 1] < 0;
-    const isEven = !stoppedFixed || !hasSurplus;
-    for (let step = from; step < to; step = isEven && step < to - 1 ? to - 1 : step + 1)
-      if (steps[step + 1] < 0 && steps[step] >= 0) turns.push(step);
+  for (let index = 0; index < spells.length; index++) {
+    const { from, to, level, fading } = spells[index];
+    if (!fading && level === yearlyAfter / 12) continue;
+    if (!fading) steps.fill(level, from + 1, to + 1);
+    else
+      for (let step = from + 1, part = fading; step <= to; step++, part *= fade)
+        steps[step] = level + part;
+    if (steps[to] < 0 && steps[from] >= 0) turns.push(from);
+    steadyFrom = to;
   }
-  return { steps, turns, steadyFrom, yearlyAfter: Math.max(0, lastYearly) };
+  return { steps, turns, steadyFrom };
 }
 
 /**
@@ -96,10 +71,11 @@ function weigh(
 export function targetsOf(schedule, plan) {
   const { withdrawalRatePct } = plan.assumptions;
   const needs = needsOf(schedule, plan);
-  const { steps, steadyFrom, yearlyAfter } = needs;
+  const { yearlyAfter } = needs;
+  const { steps, turns, steadyFrom } = stepsOf(needs, schedule.lastMonth);
   const targets = {
     byMonth: Array(steps.length).fill((yearlyAfter * 100) / withdrawalRatePct),
-    needs,
+    needs: { steps, turns, steadyFrom, yearlyAfter },
     weights: weightsOf(withdrawalRatePct),
     bridges: schedule.locks.map(({ month, pool }) => ({
       month,

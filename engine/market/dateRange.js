@@ -1,0 +1,71 @@
+// How far could luck move the date? History's swings around the user's own average return.
+import memoizeOne from 'memoize-one';
+import { growthYear } from '../growth';
+import { leverOf, withDial } from '../levers';
+import { FINAL_AGE } from '../limits';
+import { monthlyGrowthOf } from '../model';
+import { scheduleOf } from '../schedule';
+import { firstMonthOf, simulate } from '../simulation';
+import { stopGoal, targetsOf } from '../target';
+import { mixOf, startCount } from './record';
+
+const januaryCount = () => Math.ceil(startCount() / 12);
+
+/** The record a year at a time, going round for as long as the last run can need. */
+const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct) => {
+  const { months, mean } = mixOf(stockSharePct);
+  const scale = monthlyGrowthOf(returnPct, inflationPct) / mean;
+  return Array.from({ length: januaryCount() + FINAL_AGE }, (_, year) =>
+    growthYear((month) => months[(year * 12 + month) % months.length] * scale, inflationPct),
+  );
+});
+
+function atRanks(values, ...shares) {
+  const sorted = Float64Array.from(values).sort();
+  return shares.map((share) => sorted[Math.ceil(sorted.length * share) - 1]);
+}
+
+/**
+ * As `dateRange`, for a plan whose schedule and targets are at hand. `band` has the `low` and `high`
+ * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`.
+ */
+export function rangeOf(plan, schedule, targets, bandMonth = 0) {
+  const { nominalReturnPct, inflationPct } = plan.assumptions;
+  const years = yearsOf(leverOf(plan, 'stockSharePct'), nominalReturnPct, inflationPct);
+  const goal = stopGoal(targets);
+  const dates = [];
+  const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
+
+  for (let january = 0; january < januaryCount(); january++) {
+    let date = null;
+    simulate(schedule, years.slice(january), (run) => {
+      const index = run.states.length - 1;
+      const { month, total } = run.states[index];
+      if (month <= bandMonth && month % 12 === 0) totals[month / 12].push(total);
+      date ??= firstMonthOf(run, goal, month, index);
+      return date !== null && month >= bandMonth;
+    });
+    dates.push(date ?? Infinity);
+  }
+
+  const [early, middle, late] = atRanks(dates, 0.1, 0.5, 0.9).map((month) =>
+    month === Infinity ? null : month,
+  );
+  const band = totals.map((all, year) => {
+    const [low, high] = atRanks(all, 0.1, 0.9);
+    return { month: year * 12, low, high };
+  });
+  return { early, middle, late, band };
+}
+
+/**
+ * The date from each January of the record.
+ * @returns {{ early: number | null, middle: number | null, late: number | null }} The month indexes at
+ *   1, 5 and 9 tenths of the way through them, or null for never.
+ */
+export function dateRange(saved) {
+  const plan = withDial(saved);
+  const schedule = scheduleOf(plan);
+  const { band, ...range } = rangeOf(plan, schedule, targetsOf(schedule, plan));
+  return range;
+}

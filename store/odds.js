@@ -1,0 +1,27 @@
+// A preview against market history, worked out once for all that show it. None of it is cheap enough
+// for a step of the dial, and calling any of it loads the market record.
+import { leverOf } from '@/engine/levers';
+import { backtestRun } from '@/engine/market/backtest';
+import { marketReturnPct } from '@/engine/market/record';
+import { yearlyGrowthOf } from '@/engine/model';
+
+const backtests = new WeakMap();
+
+/** The backtest of stopping on a preview's own date, or null if it has none. */
+export function backtestOnDate({ plan, projection }) {
+  const { run, fiMonthIndex } = projection;
+  if (fiMonthIndex === null) return null;
+  if (!backtests.has(projection)) backtests.set(projection, backtestRun(plan, run, fiMonthIndex));
+  return backtests.get(projection);
+}
+
+/** Rounded down, so that 100% means every start. */
+export const lastedPctOf = ({ lasted, starts }) => Math.floor((lasted * 100) / starts);
+
+/** The line that goes wherever odds do. */
+export function oddsNote(plan, { percent }) {
+  const { nominalReturnPct, inflationPct } = plan.assumptions;
+  const own = (yearlyGrowthOf(nominalReturnPct, inflationPct) - 1) * 100;
+  const past = marketReturnPct(leverOf(plan, 'stockSharePct'));
+  return `This is US history, and no promise. Your mix of stocks and bonds grew ${percent(past, 1)} a year after inflation, and you assume ${percent(own, 1)}.`;
+}
