@@ -2,11 +2,11 @@
 import { monthAtAge } from './events';
 import { covers } from './model';
 import { eventsIn, savingIn } from './schedule';
-import { cashIn } from './simulation';
+import { cashIn, MARGIN } from './simulation';
 
 /** For each month up to the coast age: its target, less the coasting flows to come, grown to then. */
 function wantedByMonth(schedule, coastMonth, target, growth) {
-  const wanted = Array(coastMonth + 1).fill(target);
+  const wanted = new Float64Array(coastMonth + 1).fill(target);
   let amount = target;
   for (let index = schedule.stretches.length - 1; index >= 0; index--) {
     const stretch = schedule.stretches[index];
@@ -50,11 +50,11 @@ export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
     lastMonth: coastMonth - 1,
     numberOf,
     isMet: (state) => state.month < coastMonth && covers(state.total, numberOf(state)),
-    least(before, after) {
+    mayBeMet(before, after) {
       const last = after.month < coastMonth ? after.month : coastMonth;
       const amount = wanted[last] < wanted[last - 1] ? wanted[last] : wanted[last - 1];
       const cash = hasCash ? Math.min(allCashOf(before), allCashOf(after)) : 0;
-      return numberFor(amount, cash, before.month + 1);
+      return after.ceiling + MARGIN >= numberFor(amount, cash, before.month + 1);
     },
   };
 }

@@ -16,13 +16,21 @@ import { monthlyGrowthOf } from './model';
 /** @param {(month: number) => number} factorIn The real growth factor of months 0 to 11. */
 export function growthYear(factorIn, inflationPct) {
   const fade = (1 + inflationPct / 100) ** (-1 / 12);
-  const [compound, worth, fixedWorth] = [[1], [0], [0]];
-  for (let month = 0, grown = 1, fixed = 1; month < 12; month++, fixed *= fade) {
-    compound.push((grown *= factorIn(month)));
-    worth.push(worth[month] + 1 / grown);
-    fixedWorth.push(fixedWorth[month] + fixed / grown);
+  const compound = [1];
+  const worth = [0];
+  const fixedWorth = [0];
+  let peak = 1;
+  for (
+    let month = 1, grown = 1, sum = 0, fixed = 1, fixedSum = 0;
+    month <= 12;
+    month++, fixed *= fade
+  ) {
+    compound[month] = grown *= factorIn(month - 1);
+    worth[month] = sum += 1 / grown;
+    fixedWorth[month] = fixedSum += fixed / grown;
+    if (grown > peak) peak = grown;
   }
-  return { compound, worth, fixedWorth, peak: Math.max(...compound) };
+  return { compound, worth, fixedWorth, peak };
 }
 
 /** @returns {Growth} The plan's own return, in every month. */

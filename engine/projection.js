@@ -5,12 +5,12 @@ import { steadyGrowth } from './growth';
 import { withDial } from './levers';
 import { covers, monthlyGrowthOf } from './model';
 import { savingIn, scheduleOf } from './schedule';
-import { firstMonthOf, indexAt, simulate, stateAt } from './simulation';
+import { firstMonthOf, indexAt, MARGIN, simulate, stateAt } from './simulation';
 import { enoughGoal, stopGoal, targetsOf } from './target';
 
 const amountGoal = (amount) => ({
   isMet: ({ total }) => covers(total, amount),
-  least: () => amount,
+  mayBeMet: (_, { ceiling }) => ceiling + MARGIN >= amount,
 });
 
 /**

@@ -8,7 +8,8 @@ import { NO_ACCOUNTS } from './schedule';
  * @property {number} open Investments that are not locked. Below zero, it is a shortfall.
  * @property {number} cash Cash that is not locked.
  * @property {Locked} locked
- * @property {number} ceiling No total since the state before was higher.
+ * @property {number} ceiling No total since the state before was higher, nor was the money outside
+ *   locked accounts higher than `openCeiling`.
  * @property {object} stretch The one that led here.
  *
  * @typedef {object} Locked The `pool` that is still locked. What any part of it is worth follows from
@@ -19,7 +20,7 @@ import { NO_ACCOUNTS } from './schedule';
  */
 
 /** More than the half cent by which a total may fall short, and than any rounding in a ceiling. */
-const MARGIN = 1;
+export const MARGIN = 1;
 
 export const investedIn = (pool, { grown, annuity }) =>
   pool.balance * grown + pool.contribution * annuity;
@@ -30,7 +31,16 @@ function startOf({ first: stretch }) {
   const { open, locked: pool } = stretch;
   const total = Math.round((open.balance + open.cash + pool.balance + pool.cash) * 100) / 100;
   const locked = { pool, grown: 1, annuity: 0, deposits: 0 };
-  return { month: 0, total, open: open.balance, cash: open.cash, locked, ceiling: total, stretch };
+  return {
+    month: 0,
+    total,
+    open: open.balance,
+    cash: open.cash,
+    locked,
+    ceiling: total,
+    openCeiling: total,
+    stretch,
+  };
 }
 
 /**
@@ -74,7 +84,8 @@ function advance({ schedule, growth }, state, stretch, until, isMonthly, onState
     month += b - a;
     open = open < 0 ? open + grownBy * added : grownBy * (held + added);
     if (cashContribution) cash += cashContribution * scale * (b - a);
-    let ceiling = peak * (held + added - out) + cash;
+    let openCeiling = peak * (held + added - out) + cash;
+    let ceiling = openCeiling;
     let lockedTotal = 0;
 
     if (hasLocks) {
@@ -86,7 +97,7 @@ function advance({ schedule, growth }, state, stretch, until, isMonthly, onState
         deposits: locked.deposits + scale * (b - a),
       };
       const invested = investedIn(pool, locked);
-      const kept = cashIn(pool, locked);
+      const kept = pool.cash || pool.cashContribution ? cashIn(pool, locked) : 0;
       ceiling += (invested * peak) / grownBy + kept;
       lockedTotal = invested + kept;
       if (locked.pool !== pool) {
@@ -113,7 +124,8 @@ function advance({ schedule, growth }, state, stretch, until, isMonthly, onState
 
     const total = open + cash + lockedTotal;
     if (total > ceiling) ceiling = total;
-    state = { month, total, open, cash, locked, ceiling, stretch };
+    if (open + cash > openCeiling) openCeiling = open + cash;
+    state = { month, total, open, cash, locked, ceiling, openCeiling, stretch };
     if (onState(state)) return state;
   }
   return null;
@@ -121,14 +133,14 @@ function advance({ schedule, growth }, state, stretch, until, isMonthly, onState
 
 /**
  * @param {import('./growth').Growth} growth
- * @param {(run: Run) => boolean} [isDone] Asked at each state, and ends the run early.
+ * @param {(state: State) => boolean} [isDone] Asked at each state, and ends the run early.
  * @returns {Run} Its states run from month 0 to the last, and include every twelfth month.
  */
 export function simulate(schedule, growth, isDone) {
   const states = [startOf(schedule)];
   const run = { schedule, growth, states };
-  const keep = (state) => states.push(state) && isDone?.(run);
-  if (isDone?.(run)) return run;
+  const keep = (state) => states.push(state) && isDone?.(state);
+  if (isDone?.(states[0])) return run;
   schedule.stretches.some((stretch) =>
     advance(run, states[states.length - 1], stretch, stretch.to, false, keep),
   );
@@ -151,8 +163,8 @@ export function stateAt(run, month) {
 /**
  * @typedef {object} Goal
  * @property {(state: State) => boolean} isMet
- * @property {(before: State, after: State) => number} least No lower total meets it after one state,
- *   up to and including the next. It lets a search pass over most years.
+ * @property {(before: State, after: State) => boolean} mayBeMet False if the ceilings rule it out
+ *   after one state, up to and including the next. It lets a search pass over most years.
  */
 
 /**
@@ -161,13 +173,13 @@ export function stateAt(run, month) {
  */
 export function firstMonthOf(run, goal, lastMonth, firstIndex = 0) {
   const { states } = run;
-  const { isMet, least } = goal;
+  const { isMet, mayBeMet } = goal;
   let index = firstIndex || 1;
   let before = states[index - 1];
   let found = firstIndex === 0 && isMet(before) ? before : null;
   for (; !found && before.month < lastMonth; index++) {
     const after = states[index];
-    if (after.ceiling + MARGIN >= least(before, after)) {
+    if (mayBeMet(before, after)) {
       const between = advance(run, before, after.stretch, after.month - 1, true, isMet);
       found = between ?? (isMet(after) ? after : null);
     }

@@ -39,8 +39,7 @@ export function solveForAge(plan, age) {
   const goalMonths = Math.round(clampTo(age, { min: 0, max: FINAL_AGE }) * 12);
   const lastMonth = Math.max(0, goalMonths - schedule.ageMonths);
 
-  const runOf = (flows, growth) =>
-    simulate(flows, growth, ({ states }) => states[states.length - 1].month >= lastMonth);
+  const runOf = (flows, growth) => simulate(flows, growth, ({ month }) => month >= lastMonth);
   const isInTime = (run, goal) => firstMonthOf(run, goal, lastMonth) !== null;
 
   const growth = steadyGrowth(plan);

@@ -1,7 +1,7 @@
 // What it takes to stop working in each month. docs/calculation.md has the rule and its reasons.
 import { covers } from './model';
 import { needsOf } from './needs';
-import { cashIn, investedIn } from './simulation';
+import { cashIn, investedIn, MARGIN } from './simulation';
 
 /** The weights of the steps after stopping: `flat` of 1, then each `decay` times the last. */
 function weightsOf(withdrawalRatePct) {
@@ -15,7 +15,7 @@ function weightsOf(withdrawalRatePct) {
  * `steadyFrom`, the month after which the need never changes.
  */
 function stepsOf({ spells, fade, yearlyAfter }, lastMonth) {
-  const steps = Array(lastMonth + 1).fill(yearlyAfter / 12);
+  const steps = new Float64Array(lastMonth + 1).fill(yearlyAfter / 12);
   const turns = [];
   let steadyFrom = 0;
   for (let index = 0; index < spells.length; index++) {
@@ -65,7 +65,7 @@ function weigh(
 }
 
 /**
- * @returns {{ byMonth: number[], needs: object, bridges: object[] }} The target for stopping in
+ * @returns {{ byMonth: Float64Array, needs: object, bridges: object[] }} The target for stopping in
  *   each month. Each of `bridges` is one of the schedule's locks.
  */
 export function targetsOf(schedule, plan) {
@@ -74,7 +74,7 @@ export function targetsOf(schedule, plan) {
   const { yearlyAfter } = needs;
   const { steps, turns, steadyFrom } = stepsOf(needs, schedule.lastMonth);
   const targets = {
-    byMonth: Array(steps.length).fill((yearlyAfter * 100) / withdrawalRatePct),
+    byMonth: new Float64Array(steps.length).fill((yearlyAfter * 100) / withdrawalRatePct),
     needs: { steps, turns, steadyFrom, yearlyAfter },
     weights: weightsOf(withdrawalRatePct),
     bridges: schedule.locks.map(({ month, pool }) => ({
@@ -88,19 +88,21 @@ export function targetsOf(schedule, plan) {
   return targets;
 }
 
-/**
- * What is missing, outside the accounts that a bridge waits for, to stop in a state's month. Its
- * targets count only the steps until it opens, and are worked out when first wanted.
- */
-export function gapOf(targets, bridge, { month, total, locked }) {
+/** A bridge's targets, which count only the steps until it opens, from a month on. */
+function bridgeTargets(targets, bridge, month) {
   if (month < bridge.first) {
     bridge.first = bridge.byMonth ? 0 : month;
-    bridge.byMonth = weigh(Array(bridge.month).fill(0), targets, bridge.first, bridge.month, 0);
+    bridge.byMonth = weigh(new Float64Array(bridge.month), targets, bridge.first, bridge.month, 0);
   }
-  return (
-    bridge.byMonth[month] - total + investedIn(bridge.pool, locked) + cashIn(bridge.pool, locked)
-  );
+  return bridge.byMonth;
 }
+
+/** What is missing, outside the accounts that a bridge waits for, to stop in a state's month. */
+export const gapOf = (targets, bridge, { month, total, locked }) =>
+  bridgeTargets(targets, bridge, month)[month] -
+  total +
+  investedIn(bridge.pool, locked) +
+  cashIn(bridge.pool, locked);
 
 /** The first bridge that a state cannot cross, if there is one. */
 export function failingBridge(targets, state) {
@@ -112,22 +114,44 @@ export function failingBridge(targets, state) {
   return null;
 }
 
+/** Whether any of a list's amounts after month `from`, up to month `to`, is within a ceiling. */
+function isAnyWithin(amounts, from, to, ceiling) {
+  for (let month = to; month > from; month--) if (amounts[month] <= ceiling) return true;
+  return false;
+}
+
 /** The goal of a total that meets its month's target, locks aside. */
 export function enoughGoal({ byMonth, needs: { steadyFrom } }) {
+  const lowestByYear = [];
+  function lowestIn(year) {
+    let lowest = Infinity;
+    for (let month = year * 12 + 12; month > year * 12; month--)
+      if (byMonth[month] < lowest) lowest = byMonth[month];
+    return (lowestByYear[year] = lowest);
+  }
   return {
     isMet: ({ total, month }) => covers(total, byMonth[month]),
-    least(before, after) {
-      let least = byMonth[after.month];
-      const last = after.month < steadyFrom ? after.month : steadyFrom;
-      for (let month = before.month + 1; month < last; month++)
-        if (byMonth[month] < least) least = byMonth[month];
-      return least;
+    mayBeMet({ month }, { ceiling }) {
+      if (month >= steadyFrom) return ceiling + MARGIN >= byMonth[month];
+      const year = (month - (month % 12)) / 12;
+      return ceiling + MARGIN >= (lowestByYear[year] ?? lowestIn(year));
     },
   };
 }
 
 /** The goal of being able to stop: enough in all, and enough to get by until each lock opens. */
 export function stopGoal(targets) {
-  const { isMet, least } = enoughGoal(targets);
-  return { least, isMet: (state) => isMet(state) && !failingBridge(targets, state) };
+  const enough = enoughGoal(targets);
+  if (targets.bridges.length === 0) return enough;
+  return {
+    isMet: (state) => enough.isMet(state) && !failingBridge(targets, state),
+    mayBeMet(before, after) {
+      if (!enough.mayBeMet(before, after)) return false;
+      // The next lock to open is bridged by open money alone.
+      const next = targets.bridges.find(({ month }) => month >= after.month);
+      if (!next || next.month === after.month) return true;
+      const needed = bridgeTargets(targets, next, before.month + 1);
+      return isAnyWithin(needed, before.month, after.month, after.openCeiling + MARGIN);
+    },
+  };
 }

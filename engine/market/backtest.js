@@ -17,7 +17,7 @@ const RAN_OUT = Infinity;
 
 /** For each month of the record: the sum over later months of `worth`, the next counting in full. */
 function sumsAhead(worth, fade) {
-  const sums = Array(worth.length).fill(0.5);
+  const sums = new Float64Array(worth.length);
   for (let month = worth.length - 1, sum = 0; month >= 0; month--) {
     sums[month] = sum;
     sum = sum * fade + worth[month];
@@ -33,7 +33,7 @@ function sumsAhead(worth, fade) {
 const tablesOf = memoizeOne((stockSharePct, cashShare) => {
   const { months } = mixOf(stockSharePct);
   const length = months.length + FINAL_AGE * 12;
-  const worth = Array(length).fill(0.5);
+  const worth = new Float64Array(length);
   for (let month = 0, value = 1; month < length; month++) {
     worth[month] = value;
     value /= cashShare + (1 - cashShare) * months[month % months.length];
@@ -87,7 +87,7 @@ function costOf({ ahead, fadingAhead, fade }, { from, level, fading }, start, to
  */
 function sweep(retirement, { first = 0, last = startCount(), mostFailures = Infinity, onPiece }) {
   const { total, pieces, fade, worth, ahead, fadingAhead } = retirement;
-  const left = Array(last).fill(0);
+  const left = new Float64Array(last);
   const failed = [];
   let worst = null;
   let open = 0;
@@ -154,11 +154,7 @@ export function backtestRun(plan, run, monthIndex) {
 export function backtest(saved, monthIndex) {
   const plan = withDial(saved);
   const schedule = scheduleOf(plan);
-  const run = simulate(
-    schedule,
-    steadyGrowth(plan),
-    ({ states }) => states.at(-1).month >= monthIndex,
-  );
+  const run = simulate(schedule, steadyGrowth(plan), ({ month }) => month >= monthIndex);
   return backtestRun(plan, run, monthIndex);
 }
 

@@ -2,7 +2,6 @@
 import memoizeOne from 'memoize-one';
 import { growthYear } from '../growth';
 import { leverOf, withDial } from '../levers';
-import { FINAL_AGE } from '../limits';
 import { monthlyGrowthOf } from '../model';
 import { scheduleOf } from '../schedule';
 import { firstMonthOf, simulate } from '../simulation';
@@ -12,16 +11,16 @@ import { mixOf, startCount } from './record';
 const januaryCount = () => Math.ceil(startCount() / 12);
 
 /** The record a year at a time, going round for as long as the last run can need. */
-const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct) => {
+const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct, lastMonth) => {
   const { months, mean } = mixOf(stockSharePct);
   const scale = monthlyGrowthOf(returnPct, inflationPct) / mean;
-  return Array.from({ length: januaryCount() + FINAL_AGE }, (_, year) =>
+  return Array.from({ length: januaryCount() + Math.ceil(lastMonth / 12) }, (_, year) =>
     growthYear((month) => months[(year * 12 + month) % months.length] * scale, inflationPct),
   );
 });
 
 function atRanks(values, ...shares) {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return shares.map((share) => sorted[Math.ceil(sorted.length * share) - 1]);
 }
 
@@ -31,21 +30,24 @@ function atRanks(values, ...shares) {
  */
 export function rangeOf(plan, schedule, targets, bandMonth = 0) {
   const { nominalReturnPct, inflationPct } = plan.assumptions;
-  const years = yearsOf(leverOf(plan, 'stockSharePct'), nominalReturnPct, inflationPct);
+  const years = yearsOf(
+    leverOf(plan, 'stockSharePct'),
+    nominalReturnPct,
+    inflationPct,
+    schedule.lastMonth,
+  );
   const goal = stopGoal(targets);
   const dates = [];
   const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
 
   for (let january = 0; january < januaryCount(); january++) {
-    let date = null;
-    simulate(schedule, years.slice(january), (run) => {
-      const index = run.states.length - 1;
-      const { month, total } = run.states[index];
-      if (month <= bandMonth && month % 12 === 0) totals[month / 12].push(total);
-      date ??= firstMonthOf(run, goal, month, index);
-      return date !== null && month >= bandMonth;
+    let hasStopped = false;
+    const run = simulate(schedule, years.slice(january), (state) => {
+      const { month } = state;
+      if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(state.total);
+      return (hasStopped ||= goal.isMet(state)) && month >= bandMonth;
     });
-    dates.push(date ?? Infinity);
+    dates.push(firstMonthOf(run, goal, run.states[run.states.length - 1].month) ?? Infinity);
   }
 
   const [early, middle, late] = atRanks(dates, 0.1, 0.5, 0.9).map((month) =>

@@ -28,7 +28,6 @@ export default function LiveLine({ frame, saved }) {
       <TargetLabel frame={frame} />
       <Svg width={frame.width} height={frame.height} style={StyleSheet.absoluteFill}>
         <Path d={targetOutline(frame, saved)} {...DASHED} stroke={colors.faint} strokeWidth={1} />
-        <LivePath {...part('area')} fill={colors.violet} fillOpacity={0.12} />
         <LivePath {...part('target')} {...DASHED} stroke={colors.good} strokeWidth={1.5} />
         <Path d={markerOutline(frame, saved, 3.5).crossing} fill={colors.faint} />
         <LivePath {...part('line')} {...ROUND} fill="none" stroke={colors.violet} strokeWidth={3} />

@@ -10,6 +10,8 @@ import { useResting } from '@/shared/live/useLive';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
 import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import LuckBand from '../odds/LuckBand';
+import { useOdds } from '../odds/OddsScope';
 import AgeAxis from './AgeAxis';
 import { AGES_HEIGHT, AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
 import ChartProbe from './ChartProbe';
@@ -35,11 +37,19 @@ function summaryOf(projection, today, format) {
   return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
+function bandSummaryOf(odds, { wholeMoney }) {
+  if (!odds || odds.isStale) return '';
+  const { month, low, high } = odds.range.band.at(-1);
+  const when = longMonth(dayOfMonthIndex(odds.preview.plan.today, month));
+  return ` With past markets' swings, 8 in 10 runs hold ${wholeMoney(low)} to ${wholeMoney(high)} in ${when}.`;
+}
+
 export default function PlanChart() {
   const { cardWidth } = useLook();
   const format = useFormat();
   const today = useToday();
   const saved = useSavedProjection();
+  const odds = useOdds();
   const resting = useResting().projection;
 
   const { lastMonth, top } = fitAxes([saved, resting]);
@@ -57,12 +67,13 @@ export default function PlanChart() {
       testID="chart"
       accessible
       role="img"
-      aria-label={summaryOf(resting, today, format)}
+      aria-label={summaryOf(resting, today, format) + bandSummaryOf(odds, format)}
       style={styles.chart}
     >
       <View aria-hidden style={styles.drawing}>
         <SavedPlanChart frame={frame} projection={saved} />
         <AgeAxis frame={frame} ageMonths={saved.ageMonths} />
+        <LuckBand frame={frame} />
         <LiveLine frame={frame} saved={saved} />
         <ChartProbe frame={frame} />
       </View>

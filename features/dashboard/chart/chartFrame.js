@@ -91,7 +91,7 @@ export function placeAxes(axes, { width, height, labelWidth }) {
  * Holds points between 0 and the top, with a new one wherever the line passes either. Those that
  * lay over the top are marked `isAbove`: a line is not drawn there.
  */
-function within(top, points) {
+export function within(top, points) {
   const held = [];
   let last = points[0];
   for (const point of points) {

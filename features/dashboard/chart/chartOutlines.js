@@ -1,6 +1,6 @@
 // SVG outlines of a projection on the chart's frame.
 import { balanceAt } from '@/engine/projection';
-import { balancePoints, targetPoints } from './chartFrame';
+import { balancePoints, targetPoints, within } from './chartFrame';
 
 export const NOTHING = 'M0,0';
 
@@ -51,17 +51,21 @@ function lineThrough(frame, points) {
 export const targetOutline = (frame, projection) =>
   lineThrough(frame, targetPoints(frame, projection));
 
-export function liveOutlines(frame, projection) {
-  const points = balancePoints(frame, projection);
-  const line = lineThrough(frame, points);
-  // The area runs along the top where the line has left it.
-  const rim = points.some(({ isAbove }) => isAbove)
-    ? `M${points.map(({ month, amount }) => pointOn(frame, month, amount)).join('L')}`
-    : line;
-  return {
-    line,
-    area: `${rim}V${frame.floor}H${frame.left}z`,
-    target: targetOutline(frame, projection),
-    ...markerOutline(frame, projection, 6),
-  };
+/** The area between the `low` and `high` of a band's points, held within the axes. */
+export function bandOutline(frame, band) {
+  const edge = (side) =>
+    within(
+      frame.top,
+      band
+        .filter(({ month }) => month <= frame.lastMonth)
+        .map((point) => ({ month: point.month, amount: point[side] })),
+    );
+  const rim = [...edge('high'), ...edge('low').reverse()];
+  return `M${rim.map(({ month, amount }) => pointOn(frame, month, amount)).join('L')}z`;
 }
+
+export const liveOutlines = (frame, projection) => ({
+  line: lineThrough(frame, balancePoints(frame, projection)),
+  target: targetOutline(frame, projection),
+  ...markerOutline(frame, projection, 6),
+});

@@ -1,4 +1,4 @@
-// The cards below the dial. They describe the saved plan, so they do no work while the dial moves.
+// The cards below the dial. They do no work while it moves.
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
@@ -9,9 +9,9 @@ import { SPACE } from '@/shared/constants/theme';
 import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
 import { useLook } from '@/shared/hooks/useLook';
+import OddsCard from '../odds/OddsCard';
 import GoalAgeCard from './GoalAgeCard';
 import MoversCard from './MoversCard';
-import ReturnSpreadCard from './ReturnSpreadCard';
 
 const BREAKDOWN = "Year by year, and how it's worked out";
 
@@ -22,9 +22,9 @@ function Insights({ onTry }) {
 
   return (
     <>
+      <OddsCard />
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />
-      <ReturnSpreadCard />
       <Card label={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} style={styles.link}>
         <AppText variant="label" style={styles.words}>
           {BREAKDOWN}

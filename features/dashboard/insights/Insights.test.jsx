@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import * as solvers from '@/engine/solvers';
 import * as whatIfs from '@/engine/whatIfs';
-import { dragDial } from '@/testing/journeys/steps';
 import { layOut, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
@@ -16,8 +15,11 @@ test('the cards do no work while the dial moves', async () => {
   const counts = () => work.map((spy) => spy.mock.calls.length);
   const before = counts();
   expect(before).not.toContain(0);
-  await dragDial(user, 0, 0.5);
+  const lift = await user.holdDial(0, 0.5);
   expect(counts()).toEqual(before);
+  // Only the card of odds follows a preview.
+  await lift();
+  expect(counts().slice(0, 2)).toEqual(before.slice(0, 2));
 });
 
 test('a row scrolls to the dial', async () => {
@@ -44,7 +46,7 @@ test('with nothing saved, only saving is said to do it, and it is tried past the
   );
   user.reads('goal', /65Only saving more is enough.*no cut is enough.*even 15% falls short/);
   user.reads('movers', /more return\s?still out of reach/);
-  user.reads('spread', /At 5%Not reached by 100/);
+  user.reads('spread', /not by 100$/);
   expect(screen.queryByLabelText(/^Spend a year in retirement/)).toBeNull();
 
   // 4,200,000 over 420 months with no real growth.

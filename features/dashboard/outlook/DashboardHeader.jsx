@@ -2,15 +2,33 @@
 // phone they are still in view while the dial is dragged.
 import { StyleSheet, View } from 'react-native';
 import PageHeader, { useTitleProps } from '@/shared/components/layout/PageHeader';
+import AppText from '@/shared/components/text/AppText';
+import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { useOdds } from '../odds/OddsScope';
+import { riskWords } from '../odds/oddsWords';
 import { useOutlookWords } from './outlookWords';
 
 const NOTE = { variant: 'tab', tone: 'accent' };
 
+function RiskNote({ backtest, isStale }) {
+  const words = riskWords(backtest);
+  return (
+    words && (
+      <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? 0 : 1)}>
+        <AppText testID="risk" variant="tab" tone="caution" center>
+          {words}
+        </AppText>
+      </LiveFade>
+    )
+  );
+}
+
 export default function DashboardHeader({ showsDate }) {
   const wordsOf = useOutlookWords();
   const titleProps = useTitleProps();
-  if (!showsDate) return <PageHeader title="Dashboard" />;
+  const odds = useOdds();
+  if (!showsDate) return <PageHeader title="Dashboard" note={odds && <RiskNote {...odds} />} />;
 
   const title = (
     <LiveFigure

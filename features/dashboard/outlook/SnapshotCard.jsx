@@ -6,8 +6,10 @@ import { APP_NAME, SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveScope from '@/shared/live/LiveScope';
 import { longDay } from '@/shared/utils/timeFormat';
+import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
 import { selectSavedPreview, useToday } from '@/store/selectors';
+import { riskWords } from '../odds/oddsWords';
 import Outlook from './Outlook';
 
 export default function SnapshotCard() {
@@ -15,12 +17,18 @@ export default function SnapshotCard() {
   const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
   const balanceDay = saved.plan.today;
+  const risk = riskWords(backtestOnDate(saved));
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
       <AppText variant="tag" tone="muted" center>
         {`${APP_NAME} · ${longDay(today)}`}
         {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
       </AppText>
+      {risk && (
+        <AppText variant="tag" tone="caution" center>
+          {`${risk} (US history)`}
+        </AppText>
+      )}
       <LiveScope resting={saved}>
         <Outlook />
       </LiveScope>

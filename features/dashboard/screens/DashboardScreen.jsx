@@ -14,6 +14,7 @@ import { selectDialPreview, selectHasSavings } from '@/store/selectors';
 import DialCard from '../dial/DialCard';
 import { useDialReveal } from '../dial/useDialReveal';
 import Insights from '../insights/Insights';
+import OddsScope from '../odds/OddsScope';
 import BalancesNotice from '../outlook/BalancesNotice';
 import DashboardHeader from '../outlook/DashboardHeader';
 import Outlook from '../outlook/Outlook';
@@ -22,7 +23,11 @@ const HEADLINE_HIDDEN_AT = 16;
 
 // Apart from the screen, so that a new preview renders only what reads it.
 function DialScope({ children }) {
-  return <LiveScope resting={usePlanStore(selectDialPreview)}>{children}</LiveScope>;
+  return (
+    <LiveScope resting={usePlanStore(selectDialPreview)}>
+      <OddsScope>{children}</OddsScope>
+    </LiveScope>
+  );
 }
 
 export default function DashboardScreen({ navigation, route }) {

@@ -1,0 +1,28 @@
+// The middle 8 in 10 of the runs through past markets, behind the chart's lines. It fades while it is
+// out of date.
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
+import { bandOutline } from '../chart/chartOutlines';
+import { useOdds } from './OddsScope';
+
+const FADED = 0.3;
+
+export default function LuckBand({ frame }) {
+  const { colors } = useLook();
+  const odds = useOdds();
+  if (!odds) return null;
+
+  return (
+    <LiveFade
+      testID="luck-band"
+      opacity={(_, isHeld) => (isHeld || odds.isStale ? FADED : 1)}
+      style={StyleSheet.absoluteFill}
+    >
+      <Svg width={frame.width} height={frame.height}>
+        <Path d={bandOutline(frame, odds.range.band)} fill={colors.violet} fillOpacity={0.18} />
+      </Svg>
+    </LiveFade>
+  );
+}

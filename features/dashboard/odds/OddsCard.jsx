@@ -1,0 +1,96 @@
+// How sure is it? How far luck or another return could move the date, and how often the money lasted.
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { returnSpread } from '@/engine/whatIfs';
+import Card from '@/shared/components/cards/Card';
+import WrapRow from '@/shared/components/layout/WrapRow';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
+import { lastedPctOf, oddsNote } from '@/store/odds';
+import { useFormat } from '@/store/selectors';
+import { useOdds } from './OddsScope';
+import { riskWords, yearsBetween } from './oddsWords';
+
+const TITLE = 'How sure is it?';
+const FADED = 0.4;
+
+function rowsOf({ preview: { plan, projection }, range, backtest }, { percent }) {
+  const spread = returnSpread(plan);
+  const [more, less] = [spread[0], spread.at(-1)];
+  return [
+    {
+      testID: 'date-range',
+      text: 'Luck could move it',
+      value: yearsBetween(projection, range.early, range.late, 'to'),
+    },
+    {
+      testID: 'odds',
+      text: 'Lasted to 100 in past markets',
+      value: backtest ? `${lastedPctOf(backtest)}%` : 'no date yet',
+      tone: riskWords(backtest) ? 'caution' : 'text',
+    },
+    {
+      testID: 'spread',
+      text: `With a return of ${percent(more.dial.value)} or ${percent(less.dial.value)}`,
+      value: yearsBetween(
+        projection,
+        more.projection.fiMonthIndex,
+        less.projection.fiMonthIndex,
+        'or',
+      ),
+    },
+  ];
+}
+
+export default function OddsCard() {
+  const navigation = useNavigation();
+  const { colors } = useLook();
+  const format = useFormat();
+  const odds = useOdds();
+  const { preview, range, backtest, isStale } = odds ?? {};
+  const rows = useMemo(
+    () => preview && rowsOf({ preview, range, backtest }, format),
+    [backtest, format, preview, range],
+  );
+  if (!odds) return null;
+
+  const note = oddsNote(preview.plan, format);
+  return (
+    <Card
+      label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}
+      onPress={() => navigation.navigate('Odds')}
+      style={styles.card}
+    >
+      <View style={styles.top}>
+        <AppText variant="heading" style={styles.title}>
+          {TITLE}
+        </AppText>
+        <ChevronRight size={18} color={colors.text} />
+      </View>
+      <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? FADED : 1)} style={styles.rows}>
+        {rows.map(({ testID, text, value, tone }) => (
+          <WrapRow key={testID}>
+            <AppText variant="small">{text}</AppText>
+            <AppText testID={testID} variant="label" tone={tone}>
+              {value}
+            </AppText>
+          </WrapRow>
+        ))}
+      </LiveFade>
+      <AppText variant="caption" tone="muted">
+        {`Luck is the shaded band on the chart: 8 in 10 runs of past markets. ${note}`}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm, paddingTop: SPACE.mid },
+  top: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  rows: { gap: SPACE.sm },
+});

@@ -1,0 +1,58 @@
+// The odds of the resting preview, for all that show them. They are worked out after a frame has shown
+// the preview, and never while a finger is down, so they cost the launch and a drag nothing.
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { rangeOf } from '@/engine/market/dateRange';
+import { horizonOf } from '@/engine/projection';
+import { useDrag, useResting } from '@/shared/live/useLive';
+import { backtestOnDate } from '@/store/odds';
+import { usePlanStore } from '@/store/planStore';
+import { selectHasSavings, useSavedProjection } from '@/store/selectors';
+
+const WHILE_HELD_MS = 200;
+
+const OddsContext = createContext(null);
+
+/**
+ * @returns {{ preview: object, range: object, backtest: object | null, isStale: boolean } | null} Null
+ *   until the first are known. Stale ones belong to an earlier preview.
+ */
+export const useOdds = () => useContext(OddsContext);
+
+function oddsOf(preview, saved) {
+  const { plan, projection } = preview;
+  const bandMonth = Math.min(
+    projection.lastMonthIndex,
+    Math.max(horizonOf(saved), horizonOf(projection)),
+  );
+  const range = rangeOf(plan, projection.run.schedule, projection.targets, bandMonth);
+  return { preview, range, backtest: backtestOnDate(preview) };
+}
+
+export default function OddsScope({ children }) {
+  const preview = useResting();
+  const saved = useSavedProjection();
+  const drag = useDrag();
+  const [found, setFound] = useState(null);
+  const isStale = found?.preview !== preview;
+  const hasSavings = usePlanStore(selectHasSavings);
+  const isWanted = useIsFocused() && hasSavings && isStale;
+
+  useEffect(() => {
+    if (!isWanted) return undefined;
+    let timer;
+    function workOut() {
+      if (drag.isHeld()) timer = setTimeout(workOut, WHILE_HELD_MS);
+      // As an updater, so that a fault in it reaches the screen's boundary.
+      else setFound(() => oddsOf(preview, saved));
+    }
+    const frame = requestAnimationFrame(() => (timer = setTimeout(workOut)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [drag, isWanted, preview, saved]);
+
+  const odds = useMemo(() => found && { ...found, isStale }, [found, isStale]);
+  return <OddsContext value={odds}>{children}</OddsContext>;
+}

@@ -1,0 +1,21 @@
+// The odds in the few words that the Dashboard has room for.
+import { dayOfMonthIndex, yearOf } from '@/engine/calendar';
+import { lastedPctOf } from '@/store/odds';
+
+const RISKY_BELOW_PCT = 75;
+
+/** "2041 to 2053", for a sooner and a later month of a projection, either of which may be never. */
+export function yearsBetween({ today }, sooner, later, joiner) {
+  if (sooner === null) return 'not by 100';
+  if (later === 0) return 'already there';
+  const yearIn = (month) => (month === 0 ? 'now' : `${yearOf(dayOfMonthIndex(today, month))}`);
+  if (later === null) return `${yearIn(sooner)}, or not by 100`;
+  return [...new Set([sooner, later].map(yearIn))].join(` ${joiner} `);
+}
+
+/** A warning for the headline, or null if the plan lasted often enough or has no date. */
+export function riskWords(backtest) {
+  if (!backtest || lastedPctOf(backtest) >= RISKY_BELOW_PCT) return null;
+  const pct = lastedPctOf(backtest);
+  return `Lasted in ${pct === 0 ? 'under 1%' : `only ${pct}%`} of past markets`;
+}
