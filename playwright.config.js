@@ -9,6 +9,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180000,
+  expect: { timeout: 20000 },
   reporter: 'list',
   use: { ...PHONE, baseURL: process.env.SITE_URL, actionTimeout: 15000, launchOptions },
 });

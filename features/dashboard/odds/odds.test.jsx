@@ -1,11 +1,9 @@
 // The odds on the Dashboard. The figures are those of `testing/cases/lives.json`.
-import { render, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
-import App from '@/app/App';
 import * as dateRange from '@/engine/market/dateRange';
 import * as record from '@/engine/market/record';
-import { device } from '@/testing/device';
 import { lifeNamed } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
 import { makeEvent, makeSaved } from '@/testing/plans';
@@ -17,9 +15,7 @@ const bandOutline = () => band().findByType(Path).props.d;
 test('the record is not touched before the first frame', async () => {
   const loads = jest.spyOn(record, 'startCount');
   const frames = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation(() => 0);
-  device.storage.fill(makeSaved());
-  render(<App />);
-  await settle();
+  await user.launch(makeSaved());
   user.reads('fi-date', 'March 2048');
   expect(loads).not.toHaveBeenCalled();
   frames.mockRestore();

@@ -1,12 +1,11 @@
 // Scrolls a list to a row that was added at its end, once its screen is in view again.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 import { useBarLift } from './useScrollProps';
 
 const TRY_EVERY_MS = 50;
-// Rows are measured a moment after they are drawn, so the first scroll that works can fall short.
-const SETTLING_TRIES = 4;
+const ANY_PART = { itemVisiblePercentThreshold: 1 };
 // A scroll view stops at its end. The list's own `scrollToEnd` goes by a guess that falls short.
 const PAST_THE_END = 1e6;
 
@@ -18,30 +17,37 @@ const PAST_THE_END = 1e6;
 export function useNewRowReveal(rowCount) {
   const list = useRef(null);
   const seenCount = useRef(rowCount);
-  const triesLeft = useRef(0);
+  /** The index of the new row, until it has come into view or the user has taken over. */
+  const wanted = useRef(null);
+  const lastInView = useRef(null);
   const isFocused = useIsFocused();
   const viewOffset = -(SPACE.sm + BOTTOM_BAR_HEIGHT + useBarLift());
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    triesLeft.current = rowCount > seenCount.current ? SETTLING_TRIES : 0;
+    wanted.current = rowCount > seenCount.current ? rowCount - 1 : null;
     seenCount.current = rowCount;
     const timer = setInterval(() => {
-      if (triesLeft.current-- <= 0) return clearInterval(timer);
-      const index = rowCount - 1;
+      const index = wanted.current;
+      if (index === null) return clearInterval(timer);
+      // In view may still be behind the bottom bar, so there is one more scroll after that.
+      if (lastInView.current === index) wanted.current = null;
       list.current.scrollToIndex({ index, viewPosition: 1, viewOffset, animated: false });
     }, TRY_EVERY_MS);
     return () => clearInterval(timer);
   }, [isFocused, rowCount, viewOffset]);
 
+  const stop = () => (wanted.current = null);
   return {
     ref: list,
-    onScrollToIndexFailed() {
-      triesLeft.current = SETTLING_TRIES;
-      list.current.scrollToOffset({ offset: PAST_THE_END, animated: false });
-    },
-    onTouchStart() {
-      triesLeft.current = 0;
-    },
+    viewabilityConfig: ANY_PART,
+    onViewableItemsChanged: useCallback(
+      ({ viewableItems }) => (lastInView.current = viewableItems.at(-1)?.index),
+      [],
+    ),
+    onScrollToIndexFailed: () =>
+      list.current.scrollToOffset({ offset: PAST_THE_END, animated: false }),
+    onTouchStart: stop,
+    onWheel: stop,
   };
 }
