@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import * as market from '@/engine/market/backtest';
 import * as engine from '@/engine/projection';
 import { setAssumptions } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
@@ -122,6 +123,30 @@ test.each([
   });
   user.holds(label, text);
   user.reads('pinned-result', result);
+});
+
+test.each([
+  ['Annual return', 56, 'lasted-withdrawalRatePct'],
+  ['Stock share', 0, 'lasted-stockSharePct'],
+])('the odds hold, faded, until the %s slider is released', async (label, last, testID) => {
+  await launch();
+  await user.tap('Assumptions');
+  await user.tap('More');
+  const backtestRun = jest.spyOn(market, 'backtestRun');
+  await expectQuiet(async () => {
+    await slide(label, 'SlidingStart', 10);
+    for (const stop of [9, 12, last]) await slide(label, 'ValueChange', stop);
+  });
+  expect(backtestRun).not.toHaveBeenCalled();
+  user.reads(testID, /^93% lasted/);
+  expect(opacityOf(screen.getByTestId(testID))).toBe(0.3);
+
+  await slide(label, 'SlidingComplete', last);
+  await settle();
+  expect(backtestRun).toHaveBeenCalled();
+  backtestRun.mockRestore();
+  user.reads(testID, /^(?!93)\d+% lasted/);
+  expect(opacityOf(screen.getByTestId(testID))).toBe(1);
 });
 
 test('the old date never shows between the last step and the release', async () => {

@@ -14,6 +14,7 @@ import { UNSAVED } from '@/shared/forms/useSavedField';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useAssumption } from '../hooks/useAssumption';
+import LastedShare from './LastedShare';
 import StopSlider from './StopSlider';
 
 /** An assumption's numeric entry, which also shows its slider's value during a drag. */
@@ -66,8 +67,9 @@ export default function AssumptionCard({
   isDefault,
   remark,
   interruptions,
+  onLayout,
 }) {
-  const { label, scale, unit, help, isFixed, show } = form.rules[name];
+  const { label, scale, unit, help, isFixed, hasOdds, show } = form.rules[name];
   const { field, error, thumbValue, preview, commit, cancel } = useAssumption(
     form,
     name,
@@ -76,7 +78,7 @@ export default function AssumptionCard({
   const { retry } = field;
 
   return (
-    <Card testID={`assumption-${name}`} style={styles.card}>
+    <Card testID={`assumption-${name}`} style={styles.card} onLayout={onLayout}>
       <WrapRow style={styles.top}>
         <AppText id={`${name}-label`} variant="label">
           {label}
@@ -110,6 +112,7 @@ export default function AssumptionCard({
         )}
       </WrapRow>
       <FieldNote help={remark} style={styles.remark} />
+      {hasOdds && <LastedShare testID={`lasted-${name}`} />}
     </Card>
   );
 }

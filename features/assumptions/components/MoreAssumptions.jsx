@@ -11,8 +11,8 @@ import { finishTyping } from '@/shared/forms/typing';
 import { useLook } from '@/shared/hooks/useLook';
 import { usePlan } from '@/store/selectors';
 
-/** `defaultOf` and `cardFor` take a field's name. */
-export default function MoreAssumptions({ form, defaultOf, cardFor }) {
+/** `defaultOf` and `cardFor` take a field's name. `wanted` names a field that must be in view. */
+export default function MoreAssumptions({ form, defaultOf, cardFor, wanted }) {
   const { colors } = useLook();
   const plan = usePlan();
   const rows = Object.entries(form.rules)
@@ -22,7 +22,7 @@ export default function MoreAssumptions({ form, defaultOf, cardFor }) {
       const isSet = value !== defaultOf(name);
       return { name, label, isSet, text: isSet ? `${label} ${show(value)}${unit}` : label };
     });
-  const [isOpen, setOpen] = useState(rows.some(({ isSet }) => isSet));
+  const [isOpen, setOpen] = useState(rows.some(({ name, isSet }) => isSet || name === wanted));
   // While open it holds still, so that a save moves no slider.
   const summary = rows.map(({ label, text }) => (isOpen ? label : text)).join(' · ');
   const Chevron = isOpen ? ChevronUp : ChevronDown;

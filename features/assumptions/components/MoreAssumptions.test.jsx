@@ -38,7 +38,7 @@ test('closing it saves what was typed and names it, and it is open on the next v
   user.reads('pinned-result', /July 2047.*\$962,671/);
   user.sees(/25 × spending, adjusted for tax and events$/);
   await user.tap('More');
-  user.sees('Saving growth · Tax in retirement 15%');
+  user.sees('Saving growth · Tax in retirement 15% · Stock share');
   user.reads('pinned-result', /July 2047/);
   await user.tap('Dashboard');
   await user.tap('Assumptions');

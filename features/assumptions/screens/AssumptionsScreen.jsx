@@ -3,14 +3,15 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { ScrollView } from 'react-native';
 import { leverOf } from '@/engine/levers';
 import { defaultAssumptions } from '@/engine/limits';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
-import { SPACE } from '@/shared/constants/theme';
-import FormScroll from '@/shared/forms/FormScroll';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import LiveScope from '@/shared/live/LiveScope';
 import { useDrag } from '@/shared/live/useLive';
 import { useSavedPlanNote } from '@/store/notices';
@@ -29,12 +30,20 @@ function FormScope({ form, children }) {
   return <LiveScope resting={formPreview(usePlanStore(), form, texts)}>{children}</LiveScope>;
 }
 
-function Cards({ form, defaults, navigation }) {
+/** `wanted` names the field that another screen sent the user to. */
+function Cards({ form, defaults, navigation, wanted }) {
   const plan = usePlan();
   const hasSavings = usePlanStore(selectHasSavings);
   const paymentsNote = usePaymentsNote();
   const drag = useDrag();
   const [interruptions, setInterruptions] = useState(0);
+  const scrollProps = useScrollProps({ hasBar: true });
+  const revealProps = useFieldReveal();
+
+  function showWanted({ nativeEvent }) {
+    revealProps.ref.current.scrollTo({ y: nativeEvent.layout.y, animated: false });
+    navigation.setParams({ shows: undefined });
+  }
 
   /** A drag that turns out to be a scroll is dropped. */
   function interruptDrag() {
@@ -54,11 +63,17 @@ function Cards({ form, defaults, navigation }) {
       isDefault={plan.assumptions[name] === defaults[name]}
       remark={name === 'retirementSpending' ? paymentsNote : null}
       interruptions={interruptions}
+      onLayout={name === wanted ? showWanted : undefined}
     />
   );
 
   return (
-    <FormScroll testID="assumptions" hasBar gap={SPACE.sm} onScrollBeginDrag={interruptDrag}>
+    <ScrollView
+      testID="assumptions"
+      {...scrollProps}
+      {...revealProps}
+      onScrollBeginDrag={interruptDrag}
+    >
       {!hasSavings && (
         <NoteCard
           icon={Wallet}
@@ -73,18 +88,18 @@ function Cards({ form, defaults, navigation }) {
       {Object.keys(form.rules)
         .filter((name) => !form.rules[name].isOptional)
         .map(cardFor)}
-      <MoreAssumptions form={form} defaultOf={defaultOf} cardFor={cardFor} />
+      <MoreAssumptions form={form} defaultOf={defaultOf} cardFor={cardFor} wanted={wanted} />
       <NoteCard
         icon={UserRound}
         title="About you"
         text="Your birth date, income and current spending."
         action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
       />
-    </FormScroll>
+    </ScrollView>
   );
 }
 
-export default function AssumptionsScreen({ navigation }) {
+export default function AssumptionsScreen({ navigation, route }) {
   const plan = usePlan();
   const { profile } = plan;
   const today = useToday();
@@ -113,7 +128,12 @@ export default function AssumptionsScreen({ navigation }) {
       <PageHeader title="Assumptions" note={useSavedPlanNote()} />
       <FormScope form={form}>
         <PinnedResult />
-        <Cards form={form} defaults={defaults} navigation={navigation} />
+        <Cards
+          form={form}
+          defaults={defaults}
+          navigation={navigation}
+          wanted={route.params?.shows}
+        />
       </FormScope>
     </Page>
   );

@@ -3,6 +3,7 @@ import { completedYears } from '@/engine/calendar';
 import { EVENT_KINDS } from '@/engine/events';
 import { leverOf, LEVERS } from '@/engine/levers';
 import { coastAgeLimit } from '@/engine/limits';
+import { marketReturnPct } from '@/engine/market/record';
 import { isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
 import { NOT_REACHED } from '@/shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
@@ -39,10 +40,16 @@ function withdrawalHelp(plan, format) {
   return `What you draw each year\nTarget is ${multiple} × spending${rest}`;
 }
 
+function stockHelp(plan, format) {
+  const past = format.percent(marketReturnPct(leverOf(plan, 'stockSharePct')), 1);
+  return `Changes the odds, not the date. This mix grew ${past} a year after inflation`;
+}
+
 /**
  * The fields, by the name that each is stored under. Each is an entry rule with its lever's `mode`,
  * a `scale`, a `unit`, and `help` as a function of the preview. One that `isOptional` sits under
- * "More", and is stored only while it differs from its default.
+ * "More", and is stored only while it differs from its default. One that `hasOdds` shows the share
+ * that lasted.
  */
 export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
   const rate = (mode, label, step, help) => ({
@@ -61,7 +68,12 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
   const rows = [
     rate('returnPct', 'Annual return', 0.25, ({ plan }) => returnHelp(plan, format)),
     rate('inflationPct', 'Inflation', 0.1, () => 'Saving and spending rise with it'),
-    rate('withdrawalRatePct', 'Withdrawal rate', 0.1, ({ plan }) => withdrawalHelp(plan, format)),
+    {
+      ...rate('withdrawalRatePct', 'Withdrawal rate', 0.1, ({ plan }) =>
+        withdrawalHelp(plan, format),
+      ),
+      hasOdds: hasSavings,
+    },
     {
       mode: 'spending',
       ...spendingRule(format, 'Retirement spending'),
@@ -93,6 +105,11 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
       1,
       'The average tax on what you draw from your savings',
     ),
+    {
+      ...rate('stockSharePct', 'Stock share', 5, ({ plan }) => stockHelp(plan, format)),
+      isOptional: true,
+      hasOdds: hasSavings,
+    },
   ];
   return Object.fromEntries(rows.map((row) => [LEVERS[row.mode].field, row]));
 }

@@ -8,12 +8,14 @@ const setLevers = (settings) => (saved) =>
 
 /**
  * A field with an error counts as saved.
- * @param {{ mode: string, value: * }} [dragged] What releasing a held slider would store.
+ * @param {{ mode: string, value: * }} [dragged] What releasing a held slider would store. The
+ *   preview names its mode as `heldMode`.
  */
 export function formPreview(state, { readAll, rules }, texts, dragged) {
   const typed = Object.entries(readAll(texts).values)
     .map(([name, value]) => ({ mode: rules[name].mode, value }))
     // Showing current spending in the field is not the same as setting it.
     .filter(({ mode, value }) => value !== leverOf(state.plan, mode));
-  return previewOf(state, setLevers(dragged ? [...typed, dragged] : typed));
+  if (!dragged) return previewOf(state, setLevers(typed));
+  return { ...previewOf(state, setLevers([...typed, dragged])), heldMode: dragged.mode };
 }

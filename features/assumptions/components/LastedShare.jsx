@@ -1,0 +1,48 @@
+// The share of past starts that lasted from the plan's date, and the line that goes with any odds.
+import { StyleSheet } from 'react-native';
+import { FINAL_AGE } from '@/engine/limits';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
+import LiveFigure from '@/shared/live/LiveFigure';
+import { useResting } from '@/shared/live/useLive';
+import { backtestOnDate, lastedPctOf, oddsNote } from '@/store/odds';
+import { useFormat } from '@/store/selectors';
+
+/** A backtest is too slow for every slider, so under the others it holds, faded, until release. */
+const isOutOfDate = ({ heldMode }) => heldMode !== undefined && heldMode !== 'withdrawalRatePct';
+
+export default function LastedShare({ testID }) {
+  const format = useFormat();
+  const { colors, isCramped, lineOf } = useLook();
+  const resting = useResting();
+
+  function shareOf(preview) {
+    const result = backtestOnDate(isOutOfDate(preview) ? resting : preview);
+    const parts = result
+      ? [`${format.percent(lastedPctOf(result))} lasted to ${FINAL_AGE}`, 'in past markets']
+      : ['No date to test', 'in past markets'];
+    return parts.join(isCramped ? '\n' : ' ');
+  }
+
+  return (
+    <LiveFade
+      testID={testID}
+      opacity={(preview) => (isOutOfDate(preview) ? 0.3 : 1)}
+      style={[styles.odds, { borderColor: colors.border }]}
+    >
+      <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
+        <LiveFigure variant="label" text={shareOf} />
+      </FixedBlock>
+      <AppText variant="caption" tone="muted">
+        {oddsNote(resting.plan, format)}
+      </AppText>
+    </LiveFade>
+  );
+}
+
+const styles = StyleSheet.create({
+  odds: { gap: 2, marginTop: SPACE.xs, paddingVertical: SPACE.mid, borderTopWidth: 1 },
+});
