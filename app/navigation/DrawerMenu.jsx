@@ -37,12 +37,12 @@ export default function DrawerMenu({ state, navigation }) {
           </AppText>
         </View>
       </View>
-      {routesWith('icon').map(([name, { icon: Icon }]) => {
+      {routesWith('icon').map(([name, { icon: Icon, title = name }]) => {
         const isCurrent = name === state.routeNames[state.index];
         return (
           <Touchable
             key={name}
-            label={name}
+            label={title}
             aria-current={isCurrent ? 'page' : undefined}
             accessibilityState={{ selected: isCurrent }}
             onPress={() => {
@@ -57,7 +57,7 @@ export default function DrawerMenu({ state, navigation }) {
               tone={isCurrent ? 'accent' : 'text'}
               style={styles.name}
             >
-              {name}
+              {title}
             </AppText>
           </Touchable>
         );

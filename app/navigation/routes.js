@@ -1,6 +1,7 @@
-// Every route. One with an `icon` is in the drawer.
+// Every route. One with an `icon` is in the drawer, under its `title` or else its name.
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Flag from 'lucide-react-native/icons/flag';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -40,6 +41,12 @@ export const ROUTES = {
     screen: () => require('@/features/milestones/screens/MilestonesScreen').default,
     icon: Flag,
     isTab: true,
+  },
+  Odds: {
+    screen: () => require('@/features/odds/screens/OddsScreen').default,
+    title: 'Will it last?',
+    icon: Hourglass,
+    isInner: true,
   },
   Profile: {
     screen: () => require('@/features/profile/screens/ProfileScreen').default,

@@ -33,7 +33,7 @@ export default function ValueRow({ text, value, tone, hint, onPress }) {
     );
   return (
     <Touchable
-      label={`${text}: ${spoken(value)}`}
+      label={spoken(`${text}: ${value}`)}
       accessibilityHint={hint}
       onPress={onPress}
       style={style}

@@ -1,0 +1,60 @@
+// The share that lasted, between the buttons that step the age of stopping.
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '@/shared/components/buttons/IconButton';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE } from '@/shared/constants/theme';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { useLook } from '@/shared/hooks/useLook';
+import { lastedPctOf } from '@/store/odds';
+import { useFormat } from '@/store/selectors';
+import { lastedWords, stopWords } from '../services/oddsWords';
+import { stopsAround } from '../services/stops';
+
+const NARROW = 300;
+
+export default function StopCard({ projection, result, now, onStop }) {
+  const { isCramped, cardWidth } = useLook();
+  const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
+  const { earlier, later } = stopsAround(projection, now, result.monthIndex);
+  const when = stopWords(projection, result.monthIndex, now);
+  const share = useFormat().percent(lastedPctOf(result));
+  useAnnouncement(`${when.join(' ')}, ${share} lasted`);
+
+  // The words above the buttons keep their number of lines, so that a step never moves them.
+  return (
+    <Card tinted role="status" style={styles.card}>
+      <Figure testID="stop" variant={variant} tone="muted" center>
+        {when.join(isCramped ? '\n' : ' ')}
+      </Figure>
+      <View style={styles.row}>
+        <IconButton
+          label="Stop earlier"
+          icon={Minus}
+          disabled={earlier === undefined}
+          onPress={() => onStop(earlier)}
+        />
+        <Figure testID="lasted" variant="hero">
+          {share}
+        </Figure>
+        <IconButton
+          label="Stop later"
+          icon={Plus}
+          disabled={later === undefined}
+          onPress={() => onStop(later)}
+        />
+      </View>
+      <AppText variant={variant} tone="muted" center>
+        {lastedWords()}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.mid, gap: 2 },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+});

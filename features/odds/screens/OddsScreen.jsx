@@ -1,0 +1,129 @@
+// Will it last? The Dashboard's plan against market history, for any age of stopping.
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useMemo, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { leverOf } from '@/engine/levers';
+import { FINAL_AGE } from '@/engine/limits';
+import { backtestRun } from '@/engine/market/backtest';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Card from '@/shared/components/cards/Card';
+import LinkCard from '@/shared/components/cards/LinkCard';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLeave } from '@/shared/hooks/useLeave';
+import { shieldTaps } from '@/shared/services/tapShield';
+import { backtestOnDate, oddsNote } from '@/store/odds';
+import { preview as previewOnDial, usePlanStore } from '@/store/planStore';
+import { selectDialPreview, selectHasSavings, useFormat, useToday } from '@/store/selectors';
+import Findings from '../components/Findings';
+import StopCard from '../components/StopCard';
+import { recordCredit } from '../services/oddsWords';
+import { firstStop, monthNow } from '../services/stops';
+
+function Odds({ navigation, dial }) {
+  const format = useFormat();
+  const preview = usePlanStore(selectDialPreview);
+  const { plan, projection } = preview;
+  const now = monthNow(projection, useToday());
+  const [chosen, setChosen] = useState(null);
+  const month = Math.min(chosen ?? firstStop(projection, now), projection.lastMonthIndex);
+  const result = useMemo(
+    () =>
+      month === projection.fiMonthIndex
+        ? backtestOnDate(preview)
+        : backtestRun(plan, projection.run, month),
+    [month, plan, preview, projection],
+  );
+  const scroller = useRef(null);
+  const animated = !useReducedMotion();
+  const stockPct = leverOf(plan, 'stockSharePct');
+
+  function jumpTo(safeMonth) {
+    setChosen(safeMonth);
+    // Another row comes under the finger.
+    shieldTaps();
+    scroller.current.scrollTo({ y: 0, animated });
+  }
+
+  function tryOnDial(value) {
+    previewOnDial({ mode: 'spending', value });
+    navigation.navigate('Dashboard', { showsDial: true });
+  }
+  // The dial holds one change, so spending would push out a preview that its figure counts on.
+  const canTry = dial === null || dial.mode === 'spending';
+
+  return (
+    <ScrollView ref={scroller} {...useScrollProps({ hasBar: true })}>
+      <StopCard {...{ projection, result, now }} onStop={setChosen} />
+      {month < projection.lastMonthIndex ? (
+        <Findings
+          {...{ preview, result, now }}
+          onStop={jumpTo}
+          onTry={canTry ? tryOnDial : undefined}
+        />
+      ) : (
+        <Card>
+          <AppText variant="small">
+            {`The plan ends at ${FINAL_AGE}, so there are no years left for the money to cover.`}
+          </AppText>
+        </Card>
+      )}
+      <LinkCard
+        label={`${format.percent(stockPct)} stocks, ${format.percent(100 - stockPct)} bonds`}
+        accessibilityHint="Changes the stock share"
+        onPress={() => navigation.navigate('Assumptions', { shows: 'stockSharePct' })}
+      />
+      <AppText variant="caption" tone="muted" center>
+        {oddsNote(plan, format)}
+      </AppText>
+      <AppText variant="caption" tone="muted" center>
+        {recordCredit()}
+      </AppText>
+    </ScrollView>
+  );
+}
+
+export default function OddsScreen({ navigation }) {
+  const hasSavings = usePlanStore(selectHasSavings);
+  const dial = usePlanStore((state) => state.dial);
+
+  return (
+    <Page>
+      <PageHeader
+        title="Will it last?"
+        note={dial && "With the dial's preview"}
+        onBack={useLeave()}
+      />
+      {hasSavings ? (
+        <Odds navigation={navigation} dial={dial} />
+      ) : (
+        <NoSavings navigation={navigation} />
+      )}
+    </Page>
+  );
+}
+
+function NoSavings({ navigation }) {
+  return (
+    <ScrollView {...useScrollProps()}>
+      <Prompt
+        icon={Wallet}
+        title="Add an account to find out"
+        text="Then you can see how your savings would have lasted through 150 years of markets."
+        style={styles.prompt}
+      >
+        <ActionButton
+          label="Add account"
+          onPress={() => navigation.navigate('AccountEdit', { id: null })}
+        />
+      </Prompt>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { marginVertical: 'auto', paddingBottom: SPACE.lg } });

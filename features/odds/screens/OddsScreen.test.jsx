@@ -1,0 +1,113 @@
+// The shares and ages are those of `testing/cases/lives.json`.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as market from '@/engine/market/backtest';
+import { preview, usePlanStore } from '@/store/planStore';
+import { lifeNamed } from '@/testing/lives';
+import { settle, user } from '@/testing/phoneUser';
+import { makeEvent, makeSaved } from '@/testing/plans';
+import { savedLife } from '@/testing/savedLives';
+
+const life = (name) => savedLife(lifeNamed(name));
+const NOTHING = { balance: 0, monthlyContribution: 0 };
+
+async function openWith(saved, dial) {
+  await user.launch(saved);
+  if (dial) await act(async () => preview(dial));
+  await user.open('Will it last?');
+}
+
+test('it shows a preview, says so, and offers nothing that would drop it', async () => {
+  await openWith(life('a pension from 67'), { mode: 'extraMonthly', value: 500 });
+  user.sees("With the dial's preview");
+  user.reads('stop', 'If you stop in June 2043, at 46');
+  user.reads('worst', /November 1968, the money ran out at 65/);
+  user.reads('way-spending', /^Or spend at most\$[\d,]+ a year$/);
+  expect(screen.queryByLabelText(/^Or spend at most/)).toBeNull();
+});
+
+test('the most spending goes to the dial, unsaved', async () => {
+  await openWith(life('known'));
+  const [amount] = user.control(/^Or spend at most/).props.accessibilityLabel.match(/\$[\d,]+/);
+  await user.tap(/^Or spend at most/);
+  user.reads('dial-value', amount);
+  expect(usePlanStore.getState().dial.value).toBeLessThan(40000);
+  expect(user.stored().assumptions.retirementSpending).toBeNull();
+});
+
+test('a step shows its share at once, and nothing of the last age as current', async () => {
+  await openWith(life('46'));
+  expect(screen.getByTestId('paths').props['aria-label']).toMatch(/at 52\..*worst runs out at 55/);
+  fireEvent.press(user.control('Stop earlier'));
+  fireEvent.press(user.control('Stop earlier'));
+  user.reads('lasted', '26%');
+  user.reads('way-later', /working…$/);
+  user.reads('way-spending', /working…$/);
+  expect(screen.getByLabelText('Drawing the chart')).toHaveStyle({ opacity: 0.3 });
+  await settle();
+  expect(screen.getByTestId('paths').props['aria-label']).toMatch(/at 51\..*worst runs out at 53/);
+});
+
+test('a long search gives way, stops on leaving, and tries no month twice', async () => {
+  let clock = 0;
+  const now = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 5));
+  const search = jest.spyOn(market, 'firstSafeMonth');
+  await openWith(makeSaved({ account: NOTHING }));
+  user.reads('way-later', /working…$/);
+  const triedSoFar = search.mock.calls.length;
+  expect(triedSoFar).toBeGreaterThan(0);
+  fireEvent.press(user.control('Back'));
+  await settle(1000);
+  expect(search).toHaveBeenCalledTimes(triedSoFar);
+
+  await user.open('Will it last?');
+  await settle(1000);
+  user.reads('way-later', 'Stopping laternot enough');
+  // The months after turning 65 and before turning 100.
+  expect(search).toHaveBeenCalledTimes(419);
+
+  await user.tap('Stop earlier');
+  await settle(1000);
+  expect(search).toHaveBeenCalledTimes(419 + 12);
+  [now, search].forEach((spy) => spy.mockRestore());
+});
+
+test('with old balances it opens on the month that has passed, and now is the next stop', async () => {
+  await openWith(makeSaved({ account: { balance: 2e6, updatedAt: '2026-10-04T18:00:00.000Z' } }));
+  user.reads('stop', 'If you had stopped in October 2026, at 29');
+  expect(user.control('Stop earlier')).toBeDisabled();
+  await user.tap('Stop later');
+  user.reads('stop', 'If you stop now, at 30');
+});
+
+const debt = makeEvent({ kind: 'purchase', amount: 5000, per: null, fromAge: 40 });
+test.each([
+  ['nothing saved', makeSaved({ account: NOTHING }), /^You'd have nothing saved/],
+  ['in debt', makeSaved({ account: NOTHING, events: [debt] }), /^You'd be \$5,000 in debt/],
+  ['all in cash', life('all in cash'), /^Whatever markets did, .* as early as age 92\.$/],
+])('%s fails whatever markets do', async (_, saved, sentence) => {
+  await openWith(saved);
+  user.reads('lasted', '0%');
+  user.reads('worst', sentence);
+});
+
+test('stopping before everything unlocks says so', async () => {
+  await openWith(life('all locked'));
+  user.reads('lasted', '100%');
+  await user.tap('Stop earlier');
+  user.reads('worst', /until a locked account opens/);
+  user.reads('way-later', 'Stop 1 year laterJan 2054');
+  user.reads('way-spending', 'Spending lessnot enough');
+});
+
+test('at 100 there is nothing left to test', async () => {
+  await openWith(makeSaved({ profile: { birthDate: '1927-01-06' } }));
+  user.sees(/^The plan ends at 100/);
+  expect(user.control('Stop earlier')).toBeDisabled();
+  expect(user.control('Stop later')).toBeDisabled();
+});
+
+test('with no account it asks for one', async () => {
+  await openWith(makeSaved({ accounts: [] }));
+  user.sees('Add an account to find out');
+  expect(screen.queryByTestId('lasted')).toBeNull();
+});
