@@ -16,6 +16,9 @@ export async function tourFirstRun(user, look) {
   await look('accounts-empty');
   await user.tap('Dashboard');
   await look('dashboard-empty');
+  await user.open('Will it last?');
+  await look('odds-empty');
+  await user.tap('Back');
   await user.tap('Add account');
   await user.tap('Save');
   await look('account-errors');
@@ -70,6 +73,10 @@ export async function tourPlan(user, saved, look) {
     await user.tap(tab);
     await look(tab.toLowerCase());
   }
+  await user.open('Will it last?');
+  await look('odds');
+  await user.tap(/stocks, .* bonds$/);
+  await look('stock-share');
   await user.open('Settings');
   await look('settings');
   await user.tap(/Privacy policy$/);
@@ -98,6 +105,10 @@ export async function tourLife(user, saved, look) {
   await look('life');
   await user.tap(/^Year by year/);
   await look('life-table');
+  await user.tap('Back');
+  await user.open('Will it last?');
+  await user.tap('Stop earlier');
+  await look('life-odds');
   await user.tap('Back');
   await user.tap('Accounts');
   await look('life-accounts');
