@@ -27,7 +27,7 @@ export default function WaysCard({ projection, result, safeMonth, spending, onSt
     if (safeMonth === null) return { text: 'Stopping later', ...NONE };
     const months = safeMonth - result.monthIndex;
     return {
-      text: `Stop ${months > 12 ? spanText(months) : spoken(spanText(months))} later`,
+      text: `Stop ${months > 12 || isCramped ? spanText(months) : spoken(spanText(months))} later`,
       value: shortMonth(dayOfMonthIndex(projection.today, safeMonth)),
       hint: 'Steps to that month',
       onPress: () => onStop(safeMonth),
