@@ -51,7 +51,10 @@ export const setProfile = (fields, assumptions) => (saved) => {
 /** One lever of `engine/levers.js`, at a value. */
 export function setLever({ mode, value }) {
   const { part, field } = LEVERS[mode];
-  return (part === 'profile' ? setProfile : setAssumptions)({ [field]: value });
+  const fields = { [field]: value };
+  return part === 'profile'
+    ? (saved) => ({ profile: changedProfile(saved, fields) })
+    : setAssumptions(fields);
 }
 
 /** An account's fields, less the optional ones that have never been set. */

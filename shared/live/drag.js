@@ -3,6 +3,8 @@
 import { makeMutable } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
+const MOST_STOPS_KEPT = 256;
+
 /**
  * @param {() => void} react.onRelease Must call `clear` once React has drawn the release.
  * @param {(error: Error) => void} react.onFault
@@ -13,8 +15,10 @@ export function createDrag({ onRelease, onFault }) {
   // On a phone, reading a shared value from JavaScript can wait for the UI thread.
   let readings = {};
   const leaves = new Map();
-  /** The preview under the finger. */
+  /** Makes the preview under the finger. */
   let held = null;
+  /** The readings of this drag's stops. A finger goes back and forth over the same few. */
+  const byStop = new Map();
 
   function publish(next) {
     if (shallow(next, readings)) return;
@@ -23,12 +27,13 @@ export function createDrag({ onRelease, onFault }) {
   }
 
   function readAll() {
+    const preview = held();
     const next = {};
     for (const [id, { read, resting }] of leaves) {
-      const reading = read(held, true);
+      const reading = read(preview, true);
       if (!shallow(reading, resting)) next[id] = reading;
     }
-    publish(next);
+    return next;
   }
 
   return {
@@ -36,11 +41,13 @@ export function createDrag({ onRelease, onFault }) {
     isHeld: () => held !== null,
     readingOf: (id) => readings[id],
 
-    /** One step. A fault in `makePreview` or in a leaf goes to the screen's boundary. */
-    show(makePreview) {
+    /** One step, to a `stop` of the control. A fault in it goes to the screen's boundary. */
+    show(stop, makePreview) {
       try {
-        held = makePreview();
-        readAll();
+        held = makePreview;
+        if (byStop.size === MOST_STOPS_KEPT) byStop.clear();
+        if (!byStop.has(stop)) byStop.set(stop, readAll());
+        publish(byStop.get(stop));
       } catch (error) {
         held = null;
         onFault(error);
@@ -51,6 +58,7 @@ export function createDrag({ onRelease, onFault }) {
     release() {
       if (held === null) return;
       held = null;
+      byStop.clear();
       onRelease();
     },
 
@@ -61,7 +69,8 @@ export function createDrag({ onRelease, onFault }) {
     /** @returns A function that removes the leaf. */
     addLeaf(id, read, resting) {
       leaves.set(id, { read, resting });
-      if (held !== null) readAll();
+      byStop.clear();
+      if (held !== null) publish(readAll());
       return () => void leaves.delete(id);
     },
   };

@@ -48,14 +48,14 @@ export function arcMoves(drag) {
   }
 
   return {
-    grab: () => drag.show(() => selectDialPreview(usePlanStore.getState())),
+    grab: () => drag.show('rest', () => selectDialPreview(usePlanStore.getState())),
 
     moveTo(stop) {
       const state = usePlanStore.getState();
       const value = valueAtStop(selectDialScale(state), stop);
       if (value === (held?.value ?? selectDialValue(state))) return;
-      held = { mode: state.dialMode, value };
-      drag.show(() => dialPreview(state, held));
+      const dial = (held = { mode: state.dialMode, value });
+      drag.show(stop, () => dialPreview(state, dial));
       tick();
     },
 

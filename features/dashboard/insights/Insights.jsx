@@ -1,14 +1,10 @@
 // The cards below the dial. They do no work while it moves.
 import { useNavigation } from '@react-navigation/native';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import Card from '@/shared/components/cards/Card';
+import LinkCard from '@/shared/components/cards/LinkCard';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
 import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
-import { useLook } from '@/shared/hooks/useLook';
 import OddsCard from '../odds/OddsCard';
 import GoalAgeCard from './GoalAgeCard';
 import MoversCard from './MoversCard';
@@ -17,7 +13,6 @@ const BREAKDOWN = "Year by year, and how it's worked out";
 
 function Insights({ onTry }) {
   const navigation = useNavigation();
-  const { colors } = useLook();
   if (!useFirstFrameDone()) return null;
 
   return (
@@ -25,12 +20,7 @@ function Insights({ onTry }) {
       <OddsCard />
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />
-      <Card label={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} style={styles.link}>
-        <AppText variant="label" style={styles.words}>
-          {BREAKDOWN}
-        </AppText>
-        <ChevronRight size={18} color={colors.text} />
-      </Card>
+      <LinkCard text={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} />
       <AppText variant="caption" tone="muted" center>
         {SHORT_DISCLAIMER}
       </AppText>
@@ -39,8 +29,3 @@ function Insights({ onTry }) {
 }
 
 export default memo(Insights);
-
-const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1 },
-});
