@@ -1,8 +1,10 @@
+import { act } from '@testing-library/react-native';
 import * as fc from 'fast-check';
+import { TextInput } from 'react-native';
 import { amounts, holds } from '@/testing/arbitraries';
 import { device } from '@/testing/device';
 import { typing } from '@/testing/journeys/typing';
-import { runJourneys, user } from '@/testing/phoneUser';
+import { runJourneys, settle, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
 runJourneys(typing);
@@ -63,3 +65,22 @@ test.each(REGIONS)(
     expect(outcomes).toEqual(new Set([true, false]));
   },
 );
+
+test.each([
+  ['after the 5', 2, 2, [1, 1]],
+  ['over the last two zeros', 5, 7, [3, 5]],
+  ['past the end', 7, 7, [0, 5]],
+])('a tap %s of $50,000 keeps its place, or selects it all', async (_, start, end, selected) => {
+  await user.launch(makeSaved({ account: { balance: 50000 } }));
+  await user.tap('Accounts');
+  await user.tap(/^Index funds,/);
+  await act(async () => {
+    const { onPressIn, onFocus, onSelectionChange } = user.field('Balance').props;
+    onPressIn();
+    onFocus();
+    onSelectionChange({ nativeEvent: { selection: { start, end } } });
+  });
+  await settle();
+  user.holds('Balance', '50000');
+  expect(TextInput.prototype.setSelection.mock.calls).toEqual([selected]);
+});

@@ -140,3 +140,42 @@ test.describe('with a second tab', () => {
     expect(await user.stored()).toEqual({});
   });
 });
+
+/** Runs in the page: the point just after some characters of an input's text. */
+function pointAfter(input, count) {
+  const pen = document.createElement('canvas').getContext('2d');
+  pen.font = getComputedStyle(input).font;
+  const { left, top, height } = input.getBoundingClientRect();
+  return { x: left + pen.measureText(input.value.slice(0, count)).width, y: top + height / 2 };
+}
+
+for (const [how, balance, from, to, keys, total] of [
+  ['tap', 50000, 2, 2, ['Backspace', '4'], '$40,000'],
+  ['click', 1250000, 5, 5, ['Backspace', '7'], '$1,270,000'],
+  ['drag', 45000, 5, 7, ['Backspace'], '$450'],
+  ['tap', 45000, 30, 30, ['7'], '$7'],
+]) {
+  test(`a ${how} at character ${from} of ${balance} edits there, and saves ${total}`, async ({
+    user,
+    page,
+  }) => {
+    await user.launch(makeSaved({ account: { balance } }));
+    await user.tap('Accounts');
+    await user.tap(/^Index funds,/);
+    await page.waitForTimeout(500);
+    const [start, end] = await Promise.all(
+      [from, to].map((count) => user.field('Balance').evaluate(pointAfter, count)),
+    );
+    if (how === 'tap') await page.touchscreen.tap(start.x, start.y);
+    else {
+      await page.mouse.move(start.x, start.y);
+      await page.mouse.down();
+      await page.mouse.move(end.x, end.y, { steps: 3 });
+      await page.mouse.up();
+    }
+    await user.holds('Balance', `${balance}`);
+    for (const key of keys) await page.keyboard.press(key);
+    await user.tap('Save');
+    await user.reads('accounts-total', total);
+  });
+}

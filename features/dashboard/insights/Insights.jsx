@@ -20,7 +20,7 @@ function Insights({ onTry }) {
       <OddsCard />
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />
-      <LinkCard text={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} />
+      <LinkCard label={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} />
       <AppText variant="caption" tone="muted" center>
         {SHORT_DISCLAIMER}
       </AppText>

@@ -1,5 +1,5 @@
 // A text input in its box.
-import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
@@ -8,8 +8,8 @@ import { fontStyle } from '@/shared/components/text/typography';
 import { SPACE, TOUCH_SIZE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveInput from '@/shared/live/LiveInput';
-import { keepPastedLinesApart, selectAll } from './numberInput';
 import { useFieldBox } from './useFieldBox';
+import { useNumberFocus } from './useNumberFocus';
 
 const BOX_PADDING = 2 * SPACE.md;
 
@@ -23,7 +23,7 @@ export default function InputBox({
   error,
   unit,
   compactFor,
-  isNumber,
+  numberKind,
   liveText,
   value,
   onFocus,
@@ -31,15 +31,14 @@ export default function InputBox({
   ...props
 }) {
   const { colors, scheme, textScale, cardWidth, lineOf } = useLook();
-  const { isFocused, boxStyle, focusProps } = useFieldBox(error, onBlur, onFocus);
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
-  useEffect(() => (isNumber ? keepPastedLinesApart(input.current) : undefined), [isNumber]);
-  // After the render that takes out the grouping, and never again while the caret is in the field.
-  const selectText = useEffectEvent(() => isNumber && selectAll(input.current, value));
-  useLayoutEffect(() => {
-    if (isFocused) selectText();
-  }, [isFocused]);
+  const number = useNumberFocus(input, numberKind, value, onFocus);
+  function leave() {
+    number.onBlur?.();
+    onBlur();
+  }
+  const { boxStyle, focusProps } = useFieldBox(error, leave, number.onFocus);
   const compact = compactFor !== undefined;
 
   // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
@@ -72,6 +71,7 @@ export default function InputBox({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         selectionColor={`${colors.violet}99`}
+        {...number}
         {...focusProps}
         style={[
           styles.input,

@@ -1,5 +1,24 @@
-// What a number's input needs beyond its props.
-export const selectAll = (input) => input.select();
+// What a number's input needs from a browser beyond its props.
+export const select = (input, start, end) => input.setSelectionRange(start, end);
+
+/** A click or a tap gives focus on the way down, and has placed its caret or selection on the way up. */
+export function watchTaps() {
+  let pressed = null;
+  return {
+    props: {
+      onMouseDown({ target }) {
+        pressed = target;
+        window.addEventListener('mouseup', () => (pressed = null), { once: true });
+      },
+    },
+    afterTap(onCaret) {
+      const input = pressed;
+      const onUp = () => onCaret({ start: input.selectionStart, end: input.selectionEnd });
+      if (input) window.addEventListener('mouseup', onUp, { once: true });
+      return input !== null;
+    },
+  };
+}
 
 const LINE_BREAKS = /[\r\n]+/g;
 

@@ -59,7 +59,10 @@ function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
     read,
     write: orEmpty(write),
     show: orEmpty(show),
-    input: { keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad, isNumber: true },
+    input: {
+      keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad,
+      numberKind: kind === 'money' ? 'amount' : 'figure',
+    },
   };
 }
 
