@@ -1,4 +1,5 @@
 // The dial's stops. Spending can have millions of them, so they are computed and never listed.
+import { monthNumberOf } from './calendar';
 import { leverOf, LEVERS } from './levers';
 import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
 
@@ -57,9 +58,13 @@ export function nextStopValue(scale, value, steps) {
  * How the date moves from one projection to another.
  * @returns {{ kind: 'earlier' | 'later' | 'same' | 'kept' | 'gained' | 'lost' | 'never', months?: number }}
  */
-export function shiftBetween({ fiMonthIndex: from }, { fiMonthIndex: to }) {
+export function shiftBetween(before, after) {
+  const [from, to] = [before.fiMonthIndex, after.fiMonthIndex];
   if (from === null) return { kind: to === null ? 'never' : 'gained' };
   if (to === null) return { kind: 'lost' };
-  if (to === from) return { kind: to === 0 ? 'kept' : 'same' };
-  return { kind: to < from ? 'earlier' : 'later', months: Math.abs(to - from) };
+  if (from === 0 && to === 0) return { kind: 'kept' };
+  // Fresh balances move month 0, so the two can count from different months.
+  const months = to - from + monthNumberOf(after.today) - monthNumberOf(before.today);
+  if (months === 0) return { kind: 'same' };
+  return { kind: months < 0 ? 'earlier' : 'later', months: Math.abs(months) };
 }

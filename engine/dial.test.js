@@ -1,4 +1,4 @@
-import { makePlan } from '../testing/plans';
+import { makePlan, TODAY } from '../testing/plans';
 import { dialScale, nextStopValue, shiftBetween, valueAtStop } from './dial';
 import { withLever } from './levers';
 
@@ -77,5 +77,16 @@ test.each([
   [5, null, { kind: 'lost' }],
   [null, null, { kind: 'never' }],
 ])('from month %s to month %s', (from, to, shift) => {
-  expect(shiftBetween({ fiMonthIndex: from }, { fiMonthIndex: to })).toEqual(shift);
+  expect(
+    shiftBetween({ fiMonthIndex: from, today: TODAY }, { fiMonthIndex: to, today: TODAY }),
+  ).toEqual(shift);
+});
+
+test('a shift is between dates, when fresh balances have moved month 0', () => {
+  const before = { fiMonthIndex: 146, today: '2025-12-06' };
+  expect(shiftBetween(before, { fiMonthIndex: 144, today: TODAY })).toEqual({
+    kind: 'later',
+    months: 11,
+  });
+  expect(shiftBetween(before, { fiMonthIndex: 133, today: TODAY })).toEqual({ kind: 'same' });
 });

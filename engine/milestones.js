@@ -50,8 +50,11 @@ function accountsHolding(accounts, total) {
 function counts({ kind, firstReachedAt, total }, plan, today) {
   if (!firstReachedAt) return false;
   if (total === undefined) return true;
-  const then = { ...plan, accounts: accountsHolding(plan.accounts, total), today: firstReachedAt };
-  return firstReachedAt <= today && isMet(then, kind);
+  // How the total was split on that day is not known, and a change of balances must not hide a record.
+  const held = accountsHolding(plan.accounts, total);
+  const allOpen = held.map((account) => ({ ...account, isCash: false, lockedUntilAge: null }));
+  const isMetWith = (accounts) => isMet({ ...plan, accounts, today: firstReachedAt }, kind);
+  return firstReachedAt <= today && (isMetWith(held) || isMetWith(allOpen));
 }
 
 /** The records to show, each as its oldest form that counts. `today` is the real one. */

@@ -56,3 +56,13 @@ test('a record dated after today is hidden, and one with no total always counts'
     full: '2020-05-05',
   });
 });
+
+test('a drop in the open balance, beside a locked one, withdraws nothing', () => {
+  const withOpen = (balance) =>
+    makePlan({
+      profile: { birthDate: '1977-01-06' },
+      accounts: [makeAccount({ balance }), makeAccount({ balance: 600000, lockedUntilAge: 59.5 })],
+    });
+  const records = afterSaving([], withOpen(450000), withOpen(450000), withOpen(300000));
+  expect(days(records, withOpen(300000)).full).toBe(TODAY);
+});

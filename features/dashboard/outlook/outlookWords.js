@@ -1,6 +1,6 @@
 // The words of the headline and the chips, written once per projection for all that show them.
 import memoizeOne from 'memoize-one';
-import { calendarDifference } from '@/engine/calendar';
+import { calendarDifference, monthNumberOf } from '@/engine/calendar';
 import { firstReachedOn, MILESTONE_KINDS, milestoneOf, milestoneStatus } from '@/engine/milestones';
 import { isDue } from '@/engine/projection';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
@@ -31,9 +31,14 @@ function countdownOf(projection, today) {
 
 function wordsFor(projection, records, today) {
   const { fiMonthIndex } = projection;
+  // A plan that is reached shows today's age, however old its balances.
+  const monthsGone = monthNumberOf(today) - monthNumberOf(projection.today);
   const words = {
     title: resultTitle(projection, today),
-    age: fiMonthIndex === null ? 'No date yet' : `Age ${ageAt(projection, fiMonthIndex)}`,
+    age:
+      fiMonthIndex === null
+        ? 'No date yet'
+        : `Age ${ageAt(projection, fiMonthIndex || monthsGone)}`,
     countdown: countdownOf(projection, today),
   };
   for (const kind of MILESTONE_KINDS) {

@@ -44,6 +44,7 @@ test('old balances are never called today’s, and fresh ones are asked for', as
 test('a reached plan counts down 0 long after, and aims from the real next birthday', async () => {
   await launchOn('2030-02-01', { balance: 2000000 });
   user.reads('countdown', '0 y 0 m 0 d to go');
+  user.reads('fi-age', 'Age 33 y 1 m');
   user.reads('goal-age', '34');
 });
 
