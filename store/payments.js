@@ -14,12 +14,14 @@ function namesOf(events) {
 
 function selectPaymentsNote({ plan: { events, profile }, today }) {
   const counted = (kind) => events.filter((event) => event.isCounted && event.kind === kind);
+  const hasBegun = (event) => statusOf(event, ageInMonths(profile.birthDate, today)) === 'begun';
   const payments = counted('paymentEnds');
-  const costs = counted('cost').filter(
-    (event) => statusOf(event, ageInMonths(profile.birthDate, today)) === 'begun',
-  );
+  const ended = payments.filter(hasBegun);
+  const costs = counted('cost').filter(hasBegun);
   const sentences = [
     payments.length > 0 && `Include ${namesOf(payments)}, which your events take off again.`,
+    ended.length > 0 &&
+      `Keep ${namesOf(ended)} in, though it has ended: Events offers to take it off for you.`,
     costs.length > 0 && `Leave out ${namesOf(costs)}, which your events add on.`,
   ];
   return sentences.filter(Boolean).join(' ') || null;

@@ -62,7 +62,7 @@ function RisesField({ form, help }) {
 }
 
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
-  const { events, profile } = usePlan();
+  const { events, profile, today: balanceDay } = usePlan();
   const { annualSpending } = profile;
   const format = useFormat();
   const leave = useLeave();
@@ -76,7 +76,11 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     rules,
     useMemo(() => fieldsOf(event), [event]),
   );
-  const draft = useDraftResult((values) => putEvent(eventFrom(event, values)));
+  // A null start counts from the newest balance, which for old balances would be months too soon.
+  const isBackdated =
+    event.fromAge !== null && ageInMonths(profile.birthDate, balanceDay) < ageMonths;
+  const now = isBackdated ? +(ageMonths / 12).toFixed(2) : null;
+  const draft = useDraftResult((values) => putEvent(eventFrom(event, values, now)));
 
   async function askToDelete() {
     const isConfirmed = await ask({

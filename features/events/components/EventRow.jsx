@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shiftBetween } from '@/engine/dial';
 import { statusOf } from '@/engine/events';
+import { balanceDayOf } from '@/engine/finances';
 import { ageInMonths } from '@/engine/model';
 import { project } from '@/engine/projection';
 import Toggle from '@/shared/components/buttons/Toggle';
@@ -27,10 +28,15 @@ function effectOf(event, plan, saved, today) {
   const isPastOn = (day) => statusOf(event, ageInMonths(plan.profile.birthDate, day)) === 'past';
   if (!event.isCounted) return { text: 'off', tone: 'muted' };
   if (isPastOn(today)) {
-    const note = isPastOn(plan.today)
-      ? 'Taken to be in your balances now'
-      : 'Counted until you update your balances';
-    return { text: 'past', tone: 'muted', note };
+    if (!isPastOn(plan.today))
+      return { text: 'past', tone: 'muted', note: 'Counted until you update your balances' };
+    if (plan.accounts.map(balanceDayOf).every(isPastOn))
+      return { text: 'past', tone: 'muted', note: 'Taken to be in your balances now' };
+    return {
+      text: 'past',
+      tone: 'caution',
+      note: 'No longer counted. Update your older balances to include it',
+    };
   }
   const without = project({ ...plan, events: plan.events.filter((one) => one !== event) });
   const shift = shiftBetween(without, saved);

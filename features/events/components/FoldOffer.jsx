@@ -1,44 +1,75 @@
 // Offers to move an event that time has reached into the plan's own figures.
 import { useNavigation } from '@react-navigation/native';
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { StyleSheet } from 'react-native';
 import { foldedIn, isDueToFold } from '@/engine/fold';
-import NoteCard from '@/shared/components/cards/NoteCard';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import LinkButton from '@/shared/components/buttons/LinkButton';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
 import { tellSuccess } from '@/shared/services/messages';
 import { shieldTaps } from '@/shared/services/tapShield';
 import { describeShift } from '@/shared/utils/resultWords';
-import { foldEvent } from '@/store/edits';
+import { foldEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
 import { useFormat } from '@/store/selectors';
-import { foldWords } from '../services/eventWords';
+import { foldText } from '../services/eventWords';
 
-async function fold({ id }) {
-  if (!(await save(foldEvent(id)))) return;
+async function settle(edit) {
+  if (!(await save(edit))) return;
   shieldTaps();
   tellSuccess('Your plan is up to date');
 }
 
-export default function FoldOffer({ event }) {
-  const navigation = useNavigation();
-  const state = usePlanStore();
+function offerFor(event, state, format, navigation) {
   const { plan } = state;
-  const { title, text } = foldWords(event, useFormat());
-
-  function offer() {
-    // Folding it into older balances would count it for months before it began.
-    if (!isDueToFold(event, plan.profile, plan.today)) {
-      const action = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
-      return { text: 'With fresh balances, it can become part of your own figures.', action };
-    }
-    if (!foldedIn(plan, event))
-      return { text: 'It is more than your own figures can take, so it stays counted here.' };
-    const { shift } = previewOf(state, foldEvent(event.id));
-    const isSame = ['same', 'kept', 'never'].includes(shift.kind);
+  // Folding it into older balances would count it for months before it began.
+  if (!isDueToFold(event, plan.profile, plan.today)) {
+    const action = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
     return {
-      text: `${text} ${isSame ? 'Your date stays the same.' : `Your date: ${describeShift(shift).text}.`}`,
-      action: { label: 'Update my plan', onPress: () => fold(event) },
+      text: 'Enter fresh balances, and then it can become part of your own figures.',
+      action,
     };
   }
 
-  return <NoteCard icon={CalendarCheck} tone="caution" title={title} {...offer()} />;
+  const stays = { text: 'It is counted here, so leave it out of your other figures.' };
+  const parts = foldedIn(plan, event);
+  if (!parts) return stays;
+  const { shift } = previewOf(state, foldEvent(event.id));
+  const isSame = ['same', 'kept', 'never'].includes(shift.kind);
+  // What it takes from locked or growing contributions would not go back to them when it ends.
+  if (!isSame && event.untilAge !== null) return stays;
+
+  const outcome = isSame ? 'Your date stays the same.' : `Your date: ${describeShift(shift).text}.`;
+  return {
+    text: `${foldText(event, plan.profile, parts.profile, format)} ${outcome}`,
+    action: { label: 'Update my plan', onPress: () => settle(foldEvent(event.id)) },
+    mayBeDone: event.untilAge === null,
+  };
 }
+
+export default function FoldOffer({ event }) {
+  const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat(), useNavigation());
+  return (
+    <Card style={styles.card}>
+      <AppText variant="strong">{`“${event.name}” has ${event.kind === 'paymentEnds' ? 'ended' : 'begun'}`}</AppText>
+      <AppText variant="small" tone="muted">
+        {text}
+      </AppText>
+      {action && <ActionButton {...action} />}
+      {mayBeDone && (
+        <LinkButton
+          title="My figures already allow for it"
+          onPress={() => settle(removeEvent(event.id))}
+          style={styles.link}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  link: { alignSelf: 'center', marginVertical: -SPACE.sm },
+});

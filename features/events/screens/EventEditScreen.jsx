@@ -45,8 +45,12 @@ function ChoiceList({ isFull, onChoose }) {
 
 export default function EventEditScreen({ route: { params } }) {
   const { events, profile } = usePlan();
-  const { fiAge, monthlySaving } = useSavedProjection();
+  const { fiAge, run } = useSavedProjection();
   const age = completedYears(profile.birthDate, useToday());
+  const {
+    first: { open },
+    extraSaving,
+  } = run.schedule;
   const isFull = events.length >= MAX_EVENTS;
 
   // A new event has its id from the start, so that saving twice cannot make two.
@@ -54,7 +58,7 @@ export default function EventEditScreen({ route: { params } }) {
     const person = {
       age,
       stopAge: Math.ceil(Math.max(age, fiAge)),
-      saving: roundToCents(monthlySaving),
+      saving: roundToCents(open.contribution + open.cashContribution + extraSaving),
     };
     return { choice, event: newEvent(randomUUID(), choice, person), isNew: true };
   }

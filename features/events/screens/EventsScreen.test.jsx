@@ -1,7 +1,7 @@
 import { device } from '@/testing/device';
 import { busyLife } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
-import { makeEvent, makeSaved } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved } from '@/testing/plans';
 
 const AMOUNT = 'Amount, after tax';
 const ROOF = makeEvent({ name: 'Roof', kind: 'purchase', amount: 30000, per: null, fromAge: 36 });
@@ -158,7 +158,7 @@ test('a one-off that time has passed reads "past", and can still be renamed', as
 
 test('a payment that has ended folds in with one tap, however often it is pressed', async () => {
   await openWith({ events: [loan(30), ROOF] });
-  user.sees(/^Take \$3,600 a year off your spending.*Your date stays the same\.$/);
+  user.sees(/^Lower your spending from \$40,000 to \$36,400.*Your date stays the same\.$/);
   const release = device.storage.stall('setItem');
   await user.tap(/Update my plan$/);
   await user.tap(/Update my plan$/);
@@ -173,7 +173,7 @@ test('a payment that has ended folds in with one tap, however often it is presse
 test('a payment that ended after the last balances asks for those first', async () => {
   jest.setSystemTime(new Date('2028-02-06T18:00:00Z'));
   await openWith({ events: [loan(31)] });
-  await user.tap(/^“Car” has ended.*Update balances$/);
+  await user.tap('Update balances');
   await user.tap('Save');
   user.sees('Update my plan');
 });
@@ -189,4 +189,58 @@ test('a 101st event is refused', async () => {
   await openWith(busyLife(100, 1));
   await user.tap('Add event');
   user.sees('100 events is the limit');
+});
+
+test('someone who has already lowered their spending is not made to do it twice', async () => {
+  await openWith({ events: [loan(30)], profile: { annualSpending: 36400 } });
+  await user.tap('My figures already allow for it');
+  expect(user.stored()).toMatchObject({ profile: { annualSpending: 36400 }, events: [] });
+});
+
+test('a break that has begun is left as an event if folding it would change the date', async () => {
+  const pause = makeEvent({
+    name: 'Break',
+    kind: 'saveLess',
+    amount: 2000,
+    per: 'month',
+    fromAge: 30,
+    untilAge: 31,
+  });
+  await openWith({ events: [pause], assumptions: { savingGrowthPct: 3 } });
+  user.sees('It is counted here, so leave it out of your other figures.');
+  user.lacks('Update my plan');
+});
+
+test('a career break starts from what goes into open accounts', async () => {
+  const accounts = [
+    makeAccount({ name: 'Locked', lockedUntilAge: 57 }),
+    makeAccount({ monthlyContribution: 500 }),
+  ];
+  await add(/^A career break/, { accounts });
+  user.holds(AMOUNT, '$500');
+});
+
+const OLD = { updatedAt: '2025-01-06T18:00:00.000Z' };
+
+test('a one-off is not said to be in balances that are older than it', async () => {
+  await openWith({
+    events: [{ ...ROOF, fromAge: 29 }],
+    accounts: [makeAccount(OLD), makeAccount({ name: 'New' })],
+  });
+  user.reads('event-Roof', /No longer counted\. Update your older balances/);
+});
+
+test('with old balances, "Now" is this month and not theirs', async () => {
+  await add(/^Saving more/, { account: OLD });
+  await user.type(AMOUNT, '500');
+  await user.choose('Starts', 'Now');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ fromAge: 30 }]);
+});
+
+test('a spending below the payments that it includes asks first', async () => {
+  await user.launch(makeSaved({ events: [{ ...loan(40), amount: 1000 }] }));
+  await user.tap('Assumptions');
+  await user.enter('Retirement spending', '10000');
+  user.sees(/^That is less than the \$12,000 of payments/);
 });

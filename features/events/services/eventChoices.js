@@ -13,7 +13,7 @@ const USUAL_PENSION_AGE = 67;
 
 /**
  * `start` gives the first values for someone of `age` who could stop at `stopAge` and saves `saving` a
- * month. `amountHelp` goes under the amount.
+ * month outside locked accounts. `amountHelp` goes under the amount.
  */
 export const EVENT_CHOICES = {
   pension: {
@@ -88,7 +88,7 @@ export const EVENT_CHOICES = {
     title: 'Saving less',
     icon: TreePalm,
     amountHelp:
-      'How much less you will save. If you will live off your savings, add your spending too.',
+      'How much less you will save. If you will live off your savings, add your spending too. Locked accounts keep their contributions.',
     start: ({ age, saving }) => ({
       name: 'Career break',
       kind: 'saveLess',

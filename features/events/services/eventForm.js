@@ -70,11 +70,16 @@ export function fieldsOf(event) {
   };
 }
 
-export function eventFrom(event, { starts = 'age', ends, fromAge, untilAge = null, ...values }) {
+/** `now` is what a start of "Now" is stored as. */
+export function eventFrom(
+  event,
+  { starts = 'age', ends, fromAge, untilAge = null, ...values },
+  now,
+) {
   return {
     ...event,
     ...values,
-    fromAge: { age: fromAge, now: null, stop: 'stop' }[starts],
+    fromAge: { age: fromAge, now, stop: 'stop' }[starts],
     untilAge,
   };
 }

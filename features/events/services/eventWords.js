@@ -21,22 +21,13 @@ export function summaryOf(event, { money, number }) {
   return `${money(amount)}${SAVING_WORDS[kind] ?? ''} a ${per}${spanOf(event, number)}${fixed}`;
 }
 
-/** The title, text and button of the offer to fold an event into the plan's own figures. */
-export function foldWords(event, { money, number }) {
-  const yearly = yearlyAmountOf(event);
-  const monthly = money(yearly / 12);
-  if (event.kind === 'paymentEnds') {
-    return {
-      title: `“${event.name}” has ended`,
-      text: `Take ${money(yearly)} a year off your spending, and save an extra ${monthly} a month.`,
-    };
-  }
-  const change =
-    event.kind === 'saveMore'
-      ? `Add ${monthly} a month to your extra saving`
-      : `Take ${monthly} a month off what you save`;
+/** What folding an event into the plan's own figures does, given the profile before and after. */
+export function foldText(event, before, after, { money, number }) {
+  const monthly = money(yearlyAmountOf(event) / 12);
+  const until = event.untilAge === null ? '' : `, until ${number(event.untilAge)}`;
   return {
-    title: `“${event.name}” has begun`,
-    text: `${change}${event.untilAge === null ? '' : `, until ${number(event.untilAge)}`}. If you have already changed your accounts to match, delete the event instead.`,
-  };
+    paymentEnds: `Lower your spending from ${money(before.annualSpending)} to ${money(after.annualSpending)} a year, and save an extra ${monthly} a month.`,
+    saveMore: `Add ${monthly} a month to your extra saving${until}.`,
+    saveLess: `Take ${monthly} a month off what you save${until}.`,
+  }[event.kind];
 }
