@@ -3,11 +3,20 @@ import { create } from 'zustand';
 import { localDayOf } from '@/engine/calendar';
 import { reviseRecords } from '@/engine/milestones';
 import { createPersistence } from './document/persistence';
+import { SCHEMA_VERSION } from './document/schema';
 import { applyEdit, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
-import { FAILED_ERASE, failedSave, SLOW_ERASE, SLOW_SAVE } from './problems';
+import {
+  FAILED_ERASE,
+  failedRestore,
+  failedSave,
+  SLOW_ERASE,
+  SLOW_RESTORE,
+  SLOW_SAVE,
+} from './problems';
 
 const PATIENCE_MS = 5000;
+const FIRST_DIAL_MODE = 'extraMonthly';
 
 const readToday = () => localDayOf(new Date());
 
@@ -34,17 +43,17 @@ function stateFrom(document) {
  * @param outside.storage Has AsyncStorage's `getItem`, `setItem` and `removeItem`.
  * @param {boolean} [outside.isStorageShared] Whether something else can write to it, as a tab can.
  * @param {() => object} outside.readRegion
- * @param {() => Promise<void>} outside.deleteSnapshots
+ * @param {() => Promise<void>} outside.deleteExports
  * @param {(state, edit) => Promise<boolean> | null} [outside.askFirst] A question, if the edit needs one.
  * @param {(title: string, text: string) => void} outside.tellProblem
  * @param {() => void} [outside.dismissProblem]
  */
 export function createPlanStore(outside) {
-  const { storage, isStorageShared, readRegion, deleteSnapshots } = outside;
+  const { storage, isStorageShared, readRegion, deleteExports } = outside;
   const { askFirst, tellProblem, dismissProblem } = outside;
   const persistence = createPersistence(storage);
 
-  // Loads, writes and Erase take turns, and each sees the result of the one before. No job throws.
+  // Loads, writes, restores and Erase take turns, and each sees the result of the one before. No job throws.
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
 
@@ -92,6 +101,12 @@ export function createPlanStore(outside) {
       if (changes.length > 0) set({ ...after, today, ...AT_REST });
     }
 
+    /**
+     * Finishes a change that was cut short, and records what the stored balances already meet. If
+     * that fails, the next save does it.
+     */
+    const catchUp = () => write(() => ({})).catch(() => {});
+
     async function saveInTurn(edit) {
       try {
         if (isStorageShared) await read();
@@ -105,13 +120,35 @@ export function createPlanStore(outside) {
       }
     }
 
+    async function restoreInTurn(document) {
+      try {
+        if (isStorageShared) await read();
+        latest = null;
+        // Every key is given, so that one which the file lacks is emptied.
+        const parts = partsOf(stateFrom(document));
+        if (get().status === 'ready') await persistence.write(parts);
+        else await persistence.overwrite({ schemaVersion: SCHEMA_VERSION, ...parts });
+        set(({ region, restoreCount }) => ({
+          ...stateFrom(parts),
+          region: region ?? readRegion(),
+          dialMode: FIRST_DIAL_MODE,
+          restoreCount: restoreCount + 1,
+        }));
+        await catchUp();
+        return succeed();
+      } catch (error) {
+        if (error?.kind === 'newer') set({ status: 'newer' });
+        return failWith(failedRestore(error));
+      }
+    }
+
     async function eraseInTurn() {
       if (isStorageShared) await read();
       latest = null;
       set({ isPartlyErased: true });
-      const outcomes = await Promise.allSettled([persistence.erase(), deleteSnapshots()]);
+      const outcomes = await Promise.allSettled([persistence.erase(), deleteExports()]);
       await read();
-      set({ dialMode: 'extraMonthly' });
+      set({ dialMode: FIRST_DIAL_MODE });
       const isErased = outcomes.every(({ status }) => status === 'fulfilled');
       return isErased ? succeed() : failWith(FAILED_ERASE);
     }
@@ -121,6 +158,8 @@ export function createPlanStore(outside) {
       status: 'loading',
       /** Whether an Erase has begun, and nothing readable has come of it. */
       isPartlyErased: false,
+      /** Rises with each restore, so that the screens can start afresh. */
+      restoreCount: 0,
       /** `{ profile, accounts, assumptions, events, today }`, as the engine takes it: see `datedPlan`. */
       plan: null,
       /** The real today. */
@@ -136,9 +175,7 @@ export function createPlanStore(outside) {
         inTurn(async () => {
           await read();
           if (get().status !== 'ready') return false;
-          // Finishes a change that was cut short, and records what the stored balances already
-          // meet. If that fails, the next save does it.
-          await write(() => ({})).catch(() => {});
+          await catchUp();
           return succeed();
         }),
 
@@ -161,6 +198,16 @@ export function createPlanStore(outside) {
           () => failWith(SLOW_SAVE),
         );
       },
+
+      /** Resolves once the saves under way are over, or have taken too long. */
+      whenSaved: () => unlessSlow(queue, () => {}),
+
+      /** Replaces everything with a document from `readBackup`, and resolves to whether it did. */
+      restore: (document) =>
+        unlessSlow(
+          inTurn(() => restoreInTurn(document)),
+          () => failWith(SLOW_RESTORE),
+        ),
 
       erase: () => unlessSlow(inTurn(eraseInTurn), () => failWith(SLOW_ERASE)),
 

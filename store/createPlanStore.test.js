@@ -15,11 +15,11 @@ import format2 from './samples/format2.json';
 
 const storage = createMemoryStorage();
 const tellProblem = jest.fn();
-const deleteSnapshots = jest.fn(async () => {});
+const deleteExports = jest.fn(async () => {});
 
 /** Starts the app on whatever storage holds, and returns a getter for its state. */
 async function start() {
-  const store = createPlanStore({ storage, tellProblem, deleteSnapshots, readRegion: () => ({}) });
+  const store = createPlanStore({ storage, tellProblem, deleteExports, readRegion: () => ({}) });
   await store.getState().load();
   return store.getState;
 }

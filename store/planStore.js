@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
-import { deleteSnapshots } from '@/shared/services/snapshotFiles';
+import { deleteExports } from '@/shared/services/exportedFiles';
 import { createPlanStore } from './createPlanStore';
 import { isStorageShared } from './otherTabs';
 import { askAboutSpending } from './spendingQuestion';
@@ -11,11 +11,12 @@ export const usePlanStore = createPlanStore({
   storage: AsyncStorage,
   isStorageShared,
   readRegion,
-  deleteSnapshots,
+  deleteExports,
   askFirst: askAboutSpending,
   tellProblem,
   dismissProblem,
 });
 
-export const { load, follow, save, erase, refreshToday } = usePlanStore.getState();
+export const { load, follow, save, whenSaved, restore, erase, refreshToday } =
+  usePlanStore.getState();
 export const { setDialMode, preview, resetDial } = usePlanStore.getState();

@@ -11,7 +11,7 @@ const storage = createMemoryStorage();
 const tellProblem = jest.fn();
 
 async function start(outside) {
-  const rest = { tellProblem, deleteSnapshots: async () => {}, readRegion: () => ({}) };
+  const rest = { tellProblem, deleteExports: async () => {}, readRegion: () => ({}) };
   const store = createPlanStore({ storage, ...rest, ...outside });
   await store.getState().load();
   return store.getState;

@@ -1,6 +1,6 @@
 // Seeded fast-check generators that cover the whole valid range.
 import * as fc from 'fast-check';
-import { makePlan } from './plans';
+import { makeAccount, makePlan, makeSaved } from './plans';
 
 export const holds = (property, numRuns = 300) => fc.assert(property, { seed: 20270106, numRuns });
 
@@ -126,3 +126,48 @@ export const lives = fc
     ...makePlan(parts),
     events: list.map((event, index) => ({ ...event, id: `event-${index}` })),
   }));
+
+const names = fc
+  .oneof(
+    fc.string({ unit: 'binary', maxLength: 40 }),
+    fc.constantFrom('<b>קרן</b> 💰', '"},\\', '=1+1', '007', 'null', '\ufeffa\r\nb', '\ud83d'),
+  )
+  .filter((name) => name.trim() !== '');
+const pastDays = days('1990-01-01', '2027-01-01');
+
+/** What storage can hold, by key: a life with any names, and with milestones and history. */
+export const savedPlans = fc
+  .record({
+    life: lives,
+    name: names,
+    milestones: fc.uniqueArray(
+      fc.record(
+        {
+          kind: fc.constantFrom('coast', 'halfway', 'full'),
+          firstReachedAt: pastDays,
+          total: amounts(2000000),
+          earlier: fc.record({ firstReachedAt: pastDays, total: amounts(2000000) }),
+        },
+        { requiredKeys: ['kind', 'firstReachedAt'], noNullPrototype: true },
+      ),
+      { selector: ({ kind }) => kind },
+    ),
+    history: fc.uniqueArray(
+      fc.record({
+        day: pastDays,
+        total: amounts(2000000),
+        fiNumber: fc.double({ min: 0, max: 1e12, noNaN: true }),
+        fiDate: fc.option(days('2027-01-01', '2110-01-01')),
+      }),
+      { selector: ({ day }) => day.slice(0, 7) },
+    ),
+  })
+  .map(({ life, name, milestones, history }) =>
+    makeSaved({
+      ...life,
+      accounts: life.accounts.map((one, index) => makeAccount({ ...one, id: `${index}`, name })),
+      events: life.events.map((event) => ({ ...event, name })),
+      milestones,
+      history: [...history].sort((a, b) => a.day.localeCompare(b.day)),
+    }),
+  );

@@ -5,7 +5,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useLook } from '@/shared/hooks/useLook';
-import { deleteSnapshots } from '@/shared/services/snapshotFiles';
+import { deleteExports } from '@/shared/services/exportedFiles';
 import { shieldTaps } from '@/shared/services/tapShield';
 import { watchStorage } from '@/store/otherTabs';
 import { isSetUp } from '@/store/plan';
@@ -53,8 +53,11 @@ export default function LaunchGate() {
   const stage = usePlanStore(selectStage);
   const isWaiting = stage === 'loading' || areFontsDue;
 
-  const [firstRoute, setFirstRoute] = useState('Dashboard');
-  if (stage === 'setup' && firstRoute !== 'Accounts') setFirstRoute('Accounts');
+  // Setup leads to Accounts. A restore after it leads to the date, with every screen made anew.
+  const restoreCount = usePlanStore((state) => state.restoreCount);
+  const [countAtSetup, setCountAtSetup] = useState(null);
+  if (stage === 'setup' && countAtSetup !== restoreCount) setCountAtSetup(restoreCount);
+  const firstRoute = countAtSetup === restoreCount ? 'Accounts' : 'Dashboard';
 
   useFreshToday();
   useEffect(() => {
@@ -62,10 +65,10 @@ export default function LaunchGate() {
     // Without its fonts the app still works, in the system's.
     Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
     // One that will not go is tried again at the next launch, and on Erase, which reports it.
-    deleteSnapshots().catch(() => {});
+    deleteExports().catch(() => {});
     return watchStorage(follow);
   }, []);
-  useEffect(shieldTaps, [stage]);
+  useEffect(shieldTaps, [stage, restoreCount]);
   useEffect(() => {
     setBackgroundColorAsync(colors.page);
   }, [colors]);
@@ -75,5 +78,5 @@ export default function LaunchGate() {
 
   if (isWaiting) return null;
   const Stage = STAGES[stage]().default;
-  return <Stage firstRoute={firstRoute} />;
+  return <Stage key={restoreCount} firstRoute={firstRoute} />;
 }

@@ -5,7 +5,7 @@ export const useQuestion = create(() => null);
 
 /**
  * @param {{ icon, title: string, text: string, confirmLabel: string, cancelLabel?: string,
- *   tone?: 'bad' | 'caution' }} question
+ *   tone?: 'bad' | 'caution' | 'accent' }} question
  * @returns {Promise<boolean>} Whether the user confirmed.
  */
 export function ask(question) {

@@ -1,4 +1,4 @@
-// Reads, writes and erases the document's keys, so that a change is whole or absent.
+// Reads, writes, replaces and erases the document's keys, so that a change is whole or absent.
 import { decode, openDocument, validate } from './open';
 import { DOCUMENT_KEYS } from './schema';
 
@@ -21,14 +21,15 @@ export class StorageError extends Error {
 }
 
 /** The `[key, text]` pairs of some values, in the order of writing: `schemaVersion` is first. */
-const encode = (values) =>
+export const encode = (values) =>
   DOCUMENT_KEYS.filter((key) => key in values).map((key) => [key, JSON.stringify(values[key])]);
 
 /** The text of `pending`, made without encoding the values again. */
 const pendingText = (change) => `{${change.map(([key, text]) => `"${key}":${text}`).join(',')}}`;
 
 /**
- * The caller runs `write` and `erase` one at a time, and `write` only after `open` has succeeded.
+ * The caller runs `write`, `overwrite` and `erase` one at a time, and `write` only after `open` or
+ * `overwrite` has succeeded.
  * @param storage Has AsyncStorage's `getItem`, `setItem` and `removeItem`.
  */
 export function createPersistence(storage) {
@@ -59,7 +60,8 @@ export function createPersistence(storage) {
     try {
       await put(key, text);
     } catch (error) {
-      doubtfulKey = key;
+      // A key that could not be read cannot be put back.
+      if (texts[key] !== undefined) doubtfulKey = key;
       await undoFailedWrite().catch(() => {});
       throw error;
     }
@@ -124,6 +126,25 @@ export function createPersistence(storage) {
       await commit(migration);
       migration = [];
       await commit(change);
+    },
+
+    /**
+     * Stores a whole document over data that would not open, all or none. Its `pending` hides every
+     * key, whatever that holds, and takes the place of one that was there.
+     * @throws {DocumentError} If what can be read of that data is in a newer format.
+     */
+    async overwrite(document) {
+      validate(document);
+      const found = await Promise.allSettled(KEYS.map((key) => storage.getItem(key)));
+      texts = Object.fromEntries(KEYS.map((key, index) => [key, found[index].value]));
+      unfinished = doubtfulKey = null;
+      migration = [];
+      try {
+        decode(texts);
+      } catch (error) {
+        if (error.kind === 'newer') throw error;
+      }
+      await commit(encode(document));
     },
 
     /** By key: on iOS, `clear()` would also drop the setting that keeps the data out of iCloud. */

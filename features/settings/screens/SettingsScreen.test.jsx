@@ -6,7 +6,7 @@ import { addAccount, completeSetup } from '@/testing/journeys/steps';
 import { user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
-const SNAPSHOT = 'file:///cache/snapshots/fire-calculator-2027-01-06.png';
+const SNAPSHOT = 'file:///cache/exports/fire-calculator-2027-01-06.png';
 const HIDDEN = { includeHiddenElements: true };
 
 async function openSettings() {
@@ -21,7 +21,7 @@ test('export shares a cache file, without the Dashboard having been opened', asy
   await user.open('Settings');
   await user.exportSnapshot();
   expect(shareAsync.mock.calls).toEqual([[SNAPSHOT, { mimeType: 'image/png', UTI: 'public.png' }]]);
-  expect([...device.files]).toEqual(['file:///cache/snapshots', SNAPSHOT]);
+  expect([...device.files]).toEqual(['file:///cache/exports', SNAPSHOT]);
   user.lacks(/Couldn't/);
 
   await user.restart();

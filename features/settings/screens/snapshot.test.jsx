@@ -8,7 +8,7 @@ import { layOut, settle, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
 const NAME = 'fire-calculator-2027-01-06.png';
-const SNAPSHOT = `file:///cache/snapshots/${NAME}`;
+const SNAPSHOT = `file:///cache/exports/${NAME}`;
 const CAPTURE = 'file:///tmp/capture.png';
 const FAILURE = "Couldn't export the snapshot";
 
