@@ -6,7 +6,7 @@ const globals = require('globals');
 
 const LAYERS = ['app', 'features', 'store', 'shared', 'engine'];
 const BORROWED = {
-  onboarding: ['./profile/components/ProfileForm.jsx'],
+  onboarding: ['./profile/components/ProfileForm.jsx', './settings/components/RestoreButton.jsx'],
   settings: ['./dashboard/outlook/SnapshotCard.jsx'],
 };
 const TESTS = ['**/*.test.{js,jsx}', 'testing/**'];

@@ -13,23 +13,40 @@ export const device = {
   storage: createMemoryStorage(),
   /** The URIs of the files and folders that exist. */
   files: new Set(),
+  /** The bytes of the files that have any, by URI. */
+  contents: new Map(),
   locale: US,
   reset() {
     device.files.clear();
+    device.contents.clear();
     device.locale = US;
   },
 };
 
 class Entry {
+  /** The library answers so for a cancel, and for any failure of the picker. */
+  static pickFileAsync = jest.fn(async () => ({ canceled: true, result: null }));
+
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
-    if (!this.uri.startsWith('file:///')) throw new Error(`Not a file URI: ${this.uri}`);
+    if (!/^(file:\/|content:)\/\//.test(this.uri)) throw new Error(`Not a file URI: ${this.uri}`);
   }
   get exists() {
     return device.files.has(this.uri);
   }
   create() {
     device.files.add(this.uri);
+  }
+  get size() {
+    return device.contents.get(this.uri)?.length ?? null;
+  }
+  write(contents) {
+    this.create();
+    device.contents.set(this.uri, Buffer.from(contents));
+  }
+  async arrayBuffer() {
+    if (!this.exists) throw new Error(`No such file: ${this.uri}`);
+    return Uint8Array.from(device.contents.get(this.uri)).buffer;
   }
   async copy(destination) {
     if (!this.exists) throw new Error(`No such file: ${this.uri}`);

@@ -1,6 +1,7 @@
-// Saved data that cannot be opened. It stays untouched unless the user confirms Reset.
+// Saved data that cannot be opened. It stays untouched unless the user confirms Reset or Restore.
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
+import RestoreButton from '@/features/settings/components/RestoreButton';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
@@ -31,8 +32,8 @@ export default function UnreadableScreen() {
       title="Couldn't read saved data"
       text={
         isPartlyErased
-          ? 'The reset did not finish, and some data may be gone. Reset again to start from the beginning.'
-          : 'Nothing has been changed. Try again, or reset the app to start from the beginning.'
+          ? 'The reset did not finish, and some data may be gone. Restore a backup, or reset again to start from the beginning.'
+          : 'Nothing has been changed. Try again, restore a backup, or reset the app to start from the beginning.'
       }
       footer={
         <ButtonPair
@@ -40,6 +41,8 @@ export default function UnreadableScreen() {
           second={{ label: 'Try again', onPress: tryAgain }}
         />
       }
-    />
+    >
+      <RestoreButton />
+    </ProblemPage>
   );
 }

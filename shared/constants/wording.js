@@ -7,7 +7,7 @@ export const DISCLAIMER =
 export const SHORT_DISCLAIMER = "In today's money. For education, not financial advice.";
 
 export const PRIVACY_NOTE =
-  'All data stays on this device and is in no cloud backup. There is no sign-in, no tracking and no ads.';
+  'Your plan stays on this device, with no sign-in, tracking or ads. To move it to a new one, save a backup in Settings and restore it there.';
 
 export const NOT_REACHED = 'not reached by 100';
 

@@ -9,7 +9,7 @@ export const acceptance = {
     await user.launch();
     await user.sees('Start');
     await user.sees(/educational planning tool, not financial, tax or investment advice/);
-    await user.sees(/stays on this device and is in no cloud backup/);
+    await user.sees(/stays on this device, with no sign-in, tracking or ads/);
     expect(await user.stored()).toEqual({});
   },
 

@@ -2,6 +2,7 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import RestoreButton from '@/features/settings/components/RestoreButton';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BrandMark from '@/shared/components/cards/BrandMark';
 import NoteCard from '@/shared/components/cards/NoteCard';
@@ -10,14 +11,24 @@ import Page from '@/shared/components/layout/Page';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
+import { useLook } from '@/shared/hooks/useLook';
 import { startProfile } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 
 const start = () => save(startProfile(usePlanStore.getState().region.symbol));
 
 export default function WelcomeScreen() {
+  // In large text, a second pinned button would leave little room to read.
+  const { isCramped } = useLook();
+  const footer = (
+    <>
+      <ActionButton label="Start" onPress={start} />
+      {!isCramped && <RestoreButton />}
+    </>
+  );
+
   return (
-    <Page footer={<ActionButton label="Start" onPress={start} />}>
+    <Page footer={footer}>
       <ScrollView tabIndex={0} {...useScrollProps()}>
         <View style={styles.hero}>
           <BrandMark size={96} />
@@ -30,6 +41,7 @@ export default function WelcomeScreen() {
         </View>
         <NoteCard icon={ShieldCheck} tone="good" title="Yours alone" text={PRIVACY_NOTE} />
         <NoteCard icon={GraduationCap} title="For learning and planning" text={DISCLAIMER} />
+        {isCramped && <RestoreButton />}
       </ScrollView>
     </Page>
   );

@@ -11,12 +11,13 @@ const POLICY = {
   'We collect nothing':
     'There is no sign-in, tracking or advertising. The app sends nothing that you enter to us or to anyone else.',
   'What is on your device':
-    'Your birth date, figures and settings are kept only to work out your plan. They are in no cloud backup. Android can copy them directly to your next phone.',
-  'What you share': 'Anything you export shows your figures, and goes only where you send it.',
+    "Your birth date, figures and settings are kept only to work out your plan. They aren't copied to iCloud or Google. Android can copy them directly to your next phone.",
+  'What you share':
+    'A snapshot or a backup shows your figures, and goes only where you send it. A backup is not encrypted. Restore it on another device to move your plan there.',
   'In a browser':
     'The app downloads its own files and checks for new ones. The site sees those requests, as any site does, but not your figures.',
   'Deleting your data':
-    'It stays until you choose Erase all data, remove the phone app, or the browser clears this site. Copies that you exported are yours to delete.',
+    'It stays until you choose Erase all data, remove the phone app, or the browser clears this site. Snapshots and backups that you saved are yours to delete.',
 };
 
 export default function PrivacySheet({ onClose }) {

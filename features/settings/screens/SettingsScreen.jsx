@@ -1,4 +1,4 @@
-// The currency symbol, export, the privacy policy, Erase and the disclaimer.
+// The currency symbol, backups, the snapshot, the privacy policy, Erase and the disclaimer.
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
@@ -16,6 +16,7 @@ import FormScroll from '@/shared/forms/FormScroll';
 import { dismissProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { erase } from '@/store/planStore';
+import BackupCard from '../components/BackupCard';
 import CurrencyCard from '../components/CurrencyCard';
 import PrivacySheet from '../components/PrivacySheet';
 import SnapshotStage from '../components/SnapshotStage';
@@ -24,7 +25,7 @@ async function askToErase() {
   const isConfirmed = await ask({
     icon: Trash,
     title: 'Erase all data?',
-    text: 'Your profile, accounts, assumptions and milestones leave this device. There is no backup, so this cannot be undone.',
+    text: 'Your whole plan and its history leave this device. You can only get them back from a backup that you have saved.',
     confirmLabel: 'Erase',
   });
   if (isConfirmed) erase();
@@ -47,11 +48,17 @@ export default function SettingsScreen() {
         <PageHeader title="Settings" />
         <FormScroll hasBar gap={SPACE.sm}>
           <CurrencyCard />
+          <BackupCard />
           <Card title="Snapshot">
             <AppText variant="small" tone="muted" style={styles.text}>
               An image of your Dashboard, with your total and target on it.
             </AppText>
-            <ActionButton label="Export snapshot" disabled={isExporting} onPress={startExport} />
+            <ActionButton
+              label="Export snapshot"
+              kind="secondary"
+              disabled={isExporting}
+              onPress={startExport}
+            />
           </Card>
           <NoteCard
             icon={ShieldCheck}

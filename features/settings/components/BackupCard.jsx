@@ -1,0 +1,49 @@
+// The two buttons for the backup file.
+import { StyleSheet, View } from 'react-native';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { finishTyping } from '@/shared/forms/typing';
+import { dismissProblem, tellProblem } from '@/shared/services/messages';
+import { backupText, MAX_BACKUP_MB } from '@/store/document/backup';
+import { partsOf } from '@/store/plan';
+import { usePlanStore, whenSaved } from '@/store/planStore';
+import { useOneAtATime } from '../hooks/useOneAtATime';
+import { shareBackup } from '../services/shareBackup';
+import RestoreButton from './RestoreButton';
+
+const OVERSIZED = `Your plan is over ${MAX_BACKUP_MB} MB, which is too large to restore.`;
+
+async function saveBackup() {
+  dismissProblem();
+  // A symbol that has just been typed belongs in the file.
+  finishTyping();
+  await whenSaved();
+  const state = usePlanStore.getState();
+  try {
+    const text = backupText(partsOf(state), state.today);
+    await shareBackup(text, `fire-calculator-backup-${state.today}.json`);
+  } catch (error) {
+    const cause = error?.kind === 'oversized' ? OVERSIZED : 'Please try again.';
+    tellProblem("Couldn't save the backup", cause);
+  }
+}
+
+export default function BackupCard() {
+  const onSave = useOneAtATime(saveBackup);
+  return (
+    <Card title="Backup">
+      <AppText variant="small" tone="muted">
+        One file with your whole plan. Keep it away from this device, and you can restore it on a
+        new one. It is not encrypted, so anyone who has it can read it.
+      </AppText>
+      <View style={styles.buttons}>
+        <ActionButton label="Save a backup" onPress={onSave} />
+        <RestoreButton />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ buttons: { marginTop: SPACE.mid, gap: SPACE.sm } });

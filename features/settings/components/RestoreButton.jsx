@@ -1,0 +1,30 @@
+// Restores a backup: picks the file, checks it, and asks before anything is replaced.
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import { dismissProblem, tellProblem, tellSuccess } from '@/shared/services/messages';
+import { ask } from '@/shared/services/questions';
+import { readRegion } from '@/shared/services/region';
+import { readBackup } from '@/store/document/backup';
+import { restore, usePlanStore } from '@/store/planStore';
+import { useOneAtATime } from '../hooks/useOneAtATime';
+import { readPickedFile } from '../services/readPickedFile';
+import { refusalWords, restoreQuestion } from '../services/restoreWords';
+
+async function restoreBackup() {
+  // The last file's refusal would read as this one's.
+  dismissProblem();
+  const backup = await readPickedFile(readBackup).catch((error) => {
+    tellProblem(...refusalWords(error));
+  });
+  if (!backup) return;
+
+  const { status, plan, region } = usePlanStore.getState();
+  const question = restoreQuestion(backup, { status, plan, region: region ?? readRegion() });
+  if (!(await ask({ icon: ArchiveRestore, ...question }))) return;
+  if (await restore(backup.document)) tellSuccess('Your backup is restored');
+}
+
+export default function RestoreButton() {
+  const onPress = useOneAtATime(restoreBackup);
+  return <ActionButton label="Restore a backup" kind="secondary" onPress={onPress} />;
+}

@@ -1,0 +1,188 @@
+// Saving and restoring a backup, against stand-ins for the share sheet and the file picker.
+import { act, fireEvent } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { BACKED_UP, backupFile } from '@/testing/backups';
+import { device } from '@/testing/device';
+import { completeSetup } from '@/testing/journeys/steps';
+import { settle, user } from '@/testing/phoneUser';
+import { makeEvent, makeSaved, manyEntries } from '@/testing/plans';
+
+const CACHED = 'file:///cache/exports/fire-calculator-backup-2027-01-06.json';
+const QUESTION = 'Restore this backup?';
+const isIos = Platform.OS === 'ios';
+/** iOS hands over a copy, and Android the user's own file. */
+const PICKED = isIos ? 'file:///tmp/Inbox/plan.txt' : 'content://downloads/document/msf%3A12';
+const OLD = makeSaved({
+  account: { balance: 5000 },
+  events: [makeEvent()],
+  history: manyEntries(2),
+});
+
+async function openSettings() {
+  await user.launch(OLD);
+  await user.open('Settings');
+}
+
+async function pick(contents) {
+  const file = new File(PICKED);
+  file.write(contents);
+  File.pickFileAsync.mockResolvedValueOnce({ canceled: false, result: file });
+  await user.tap('Restore a backup');
+  // On iOS, the question waits for the picker to slide away.
+  if (isIos) user.lacks(QUESTION);
+  await settle(600);
+  expect(file.exists).toBe(!isIos);
+}
+
+/** Taps twice while the system's sheet is open, and then closes that with `answer`. */
+async function tapTwice(name, open, answer) {
+  let close;
+  open.mockReturnValueOnce(new Promise((resolve) => (close = resolve)));
+  const button = user.control(name);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await settle();
+  expect(open).toHaveBeenCalledTimes(1);
+  await act(async () => close(answer));
+}
+
+test('a backup holds the saved plan, leaves the cache on Erase, and restores from Welcome', async () => {
+  await user.launch(OLD);
+  await user.tap('Step up');
+  await user.open('Settings');
+  user.sees(/It is not encrypted/);
+  await user.type('Your own symbol', 'Ksh');
+  await user.tap('Save a backup');
+  expect(shareAsync.mock.calls).toEqual([
+    [CACHED, { mimeType: 'application/json', UTI: 'public.json' }],
+  ]);
+  const text = device.contents.get(CACHED).toString();
+  const saved = {
+    ...OLD,
+    profile: { ...OLD.profile, currency: 'Ksh', updatedAt: expect.any(String) },
+  };
+  expect(JSON.parse(text)).toEqual({ app: 'Fire Calculator', savedOn: '2027-01-06', ...saved });
+  expect(text).toContain('\n      "balance": 5000,\n');
+
+  await user.tap('Erase all data');
+  await user.tap('Erase');
+  expect([...device.files]).toEqual([]);
+
+  await pick(text);
+  user.sees(/6 January 2027, and has 1 account with Ksh 5,000\. There is no plan on this device/);
+  await user.tap('Restore');
+  user.reads('total', 'Ksh 5,000');
+  expect(user.stored()).toEqual(saved);
+});
+
+test('sharing opens one sheet, survives a failure, and is cleared at the next launch', async () => {
+  await openSettings();
+  await tapTwice('Save a backup', shareAsync);
+  user.lacks(/Couldn't/);
+
+  shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
+  await user.tap('Save a backup');
+  user.sees("Couldn't save the backup");
+  await user.tap('Save a backup');
+  user.lacks(/Couldn't/);
+
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left');
+  });
+  await user.tap('Save a backup');
+  user.sees("Couldn't save the backup");
+  expect(shareAsync).toHaveBeenCalledTimes(3);
+
+  expect(device.files).toContain(CACHED);
+  device.files.add('file:///cache/snapshots');
+  await user.restart();
+  expect([...device.files]).toEqual([]);
+});
+
+test('a restore says what it replaces, and leaves nothing of that on any screen', async () => {
+  await user.launch(OLD);
+  await user.tap('Return');
+  await user.tap('Step up');
+  await user.tap('A year older');
+  await user.open('Settings');
+  await pick(`\ufeff${backupFile({ events: undefined })}`);
+  user.sees(/saved on 20 November 2026, and has 2 accounts with €100,000 in all/);
+  user.sees(/replace your whole plan here, which has 1 account with \$5,000/);
+  await user.tap('Restore');
+
+  user.sees('Your backup is restored');
+  user.reads('fi-date', 'March 2048');
+  user.reads('dial-value', '+€0');
+  user.reads('goal-age', '49');
+  expect(user.stored()).toEqual(BACKED_UP);
+  await user.tap('Accounts');
+  user.sees('<img src=x> קרן 💰');
+});
+
+test('a restore straight after Setup lands on the date too', async () => {
+  await user.launch();
+  await completeSetup(user);
+  await user.open('Settings');
+  await pick(backupFile());
+  await user.tap('Restore');
+  user.reads('fi-date', 'March 2048');
+});
+
+test('a restore replaces unreadable data', async () => {
+  await user.launch({ ...OLD, pending: '{"acc' });
+  await pick(backupFile());
+  user.sees(/replace the data on this device that couldn't be read/);
+  await user.tap('Restore');
+  user.reads('fi-date', 'March 2048');
+  expect(user.stored()).toEqual(BACKED_UP);
+});
+
+test('a double tap opens one picker, and cancelling it or the question does nothing', async () => {
+  await openSettings();
+  await tapTwice('Restore a backup', File.pickFileAsync, { canceled: true, result: null });
+  expect(File.pickFileAsync).toHaveBeenCalledWith({ mimeTypes: ['*/*'] });
+  await settle(600);
+  user.lacks(/Restore this|Couldn't|That file/);
+
+  await pick(backupFile());
+  await user.tap('Cancel');
+  user.lacks(QUESTION);
+  user.sees('Currency symbol');
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('a file that cannot be restored is told why, and changes nothing', async () => {
+  await openSettings();
+  for (const [contents, message] of [
+    ['name,balance', "That file isn't a backup"],
+    [Buffer.from(backupFile(), 'latin1'), /save it again as UTF-8/],
+    ['', 'That file is empty'],
+    [backupFile().slice(0, 300), 'That file is cut short or damaged'],
+    [backupFile({ schemaVersion: 3 }), 'That backup needs a newer app'],
+    [backupFile({ profile: undefined }), 'That backup has no plan in it'],
+    [backupFile().replace('60000', '-1'), /“accounts.0.balance”/],
+    [Buffer.alloc(6e6), /5 MB at most/],
+  ]) {
+    await pick(contents);
+    user.sees(message);
+    user.lacks(QUESTION);
+  }
+
+  jest.spyOn(File.prototype, 'arrayBuffer').mockRejectedValueOnce(new Error('Offline'));
+  await pick(backupFile());
+  user.sees("Couldn't open that file");
+  expect(device.storage.writeCount).toBe(0);
+});
+
+test('a restore that storage refuses keeps the old plan', async () => {
+  await openSettings();
+  await pick(backupFile());
+  device.storage.fail('setItem');
+  await user.tap('Restore');
+  user.sees("Couldn't restore the backup");
+  expect(user.stored()).toEqual(OLD);
+});
