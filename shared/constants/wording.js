@@ -7,7 +7,7 @@ export const DISCLAIMER =
 export const SHORT_DISCLAIMER = "In today's money. For education, not financial advice.";
 
 export const PRIVACY_NOTE =
-  'Your plan stays on this device, with no sign-in, tracking or ads. To move it to a new one, save a backup in Settings and restore it there.';
+  'Your plan stays on this device, with no sign-in, tracking or ads. To move it to a new phone, save a backup in Settings and restore it there.';
 
 export const NOT_REACHED = 'not reached by 100';
 

@@ -41,7 +41,8 @@ function parse(text) {
   try {
     return JSON.parse(text);
   } catch {
-    throw refusal(/^\{\s*("|$)/.test(text) ? 'cutShort' : 'foreign');
+    const looksLikeOne = /^\{\s*("|$)/.test(text) || text.includes(`"${MARK}"`);
+    throw refusal(looksLikeOne ? 'cutShort' : 'foreign');
   }
 }
 

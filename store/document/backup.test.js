@@ -1,4 +1,5 @@
 // Reading and writing the backup file.
+import { Buffer } from 'node:buffer';
 import { BACKED_UP, backupFile } from '@/testing/backups';
 import { makeAccount, makeEvent, makeSaved, manyEntries, TODAY } from '@/testing/plans';
 import { backupText, readBackup } from './backup';
@@ -32,6 +33,7 @@ test.each([
   ['null', 'null', 'foreign'],
   ['an empty object', '{}', 'foreign'],
   ['another app’s JSON', '{"schemaVersion":7,"profile":{}}', 'foreign'],
+  ['a backup with a line above it', `Sent from my phone\n${TEXT}`, 'cutShort'],
   ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47]), 'notText'],
   ['Latin-1', Buffer.from(TEXT, 'latin1'), 'notText'],
   ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), 'notText'],

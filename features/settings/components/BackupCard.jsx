@@ -35,8 +35,8 @@ export default function BackupCard() {
   return (
     <Card title="Backup">
       <AppText variant="small" tone="muted">
-        One file with your whole plan. Keep it away from this device, and you can restore it on a
-        new one. It is not encrypted, so anyone who has it can read it.
+        One file with your whole plan. Keep a copy somewhere else, so you can restore it on a new
+        phone. It is not encrypted, so anyone who has it can read it.
       </AppText>
       <View style={styles.buttons}>
         <ActionButton label="Save a backup" onPress={onSave} />

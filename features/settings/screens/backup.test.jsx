@@ -1,4 +1,5 @@
 // Saving and restoring a backup, against stand-ins for the share sheet and the file picker.
+import { Buffer } from 'node:buffer';
 import { act, fireEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -164,7 +165,7 @@ test('a file that cannot be restored is told why, and changes nothing', async ()
     [backupFile().slice(0, 300), 'That file is cut short or damaged'],
     [backupFile({ schemaVersion: 3 }), 'That backup needs a newer app'],
     [backupFile({ profile: undefined }), 'That backup has no plan in it'],
-    [backupFile().replace('60000', '-1'), /“accounts.0.balance”/],
+    [backupFile().replace('60000', '-1'), /with “balance” in entry 1 of “accounts”\./],
     [Buffer.alloc(6e6), /5 MB at most/],
   ]) {
     await pick(contents);

@@ -22,10 +22,22 @@ const REFUSALS = {
   newer: ['That backup needs a newer app', `Update ${APP_NAME}, then try again.`],
 };
 
+/** `accounts.0.balance` is “balance” in entry 1 of “accounts”. */
+const placeWords = (path) =>
+  path
+    .split('.')
+    .reverse()
+    .map((step) => (/^\d+$/.test(step) ? `entry ${Number(step) + 1} of` : `“${step}” in`))
+    .join(' ')
+    .replace(/ in$/, '');
+
 /** A title and a line of text, for whatever `readBackup` throws. */
 export function refusalWords(error) {
   if (error?.kind === 'unreadable')
-    return ['That backup is damaged', `The trouble is at “${error.path}”. ${ANOTHER_COPY}`];
+    return [
+      'That backup is damaged',
+      `Something is wrong with ${placeWords(error.path)}. Try another copy.`,
+    ];
   return (
     REFUSALS[error?.kind] ?? [
       "Couldn't open that file",
