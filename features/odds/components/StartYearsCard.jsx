@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '@/shared/components/cards/Card';
+import AxisLabel from '@/shared/components/charts/AxisLabel';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useFormat } from '@/store/selectors';
 import { startYearsSentence } from '../services/oddsWords';
 import { startYearsOf } from '../services/startYears';
-import AxisLabel from './AxisLabel';
 
 const BARS = { lasted: 10, leastFailed: 16, mostFailed: 26 };
 const HEIGHT = BARS.mostFailed + TYPE.tab.line + 2;

@@ -1,5 +1,6 @@
 // The amounts and ages on the axes of the paths' chart.
 import { FINAL_AGE } from '@/engine/limits';
+import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 
 const peakOf = (path) => Math.max(0, ...(path ?? []).map(({ amount }) => amount));
 
@@ -9,11 +10,7 @@ const peakOf = (path) => Math.max(0, ...(path ?? []).map(({ amount }) => amount)
  */
 export function amountTicks({ typical, poor, worst }) {
   const typicalShown = Math.min(peakOf(typical), typical[0].amount * 1.5);
-  const peak = Math.max(typicalShown, peakOf(poor), peakOf(worst)) || peakOf(typical);
-  if (peak < 1) return [0];
-  const power = 10 ** Math.floor(Math.log10(peak / 3));
-  const step = power * [1, 2, 2.5, 5, 10].find((times) => power * times >= peak / 3);
-  return Array.from({ length: Math.ceil(peak / step) + 1 }, (_, index) => index * step);
+  return roundAmountsTo(Math.max(typicalShown, peakOf(poor), peakOf(worst)) || peakOf(typical));
 }
 
 /** At most six round ages, from `firstAge` or after it to 100. */

@@ -1,4 +1,4 @@
-// A figure on the axis of one of this screen's charts.
+// A figure on the axis of a chart.
 import { Text } from 'react-native-svg';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, TYPE } from '@/shared/constants/theme';

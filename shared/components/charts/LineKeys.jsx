@@ -1,0 +1,37 @@
+// What each line of a `LineChart` is: a sample of its stroke, and its name.
+import { StyleSheet, View } from 'react-native';
+import Svg, { Line } from 'react-native-svg';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+
+export default function LineKeys({ lines }) {
+  const { colors } = useLook();
+  return (
+    <View style={styles.keys}>
+      {lines.map(({ name, tone, strokeWidth, strokeDasharray }) => (
+        <View key={name} style={styles.key}>
+          <Svg aria-hidden width={14} height={4}>
+            <Line
+              x1={0}
+              x2={14}
+              y1={2}
+              y2={2}
+              stroke={colors[tone]}
+              {...{ strokeWidth, strokeDasharray }}
+            />
+          </Svg>
+          <AppText variant="tag" style={styles.name}>
+            {name}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.mid },
+  key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+});
