@@ -1,6 +1,8 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
-// that change.
+// that change. One that changes the total also returns `balances`, for the history: 'saved' if the
+// user entered any, and 'removed' if an account left.
+import { spendingMomentOf } from '@/engine/checkIn';
 import { isUndecidedCash } from '@/engine/finances';
 import { foldedIn, isDueToFold } from '@/engine/fold';
 import { LEVERS } from '@/engine/levers';
@@ -12,8 +14,16 @@ const withFields = (record, fields, stamp) =>
     ? record
     : { ...record, ...fields, ...stamp };
 
-const changedProfile = ({ profile, now }, fields) =>
-  withFields(profile, fields, { updatedAt: now });
+/** Spending is dated when it changes or is confirmed. Any other change keeps the date that it had. */
+function changedProfile({ profile, now }, fields, confirmsSpending = false) {
+  const { annualSpending = profile.annualSpending } = fields;
+  if (confirmsSpending || annualSpending !== profile.annualSpending)
+    return { ...profile, ...fields, updatedAt: now, spendingUpdatedAt: now };
+  return withFields(profile, fields, {
+    updatedAt: now,
+    spendingUpdatedAt: spendingMomentOf(profile),
+  });
+}
 
 /** The one edit that needs no profile. */
 export function startProfile(currency) {
@@ -74,10 +84,12 @@ export const putAccount =
   (fields) =>
   ({ accounts, now }) => {
     const old = accounts.find(({ id }) => id === fields.id);
-    const updatedAt = old?.balance === fields.balance ? old.updatedAt : now;
+    const isNewBalance = old?.balance !== fields.balance;
+    const updatedAt = isNewBalance ? now : old.updatedAt;
     const account = { ...old, ...withoutUnset(fields, old), updatedAt };
     return {
       accounts: old ? accounts.map((one) => (one === old ? account : one)) : [...accounts, account],
+      ...(isNewBalance && { balances: 'saved' }),
     };
   };
 
@@ -90,17 +102,31 @@ export const decideCash =
 
 export const removeAccount =
   (id) =>
-  ({ accounts }) => ({ accounts: accounts.filter((account) => account.id !== id) });
+  ({ accounts }) => ({
+    accounts: accounts.filter((account) => account.id !== id),
+    balances: 'removed',
+  });
 
-/** @param {Map<string, number>} balances By account id. */
-export const setBalances = (balances, annualSpending) => (saved) => ({
-  accounts: saved.accounts.map((account) =>
-    balances.has(account.id)
-      ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
-      : account,
-  ),
-  profile: changedProfile(saved, { annualSpending }),
-});
+/**
+ * A check-in. Spending that is left as it was stays as old as it was, unless `confirmsSpending`.
+ * @param {Map<string, number>} balances By account id.
+ */
+export const setBalances =
+  (balances, annualSpending, { retirementSpending, confirmsSpending } = {}) =>
+  (saved) => ({
+    accounts: saved.accounts.map((account) =>
+      balances.has(account.id)
+        ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
+        : account,
+    ),
+    profile: changedProfile(saved, { annualSpending }, confirmsSpending),
+    ...(retirementSpending && setAssumptions({ retirementSpending })(saved)),
+    balances: 'saved',
+  });
+
+export const removeEntry =
+  (day) =>
+  ({ history }) => ({ history: history.filter((entry) => entry.day !== day) });
 
 export const clearMilestone =
   (kind) =>

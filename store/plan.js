@@ -1,7 +1,10 @@
 // The plan as the engine takes it, and what an edit makes of it.
 import memoizeOne from 'memoize-one';
-import { localDayOf } from '@/engine/calendar';
+import { localDayOf, monthNumberOf } from '@/engine/calendar';
+import { aroundMonth, entryOf, withEntry } from '@/engine/history';
 import { defaultAssumptions } from '@/engine/limits';
+import { sumAccounts } from '@/engine/model';
+import { project } from '@/engine/projection';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
@@ -38,11 +41,33 @@ export function partsOf({ plan, milestones, history }) {
   return { profile, accounts, assumptions, events, milestones, history };
 }
 
-/** The plan, milestone records and history that one of `edits.js` would leave. */
+/**
+ * The plan, milestone records and history that one of `edits.js` gives, and what it did to the
+ * `balances`. It makes no entry in the history, so that a preview does not pay for one.
+ */
 export function applyEdit(state, edit) {
   const { today } = state;
   const before = partsOf(state);
   const changed = edit({ ...before, today, now: new Date().toISOString() });
-  const { milestones, history, ...parts } = { ...before, ...changed };
-  return { plan: datedPlan(parts, today), milestones, history };
+  const { milestones, history, balances, ...parts } = { ...before, ...changed };
+  return { plan: datedPlan(parts, today), milestones, history, balances };
+}
+
+/**
+ * What saving an edit leaves, with this month's entry in the history. Removing an account is no news
+ * of the others, so it only corrects an entry that the month has. With no balance from this month
+ * left, that entry goes.
+ */
+export function applyToSave(state, edit) {
+  const { today } = state;
+  const { balances, ...after } = applyEdit(state, edit);
+  const { plan, history } = after;
+  if (!balances || !isSetUp(plan)) return after;
+
+  const isCurrent = plan.accounts.length > 0 && monthNumberOf(plan.today) === monthNumberOf(today);
+  const isRecorded = balances === 'saved' ? isCurrent : aroundMonth(history, today).own;
+  if (!isRecorded) return after;
+  const entry = isCurrent ? entryOf(project(plan), today) : null;
+  const lastTotal = sumAccounts(state.plan.accounts).total;
+  return { ...after, history: withEntry(history, today, entry, lastTotal) };
 }

@@ -1,0 +1,58 @@
+// The record of past totals, one entry for a calendar month, and how the date moved between two.
+import { monthNumberOf } from './calendar';
+
+/**
+ * @typedef {{ day: string, total: number, fiNumber: number, fiDate: string | null }} Entry
+ *   The plan as it stood on a day, in the money of that day.
+ */
+
+const MAX_ENTRIES = 1200;
+
+const monthStartOf = (day) => `${day.slice(0, 7)}-01`;
+
+/** @returns {Entry} */
+export const entryOf = ({ total, fiNumber, fiDate }, day) => ({ day, total, fiNumber, fiDate });
+
+/** Oldest first, as the app stores them. A file that was edited need not be. */
+export const inOrder = (history) =>
+  history.every(({ day }, at) => at === 0 || history[at - 1].day < day)
+    ? history
+    : [...history].sort((a, b) => (a.day < b.day ? -1 : 1));
+
+/** The entries `earlier` and `later` than a day's month, and the month's `own` if it has one. */
+export function aroundMonth(history, day) {
+  const entries = inOrder(history);
+  const start = monthStartOf(day);
+  const at = entries.findLastIndex((entry) => entry.day < start) + 1;
+  const own = entries[at] && monthStartOf(entries[at].day) === start ? entries[at] : undefined;
+  return { earlier: entries.slice(0, at), own, later: entries.slice(own ? at + 1 : at) };
+}
+
+/**
+ * The history with a month's entry added, replaced or, for null, removed. Later entries mean that the
+ * clock has gone back, so the month's own is then left alone, unless it holds `lastTotal`: the total
+ * before this change, which shows that it is the one most recently saved.
+ */
+export function withEntry(history, day, entry, lastTotal) {
+  const { earlier, own, later } = aroundMonth(history, day);
+  if (own && later.length > 0 && own.total !== lastTotal) return history;
+  return earlier.concat(entry ?? [], later).slice(-MAX_ENTRIES);
+}
+
+export const isReached = ({ day, fiDate }) => fiDate !== null && fiDate <= day;
+
+/**
+ * How the date moved from one entry to a later one. It compares calendar months, since a count of
+ * months to go falls by itself. `slipped` is a date again after the target had been reached.
+ * @returns {{ kind: 'earlier' | 'later' | 'same' | 'reached' | 'kept' | 'slipped' | 'gained' | 'lost'
+ *   | 'never', months?: number }}
+ */
+export function moveBetween(from, to) {
+  if (isReached(to)) return { kind: isReached(from) ? 'kept' : 'reached' };
+  if (to.fiDate === null) return { kind: from.fiDate === null ? 'never' : 'lost' };
+  if (from.fiDate === null) return { kind: 'gained' };
+  if (isReached(from)) return { kind: 'slipped' };
+  const months = monthNumberOf(to.fiDate) - monthNumberOf(from.fiDate);
+  if (months === 0) return { kind: 'same' };
+  return { kind: months < 0 ? 'earlier' : 'later', months: Math.abs(months) };
+}
