@@ -4,7 +4,7 @@ import { localDayOf } from '@/engine/calendar';
 import { reviseRecords } from '@/engine/milestones';
 import { createPersistence } from './document/persistence';
 import { SCHEMA_VERSION } from './document/schema';
-import { applyEdit, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
+import { applyToSave, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 import {
   FAILED_ERASE,
@@ -88,7 +88,7 @@ export function createPlanStore(outside) {
     async function write(edit) {
       const today = readToday();
       const before = get();
-      const after = applyEdit({ ...before, today }, edit);
+      const after = applyToSave({ ...before, today }, edit);
       if (isSetUp(after.plan)) {
         const lastPlan = isSetUp(before.plan) ? before.plan : after.plan;
         after.milestones = reviseRecords(after.milestones, lastPlan, after.plan, today);
