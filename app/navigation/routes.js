@@ -5,6 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Wallet from 'lucide-react-native/icons/wallet';
 
@@ -41,6 +42,11 @@ export const ROUTES = {
     screen: () => require('@/features/milestones/screens/MilestonesScreen').default,
     icon: Flag,
     isTab: true,
+  },
+  Progress: {
+    screen: () => require('@/features/progress/screens/ProgressScreen').default,
+    icon: TrendingUp,
+    isInner: true,
   },
   Odds: {
     screen: () => require('@/features/odds/screens/OddsScreen').default,

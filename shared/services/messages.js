@@ -4,14 +4,23 @@ import { hideMessage, showMessage } from 'react-native-flash-message';
 
 let lastType = null;
 
-const teller = (type, duration) => (message, description) => {
-  lastType = type;
-  showMessage({ message, description, type, duration });
-  AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
-};
+const MS_PER_LETTER = 70;
 
-export const tellSuccess = teller('success', 1800);
-export const tellProblem = teller('danger', 5000);
+const teller =
+  (type, durationOf) =>
+  (message, description, position = 'top') => {
+    lastType = type;
+    showMessage({ message, description, type, position, duration: durationOf(description) });
+    AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
+  };
+
+export const tellSuccess = teller('success', () => 1800);
+/**
+ * A success with a sentence under it, which stays long enough to be read slowly. A `position` such as
+ * `{ bottom: 90 }` keeps it off the figures that it speaks of.
+ */
+export const tellNews = teller('success', (text) => 3000 + text.length * MS_PER_LETTER);
+export const tellProblem = teller('danger', () => 5000);
 
 export const tellNotSaved = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
 

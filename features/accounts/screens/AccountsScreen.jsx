@@ -7,6 +7,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { isUndecidedCash, staleTest } from '@/engine/finances';
 import { MAX_ACCOUNTS } from '@/engine/limits';
 import ActionButton from '@/shared/components/buttons/ActionButton';
+import LinkCard from '@/shared/components/cards/LinkCard';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
@@ -68,6 +69,9 @@ export default function AccountsScreen({ navigation }) {
         />
       )}
       {!notice && accounts.length > 0 && <ActionButton kind="secondary" {...update} />}
+      {accounts.length > 0 && (
+        <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
+      )}
       {undecided.length > 0 && <CashOffer accounts={undecided} />}
       <ExtraSavingRow />
     </View>

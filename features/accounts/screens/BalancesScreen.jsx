@@ -1,11 +1,13 @@
-// Every balance in one pass, and annual spending for review.
+// The monthly check-in: every balance in one pass, beside what the plan expected, and spending.
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { expectedBalance, expectedTotal, spendingRaise } from '@/engine/checkIn';
 import { balanceDayOf } from '@/engine/finances';
+import { leverOf } from '@/engine/levers';
 import Page from '@/shared/components/layout/Page';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
+import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
 import { amountRule, spendingRule } from '@/shared/forms/rules/entryRules';
@@ -13,20 +15,27 @@ import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
+import { useLook } from '@/shared/hooks/useLook';
+import { tellNews } from '@/shared/services/messages';
 import { shortDay } from '@/shared/utils/timeFormat';
 import { setBalances } from '@/store/edits';
 import { usePaymentsNote } from '@/store/payments';
-import { useFormat, usePlan } from '@/store/selectors';
+import { usePlanStore } from '@/store/planStore';
+import { selectSaved, useFormat, usePlan, useToday } from '@/store/selectors';
 import { useDraftResult } from '@/store/useDraftResult';
 import BalanceField from '../components/BalanceField';
+import SpendingOffer from '../components/SpendingOffer';
 import { TYPE_LOOKS } from '../services/accountTypes';
+import { checkInSentence, introOf } from '../services/checkInWords';
 
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
 const fieldName = (index) => `balance${index}`;
 
 export default function BalancesScreen() {
   const plan = usePlan();
-  const { profile, assumptions } = plan;
+  const { annualSpending } = plan.profile;
+  const { retirementSpending } = plan.assumptions;
+  const hasRetirementSpending = retirementSpending !== null;
   // The fields keep their order, whatever another browser tab does to the accounts.
   const [opened] = useState(plan.accounts);
   const accounts = useMemo(() => {
@@ -35,6 +44,10 @@ export default function BalancesScreen() {
   }, [opened, plan.accounts]);
   const leave = useLeave();
   const format = useFormat();
+  const today = useToday();
+  const expected = useMemo(() => expectedTotal(plan, today), [plan, today]);
+  const raise = useMemo(() => spendingRaise(plan, today), [plan, today]);
+  const [confirmsSpending, setConfirmsSpending] = useState(false);
 
   const [rules, saved] = useMemo(() => {
     const perAccount = (pick) =>
@@ -43,17 +56,35 @@ export default function BalancesScreen() {
       {
         ...perAccount(({ name }) => amountRule(format, name)),
         annualSpending: spendingRule(format, 'Annual spending'),
+        ...(retirementSpending !== null && {
+          retirementSpending: spendingRule(format, 'Retirement spending'),
+        }),
       },
-      { ...perAccount(({ balance }) => balance), annualSpending: profile.annualSpending },
+      { ...perAccount(({ balance }) => balance), annualSpending, retirementSpending },
     ];
-  }, [accounts, format, profile]);
+  }, [accounts, annualSpending, format, retirementSpending]);
   const form = useEntryForm(rules, saved);
 
   const editFor = (values) =>
     setBalances(
       new Map(accounts.map(({ id }, index) => [id, values[fieldName(index)]])),
       values.annualSpending,
+      { retirementSpending: values.retirementSpending, confirmsSpending },
     );
+
+  // Above the tabs, so that it hides neither the new date nor the total. Large text needs the whole height.
+  const aboveTabs = { bottom: useBarLift() + BOTTOM_BAR_HEIGHT + SPACE.sm };
+  const position = useLook().isCramped ? 'top' : aboveTabs;
+
+  // `plan` and `expected` are still those of the render in which Save was pressed.
+  function tellAndLeave() {
+    const state = usePlanStore.getState();
+    const { history, today } = state;
+    const hasNewSpending = leverOf(state.plan, 'spending') !== leverOf(plan, 'spending');
+    const checkIn = { projection: selectSaved(state), history, today, expected, hasNewSpending };
+    if (accounts.length > 0) tellNews('Balances saved', checkInSentence(checkIn, format), position);
+    leave();
+  }
 
   const reveal = useFieldReveal();
   const list = reveal.ref;
@@ -67,10 +98,13 @@ export default function BalancesScreen() {
     else list.current.scrollToIndex({ index, viewPosition: 0.3, animated: false });
   }
 
-  const review =
-    assumptions.retirementSpending === null
-      ? 'Prices rise too. Is this still what a year costs you?'
-      : `Prices rise too. Your target uses retirement spending of ${format.money(assumptions.retirementSpending)}, set in Assumptions.`;
+  function helpFor(account) {
+    const last = `${TYPE_LOOKS[account.type].label} · ${format.money(account.balance)} on ${shortDay(balanceDayOf(account))}`;
+    const amount = expectedBalance(plan, account, today);
+    return amount === null ? last : `Expected by now: ${format.wholeMoney(amount)}\n${last}`;
+  }
+
+  const review = 'Prices rise too. Is this still what a year costs you?';
   const spendingHelp = [review, usePaymentsNote()].filter(Boolean).join(' ');
 
   return (
@@ -79,12 +113,12 @@ export default function BalancesScreen() {
         <SaveFooter
           form={form}
           {...useDraftResult(editFor)}
-          onSaved={leave}
+          onSaved={tellAndLeave}
           onRefused={scrollToField}
         />
       }
     >
-      <EditHeader title="Update balances" hasEdits={form.hasEdits} />
+      <EditHeader title="Update balances" hasEdits={() => confirmsSpending || form.hasEdits()} />
       <FlatList
         testID="balances"
         {...useScrollProps({ gap: SPACE.md })}
@@ -98,20 +132,47 @@ export default function BalancesScreen() {
         // On Android, a clipped input loses its focus and the keyboard closes.
         removeClippedSubviews={false}
         ListHeaderComponent={
-          <AppText variant="small" tone="muted">
-            Change the ones that have moved. Saving dates them all today.
-          </AppText>
+          <View style={styles.stack}>
+            {raise && (
+              <SpendingOffer
+                {...{ form, raise }}
+                isKept={confirmsSpending}
+                onKeep={setConfirmsSpending}
+              />
+            )}
+            <AppText testID="check-in-intro" variant="small" tone="muted">
+              {introOf(expected, format)}
+            </AppText>
+          </View>
         }
         renderItem={({ item, index }) => (
           <BalanceField
             form={form}
             name={fieldName(index)}
             next={index + 1 < accounts.length ? fieldName(index + 1) : 'annualSpending'}
-            help={`${TYPE_LOOKS[item.type].label} · ${format.money(item.balance)} on ${shortDay(balanceDayOf(item))}`}
+            help={helpFor(item)}
           />
         )}
-        ListFooterComponent={<EntryField form={form} name="annualSpending" help={spendingHelp} />}
+        ListFooterComponent={
+          <View style={styles.stack}>
+            <EntryField
+              form={form}
+              name="annualSpending"
+              next={hasRetirementSpending ? 'retirementSpending' : undefined}
+              help={spendingHelp}
+            />
+            {hasRetirementSpending && (
+              <EntryField
+                form={form}
+                name="retirementSpending"
+                help="Your target uses this one, so keep it at today's prices too."
+              />
+            )}
+          </View>
+        }
       />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: SPACE.md } });

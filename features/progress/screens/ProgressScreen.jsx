@@ -1,0 +1,91 @@
+// The history: the total against the target, how the date has moved, and each month's entry.
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { inOrder } from '@/engine/history';
+import ActionButton from '@/shared/components/buttons/ActionButton';
+import Prompt from '@/shared/components/cards/Prompt';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { useLeave } from '@/shared/hooks/useLeave';
+import { usePlanStore } from '@/store/planStore';
+import { usePlan, useToday } from '@/store/selectors';
+import EntryRow from '../components/EntryRow';
+import HistoryCharts from '../components/HistoryCharts';
+
+const TO_COME = "you'll see your total against your target, and how your date has moved.";
+
+/** What will appear, for a history of one entry or none. It offers the next step if that is due. */
+function Beginning({ entry, navigation }) {
+  const hasAccounts = usePlan().accounts.length > 0;
+  const isThisMonth = useToday().startsWith(entry?.day.slice(0, 7));
+  const [label, ...route] = hasAccounts
+    ? ['Update balances', 'Balances']
+    : ['Add account', 'AccountEdit', { id: null }];
+
+  return (
+    <Prompt
+      icon={TrendingUp}
+      title={entry ? 'Your first month is in' : 'Your progress will appear here'}
+      text={
+        entry
+          ? `Update your balances ${isThisMonth ? 'next month' : 'again'}, and ${TO_COME}`
+          : `Save your balances once a month, and ${TO_COME}`
+      }
+      style={styles.prompt}
+    >
+      {!isThisMonth && <ActionButton label={label} onPress={() => navigation.navigate(...route)} />}
+    </Prompt>
+  );
+}
+
+export default function ProgressScreen({ navigation }) {
+  const history = usePlanStore((state) => state.history);
+  const entries = useMemo(() => inOrder(history), [history]);
+  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+  const [hasScrolled, setScrolled] = useState(false);
+
+  const top = (
+    <View style={styles.stack}>
+      {entries.length > 1 ? (
+        <HistoryCharts entries={entries} />
+      ) : (
+        <Beginning entry={entries[0]} navigation={navigation} />
+      )}
+      {entries.length > 0 && (
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
+          Your check-ins
+        </AppText>
+      )}
+    </View>
+  );
+
+  return (
+    <Page>
+      <PageHeader title="Progress" onBack={useLeave()} />
+      <FlatList
+        testID="entries"
+        {...useScrollProps({ hasBar: true })}
+        data={newestFirst}
+        keyExtractor={({ day }) => day}
+        renderItem={({ item, index }) => <EntryRow entry={item} before={newestFirst[index + 1]} />}
+        // Few rows are drawn until the list moves, so that a long history opens as fast as a short one.
+        initialNumToRender={6}
+        windowSize={hasScrolled ? 21 : 2}
+        onScroll={() => setScrolled(true)}
+        ListHeaderComponent={top}
+        ListHeaderComponentStyle={entries.length === 0 && styles.alone}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: SPACE.sm },
+  alone: { marginVertical: 'auto' },
+  prompt: { paddingBottom: SPACE.lg },
+  heading: { marginTop: SPACE.sm, marginLeft: SPACE.md },
+});

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { user } from '@/testing/phoneUser';
+import { makeSaved, manyEntries } from '@/testing/plans';
+
+const entry = (day, total, fiDate) => ({ day, total, fiNumber: 1000000, fiDate });
+
+async function openWith(history) {
+  await user.launch(makeSaved({ history }));
+  await user.open('Progress');
+}
+
+test('with no entry it leads to a check-in, and then says what comes next', async () => {
+  await openWith([]);
+  user.sees('Your progress will appear here');
+  await user.tap('Update balances');
+  await user.tap('Save');
+  user.sees(/^Update your balances next month, and you'll see/);
+  user.reads('entry-2027-01', 'January 2027$100,000Date: Mar 204810% of $1,000,000');
+});
+
+test('a typo is deleted after a question, and its neighbours are then compared', async () => {
+  const [first, last] = [
+    entry('2025-03-02', 90000, '2049-05-01'),
+    entry('2026-12-06', 99000, '2048-03-01'),
+  ];
+  await openWith([last, entry('2026-11-06', 9800000, '2026-11-06'), first]);
+  user.reads('entry-2026-11', /Reached100% of/);
+  await user.tap('Delete November 2026');
+  await user.tap('Cancel');
+  expect(user.stored().history).toHaveLength(3);
+  await user.tap('Delete November 2026');
+  await user.tap('Delete');
+  expect(user.stored().history).toEqual([last, first]);
+  user.reads('entry-2026-12', /Date: Mar 2048 \(−1 y 2 m\)/);
+  user.reads('date-summary', /moved 1 year 2 months earlier, from May 2049 to March 2048\.$/);
+});
+
+test('months keep their distance over a gap, and the line breaks where there was no date', async () => {
+  const dates = {
+    '01': '2050-01-01',
+    '02': '2049-01-01',
+    '05': '2048-01-01',
+    '06': null,
+    12: '2048-01-01',
+  };
+  await openWith(Object.entries(dates).map(([month, date]) => entry(`2026-${month}-06`, 1, date)));
+  const { d } = screen.getByTestId('date-line', { includeHiddenElements: true }).props;
+  expect(d.match(/[ML]/g).join('')).toBe('MLLM');
+  const [a, b, c] = d
+    .split(/[ML]/)
+    .slice(1)
+    .map((point) => point.split(',').map(Number));
+  expect((c[0] - b[0]) / (b[0] - a[0])).toBeCloseTo(3, 1);
+  expect(b[1]).toBeLessThan(a[1]);
+});
+
+test('a history with no date at all draws no date chart', async () => {
+  await openWith([entry('2026-11-06', 5, null), entry('2026-12-06', 3, null)]);
+  user.sees('Down $2 since November 2026');
+  user.reads('date-summary', "Your target isn't within reach yet.");
+  user.lacks(/Higher is earlier/);
+});
+
+test('600 entries draw only the newest rows', async () => {
+  await openWith(manyEntries(600));
+  user.reads('date-summary', 'Your date is March 2048, just as it was in January 1977.');
+  user.sees('December 2026');
+  expect(screen.getAllByTestId(/^entry-/).length).toBeLessThan(30);
+});

@@ -1,0 +1,55 @@
+// The history in words: a summary of each chart, and the lines of an entry.
+import { isReached, moveBetween } from '@/engine/history';
+import { roundToCents } from '@/engine/limits';
+import { shownProgress } from '@/engine/projection';
+import { NOT_REACHED } from '@/shared/constants/wording';
+import { describeShift } from '@/shared/utils/resultWords';
+import { capitalised, longMonth, shortMonth, spanText, spoken } from '@/shared/utils/timeFormat';
+
+/** "12% of $1,000,000", rounded as on the Dashboard. */
+export function shareText(entry, { neededMoney }) {
+  const { total, fiNumber } = entry;
+  const progressPct = fiNumber > 0 ? (total * 100) / fiNumber : 0;
+  const share = shownProgress({ fiMonthIndex: isReached(entry) ? 0 : null, progressPct });
+  return `${share}% of ${neededMoney(fiNumber)}`;
+}
+
+export function changeText(entries, { money }) {
+  const change = roundToCents(entries.at(-1).total - entries[0].total);
+  const since = longMonth(entries[0].day);
+  if (change === 0) return `The same as in ${since}`;
+  return `${change > 0 ? 'Up' : 'Down'} ${money(Math.abs(change))} since ${since}`;
+}
+
+export function totalSummary(entries, format) {
+  const [first, last] = [entries[0], entries.at(-1)].map(
+    (entry) => `${format.money(entry.total)} in ${longMonth(entry.day)}`,
+  );
+  return `From ${first} to ${last}, which is ${shareText(entries.at(-1), format)}.`;
+}
+
+const standingOf = (entry) =>
+  isReached(entry) ? 'reached' : entry.fiDate ? longMonth(entry.fiDate) : NOT_REACHED;
+
+export function dateSummary(entries) {
+  const [first, last] = [entries[0], entries.at(-1)];
+  const { kind, months } = moveBetween(first, last);
+  const [then, was, is] = [longMonth(first.day), standingOf(first), standingOf(last)];
+  if (kind === 'same') return `Your date is ${is}, just as it was in ${then}.`;
+  if (kind === 'kept') return `Your target is reached, as it was in ${then}.`;
+  if (kind === 'never') return `Your target isn't within reach yet.`;
+  if (months)
+    return `Since ${then}, your date has moved ${spoken(spanText(months))} ${kind}, from ${was} to ${is}.`;
+  return `In ${then}, your date was ${was}. Now it is ${is}.`;
+}
+
+/** An entry's date, and how it moved from the one `before`, if that is a number of months. */
+export function dateLine(entry, before) {
+  if (entry.fiDate === null || isReached(entry))
+    return { text: capitalised(standingOf(entry)), tone: isReached(entry) ? 'good' : 'muted' };
+  const text = `Date: ${shortMonth(entry.fiDate)}`;
+  const move = before && moveBetween(before, entry);
+  if (!move?.months) return { text, tone: 'muted' };
+  const shift = describeShift(move);
+  return { text: `${text} (${shift.text})`, tone: shift.tone };
+}
