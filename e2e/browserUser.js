@@ -7,7 +7,11 @@ const MOVES = 12;
 
 /** Runs in the page. Playwright's own clock would also replace the frame timer. */
 function startClockAt(now) {
-  const offset = Date.parse(now) - Date.now();
+  let offset = Date.parse(sessionStorage.now ?? now) - Date.now();
+  window.moveClockTo = (moment) => {
+    offset += Date.parse(moment) - Date.now();
+    sessionStorage.now = moment;
+  };
   window.Date = class extends Date {
     constructor(...parts) {
       super(...(parts.length ? parts : [window.Date.now()]));
@@ -92,6 +96,11 @@ export async function createUser(page) {
       await page.reload();
       await ready();
     },
+    comeBackAt: (moment) =>
+      page.evaluate((now) => {
+        window.moveClockTo(now);
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, moment),
     async goOffline() {
       await page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
       await page.context().setOffline(true);

@@ -1,12 +1,15 @@
 import { expect } from '@playwright/test';
 import { acceptance } from '../testing/journeys/acceptance';
+import { checkIns } from '../testing/journeys/checkIns';
 import { lives } from '../testing/journeys/lives';
 import { odds } from '../testing/journeys/odds';
 import { timeline } from '../testing/journeys/timeline';
 import { typing } from '../testing/journeys/typing';
 import { test } from './browserUser';
 
-for (const [title, journeys] of Object.entries({ acceptance, timeline, typing, lives, odds })) {
+const JOURNEYS = { acceptance, timeline, typing, lives, odds, checkIns };
+
+for (const [title, journeys] of Object.entries(JOURNEYS)) {
   test.describe(title, () => {
     for (const [name, journey] of Object.entries(journeys)) {
       test(name, ({ user }) => journey(user, expect));

@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { EXTREME, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
-import { setTextScale, tourFirstRun, tourLife, tourPlan, tourProblems } from './tour';
+import { setTextScale, tourCheckIn, tourFirstRun, tourLife, tourPlan, tourProblems } from './tour';
 
 /** Runs in the page: controls smaller than a thumb, and text that spills out of its box or the screen. */
 function findMisfits() {
@@ -48,6 +48,7 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
       'first run': tourFirstRun,
       'a plan': (user, look) => tourPlan(user, saved, look),
       'a life': (user, look) => tourLife(user, saved, look),
+      'a check-in': (user, look) => tourCheckIn(user, saved, look),
       problems: tourProblems,
     };
     for (const [name, tour] of Object.entries(TOURS)) {

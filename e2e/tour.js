@@ -1,6 +1,6 @@
 // Walks through every screen and sheet, and calls `look` with a name at each.
 import { busyLife } from '../testing/lives';
-import { makeAccount, makeEvent, makeSaved } from '../testing/plans';
+import { makeAccount, makeEvent, makeSaved, manyEntries } from '../testing/plans';
 
 export async function tourFirstRun(user, look) {
   await user.launch();
@@ -120,6 +120,36 @@ export async function tourLife(user, saved, look) {
   await user.tap('Assumptions');
   await user.tap('More');
   await look('more');
+}
+
+/** A check-in after more than a year away, and Progress with many entries, one and none. */
+export async function tourCheckIn(user, saved, look) {
+  const total = saved.accounts.reduce((sum, { balance }) => sum + balance, 0);
+  const history = manyEntries(2).map((entry) => ({ ...entry, total, fiNumber: total * 10 }));
+  await user.launch({ ...saved, history });
+  await user.comeBackAt('2028-03-06T18:00:00.000Z');
+  await user.tap('Accounts');
+  await user.tap(/Update balances$/);
+  await look('check-in');
+  // The largest spending cannot be raised.
+  if (saved.profile.annualSpending < 1e10) {
+    await user.tap('Raise it');
+    await look('check-in-raised');
+  }
+  await user.tap('Save');
+  await user.sees('Balances saved');
+  await look('check-in-saved');
+  await user.restart();
+  await user.open('Progress');
+  await look('progress');
+  for (const month of ['March 2028', 'December 2026', 'November 2026']) {
+    if (month === 'November 2026') await look('progress-one');
+    await user.tap(`Delete ${month}`);
+    if (month === 'March 2028') await look('progress-delete');
+    await user.tap('Delete');
+    await user.lacks(month);
+  }
+  await look('progress-empty');
 }
 
 export async function tourProblems(user, look) {

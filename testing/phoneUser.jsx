@@ -10,7 +10,7 @@ import {
 } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Profiler } from 'react';
-import { DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -144,6 +144,12 @@ export const user = {
     );
     await settle();
     await settle();
+  },
+  /** Brings the app back to the front at another time. */
+  async comeBackAt(moment) {
+    jest.setSystemTime(new Date(moment));
+    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+    await act(async () => listeners.forEach(([, listener]) => listener('active')));
   },
   /** Every phone test is offline: `phoneSetup.js` fails it on any network call. */
   goOffline() {},
