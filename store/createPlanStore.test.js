@@ -181,7 +181,12 @@ describe('saving', () => {
   test('unknown fields outlast an edit, and absent ones stay absent', async () => {
     const state = await startWith(makeSaved({ account: { note: 'kept' } }));
     await state().save(putAccount(makeAccount({ balance: 5 })));
-    expect(storage.values()).toStrictEqual(makeSaved({ account: { note: 'kept', balance: 5 } }));
+    expect(storage.values()).toStrictEqual(
+      makeSaved({
+        account: { note: 'kept', balance: 5 },
+        history: [expect.objectContaining({ total: 5 })],
+      }),
+    );
   });
 
   test('a key that an edit leaves alone is neither checked nor written', async () => {

@@ -2,7 +2,7 @@
 import * as fc from 'fast-check';
 import { holds } from '@/testing/arbitraries';
 import { createMemoryStorage } from '@/testing/memoryStorage';
-import { makeAccount, makeEvent, makeSaved, manyEntries, NOW } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
 import { createPlanStore } from './createPlanStore';
 import { putAccount, removeAccount, setAssumptions, setBalances, setLever } from './edits';
 import { partsOf } from './plan';
@@ -43,8 +43,9 @@ async function expectEveryLaunchToAgree(saved) {
 const checkIn = setBalances(new Map([['id-first', 1000000]]), 400000);
 const CHECKED_IN = makeSaved({
   account: { balance: 1000000 },
-  profile: { annualSpending: 400000 },
+  profile: { annualSpending: 400000, spendingUpdatedAt: NOW },
 });
+const entryOf = (total) => expect.objectContaining({ day: TODAY, total, fiNumber: 1e7 });
 const pending = { profile: CHECKED_IN.profile, accounts: CHECKED_IN.accounts };
 const HALFWAY = { ...makeSaved(), accounts: CHECKED_IN.accounts, pending };
 
@@ -59,14 +60,22 @@ describe('a change to several keys', () => {
     const moments = storage.record();
     await state().save(checkIn);
 
-    expect(moments.map((texts) => texts.schemaVersion)).toEqual(['2', '2', '2', '2', '2']);
-    expect(moments.map((texts) => 'pending' in texts)).toEqual([false, true, true, true, false]);
+    expect(moments.map((texts) => texts.schemaVersion)).toEqual(Array(6).fill('2'));
+    expect(moments.map((texts) => 'pending' in texts)).toEqual([
+      false,
+      true,
+      true,
+      true,
+      true,
+      false,
+    ]);
     for (const [index, texts] of moments.entries()) {
       const { profile, accounts } = index === 0 ? makeSaved() : CHECKED_IN;
       expect(await expectEveryLaunchToAgree(texts)).toMatchObject({
         profile,
         accounts,
         milestones: [],
+        history: index === 0 ? [] : [entryOf(1000000)],
       });
     }
   });
@@ -74,6 +83,7 @@ describe('a change to several keys', () => {
   test.each([
     ['setItem', 'profile'],
     ['setItem', 'accounts'],
+    ['setItem', 'history'],
     ['removeItem', 'pending'],
   ])('is saved though %s of %s fails, and does not undo the next', async (method, key) => {
     const state = await startWith();
@@ -84,7 +94,11 @@ describe('a change to several keys', () => {
     const lower = putAccount(makeAccount({ balance: 5 }));
     expect(await state().save(lower)).toBe(false);
     expect(await state().save(lower)).toBe(true);
-    expect(storage.values()).toEqual({ ...CHECKED_IN, accounts: [makeAccount({ balance: 5 })] });
+    expect(storage.values()).toEqual({
+      ...CHECKED_IN,
+      accounts: [makeAccount({ balance: 5 })],
+      history: [entryOf(5)],
+    });
   });
 
   test('that was refused, and could not be taken back, is gone after the next save', async () => {
@@ -202,6 +216,7 @@ describe('random edits, failed writes and restarts', () => {
       'accounts',
       'profile',
       'milestones',
+      'history',
       'pending',
       'schemaVersion',
     ),
@@ -220,7 +235,7 @@ describe('random edits, failed writes and restarts', () => {
     extra: profile.extraMonthlySaving,
     spending: profile.annualSpending,
     pension: events[0]?.amount,
-    lastTotal: history[0]?.total,
+    lastTotal: history.find(({ day }) => day < TODAY)?.total,
   });
 
   test('never lose a change that was reported as saved', () =>

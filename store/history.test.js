@@ -1,0 +1,76 @@
+// Which saves make an entry in the history, and what dates the spending.
+import { makeAccount, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
+import { putAccount, removeAccount, setBalances, setLever, setProfile } from './edits';
+import { applyEdit, applyToSave, savedFrom } from './plan';
+import { previewOf } from './preview';
+
+const DECEMBER = '2026-12-06T18:00:00.000Z';
+const stateOf = (parts) => ({ ...savedFrom(makeSaved(parts), TODAY), today: TODAY });
+const saving = (parts, ...edits) =>
+  edits.reduce((state, edit) => ({ ...state, ...applyToSave(state, edit) }), stateOf(parts));
+const checkIn = (balance, ...rest) => setBalances(new Map([['id-first', balance]]), 40000, ...rest);
+const entry = (day, total = 1) => ({ day, total, fiNumber: 2, fiDate: null });
+const totals = ({ history }) => history.map(({ day, total }) => [day, total]);
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
+
+test('the latest balances of a month win, and earlier months stay as they were', () => {
+  const history = [entry('2026-12-31'), entry('2027-01-02')];
+  expect(saving({ history }, checkIn(5), checkIn(100000)).history).toEqual([
+    history[0],
+    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2048-03-01' },
+  ]);
+});
+
+test('a preview, a new name and a lever make no entry', () => {
+  expect(applyEdit(stateOf(), checkIn(5)).history).toEqual([]);
+  const edits = [
+    putAccount(makeAccount({ id: 'id-first', name: 'New' })),
+    setLever({ mode: 'returnPct', value: 5 }),
+  ];
+  expect(saving({}, ...edits).history).toEqual([]);
+});
+
+test("removing an account corrects this month's entry, and makes none", () => {
+  const parts = { account: { updatedAt: DECEMBER } };
+  const [add, remove] = [putAccount(makeAccount({ id: 'b', balance: 7 })), removeAccount('b')];
+  expect(totals(saving(parts, add))).toEqual([[TODAY, 100007]]);
+  expect(totals(saving(parts, add, checkIn(5), remove))).toEqual([[TODAY, 5]]);
+  expect(totals(saving(parts, add, remove))).toEqual([]);
+  expect(totals(saving({ accounts: [makeAccount(), makeAccount({ id: 'b' })] }, remove))).toEqual(
+    [],
+  );
+});
+
+test('a clock that went back keeps the order, and overwrites no past month', () => {
+  const [before, after] = [entry('2026-11-06'), entry('2027-03-06')];
+  expect(totals(saving({ history: [after, before] }, checkIn(5), checkIn(6)))).toEqual([
+    ['2026-11-06', 1],
+    [TODAY, 6],
+    ['2027-03-06', 1],
+  ]);
+  const history = [entry('2027-01-20'), after];
+  expect(saving({ history }, checkIn(5)).history).toEqual(history);
+});
+
+test('the 1,201st month drops the first', () => {
+  const history = manyEntries(1200);
+  expect(saving({ history }, checkIn(5)).history.slice(0, -1)).toEqual(history.slice(1));
+});
+
+test('only changing or confirming spending makes it fresh', () => {
+  const dateAfter = (...edits) =>
+    saving({ profile: { updatedAt: DECEMBER } }, ...edits).plan.profile.spendingUpdatedAt;
+  const extra = setLever({ mode: 'extraMonthly', value: 50 });
+  const income = setProfile({ annualIncome: 1, annualSpending: 40000 });
+  expect(dateAfter(checkIn(5), extra, income)).toBe(DECEMBER);
+  expect(dateAfter(checkIn(5, { confirmsSpending: true }))).toBe(NOW);
+  expect(dateAfter(setProfile({ annualSpending: 41000 }))).toBe(NOW);
+});
+
+test('a preview of new balances shifts the date by the calendar', () => {
+  const shiftOf = (balance, next) =>
+    previewOf(stateOf({ account: { balance, updatedAt: DECEMBER } }), checkIn(next)).shift;
+  expect(shiftOf(100000, 100000)).toEqual({ kind: 'later', months: 1 });
+  expect(shiftOf(2e6, 2e6)).toEqual({ kind: 'kept' });
+});
