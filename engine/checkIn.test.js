@@ -1,5 +1,5 @@
-import { makeAccount, makeEvent, makePlan } from '@/testing/plans';
-import { reference } from '@/testing/reference';
+import { makeAccount, makeEvent, makePlan } from '../testing/plans';
+import { reference } from '../testing/reference';
 import { aheadBy, expectedBalance, expectedTotal, spendingRaise } from './checkIn';
 
 const A_YEAR_ON = '2028-01-20';

@@ -5,12 +5,18 @@ import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
 
 export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
 
+const USUAL_SPENDING = 40000;
+
+/** Round amounts suit dollars. This is the power of ten that makes them suit a plan's own money. */
+export const moneyScaleOf = ({ profile }) =>
+  10 ** (`${Math.floor(profile.annualSpending / USUAL_SPENDING)}`.length - 1);
+
 const GRIDS = {
-  extraMonthly: () => ({ origin: 0, step: 50, min: 0, max: 5000 }),
+  extraMonthly: (_, scale) => ({ origin: 0, step: 50 * scale, min: 0, max: 5000 * scale }),
   returnPct: () => ({ origin: 0, step: 0.25, min: 0, max: 12 }),
-  spending: (baseline) => ({
+  spending: (baseline, scale) => ({
     origin: baseline,
-    step: 500,
+    step: 500 * scale,
     min: baseline * 0.5,
     max: clampTo(baseline * 1.5, LIMITS.spending),
   }),
@@ -22,7 +28,7 @@ const GRIDS = {
  */
 export function dialScale(plan, mode) {
   const baseline = leverOf(plan, mode);
-  const grid = GRIDS[mode](baseline);
+  const grid = GRIDS[mode](baseline, moneyScaleOf(plan));
   const originStop = Math.floor((grid.origin - grid.min) / grid.step);
   const lastStop = originStop + Math.floor((grid.max - grid.origin) / grid.step);
   return { ...grid, mode, baseline, originStop, lastStop };

@@ -15,9 +15,24 @@ test.each([
   [40000, 20000, 60000, 80],
   [41234.56, 20734.56, 61734.56, 82],
   [999, 999, 999, 0],
-  [1e10, 5e9, 1e10, 1e7],
+  [399999, 200499, 599499, 798],
+  [400000, 200000, 600000, 80],
+  [1e10, 5e9, 1e10, 100],
 ])('spending of %d has stops from %d to %d', (baseline, ...expected) => {
   expect(ends(spendingScale(baseline))).toEqual(expected);
+});
+
+test.each([
+  [399999, 5000],
+  [400000, 50000],
+  [180000000, 5000000],
+  [1e10, 5e8],
+])('with spending of %d, extra saving runs to %d in 100 steps', (annualSpending, most) => {
+  expect(ends(dialScale(makePlan({ profile: { annualSpending } }), 'extraMonthly'))).toEqual([
+    0,
+    most,
+    100,
+  ]);
 });
 
 test('the spending baseline is retirement spending once that is set', () => {

@@ -17,6 +17,10 @@ export function monthlySurplus({ annualIncome, annualSpending }, { monthlySaving
   return Math.max(0, Math.floor(surplus));
 }
 
+/** What the income leaves each month for extra saving, after spending and contributions. */
+export const leftForExtraSaving = ({ profile, accounts }) =>
+  monthlySurplus(profile, { monthlySaving: sumAccounts(accounts).contributions });
+
 /** The dial setting that saves a surplus on top of the extra saving already applied. */
 export const dialForSurplus = ({ extraMonthlySaving }, surplus) => ({
   mode: 'extraMonthly',

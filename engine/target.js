@@ -105,7 +105,7 @@ export const gapOf = (targets, bridge, { month, total, locked }) =>
   cashIn(bridge.pool, locked);
 
 /** The first bridge that a state cannot cross, if there is one. */
-export function failingBridge(targets, state) {
+function failingBridge(targets, state) {
   const { bridges } = targets;
   for (let index = 0; index < bridges.length; index++) {
     const bridge = bridges[index];

@@ -1,6 +1,6 @@
 // Small changes to the saved plan, and the projection that each gives.
-import { dialScale } from './dial';
-import { leverOf, LEVERS } from './levers';
+import { dialScale, moneyScaleOf } from './dial';
+import { leverOf, LEVERS, withLever } from './levers';
 import { clampTo, roundToCents } from './limits';
 import { project } from './projection';
 
@@ -13,7 +13,7 @@ const tidy = (number) => +number.toFixed(10);
 
 function whatIf(plan, mode, change) {
   const baseline = leverOf(plan, mode);
-  const round = mode === 'returnPct' ? tidy : roundToCents;
+  const round = mode.endsWith('Pct') ? tidy : roundToCents;
   const dial = { mode, value: clampTo(round(baseline + change), LEVERS[mode].limit) };
   return { dial, change: round(dial.value - baseline), projection: project({ ...plan, dial }) };
 }
@@ -21,7 +21,8 @@ function whatIf(plan, mode, change) {
 /** About a twentieth of what is saved. A plan that saves little is sized by its spending instead. */
 function savingNudge(plan, { monthlySaving }) {
   const size = Math.max(monthlySaving, leverOf(plan, 'spending') / 24) * NUDGE;
-  return ROUND_SAVINGS.find((amount) => amount <= size) ?? ROUND_SAVINGS.at(-1);
+  const amounts = ROUND_SAVINGS.map((amount) => amount * moneyScaleOf(plan));
+  return amounts.find((amount) => amount <= size) ?? amounts.at(-1);
 }
 
 /** About 5%, on one of the dial's stops if it has any below the baseline. */
@@ -32,8 +33,8 @@ function spendingNudge(plan) {
 }
 
 /**
- * Saving a little more, a point more and less return, and spending 5% less. A change is cut short
- * at its limit, and left out if that leaves nothing.
+ * Saving a little more, a point more and less return, spending 5% less, and withdrawing half a point
+ * less. A change is cut short at its limit, and left out if that leaves nothing.
  * @returns {{ dial: { mode: string, value: number }, change: number, projection: object }[]}
  */
 export const dateMovers = (plan, projection) =>
@@ -42,6 +43,7 @@ export const dateMovers = (plan, projection) =>
     whatIf(plan, 'returnPct', 1),
     whatIf(plan, 'returnPct', -1),
     whatIf(plan, 'spending', -spendingNudge(plan)),
+    whatIf(plan, 'withdrawalRatePct', -0.5),
   ].filter(({ change }) => change !== 0);
 
 /** Two points more, the saved return and two points less, within the limits and without repeats. */
@@ -49,3 +51,12 @@ export const returnSpread = (plan) =>
   [RETURN_SPREAD, 0, -RETURN_SPREAD]
     .map((change) => whatIf(plan, 'returnPct', change))
     .filter(({ change }, index) => change !== 0 || index === 1);
+
+/** The projection with a new spending that starts today, so that the difference is saved, or is not. */
+export function withSpendingFromToday(plan, value) {
+  const extra = leverOf(plan, 'extraMonthly') + (leverOf(plan, 'spending') - value) / 12;
+  return project({
+    ...withLever(plan, { mode: 'spending', value }),
+    dial: { mode: 'extraMonthly', value: extra },
+  });
+}

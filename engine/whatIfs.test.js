@@ -1,11 +1,12 @@
 import { makePlan } from '../testing/plans';
+import { reference } from '../testing/reference';
 import { project } from './projection';
 import { dateMovers, returnSpread } from './whatIfs';
 
 const moversOf = (parts) => dateMovers(makePlan(parts), project(makePlan(parts)));
 const changesOf = (parts) => moversOf(parts).map(({ change }) => change);
 
-test('the known scenario moves by −8, −23, +28 and −10 months', () => {
+test('the known scenario moves by −8, −23, +28, −10 and +26 months', () => {
   const rows = moversOf().map(({ dial, projection }) => [
     dial.value,
     projection.fiMonthIndex - 254,
@@ -15,14 +16,18 @@ test('the known scenario moves by −8, −23, +28 and −10 months', () => {
     [8, -23],
     [6, 28],
     [38000, -10],
+    [
+      3.5,
+      reference(makePlan({ assumptions: { withdrawalRatePct: 3.5 } })).indexes.fiMonthIndex - 254,
+    ],
   ]);
 });
 
 test.each([
-  [100, 12000, [50, 1, -1, -500]],
-  [12000, 233000, [500, 1, -1, -11500]],
-  [0, 800, [50, 1, -1, -40]],
-  [1e10, 1e10, [5000, 1, -1, -5e8]],
+  [100, 12000, [50, 1, -1, -500, -0.5]],
+  [12000, 233000, [500, 1, -1, -11500, -0.5]],
+  [0, 800, [50, 1, -1, -40, -0.5]],
+  [1e10, 1e10, [5e8, 1, -1, -5e8, -0.5]],
 ])(
   'saving %d and spending %d get round amounts',
   (monthlyContribution, annualSpending, changes) => {
@@ -33,8 +38,10 @@ test.each([
 );
 
 test('return stays within its limits', () => {
-  expect(changesOf({ assumptions: { nominalReturnPct: 14.6 } })).toEqual([100, 0.4, -1, -2000]);
-  expect(changesOf({ assumptions: { nominalReturnPct: -5 } })).toEqual([100, 1, -2000]);
+  expect(changesOf({ assumptions: { nominalReturnPct: 14.6 } })).toEqual([
+    100, 0.4, -1, -2000, -0.5,
+  ]);
+  expect(changesOf({ assumptions: { nominalReturnPct: -5 } })).toEqual([100, 1, -2000, -0.5]);
 });
 
 test.each([

@@ -4,14 +4,24 @@ import { parseNumber } from '@/shared/forms/rules/parseNumber';
 
 const THOUSANDS = /\B(?=(\d{3})+$)/g;
 const LAKHS = /\B(?=(\d{2})*\d{3}$)/g;
-const SHORT_UNITS = ['', 'k', 'M', 'B', 'T', 'Q'];
+const SHORT_UNITS = { Q: 1e15, T: 1e12, B: 1e9, M: 1e6, k: 1e3, '': 0 };
+const SHORT_LAKH_UNITS = { Cr: 1e7, L: 1e5, k: 1e3, '': 0 };
 
-/** @param {{ decimal: string, group: string, usesLakhs: boolean, symbol: string }} style */
+/** The text that goes before and after an amount's digits. */
+function marksOf({ symbol, isSymbolAfter }) {
+  // A right-to-left symbol must not carry the digits with it.
+  const mark = (text) =>
+    /[\u0590-\u08ff\ufb1d-\ufdff]/.test(symbol) ? `\u200e${text}\u200e` : text;
+  if (isSymbolAfter) return ['', mark(`\u00a0${symbol}`)];
+  const isWord = /[a-z\u00c0-\u06ff.]$/i.test(symbol);
+  return [mark(isWord ? `${symbol}\u00a0` : symbol), ''];
+}
+
+/** @param {{ decimal, group, usesLakhs, symbol, isSymbolAfter }} style The region's, with the user's symbol. */
 export function createNumberFormat(style) {
-  const { decimal, group, usesLakhs, symbol } = style;
-  // A word needs a space after it, and a right-to-left one must not carry the digits with it.
-  const spaced = /[a-z\u00c0-\u06ff.]$/i.test(symbol) ? `${symbol}\u00a0` : symbol;
-  const prefix = /[\u0590-\u08ff\ufb1d-\ufdff]/.test(symbol) ? `\u200e${spaced}\u200e` : spaced;
+  const { decimal, group, usesLakhs } = style;
+  const [prefix, suffix] = marksOf(style);
+  const shortUnits = Object.entries(usesLakhs ? SHORT_LAKH_UNITS : SHORT_UNITS);
 
   function write(value, places, before, unwantedZeros) {
     const digits = Math.abs(value).toFixed(places);
@@ -30,17 +40,17 @@ export function createNumberFormat(style) {
     number,
     percent: (value, places) => `${number(value, places)}%`,
     /** With cents where there are any: for amounts that the user entered, and their sums. */
-    money: (value) => write(value, 2, prefix, /^00$/),
+    money: (value) => write(value, 2, prefix, /^00$/) + suffix,
     /** The same, without the symbol. */
     amount: (value) => write(value, 2, '', /^00$/),
     /** For amounts that the app worked out. */
-    wholeMoney: (value) => write(value, 0, prefix, ''),
+    wholeMoney: (value) => write(value, 0, prefix, '') + suffix,
     /** For amounts to reach. Rounded up, so that having the amount shown is enough. */
-    neededMoney: (value) => write(wholeToCover(value), 0, prefix, ''),
-    /** For chart axes: "$1.5M". */
+    neededMoney: (value) => write(wholeToCover(value), 0, prefix, '') + suffix,
+    /** For chart axes: "$1.5M", or "₹15L" where digits are grouped in lakhs. */
     shortMoney(value) {
-      const rank = Math.min(SHORT_UNITS.length - 1, Math.floor(Math.log10(Math.max(1, value)) / 3));
-      return `${write(value / 1000 ** rank, 2, prefix, /0+$/)}${SHORT_UNITS[rank]}`;
+      const [unit, size] = shortUnits.find(([, least]) => Math.abs(value) >= least);
+      return `${write(value / (size || 1), 2, prefix, /0+$/)}${unit}${suffix}`;
     },
     parse: (text, kind) => parseNumber(text, kind, style),
   };

@@ -10,6 +10,7 @@ test.each([
   [US, -0.001, '$0'],
   [{ ...US, usesLakhs: true, symbol: '₹' }, 12345678, '₹1,23,45,678'],
   [{ decimal: ',', group: '.', symbol: '€' }, 40000.05, '€40.000,05'],
+  [{ decimal: ',', group: '.', symbol: '€', isSymbolAfter: true }, -1e6, '−1.000.000\u00a0€'],
   [{ ...US, group: '’', symbol: 'CHF' }, 1200, 'CHF\u00a01’200'],
 ])('%j writes %d as %s', (style, amount, text) => {
   expect(createNumberFormat(style).money(amount)).toBe(text);
@@ -43,5 +44,15 @@ test('a needed amount is rounded up, but not for the noise in a float', () => {
     '$1,000,000',
     '$500,000',
     '$1',
+  ]);
+});
+
+test('where digits are grouped in lakhs, so are axis labels', () => {
+  const { shortMoney } = createNumberFormat({ ...US, usesLakhs: true, symbol: '₹' });
+  expect([50000, 500000, 15e6, 2e10].map(shortMoney)).toEqual([
+    '₹50k',
+    '₹5L',
+    '₹1.5Cr',
+    '₹2,000Cr',
   ]);
 });

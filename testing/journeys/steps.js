@@ -1,8 +1,11 @@
 // Steps that several journeys take.
-export async function completeSetup(user, { birthDate = '1997-01-06', spending = '40,000' } = {}) {
+export async function completeSetup(
+  user,
+  { birthDate = '1997-01-06', spending = '40,000', income = '70,000' } = {},
+) {
   await user.tap('Start');
   await user.pickBirthDate(birthDate);
-  await user.type('Annual take-home income', '70,000');
+  await user.type('Annual take-home income', income);
   await user.type('Annual spending', spending);
   await user.tap('Save');
   await user.sees('Add your first account');

@@ -10,6 +10,10 @@ import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRu
 import { longMonth } from '@/shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
 
+// Only the return after inflation enters the date, so high nominal rates can be entered as that.
+const REAL_RETURN = 'Above that, enter your return after inflation, and set inflation to 0';
+const FOR_MORE = { returnPct: REAL_RETURN, inflationPct: REAL_RETURN };
+
 function coastHelp({ plan, projection }, today) {
   const { coastMonthIndex, coastDate, fiMonthIndex } = projection;
   if (isPastCoastAge(plan, today))
@@ -17,7 +21,7 @@ function coastHelp({ plan, projection }, today) {
   if (coastMonthIndex === null) return `Coast, when you could stop saving, is ${NOT_REACHED}`;
   const when = coastMonthIndex === 0 ? 'today' : longMonth(coastDate);
   return coastMonthIndex === fiMonthIndex
-    ? `Coast comes ${coastMonthIndex === 0 ? '' : 'in '}${when}, with the full target`
+    ? `You reach Coast and your full target together, ${coastMonthIndex === 0 ? '' : 'in '}${when}`
     : `Coast: stop saving from ${when} and still get there by ${plan.assumptions.coastAge}`;
 }
 
@@ -37,7 +41,7 @@ function withdrawalHelp(plan, format) {
       'events',
   ].filter(Boolean);
   const rest = others.length > 0 ? `, adjusted for ${others.join(' and ')}` : '';
-  return `What you draw each year\nTarget is ${multiple} × spending${rest}`;
+  return `The share you take out each year\nTarget is ${multiple} × spending${rest}`;
 }
 
 function stockHelp(plan, format) {
@@ -54,7 +58,7 @@ function stockHelp(plan, format) {
 export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
   const rate = (mode, label, step, help) => ({
     mode,
-    ...percentRule(format, label, LEVERS[mode].limit),
+    ...percentRule(format, label, LEVERS[mode].limit, FOR_MORE[mode]),
     scale: scaleOver(LEVERS[mode].limit, step),
     unit: '%',
     help,
@@ -67,7 +71,12 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
 
   const rows = [
     rate('returnPct', 'Annual return', 0.25, ({ plan }) => returnHelp(plan, format)),
-    rate('inflationPct', 'Inflation', 0.1, () => 'Saving and spending rise with it'),
+    rate(
+      'inflationPct',
+      'Inflation',
+      0.1,
+      () => 'How fast prices rise. Your saving and spending rise with them',
+    ),
     {
       ...rate('withdrawalRatePct', 'Withdrawal rate', 0.1, ({ plan }) =>
         withdrawalHelp(plan, format),

@@ -21,6 +21,8 @@ import SavedPlanChart from './SavedPlanChart';
 // The chart pads itself, so it reaches into the card's own padding.
 const BLEED = SPACE.md;
 
+const WIDE_LABELS = [500000, 15000000];
+
 function targetPhrase(projection, end, { neededMoney }) {
   const target = neededMoney(projection.fiNumber);
   if (!hasMovingTarget(projection)) return `a target of ${target}`;
@@ -55,7 +57,8 @@ export default function PlanChart() {
   const { lastMonth, top } = fitAxes([saved, resting]);
   const frame = useMemo(() => {
     const width = cardWidth + 2 * BLEED;
-    const labelWidth = Math.ceil(emsOf(format.shortMoney(500000)) * AXIS_FONT_SIZE);
+    const widest = Math.max(...WIDE_LABELS.map(format.shortMoney).map(emsOf));
+    const labelWidth = Math.ceil(widest * AXIS_FONT_SIZE);
     return placeAxes(
       { lastMonth, top },
       { width, height: Math.max(150, Math.round(width * 0.42)), labelWidth },

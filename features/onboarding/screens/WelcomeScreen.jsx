@@ -12,10 +12,11 @@ import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME, DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { readRegionSymbol } from '@/shared/services/region';
 import { startProfile } from '@/store/edits';
-import { save, usePlanStore } from '@/store/planStore';
+import { save } from '@/store/planStore';
 
-const start = () => save(startProfile(usePlanStore.getState().region.symbol));
+const start = () => save(startProfile(readRegionSymbol()));
 
 export default function WelcomeScreen() {
   // In large text, a second pinned button would leave little room to read.

@@ -66,11 +66,14 @@ function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
   };
 }
 
-function moneyRule(format, { tooLittle, ...rule }) {
+function moneyRule(
+  format,
+  { tooLittle, forMore = 'For more, enter all your amounts in thousands', ...rule },
+) {
   const messages = {
     required: tooLittle,
     low: tooLittle,
-    high: `Enter at most ${format.money(rule.limit.max)}`,
+    high: `Enter at most ${format.money(rule.limit.max)}. ${forMore}`,
     'under a cent': `That is less than ${format.money(0.01)}, the smallest amount`,
     'not a number': `Enter one number, such as ${format.number(1500)}`,
   };
@@ -82,17 +85,28 @@ function moneyRule(format, { tooLittle, ...rule }) {
 export const amountRule = (format, label, whenEmpty) =>
   moneyRule(format, { label, limit: LIMITS.amount, tooLittle: 'Enter 0 or more', whenEmpty });
 
+/** An account's balance or contribution. */
+export const accountAmountRule = (format, label, whenEmpty) =>
+  moneyRule(format, {
+    label,
+    limit: LIMITS.amount,
+    tooLittle: 'Enter 0 or more',
+    forMore: 'For more, split it over two accounts',
+    whenEmpty,
+  });
+
 export const spendingRule = (format, label) =>
   moneyRule(format, { label, limit: LIMITS.spending, tooLittle: 'Enter spending above zero' });
 
-export const percentRule = (format, label, limit) =>
+/** `forMore` tells the way through for a real figure that is above the limit. */
+export const percentRule = (format, label, limit, forMore) =>
   numberRule(format, {
     label,
     kind: 'percent',
     limit,
     show: format.number,
-    describe: () =>
-      `Enter a rate from ${format.percent(limit.min)} to ${format.percent(limit.max)}`,
+    describe: (problem) =>
+      `Enter a rate from ${format.percent(limit.min)} to ${format.percent(limit.max)}${problem === 'high' && forMore ? `. ${forMore}` : ''}`,
   });
 
 export const ageRule = (format, label, limit) =>
@@ -123,7 +137,7 @@ export const choiceRule = (label) => ({
 });
 
 /** A field whose text is its value. `problemWith` gives the error for a text, if it has one. */
-export const textRule = (label, problemWith = () => null) => ({
+const textRule = (label, problemWith = () => null) => ({
   label,
   write: orEmpty(String),
   show: orEmpty(String),

@@ -9,7 +9,11 @@ const german = createNumberFormat({ decimal: ',', group: '.', symbol: '€' });
 
 test.each([
   [us, '-5', 'Enter 0 or more'],
-  [us, '10000000001', 'Enter at most $10,000,000,000'],
+  [
+    us,
+    '10000000001',
+    'Enter at most $10,000,000,000. For more, enter all your amounts in thousands',
+  ],
   [us, '40 mil', "Couldn't read “mil”. Enter one number, such as 1,500"],
   [us, '0.004', 'That is less than $0.01, the smallest amount'],
   [us, '400,00', 'That could mean 400,000 or 400. Type 400000 or 400'],
