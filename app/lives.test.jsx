@@ -60,13 +60,13 @@ function checkDashboard({ input, expected }) {
   const sooner = atNine === 0 ? 'now|already' : 2027 + Math.floor(atNine / 12);
   expect(textIn('spread')).toMatch(new RegExp(`^(${atNine === null ? 'not by 100' : sooner})`));
   const atEight = dateWith(input, { nominalReturnPct: 8 });
-  const [, years = 0, months = 0] = textIn('movers').match(
+  const [, years = 0, months = 0] = `${textIn('movers')} more return`.match(
     /more return(?:−(?:(\d+) y ?)?(?:(\d+) m)?)?/,
   );
   expect(years * 12 + +months).toBe(fiMonthIndex - atEight);
 
   const [spending] =
-    textIn('goal').match(/(?<=(?:in retirement|rise to|spend a year)\$)[\d,]+/) ?? [];
+    textIn('goal').match(/(?<=(?:spending to|rise to|spend a year)\$)[\d,]+/) ?? [];
   if (!spending) return user.reads('goal', /no cut is enough/);
   const monthsToGoal = (textIn('goal-age') - (2027 - input.profile.birthDate.slice(0, 4))) * 12;
   const isInTime = (retirementSpending) =>

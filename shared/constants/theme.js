@@ -83,6 +83,7 @@ export const TYPE = {
   hero: { size: 40, line: 48, font: FONTS.bold, maxScale: 1.2 },
   display: { size: 28, line: 34, font: FONTS.bold, maxScale: 1.5 },
   title: { size: 22, line: 28, font: FONTS.bold, maxScale: 1.5 },
+  lead: { size: 16, line: 22, font: FONTS.semibold, maxScale: 1.25 },
   heading: { size: 18, line: 24, font: FONTS.semibold, maxScale: 2 },
   strong: { size: 16, line: 22, font: FONTS.semibold, maxScale: 2 },
   body: { size: 16, line: 22, font: FONTS.regular, maxScale: 2 },

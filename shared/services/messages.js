@@ -3,18 +3,21 @@ import { AccessibilityInfo } from 'react-native';
 import { hideMessage, showMessage } from 'react-native-flash-message';
 
 let lastType = null;
+let shownAt = 0;
 
 const MS_PER_LETTER = 70;
+const GLANCE_MS = 1800;
 
 const teller =
   (type, durationOf) =>
   (message, description, position = 'top') => {
     lastType = type;
+    shownAt = Date.now();
     showMessage({ message, description, type, position, duration: durationOf(description) });
     AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
   };
 
-export const tellSuccess = teller('success', () => 1800);
+export const tellSuccess = teller('success', () => GLANCE_MS);
 /**
  * A success with a sentence under it, which stays long enough to be read slowly. A `position` such as
  * `{ bottom: 90 }` keeps it off the figures that it speaks of.
@@ -27,4 +30,9 @@ export const tellNotSaved = (label, error) => tellProblem('Not saved', `${label}
 /** A problem that has since been put right should not stay on screen. */
 export function dismissProblem() {
   if (lastType === 'danger') hideMessage();
+}
+
+/** In large text a sentence can cover the screen, so a touch sends it away once it has been seen. */
+export function dismissNews() {
+  if (lastType === 'success' && Date.now() - shownAt > GLANCE_MS) hideMessage();
 }

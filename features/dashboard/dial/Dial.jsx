@@ -1,12 +1,13 @@
 // The arc and its readout, as one control for keys and screen readers.
 import memoizeOne from 'memoize-one';
 import { StyleSheet, View } from 'react-native';
-import { positionOf } from '@/engine/dial';
+import { positionOf, valueAtStop } from '@/engine/dial';
 import { clampTo } from '@/engine/limits';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
-import { RADIUS } from '@/shared/constants/theme';
+import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
 import { adjustable } from '@/shared/utils/adjustable';
@@ -17,6 +18,8 @@ import { ARC } from './arc';
 import DialArc from './DialArc';
 import { onDialKey, stepDial } from './dialMoves';
 import { dialReading, MODE_WORDS } from './dialWords';
+
+const END_WIDTH = 64;
 
 // The room inside the arc for the value, and for the shift at its foot. Larger text goes below it.
 const INSIDE = { value: 128, shift: 168, mostScale: 1.15 };
@@ -46,9 +49,27 @@ function DialReadout({ mode }) {
           style={{ height: lineOf('heading') }}
           {...live('shift')}
         />
+        <LiveFade opacity={({ shift }) => (shift ? 0 : 1)} style={styles.hint}>
+          <Figure variant="label" tone="accent" width={INSIDE.shift} center>
+            Drag to try
+          </Figure>
+        </LiveFade>
       </FixedBlock>
     </View>
   );
+}
+
+/** The values at the two ends of the arc. */
+function EndLabels({ scale }) {
+  const { percent, shortMoney } = useFormat();
+  const write = scale.mode === 'returnPct' ? percent : shortMoney;
+  return [0, scale.lastStop].map((stop, side) => (
+    <View key={side} style={[styles.end, side ? styles.right : styles.left]}>
+      <Figure variant="tab" tone="muted" width={END_WIDTH} center>
+        {write(valueAtStop(scale, stop))}
+      </Figure>
+    </View>
+  ));
 }
 
 export default function Dial() {
@@ -73,13 +94,23 @@ export default function Dial() {
       style={styles.dial}
     >
       <DialArc />
+      <EndLabels scale={scale} />
       <DialReadout mode={scale.mode} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  hint: { position: 'absolute', left: 0, right: 0, bottom: 2 },
+  end: { position: 'absolute', top: ARC.height - 6, width: END_WIDTH, pointerEvents: 'none' },
+  left: { left: ARC.reach - END_WIDTH / 2 },
+  right: { right: ARC.reach - END_WIDTH / 2 },
   readout: { alignSelf: 'stretch', pointerEvents: 'none' },
   inside: { position: 'absolute', left: 0, right: 0, bottom: 6 },
-  dial: { width: ARC.width, alignSelf: 'center', borderRadius: RADIUS.control },
+  dial: {
+    width: ARC.width,
+    alignSelf: 'center',
+    marginBottom: SPACE.mid,
+    borderRadius: RADIUS.control,
+  },
 });

@@ -4,19 +4,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIAL_MODES } from '@/engine/dial';
-import { hasCash } from '@/engine/model';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';
-import AppText from '@/shared/components/text/AppText';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import { useLook } from '@/shared/hooks/useLook';
 import { resetDial, setDialMode, usePlanStore } from '@/store/planStore';
-import { usePlan } from '@/store/selectors';
 import { ARC } from './arc';
 import Dial from './Dial';
 import { applyPreview, stepDial, valueAfter } from './dialMoves';
+import DialNote from './DialNote';
 import { MODE_WORDS } from './dialWords';
 
 const MODE_OPTIONS = DIAL_MODES.map((value) => ({ value, label: MODE_WORDS[value].label }));
@@ -38,8 +36,6 @@ function Decision() {
 
 function DialCard() {
   const mode = usePlanStore((state) => state.dialMode);
-  const { note, noteWithCash = note } = MODE_WORDS[mode];
-  const isPartlyCash = hasCash(usePlan());
   // On a narrow phone the step buttons move up into the corners that the arc leaves free.
   const hasRoom = useLook().cardWidth >= ARC.width + TOUCH_SIZE + SPACE.lg;
   const top = hasRoom ? TOUCH_SIZE : SPACE.xs;
@@ -59,9 +55,7 @@ function DialCard() {
         <StepButton label="Step up" icon={Plus} steps={1} style={[styles.up, { top }]} />
       </View>
       <Decision />
-      <AppText variant="caption" tone="muted" center style={styles.note}>
-        {isPartlyCash ? noteWithCash : note}
-      </AppText>
+      <DialNote mode={mode} />
     </Card>
   );
 }
@@ -69,9 +63,8 @@ function DialCard() {
 export default memo(DialCard);
 
 const styles = StyleSheet.create({
-  card: { padding: SPACE.mid, paddingBottom: SPACE.sm },
+  card: { padding: SPACE.mid, paddingBottom: SPACE.xs },
   lowered: { paddingTop: SPACE.sm },
   down: { position: 'absolute', left: 0 },
   up: { position: 'absolute', right: 0 },
-  note: { marginTop: SPACE.sm - 2 },
 });

@@ -1,11 +1,17 @@
 // What the dial's arc, buttons and keys do.
 import { nextStopValue, valueAtStop } from '@/engine/dial';
 import { tick } from '@/shared/services/haptics';
-import { tellSuccess } from '@/shared/services/messages';
+import { tellNews, tellSuccess } from '@/shared/services/messages';
 import { setLever } from '@/store/edits';
 import { preview, save, usePlanStore } from '@/store/planStore';
 import { dialPreview } from '@/store/preview';
-import { selectDialPreview, selectDialScale, selectDialValue } from '@/store/selectors';
+import {
+  selectDialPreview,
+  selectDialScale,
+  selectDialValue,
+  selectFormat,
+} from '@/store/selectors';
+import { overSavingWords } from './dialWords';
 
 /** The value that lies `steps` stops away, or null at the end of the dial. */
 export const valueAfter = (state, steps) =>
@@ -79,5 +85,9 @@ export function arcMoves(drag) {
 
 export async function applyPreview() {
   const { dial } = usePlanStore.getState();
-  if (dial && (await save(setLever(dial)))) tellSuccess('Applied');
+  if (!dial || !(await save(setLever(dial)))) return;
+  const state = usePlanStore.getState();
+  const warning = dial.mode === 'extraMonthly' && overSavingWords(state.plan, selectFormat(state));
+  if (warning) tellNews('Applied', warning);
+  else tellSuccess('Applied');
 }

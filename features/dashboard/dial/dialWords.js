@@ -1,4 +1,5 @@
 // How the dial's modes and readings are worded.
+import { leftForExtraSaving } from '@/engine/finances';
 import { leverOf } from '@/engine/levers';
 import { describeShift } from '@/shared/utils/resultWords';
 
@@ -7,20 +8,16 @@ export const MODE_WORDS = {
     label: 'Extra saving',
     write: (format, value) => `+${format.money(value)}`,
     unit: 'a month',
-    note: 'On top of what goes into your accounts',
   },
   returnPct: {
     label: 'Return',
     write: (format, value) => format.percent(value),
     unit: 'a year',
-    note: 'Before inflation, on every account',
-    noteWithCash: 'Before inflation, on what is invested',
   },
   spending: {
     label: 'Spending',
     write: (format, value) => format.money(value),
     unit: 'a year in retirement',
-    note: 'Moves the target only, not what you save',
   },
 };
 
@@ -29,4 +26,13 @@ export function dialReading(mode, format, { plan, shift }) {
   const amount = leverOf(plan, mode);
   const { text = '', tone } = shift ? describeShift(shift) : {};
   return { amount, value: MODE_WORDS[mode].write(format, amount), shift: text, tone };
+}
+
+/** A warning if a plan's extra saving is more than its income leaves; else null. */
+export function overSavingWords(plan, { money }) {
+  const left = leftForExtraSaving(plan);
+  if (leverOf(plan, 'extraMonthly') <= left) return null;
+  return left > 0
+    ? `That's more than the ${money(left)} a month your income leaves`
+    : 'Your income leaves nothing over for extra saving';
 }

@@ -45,9 +45,9 @@ test('with nothing saved, only saving is said to do it, and it is tried past the
     }),
   );
   user.reads('goal', /65Only saving more is enough.*no cut is enough.*even 15% falls short/);
-  user.reads('movers', /more return\s?still out of reach/);
+  user.reads('movers', /^What moves your dateFor now, small changes aren't enough/);
   user.reads('spread', /not by 100$/);
-  expect(screen.queryByLabelText(/^Spend a year in retirement/)).toBeNull();
+  expect(screen.queryByLabelText(/^Cut yearly spending to/)).toBeNull();
 
   // 4,200,000 over 420 months with no real growth.
   await user.tap(/^Save extra each month/);
@@ -96,9 +96,15 @@ test('a reached plan offers the spending that keeps it reached', async () => {
 test('a reached plan says so, from the next birthday', async () => {
   await user.launch(makeSaved({ account: { balance: 2000000 } }));
   user.reads('goal', /31You are there already.*Growth needednone/);
-  user.reads('movers', /less return\s?still reached/);
+  user.reads('movers', /^What moves your dateFor now, small changes leave you with enough to stop/);
   expect(user.control('A year younger')).toBeDisabled();
   await user.tap(/^Year by year/);
   user.reads('year-Today', /Coast: reached · Halfway: reached · Full: reached/);
   user.sees(/It meets the target today/);
+});
+
+test('the withdrawal rate is among the movers, and leads to Assumptions', async () => {
+  await user.launch(makeSaved());
+  await user.tap(/^Withdraw a safer 3\.5% a year/);
+  user.holds('Withdrawal rate', '4');
 });

@@ -1,9 +1,12 @@
-// What moves your date: four small changes, and the shift that each gives.
+// What moves your date: a few small changes, and the shift that each gives.
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { shiftBetween } from '@/engine/dial';
+import { DIAL_MODES, shiftBetween } from '@/engine/dial';
 import { dateMovers } from '@/engine/whatIfs';
 import Card from '@/shared/components/cards/Card';
+import ValueRow from '@/shared/components/cards/ValueRow';
+import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
 import { useFormat, usePlan, useSavedProjection } from '@/store/selectors';
@@ -17,26 +20,63 @@ const CHANGES = {
     return `Earn ${format.number(points)} ${points === 1 ? 'point' : 'points'} ${change > 0 ? 'more' : 'less'} return`;
   },
   spending: (format, change) => `Spend ${format.money(-change)} less in retirement`,
+  withdrawalRatePct: (format, _, value) => `Withdraw a safer ${format.percent(value)} a year`,
+};
+
+// Rows that change nothing say little one by one, so three or more of them become a sentence.
+const FEWEST_FOLDED = 3;
+const UNMOVED = {
+  same: (which) => `${which} small changes leave your date where it is.`,
+  kept: (which) => `${which} small changes leave you with enough to stop.`,
+  never: (which) =>
+    `${which} small changes aren't enough to give you a date. See below for what would be.`,
 };
 
 export default function MoversCard({ onTry }) {
+  const navigation = useNavigation();
   const format = useFormat();
   const saved = useSavedProjection();
   const plan = usePlan();
-  const movers = useMemo(() => dateMovers(plan, saved), [plan, saved]);
+  const movers = useMemo(
+    () =>
+      dateMovers(plan, saved).map((mover) => ({
+        ...mover,
+        shift: shiftBetween(saved, mover.projection),
+      })),
+    [plan, saved],
+  );
+  const unmoved = movers.filter(({ shift }) => shift.kind in UNMOVED);
+  const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
 
   return (
     <Card testID="movers" title="What moves your date" style={styles.card}>
       <SavedPlanNote />
-      {movers.map(({ dial, change, projection }) => {
-        const { text, tone } = describeShift(shiftBetween(saved, projection));
-        const words = CHANGES[dial.mode](format, change);
-        return (
-          <TryRow key={words} text={words} value={text} tone={tone} dial={dial} onTry={onTry} />
-        );
-      })}
+      {movers
+        .filter((mover) => !folded.includes(mover))
+        .map(({ dial, change, shift }) => {
+          const { text: value, tone } = describeShift(shift);
+          const row = { text: CHANGES[dial.mode](format, change, dial.value), value, tone };
+          return DIAL_MODES.includes(dial.mode) ? (
+            <TryRow key={row.text} {...row} dial={dial} onTry={onTry} />
+          ) : (
+            <ValueRow
+              key={row.text}
+              {...row}
+              hint="Opens Assumptions"
+              onPress={() => navigation.navigate('Assumptions')}
+            />
+          );
+        })}
+      {folded.length > 0 && (
+        <AppText variant="small" tone="muted" style={styles.rest}>
+          {UNMOVED[folded[0].shift.kind](folded.length < movers.length ? 'Other' : 'For now,')}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs },
+  rest: { marginBottom: SPACE.mid },
+});

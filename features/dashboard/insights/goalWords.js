@@ -12,11 +12,11 @@ const leverWords = (format) => ({
     tight: 'Extra saving needed',
     isEasier: (solved, saved) => solved < saved,
     write: format.money,
-    never: 'too soon for saving',
+    never: 'not enough time',
     change: 'saving more',
   },
   spending: {
-    short: 'Spend a year in retirement',
+    short: 'Cut yearly spending to',
     spare: 'Yearly spending could rise to',
     tight: 'Most you can spend a year',
     isEasier: (solved, saved) => solved > saved,
@@ -82,7 +82,7 @@ export function goalWords(plan, projection, age, format) {
 
   const replaced =
     extraSaving > 0 && !isOnTime && solved.extraMonthly !== null
-      ? `. The saving is in place of your extra ${format.money(extraSaving)}`
+      ? `. The saving would replace your extra ${format.money(extraSaving)}`
       : '';
   return { lead: leadOf() + replaced, rows };
 }

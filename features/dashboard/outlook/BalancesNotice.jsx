@@ -1,4 +1,4 @@
-// One line above the date that asks for balances: fresh ones, or the first for a plan of events alone.
+// One line under the date that asks for balances: fresh ones, or the first for a plan of events alone.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';

@@ -1,8 +1,10 @@
-// The header takes over the date and age once the headline has scrolled away, so that on a short
-// phone they are still in view while the dial is dragged.
+// The header leads into the date. Once that has scrolled away it takes over the date and age, so that
+// on a short phone they are still in view while the dial is dragged.
 import { StyleSheet, View } from 'react-native';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
 import PageHeader, { useTitleProps } from '@/shared/components/layout/PageHeader';
-import AppText from '@/shared/components/text/AppText';
+import Figure from '@/shared/components/text/Figure';
+import { TOUCH_SIZE } from '@/shared/constants/theme';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useOdds } from '../odds/OddsScope';
@@ -11,24 +13,38 @@ import { useOutlookWords } from './outlookWords';
 
 const NOTE = { variant: 'tab', tone: 'accent' };
 
-function RiskNote({ backtest, isStale }) {
-  const words = riskWords(backtest);
+/** The words that lead into the date below, under a warning if the plan often failed in past markets. */
+function Lead({ width }) {
+  const wordsOf = useOutlookWords();
+  const { backtest, isStale } = useOdds() ?? {};
+  const risk = riskWords(backtest);
   return (
-    words && (
-      <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? 0 : 1)}>
-        <AppText testID="risk" variant="tab" tone="caution" center>
-          {words}
-        </AppText>
-      </LiveFade>
-    )
+    <FixedBlock height={TOUCH_SIZE} style={styles.lead}>
+      {risk && (
+        <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? 0 : 1)}>
+          <Figure testID="risk" variant="tab" tone="caution" width={width} center>
+            {risk}
+          </Figure>
+        </LiveFade>
+      )}
+      <LiveFigure
+        testID="lead"
+        role="heading"
+        variant="lead"
+        tone="muted"
+        align="center"
+        width={width}
+        text={(preview) => wordsOf(preview).lead}
+      />
+    </FixedBlock>
   );
 }
 
-export default function DashboardHeader({ showsDate }) {
+export default function DashboardHeader({ hasDate, isScrolled }) {
   const wordsOf = useOutlookWords();
   const titleProps = useTitleProps();
-  const odds = useOdds();
-  if (!showsDate) return <PageHeader title="Dashboard" note={odds && <RiskNote {...odds} />} />;
+  if (!hasDate) return <PageHeader title="Dashboard" />;
+  if (!isScrolled) return <PageHeader title={<Lead width={titleProps.width} />} />;
 
   const title = (
     <LiveFigure
@@ -53,4 +69,7 @@ export default function DashboardHeader({ showsDate }) {
   return <PageHeader title={title} note={note} />;
 }
 
-const styles = StyleSheet.create({ note: { flexDirection: 'row', justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  lead: { justifyContent: 'flex-end' },
+  note: { flexDirection: 'row', justifyContent: 'center' },
+});

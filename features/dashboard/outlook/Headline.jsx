@@ -12,7 +12,7 @@ import { useOutlookWords } from './outlookWords';
 export default function Headline({ isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
   const wordsOf = useOutlookWords();
-  const { title, age, countdown } = wordsOf(useResting());
+  const { lead, title, age, countdown } = wordsOf(useResting());
   // In a row, the age and the countdown each grow away from the dot between them.
   const live = (name, share, align) => ({
     text: (preview) => wordsOf(preview)[name],
@@ -25,7 +25,7 @@ export default function Headline({ isDateInHeader }) {
       height={lineOf('hero') + lineOf('body') * (isCramped ? 2 : 1)}
       accessible
       role="status"
-      aria-label={spoken(`${title}. ${age}, ${countdown}`)}
+      aria-label={spoken(`${lead}: ${title}. ${age}, ${countdown}`)}
     >
       <LiveFigure
         testID={isDateInHeader ? undefined : 'fi-date'}

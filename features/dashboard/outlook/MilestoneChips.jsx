@@ -1,6 +1,6 @@
 // The three milestones at a glance.
 import { StyleSheet } from 'react-native';
-import { MILESTONE_KINDS } from '@/engine/milestones';
+import { MILESTONE_KINDS, milestoneOf } from '@/engine/milestones';
 import Card from '@/shared/components/cards/Card';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
@@ -8,6 +8,7 @@ import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { useResting } from '@/shared/live/useLive';
 import { usePlanStore } from '@/store/planStore';
 import { selectRecords } from '@/store/selectors';
 import { useOutlookWords } from './outlookWords';
@@ -18,6 +19,11 @@ const CHIP_PADDING = 12;
 export default function MilestoneChips() {
   const wordsOf = useOutlookWords();
   const { pageWidth, lineOf } = useLook();
+  // In the order of the resting dates, so that no chip changes place under a finger.
+  const { projection } = useResting();
+  const monthOf = (kind) =>
+    milestoneOf(projection, kind).monthIndex ?? projection.lastMonthIndex + 1;
+  const kinds = [...MILESTONE_KINDS].sort((a, b) => monthOf(a) - monthOf(b));
   const width = (pageWidth - 2 * GAP) / 3 - SPACE.sm;
   const lines = usePlanStore((state) =>
     selectRecords(state).some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
@@ -28,7 +34,7 @@ export default function MilestoneChips() {
       height={lineOf('label') + lines * lineOf('caption') + CHIP_PADDING}
       style={styles.chips}
     >
-      {MILESTONE_KINDS.map((kind) => (
+      {kinds.map((kind) => (
         <Card key={kind} testID={`chip-${kind}`} accessible style={styles.chip}>
           <Figure variant="label" width={width} center>
             {MILESTONE_NAMES[kind]}

@@ -59,14 +59,15 @@ const Figures = memo(function Figures() {
   );
 });
 
-/** It shows the preview of the `LiveScope` around it. */
-function Outlook({ isDateInHeader }) {
+/** It shows the preview of the `LiveScope` around it. `Notice` goes under the date. */
+function Outlook({ isDateInHeader, Notice }) {
   const hasSavings = usePlanStore(selectHasSavings);
   if (!hasSavings) return <TargetCard />;
 
   return (
     <View style={styles.stack}>
       <Headline isDateInHeader={isDateInHeader} />
+      {Notice && <Notice />}
       <Figures />
     </View>
   );

@@ -8,15 +8,18 @@ import LiveScope from '@/shared/live/LiveScope';
 import { longDay } from '@/shared/utils/timeFormat';
 import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
-import { selectSavedPreview, useToday } from '@/store/selectors';
+import { selectHasSavings, selectSavedPreview, useToday } from '@/store/selectors';
 import { riskWords } from '../odds/oddsWords';
 import Outlook from './Outlook';
+import { useOutlookWords } from './outlookWords';
 
 export default function SnapshotCard() {
   const { pageWidth } = useLook();
   const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
   const balanceDay = saved.plan.today;
+  const hasDate = usePlanStore(selectHasSavings);
+  const wordsOf = useOutlookWords();
   const risk = riskWords(backtestOnDate(saved));
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
@@ -29,6 +32,11 @@ export default function SnapshotCard() {
           {`${risk} (US history)`}
         </AppText>
       )}
+      {hasDate && (
+        <AppText variant="lead" tone="muted" center style={styles.lead}>
+          {wordsOf(saved).lead}
+        </AppText>
+      )}
       <LiveScope resting={saved}>
         <Outlook />
       </LiveScope>
@@ -39,4 +47,7 @@ export default function SnapshotCard() {
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: SPACE.md, gap: SPACE.sm } });
+const styles = StyleSheet.create({
+  card: { padding: SPACE.md, gap: SPACE.sm },
+  lead: { marginBottom: -SPACE.sm },
+});

@@ -21,12 +21,22 @@ const CHIPS = {
   never: () => ({ tone: 'muted', text: 'not by 100' }),
 };
 
+/** The words that lead into the date. */
+function leadOf(projection, today) {
+  const { fiMonthIndex } = projection;
+  if (fiMonthIndex === null) return 'On this plan, your target is';
+  if (fiMonthIndex === 0) return 'You have enough to stop now';
+  return isDue(projection, fiMonthIndex, today)
+    ? 'Your date to stop working'
+    : 'You could stop working in';
+}
+
 function countdownOf(projection, today) {
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return 'saving more would help';
-  if (fiMonthIndex === 0) return `${countdownText(calendarDifference(today, today))} to go`;
+  if (fiMonthIndex === 0) return '0 days to go';
   if (isDue(projection, fiMonthIndex, today)) return BALANCES_REQUEST;
-  return `in ${countdownText(calendarDifference(today, fiDate))}`;
+  return `${countdownText(calendarDifference(today, fiDate))} to go`;
 }
 
 function wordsFor(projection, records, today) {
@@ -34,6 +44,7 @@ function wordsFor(projection, records, today) {
   // A plan that is reached shows today's age, however old its balances.
   const monthsGone = monthNumberOf(today) - monthNumberOf(projection.today);
   const words = {
+    lead: leadOf(projection, today),
     title: resultTitle(projection, today),
     age:
       fiMonthIndex === null
@@ -53,7 +64,7 @@ function wordsFor(projection, records, today) {
 const written = new WeakMap();
 
 /**
- * @returns A function from a preview to `{ title, age, countdown }`, and a `{ text, tone }` for each
+ * @returns A function from a preview to `{ lead, title, age, countdown }`, and a `{ text, tone }` for each
  *   kind of milestone.
  */
 export function useOutlookWords() {

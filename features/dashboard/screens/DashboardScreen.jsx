@@ -2,8 +2,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import ActionButton from '@/shared/components/buttons/ActionButton';
-import Prompt from '@/shared/components/cards/Prompt';
+import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Page from '@/shared/components/layout/Page';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
@@ -48,7 +47,7 @@ export default function DashboardScreen({ navigation, route }) {
   return (
     <Page>
       <DialScope>
-        <DashboardHeader showsDate={hasSavings && isScrolled} />
+        <DashboardHeader hasDate={hasSavings} isScrolled={isScrolled} />
         <ScrollView
           testID="dashboard"
           {...useScrollProps({ hasBar: true })}
@@ -59,24 +58,18 @@ export default function DashboardScreen({ navigation, route }) {
           scrollEventThrottle={32}
         >
           <View onLayout={onTopLayout} style={styles.top}>
-            <BalancesNotice />
-            <Outlook isDateInHeader={isScrolled} />
+            <Outlook isDateInHeader={isScrolled} Notice={BalancesNotice} />
             {hasSavings && <DialCard />}
           </View>
           {hasSavings ? (
             <Insights onTry={tryOnDial} />
           ) : (
-            <Prompt
+            <AddAccountPrompt
               icon={Wallet}
               title="Complete Setup to see your date"
               text="Add an account with what you have saved, and what you put in each month."
               style={styles.prompt}
-            >
-              <ActionButton
-                label="Add account"
-                onPress={() => navigation.navigate('AccountEdit', { id: null })}
-              />
-            </Prompt>
+            />
           )}
         </ScrollView>
       </DialScope>

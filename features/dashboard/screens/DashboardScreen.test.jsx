@@ -17,9 +17,9 @@ async function openSnapshot() {
 }
 
 test.each([
-  ['2027-01-31', 'in 21 y 1 m 1 d'],
-  ['2027-02-01', 'in 21 y 1 m 0 d'],
-  ['2028-02-01', 'in 20 y 1 m 0 d'],
+  ['2027-01-31', '21 y 1 m 1 d to go'],
+  ['2027-02-01', '21 y 1 m 0 d to go'],
+  ['2028-02-01', '20 y 1 m 0 d to go'],
 ])('balances of 31 January give March 2048 on %s, %s', async (day, countdown) => {
   await launchOn(day);
   user.reads('fi-date', 'March 2048');
@@ -43,7 +43,7 @@ test('old balances are never called today’s, and fresh ones are asked for', as
 
 test('a reached plan counts down 0 long after, and aims from the real next birthday', async () => {
   await launchOn('2030-02-01', { balance: 2000000 });
-  user.reads('countdown', '0 y 0 m 0 d to go');
+  user.reads('countdown', '0 days to go');
   user.reads('fi-age', 'Age 33 y 1 m');
   user.reads('goal-age', '34');
 });
@@ -65,7 +65,7 @@ test('a date that has arrived is announced and exported as due', async () => {
     'Target due since February 2027, so update your balances',
   );
   expect(await openSnapshot()).toHaveTextContent(
-    /1 March 2027\sBalances from 31 January 2027Due March 2027/,
+    /1 March 2027\sBalances from 31 January 2027Your date to stop workingDue March 2027/,
   );
 });
 
@@ -102,4 +102,20 @@ test.each([
   user.reads('progress', progress);
   await user.tap(/^Year by year/);
   user.sees('$40,000 a year ÷ 3.5% = $1,142,858');
+});
+
+test.each([
+  ['2027-01-31', {}, 'You could stop working in'],
+  ['2027-01-31', { balance: 2000000 }, 'You have enough to stop now'],
+  ['2027-01-31', { balance: 0, monthlyContribution: 0 }, 'On this plan, your target is'],
+  ['2048-03-01', {}, 'Your date to stop working'],
+])('on %s, with %j, the headline says what it is', async (day, account, lead) => {
+  await launchOn(day, account);
+  user.reads('lead', lead);
+});
+
+test('the chips run in date order', async () => {
+  await user.launch(makeSaved({ assumptions: { coastAge: 52 } }));
+  const chips = screen.getAllByTestId(/^chip-/).map(({ props }) => props.testID);
+  expect(chips).toEqual(['chip-halfway', 'chip-coast', 'chip-full']);
 });

@@ -35,7 +35,11 @@ function BirthDateField({ form, today }) {
   return (
     <FieldFrame
       label={label}
-      help={day ? `You are ${completedYears(day, today)}` : 'It gives your age at each milestone'}
+      help={
+        day
+          ? `You are ${completedYears(day, today)}`
+          : 'So you can see how old you will be at each milestone'
+      }
       error={error}
     >
       <DayPicker
@@ -52,12 +56,12 @@ function BirthDateField({ form, today }) {
 const ownSpendingWords = (willFollow, amount, onPress) =>
   willFollow
     ? {
-        title: 'Your target will follow this spending',
+        title: 'Your target will use the spending above',
         text: 'That starts when you save.',
         action: { label: `Keep ${amount} instead`, onPress },
       }
     : {
-        title: 'Your target has its own spending',
+        title: 'Your target uses a different figure',
         text: `It uses retirement spending of ${amount} a year, not the figure above.`,
         action: { label: 'Follow current spending', onPress },
       };
@@ -97,14 +101,16 @@ export default function ProfileForm({ intro, onSaved }) {
           form={form}
           name="annualIncome"
           next="annualSpending"
-          help={withMonthly('After tax')}
+          help={(amount) =>
+            `${withMonthly('After tax')(amount)}\nIt shows how much you could save, and doesn't move your date.`
+          }
         />
         <EntryField
           form={form}
           name="annualSpending"
           next={isSetup ? undefined : 'extraMonthlySaving'}
           help={(amount) =>
-            [withMonthly('All that you spend in a year')(amount), paymentsNote]
+            [withMonthly('Everything you spend in a year')(amount), paymentsNote]
               .filter(Boolean)
               .join('\n')
           }
@@ -121,7 +127,7 @@ export default function ProfileForm({ intro, onSaved }) {
           <EntryField
             form={form}
             name="extraMonthlySaving"
-            help="Applied from the dial, on top of what goes into your accounts"
+            help="What you save on top of your accounts. The dial sets this too"
           />
         )}
       </FormScroll>

@@ -54,7 +54,7 @@ test('born on 29 February, on 31 January: the right age, and no skipped month', 
   );
   user.reads('fi-date', 'February 2027');
   user.reads('fi-age', 'Age 31 y');
-  user.reads('countdown', 'in 0 y 0 m 1 d');
+  user.reads('countdown', '0 y 0 m 1 d to go');
   await user.open('Profile');
   user.sees('You are 30');
 });

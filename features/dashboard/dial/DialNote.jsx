@@ -1,0 +1,59 @@
+// The line under the dial: what its mode changes, or what else there is to know about its value.
+import { StyleSheet } from 'react-native';
+import { shiftBetween } from '@/engine/dial';
+import { leverOf } from '@/engine/levers';
+import { hasCash } from '@/engine/model';
+import { withSpendingFromToday } from '@/engine/whatIfs';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFigure from '@/shared/live/LiveFigure';
+import { describeShift } from '@/shared/utils/resultWords';
+import { usePlanStore } from '@/store/planStore';
+import { selectSavedPreview, useFormat } from '@/store/selectors';
+import { overSavingWords } from './dialWords';
+
+// The width of the longest line, in the usual text size.
+const LONGEST = 318;
+// Widths are estimated for bold digits, and these small letters need less.
+const SLACK = 1.15;
+
+const NOTES = {
+  extraMonthly: ({ plan }, _, format) =>
+    overSavingWords(plan, format) ?? 'On top of what goes into your accounts',
+  returnPct: ({ plan }) =>
+    `Before inflation, on ${hasCash(plan) ? 'what is invested' : 'every account'}`,
+  spending({ plan, shift }, saved) {
+    if (!shift) return 'Moves the target only, not what you save';
+    const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
+    const { text } = describeShift(
+      shiftBetween(saved.projection, withSpendingFromToday(saved.plan, after)),
+    );
+    return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${text.replaceAll(' ', '\u00a0')}`;
+  },
+};
+
+export default function DialNote({ mode }) {
+  const { cardWidth, textScale, lineOf } = useLook();
+  const saved = usePlanStore(selectSavedPreview);
+  const format = useFormat();
+  const lines = Math.ceil((LONGEST * textScale) / cardWidth);
+
+  return (
+    <FixedBlock height={lines * lineOf('caption') + SPACE.sm} style={styles.note}>
+      <LiveFigure
+        testID="dial-note"
+        wraps={lines > 1}
+        variant="caption"
+        align="center"
+        width={cardWidth * SLACK}
+        text={(preview) => NOTES[mode](preview, saved, format)}
+        tone={({ plan }) =>
+          mode === 'extraMonthly' && overSavingWords(plan, format) ? 'caution' : 'muted'
+        }
+      />
+    </FixedBlock>
+  );
+}
+
+const styles = StyleSheet.create({ note: { justifyContent: 'center' } });
