@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import TapShield from '@/shared/components/layout/TapShield';
+import { dismissNews } from '@/shared/services/messages';
 import FaultBoundary from './FaultBoundary';
 import LookProvider from './hosts/LookProvider';
 import MessageHost from './hosts/MessageHost';
@@ -11,7 +12,7 @@ import LaunchGate from './launch/LaunchGate';
 
 export default function App() {
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onTouchStart={dismissNews}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <LookProvider>
           <StatusBar style="auto" />

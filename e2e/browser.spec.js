@@ -214,7 +214,7 @@ test.describe('in a region with a decimal comma', () => {
     await user.enter('Annual spending', '40,000');
     await user.sees('That could mean 40.000 or 40. Type 40000 or 40');
     await user.enter('Annual spending', '40.000,5');
-    await user.holds('Annual spending', '$40.000,50');
+    await user.holds('Annual spending', '40.000,50\u00a0€');
   });
 });
 

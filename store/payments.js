@@ -19,10 +19,10 @@ function selectPaymentsNote({ plan: { events, profile }, today }) {
   const ended = payments.filter(hasBegun);
   const costs = counted('cost').filter(hasBegun);
   const sentences = [
-    payments.length > 0 && `Include ${namesOf(payments)}, which your events take off again.`,
+    payments.length > 0 && `Include ${namesOf(payments)}: your plan takes it off when it ends.`,
     ended.length > 0 &&
-      `Keep ${namesOf(ended)} in, though it has ended: Events offers to take it off for you.`,
-    costs.length > 0 && `Leave out ${namesOf(costs)}, which your events add on.`,
+      `You no longer pay ${namesOf(ended)}, but keep that in for now. Events can take it off for you.`,
+    costs.length > 0 && `Leave out ${namesOf(costs)}: your plan adds it separately.`,
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

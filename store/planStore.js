@@ -1,8 +1,8 @@
 // The app's one store, on the device's storage.
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { deleteExports } from '@/shared/services/exportedFiles';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
-import { deleteExports } from '@/shared/services/exportedFiles';
 import { createPlanStore } from './createPlanStore';
 import { isStorageShared } from './otherTabs';
 import { askAboutSpending } from './spendingQuestion';

@@ -73,12 +73,12 @@ test('a fault in a screen offers a way on, and leaves the data alone', async () 
 test('the countdown ticks at midnight, and on coming to the foreground', async () => {
   await user.launch(makeSaved());
   await settle(14 * HOUR);
-  user.reads('countdown', 'in 21 y 1 m 23 d');
+  user.reads('countdown', '21 y 1 m 23 d to go');
   jest.setSystemTime(Date.now() + 72 * HOUR);
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
   );
-  user.reads('countdown', 'in 21 y 1 m 20 d');
+  user.reads('countdown', '21 y 1 m 20 d to go');
 });
 
 test('the bottom bar hides with the keyboard, and on edit screens', async () => {

@@ -9,7 +9,7 @@ import { erase, load, usePlanStore } from '@/store/planStore';
 import ProblemPage from '../ProblemPage';
 
 async function tryAgain() {
-  if (!(await load())) tellProblem('That did not work either');
+  if (!(await load())) tellProblem("It still couldn't be read");
 }
 
 async function askToReset() {

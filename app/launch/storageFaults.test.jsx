@@ -10,10 +10,10 @@ test('a Try again that works takes away the message of one that did not', async 
   device.storage.fail('getItem', { key: 'accounts', times: 2 });
   await user.restart();
   await user.tap('Try again');
-  user.sees('That did not work either');
+  user.sees("It still couldn't be read");
   await user.tap('Try again');
   user.reads('fi-date', 'March 2048');
-  user.lacks('That did not work either');
+  user.lacks("It still couldn't be read");
 });
 
 test('a Reset that stops halfway says so, and the next leaves no message', async () => {

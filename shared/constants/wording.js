@@ -13,8 +13,6 @@ export const NOT_REACHED = 'not reached by 100';
 
 export const BALANCES_REQUEST = 'update your balances';
 
-export const BALANCES_REASON = 'Fresh figures will show how far you have come.';
-
 export const SAVED_PLAN_NOTE = 'Your saved plan, not the preview';
 
 export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full' };

@@ -30,7 +30,7 @@ export const acceptance = {
     await user.restart();
     await user.reads('fi-date', 'March 2048');
     await user.reads('fi-age', 'Age 51 y 2 m');
-    await user.reads('countdown', 'in 21 y 1 m 24 d');
+    await user.reads('countdown', '21 y 1 m 24 d to go');
     await user.reads('total', '$100,000');
     await user.reads('progress', '10%');
     await user.reads('chip-coast', /Dec 2034/);
@@ -141,7 +141,7 @@ export const acceptance = {
     await changeBalance(user, '2,000,000');
     await user.tap('Dashboard');
     await user.reads('fi-date', 'Reached');
-    await user.reads('countdown', '0 y 0 m 0 d to go');
+    await user.reads('countdown', '0 days to go');
     await user.reads('progress', '100%');
 
     const kinds = ['coast', 'halfway', 'full'];

@@ -18,7 +18,7 @@ export default function SavingsRateCard() {
       <NoteCard
         icon={Lightbulb}
         title={`You spend ${gap} a year more than your take-home`}
-        text="The date assumes that none of it comes out of these accounts."
+        text="Your date assumes that the difference doesn't come out of these accounts."
       />
     );
   }
@@ -35,8 +35,8 @@ export default function SavingsRateCard() {
       title={`You keep ${format.percent(savingsRatePct(profile), 0)} of your take-home`}
       text={
         surplus > 0
-          ? `At least ${format.money(surplus)} a month is in no account.`
-          : 'That is your savings rate: the income that you do not spend.'
+          ? `You have at least ${format.money(surplus)} a month left over that you could save.`
+          : "That's your savings rate: the part of your income that you don't spend."
       }
       action={surplus > 0 ? { label: 'Try it on the dial', onPress: tryOnDial } : undefined}
     />

@@ -10,7 +10,12 @@ import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
-import { amountRule, choiceRule, exactAgeRule, nameRule } from '@/shared/forms/rules/entryRules';
+import {
+  accountAmountRule,
+  choiceRule,
+  exactAgeRule,
+  nameRule,
+} from '@/shared/forms/rules/entryRules';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
@@ -49,8 +54,8 @@ export default function AccountEditScreen({ route }) {
     () => ({
       name: nameRule('Name'),
       type: choiceRule('Type'),
-      balance: amountRule(format, 'Balance'),
-      monthlyContribution: amountRule(format, 'Monthly contribution', 0),
+      balance: accountAmountRule(format, 'Balance'),
+      monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0),
       isCash: choiceRule('Growth'),
       lockedUntilAge: exactAgeRule(format, 'Locked until age', LIMITS.lockedUntilAge, null),
     }),

@@ -1,5 +1,5 @@
 // The total, and the list of accounts.
-import Clock from 'lucide-react-native/icons/clock';
+import { useNavigationState } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useRef, useState } from 'react';
@@ -7,15 +7,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { isUndecidedCash, staleTest } from '@/engine/finances';
 import { MAX_ACCOUNTS } from '@/engine/limits';
 import ActionButton from '@/shared/components/buttons/ActionButton';
+import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import LinkCard from '@/shared/components/cards/LinkCard';
-import NoteCard from '@/shared/components/cards/NoteCard';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useNewRowReveal } from '@/shared/components/layout/useNewRowReveal';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
-import { BALANCES_REASON } from '@/shared/constants/wording';
 import { tellProblem } from '@/shared/services/messages';
 import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
@@ -30,6 +29,17 @@ import TotalCard from '../components/TotalCard';
 // so that a fling never outruns them.
 const SCREENS_DRAWN = { atFirst: 2, scrolled: 21 };
 
+/** True from the saving of a first account until the Dashboard is next shown. */
+function useNewDate(hasAccounts) {
+  const isOnDashboard = useNavigationState(
+    ({ routes, index }) => routes[index].name === 'Dashboard',
+  );
+  const [isUnseen, setUnseen] = useState(!hasAccounts);
+  const next = !hasAccounts || (isUnseen && !isOnDashboard);
+  if (next !== isUnseen) setUnseen(next);
+  return hasAccounts && next;
+}
+
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
   const undecided = accounts.filter(isUndecidedCash);
@@ -38,6 +48,8 @@ export default function AccountsScreen({ navigation }) {
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
 
+  const hasNewDate = useNewDate(accounts.length > 0);
+
   const swiped = useRef(null);
   const closeOtherRow = useCallback((swipeable) => {
     if (swiped.current !== swipeable) swiped.current?.current?.close();
@@ -45,7 +57,6 @@ export default function AccountsScreen({ navigation }) {
   }, []);
 
   const open = useCallback(({ id }) => navigation.navigate('AccountEdit', { id }), [navigation]);
-  const update = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
 
   function add() {
     if (accounts.length < MAX_ACCOUNTS) open({ id: null });
@@ -59,18 +70,21 @@ export default function AccountsScreen({ navigation }) {
   const top = hasSavings && (
     <View style={styles.stack}>
       <TotalCard />
-      {notice && (
-        <NoteCard
-          icon={Clock}
-          tone="caution"
-          title={notice}
-          text={BALANCES_REASON}
-          action={update}
-        />
+      {notice && <BalancesRequest reason={notice} />}
+      {hasNewDate && (
+        <ActionButton label="See my date" onPress={() => navigation.navigate('Dashboard')} />
       )}
-      {!notice && accounts.length > 0 && <ActionButton kind="secondary" {...update} />}
-      {accounts.length > 0 && (
-        <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
+      {!hasNewDate && accounts.length > 0 && (
+        <>
+          {!notice && (
+            <ActionButton
+              kind="secondary"
+              label="Update balances"
+              onPress={() => navigation.navigate('Balances')}
+            />
+          )}
+          <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
+        </>
       )}
       {undecided.length > 0 && <CashOffer accounts={undecided} />}
       <ExtraSavingRow />

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
+import { addAccount } from '@/testing/journeys/steps';
 import { fire, settle, user } from '@/testing/phoneUser';
 import { makeAccount, makeSaved, manyAccounts, TYPICAL } from '@/testing/plans';
 
@@ -28,7 +29,7 @@ test('the extra saving is a line of its own, and can be removed', async () => {
 test('the surplus goes to the dial, on top of the applied extra', async () => {
   await openWith(makeSaved({ profile: { extraMonthlySaving: 125 } }));
   user.sees('You keep 43% of your take-home');
-  user.sees('At least $375 a month is in no account.');
+  user.sees('You have at least $375 a month left over that you could save.');
   await user.tap(/Try it on the dial$/);
   user.reads('dial-value', '+$500');
   user.reads('fi-date', 'June 2045');
@@ -37,7 +38,7 @@ test('the surplus goes to the dial, on top of the applied extra', async () => {
 test('saving more than take-home pay allows is no error', async () => {
   await openWith(makeSaved({ account: { monthlyContribution: 4000 } }));
   user.sees('You keep 43% of your take-home');
-  user.lacks(/in no account/);
+  user.lacks(/left over/);
 });
 
 test('old balances are flagged until Update balances dates them all today', async () => {
@@ -95,4 +96,22 @@ test('swiping a row closes the one that was open', async () => {
   expect(screen.getAllByLabelText('Delete')).toHaveLength(1);
   await user.tap('Delete');
   user.sees(/HSA.*\$6,000/);
+});
+
+test('saving the first account offers the date, until it has been seen', async () => {
+  await openWith(makeSaved({ accounts: [] }));
+  user.lacks('See my date');
+  await addAccount(user, 'Index funds', '100000', '2000');
+  await user.tap('See my date');
+  user.reads('fi-date', 'March 2048');
+  await user.tap('Accounts');
+  user.lacks('See my date');
+  user.sees('Update balances');
+});
+
+test('a balance over the limit is told the way through', async () => {
+  await openWith(makeSaved());
+  await user.tap('Add account');
+  await user.enter('Balance', '12bn');
+  user.sees('Enter at most $10,000,000,000. For more, split it over two accounts');
 });

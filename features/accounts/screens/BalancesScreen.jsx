@@ -10,7 +10,7 @@ import AppText from '@/shared/components/text/AppText';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
-import { amountRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { accountAmountRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
@@ -54,7 +54,7 @@ export default function BalancesScreen() {
       Object.fromEntries(accounts.map((account, index) => [fieldName(index), pick(account)]));
     return [
       {
-        ...perAccount(({ name }) => amountRule(format, name)),
+        ...perAccount(({ name }) => accountAmountRule(format, name)),
         annualSpending: spendingRule(format, 'Annual spending'),
         ...(retirementSpending !== null && {
           retirementSpending: spendingRule(format, 'Retirement spending'),

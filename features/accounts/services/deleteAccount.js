@@ -11,7 +11,7 @@ export async function deleteAccount({ id, name, balance }) {
   const isConfirmed = await ask({
     icon: Trash,
     title: 'Delete this account?',
-    text: `“${name}” and its ${amount} leave your plan. This cannot be undone.`,
+    text: `“${name}” and its ${amount} will be removed from your plan. This cannot be undone.`,
     confirmLabel: 'Delete',
   });
   return isConfirmed && save(removeAccount(id));

@@ -78,7 +78,7 @@ function Cards({ form, defaults, navigation, wanted }) {
         <NoteCard
           icon={Wallet}
           title="Add an account to see your date"
-          text="These then move it as you change them."
+          text="Then you can watch it move as you change these."
           action={{
             label: 'Add account',
             onPress: () => navigation.navigate('AccountEdit', { id: null }),

@@ -38,7 +38,11 @@ test.each([
 });
 
 test.each([
-  ['Annual return', '15.01', 'Enter a rate from −5% to 15%'],
+  [
+    'Annual return',
+    '15.01',
+    'Enter a rate from −5% to 15%. Above that, enter your return after inflation, and set inflation to 0',
+  ],
   ['Inflation', '', 'Enter a rate from 0% to 15%'],
   ['Retirement spending', '0', 'Enter spending above zero'],
   ['Coast retirement age', '30', 'Enter a whole age from 31 to 90'],

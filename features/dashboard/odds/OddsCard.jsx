@@ -82,7 +82,7 @@ export default function OddsCard() {
         ))}
       </LiveFade>
       <AppText variant="caption" tone="muted">
-        {`Luck is the shaded band on the chart: 8 in 10 runs of past markets. ${note}`}
+        {`The band on the chart holds 8 in 10 past markets. ${note}`}
       </AppText>
     </Card>
   );

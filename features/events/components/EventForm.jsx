@@ -86,7 +86,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     const isConfirmed = await ask({
       icon: Trash,
       title: 'Delete this event?',
-      text: `“${event.name}” leaves your plan. To try life without it, you can switch it off instead.`,
+      text: `“${event.name}” will be removed from your plan. To try life without it, you can switch it off instead.`,
       confirmLabel: 'Delete',
     });
     if (isConfirmed && (await save(removeEvent(event.id)))) leave();

@@ -31,7 +31,7 @@ function effectOf(event, plan, saved, today) {
     if (!isPastOn(plan.today))
       return { text: 'past', tone: 'muted', note: 'Counted until you update your balances' };
     if (plan.accounts.map(balanceDayOf).every(isPastOn))
-      return { text: 'past', tone: 'muted', note: 'Taken to be in your balances now' };
+      return { text: 'past', tone: 'muted', note: 'Your balances should include it by now' };
     return {
       text: 'past',
       tone: 'caution',

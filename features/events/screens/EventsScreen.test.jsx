@@ -153,7 +153,7 @@ test('a one-off that time has passed reads "past", and can still be renamed', as
   await user.tap(/Update balances$/);
   await user.tap('Save');
   await user.tap('Events');
-  user.reads('event-New roof', /Taken to be in your balances nowpast/);
+  user.reads('event-New roof', /Your balances should include it by nowpast/);
 });
 
 test('a payment that has ended folds in with one tap, however often it is pressed', async () => {
@@ -182,7 +182,7 @@ test('the spending field names what it includes, and what it leaves out', async 
   const school = makeEvent({ name: 'School', kind: 'cost', fromAge: null, untilAge: 40 });
   await user.launch(makeSaved({ events: [loan(35), school, ROOF] }));
   await user.open('Profile');
-  user.sees(/Include “Car”, which your events take off again\. Leave out “School”/);
+  user.sees(/Include “Car”: your plan takes it off when it ends\. Leave out “School”/);
 });
 
 test('a 101st event is refused', async () => {

@@ -79,7 +79,7 @@ export default function MilestoneCard({ kind }) {
     const isConfirmed = await ask({
       icon: Eraser,
       title: 'Clear this record?',
-      text: `The app forgets that you reached ${MILESTONE_NAMES[kind]} on ${longDay(reachedOn)}. Do this if a typo caused it.`,
+      text: `This removes the note that you reached ${MILESTONE_NAMES[kind]} on ${longDay(reachedOn)}. Do this if a typo caused it.`,
       confirmLabel: 'Clear',
     });
     if (isConfirmed) save(clearMilestone(kind));

@@ -24,7 +24,7 @@ function coast({ plan, projection, today }) {
 
 const halfway = ({ projection }) =>
   needsNoSavings(projection)
-    ? 'Your target is nothing, so there is no half of it to reach. Halfway comes with Full.'
+    ? 'Your other income covers your spending, so there is no target to halve. Halfway comes with Full.'
     : 'When your savings are half of your target.';
 
 function full({ projection, today, format }) {

@@ -26,7 +26,9 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
       </View>
       <LineKeys lines={Object.values(others).concat(result.worst ? worst : [])} />
       <AppText variant="caption" tone="muted">
-        {"What you'd have left, in today's money. Half of all starts did better than typical."}
+        {
+          "What you'd have left, in today's money. Typical means that half of the starts did better."
+        }
       </AppText>
       <AppText testID="worst" variant="small">
         {worstSentence(projection, result, format)}

@@ -6,10 +6,9 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { leverOf } from '@/engine/levers';
 import { FINAL_AGE } from '@/engine/limits';
 import { backtestRun } from '@/engine/market/backtest';
-import ActionButton from '@/shared/components/buttons/ActionButton';
+import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
-import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
@@ -111,17 +110,12 @@ export default function OddsScreen({ navigation }) {
 function NoSavings({ navigation }) {
   return (
     <ScrollView {...useScrollProps()}>
-      <Prompt
+      <AddAccountPrompt
         icon={Wallet}
         title="Add an account to find out"
         text="Then you can see how your savings would have lasted through 150 years of markets."
         style={styles.prompt}
-      >
-        <ActionButton
-          label="Add account"
-          onPress={() => navigation.navigate('AccountEdit', { id: null })}
-        />
-      </Prompt>
+      />
     </ScrollView>
   );
 }

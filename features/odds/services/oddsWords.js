@@ -6,7 +6,7 @@ import { balanceAt } from '@/engine/projection';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { failedSpans, recordYears } from './startYears';
 
-export const ageIn = ({ ageMonths }, month) => Math.floor((ageMonths + month) / 12);
+const ageIn = ({ ageMonths }, month) => Math.floor((ageMonths + month) / 12);
 
 /** In two parts, so that large text can give each a line. */
 export function stopWords(projection, month, now) {

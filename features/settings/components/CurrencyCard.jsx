@@ -35,7 +35,7 @@ export default function CurrencyCard() {
     <Card title="Currency symbol">
       <View style={styles.stack}>
         <AppText variant="small" tone="muted">
-          {`For display only, as in ${format.money(annualSpending)}.`}
+          {`It only changes how amounts look, as in ${format.money(annualSpending)}.`}
         </AppText>
         <Choices
           label="Common symbols"

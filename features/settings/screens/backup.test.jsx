@@ -1,8 +1,8 @@
 // Saving and restoring a backup, against stand-ins for the share sheet and the file picker.
-import { Buffer } from 'node:buffer';
 import { act, fireEvent } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Buffer } from 'node:buffer';
 import { Platform } from 'react-native';
 import { BACKED_UP, backupFile } from '@/testing/backups';
 import { device } from '@/testing/device';
