@@ -11,6 +11,9 @@ export const yearOf = (day) => +day.slice(0, 4);
 /** Months since January of year 0, so that month arithmetic is plain addition. */
 export const monthNumberOf = (day) => yearOf(day) * 12 + +day.slice(5, 7) - 1;
 
+/** By the calendar: from 31 January to 1 February is one month. */
+export const monthsBetween = (from, to) => monthNumberOf(to) - monthNumberOf(from);
+
 const firstDayOf = (monthNumber) =>
   `${Math.floor(monthNumber / 12)}-${twoDigits((monthNumber % 12) + 1)}-01`;
 
@@ -43,7 +46,7 @@ export const completedYears = (birthDate, today) =>
 export function calendarDifference(from, to) {
   const fromDay = dayOfMonth(from);
   const borrows = dayOfMonth(to) < fromDay;
-  const months = monthNumberOf(to) - monthNumberOf(from) - (borrows ? 1 : 0);
+  const months = monthsBetween(from, to) - (borrows ? 1 : 0);
   const days = borrows
     ? Math.max(0, daysIn(monthNumberOf(to) - 1) - fromDay) + dayOfMonth(to)
     : dayOfMonth(to) - fromDay;

@@ -31,6 +31,15 @@ test('a preview, a new name and a lever make no entry', () => {
   expect(saving({}, ...edits).history).toEqual([]);
 });
 
+test("a change of the plan corrects this month's entry, and keeps its day", () => {
+  const history = [entry('2026-12-06'), entry('2027-01-02', 100000)];
+  expect(saving({ history }, setLever({ mode: 'extraMonthly', value: 100 })).history).toEqual([
+    history[0],
+    { day: '2027-01-02', total: 100000, fiNumber: 1000000, fiDate: '2047-07-01' },
+  ]);
+  expect(saving({ history }, () => ({})).history).toEqual(history);
+});
+
 test("removing an account corrects this month's entry, and makes none", () => {
   const parts = { account: { updatedAt: DECEMBER } };
   const [add, remove] = [putAccount(makeAccount({ id: 'b', balance: 7 })), removeAccount('b')];

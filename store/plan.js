@@ -1,6 +1,6 @@
 // The plan as the engine takes it, and what an edit makes of it.
 import memoizeOne from 'memoize-one';
-import { localDayOf, monthNumberOf } from '@/engine/calendar';
+import { localDayOf, monthsBetween } from '@/engine/calendar';
 import { aroundMonth, entryOf, withEntry } from '@/engine/history';
 import { defaultAssumptions } from '@/engine/limits';
 import { sumAccounts } from '@/engine/model';
@@ -53,21 +53,24 @@ export function applyEdit(state, edit) {
   return { plan: datedPlan(parts, today), milestones, history, balances };
 }
 
+const PLAN_KEYS = ['profile', 'accounts', 'assumptions', 'events'];
+
 /**
- * What saving an edit leaves, with this month's entry in the history. Removing an account is no news
- * of the others, so it only corrects an entry that the month has. With no balance from this month
- * left, that entry goes.
+ * What saving an edit leaves, with this month's entry in the history. Only saved balances make an
+ * entry. Any other change of the plan corrects the one that the month has, or the next check-in would
+ * report that change as news. With no balance from this month left, the entry goes.
  */
 export function applyToSave(state, edit) {
   const { today } = state;
   const { balances, ...after } = applyEdit(state, edit);
   const { plan, history } = after;
-  if (!balances || !isSetUp(plan)) return after;
+  if (!isSetUp(plan) || PLAN_KEYS.every((key) => plan[key] === state.plan[key])) return after;
 
-  const isCurrent = plan.accounts.length > 0 && monthNumberOf(plan.today) === monthNumberOf(today);
-  const isRecorded = balances === 'saved' ? isCurrent : aroundMonth(history, today).own;
-  if (!isRecorded) return after;
-  const entry = isCurrent ? entryOf(project(plan), today) : null;
+  const { own } = aroundMonth(history, today);
+  const isCurrent = plan.accounts.length > 0 && monthsBetween(plan.today, today) === 0;
+  if (!(balances === 'saved' ? isCurrent : own && (isCurrent || balances))) return after;
+  const entry = isCurrent ? entryOf(project(plan), balances ? today : own.day) : null;
+  if (own && Object.keys(own).every((key) => own[key] === entry?.[key])) return after;
   const lastTotal = sumAccounts(state.plan.accounts).total;
   return { ...after, history: withEntry(history, today, entry, lastTotal) };
 }

@@ -64,7 +64,12 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
   const text = device.contents.get(CACHED).toString();
   const saved = {
     ...OLD,
-    profile: { ...OLD.profile, currency: 'Ksh', updatedAt: expect.any(String) },
+    profile: {
+      ...OLD.profile,
+      currency: 'Ksh',
+      updatedAt: expect.any(String),
+      spendingUpdatedAt: OLD.profile.updatedAt,
+    },
   };
   expect(JSON.parse(text)).toEqual({ app: 'Fire Calculator', savedOn: '2027-01-06', ...saved });
   expect(text).toContain('\n      "balance": 5000,\n');
