@@ -122,3 +122,8 @@ test('with a target of 0, progress is 0% until the date, and Halfway is the date
     halfwayDate: '2064-01-01',
   });
 });
+
+test('a clock from before the birth date gives a plan from age 0', () => {
+  const plan = { ...lifeNamed('known').input, today: '1970-01-01' };
+  expect(project(plan)).toMatchObject({ ageMonths: 0, lastMonthIndex: 1200, fiMonthIndex: 254 });
+});
