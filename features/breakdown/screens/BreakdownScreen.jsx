@@ -12,7 +12,7 @@ export default function BreakdownScreen() {
   return (
     <Page>
       <PageHeader title="Year by year" note={useSavedPlanNote()} onBack={useLeave()} />
-      <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
+      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
         <YearTable />
         <Workings />
       </ScrollView>

@@ -20,7 +20,7 @@ function ChoiceList({ isFull, onChoose }) {
   return (
     <Page>
       <PageHeader title="Add an event" onBack={useLeave()} />
-      <ScrollView tabIndex={0} {...useScrollProps()}>
+      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
         {isFull ? (
           <Prompt
             icon={CalendarRange}

@@ -8,7 +8,7 @@ import PathsCard from './PathsCard';
 import StartYearsCard from './StartYearsCard';
 import WaysCard from './WaysCard';
 
-export default function Findings({ preview, result, now, onStop, onTry }) {
+export default function Findings({ preview, result, now, onStop }) {
   const format = useFormat();
   const { projection } = preview;
   const { paths, lastPaths, safeMonth, spending } = useFindings(preview, result, now);
@@ -27,7 +27,7 @@ export default function Findings({ preview, result, now, onStop, onTry }) {
           <StartYearsCard result={result} />
         </>
       )}
-      <WaysCard {...{ projection, result, safeMonth, spending, onStop, onTry }} />
+      <WaysCard {...{ projection, result, safeMonth, spending, onStop }} />
     </>
   );
 }

@@ -13,11 +13,8 @@ import { isSafeResult } from '../services/findings';
 const WORKING = { value: 'working…', tone: 'muted' };
 const NONE = { value: 'not enough', tone: 'muted' };
 
-/**
- * `safeMonth` and `spending` are undefined until they are known, and null where there is none.
- * @param {(spending: number) => void} [props.onTry]
- */
-export default function WaysCard({ projection, result, safeMonth, spending, onStop, onTry }) {
+/** `safeMonth` and `spending` are undefined until they are known, and null where there is none. */
+export default function WaysCard({ projection, result, safeMonth, spending, onStop }) {
   const format = useFormat();
   const { isCramped, lineOf } = useLook();
   const isSafe = isSafeResult(result);
@@ -35,14 +32,12 @@ export default function WaysCard({ projection, result, safeMonth, spending, onSt
   }
 
   function spendingRow() {
-    const text = isSafe ? 'Spend up to' : 'Or spend at most';
+    const text = isSafe ? 'Spend up to' : 'Or keep the date, and spend';
     if (spending === undefined) return { text, ...WORKING };
     if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };
     return {
       text,
       value: `${format.wholeMoney(spending)} a year`,
-      hint: 'Shows it on the dial',
-      onPress: onTry && (() => onTry(spending)),
     };
   }
 

@@ -17,14 +17,14 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { shieldTaps } from '@/shared/services/tapShield';
 import { backtestOnDate, oddsNote } from '@/store/odds';
-import { preview as previewOnDial, usePlanStore } from '@/store/planStore';
+import { usePlanStore } from '@/store/planStore';
 import { selectDialPreview, selectHasSavings, useFormat, useToday } from '@/store/selectors';
 import Findings from '../components/Findings';
 import StopCard from '../components/StopCard';
 import { recordCredit } from '../services/oddsWords';
 import { firstStop, monthNow } from '../services/stops';
 
-function Odds({ navigation, dial }) {
+function Odds({ navigation }) {
   const format = useFormat();
   const preview = usePlanStore(selectDialPreview);
   const { plan, projection } = preview;
@@ -49,22 +49,11 @@ function Odds({ navigation, dial }) {
     scroller.current.scrollTo({ y: 0, animated });
   }
 
-  function tryOnDial(value) {
-    previewOnDial({ mode: 'spending', value });
-    navigation.navigate('Dashboard', { showsDial: true });
-  }
-  // The dial holds one change, so spending would push out a preview that its figure counts on.
-  const canTry = dial === null || dial.mode === 'spending';
-
   return (
-    <ScrollView ref={scroller} {...useScrollProps({ hasBar: true })}>
+    <ScrollView ref={scroller} {...useScrollProps({ reachesFoot: true })}>
       <StopCard {...{ projection, result, now }} onStop={setChosen} />
       {month < projection.lastMonthIndex ? (
-        <Findings
-          {...{ preview, result, now }}
-          onStop={jumpTo}
-          onTry={canTry ? tryOnDial : undefined}
-        />
+        <Findings {...{ preview, result, now }} onStop={jumpTo} />
       ) : (
         <Card>
           <AppText variant="small">
@@ -98,18 +87,14 @@ export default function OddsScreen({ navigation }) {
         note={dial && "With the dial's preview"}
         onBack={useLeave()}
       />
-      {hasSavings ? (
-        <Odds navigation={navigation} dial={dial} />
-      ) : (
-        <NoSavings navigation={navigation} />
-      )}
+      {hasSavings ? <Odds navigation={navigation} /> : <NoSavings />}
     </Page>
   );
 }
 
-function NoSavings({ navigation }) {
+function NoSavings() {
   return (
-    <ScrollView {...useScrollProps()}>
+    <ScrollView {...useScrollProps({ reachesFoot: true })}>
       <AddAccountPrompt
         icon={Wallet}
         title="Add an account to find out"

@@ -1,7 +1,7 @@
 // The shares and ages are those of `testing/cases/lives.json`.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as market from '@/engine/market/backtest';
-import { preview, usePlanStore } from '@/store/planStore';
+import { preview } from '@/store/planStore';
 import { lifeNamed } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
 import { makeEvent, makeSaved } from '@/testing/plans';
@@ -16,22 +16,12 @@ async function openWith(saved, dial) {
   await user.open('Will it last?');
 }
 
-test('it shows a preview, says so, and offers nothing that would drop it', async () => {
+test('it shows a preview, and says so', async () => {
   await openWith(life('a pension from 67'), { mode: 'extraMonthly', value: 500 });
   user.sees("With the dial's preview");
   user.reads('stop', 'If you stop in June 2043, at 46');
   user.reads('worst', /November 1968, the money ran out at 65/);
-  user.reads('way-spending', /^Or spend at most\$[\d,]+ a year$/);
-  expect(screen.queryByLabelText(/^Or spend at most/)).toBeNull();
-});
-
-test('the most spending goes to the dial, unsaved', async () => {
-  await openWith(life('known'));
-  const [amount] = user.control(/^Or spend at most/).props.accessibilityLabel.match(/\$[\d,]+/);
-  await user.tap(/^Or spend at most/);
-  user.reads('dial-value', amount);
-  expect(usePlanStore.getState().dial.value).toBeLessThan(40000);
-  expect(user.stored().assumptions.retirementSpending).toBeNull();
+  user.reads('way-spending', /^Or keep the date, and spend\$[\d,]+ a year$/);
 });
 
 test('a step shows its share at once, and nothing of the last age as current', async () => {

@@ -68,7 +68,7 @@ export default function ProgressScreen({ navigation }) {
       <PageHeader title="Progress" onBack={useLeave()} />
       <FlatList
         testID="entries"
-        {...useScrollProps({ hasBar: true })}
+        {...useScrollProps({ reachesFoot: true })}
         data={newestFirst}
         keyExtractor={({ day }) => day}
         renderItem={({ item, index }) => <EntryRow entry={item} before={newestFirst[index + 1]} />}

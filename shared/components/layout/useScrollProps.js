@@ -6,7 +6,8 @@ import { BOTTOM_BAR_HEIGHT, PAGE_COLUMN, SPACE } from '@/shared/constants/theme'
 /** How far above the screen's foot the bottom bar floats. */
 export const useBarLift = () => Math.max(useSafeAreaInsets().bottom, SPACE.md);
 
-export function useScrollProps({ hasBar = false, gap = SPACE.sm } = {}) {
+/** A list that `reachesFoot` has no bar or footer under it, and clears the home bar by itself. */
+export function useScrollProps({ hasBar = false, reachesFoot = hasBar, gap = SPACE.sm } = {}) {
   const lift = useBarLift();
   return useMemo(
     () => ({
@@ -15,9 +16,9 @@ export function useScrollProps({ hasBar = false, gap = SPACE.sm } = {}) {
         ...PAGE_COLUMN,
         flexGrow: 1,
         gap,
-        paddingBottom: SPACE.md + (hasBar ? BOTTOM_BAR_HEIGHT + lift : 0),
+        paddingBottom: SPACE.md + (reachesFoot ? lift : 0) + (hasBar ? BOTTOM_BAR_HEIGHT : 0),
       },
     }),
-    [gap, hasBar, lift],
+    [gap, hasBar, lift, reachesFoot],
   );
 }
