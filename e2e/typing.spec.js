@@ -30,7 +30,7 @@ test('a double tap on a suggestion previews it, and saves nothing', async ({ use
   await user.launch(makeSaved());
   // Puts the row where Apply will be once the page has scrolled back to the dial.
   const apply = await (await user.control('Apply')).boundingBox();
-  const row = await user.control(/^Earn 1 point more/);
+  const row = await user.control(/^Get a return 1 point higher/);
   const top = (await row.boundingBox()).y;
   await page.getByTestId('dashboard').evaluate((node, y) => node.scroll(0, y), top - apply.y);
   for (let tap = 0; tap < 2; tap++) {

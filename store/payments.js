@@ -19,7 +19,8 @@ function selectPaymentsNote({ plan: { events, profile }, today }) {
   const ended = payments.filter(hasBegun);
   const costs = counted('cost').filter(hasBegun);
   const sentences = [
-    payments.length > 0 && `Include ${namesOf(payments)}: your plan takes it off when it ends.`,
+    payments.length > 0 &&
+      `Count ${namesOf(payments)} in this amount: your plan drops it when it ends.`,
     ended.length > 0 &&
       `You no longer pay ${namesOf(ended)}, but keep that in for now. Events can take it off for you.`,
     costs.length > 0 && `Leave out ${namesOf(costs)}: your plan adds it separately.`,

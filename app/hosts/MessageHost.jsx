@@ -9,10 +9,13 @@ import AppText from '@/shared/components/text/AppText';
 import { PAGE_COLUMN, RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
+const TONES = { success: 'good', warning: 'caution', danger: 'bad' };
+
 function MessageCard({ message: { message, description, type } }) {
   const { colors } = useLook();
   const { top } = useSafeAreaInsets();
-  const [Icon, color] = type === 'success' ? [CircleCheck, colors.good] : [CircleAlert, colors.bad];
+  const Icon = type === 'success' ? CircleCheck : CircleAlert;
+  const color = colors[TONES[type]];
   return (
     <Animated.View
       entering={FadeIn.duration(150)}

@@ -18,6 +18,7 @@ const LIGHT = {
   goodTint: '#E3F6EF',
   progress: '#10B981',
   caution: '#92400E',
+  cautionLine: '#D97706',
   cautionTint: '#FEF3DC',
   bad: '#B91C1C',
   badTint: '#FBEAEA',
@@ -45,6 +46,7 @@ const DARK = {
   good: '#34D399',
   goodTint: '#17343A',
   caution: '#FBBF24',
+  cautionLine: '#FBBF24',
   cautionTint: '#382E22',
   bad: '#F87171',
   badTint: '#3A2033',
@@ -53,7 +55,7 @@ const DARK = {
 
 export const PALETTES = { light: LIGHT, dark: DARK };
 
-export const SPACE = { xs: 4, sm: 8, mid: 12, md: 16, lg: 24, xl: 32 };
+export const SPACE = { xs: 4, sm: 8, mid: 12, md: 16, lg: 24 };
 export const RADIUS = { small: 10, control: 16, card: 24, sheet: 32, round: 999 };
 export const TOUCH_SIZE = 44;
 export const MAX_PAGE_WIDTH = 600;
@@ -71,6 +73,9 @@ export const SHADOW = {
   card: { boxShadow: '0 2px 8px rgba(139, 92, 246, 0.06)' },
   floating: { boxShadow: '0 4px 16px rgba(139, 92, 246, 0.18)' },
 };
+
+/** The opacity of a figure that belongs to an earlier plan, while the new one is worked out. */
+export const STALE_OPACITY = 0.3;
 
 export const SPRING = { damping: 26, stiffness: 320, mass: 1 };
 /** For things that must not pass their mark: a thumb, a bar, a sheet. */

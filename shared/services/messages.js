@@ -8,6 +8,8 @@ let shownAt = 0;
 const MS_PER_LETTER = 70;
 const GLANCE_MS = 1800;
 
+const readingTime = (text) => 3000 + text.length * MS_PER_LETTER;
+
 const teller =
   (type, durationOf) =>
   (message, description, position = 'top') => {
@@ -22,7 +24,9 @@ export const tellSuccess = teller('success', () => GLANCE_MS);
  * A success with a sentence under it, which stays long enough to be read slowly. A `position` such as
  * `{ bottom: 90 }` keeps it off the figures that it speaks of.
  */
-export const tellNews = teller('success', (text) => 3000 + text.length * MS_PER_LETTER);
+export const tellNews = teller('success', readingTime);
+/** The same for a save that went through, but deserves a second thought. */
+export const tellWarning = teller('warning', readingTime);
 export const tellProblem = teller('danger', () => 5000);
 
 export const tellNotSaved = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
@@ -34,5 +38,5 @@ export function dismissProblem() {
 
 /** In large text a sentence can cover the screen, so a touch sends it away once it has been seen. */
 export function dismissNews() {
-  if (lastType === 'success' && Date.now() - shownAt > GLANCE_MS) hideMessage();
+  if (lastType && lastType !== 'danger' && Date.now() - shownAt > GLANCE_MS) hideMessage();
 }

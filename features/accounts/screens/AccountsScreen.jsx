@@ -43,7 +43,7 @@ function useNewDate(hasAccounts) {
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
   const undecided = accounts.filter(isUndecidedCash);
-  const hasSavings = !usePlanStore(selectNeedsAccount);
+  const hasTotal = !usePlanStore(selectNeedsAccount);
   const notice = useBalancesNotice();
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
@@ -67,24 +67,22 @@ export default function AccountsScreen({ navigation }) {
       );
   }
 
-  const top = hasSavings && (
+  const top = hasTotal && (
     <View style={styles.stack}>
       <TotalCard />
       {notice && <BalancesRequest reason={notice} />}
       {hasNewDate && (
         <ActionButton label="See my date" onPress={() => navigation.navigate('Dashboard')} />
       )}
-      {!hasNewDate && accounts.length > 0 && (
-        <>
-          {!notice && (
-            <ActionButton
-              kind="secondary"
-              label="Update balances"
-              onPress={() => navigation.navigate('Balances')}
-            />
-          )}
-          <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
-        </>
+      {accounts.length > 0 && !notice && (
+        <ActionButton
+          kind="secondary"
+          label="Update balances"
+          onPress={() => navigation.navigate('Balances')}
+        />
+      )}
+      {accounts.length > 0 && !hasNewDate && (
+        <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
       )}
       {undecided.length > 0 && <CashOffer accounts={undecided} />}
       <ExtraSavingRow />
@@ -131,7 +129,7 @@ export default function AccountsScreen({ navigation }) {
         onScroll={() => setScrolled(true)}
         ListHeaderComponent={top || null}
         ListEmptyComponent={empty}
-        ListFooterComponent={hasSavings ? SavingsRateCard : null}
+        ListFooterComponent={hasTotal ? SavingsRateCard : null}
       />
     </Page>
   );

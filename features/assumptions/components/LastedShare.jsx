@@ -23,7 +23,7 @@ export default function LastedShare({ testID }) {
     const result = backtestOnDate(isOutOfDate(preview) ? resting : preview);
     const parts = result
       ? [`${format.percent(lastedPctOf(result))} lasted to ${FINAL_AGE}`, 'in past markets']
-      : ['No date to test yet', 'in past markets'];
+      : ['No date yet to test', 'against past markets'];
     return parts.join(isCramped ? '\n' : ' ');
   }
 

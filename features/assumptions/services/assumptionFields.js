@@ -4,8 +4,9 @@ import { EVENT_KINDS } from '@/engine/events';
 import { leverOf, LEVERS } from '@/engine/levers';
 import { coastAgeLimit } from '@/engine/limits';
 import { marketReturnPct } from '@/engine/market/record';
-import { isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
-import { NOT_REACHED } from '@/shared/constants/wording';
+import { hasCash, isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
+import { isDue } from '@/engine/projection';
+import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
@@ -19,15 +20,18 @@ function coastHelp({ plan, projection }, today) {
   if (isPastCoastAge(plan, today))
     return 'That age is behind you, so Coast comes with the full target';
   if (coastMonthIndex === null) return `Coast, when you could stop saving, is ${NOT_REACHED}`;
+  if (isDue(projection, coastMonthIndex, today))
+    return `Coast has been due since ${longMonth(coastDate)}, so ${BALANCES_REQUEST}`;
   const when = coastMonthIndex === 0 ? 'today' : longMonth(coastDate);
   return coastMonthIndex === fiMonthIndex
     ? `You reach Coast and your full target together, ${coastMonthIndex === 0 ? '' : 'in '}${when}`
     : `Coast: stop saving from ${when} and still get there by ${plan.assumptions.coastAge}`;
 }
 
-function returnHelp({ assumptions, accounts }, format) {
+function returnHelp(plan, format) {
+  const { assumptions } = plan;
   const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-  const meaning = accounts.some(({ isCash }) => isCash)
+  const meaning = hasCash(plan)
     ? 'On invested money, before inflation'
     : 'Average growth, before inflation';
   return `${meaning}\n${format.percent((growth - 1) * 100, 2)} after inflation`;

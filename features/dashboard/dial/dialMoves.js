@@ -1,7 +1,7 @@
 // What the dial's arc, buttons and keys do.
 import { nextStopValue, valueAtStop } from '@/engine/dial';
 import { tick } from '@/shared/services/haptics';
-import { tellNews, tellSuccess } from '@/shared/services/messages';
+import { tellSuccess, tellWarning } from '@/shared/services/messages';
 import { setLever } from '@/store/edits';
 import { preview, save, usePlanStore } from '@/store/planStore';
 import { dialPreview } from '@/store/preview';
@@ -88,6 +88,6 @@ export async function applyPreview() {
   if (!dial || !(await save(setLever(dial)))) return;
   const state = usePlanStore.getState();
   const warning = dial.mode === 'extraMonthly' && overSavingWords(state.plan, selectFormat(state));
-  if (warning) tellNews('Applied', warning);
+  if (warning) tellWarning('Applied', warning);
   else tellSuccess('Applied');
 }

@@ -17,7 +17,7 @@ const CHANGES = {
   extraMonthly: (format, change) => `Save ${format.money(change)} more a month`,
   returnPct(format, change) {
     const points = Math.abs(change);
-    return `Earn ${format.number(points)} ${points === 1 ? 'point' : 'points'} ${change > 0 ? 'more' : 'less'} return`;
+    return `Get a return ${format.number(points)} ${points === 1 ? 'point' : 'points'} ${change > 0 ? 'higher' : 'lower'}`;
   },
   spending: (format, change) => `Spend ${format.money(-change)} less in retirement`,
   withdrawalRatePct: (format, _, value) => `Withdraw a safer ${format.percent(value)} a year`,

@@ -24,7 +24,7 @@ function rowsOf({ preview: { plan, projection }, range, backtest }, { percent })
   return [
     {
       testID: 'date-range',
-      text: 'Luck could move it',
+      text: 'With good or bad luck',
       value: yearsBetween(projection, range.early, range.late, 'to'),
     },
     {
@@ -82,7 +82,7 @@ export default function OddsCard() {
         ))}
       </LiveFade>
       <AppText variant="caption" tone="muted">
-        {`The band on the chart holds 8 in 10 past markets. ${note}`}
+        {`8 in 10 past markets stayed inside the chart's band. ${note}`}
       </AppText>
     </Card>
   );

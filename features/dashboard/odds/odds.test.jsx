@@ -28,7 +28,7 @@ test('the known scenario has its range, its share rounded down, and no warning',
   user.reads('date-range', '2041 to 2053');
   user.reads('odds', '93%');
   user.sees(/US history, and no promise.*grew 6% a year after inflation, and you assume 3\.9%/);
-  user.lacks(/^Lasted in/);
+  user.lacks(/^Risky/);
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/8 in 10 runs hold \$[\d,]+ to \$/);
 });
 
@@ -54,7 +54,7 @@ test('they follow a preview on release, and fade without any work until then', a
 
 test('a plan that is reached, and lasted in under 75%, says so by the headline and in its snapshot', async () => {
   // Drawing 7% for 70 years. The Trinity study has 49% for a mere 30.
-  const warning = /Lasted in only [1-4]\d% of past markets/;
+  const warning = /Risky: lasted in [1-4]\d% of past markets/;
   await user.launch(
     makeSaved({ account: { balance: 571429 }, assumptions: { withdrawalRatePct: 7 } }),
   );

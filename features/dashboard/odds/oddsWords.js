@@ -17,5 +17,5 @@ export function yearsBetween({ today }, sooner, later, joiner) {
 export function riskWords(backtest) {
   if (!backtest || lastedPctOf(backtest) >= RISKY_BELOW_PCT) return null;
   const pct = lastedPctOf(backtest);
-  return `Lasted in ${pct === 0 ? 'under 1%' : `only ${pct}%`} of past markets`;
+  return `Risky: lasted in ${pct === 0 ? 'under 1' : pct}% of past markets`;
 }

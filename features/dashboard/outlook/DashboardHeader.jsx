@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import PageHeader, { useTitleProps } from '@/shared/components/layout/PageHeader';
 import Figure from '@/shared/components/text/Figure';
-import { TOUCH_SIZE } from '@/shared/constants/theme';
+import { RADIUS, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useOdds } from '../odds/OddsScope';
@@ -18,11 +19,15 @@ function Lead({ width }) {
   const wordsOf = useOutlookWords();
   const { backtest, isStale } = useOdds() ?? {};
   const risk = riskWords(backtest);
+  const { colors } = useLook();
   return (
     <FixedBlock height={TOUCH_SIZE} style={styles.lead}>
       {risk && (
-        <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? 0 : 1)}>
-          <Figure testID="risk" variant="tab" tone="caution" width={width} center>
+        <LiveFade
+          opacity={(_, isHeld) => (isHeld || isStale ? 0 : 1)}
+          style={[styles.risk, { backgroundColor: colors.cautionTint }]}
+        >
+          <Figure testID="risk" variant="tab" tone="caution" width={width - 2 * SPACE.sm} center>
             {risk}
           </Figure>
         </LiveFade>
@@ -71,5 +76,11 @@ export default function DashboardHeader({ hasDate, isScrolled }) {
 
 const styles = StyleSheet.create({
   lead: { justifyContent: 'flex-end' },
+  risk: {
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+  },
   note: { flexDirection: 'row', justifyContent: 'center' },
 });

@@ -14,7 +14,7 @@ import { selectRecords } from '@/store/selectors';
 import { useOutlookWords } from './outlookWords';
 
 const GAP = SPACE.sm;
-const CHIP_PADDING = 12;
+const CHIP_PADDING = SPACE.sm;
 
 export default function MilestoneChips() {
   const wordsOf = useOutlookWords();

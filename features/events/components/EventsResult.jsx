@@ -2,6 +2,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shiftBetween } from '@/engine/dial';
+import { lockDelayOf } from '@/engine/obstacles';
 import { project } from '@/engine/projection';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
@@ -40,6 +41,11 @@ export default function EventsResult() {
             : `Without them: ${resultTitle(without, today)}`}
         </AppText>
       </AppText>
+      {lockDelayOf(saved) && (
+        <AppText variant="caption" tone="muted" center style={styles.comparison}>
+          {"Locked accounts set your date, so income that starts after they open doesn't move it."}
+        </AppText>
+      )}
       <Timeline
         events={plan.events.filter(({ isCounted }) => isCounted)}
         age={saved.ageMonths / 12}

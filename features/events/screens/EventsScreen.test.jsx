@@ -182,7 +182,7 @@ test('the spending field names what it includes, and what it leaves out', async 
   const school = makeEvent({ name: 'School', kind: 'cost', fromAge: null, untilAge: 40 });
   await user.launch(makeSaved({ events: [loan(35), school, ROOF] }));
   await user.open('Profile');
-  user.sees(/Include “Car”: your plan takes it off when it ends\. Leave out “School”/);
+  user.sees(/Count “Car” in this amount: your plan drops it when it ends\. Leave out “School”/);
 });
 
 test('a 101st event is refused', async () => {

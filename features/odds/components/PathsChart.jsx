@@ -9,7 +9,7 @@ export const CHART_HEIGHT = 150;
 /** Each has a stroke of its own, so that colour is not all that tells them apart. */
 export const PATH_LINES = {
   typical: { name: 'Typical', tone: 'violet', strokeWidth: 3 },
-  poor: { name: '1 in 10 did worse', tone: 'caution', strokeWidth: 2, strokeDasharray: '5,4' },
+  poor: { name: '1 in 10 did worse', tone: 'cautionLine', strokeWidth: 2, strokeDasharray: '5,4' },
   worst: { name: 'Worst', tone: 'bad', strokeWidth: 1.5 },
 };
 

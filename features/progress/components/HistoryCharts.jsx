@@ -76,7 +76,7 @@ function HistoryCharts({ entries }) {
         title="How your date has moved"
         testID="date-summary"
         summary={dateSummary(entries)}
-        note={levels && `Higher is earlier.${breaks}`}
+        note={levels && `A higher line means an earlier date.${breaks}`}
       >
         {levels && (
           <LineChart

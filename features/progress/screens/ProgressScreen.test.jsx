@@ -58,7 +58,7 @@ test('a history with no date at all draws no date chart', async () => {
   await openWith([entry('2026-11-06', 5, null), entry('2026-12-06', 3, null)]);
   user.sees('Down $2 since November 2026');
   user.reads('date-summary', "Your target isn't within reach yet.");
-  user.lacks(/Higher is earlier/);
+  user.lacks(/A higher line/);
 });
 
 test('600 entries draw only the newest rows', async () => {

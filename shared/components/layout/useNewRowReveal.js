@@ -25,7 +25,7 @@ export function useNewRowReveal(rowCount) {
 
   useEffect(() => {
     if (!isFocused) return undefined;
-    wanted.current = rowCount > seenCount.current ? rowCount - 1 : null;
+    wanted.current = rowCount > Math.max(1, seenCount.current) ? rowCount - 1 : null;
     seenCount.current = rowCount;
     const timer = setInterval(() => {
       const index = wanted.current;
