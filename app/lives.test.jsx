@@ -111,7 +111,7 @@ function checkMilestones({ expected: { fiNumber, fiDate, coastNumber, coastDate,
   ]) {
     const card = textIn(`milestone-${kind}`);
     expect(card).toContain(date === null ? 'not reached by 100' : monthOf(date));
-    expect(card.includes('First reached')).toBe(date === TODAY);
+    expect(card.includes('Reached at')).toBe(date === TODAY);
     expect(card.slice(card.lastIndexOf('$'))).toBe(money(amount));
   }
   expect(user.has(/half of your target/)).toBe(fiNumber > 0);

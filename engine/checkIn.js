@@ -1,6 +1,6 @@
 // What a plan expected by today, and what its spending would now cost. A statement is not in the money
 // of the last balances, so these figures have the plan's inflation since then put back in.
-import { localDayOf, monthNumberOf, shiftMonths } from './calendar';
+import { localDayOf, monthsBetween, shiftMonths } from './calendar';
 import { balanceDayOf } from './finances';
 import { steadyGrowth } from './growth';
 import { clampTo, MAX_AMOUNT } from './limits';
@@ -10,7 +10,7 @@ import { simulate, stateAt } from './simulation';
 /** A total this close to the expected one, as a share of it, is on plan. */
 const ON_PLAN = 0.001;
 
-const monthsSince = (day, today) => Math.max(0, monthNumberOf(today) - monthNumberOf(day));
+const monthsSince = (day, today) => Math.max(0, monthsBetween(day, today));
 
 const priceRise = ({ assumptions }, months) =>
   (1 + assumptions.inflationPct / 100) ** (months / 12);

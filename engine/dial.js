@@ -1,5 +1,5 @@
 // The dial's stops. Spending can have millions of them, so they are computed and never listed.
-import { monthNumberOf } from './calendar';
+import { monthsBetween } from './calendar';
 import { leverOf, LEVERS } from './levers';
 import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
 
@@ -60,6 +60,12 @@ export function nextStopValue(scale, value, steps) {
   return isOnward && isWithin(next, LEVERS[scale.mode].limit) ? next : null;
 }
 
+/** A date's move by a number of months, which is negative for earlier. */
+export const shiftOf = (months) =>
+  months === 0
+    ? { kind: 'same' }
+    : { kind: months < 0 ? 'earlier' : 'later', months: Math.abs(months) };
+
 /**
  * How the date moves from one projection to another.
  * @returns {{ kind: 'earlier' | 'later' | 'same' | 'kept' | 'gained' | 'lost' | 'never', months?: number }}
@@ -70,7 +76,5 @@ export function shiftBetween(before, after) {
   if (to === null) return { kind: 'lost' };
   if (from === 0 && to === 0) return { kind: 'kept' };
   // Fresh balances move month 0, so the two can count from different months.
-  const months = to - from + monthNumberOf(after.today) - monthNumberOf(before.today);
-  if (months === 0) return { kind: 'same' };
-  return { kind: months < 0 ? 'earlier' : 'later', months: Math.abs(months) };
+  return shiftOf(to - from + monthsBetween(before.today, after.today));
 }

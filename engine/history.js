@@ -1,5 +1,6 @@
 // The record of past totals, one entry for a calendar month, and how the date moved between two.
-import { monthNumberOf } from './calendar';
+import { monthsBetween } from './calendar';
+import { shiftOf } from './dial';
 
 /**
  * @typedef {{ day: string, total: number, fiNumber: number, fiDate: string | null }} Entry
@@ -52,7 +53,5 @@ export function moveBetween(from, to) {
   if (to.fiDate === null) return { kind: from.fiDate === null ? 'never' : 'lost' };
   if (from.fiDate === null) return { kind: 'gained' };
   if (isReached(from)) return { kind: 'slipped' };
-  const months = monthNumberOf(to.fiDate) - monthNumberOf(from.fiDate);
-  if (months === 0) return { kind: 'same' };
-  return { kind: months < 0 ? 'earlier' : 'later', months: Math.abs(months) };
+  return shiftOf(monthsBetween(from.fiDate, to.fiDate));
 }

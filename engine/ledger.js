@@ -4,7 +4,7 @@ import { EVENT_KINDS } from './events';
 import { eventStarts } from './eventStarts';
 import { clampTo } from './limits';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
-import { balanceAt, horizonOf, stateIn, targetAt, yearlyMonths } from './projection';
+import { ageIn, balanceAt, horizonOf, stateIn, targetAt, yearlyMonths } from './projection';
 import { eventsIn, savingIn } from './schedule';
 import { investedIn } from './simulation';
 
@@ -53,7 +53,7 @@ export function yearByYear(projection, planEvents = []) {
     return {
       monthIndex,
       date: dayOfMonthIndex(today, monthIndex),
-      age: Math.floor((ageMonths + monthIndex) / 12),
+      age: ageIn(projection, monthIndex),
       putIn,
       events,
       growth: growth + clampTo(rounding, { min: -most, max: most }),

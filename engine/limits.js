@@ -8,6 +8,7 @@ export const MAX_EVENTS = 100;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SYMBOL_LENGTH = 6;
 export const FINAL_AGE = 100;
+export const USUAL_RETIREMENT_AGE = 65;
 export const DEFAULT_SYMBOL = '$';
 
 export const ACCOUNT_TYPES = ['pretax', 'roth', 'hsa', 'brokerage', 'cash', 'other'];
@@ -50,12 +51,13 @@ export function birthDateLimit(today) {
 
 /** `birthDate` is null until Setup is saved. */
 export function defaultAssumptions(birthDate, today) {
-  const coastAge = 65;
   return {
     nominalReturnPct: 7,
     inflationPct: 3,
     withdrawalRatePct: 4,
     retirementSpending: null,
-    coastAge: birthDate ? clampTo(coastAge, coastAgeLimit(birthDate, today)) : coastAge,
+    coastAge: birthDate
+      ? clampTo(USUAL_RETIREMENT_AGE, coastAgeLimit(birthDate, today))
+      : USUAL_RETIREMENT_AGE,
   };
 }

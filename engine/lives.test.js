@@ -124,6 +124,6 @@ test('with a target of 0, progress is 0% until the date, and Halfway is the date
 });
 
 test('a clock from before the birth date gives a plan from age 0', () => {
-  const plan = { ...lifeNamed('known').input, today: '1970-01-01' };
+  const plan = { ...makePlan(), today: '1970-01-01' };
   expect(project(plan)).toMatchObject({ ageMonths: 0, lastMonthIndex: 1200, fiMonthIndex: 254 });
 });

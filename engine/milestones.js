@@ -1,6 +1,6 @@
 // The three milestones, and the record of when each was first reached.
 import { sumAccounts } from './model';
-import { project } from './projection';
+import { isDue, project } from './projection';
 
 export const MILESTONE_KINDS = ['coast', 'halfway', 'full'];
 
@@ -22,12 +22,13 @@ export function milestoneOf(projection, kind) {
 export const firstReachedOn = (records, kind) =>
   records.find((record) => record.kind === kind)?.firstReachedAt ?? null;
 
-/** @returns {'reached' | 'previous' | 'projected' | 'never'} */
-export function milestoneStatus(projection, records, kind) {
+/** @returns {'reached' | 'previous' | 'due' | 'projected' | 'never'} */
+export function milestoneStatus(projection, records, kind, today) {
   const { monthIndex } = milestoneOf(projection, kind);
   if (monthIndex === 0) return 'reached';
   if (firstReachedOn(records, kind)) return 'previous';
-  return monthIndex === null ? 'never' : 'projected';
+  if (monthIndex === null) return 'never';
+  return isDue(projection, monthIndex, today) ? 'due' : 'projected';
 }
 
 const isMet = (plan, kind) => milestoneOf(project(plan), kind).monthIndex === 0;

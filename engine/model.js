@@ -1,5 +1,5 @@
 // The arithmetic that the engine's parts share. All of it is in today's money.
-import { monthNumberOf } from './calendar';
+import { monthsBetween } from './calendar';
 
 const HALF_A_CENT = 0.005;
 
@@ -16,7 +16,7 @@ export const monthlyGrowthOf = (returnPct, inflationPct) =>
   yearlyGrowthOf(returnPct, inflationPct) ** (1 / 12);
 
 /** Calendar months since the birth month. */
-export const ageInMonths = (birthDate, today) => monthNumberOf(today) - monthNumberOf(birthDate);
+export const ageInMonths = (birthDate, today) => monthsBetween(birthDate, today);
 
 /** Time can overtake a stored coast age. From then on, Coast is the same as Full. */
 export const isPastCoastAge = ({ profile, assumptions }, today) =>

@@ -85,6 +85,9 @@ export function project(saved) {
 /** A projection's money in any month up to its last. */
 export const stateIn = ({ run }, monthIndex) => stateAt(run, monthIndex);
 
+/** The user's age in whole years. */
+export const ageIn = ({ ageMonths }, monthIndex) => Math.floor((ageMonths + monthIndex) / 12);
+
 export const balanceAt = (projection, monthIndex) => stateIn(projection, monthIndex).total;
 
 /** The target for stopping in any month up to the last. */

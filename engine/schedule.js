@@ -18,16 +18,16 @@ import { ageInMonths } from './model';
  * @property {number} windfall Paid in its last step, as `purchase` is.
  */
 
-export const NO_ACCOUNTS = { balance: 0, contribution: 0, cash: 0, cashContribution: 0 };
+const blankPool = () => ({ balance: 0, contribution: 0, cash: 0, cashContribution: 0 });
+
+export const NO_ACCOUNTS = blankPool();
 
 const cents = (amount) => Math.round(amount * 100);
 
-function entryOf(map, key, blank) {
+function getOrAdd(map, key, blank) {
   if (!map.has(key)) map.set(key, blank());
   return map.get(key);
 }
-
-const blankPool = () => ({ balance: 0, contribution: 0, cash: 0, cashContribution: 0 });
 
 /** A pool, in cents, for each month in which accounts unlock. Those that are open are in month 0. */
 function poolsByMonth(accounts, ageMonths) {
@@ -36,7 +36,7 @@ function poolsByMonth(accounts, ageMonths) {
   for (let index = 0; index < accounts.length; index++) {
     const { balance, monthlyContribution, isCash, lockedUntilAge } = accounts[index];
     const month = lockedUntilAge ? monthAtAge(lockedUntilAge, ageMonths) : 0;
-    const pool = month > 0 ? entryOf(pools, month, blankPool) : open;
+    const pool = month > 0 ? getOrAdd(pools, month, blankPool) : open;
     if (isCash) {
       pool.cash += cents(balance);
       pool.cashContribution += cents(monthlyContribution);
@@ -68,7 +68,7 @@ const blankChange = () => ({
 /** What the events change in each month: cents a year from then on, and cents paid once. */
 function changesByMonth(events, ageMonths, lastMonth) {
   const changes = new Map();
-  const changeIn = (month) => entryOf(changes, month, blankChange);
+  const changeIn = (month) => getOrAdd(changes, month, blankChange);
 
   function addRecurring(month, event, yearly) {
     const change = changeIn(month);

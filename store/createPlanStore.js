@@ -1,6 +1,7 @@
 // The app's state. A change reaches it only after storage has taken it.
 import { create } from 'zustand';
 import { localDayOf } from '@/engine/calendar';
+import { DIAL_MODES } from '@/engine/dial';
 import { reviseRecords } from '@/engine/milestones';
 import { createPersistence } from './document/persistence';
 import { SCHEMA_VERSION } from './document/schema';
@@ -16,7 +17,6 @@ import {
 } from './problems';
 
 const PATIENCE_MS = 5000;
-const FIRST_DIAL_MODE = 'extraMonthly';
 
 const readToday = () => localDayOf(new Date());
 
@@ -131,7 +131,7 @@ export function createPlanStore(outside) {
         set(({ region, restoreCount }) => ({
           ...stateFrom(parts),
           region: region ?? readRegion(),
-          dialMode: FIRST_DIAL_MODE,
+          dialMode: DIAL_MODES[0],
           restoreCount: restoreCount + 1,
         }));
         await catchUp();
@@ -148,7 +148,7 @@ export function createPlanStore(outside) {
       set({ isPartlyErased: true });
       const outcomes = await Promise.allSettled([persistence.erase(), deleteExports()]);
       await read();
-      set({ dialMode: FIRST_DIAL_MODE });
+      set({ dialMode: DIAL_MODES[0] });
       const isErased = outcomes.every(({ status }) => status === 'fulfilled');
       return isErased ? succeed() : failWith(FAILED_ERASE);
     }

@@ -1,6 +1,7 @@
 // What a spending field must say about events, so that nothing is counted twice or left out.
 import { statusOf } from '@/engine/events';
 import { ageInMonths } from '@/engine/model';
+import { listed } from '@/shared/constants/wording';
 import { usePlanStore } from './planStore';
 
 const MOST_NAMED = 3;
@@ -9,7 +10,7 @@ function namesOf(events) {
   const names = events.map(({ name }) => `“${name}”`);
   if (names.length > MOST_NAMED)
     names.splice(MOST_NAMED - 1, Infinity, `${names.length - MOST_NAMED + 1} more`);
-  return [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' and ');
+  return listed(names);
 }
 
 function selectPaymentsNote({ plan: { events, profile }, today }) {

@@ -1,6 +1,6 @@
 // A preview is an unsaved edit of the plan. The store keeps one, the dial's, between drags.
 import memoizeOne from 'memoize-one';
-import { shiftBetween } from '@/engine/dial';
+import { DIAL_MODES, shiftBetween } from '@/engine/dial';
 import { leverOf } from '@/engine/levers';
 import { project } from '@/engine/projection';
 import { setLever } from './edits';
@@ -36,7 +36,7 @@ export const dialPreview = (state, dial) =>
 export const AT_REST = { dial: null };
 
 export const previewState = (set, get) => ({
-  dialMode: 'extraMonthly',
+  dialMode: DIAL_MODES[0],
   /** `dial` is `{ mode, value }`, or null at the baseline. A drag changes it only on release. */
   ...AT_REST,
 

@@ -16,14 +16,15 @@ export default function LookProvider({ children }) {
 
   const look = useMemo(() => {
     const pageWidth = width - 2 * SPACE.md;
+    const scaleOf = (variant) => Math.min(textScale, TYPE[variant].maxScale);
     return {
       scheme,
       colors: PALETTES[scheme],
       textScale,
+      scaleOf,
       pageWidth,
       cardWidth: pageWidth - 2 * (SPACE.md + 1),
-      lineOf: (variant) =>
-        Math.ceil(TYPE[variant].line * Math.min(textScale, TYPE[variant].maxScale)),
+      lineOf: (variant) => Math.ceil(TYPE[variant].line * scaleOf(variant)),
       isCramped: pageWidth / textScale < CRAMPED_BELOW,
     };
   }, [scheme, textScale, width]);

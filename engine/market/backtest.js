@@ -158,15 +158,10 @@ export function backtest(saved, monthIndex) {
   return backtestRun(plan, run, monthIndex);
 }
 
-function isSafe(plan, run, monthIndex) {
+/** Whether stopping in a month lasts in `SAFE_PCT` of starts. Later is not always safer. */
+export function isSafe(plan, run, monthIndex) {
   const mostFailures = Math.floor((startCount() * (100 - SAFE_PCT)) / 100);
   return sweep(retirementOf(plan, run, monthIndex), { mostFailures }).failed.length <= mostFailures;
-}
-
-/** The first month from `first` to `last` in which stopping is safe, or null. Later is not always safer. */
-export function firstSafeMonth(plan, run, first, last) {
-  for (let month = first; month <= last; month++) if (isSafe(plan, run, month)) return month;
-  return null;
 }
 
 /** The most retirement spending, in whole units, at which stopping in a month is safe; or null. */
@@ -191,7 +186,7 @@ function balancesIn(plan, run, months, first, last) {
   return rows;
 }
 
-function monthsBetween(first, last, gap) {
+function spacedMonths(first, last, gap) {
   const count = Math.ceil((last - first) / gap);
   return Array.from({ length: count + 1 }, (_, index) => Math.min(last, first + index * gap));
 }
@@ -205,14 +200,14 @@ const POINTS_A_PATH = 12;
 export function pathsOf(plan, run, { monthIndex, worst, worstStart }) {
   const { lastMonth } = run.schedule;
   const gap = Math.max(1, Math.ceil((lastMonth - monthIndex) / POINTS_A_PATH));
-  const months = monthsBetween(monthIndex, lastMonth, gap);
+  const months = spacedMonths(monthIndex, lastMonth, gap);
   const rows = balancesIn(plan, run, months, 0, startCount());
   const ranked = (at, from, share) =>
     from.map((row, index) => ({
       month: at[index],
       amount: row[Math.ceil(row.length * share) - 1],
     }));
-  const worstMonths = worst && monthsBetween(monthIndex, worst.monthIndex, 6);
+  const worstMonths = worst && spacedMonths(monthIndex, worst.monthIndex, 6);
   return {
     typical: ranked(months, rows, 0.5),
     poor: ranked(months, rows, 0.1),

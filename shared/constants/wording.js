@@ -16,3 +16,7 @@ export const BALANCES_REQUEST = 'update your balances';
 export const SAVED_PLAN_NOTE = 'Your saved plan, not the preview';
 
 export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full' };
+
+/** "a, b and c" */
+export const listed = (items) =>
+  [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { tellNotSaved } from '@/shared/services/messages';
 
 /**
- * @param {Record<string, import('../utils/entryRules').EntryRule>} rules In the order of the fields.
+ * @param {Record<string, import('./rules/entryRules').EntryRule>} rules In the order of the fields.
  * @param {object} saved The stored value of each field, where it has one.
  */
 export function useEntryForm(rules, saved) {

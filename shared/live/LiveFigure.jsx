@@ -22,9 +22,9 @@ export default function LiveFigure({
   pushes,
   ...props
 }) {
-  const { colors, cardWidth, textScale } = useLook();
+  const { colors, cardWidth, scaleOf } = useLook();
   const room = width ?? cardWidth;
-  const fullSize = TYPE[variant].size * Math.min(textScale, TYPE[variant].maxScale);
+  const fullSize = TYPE[variant].size * scaleOf(variant);
 
   const leaf = useLeaf((preview) => {
     const words = text(preview);

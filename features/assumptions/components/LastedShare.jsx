@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FINAL_AGE } from '@/engine/limits';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
@@ -30,7 +30,7 @@ export default function LastedShare({ testID }) {
   return (
     <LiveFade
       testID={testID}
-      opacity={(preview) => (isOutOfDate(preview) ? 0.3 : 1)}
+      opacity={(preview) => (isOutOfDate(preview) ? STALE_OPACITY : 1)}
       style={[styles.odds, { borderColor: colors.border }]}
     >
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>

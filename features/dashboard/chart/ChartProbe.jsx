@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { dayOfMonthIndex } from '@/engine/calendar';
 import { eventStarts } from '@/engine/eventStarts';
 import { clampTo } from '@/engine/limits';
-import { balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
+import { ageIn, balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
@@ -31,7 +31,7 @@ function Reading({ frame, x }) {
     max: Math.min(frame.lastMonth, projection.lastMonthIndex),
   });
   const balance = balanceAt(projection, month);
-  const age = Math.floor((projection.ageMonths + month) / 12);
+  const age = ageIn(projection, month);
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
   const target = hasMovingTarget(projection)

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clampTo, defaultAssumptions } from '@/engine/limits';
+import { clampTo, USUAL_RETIREMENT_AGE } from '@/engine/limits';
 import { goalAgeLimit } from '@/engine/solvers';
 import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';
@@ -20,7 +20,7 @@ import TryRow from './TryRow';
 /** Two years before the projected age; with none, a round age that is some way off. */
 function suggestedAge({ fiAge, ageMonths }) {
   if (fiAge !== null) return Math.floor(fiAge) - 2;
-  return Math.max(defaultAssumptions(null).coastAge, Math.ceil(ageMonths / 60 + 1) * 5);
+  return Math.max(USUAL_RETIREMENT_AGE, Math.ceil(ageMonths / 60 + 1) * 5);
 }
 
 export default function GoalAgeCard({ onTry }) {

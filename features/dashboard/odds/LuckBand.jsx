@@ -2,12 +2,11 @@
 // out of date.
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { bandOutline } from '../chart/chartOutlines';
 import { useOdds } from './OddsScope';
-
-const FADED = 0.3;
 
 export default function LuckBand({ frame }) {
   const { colors } = useLook();
@@ -17,7 +16,7 @@ export default function LuckBand({ frame }) {
   return (
     <LiveFade
       testID="luck-band"
-      opacity={(_, isHeld) => (isHeld || odds.isStale ? FADED : 1)}
+      opacity={(_, isHeld) => (isHeld || odds.isStale ? STALE_OPACITY : 1)}
       style={StyleSheet.absoluteFill}
     >
       <Svg width={frame.width} height={frame.height}>

@@ -7,7 +7,7 @@ import { returnSpread } from '@/engine/whatIfs';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { lastedPctOf, oddsNote } from '@/store/odds';
@@ -16,7 +16,6 @@ import { useOdds } from './OddsScope';
 import { riskWords, yearsBetween } from './oddsWords';
 
 const TITLE = 'How sure is it?';
-const FADED = 0.4;
 
 function rowsOf({ preview: { plan, projection }, range, backtest }, { percent }) {
   const spread = returnSpread(plan);
@@ -71,7 +70,10 @@ export default function OddsCard() {
         </AppText>
         <ChevronRight size={18} color={colors.text} />
       </View>
-      <LiveFade opacity={(_, isHeld) => (isHeld || isStale ? FADED : 1)} style={styles.rows}>
+      <LiveFade
+        opacity={(_, isHeld) => (isHeld || isStale ? STALE_OPACITY : 1)}
+        style={styles.rows}
+      >
         {rows.map(({ testID, text, value, tone }) => (
           <WrapRow key={testID}>
             <AppText variant="small">{text}</AppText>

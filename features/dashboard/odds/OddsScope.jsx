@@ -5,6 +5,7 @@ import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { rangeOf } from '@/engine/market/dateRange';
 import { horizonOf } from '@/engine/projection';
 import { useDrag, useResting } from '@/shared/live/useLive';
+import { afterFrame } from '@/shared/utils/afterFrame';
 import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, useSavedProjection } from '@/store/selectors';
@@ -40,17 +41,11 @@ export default function OddsScope({ children }) {
 
   useEffect(() => {
     if (!isWanted) return undefined;
-    let timer;
-    function workOut() {
-      if (drag.isHeld()) timer = setTimeout(workOut, WHILE_HELD_MS);
+    return afterFrame(() => {
+      if (drag.isHeld()) return WHILE_HELD_MS;
       // As an updater, so that a fault in it reaches the screen's boundary.
-      else setFound(() => oddsOf(preview, saved));
-    }
-    const frame = requestAnimationFrame(() => (timer = setTimeout(workOut)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+      setFound(() => oddsOf(preview, saved));
+    });
   }, [drag, isWanted, preview, saved]);
 
   const odds = useMemo(() => found && { ...found, isStale }, [found, isStale]);

@@ -1,6 +1,6 @@
 // The words of the headline and the chips, written once per projection for all that show them.
 import memoizeOne from 'memoize-one';
-import { calendarDifference, monthNumberOf } from '@/engine/calendar';
+import { calendarDifference, monthsBetween } from '@/engine/calendar';
 import { firstReachedOn, MILESTONE_KINDS, milestoneOf, milestoneStatus } from '@/engine/milestones';
 import { isDue } from '@/engine/projection';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
@@ -42,7 +42,7 @@ function countdownOf(projection, today) {
 function wordsFor(projection, records, today) {
   const { fiMonthIndex } = projection;
   // A plan that is reached shows today's age, however old its balances.
-  const monthsGone = monthNumberOf(today) - monthNumberOf(projection.today);
+  const monthsGone = monthsBetween(projection.today, today);
   const words = {
     lead: leadOf(projection, today),
     title: resultTitle(projection, today),
@@ -53,10 +53,9 @@ function wordsFor(projection, records, today) {
     countdown: countdownOf(projection, today),
   };
   for (const kind of MILESTONE_KINDS) {
-    const { monthIndex, date } = milestoneOf(projection, kind);
-    const status = milestoneStatus(projection, records, kind);
-    const chip = status === 'projected' && isDue(projection, monthIndex, today) ? 'due' : status;
-    words[kind] = CHIPS[chip](date, firstReachedOn(records, kind));
+    const { date } = milestoneOf(projection, kind);
+    const status = milestoneStatus(projection, records, kind, today);
+    words[kind] = CHIPS[status](date, firstReachedOn(records, kind));
   }
   return words;
 }

@@ -1,7 +1,8 @@
-// The counted events by age: green for money in, brown for money out, and a line where work stops.
+// The counted events by age: green for money in, amber for money out, and a line where work stops.
 import { View } from 'react-native';
-import Svg, { Line, Rect, Text } from 'react-native-svg';
+import Svg, { Line, Rect } from 'react-native-svg';
 import { clampTo } from '@/engine/limits';
+import AxisLabel from '@/shared/components/charts/AxisLabel';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -24,11 +25,6 @@ export default function Timeline({ events, age, stopAge }) {
   const decades = Array.from({ length: 10 }, (_, index) => last - 10 * index).filter(
     (at) => at >= first,
   );
-  const font = (family) => ({
-    fontFamily: fontStack(family),
-    fontSize: TYPE.tab.size,
-    textAnchor: 'middle',
-  });
 
   const stop = stopAge === null ? '' : `, and you stop at ${Math.floor(stopAge)}`;
   return (
@@ -48,15 +44,9 @@ export default function Timeline({ events, age, stopAge }) {
           strokeWidth={1.5}
         />
         {decades.map((at) => (
-          <Text
-            key={at}
-            x={xOf(at)}
-            y={axis + LABEL - 2}
-            fill={colors.muted}
-            {...font(FONTS.regular)}
-          >
+          <AxisLabel key={at} x={xOf(at)} y={axis + LABEL - 2}>
             {at}
-          </Text>
+          </AxisLabel>
         ))}
         {marks.map(({ id, isIn, isOnce, from, to, lane: index }) => (
           <Rect
@@ -66,7 +56,7 @@ export default function Timeline({ events, age, stopAge }) {
             width={Math.max(thickness, xOf(to) - xOf(from))}
             height={thickness}
             rx={thickness / 2}
-            fill={isIn ? colors.progress : colors.caution}
+            fill={isIn ? colors.progress : colors.cautionLine}
           />
         ))}
         {stopAge !== null && (
@@ -80,14 +70,14 @@ export default function Timeline({ events, age, stopAge }) {
               strokeWidth={1.5}
               strokeDasharray="3,3"
             />
-            <Text
+            <AxisLabel
               x={clampTo(xOf(stopAge), { min: STOP_LABEL_REACH, max: width - STOP_LABEL_REACH })}
               y={LABEL - SPACE.xs}
               fill={colors.accent}
-              {...font(FONTS.semibold)}
+              fontFamily={fontStack(FONTS.semibold)}
             >
               You stop
-            </Text>
+            </AxisLabel>
           </>
         )}
       </Svg>

@@ -49,11 +49,6 @@ const STATUSES = {
   unknown: { text: 'no date yet', tone: 'muted', fill: 'inset' },
 };
 
-function badgeOf(status, { hasArrived, hasSavings }) {
-  if (status === 'projected' && hasArrived) return STATUSES.due;
-  return status === 'never' && !hasSavings ? STATUSES.unknown : STATUSES[status];
-}
-
 export default function MilestoneCard({ kind }) {
   const { colors } = useLook();
   const format = useFormat();
@@ -64,9 +59,9 @@ export default function MilestoneCard({ kind }) {
   const records = usePlanStore(selectRecords);
 
   const { monthIndex, date, amount } = milestoneOf(projection, kind);
-  const status = milestoneStatus(projection, records, kind);
+  const status = milestoneStatus(projection, records, kind, today);
   const hasArrived = isDue(projection, monthIndex, today);
-  const { text, tone, fill } = badgeOf(status, { hasArrived, hasSavings });
+  const { text, tone, fill } = STATUSES[status === 'never' && !hasSavings ? 'unknown' : status];
   const isReached = status === 'reached';
   const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
   const reachedAge =
@@ -105,9 +100,7 @@ export default function MilestoneCard({ kind }) {
       <AppText variant="small" tone="muted" style={styles.meaning}>
         {MEANINGS[kind]({ plan, projection, today, format })}
       </AppText>
-      {reachedOn && (
-        <ValueRow text={`First reached, at ${reachedAge}`} value={longDay(reachedOn)} />
-      )}
+      {reachedOn && <ValueRow text={`Reached at ${reachedAge}`} value={longDay(reachedOn)} />}
       {monthIndex > 0 && (
         <ValueRow
           text={`${reachedOn ? 'Again at' : 'At'} age ${ageAt(projection, monthIndex)}`}

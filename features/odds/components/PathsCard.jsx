@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useFormat } from '@/store/selectors';
 import { pathsSummary, worstSentence } from '../services/oddsWords';
 import PathsChart, { CHART_HEIGHT, PATH_LINES } from './PathsChart';
@@ -40,5 +40,5 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   chart: { height: CHART_HEIGHT },
-  faded: { opacity: 0.3 },
+  faded: { opacity: STALE_OPACITY },
 });

@@ -1,5 +1,6 @@
 // Works out `findingsFor` once the frame is drawn, and gives way to touches between its slices.
 import { useEffect, useState } from 'react';
+import { afterFrame } from '@/shared/utils/afterFrame';
 import { findingsFor } from '../services/findings';
 
 /**
@@ -11,22 +12,16 @@ export function useFindings(preview, result, now) {
 
   useEffect(() => {
     const work = findingsFor(preview, result, now);
-    let timer;
     let known = { result };
-    function runSlice() {
+    return afterFrame(() => {
       try {
         const { value, done } = work.next();
         if (value) setFound((known = { ...known, ...value }));
-        if (!done) timer = setTimeout(runSlice);
+        if (!done) return 0;
       } catch (fault) {
         setFound({ fault });
       }
-    }
-    const frame = requestAnimationFrame(() => (timer = setTimeout(runSlice)));
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    });
   }, [now, preview, result]);
 
   if (found.fault) throw found.fault;

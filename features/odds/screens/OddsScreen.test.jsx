@@ -40,7 +40,7 @@ test('a step shows its share at once, and nothing of the last age as current', a
 test('a long search gives way, stops on leaving, and tries no month twice', async () => {
   let clock = 0;
   const now = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 5));
-  const search = jest.spyOn(market, 'firstSafeMonth');
+  const search = jest.spyOn(market, 'isSafe');
   await openWith(makeSaved({ account: NOTHING }));
   user.reads('way-later', /working…$/);
   const triedSoFar = search.mock.calls.length;

@@ -1,5 +1,5 @@
 // What is too slow for a step of the age: the paths, and the two ways to be safe.
-import { firstSafeMonth, mostSafeSpending, pathsOf, SAFE_PCT } from '@/engine/market/backtest';
+import { isSafe, mostSafeSpending, pathsOf, SAFE_PCT } from '@/engine/market/backtest';
 import { lastedPctOf } from '@/store/odds';
 
 const SLICE_MS = 8;
@@ -15,8 +15,7 @@ function* searchSafeMonth({ plan, projection }, first) {
   const known = verdicts.get(projection);
   let sliceEnd = performance.now() + SLICE_MS;
   for (let month = first; month < projection.lastMonthIndex; month++) {
-    if (!known.has(month))
-      known.set(month, firstSafeMonth(plan, projection.run, month, month) !== null);
+    if (!known.has(month)) known.set(month, isSafe(plan, projection.run, month));
     if (known.get(month)) return month;
     if (performance.now() < sliceEnd) continue;
     yield;

@@ -2,11 +2,10 @@
 import { dayOfMonthIndex } from '@/engine/calendar';
 import { FINAL_AGE } from '@/engine/limits';
 import { covers } from '@/engine/model';
-import { balanceAt } from '@/engine/projection';
+import { ageIn, balanceAt } from '@/engine/projection';
+import { listed } from '@/shared/constants/wording';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { failedSpans, recordYears } from './startYears';
-
-const ageIn = ({ ageMonths }, month) => Math.floor((ageMonths + month) / 12);
 
 /** In two parts, so that large text can give each a line. */
 export function stopWords(projection, month, now) {
@@ -70,8 +69,7 @@ export function startYearsSentence({ starts, lasted }, years, format) {
   const spans = failedSpans(years).map(({ from, to }) =>
     from === to ? from : `${from}–\u2060${to}`,
   );
-  const list = [spans.slice(0, -1).join(', '), spans.at(-1)].filter(Boolean).join(' and ');
-  return `${format.number(starts - lasted)} of ${all} starts ran out, in ${list}.`;
+  return `${format.number(starts - lasted)} of ${all} starts ran out, in ${listed(spans)}.`;
 }
 
 export function recordCredit() {

@@ -1,14 +1,14 @@
 // The months that the stepper stops on: this one, each birthday up to 100, and the plan's own.
-import { monthNumberOf } from '@/engine/calendar';
-import { clampTo, defaultAssumptions } from '@/engine/limits';
+import { monthsBetween } from '@/engine/calendar';
+import { clampTo, USUAL_RETIREMENT_AGE } from '@/engine/limits';
 
 /** The real today's month, which is later than month 0 once the balances are old. */
 export const monthNow = (projection, today) =>
-  Math.min(projection.lastMonthIndex, monthNumberOf(today) - monthNumberOf(projection.today));
+  Math.min(projection.lastMonthIndex, monthsBetween(projection.today, today));
 
 /** The plan's own month; with none, the usual age for retiring, or now for someone past it. */
 export function firstStop({ fiMonthIndex, ageMonths, lastMonthIndex }, now) {
-  const usual = defaultAssumptions(null).coastAge * 12 - ageMonths;
+  const usual = USUAL_RETIREMENT_AGE * 12 - ageMonths;
   return fiMonthIndex ?? clampTo(usual, { min: now, max: lastMonthIndex });
 }
 

@@ -14,9 +14,9 @@ export default function AppText({
   style,
   ...props
 }) {
-  const { colors, textScale, cardWidth } = useLook();
-  const { size, line, maxScale } = TYPE[variant];
-  const scale = Math.min(textScale, maxScale);
+  const { colors, scaleOf, cardWidth } = useLook();
+  const { size, line } = TYPE[variant];
+  const scale = scaleOf(variant);
 
   // Enlarged text gives some of its size back before a long amount would break across lines.
   const isEnlarged = scale > 1 && typeof props.children === 'string';

@@ -30,7 +30,7 @@ export default function InputBox({
   onBlur,
   ...props
 }) {
-  const { colors, scheme, textScale, cardWidth, lineOf } = useLook();
+  const { colors, scheme, scaleOf, cardWidth, lineOf } = useLook();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
   const number = useNumberFocus(input, numberKind, value, onFocus);
@@ -42,7 +42,7 @@ export default function InputBox({
   const compact = compactFor !== undefined;
 
   // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
-  const size = TYPE.body.size * Math.min(textScale, TYPE.body.maxScale);
+  const size = TYPE.body.size * scaleOf('body');
   const ems = Math.max(emsOf(value), emsOf(compactFor ?? '')) + emsOf(unit ?? '');
   const fitted = Math.max(TYPE.body.size, Math.floor((cardWidth - BOX_PADDING) / ems));
   const mustShrink = fitted < size;
