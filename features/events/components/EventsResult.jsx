@@ -43,7 +43,9 @@ export default function EventsResult() {
       </AppText>
       {lockDelayOf(saved) && (
         <AppText variant="caption" tone="muted" center style={styles.comparison}>
-          {"Locked accounts set your date, so more income after they open wouldn't bring it forward."}
+          {
+            "Locked accounts set your date, so more income after they open wouldn't bring it forward."
+          }
         </AppText>
       )}
       <Timeline
