@@ -60,8 +60,8 @@ function checkDashboard({ input, expected }) {
   const sooner = atNine === 0 ? 'now|already' : 2027 + Math.floor(atNine / 12);
   expect(textIn('spread')).toMatch(new RegExp(`^(${atNine === null ? 'not by 100' : sooner})`));
   const atEight = dateWith(input, { nominalReturnPct: 8 });
-  const [, years = 0, months = 0] = `${textIn('movers')} more return`.match(
-    /more return(?:−(?:(\d+) y ?)?(?:(\d+) m)?)?/,
+  const [, years = 0, months = 0] = `${textIn('movers')} point higher`.match(
+    /point higher(?:−(?:(\d+) y ?)?(?:(\d+) m)?)?/,
   );
   expect(years * 12 + +months).toBe(fiMonthIndex - atEight);
 
