@@ -120,17 +120,24 @@ test('a jump through 40 accounts lands on rows that are drawn already', async ({
 
 test('the second half of a double tap does not press the next screen', async ({ user, page }) => {
   await user.launch();
+  await user.tap('Start');
+  await user.pickBirthDate('1997-01-06');
+  await user.type('Annual take-home income', '70000');
+  await user.type('Annual spending', '40000');
+  await page.waitForTimeout(600);
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 60000);
-  const { x, y } = await (await user.control('Start')).boundingBox();
-  await page.touchscreen.tap(x + 100, y + 20);
-  await user.sees('About you');
-  await page.touchscreen.tap(x + 100, y + 20);
+  // The Events tab comes to lie under the middle of Save.
+  const { x, y, width, height } = await (await user.control('Save')).boundingBox();
+  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await tap();
+  await user.sees('Add your first account');
+  await tap();
   await page.clock.resume();
   await page.waitForTimeout(500);
-  await user.lacks('Not saved');
-  await page.touchscreen.tap(x + 100, y + 20);
-  await user.sees('Not saved');
+  await user.lacks('Life events');
+  await tap();
+  await user.sees('Life events');
 });
 
 test('export downloads a PNG of the whole card', async ({ user, page }) => {
