@@ -5,9 +5,13 @@ import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 import { useBarLift } from './useScrollProps';
 
 const TRY_EVERY_MS = 50;
+// Rows above are still being measured when the new one first shows, and can push it out again.
+const HOLDS_AT_END = 10;
 const ANY_PART = { itemVisiblePercentThreshold: 1 };
 // A scroll view stops at its end. The list's own `scrollToEnd` goes by a guess that falls short.
 const PAST_THE_END = 1e6;
+
+const toEnd = (list) => list.current.scrollToOffset({ offset: PAST_THE_END, animated: false });
 
 /**
  * Rows differ in height, so the list knows a row's place only once it has drawn those above. It is
@@ -27,12 +31,15 @@ export function useNewRowReveal(rowCount) {
     if (!isFocused) return undefined;
     wanted.current = rowCount > Math.max(1, seenCount.current) ? rowCount - 1 : null;
     seenCount.current = rowCount;
+    let holds = 0;
     const timer = setInterval(() => {
       const index = wanted.current;
       if (index === null) return clearInterval(timer);
-      // In view may still be behind the bottom bar, so there is one more scroll after that.
-      if (lastInView.current === index) wanted.current = null;
-      list.current.scrollToIndex({ index, viewPosition: 1, viewOffset, animated: false });
+      if (holds === 0 && lastInView.current !== index)
+        return list.current.scrollToIndex({ index, viewPosition: 1, viewOffset, animated: false });
+      // The list's own record of a row's place can be out of date, and the end cannot.
+      if (++holds === HOLDS_AT_END) wanted.current = null;
+      toEnd(list);
     }, TRY_EVERY_MS);
     return () => clearInterval(timer);
   }, [isFocused, rowCount, viewOffset]);
@@ -45,8 +52,7 @@ export function useNewRowReveal(rowCount) {
       ({ viewableItems }) => (lastInView.current = viewableItems.at(-1)?.index),
       [],
     ),
-    onScrollToIndexFailed: () =>
-      list.current.scrollToOffset({ offset: PAST_THE_END, animated: false }),
+    onScrollToIndexFailed: () => toEnd(list),
     onTouchStart: stop,
     onWheel: stop,
   };
