@@ -120,8 +120,10 @@ test.each(['known', '34', '50', 'a pension that does not'])(
     const { run, fiMonthIndex } = project(plan);
     const lasts = (month, value) =>
       backtest({ ...plan, dial: value && { mode: 'spending', value } }, month).lasted >= 0.95 * N;
-    for (let month = fiMonthIndex; month < fiMonthIndex + 120; month += 3)
-      expect(isSafe(plan, run, month)).toBe(lasts(month));
+    let later = fiMonthIndex;
+    while (!isSafe(plan, run, later)) later++;
+    expect(lasts(later)).toBe(true);
+    for (let month = fiMonthIndex; month < later; month++) expect(lasts(month)).toBe(false);
     const most = mostSafeSpending(plan, run, fiMonthIndex);
     expect([lasts(fiMonthIndex, most), lasts(fiMonthIndex, most + 1)]).toEqual([true, false]);
   },
