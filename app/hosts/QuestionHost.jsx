@@ -2,12 +2,13 @@
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
-import { useQuestion } from '@/shared/services/questions';
+import { dropQuestion, useQuestion } from '@/shared/services/questions';
 
 export default function QuestionHost() {
   const question = useQuestion();
   if (!question) return null;
   const {
+    id,
     icon,
     tone = 'bad',
     title,
@@ -16,13 +17,14 @@ export default function QuestionHost() {
     confirmLabel,
     answer,
   } = question;
-  const cancel = () => answer(false);
 
+  // iOS counts a Modal as presented even if it failed to show, and never tries again. So each
+  // question gets a new one, by its key.
   return (
-    <Sheet label={title} onClose={cancel}>
+    <Sheet key={id} label={title} onClose={dropQuestion}>
       <Prompt icon={icon} tone={tone} title={title} text={text} />
       <ButtonPair
-        first={{ label: cancelLabel, onPress: cancel }}
+        first={{ label: cancelLabel, onPress: () => answer(false) }}
         second={{
           label: confirmLabel,
           kind: tone === 'bad' ? 'danger' : 'primary',

@@ -1,20 +1,29 @@
 // Asks the user before something is lost. `QuestionHost` shows the question.
 import { create } from 'zustand';
 
+let questionsAsked = 0;
+
+/** The open question, with an `id` of its own and `answer(value)`. */
 export const useQuestion = create(() => null);
+
+/** Closes the open question, if there is one, as if the user had dismissed it. */
+export function dropQuestion() {
+  useQuestion.getState()?.answer(null);
+}
 
 /**
  * @param {{ icon, title: string, text: string, confirmLabel: string, cancelLabel?: string,
  *   tone?: 'bad' | 'caution' | 'accent' }} question
- * @returns {Promise<boolean>} Whether the user confirmed.
+ * @returns {Promise<boolean | null>} True for the confirm button and false for the other. Null if
+ *   the question went unanswered: a tap outside it, Back, another question, or `dropQuestion`.
  */
 export function ask(question) {
-  useQuestion.getState()?.answer(false);
+  dropQuestion();
   return new Promise((resolve) => {
-    function answer(isConfirmed) {
+    function answer(value) {
       useQuestion.setState(null, true);
-      resolve(isConfirmed);
+      resolve(value);
     }
-    useQuestion.setState({ ...question, answer }, true);
+    useQuestion.setState({ ...question, id: ++questionsAsked, answer }, true);
   });
 }
