@@ -1,0 +1,19 @@
+// A loan's payment is part of spending, and the plan takes it off when the loan ends.
+import { yearlyAmountOf } from './events';
+import { roundToCents } from './limits';
+
+export const loansOf = ({ events = [] }) =>
+  events.filter(({ kind, isCounted }) => kind === 'paymentEnds' && isCounted !== false);
+
+/** What some loans cost in a year. */
+export const paymentsOf = (loans) =>
+  roundToCents(loans.reduce((sum, loan) => sum + yearlyAmountOf(loan), 0));
+
+/**
+ * The yearly `payments` and `spending`, if a plan's loans together come to more than the spending that
+ * they are part of; else null. Such a plan would live on less than nothing once they end.
+ */
+export function loanExcess(plan, spending = plan.profile.annualSpending) {
+  const payments = paymentsOf(loansOf(plan));
+  return payments > spending ? { payments, spending } : null;
+}
