@@ -5,9 +5,10 @@ import { lives } from '../testing/journeys/lives';
 import { odds } from '../testing/journeys/odds';
 import { timeline } from '../testing/journeys/timeline';
 import { typing } from '../testing/journeys/typing';
+import { upgrades } from '../testing/journeys/upgrades';
 import { test } from './browserUser';
 
-const JOURNEYS = { acceptance, timeline, typing, lives, odds, checkIns };
+const JOURNEYS = { acceptance, timeline, typing, lives, odds, checkIns, upgrades };
 
 for (const [title, journeys] of Object.entries(JOURNEYS)) {
   test.describe(title, () => {

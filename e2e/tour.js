@@ -155,7 +155,7 @@ export async function tourCheckIn(user, saved, look) {
 export async function tourProblems(user, look) {
   await user.launch({ ...makeSaved(), accounts: '{' });
   await look('unreadable');
-  await user.page.evaluate(() => (localStorage.schemaVersion = '3'));
+  await user.page.evaluate(() => (localStorage.schemaVersion = '4'));
   await user.restart();
   await look('newer');
 }

@@ -15,8 +15,8 @@ export const yearlyGrowthOf = (returnPct, inflationPct) => (100 + returnPct) / (
 export const monthlyGrowthOf = (returnPct, inflationPct) =>
   yearlyGrowthOf(returnPct, inflationPct) ** (1 / 12);
 
-/** Calendar months since the birth month. */
-export const ageInMonths = (birthDate, today) => monthsBetween(birthDate, today);
+/** Calendar months since the birth month. A clock that was reset can be earlier, which gives 0. */
+export const ageInMonths = (birthDate, today) => Math.max(0, monthsBetween(birthDate, today));
 
 /** Time can overtake a stored coast age. From then on, Coast is the same as Full. */
 export const isPastCoastAge = ({ profile, assumptions }, today) =>

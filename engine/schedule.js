@@ -101,8 +101,7 @@ const NO_CHANGE = blankChange();
  *   `pool` of those that unlock then or later.
  */
 export function scheduleOf(plan) {
-  // A clock that was reset can be earlier than the birth date.
-  const ageMonths = Math.max(0, ageInMonths(plan.profile.birthDate, plan.today));
+  const ageMonths = ageInMonths(plan.profile.birthDate, plan.today);
   const lastMonth = Math.max(0, FINAL_AGE * 12 - ageMonths);
   const pools = poolsByMonth(plan.accounts, ageMonths);
   const changes = changesByMonth(plan.events ?? [], ageMonths, lastMonth);

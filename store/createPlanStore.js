@@ -2,10 +2,10 @@
 import { create } from 'zustand';
 import { localDayOf } from '@/engine/calendar';
 import { DIAL_MODES } from '@/engine/dial';
-import { reviseRecords } from '@/engine/milestones';
 import { createPersistence } from './document/persistence';
+import { salvage } from './document/salvage';
 import { SCHEMA_VERSION } from './document/schema';
-import { applyToSave, datedPlan, isSetUp, partsOf, savedFrom } from './plan';
+import { applyToSave, datedPlan, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 import {
   FAILED_ERASE,
@@ -34,6 +34,7 @@ function stateFrom(document) {
     ...savedFrom(document, today),
     today,
     isPartlyErased: false,
+    salvaged: null,
     ...AT_REST,
   };
 }
@@ -44,13 +45,14 @@ function stateFrom(document) {
  * @param {boolean} [outside.isStorageShared] Whether something else can write to it, as a tab can.
  * @param {() => object} outside.readRegion
  * @param {() => Promise<void>} outside.deleteExports
- * @param {(state, edit) => Promise<boolean> | null} [outside.askFirst] A question, if the edit needs one.
+ * @param {() => void} [outside.announceRestore] Tells whatever shares the storage of a restore.
+ * @param {(state, edit) => Promise<Function | null>} [outside.doubleCheck] Resolves to the edit to save.
  * @param {(title: string, text: string) => void} outside.tellProblem
  * @param {() => void} [outside.dismissProblem]
  */
 export function createPlanStore(outside) {
   const { storage, isStorageShared, readRegion, deleteExports } = outside;
-  const { askFirst, tellProblem, dismissProblem } = outside;
+  const { doubleCheck, announceRestore, tellProblem, dismissProblem } = outside;
   const persistence = createPersistence(storage);
 
   // Loads, writes, restores and Erase take turns, and each sees the result of the one before. No job throws.
@@ -73,32 +75,42 @@ export function createPlanStore(outside) {
     function read() {
       const reading = persistence.read();
       latest = reading;
-      const opening = reading
-        .then((found) => {
-          if (latest !== reading || (get().status === 'ready' && persistence.isOpen(found))) return;
-          set({ ...stateFrom(persistence.open(found)), region: get().region ?? readRegion() });
-        })
-        .catch((error) => {
-          if (latest !== reading) return;
-          set({ status: error?.kind === 'newer' ? 'newer' : 'unreadable' });
+      const giveUp = () => latest === reading && set({ status: 'unreadable', salvaged: null });
+      const opening = reading.then((found) => latest === reading && open(found)).catch(giveUp);
+      return unlessSlow(opening, giveUp);
+    }
+
+    function open(found) {
+      const { status, plan, region, restoreCount } = get();
+      if (status === 'ready' && persistence.isOpen(found)) return;
+      try {
+        const opened = stateFrom(persistence.open(found));
+        // Another tab can have erased this plan and begun a new one, all while this one slept.
+        const [was, is] = [plan, opened.plan].map((one) => one?.profile?.createdAt);
+        const isAnotherPlan = was && is && was !== is;
+        set({
+          ...opened,
+          region: region ?? readRegion(),
+          restoreCount: restoreCount + (isAnotherPlan ? 1 : 0),
         });
-      return unlessSlow(opening, () => set({ status: 'unreadable' }));
+      } catch (error) {
+        if (error.kind === 'newer') set({ status: 'newer' });
+        else set({ status: 'unreadable', salvaged: salvage(found) });
+      }
     }
 
     async function write(edit) {
-      const today = readToday();
       const before = get();
-      const after = applyToSave({ ...before, today }, edit);
-      if (isSetUp(after.plan)) {
-        const lastPlan = isSetUp(before.plan) ? before.plan : after.plan;
-        after.milestones = reviseRecords(after.milestones, lastPlan, after.plan, today);
-      }
+      const after = applyToSave({ ...before, today: readToday() }, edit);
 
       // Only the keys that the edit replaced are validated and encoded.
       const old = partsOf(before);
       const changes = Object.entries(partsOf(after)).filter(([key, value]) => value !== old[key]);
       await persistence.write(Object.fromEntries(changes));
-      if (changes.length > 0) set({ ...after, today, ...AT_REST });
+      if (changes.length === 0) return;
+      // Midnight may have passed during the write.
+      const today = readToday();
+      set({ ...after, plan: datedPlan(after.plan, today), today, ...AT_REST });
     }
 
     /**
@@ -107,12 +119,13 @@ export function createPlanStore(outside) {
      */
     const catchUp = () => write(() => ({})).catch(() => {});
 
-    async function saveInTurn(edit) {
+    async function saveInTurn(edit, restoresSeen) {
       try {
         if (isStorageShared) await read();
-        // A save that waited behind Erase has nothing left to change.
-        const { status, plan } = get();
-        if (status !== 'ready' || !(plan.profile || edit.startsAfresh)) return false;
+        // A save that waited behind Erase or a restore was meant for a plan that is gone.
+        const { status, plan, restoreCount } = get();
+        if (status !== 'ready' || restoreCount !== restoresSeen) return false;
+        if (!plan.profile && !edit.startsAfresh) return false;
         await write(edit);
         return succeed();
       } catch (error) {
@@ -134,6 +147,7 @@ export function createPlanStore(outside) {
           dialMode: DIAL_MODES[0],
           restoreCount: restoreCount + 1,
         }));
+        announceRestore?.();
         await catchUp();
         return succeed();
       } catch (error) {
@@ -158,7 +172,9 @@ export function createPlanStore(outside) {
       status: 'loading',
       /** Whether an Erase has begun, and nothing readable has come of it. */
       isPartlyErased: false,
-      /** Rises with each restore, so that the screens can start afresh. */
+      /** While data is unreadable: what `salvage` could open of it, or null. Storage is left as it is. */
+      salvaged: null,
+      /** Rises each time that another plan takes this one's place, so that the screens start afresh. */
       restoreCount: 0,
       /** `{ profile, accounts, assumptions, events, today }`, as the engine takes it: see `datedPlan`. */
       plan: null,
@@ -182,19 +198,27 @@ export function createPlanStore(outside) {
       /** Takes in what another tab has stored. It never writes, since that tab may be mid-change. */
       follow: () => inTurn(read),
 
+      /** The same after that tab has restored a backup, which may be an older copy of this very plan. */
+      followRestore() {
+        set(({ restoreCount }) => ({ restoreCount: restoreCount + 1 }));
+        return inTurn(read);
+      },
+
       /**
-       * Saves one of `edits.js`. It resolves to whether the edit was stored, or to null if the user
-       * was asked and said no.
+       * Saves one of `edits.js`. It resolves to whether the edit was stored, or to null if it was
+       * refused, or the user was asked and said no.
        */
       async save(edit) {
+        const { status, restoreCount } = get();
+        let checked = edit;
         try {
-          const question = get().status === 'ready' && askFirst?.(get(), edit);
-          if (question && !(await question)) return null;
+          if (status === 'ready' && doubleCheck) checked = await doubleCheck(get(), edit);
         } catch (error) {
           return failWith(failedSave(error));
         }
+        if (!checked) return null;
         return unlessSlow(
-          inTurn(() => saveInTurn(edit)),
+          inTurn(() => saveInTurn(checked, restoreCount)),
           () => failWith(SLOW_SAVE),
         );
       },
@@ -202,7 +226,7 @@ export function createPlanStore(outside) {
       /** Resolves once the saves under way are over, or have taken too long. */
       whenSaved: () => unlessSlow(queue, () => {}),
 
-      /** Replaces everything with a document from `readBackup`, and resolves to whether it did. */
+      /** Replaces everything with a document from `readBackup` or `salvage`, and resolves to whether it did. */
       restore: (document) =>
         unlessSlow(
           inTurn(() => restoreInTurn(document)),

@@ -10,8 +10,10 @@ import {
   setProfile,
   startProfile,
 } from './edits';
+import { partsOf } from './plan';
 import format1 from './samples/format1.json';
 import format2 from './samples/format2.json';
+import format3 from './samples/format3.json';
 
 const storage = createMemoryStorage();
 const tellProblem = jest.fn();
@@ -41,7 +43,7 @@ describe('loading', () => {
     expect(state()).toMatchObject({ status: 'ready', milestones });
     expect(state().plan).toEqual({
       profile,
-      accounts,
+      accounts: [accounts[0], { ...accounts[1], isCash: true }],
       assumptions,
       events: [],
       today: '2027-01-02',
@@ -58,13 +60,21 @@ describe('loading', () => {
     const { pending, ...keys } = format2;
     const parsed = Object.entries(keys).map(([key, text]) => [key, JSON.parse(text)]);
     const whole = { ...Object.fromEntries(parsed), ...JSON.parse(pending) };
-    const { profile, accounts, assumptions, events, milestones, history } = whole;
+    const { profile, accounts, assumptions, events, history } = whole;
+    // 490,000 was half of the target of that September, so that earlier day is the one that showed.
+    const milestones = whole.milestones.with(1, { kind: 'halfway', firstReachedAt: '2026-09-28' });
 
     const state = await startWith(format2);
     expect(state().plan).toEqual({ profile, accounts, assumptions, events, today: '2027-01-02' });
     expect(state()).toMatchObject({ milestones, history });
     expect(history).toHaveLength(2);
     expect(storage.values()).toEqual(whole);
+  });
+
+  test('the format 3 sample opens whole, and is not rewritten', async () => {
+    const state = await startWith(format3);
+    expect({ schemaVersion: 3, ...partsOf(state()) }).toEqual(storage.values());
+    expect(storage.writeCount).toBe(0);
   });
 
   test('absent keys have their defaults', async () => {
@@ -132,8 +142,8 @@ describe('loading', () => {
   });
 
   test.each([
-    { schemaVersion: 3, profile: 'anything', pending: 'anything' },
-    { ...makeSaved(), accounts: 'anything', pending: { schemaVersion: 3, unknown: 1 } },
+    { schemaVersion: 4, profile: 'anything', pending: 'anything' },
+    { ...makeSaved(), accounts: 'anything', pending: { schemaVersion: 4, unknown: 1 } },
   ])('newer format %# is recognised whatever its other keys hold', async (saved) => {
     const state = await startWith(saved);
     expect(state().status).toBe('newer');
@@ -191,11 +201,28 @@ describe('saving', () => {
 
   test('a key that an edit leaves alone is neither checked nor written', async () => {
     const state = await startWith(makeSaved({ history: manyEntries(1200) }));
+    const moments = storage.record();
     const readTotal = jest.fn(() => 1);
     Object.defineProperty(state().history[0], 'total', { get: readTotal });
     expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
     expect(readTotal).not.toHaveBeenCalled();
-    expect(storage.writeCount).toBe(1);
+    expect(moments.map(({ pending }) => pending && Object.keys(JSON.parse(pending)))).toEqual([
+      ['assumptions'],
+      ['assumptions'],
+      undefined,
+    ]);
+  });
+
+  test('a save that ends after midnight leaves the new day', async () => {
+    const state = await startWith();
+    const release = storage.stall('setItem');
+    const saving = state().save(setAssumptions({ inflationPct: 4 }));
+    await jest.advanceTimersByTimeAsync(10);
+    jest.setSystemTime(new Date('2027-01-07T08:00:01.000Z'));
+    state().refreshToday();
+    release();
+    await saving;
+    expect(state().today).toBe('2027-01-07');
   });
 
   test('a value out of range never reaches storage', async () => {
@@ -222,11 +249,11 @@ describe('saving', () => {
     expect(state().plan.assumptions.coastAge).toBe(75);
   });
 
-  test('a milestone is recorded with the total that met it', async () => {
+  test('a milestone that a change meets is recorded as tentative', async () => {
     const state = await startWith();
     await state().save(setLever({ mode: 'returnPct', value: 12 }));
     expect(storage.values().milestones).toEqual([
-      { kind: 'coast', firstReachedAt: '2027-01-06', total: 100000 },
+      { kind: 'coast', firstReachedAt: '2027-01-06', isTentative: true },
     ]);
   });
 

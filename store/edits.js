@@ -3,7 +3,6 @@
 // that change. One that changes the total also returns `balances`, for the history: 'saved' if the
 // user entered any, and 'removed' if an account left.
 import { spendingMomentOf } from '@/engine/checkIn';
-import { isUndecidedCash } from '@/engine/finances';
 import { foldedIn, isDueToFold } from '@/engine/fold';
 import { LEVERS } from '@/engine/levers';
 import { defaultAssumptions } from '@/engine/limits';
@@ -39,11 +38,24 @@ export function startProfile(currency) {
   return Object.assign(edit, { startsAfresh: true });
 }
 
+/** Several edits as one, each of which sees what those before it changed. */
+export const inOneEdit =
+  (...edits) =>
+  (saved) =>
+    edits.reduce((parts, edit) => ({ ...parts, ...edit({ ...saved, ...parts }) }), {});
+
+/** A retirement spending that is the same as current spending follows it from then on. */
 export const setAssumptions =
   (fields) =>
-  ({ assumptions }) => ({
-    assumptions: withFields(assumptions, fields),
-  });
+  ({ assumptions, profile }) => {
+    const follows = fields.retirementSpending === profile.annualSpending;
+    return {
+      assumptions: withFields(
+        assumptions,
+        follows ? { ...fields, retirementSpending: null } : fields,
+      ),
+    };
+  };
 
 /** A coast age that is still at its default moves with the birth date. */
 export const setProfile = (fields, assumptions) => (saved) => {
@@ -69,12 +81,10 @@ export function setLever({ mode, value }) {
 
 /** An account's fields, less the optional ones that have never been set. */
 function withoutUnset({ isCash, lockedUntilAge, ...fields }, old = {}) {
-  // Becoming a cash account settles how it grows, so that it is not taken for one from 1.0.
-  const becomesCash = fields.type === 'cash' && old.type !== 'cash';
   const isSet = (value, was) => value !== undefined && Boolean(value || was);
   return {
     ...fields,
-    ...(isSet(isCash, old.isCash || becomesCash) && { isCash }),
+    ...(isSet(isCash, old.isCash) && { isCash }),
     ...(isSet(lockedUntilAge, old.lockedUntilAge) && { lockedUntilAge }),
   };
 }
@@ -93,13 +103,6 @@ export const putAccount =
     };
   };
 
-/** Says how every cash account from 1.0 grows. */
-export const decideCash =
-  (isCash) =>
-  ({ accounts }) => ({
-    accounts: accounts.map((one) => (isUndecidedCash(one) ? { ...one, isCash } : one)),
-  });
-
 export const removeAccount =
   (id) =>
   ({ accounts }) => ({
@@ -111,18 +114,23 @@ export const removeAccount =
  * A check-in. Spending that is left as it was stays as old as it was, unless `confirmsSpending`.
  * @param {Map<string, number>} balances By account id.
  */
-export const setBalances =
-  (balances, annualSpending, { retirementSpending, confirmsSpending } = {}) =>
-  (saved) => ({
-    accounts: saved.accounts.map((account) =>
-      balances.has(account.id)
-        ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
-        : account,
-    ),
-    profile: changedProfile(saved, { annualSpending }, confirmsSpending),
-    ...(retirementSpending && setAssumptions({ retirementSpending })(saved)),
-    balances: 'saved',
-  });
+export const setBalances = (
+  balances,
+  annualSpending,
+  { retirementSpending, confirmsSpending } = {},
+) =>
+  inOneEdit(
+    (saved) => ({
+      accounts: saved.accounts.map((account) =>
+        balances.has(account.id)
+          ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
+          : account,
+      ),
+      profile: changedProfile(saved, { annualSpending }, confirmsSpending),
+      balances: 'saved',
+    }),
+    setAssumptions(retirementSpending ? { retirementSpending } : {}),
+  );
 
 export const removeEntry =
   (day) =>

@@ -1,4 +1,6 @@
 // On a phone, nothing but the app writes to its storage.
 export const isStorageShared = false;
 
+export function announceRestore() {}
+
 export const watchStorage = () => undefined;

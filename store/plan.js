@@ -5,6 +5,7 @@ import { aroundMonth, entryOf, withEntry } from '@/engine/history';
 import { defaultAssumptions } from '@/engine/limits';
 import { sumAccounts } from '@/engine/model';
 import { project } from '@/engine/projection';
+import { reviseRecords } from '@/engine/records';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
@@ -56,21 +57,35 @@ export function applyEdit(state, edit) {
 const PLAN_KEYS = ['profile', 'accounts', 'assumptions', 'events'];
 
 /**
- * What saving an edit leaves, with this month's entry in the history. Only saved balances make an
- * entry. Any other change of the plan corrects the one that the month has, or the next check-in would
- * report that change as news. With no balance from this month left, the entry goes.
+ * The history after a change of the plan. Only saved balances make an entry. Any other change corrects
+ * the one that the month has, or the next check-in would report that change as news. With no balance
+ * from this month left, the entry goes.
  */
-export function applyToSave(state, edit) {
-  const { today } = state;
-  const { balances, ...after } = applyEdit(state, edit);
-  const { plan, history } = after;
-  if (!isSetUp(plan) || PLAN_KEYS.every((key) => plan[key] === state.plan[key])) return after;
-
+function historyAfter(before, { plan, history, balances }, today) {
   const { own } = aroundMonth(history, today);
   const isCurrent = plan.accounts.length > 0 && monthsBetween(plan.today, today) === 0;
-  if (!(balances === 'saved' ? isCurrent : own && (isCurrent || balances))) return after;
+  if (!(balances === 'saved' ? isCurrent : own && (isCurrent || balances))) return history;
   const entry = isCurrent ? entryOf(project(plan), balances ? today : own.day) : null;
-  if (own && Object.keys(own).every((key) => own[key] === entry?.[key])) return after;
-  const lastTotal = sumAccounts(state.plan.accounts).total;
-  return { ...after, history: withEntry(history, today, entry, lastTotal) };
+  if (own && Object.keys(own).every((key) => own[key] === entry?.[key])) return history;
+  return withEntry(history, today, entry, sumAccounts(before.accounts).total);
+}
+
+/** What saving an edit leaves: its plan, with the milestone records and the history brought into step. */
+export function applyToSave(state, edit) {
+  const { today } = state;
+  const edited = applyEdit(state, edit);
+  const { plan, milestones, history, balances } = edited;
+  if (!isSetUp(plan)) return { plan, milestones, history };
+
+  const isChanged = PLAN_KEYS.some((key) => plan[key] !== state.plan[key]);
+  return {
+    plan,
+    milestones: reviseRecords(milestones, {
+      before: isChanged && isSetUp(state.plan) ? state.plan : plan,
+      after: plan,
+      today,
+      hasNewBalances: Boolean(balances),
+    }),
+    history: isChanged ? historyAfter(state.plan, edited, today) : history,
+  };
 }

@@ -4,19 +4,20 @@ import { deleteExports } from '@/shared/services/exportedFiles';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
 import { createPlanStore } from './createPlanStore';
-import { isStorageShared } from './otherTabs';
-import { askAboutSpending } from './spendingQuestion';
+import { doubleCheck } from './doubleCheck';
+import { announceRestore, isStorageShared } from './otherTabs';
 
 export const usePlanStore = createPlanStore({
   storage: AsyncStorage,
   isStorageShared,
   readRegion,
   deleteExports,
-  askFirst: askAboutSpending,
+  announceRestore,
+  doubleCheck,
   tellProblem,
   dismissProblem,
 });
 
-export const { load, follow, save, whenSaved, restore, erase, refreshToday } =
+export const { load, follow, followRestore, save, whenSaved, restore, erase, refreshToday } =
   usePlanStore.getState();
 export const { setDialMode, preview, resetDial } = usePlanStore.getState();

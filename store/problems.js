@@ -13,6 +13,7 @@ export const FAILED_ERASE = [
 
 function causeOf(error) {
   if (error?.kind === 'newer') return 'The data on this device needs a newer app.';
+  if (error?.kind === 'tooLargeToStore') return 'Your plan would be too large to store.';
   if (!(error instanceof StorageError))
     return 'Something went wrong in the app. Your saved data has not changed.';
   return error.isFull

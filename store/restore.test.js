@@ -2,9 +2,8 @@
 import * as fc from 'fast-check';
 import { holds, savedPlans } from '@/testing/arbitraries';
 import { BACKED_UP } from '@/testing/backups';
-import { createMemoryStorage } from '@/testing/memoryStorage';
 import { makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
-import { createPlanStore } from './createPlanStore';
+import { launchStore } from '@/testing/stores';
 import { backupText, readBackup } from './document/backup';
 import { setAssumptions } from './edits';
 import { partsOf } from './plan';
@@ -12,15 +11,7 @@ import { partsOf } from './plan';
 const tellProblem = jest.fn();
 const OLD = makeSaved({ events: [makeEvent()], history: manyEntries(3) });
 
-async function launch(saved, { before, isStorageShared } = {}) {
-  const storage = createMemoryStorage();
-  storage.fill(saved);
-  before?.(storage);
-  const rest = { tellProblem, deleteExports: async () => {}, readRegion: () => ({}) };
-  const state = createPlanStore({ storage, isStorageShared, ...rest }).getState;
-  await state().load();
-  return { storage, state };
-}
+const launch = (saved, options) => launchStore(saved, { tellProblem, ...options });
 
 /** The plan that a launch opens, or why it does not. */
 async function opened(saved) {
@@ -52,9 +43,9 @@ test('any plan survives backup, Erase and restore unchanged', () =>
       await state().erase();
       expect(storage.texts()).toEqual({});
 
-      expect(await state().restore((await readBackup(file)).document)).toBe(true);
+      expect(await state().restore((await readBackup(file, TODAY)).document)).toBe(true);
       expect(storage.values()).toEqual(expected);
-      expect({ schemaVersion: 2, ...partsOf(state()) }).toEqual(expected);
+      expect({ schemaVersion: 3, ...partsOf(state()) }).toEqual(expected);
     }),
     150,
   ));
@@ -83,7 +74,7 @@ test('a kill after any write of a restore leaves the old plan or the new', () =>
 describe.each([{}, ...DAMAGE])('over %j', (damage) => {
   test('keys that the file lacks are emptied, and saving works afterwards', async () => {
     const { storage, state } = await launch({ ...OLD, ...damage });
-    await state().restore({ schemaVersion: 2, profile: BACKED_UP.profile });
+    await state().restore({ schemaVersion: 3, profile: BACKED_UP.profile });
     expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
     const empty = { accounts: [], events: [], history: [], assumptions: { inflationPct: 4 } };
     expect(storage.values()).toEqual(makeSaved({ profile: { currency: '€' }, ...empty }));
@@ -128,9 +119,9 @@ test('a refused restore keeps a `pending` that could not be read', async () => {
 });
 
 test.each([
-  ['behind a failed read', { schemaVersion: 3 }, unreadableKey('accounts')],
-  ['in `pending`', { pending: { schemaVersion: 3 } }, unreadableKey('accounts')],
-  ['from another tab', { schemaVersion: 3 }, { isStorageShared: true }],
+  ['behind a failed read', { schemaVersion: 4 }, unreadableKey('accounts')],
+  ['in `pending`', { pending: { schemaVersion: 4 } }, unreadableKey('accounts')],
+  ['from another tab', { schemaVersion: 4 }, { isStorageShared: true }],
 ])('a newer format %s stays untouched', async (_, newer, options) => {
   const { storage, state } = await launch(OLD, options);
   storage.fill({ ...OLD, ...newer });
@@ -151,4 +142,22 @@ test('a restore on storage that hangs says so, and goes through when it answers'
   release();
   await state().whenSaved();
   expect(storage.values()).toEqual(BACKED_UP);
+});
+
+test.each([
+  ['restores', ({ state }) => state().followRestore()],
+  [
+    'erases and starts anew',
+    ({ storage }) =>
+      storage.fill(makeSaved({ profile: { createdAt: '2027-01-06T19:00:00.000Z' } })),
+  ],
+])('a save that was asked about while another tab %s is dropped', async (_, replace) => {
+  let answer;
+  const doubleCheck = (_state, edit) => new Promise((resolve) => (answer = () => resolve(edit)));
+  const app = await launch(OLD, { isStorageShared: true, doubleCheck });
+  const saving = app.state().save(setAssumptions({ inflationPct: 4 }));
+  await replace(app);
+  answer();
+  expect(await saving).toBe(false);
+  expect(app.storage.values().assumptions.inflationPct).toBe(3);
 });

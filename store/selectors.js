@@ -3,7 +3,6 @@ import memoizeOne from 'memoize-one';
 import { dialScale } from '@/engine/dial';
 import { EVENT_KINDS } from '@/engine/events';
 import { staleTest } from '@/engine/finances';
-import { countingRecords } from '@/engine/milestones';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
 import { dialPreview, savedPreview } from './preview';
@@ -13,7 +12,6 @@ const previewWith = memoizeOne((plan, milestones, today, dial) =>
 );
 const scaleOf = memoizeOne(dialScale);
 const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
-const recordsOf = memoizeOne(countingRecords);
 const formatWith = memoizeOne((region, symbol) => createNumberFormat({ ...region, symbol }));
 
 export const selectSavedPreview = ({ plan }) => savedPreview(plan);
@@ -41,8 +39,7 @@ export const selectHasSavings = (state) =>
 
 export const selectHasStaleBalances = ({ plan, today }) => hasStale(plan.accounts, today);
 
-/** The milestone records that count under the saved plan. */
-export const selectRecords = ({ milestones, plan, today }) => recordsOf(milestones, plan, today);
+export const selectRecords = ({ milestones }) => milestones;
 
 /** The real today. A plan's own `today` is the day that it is projected from. */
 export const useToday = () => usePlanStore((state) => state.today);

@@ -4,7 +4,14 @@ import { holds } from '@/testing/arbitraries';
 import { createMemoryStorage } from '@/testing/memoryStorage';
 import { makeAccount, makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
 import { createPlanStore } from './createPlanStore';
-import { putAccount, removeAccount, setAssumptions, setBalances, setLever } from './edits';
+import {
+  putAccount,
+  removeAccount,
+  removeEvent,
+  setAssumptions,
+  setBalances,
+  setLever,
+} from './edits';
 import { partsOf } from './plan';
 
 const storage = createMemoryStorage();
@@ -55,29 +62,31 @@ beforeEach(() => {
 });
 
 describe('a change to several keys', () => {
-  test('shuts 1.0 out first, and counts from the write of `pending`', async () => {
+  test('counts from the write of `pending`, along with the migration', async () => {
     const state = await startWith({ ...makeSaved(), schemaVersion: 1 });
     const moments = storage.record();
     await state().save(checkIn);
 
-    expect(moments.map((texts) => texts.schemaVersion)).toEqual(Array(6).fill('2'));
-    expect(moments.map((texts) => 'pending' in texts)).toEqual([
-      false,
-      true,
-      true,
-      true,
-      true,
-      false,
-    ]);
-    for (const [index, texts] of moments.entries()) {
-      const { profile, accounts } = index === 0 ? makeSaved() : CHECKED_IN;
+    expect(moments.map((texts) => texts.schemaVersion)).toEqual(['1', ...Array(5).fill('3')]);
+    expect(moments.map((texts) => 'pending' in texts)).toEqual([...Array(5).fill(true), false]);
+    for (const texts of moments) {
       expect(await expectEveryLaunchToAgree(texts)).toMatchObject({
-        profile,
-        accounts,
+        profile: CHECKED_IN.profile,
+        accounts: CHECKED_IN.accounts,
         milestones: [],
-        history: index === 0 ? [] : [entryOf(1000000)],
+        history: [entryOf(1000000)],
       });
     }
+  });
+
+  test('or to one, outlasts a kill in which iOS loses the key that it was writing', async () => {
+    const state = await startWith(
+      makeSaved({ events: [makeEvent(), makeEvent({ name: 'Rent' })] }),
+    );
+    const moments = storage.record();
+    await state().save(removeEvent('event-Rent'));
+    const { events, ...left } = moments[0];
+    expect((await expectEveryLaunchToAgree(left)).events).toEqual([makeEvent()]);
   });
 
   test.each([
@@ -269,7 +278,7 @@ describe('random edits, failed writes and restarts', () => {
   test('leave the old plan or the new after a kill at any write, milestones with it', () =>
     holds(
       fc.asyncProperty(
-        fc.constantFrom(1, 2),
+        fc.constantFrom(1, 2, 3),
         fc.array(steps, { maxLength: 6 }),
         async (schemaVersion, script) => {
           const accounts = ['a', 'b'].map((key) => makeAccount({ id: key, balance: 1000 }));
@@ -296,7 +305,6 @@ describe('random edits, failed writes and restarts', () => {
             for (const texts of moments) {
               const opened = await expectEveryLaunchToAgree(texts);
               expect(possible).toContainEqual(opened);
-              if (texts.schemaVersion === '1') expect(opened).toEqual(possible[0]);
             }
             if (isSaved) possible = [wanted];
             expect(partsOf(state())).toEqual(possible[0]);

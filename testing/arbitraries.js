@@ -145,8 +145,7 @@ export const savedPlans = fc
         {
           kind: fc.constantFrom('coast', 'halfway', 'full'),
           firstReachedAt: pastDays,
-          total: amounts(2000000),
-          earlier: fc.record({ firstReachedAt: pastDays, total: amounts(2000000) }),
+          isTentative: fc.constant(true),
         },
         { requiredKeys: ['kind', 'firstReachedAt'], noNullPrototype: true },
       ),

@@ -60,7 +60,7 @@ export const makeSaved = ({
   events,
   history,
 } = {}) => ({
-  schemaVersion: 2,
+  schemaVersion: 3,
   profile: {
     birthDate: '1997-01-06',
     annualIncome: 70000,

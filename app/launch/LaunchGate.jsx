@@ -6,10 +6,11 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useLook } from '@/shared/hooks/useLook';
 import { deleteExports } from '@/shared/services/exportedFiles';
+import { dropQuestion } from '@/shared/services/questions';
 import { shieldTaps } from '@/shared/services/tapShield';
 import { watchStorage } from '@/store/otherTabs';
 import { isSetUp } from '@/store/plan';
-import { follow, load, refreshToday, usePlanStore } from '@/store/planStore';
+import { follow, followRestore, load, refreshToday, usePlanStore } from '@/store/planStore';
 import { loadFonts } from './loadFonts';
 
 // A launch needs one of these, so each is loaded when it is called for.
@@ -66,9 +67,13 @@ export default function LaunchGate() {
     Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
     // One that will not go is tried again at the next launch, and on Erase, which reports it.
     deleteExports().catch(() => {});
-    return watchStorage(follow);
+    return watchStorage(follow, followRestore);
   }, []);
-  useEffect(shieldTaps, [stage, restoreCount]);
+  useEffect(() => {
+    shieldTaps();
+    // A question was about the plan that has just gone, as when another tab restores or erases.
+    dropQuestion();
+  }, [stage, restoreCount]);
   useEffect(() => {
     setBackgroundColorAsync(colors.page);
   }, [colors]);

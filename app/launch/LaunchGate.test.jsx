@@ -46,7 +46,7 @@ test('corrupt data stays until Reset is confirmed', async () => {
 });
 
 test('a newer format asks for a newer app, and offers no Reset', async () => {
-  await user.launch({ ...makeSaved(), schemaVersion: 3 });
+  await user.launch({ ...makeSaved(), schemaVersion: 4 });
   user.sees('A newer app is needed');
   user.lacks('Reset');
   expect(device.storage.writeCount).toBe(0);

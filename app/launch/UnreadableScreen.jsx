@@ -1,12 +1,14 @@
-// Saved data that cannot be opened. It stays untouched unless the user confirms Reset or Restore.
+// Saved data that cannot be opened. It stays untouched until the user chooses a way on.
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
 import RestoreButton from '@/features/settings/components/RestoreButton';
+import ActionButton from '@/shared/components/buttons/ActionButton';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { erase, load, usePlanStore } from '@/store/planStore';
+import { erase, load, restore, usePlanStore } from '@/store/planStore';
 import ProblemPage from '../ProblemPage';
+import { lossWords } from './lossWords';
 
 async function tryAgain() {
   if (!(await load())) tellProblem("It still couldn't be read");
@@ -22,19 +24,24 @@ async function askToReset() {
   if (isConfirmed) erase();
 }
 
+function explanationOf({ isPartlyErased, salvaged }) {
+  if (isPartlyErased)
+    return 'The reset did not finish, and some data may be gone. Restore a backup, or reset again to start from the beginning.';
+  return salvaged
+    ? `This is damaged or missing: ${lossWords(salvaged.losses)}. Nothing has been changed. You can open the rest of your plan, which removes the damaged part for good.`
+    : 'Nothing has been changed. Try again, restore a backup, or reset the app to start from the beginning.';
+}
+
 export default function UnreadableScreen() {
-  const isPartlyErased = usePlanStore((state) => state.isPartlyErased);
+  const state = usePlanStore();
+  const { salvaged, isPartlyErased } = state;
 
   return (
     <ProblemPage
       icon={FileExclamationPoint}
       tone="bad"
       title="Couldn't read saved data"
-      text={
-        isPartlyErased
-          ? 'The reset did not finish, and some data may be gone. Restore a backup, or reset again to start from the beginning.'
-          : 'Nothing has been changed. Try again, restore a backup, or reset the app to start from the beginning.'
-      }
+      text={explanationOf(state)}
       footer={
         <ButtonPair
           first={{ label: 'Reset', onPress: askToReset }}
@@ -42,6 +49,12 @@ export default function UnreadableScreen() {
         />
       }
     >
+      {salvaged && !isPartlyErased && (
+        <ActionButton
+          label="Open without the damaged part"
+          onPress={() => restore(salvaged.document)}
+        />
+      )}
       <RestoreButton />
     </ProblemPage>
   );

@@ -18,7 +18,7 @@ test('a Try again that works takes away the message of one that did not', async 
 
 test('a Reset that stops halfway says so, and the next leaves no message', async () => {
   await user.launch(BROKEN);
-  user.sees(/^Nothing has been changed/);
+  user.sees(/Nothing has been changed/);
   device.storage.fail('removeItem', { key: 'accounts' });
   await user.tap('Reset');
   await user.tap('Reset');

@@ -1,7 +1,9 @@
 // Goes back from this screen, unless the user has already left it, as they can during a slow save.
-import { useNavigation } from '@react-navigation/native';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 
 export function useLeave() {
-  const navigation = useNavigation();
+  // Not `useNavigation`, which would throw in Setup: that comes before there is a navigator.
+  const navigation = useContext(NavigationContext);
   return () => navigation.isFocused() && navigation.goBack();
 }

@@ -23,7 +23,7 @@ export const dayPhrase = (day, today, writeDay = longDay) =>
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
-const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const spanText = (months) =>
   [months >= 12 && `${Math.floor(months / 12)} y`, months % 12 > 0 && `${months % 12} m`]

@@ -1,9 +1,11 @@
 // The backup file: the whole document as readable JSON, with the app's name and the day.
-import { isDay } from '@/engine/calendar';
+import { completedYears, isDay } from '@/engine/calendar';
+import { LIMITS } from '@/engine/limits';
 import { isSetUp } from '../plan';
-import { decode, DocumentError, openDocument } from './open';
-import { encode } from './persistence';
+import { decode, openDocument } from './open';
+import { encode, pendingText } from './persistence';
 import { SCHEMA_VERSION } from './schema';
+import { DocumentError } from './validate';
 
 export const MAX_BACKUP_MB = 5;
 const MAX_BYTES = MAX_BACKUP_MB * 1024 * 1024;
@@ -13,17 +15,19 @@ const MARK = 'Fire Calculator';
 /** A file can also fail as stored data does, with the kind `newer` or `unreadable`. */
 const refusal = (kind) => new DocumentError(kind, '', `Backup refused: ${kind}`);
 
+/** Nobody has lived longer, so an older birth date is a slip in an edited file. */
+const OLDEST_AGE = 125;
+
+const checkStorable = (document) => pendingText(encode(document));
+
 /**
  * The text of a backup. It is never one that `readBackup` would refuse for its size.
  * @param {object} parts The value of each stored key.
  */
 export function backupText(parts, today) {
-  const backup = { app: MARK, savedOn: today, schemaVersion: SCHEMA_VERSION, ...parts };
-  for (const indent of [2, 0]) {
-    const text = `${JSON.stringify(backup, null, indent)}\n`;
-    if (new TextEncoder().encode(text).length <= MAX_BYTES) return text;
-  }
-  throw refusal('oversized');
+  const document = { schemaVersion: SCHEMA_VERSION, ...parts };
+  checkStorable(document);
+  return `${JSON.stringify({ app: MARK, savedOn: today, ...document }, null, 2)}\n`;
 }
 
 function textOf(bytes) {
@@ -32,7 +36,9 @@ function textOf(bytes) {
     // character still reads as cut short.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
   } catch {
-    throw refusal('notText');
+    // Without its zero bytes, a backup in UTF-16 or Latin-1 still shows the mark. A picture does not.
+    const isBackup = new TextDecoder().decode(bytes.filter(Boolean)).includes(MARK);
+    throw refusal(isBackup ? 'notUtf8' : 'foreign');
   }
 }
 
@@ -51,7 +57,7 @@ function parse(text) {
  * @returns {Promise<{ savedOn: string, document: object }>}
  * @throws {DocumentError} Or whatever reading the file throws.
  */
-export async function readBackup(file) {
+export async function readBackup(file, today) {
   if (file.size > MAX_BYTES) throw refusal('oversized');
   const bytes = new Uint8Array(await file.arrayBuffer());
   // On Android, a provider that does not know a file's size reports 0.
@@ -64,5 +70,8 @@ export async function readBackup(file) {
   if (!isSetUp(document)) throw refusal('noPlan');
   const { savedOn } = backup;
   if (!isDay(savedOn)) throw new DocumentError('unreadable', 'savedOn', 'Not a calendar day');
+  const age = completedYears(document.profile.birthDate, today);
+  if (age < LIMITS.age.min || age > OLDEST_AGE) throw refusal('impossibleAge');
+  checkStorable(document);
   return { savedOn, document };
 }

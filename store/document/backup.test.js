@@ -7,7 +7,7 @@ import { backupText, readBackup } from './backup';
 const MB = 1024 * 1024;
 const TEXT = backupFile();
 
-const read = (contents) => readBackup(new Blob([contents]));
+const read = (contents) => readBackup(new Blob([contents]), TODAY);
 const reversed = (_, value) =>
   value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
 
@@ -34,11 +34,16 @@ test.each([
   ['an empty object', '{}', 'foreign'],
   ['another app’s JSON', '{"schemaVersion":7,"profile":{}}', 'foreign'],
   ['a backup with a line above it', `Sent from my phone\n${TEXT}`, 'cutShort'],
-  ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47]), 'notText'],
-  ['Latin-1', Buffer.from(TEXT, 'latin1'), 'notText'],
-  ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), 'notText'],
+  ['a picture', Buffer.from([0x89, 0x50, 0x4e, 0x47]), 'foreign'],
+  ['Latin-1', Buffer.from(TEXT, 'latin1'), 'notUtf8'],
+  ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le'), 'notUtf8'],
+  ...['2085-01-06', '2011-01-07', '1097-01-06'].map((birthDate) => [
+    `a birth date of ${birthDate}`,
+    backupFile({ profile: { ...BACKED_UP.profile, birthDate } }),
+    'impossibleAge',
+  ]),
   ['no profile', backupFile({ profile: undefined }), 'noPlan'],
-  ['a newer format', backupFile({ schemaVersion: 3, accounts: 'new', savedOn: 1 }), 'newer'],
+  ['a newer format', backupFile({ schemaVersion: 4, accounts: 'new', savedOn: 1 }), 'newer'],
 ])('a file that holds %s is refused', async (_, contents, kind) => {
   await expect(read(contents)).rejects.toMatchObject({ kind });
 });
@@ -83,10 +88,10 @@ describe('the size of a backup', () => {
     expect((await read(text)).document).toEqual(saved);
   });
 
-  test('is never too large to restore', async () => {
+  test('is never more than Android can read back, and a larger file is refused', async () => {
     const named = (length) => makeSaved({ accounts: many(500, makeAccount, 'a'.repeat(length)) });
-    // With indentation, this one would be over the limit.
-    expect((await read(backupText(named(10300), TODAY))).document).toEqual(named(10300));
-    expect(() => backupText(named(10500), TODAY)).toThrow(/oversized/);
+    expect((await read(backupText(named(3600), TODAY))).document).toEqual(named(3600));
+    expect(() => backupText(named(3700), TODAY)).toThrow(/Too large/);
+    await expect(read(backupFile(named(3700)))).rejects.toMatchObject({ kind: 'tooLargeToStore' });
   });
 });

@@ -1,27 +1,7 @@
 // The one pure path from saved data to a document in today's format: decode, migrate, validate.
-import { getDotPath, safeParse } from 'valibot';
-import { DOCUMENT_KEYS, SCHEMA_VERSION, SCHEMAS } from './schema';
-
-/**
- * The first takes a document from format 1 to 2, the next from 2 to 3, and so on. Each gets data
- * that has not been validated, and returns the same value for a key that it does not change.
- */
-const MIGRATIONS = [
-  // Format 1 is format 2 with nothing added.
-  (document) => document,
-];
-
-export class DocumentError extends Error {
-  /**
-   * @param {'newer' | 'unreadable'} kind
-   * @param {string} path Where the fault is, as in `accounts.3.balance`; empty for the whole.
-   */
-  constructor(kind, path, reason) {
-    super(path ? `${path}: ${reason}` : reason);
-    this.kind = kind;
-    this.path = path;
-  }
-}
+import { MIGRATIONS } from './migrations';
+import { DOCUMENT_KEYS, SCHEMA_VERSION } from './schema';
+import { DocumentError, validate } from './validate';
 
 const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
@@ -72,17 +52,6 @@ function migrate(stored) {
   return { ...migrated, schemaVersion: SCHEMA_VERSION };
 }
 
-/** Checks the document's keys that `parts` has, and no others. */
-export function validate(parts) {
-  for (const key of DOCUMENT_KEYS.filter((one) => one in parts)) {
-    // valibot's own output is not used, because it drops the fields that a schema does not name.
-    const [issue] = safeParse(SCHEMAS[key], parts[key], { abortEarly: true }).issues ?? [];
-    if (!issue) continue;
-    const path = [key, getDotPath(issue)].filter(Boolean).join('.');
-    throw new DocumentError('unreadable', path, issue.message);
-  }
-}
-
 /**
  * Brings parsed data of any format, from storage or a file, to today's. Absent keys and fields stay
  * absent, and unknown ones are kept.
@@ -92,5 +61,8 @@ export function openDocument(stored) {
   if (!isRecord(stored)) throw new DocumentError('unreadable', '', 'Not a document');
   const document = migrate(stored);
   validate(document);
+  // Only saved balances make history, and deleting the last account leaves an empty list.
+  if (document.history?.length > 0 && !document.accounts)
+    throw new DocumentError('unreadable', 'accounts', 'Missing');
   return document;
 }

@@ -9,7 +9,7 @@ const withEvent = (fields) => ({ events: [makeEvent(fields)] });
 const [entry] = manyEntries(1);
 
 test('format 1 gains a version and nothing else, with or without its own', () => {
-  const { schemaVersion, ...unmarked } = makeSaved({ account: { type: 'cash', note: 'kept' } });
+  const { schemaVersion, ...unmarked } = makeSaved({ account: { note: 'kept' } });
   for (const old of [unmarked, { ...unmarked, schemaVersion: 1 }])
     expect(openDocument(Object.freeze(old))).toStrictEqual({ ...unmarked, schemaVersion });
 });
@@ -51,9 +51,12 @@ test.each([
   ['assumptions.savingGrowthPct', { assumptions: { savingGrowthPct: 10.1 } }],
   ['assumptions.retirementTaxPct', { assumptions: { retirementTaxPct: 51 } }],
   ['assumptions.stockSharePct', { assumptions: { stockSharePct: null } }],
-  ['milestones.0.total', { milestones: [{ kind: 'full', firstReachedAt: null, total: -1 }] }],
+  [
+    'milestones.0.withdrawnOn',
+    { milestones: [{ kind: 'full', firstReachedAt: null, withdrawnOn: 1 }] },
+  ],
   ['events', { events: manyEvents(101) }],
-  ['events', { events: [makeEvent(), makeEvent()] }],
+  ['events.1', { events: [makeEvent(), makeEvent()] }],
   ['events.0.kind', withEvent({ kind: 'lottery' })],
   ['events.0.amount', withEvent({ amount: -1 })],
   ['events.0.isCounted', withEvent({ isCounted: undefined })],
@@ -64,7 +67,7 @@ test.each([
   ['events.0.fromAge', withEvent({ kind: 'purchase', per: null, fromAge: null })],
   ['events.0.untilAge', withEvent({ kind: 'paymentEnds', untilAge: 70 })],
   ['history', { history: manyEntries(1201) }],
-  ['history', { history: [entry, { ...entry, day: '2026-12-31' }] }],
+  ['history.1', { history: [entry, { ...entry, day: '2026-12-31' }] }],
   ['history.0.day', { history: [{ ...entry, day: null }] }],
   ['history.0.fiNumber', { history: [{ ...entry, fiNumber: Infinity }] }],
 ])('a fault at %s is named: case %#', (path, parts) => {
@@ -76,7 +79,7 @@ test.each([[null], [[]], ['text'], [2]])('%j is not a document', (value) => {
 });
 
 test('a parsed document of a later format is newer, not unreadable', () => {
-  expect(() => openDocument({ schemaVersion: 3, accounts: 1 })).toThrow(
+  expect(() => openDocument({ schemaVersion: 4, accounts: 1 })).toThrow(
     fault('newer', 'schemaVersion'),
   );
 });

@@ -1,15 +1,20 @@
 // Reads, writes, replaces and erases the document's keys, so that a change is whole or absent.
-import { decode, openDocument, validate } from './open';
+import { decode, openDocument } from './open';
 import { DOCUMENT_KEYS } from './schema';
+import { DocumentError, validate } from './validate';
 
 const KEYS = [...DOCUMENT_KEYS, 'pending'];
 
 /**
- * The last keys that Erase removes. Until `pending` goes, it hides values that are out of date.
- * `schemaVersion` keeps an older app out, and `profile` keeps a cut-short Erase from looking finished.
+ * What a cut-short Erase leaves must still open, so history goes before the accounts that it needs.
+ * Until `pending` goes, it hides values that are out of date. `schemaVersion` keeps what is left from
+ * being migrated again, and `profile` keeps the Erase from looking finished.
  */
-const ERASED_LAST = ['pending', 'schemaVersion', 'profile'];
+const ERASED_LAST = ['accounts', 'pending', 'schemaVersion', 'profile'];
 const ERASE_ORDER = [...KEYS.filter((key) => !ERASED_LAST.includes(key)), ...ERASED_LAST];
+
+/** Android stores a value of over 2 MB, and then fails to read it. `pending` can hold every key. */
+export const MAX_STORED_MB = 1.9;
 
 /** Storage refused a call, as opposed to a fault in the app. */
 export class StorageError extends Error {
@@ -24,8 +29,18 @@ export class StorageError extends Error {
 export const encode = (values) =>
   DOCUMENT_KEYS.filter((key) => key in values).map((key) => [key, JSON.stringify(values[key])]);
 
-/** The text of `pending`, made without encoding the values again. */
-const pendingText = (change) => `{${change.map(([key, text]) => `"${key}":${text}`).join(',')}}`;
+/**
+ * The text of `pending`, made without encoding the values again.
+ * @throws {DocumentError} If it is too large to be read back.
+ */
+export function pendingText(change) {
+  const text = `{${change.map(([key, value]) => `"${key}":${value}`).join(',')}}`;
+  const mostBytes = MAX_STORED_MB * 1e6;
+  // A character takes three bytes at most, so a text of the usual size need not be counted.
+  if (text.length * 3 > mostBytes && new TextEncoder().encode(text).length > mostBytes)
+    throw new DocumentError('tooLargeToStore', '', 'Too large to store');
+  return text;
+}
 
 /**
  * The caller runs `write`, `overwrite` and `erase` one at a time, and `write` only after `open` or
@@ -37,10 +52,10 @@ export function createPersistence(storage) {
   let texts = null;
   /** The change that `pending` holds, or null. */
   let unfinished = null;
-  /** The change that brings storage to today's format. It is written ahead of the first other. */
+  /** The change that brings storage to today's format. It is written along with the first other. */
   let migration = [];
-  /** A key that may hold a failed write: iOS keeps one in memory, and saves it with the next. */
-  let doubtfulKey = null;
+  /** Whether `pending` may hold a failed write: iOS keeps one in memory, and saves it with the next. */
+  let isPendingInDoubt = false;
 
   async function put(key, text) {
     try {
@@ -52,19 +67,8 @@ export function createPersistence(storage) {
   }
 
   async function undoFailedWrite() {
-    if (doubtfulKey) await put(doubtfulKey, texts[doubtfulKey]);
-    doubtfulKey = null;
-  }
-
-  async function putOrUndo(key, text) {
-    try {
-      await put(key, text);
-    } catch (error) {
-      // A key that could not be read cannot be put back.
-      if (texts[key] !== undefined) doubtfulKey = key;
-      await undoFailedWrite().catch(() => {});
-      throw error;
-    }
+    if (isPendingInDoubt) await put('pending', texts.pending);
+    isPendingInDoubt = false;
   }
 
   /** Writes every key of `pending`, even one that reads right: on iOS a failed write does too. */
@@ -75,20 +79,35 @@ export function createPersistence(storage) {
     unfinished = null;
   }
 
-  /** Throws unless the change counts. It counts from the moment that its one key or `pending` is in. */
+  /**
+   * Throws unless the change counts, which it does from the moment that `pending` is in. A change to
+   * one key goes that way too: iOS deletes a long value's file before it records a short one, so a kill
+   * in between would lose the whole list.
+   */
   async function commit(change) {
+    const text = pendingText(change);
     // A `pending` that was left behind would undo this change at the next launch.
     await finishPending();
-    if (change.length === 1) await putOrUndo(...change[0]);
-    if (change.length <= 1) return;
-
-    await putOrUndo('pending', pendingText(change));
+    try {
+      await put('pending', text);
+    } catch (error) {
+      // One that could not be read cannot be put back.
+      isPendingInDoubt = texts.pending !== undefined;
+      await undoFailedWrite().catch(() => {});
+      throw error;
+    }
     unfinished = change;
     await finishPending().catch(() => {});
   }
 
-  /** The text that counts for a key, which is `pending`'s while that has one. */
-  const textOf = (key) => unfinished?.find(([one]) => one === key)?.[1] ?? texts[key];
+  function forget() {
+    texts = unfinished = null;
+    migration = [];
+    isPendingInDoubt = false;
+  }
+
+  /** The text that counts for a key: a migration's or `pending`'s, while either has one. */
+  const textOf = (key) => new Map([...(unfinished ?? []), ...migration]).get(key) ?? texts[key];
 
   return {
     /** The text of each key, for `open`. All are asked for at once, so no tab writes in between. */
@@ -101,7 +120,7 @@ export function createPersistence(storage) {
 
     /** The document that `read` found. It writes nothing, and throws a `DocumentError`. */
     open(found) {
-      texts = unfinished = doubtfulKey = null;
+      forget();
       const { stored, pending } = decode(found);
       const document = openDocument(stored);
       const migrated = Object.entries(document).filter(([key, value]) => value !== stored[key]);
@@ -122,10 +141,8 @@ export function createPersistence(storage) {
 
       await undoFailedWrite();
       if (change.length === 0) return finishPending().catch(() => {});
-      // On its own and first, so that 1.0, which knows no `pending`, is shut out before there is one.
-      await commit(migration);
+      await commit([...new Map([...migration, ...change])]);
       migration = [];
-      await commit(change);
     },
 
     /**
@@ -136,9 +153,8 @@ export function createPersistence(storage) {
     async overwrite(document) {
       validate(document);
       const found = await Promise.allSettled(KEYS.map((key) => storage.getItem(key)));
+      forget();
       texts = Object.fromEntries(KEYS.map((key, index) => [key, found[index].value]));
-      unfinished = doubtfulKey = null;
-      migration = [];
       try {
         decode(texts);
       } catch (error) {
@@ -155,7 +171,7 @@ export function createPersistence(storage) {
         .then(finishPending)
         .catch(() => {});
       // Whatever comes of it, the next `read` has to be opened afresh.
-      texts = unfinished = doubtfulKey = null;
+      forget();
       for (const key of ERASE_ORDER) await put(key, null);
     },
   };

@@ -1,11 +1,13 @@
-// Storage format 2: what each key may hold.
+// Storage format 3: what each key may hold.
 //
 // The ranges and choices are literals, so that tightening a form's limit cannot make stored data
 // unreadable. Nothing depends on today's date, so data cannot age into being unreadable either.
+import memoizeOne from 'memoize-one';
 import {
   array,
   boolean,
   check,
+  checkItems,
   finite,
   literal,
   maxLength,
@@ -25,18 +27,22 @@ import {
 } from 'valibot';
 import { isDay } from '@/engine/calendar';
 
-export const SCHEMA_VERSION = 2;
+export const SCHEMA_VERSION = 3;
 
 const between = (min, max) => pipe(number(), minValue(min), maxValue(max));
 const stringThat = (test, message) => pipe(string(), check(test, message));
 
 /** A list of at most `most` items, no two of which share what `identify` returns. */
-const listOf = (item, most, identify) =>
-  pipe(
+function listOf(item, most, identify) {
+  const firstPlaces = memoizeOne(
+    (items) => new Map(items.map((one, at) => [identify(one), at]).reverse()),
+  );
+  return pipe(
     array(item),
     maxLength(most),
-    check((items) => new Set(items.map(identify)).size === items.length, 'An entry is repeated'),
+    checkItems((one, at, items) => firstPlaces(items).get(identify(one)) === at, 'It is repeated'),
   );
+}
 
 const id = pipe(string(), nonEmpty());
 const amount = between(0, 1e10);
@@ -88,12 +94,16 @@ const assumptions = object({
   stockSharePct: optional(between(0, 100)),
 });
 
-const milestone = object({
-  kind: picklist(['coast', 'halfway', 'full']),
-  firstReachedAt: nullable(day),
-  total: optional(sum),
-  earlier: optional(object({ firstReachedAt: day, total: sum })),
-});
+const recordsWith = (fields) =>
+  listOf(
+    object({
+      kind: picklist(['coast', 'halfway', 'full']),
+      firstReachedAt: nullable(day),
+      ...fields,
+    }),
+    3,
+    (one) => one.kind,
+  );
 
 const age = between(0, 100);
 const per = picklist(['month', 'year']);
@@ -127,9 +137,19 @@ export const SCHEMAS = {
   profile,
   accounts: listOf(account, 500, (one) => one.id),
   assumptions,
-  milestones: listOf(milestone, 3, (one) => one.kind),
+  milestones: recordsWith({ isTentative: optional(literal(true)), withdrawnOn: optional(day) }),
   events: listOf(event, 100, (one) => one.id),
   history: listOf(historyEntry, 1200, (one) => one.day.slice(0, 7)),
+};
+
+/** What the step to format 3 relies on. */
+export const FORMAT_2_SCHEMAS = {
+  ...SCHEMAS,
+  schemaVersion: picklist([1, 2]),
+  milestones: recordsWith({
+    total: optional(sum),
+    earlier: optional(object({ firstReachedAt: day, total: sum })),
+  }),
 };
 
 export const DOCUMENT_KEYS = Object.keys(SCHEMAS);

@@ -138,7 +138,7 @@ export const acceptance = {
 
   async '12. Already reached'(user, expect) {
     await user.launch(makeSaved());
-    await changeBalance(user, '2,000,000');
+    await changeBalance(user, '2,000,000', { isAskedAbout: true });
     await user.tap('Dashboard');
     await user.reads('fi-date', 'Reached');
     await user.reads('countdown', '0 days to go');
@@ -149,7 +149,7 @@ export const acceptance = {
     await user.tap('Milestones');
     for (const kind of kinds) await user.reads(`milestone-${kind}`, /reached.*6 January 2027/);
     expect((await user.stored()).milestones).toEqual(
-      kinds.map((kind) => ({ kind, firstReachedAt: TODAY, total: 2000000 })),
+      kinds.map((kind) => ({ kind, firstReachedAt: TODAY })),
     );
   },
 };

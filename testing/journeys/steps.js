@@ -25,10 +25,11 @@ export async function dragDial(user, from, to) {
   await lift();
 }
 
-export async function changeBalance(user, balance) {
+export async function changeBalance(user, balance, { isAskedAbout } = {}) {
   await user.tap('Accounts');
   await user.tap(/^Index funds,/);
   await user.type('Balance', balance);
   await user.tap('Save');
+  if (isAskedAbout) await user.tap('Yes, save it');
   await user.sees('Combined total');
 }

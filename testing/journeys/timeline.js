@@ -48,9 +48,7 @@ export const timeline = {
     await changeBalance(user, '100000');
     await user.restart();
     await user.reads('chip-coast', /previously\sreached/);
-    expect((await user.stored()).milestones).toEqual([
-      { kind: 'coast', firstReachedAt: TODAY, total: 300000 },
-    ]);
+    expect((await user.stored()).milestones).toEqual([{ kind: 'coast', firstReachedAt: TODAY }]);
 
     await user.tap('Milestones');
     await user.reads(

@@ -54,15 +54,16 @@ const corrections = CORRECTIONS.map(([screen, label, parts, caret, digit, extra 
 ]);
 
 const deletions = [
-  [1250000, 1, '$250,000'],
-  [45000, [3, 5], '$450'],
+  [1250000, 1, '$250,000', true],
+  [45000, [3, 5], '$450', true],
   [1234.5, 7, '$1,234.50'],
-].map(([balance, selection, shown]) => [
+].map(([balance, selection, shown, isFarOff]) => [
   `Backspace at ${selection} of ${balance} saves ${shown}`,
   async (user) => {
     await openAccount(user, { balance });
     await user.edit('Balance', selection, ['Backspace']);
     await user.tap('Save');
+    if (isFarOff) await user.tap('Yes, save it');
     await user.reads('accounts-total', shown);
   },
 ]);
@@ -94,7 +95,7 @@ export const typing = {
     expect(await user.stored()).toEqual(makeSaved());
   },
 
-  async 'a spending of under a tenth asks first, and no leaves all as it was'(user, expect) {
+  async 'a spending of under a quarter asks first, and no leaves all as it was'(user, expect) {
     await openAssumptions(user);
     await user.enter('Retirement spending', '45,00');
     await user.sees('That could mean 45,000 or 45. Type 45000 or 45');

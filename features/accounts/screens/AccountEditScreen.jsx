@@ -25,7 +25,6 @@ import { useFormat, usePlan } from '@/store/selectors';
 import { useDraftResult } from '@/store/useDraftResult';
 import BalanceField from '../components/BalanceField';
 import LockField from '../components/LockField';
-import { useCashFollowsType } from '../hooks/useCashFollowsType';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
 
@@ -63,8 +62,13 @@ export default function AccountEditScreen({ route }) {
   );
   const form = useEntryForm(rules, account);
   const [type, isCash] = useWatch({ control: form.methods.control, name: ['type', 'isCash'] });
-  const { chooseType, chooseGrowth } = useCashFollowsType(form);
   const leave = useLeave();
+
+  /** Choosing the type Cash selects "Keeps pace with inflation", and leaving it selects "Invested". */
+  function chooseType(next) {
+    form.methods.setValue('type', next);
+    if ((next === 'cash') !== (type === 'cash')) form.methods.setValue('isCash', next === 'cash');
+  }
 
   return (
     <Page
@@ -125,7 +129,6 @@ export default function AccountEditScreen({ route }) {
             segmented={textScale <= 1}
             columns={2}
             options={GROWTH_OPTIONS}
-            onChange={chooseGrowth}
           />
         </FieldFrame>
         <LockField form={form} type={type} />

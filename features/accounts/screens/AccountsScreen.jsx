@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { isUndecidedCash, staleTest } from '@/engine/finances';
+import { staleTest } from '@/engine/finances';
 import { MAX_ACCOUNTS } from '@/engine/limits';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
@@ -20,7 +20,6 @@ import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
 import { selectNeedsAccount, usePlan, useToday } from '@/store/selectors';
 import AccountRow from '../components/AccountRow';
-import CashOffer from '../components/CashOffer';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
 import TotalCard from '../components/TotalCard';
@@ -42,7 +41,6 @@ function useNewDate(hasAccounts) {
 
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
-  const undecided = accounts.filter(isUndecidedCash);
   const hasTotal = !usePlanStore(selectNeedsAccount);
   const notice = useBalancesNotice();
   const isStale = staleTest(useToday());
@@ -84,7 +82,6 @@ export default function AccountsScreen({ navigation }) {
       {accounts.length > 0 && !hasNewDate && (
         <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
       )}
-      {undecided.length > 0 && <CashOffer accounts={undecided} />}
       <ExtraSavingRow />
     </View>
   );

@@ -1,13 +1,11 @@
 // Cash, locks and debts, through the screens. The dates are those of `testing/cases/lives.json`.
-import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
-import { settle, user } from '@/testing/phoneUser';
-import { makeAccount, makeEvent, makeSaved } from '@/testing/plans';
+import { user } from '@/testing/phoneUser';
+import { makeEvent, makeSaved } from '@/testing/plans';
 
 const CASH = 'Keeps pace with inflation';
 const accounts = () => user.stored().accounts;
 const isChosen = (name) => expect(user.control(name)).toBeChecked();
-const hasNoOffer = () => expect(screen.queryByTestId('cash-offer')).toBeNull();
 
 async function open(parts, control) {
   await user.launch(makeSaved(parts));
@@ -16,7 +14,7 @@ async function open(parts, control) {
 }
 
 describe('the form', () => {
-  test('the type Cash selects inflation, and changing the type undoes only that', async () => {
+  test('the type Cash selects inflation, leaving it selects invested, and either can be changed', async () => {
     await open({}, /^Index funds,/);
     await user.tap('Cash');
     await user.tap('Cash');
@@ -26,7 +24,6 @@ describe('the form', () => {
     isChosen('Invested');
 
     await user.tap(CASH);
-    await user.tap('Cash');
     await user.tap('Health savings');
     isChosen(CASH);
     await user.tap('Save');
@@ -34,7 +31,7 @@ describe('the form', () => {
     user.sees(CASH);
   });
 
-  test('a new cash account that is marked as invested is not asked about again', async () => {
+  test('a new cash account can be marked as invested', async () => {
     await open({ accounts: [] }, 'Add account');
     await user.type('Name', 'Money fund');
     await user.tap('Cash');
@@ -42,8 +39,9 @@ describe('the form', () => {
     await user.tap('Cash');
     await user.type('Balance', '10');
     await user.tap('Save');
-    expect(accounts()).toMatchObject([{ type: 'cash', isCash: false }]);
-    hasNoOffer();
+    expect(accounts()).toMatchObject([{ type: 'cash' }]);
+    await user.tap(/^Money fund,/);
+    isChosen('Invested');
   });
 
   test.each([{}, { type: 'cash' }, { isCash: true, lockedUntilAge: 57.123456789012 }])(
@@ -85,41 +83,6 @@ describe('the form', () => {
     await open({ account: { lockedUntilAge: 30 } });
     user.sees('Index funds');
     user.lacks(/Locked/);
-  });
-});
-
-describe('cash accounts from 1.0', () => {
-  test('one tap counts one as cash, with the date that was offered, and a failure can be retried', async () => {
-    await open({ account: { type: 'cash' } });
-    user.reads('cash-offer', /“Index funds”.*July 2064 \(\+16 y 4 m\)/);
-    expect(device.storage.writeCount).toBe(0);
-    device.storage.fail('setItem');
-    await user.tap('Count as cash');
-    user.sees("Couldn't save");
-    await user.tap('Count as cash');
-    expect(accounts()).toEqual([makeAccount({ type: 'cash', isCash: true })]);
-    user.sees(/independent in July 2064/);
-    hasNoOffer();
-  });
-
-  test('declining covers only those that were asked about, and is for good', async () => {
-    const list = [
-      makeAccount({ name: 'Bank', type: 'cash' }),
-      makeAccount({ name: 'Jar', type: 'cash' }),
-      makeAccount({ name: 'Decided', type: 'cash', isCash: true }),
-      makeAccount(),
-    ];
-    await open({ accounts: list });
-    user.sees('Count 2 accounts as cash?');
-    const release = device.storage.stall('setItem');
-    await user.tap('Keep invested');
-    await user.tap('Count as cash');
-    release();
-    await settle();
-    expect(accounts().map(({ isCash }) => isCash)).toEqual([false, false, true, undefined]);
-    await user.restart();
-    await user.tap('Accounts');
-    hasNoOffer();
   });
 });
 

@@ -1,10 +1,9 @@
 // The preview of the assumptions as the form shows them, saved or not.
 import { leverOf } from '@/engine/levers';
-import { setLever } from '@/store/edits';
+import { inOneEdit, setLever } from '@/store/edits';
 import { previewOf } from '@/store/preview';
 
-const setLevers = (settings) => (saved) =>
-  settings.reduce((parts, one) => ({ ...parts, ...setLever(one)({ ...saved, ...parts }) }), {});
+const setLevers = (settings) => inOneEdit(...settings.map(setLever));
 
 /**
  * A field with an error counts as saved.

@@ -18,12 +18,12 @@ import { save } from '@/store/planStore';
 
 const start = () => save(startProfile(readRegionSymbol()));
 
-export default function WelcomeScreen() {
+export default function WelcomeScreen({ onStart = start }) {
   // In large text, a second pinned button would leave little room to read.
   const { isCramped } = useLook();
   const footer = (
     <>
-      <ActionButton label="Start" onPress={start} />
+      <ActionButton label="Start" onPress={onStart} />
       {!isCramped && <RestoreButton />}
     </>
   );

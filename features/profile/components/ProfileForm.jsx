@@ -66,8 +66,8 @@ const ownSpendingWords = (willFollow, amount, onPress) =>
         action: { label: 'Follow current spending', onPress },
       };
 
-/** Setup passes an `intro`, which takes the header's place. */
-export default function ProfileForm({ intro, onSaved }) {
+/** Setup passes an `intro` in place of the title, and `onLeave` for its way back. */
+export default function ProfileForm({ intro, onLeave, onSaved }) {
   const { profile, assumptions } = usePlan();
   const today = useToday();
   const format = useFormat();
@@ -93,7 +93,11 @@ export default function ProfileForm({ intro, onSaved }) {
 
   return (
     <Page footer={<ActionButton label="Save" onPress={submit} />}>
-      {!isSetup && <EditHeader title="Profile" hasEdits={() => willFollow || form.hasEdits()} />}
+      <EditHeader
+        title={isSetup ? null : 'Profile'}
+        hasEdits={() => willFollow || form.hasEdits()}
+        onLeave={onLeave}
+      />
       <FormScroll>
         {intro}
         <BirthDateField form={form} today={today} />

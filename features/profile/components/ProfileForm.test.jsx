@@ -20,7 +20,7 @@ test('leaving between Start and Save comes back to Setup', async () => {
   await user.restart();
   user.sees('About you');
   expect(user.stored()).toMatchObject({
-    schemaVersion: 2,
+    schemaVersion: 3,
     profile: { birthDate: null, currency: '£' },
   });
 });

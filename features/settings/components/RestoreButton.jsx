@@ -1,5 +1,6 @@
 // Restores a backup: picks the file, checks it, and asks before anything is replaced.
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import { localDayOf } from '@/engine/calendar';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import { dismissProblem, tellProblem, tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
@@ -13,13 +14,18 @@ import { refusalWords, restoreQuestion } from '../services/restoreWords';
 async function restoreBackup() {
   // The last file's refusal would read as this one's.
   dismissProblem();
-  const backup = await readPickedFile(readBackup).catch((error) => {
+  const today = localDayOf(new Date());
+  const backup = await readPickedFile((file) => readBackup(file, today)).catch((error) => {
     tellProblem(...refusalWords(error));
   });
   if (!backup) return;
 
-  const { status, plan, region } = usePlanStore.getState();
-  const question = restoreQuestion(backup, { status, plan, region: region ?? readRegion() });
+  const state = usePlanStore.getState();
+  const question = restoreQuestion(backup, {
+    ...state,
+    today,
+    region: state.region ?? readRegion(),
+  });
   if (!(await ask({ icon: ArchiveRestore, ...question }))) return;
   if (await restore(backup.document)) tellSuccess('Your backup is restored');
 }

@@ -1,19 +1,27 @@
 // What a restore says: its question, and why a file was refused.
 import { sumAccounts } from '@/engine/model';
-import { APP_NAME } from '@/shared/constants/wording';
+import { project } from '@/engine/projection';
+import { APP_NAME, listed } from '@/shared/constants/wording';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
-import { longDay } from '@/shared/utils/timeFormat';
+import { resultPhrase } from '@/shared/utils/resultWords';
+import { capitalised, countOf, longDay } from '@/shared/utils/timeFormat';
 import { MAX_BACKUP_MB } from '@/store/document/backup';
-import { isSetUp } from '@/store/plan';
+import { MAX_STORED_MB } from '@/store/document/persistence';
+import { isSetUp, savedFrom } from '@/store/plan';
 
 const RIGHT_FILE = 'Look for one with “fire-calculator-backup” in its name.';
 const ANOTHER_COPY = 'Try another copy, or an earlier backup.';
 
 const REFUSALS = {
   foreign: ["That file isn't a backup", RIGHT_FILE],
-  notText: [
-    "That file isn't text that the app can read",
-    'If it is a backup that you edited, save it again as UTF-8.',
+  notUtf8: ["That backup isn't text that the app can read", 'Save it again as UTF-8.'],
+  impossibleAge: [
+    "The birth date in that backup can't be right",
+    `Check that this device has the right date. If it has, try another copy.`,
+  ],
+  tooLargeToStore: [
+    'That plan is too large',
+    `It holds over ${MAX_STORED_MB} MB, which is more than a phone can store and read back.`,
   ],
   oversized: ['That file is too large', `A backup is ${MAX_BACKUP_MB} MB at most. ${RIGHT_FILE}`],
   empty: ['That file is empty', ANOTHER_COPY],
@@ -47,7 +55,7 @@ export function refusalWords(error) {
 }
 
 /** "4 accounts with $100,000 in all", in the plan's own symbol. */
-function holdings({ profile, accounts = [] }, region) {
+function accountWords({ profile, accounts }, region) {
   if (accounts.length === 0) return 'no accounts';
   const { money } = createNumberFormat({ ...region, symbol: profile.currency });
   const total = money(sumAccounts(accounts).total);
@@ -56,21 +64,34 @@ function holdings({ profile, accounts = [] }, region) {
     : `${accounts.length} accounts with ${total} in all`;
 }
 
-/** What a restore would replace, or null if nothing. */
-function lossOf({ status, plan, region }) {
-  if (status !== 'ready') return "the data on this device that couldn't be read";
-  return isSetUp(plan) ? `your whole plan here, which has ${holdings(plan, region)}` : null;
+/** All that a plan holds, and its date, so that whatever a file lacks is plain to see. */
+function contentsOf({ plan, history }, region, today) {
+  const holdings = listed([
+    accountWords(plan, region),
+    plan.events.length > 0 ? countOf(plan.events.length, 'event') : 'no events',
+    history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
+  ]);
+  return `${holdings}. ${capitalised(resultPhrase(project(plan), today))}.`;
 }
 
+/** What a restore would replace, or null if nothing. */
+function lossOf(state) {
+  if (state.status !== 'ready') return "the data on this device that couldn't be read.";
+  if (!isSetUp(state.plan)) return null;
+  return `your whole plan here, which has ${contentsOf(state, state.region, state.today)}`;
+}
+
+/** `state` is the store's, with its `region` and `today`. */
 export function restoreQuestion({ savedOn, document }, state) {
+  const { region, today } = state;
   const loss = lossOf(state);
   return {
     tone: loss ? 'bad' : 'accent',
     title: 'Restore this backup?',
     text: [
-      `It was saved on ${longDay(savedOn)}, and has ${holdings(document, state.region)}.`,
+      `It was saved on ${longDay(savedOn)}, and has ${contentsOf(savedFrom(document, today), region, today)}`,
       loss
-        ? `It will replace ${loss}. This cannot be undone.`
+        ? `It will replace ${loss} This cannot be undone.`
         : 'There is no plan on this device yet, so nothing is replaced.',
     ].join('\n\n'),
     confirmLabel: 'Restore',

@@ -31,7 +31,7 @@ export default function PageHeader({ title, note, onBack, action }) {
     <View style={styles.header}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
       <View style={styles.middle}>
-        {isValidElement(title) ? (
+        {typeof title !== 'string' ? (
           title
         ) : (
           <Figure {...titleProps} center>

@@ -1,0 +1,57 @@
+// Stored data with one damaged part: what is named, what is kept, and that nothing goes unasked.
+import { makeAccount, makeEvent, makeSaved, manyEntries, NOW } from '@/testing/plans';
+import { launchStore } from '@/testing/stores';
+import { lossWords } from './lossWords';
+
+const [october, november, december] = manyEntries(3);
+const coast = { kind: 'coast', firstReachedAt: '2026-03-01' };
+const WHOLE = makeSaved({
+  events: [makeEvent()],
+  history: [october, december],
+  milestones: [coast],
+});
+const { accounts, ...withoutAccounts } = WHOLE;
+const withBad = (key, ...items) => ({ ...WHOLE, [key]: [...WHOLE[key], ...items] });
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
+
+test.each([
+  ['November 2026 in your history', withBad('history', { ...november, total: -1 })],
+  ['December 2026 in your history', withBad('history', december)],
+  ['1200 months of your history', withBad('history', ...Array(1200).fill(null))],
+  ['your Full record', withBad('milestones', { kind: 'full', firstReachedAt: '2026-02-30' })],
+  [
+    'your Full record',
+    { ...withBad('milestones', { ...coast, kind: 'full', total: '' }), schemaVersion: 2 },
+  ],
+  ['one milestone record', withBad('milestones', 7)],
+  ['the account “ISA”', withBad('accounts', makeAccount({ name: 'ISA', balance: '5' }))],
+  ['the event “Boat”', withBad('events', makeEvent({ name: 'Boat', kind: 'boat' }))],
+  ['your history', { ...WHOLE, history: '[{' }, { history: [] }],
+  ['your list of accounts', withoutAccounts, { accounts: [] }],
+  [
+    'your list of accounts and your list of events',
+    { ...WHOLE, accounts: '[', events: 7 },
+    { accounts: [], events: [] },
+  ],
+  ['your assumptions, which would go back to the defaults', { ...WHOLE, assumptions: {} }],
+  ['the last change that you saved', { ...WHOLE, pending: '{"acc' }],
+])('%s is named, and the rest opens on request: case %#', async (words, saved, emptied = {}) => {
+  const { state, storage } = await launchStore(saved);
+  expect(state().status).toBe('unreadable');
+  expect(lossWords(state().salvaged.losses)).toBe(words);
+  expect(storage.writeCount).toBe(0);
+
+  expect(await state().restore(state().salvaged.document)).toBe(true);
+  expect(storage.values()).toEqual({ ...WHOLE, ...emptied });
+});
+
+test.each([{ profile: '{' }, { profile: {} }, { schemaVersion: 0 }])(
+  '%j leaves no plan to offer',
+  async (damage) => {
+    expect((await launchStore({ ...WHOLE, ...damage })).state()).toMatchObject({
+      status: 'unreadable',
+      salvaged: null,
+    });
+  },
+);

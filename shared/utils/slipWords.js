@@ -1,0 +1,61 @@
+// What the app says before it saves a figure that looks like a slip. `engine/slips.js` finds them.
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { paymentsOf } from '@/engine/loans';
+import { listed, quotedName } from '@/shared/constants/wording';
+
+const MOST_LISTED = 3;
+const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
+
+function titleOf({ field, name, amount }, { money }) {
+  return field === 'balance'
+    ? `Does ${quotedName(name)} hold ${money(amount)}?`
+    : `Spend ${money(amount)} a year?`;
+}
+
+function reasonOf({ field, amount, usual }, { money, wholeMoney }) {
+  if (field === 'balance')
+    return `Your plan expected about ${wholeMoney(usual)}. Check for a missing or an extra digit.`;
+  return amount < usual
+    ? `That is less than a quarter of your ${money(usual)}. Check that no digit is missing, and that it is for a whole year.`
+    : `That is more than four times your ${money(usual)}. Check for an extra digit.`;
+}
+
+const FIELD_NAMES = { annualSpending: 'Spending', retirementSpending: 'Retirement spending' };
+
+function listOf(slips, { money, wholeMoney }) {
+  const lines = slips
+    .slice(0, MOST_LISTED)
+    .map(
+      ({ field, name, amount, usual }) =>
+        `${FIELD_NAMES[field] ?? quotedName(name)}: ${money(amount)}, not about ${wholeMoney(usual)}`,
+    );
+  if (slips.length > MOST_LISTED) lines.push(`and ${slips.length - MOST_LISTED} more`);
+  return `${lines.join('\n')}\n\nCheck for a missing or an extra digit.`;
+}
+
+export const slipQuestion = (slips, format) => ({
+  ...LOOK,
+  title: slips.length > 1 ? 'Are these figures right?' : titleOf(slips[0], format),
+  text: slips.length > 1 ? listOf(slips, format) : reasonOf(slips[0], format),
+  confirmLabel: 'Yes, save it',
+});
+
+export function loanQuestion(loans, retirementSpending, { money }) {
+  const payments = paymentsOf(loans);
+  const names =
+    loans.length > MOST_LISTED ? 'your loans' : listed(loans.map(({ name }) => quotedName(name)));
+  return {
+    ...LOOK,
+    title: `Does your retirement spending of ${money(retirementSpending)} include ${names}?`,
+    text: `Your plan takes off the ${money(payments)} a year when the payments end. If you have left them out already, it adds them back first, making ${money(retirementSpending + payments)}, so that they don't come off twice.`,
+    cancelLabel: 'No, add it back',
+    confirmLabel: 'Yes, save it',
+  };
+}
+
+export const loanRefusal = ({ field, payments, spending }, { money }) => [
+  'Not saved',
+  field === 'retirementSpending'
+    ? `Your loans come to ${money(payments)} a year, which is more than retirement spending of ${money(spending)}. Count them in it: your plan drops each one when it ends.`
+    : `Your loans come to ${money(payments)} a year, which is more than spending of ${money(spending)}. Your spending should include them.`,
+];

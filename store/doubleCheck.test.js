@@ -1,0 +1,145 @@
+// Slips and loans, through the one gate that every save passes.
+import { tellProblem } from '@/shared/services/messages';
+import { ask } from '@/shared/services/questions';
+import { makeAccount, makeEvent, makeSaved, NOW } from '@/testing/plans';
+import { launchStore } from '@/testing/stores';
+import { doubleCheck } from './doubleCheck';
+import {
+  putAccount,
+  putEvent,
+  setAssumptions,
+  setBalances,
+  setEventCounted,
+  setLever,
+  setProfile,
+} from './edits';
+
+jest.mock('lucide-react-native/icons/circle-question-mark', () => 'icon');
+jest.mock('@/shared/services/questions', () => ({ ask: jest.fn() }));
+jest.mock('@/shared/services/messages', () => ({ tellProblem: jest.fn() }));
+
+const loan = (name, amount, fields) =>
+  makeEvent({ name, kind: 'paymentEnds', amount, per: 'month', fromAge: 45, ...fields });
+const spend = (annualSpending) => setProfile({ annualSpending });
+const retireOn = (value) => setLever({ mode: 'spending', value });
+const hold = (balance) => putAccount(makeAccount({ balance }));
+
+/** Saves edits in turn, giving one `answer` to every question, and returns what is stored. */
+async function storedAfter(parts, answer, ...edits) {
+  ask.mockResolvedValue(answer);
+  const { state, storage } = await launchStore(makeSaved(parts), { doubleCheck });
+  for (const edit of edits) await state().save(edit);
+  return storage.values();
+}
+const titles = () => ask.mock.calls.map(([{ title }]) => title);
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  jest.clearAllMocks();
+});
+
+test.each([
+  ['Spend $4,000 a year?', spend(4000)],
+  ['Spend $9,999 a year?', spend(9999)],
+  ['Spend $400,000 a year?', spend(400000)],
+  ['Spend $4,500 a year?', retireOn(4500)],
+  ['Does “Index funds” hold $1,030,000?', hold(1030000)],
+  ['Does “Index funds” hold $10,300?', setBalances(new Map([['id-first', 10300]]), 40000)],
+  ['Are these figures right?', setBalances(new Map([['id-first', 1030000]]), 4000)],
+])('“%s” is asked once, and only a yes saves', async (title, edit) => {
+  expect(await storedAfter({}, false, edit)).toEqual(makeSaved());
+  expect(titles()).toEqual([title]);
+  expect(await storedAfter({}, true, edit)).not.toEqual(makeSaved());
+});
+
+test.each([
+  ['a quarter of spending', {}, spend(10000)],
+  ['four times spending', {}, spend(160000)],
+  ['a crash', {}, hold(40000)],
+  ['a new account', {}, putAccount(makeAccount({ name: 'New', balance: 900000 }))],
+  [
+    'a small account',
+    { accounts: [makeAccount({ balance: 900 }), makeAccount({ name: 'Big' })] },
+    hold(9000),
+  ],
+  // 2,000 a month for three years is about 87,000 more.
+  [
+    'what the plan expected',
+    { account: { balance: 5000, updatedAt: '2024-01-06T18:00:00.000Z' } },
+    hold(90000),
+  ],
+])('%s is saved with no question', async (_, parts, edit) => {
+  expect(await storedAfter(parts, false, edit)).not.toEqual(makeSaved(parts));
+  expect(ask).not.toHaveBeenCalled();
+});
+
+describe('loans never come to more than spending', () => {
+  const events = [loan('House', 2000), loan('Flat', 2000, { isCounted: false })];
+  test.each([
+    ['a second loan', putEvent(loan('Boat', 2000)), '$48,000', 'spending of $40,000'],
+    ['a larger one', putEvent(loan('House', 3400)), '$40,800', 'spending of $40,000'],
+    ['one switched on', setEventCounted('event-Flat', true), '$48,000', 'spending of $40,000'],
+    ['lower spending', spend(23000), '$24,000', 'spending of $23,000'],
+    ['a check-in', setBalances(new Map(), 23000), '$24,000', 'spending of $23,000'],
+    ['the dial', retireOn(20000), '$24,000', 'retirement spending of $20,000'],
+  ])('through %s', async (_, edit, payments, spending) => {
+    expect(await storedAfter({ events }, true, edit)).toEqual(makeSaved({ events }));
+    const [[, text]] = tellProblem.mock.calls;
+    expect(text).toContain(`${payments} a year, which is more than ${spending}`);
+  });
+
+  test('but a stored plan in which they do can still be changed, and mended in steps', async () => {
+    const parts = { events: [loan('House', 2000), loan('Flat', 2000)] };
+    const stored = await storedAfter(parts, true, hold(101000), spend(45000));
+    expect(stored).toMatchObject({
+      accounts: [{ balance: 101000 }],
+      profile: { annualSpending: 45000 },
+    });
+  });
+});
+
+describe('a retirement spending that may leave out a loan', () => {
+  const parts = { assumptions: { retirementSpending: 28000 } };
+  const QUESTION = 'Does your retirement spending of $28,000 include “Mortgage”?';
+
+  test.each([
+    [true, 900, 28000],
+    [false, 900, 38800],
+    [false, 1000, null],
+    [false, 2500, 58000],
+  ])(
+    'is asked about, and the answer %s for %d a month stores %s',
+    async (answer, amount, stored) => {
+      const { assumptions, events } = await storedAfter(
+        parts,
+        answer,
+        putEvent(loan('Mortgage', amount)),
+      );
+      expect(titles()).toEqual([QUESTION]);
+      expect([assumptions.retirementSpending, events.length]).toEqual([stored, 1]);
+    },
+  );
+
+  test('saves nothing if the question is dismissed', async () => {
+    expect(await storedAfter(parts, null, putEvent(loan('Mortgage', 1000)))).toEqual(
+      makeSaved(parts),
+    );
+  });
+
+  test('is asked about in the other order too, and not again for a small change', async () => {
+    await storedAfter(
+      { events: [loan('Mortgage', 1000)] },
+      true,
+      ...[35000, 28000, 28500].map(retireOn),
+    );
+    expect(titles()).toEqual([QUESTION]);
+  });
+});
+
+test.each([retireOn(40000), setAssumptions({ retirementSpending: 40000 })])(
+  'going back to current spending follows it again: case %#',
+  async (back) => {
+    const stored = await storedAfter({}, true, retireOn(35000), back, spend(50000));
+    expect(stored.assumptions.retirementSpending).toBeNull();
+  },
+);
