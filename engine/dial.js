@@ -7,9 +7,16 @@ export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
 
 const USUAL_SPENDING = 40000;
 
-/** Round amounts suit dollars. This is the power of ten that makes them suit a plan's own money. */
-export const moneyScaleOf = ({ profile }) =>
-  10 ** (`${Math.floor(profile.annualSpending / USUAL_SPENDING)}`.length - 1);
+/**
+ * Round amounts suit dollars. This is the one of 1, 10, 20, 50, 100, 200, 500… that makes them suit a
+ * plan's own money.
+ */
+export function moneyScaleOf({ profile }) {
+  const times = Math.floor(profile.annualSpending / USUAL_SPENDING);
+  if (times < 10) return 1;
+  const power = 10 ** (`${times}`.length - 1);
+  return [5 * power, 2 * power, power].find((scale) => scale <= times);
+}
 
 const GRIDS = {
   extraMonthly: (_, scale) => ({ origin: 0, step: 50 * scale, min: 0, max: 5000 * scale }),
@@ -74,7 +81,10 @@ export function shiftBetween(before, after) {
   const [from, to] = [before.fiMonthIndex, after.fiMonthIndex];
   if (from === null) return { kind: to === null ? 'never' : 'gained' };
   if (to === null) return { kind: 'lost' };
-  if (from === 0 && to === 0) return { kind: 'kept' };
+  // "Reached" means now, however old the balances that showed it.
+  if (from === 0) return to === 0 ? { kind: 'kept' } : shiftOf(to);
   // Fresh balances move month 0, so the two can count from different months.
-  return shiftOf(to - from + monthsBetween(before.today, after.today));
+  const months = to - from + monthsBetween(before.today, after.today);
+  // Balances that are entered late do not show when the target was met, so that is no delay.
+  return to === 0 && months >= 0 ? { kind: 'gained' } : shiftOf(months);
 }

@@ -17,7 +17,7 @@ test.each([
   [999, 999, 999, 0],
   [399999, 200499, 599499, 798],
   [400000, 200000, 600000, 80],
-  [1e10, 5e9, 1e10, 100],
+  [1e10, 5e9, 1e10, 50],
 ])('spending of %d has stops from %d to %d', (baseline, ...expected) => {
   expect(ends(spendingScale(baseline))).toEqual(expected);
 });
@@ -25,8 +25,12 @@ test.each([
 test.each([
   [399999, 5000],
   [400000, 50000],
-  [180000000, 5000000],
-  [1e10, 5e8],
+  [799999, 50000],
+  [800000, 100000],
+  [3600000, 250000],
+  [4000000, 500000],
+  [180000000, 10000000],
+  [1e10, 1e9],
 ])('with spending of %d, extra saving runs to %d in 100 steps', (annualSpending, most) => {
   expect(ends(dialScale(makePlan({ profile: { annualSpending } }), 'extraMonthly'))).toEqual([
     0,
@@ -104,4 +108,14 @@ test('a shift is between dates, when fresh balances have moved month 0', () => {
     months: 11,
   });
   expect(shiftBetween(before, { fiMonthIndex: 133, today: TODAY })).toEqual({ kind: 'same' });
+});
+
+test.each([
+  ['met after its date is not late', 2, 0, { kind: 'gained' }],
+  ['met in the month of its date has no shift to show', 8, 0, { kind: 'gained' }],
+  ['met before its date is early', 11, 0, { kind: 'earlier', months: 3 }],
+  ['met no longer is as late as it is far', 0, 3, { kind: 'later', months: 3 }],
+])('with balances eight months on, a target that is %s', (_, from, to, shift) => {
+  const before = { fiMonthIndex: from, today: TODAY };
+  expect(shiftBetween(before, { fiMonthIndex: to, today: '2027-09-06' })).toEqual(shift);
 });

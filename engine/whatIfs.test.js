@@ -27,7 +27,7 @@ test.each([
   [100, 12000, [50, 1, -1, -500, -0.5]],
   [12000, 233000, [500, 1, -1, -11500, -0.5]],
   [0, 800, [50, 1, -1, -40, -0.5]],
-  [1e10, 1e10, [5e8, 1, -1, -5e8, -0.5]],
+  [1e10, 1e10, [4e8, 1, -1, -5e8, -0.5]],
 ])(
   'saving %d and spending %d get round amounts',
   (monthlyContribution, annualSpending, changes) => {

@@ -40,9 +40,9 @@ test('in rupiah, a full sweep moves the date by years', async () => {
   const profile = { annualIncome: 3e8, annualSpending: 1.8e8, currency: 'Rp' };
   const account = { balance: 3e8, monthlyContribution: 8e6 };
   await user.launch(makeSaved({ profile, account }));
-  user.reads('movers', /Save Rp 200,000 more a month/);
+  user.reads('movers', /Save Rp 400,000 more a month/);
   await dragDial(user, 0, 1);
-  user.reads('dial-value', '+Rp 5,000,000');
-  const sooner = monthsTo({ profile: { ...profile, extraMonthlySaving: 5e6 }, account });
+  user.reads('dial-value', '+Rp 10,000,000');
+  const sooner = monthsTo({ profile: { ...profile, extraMonthlySaving: 1e7 }, account });
   user.reads('dial-delta', `−${span(monthsTo({ profile, account }) - sooner)}`);
 });
