@@ -4,7 +4,7 @@ import { EVENT_KINDS } from './events';
 import { eventStarts } from './eventStarts';
 import { clampTo } from './limits';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
-import { ageIn, balanceAt, horizonOf, stateIn, targetAt, yearlyMonths } from './projection';
+import { ageIn, horizonOf, shownBalanceAt, stateIn, targetAt, yearlyMonths } from './projection';
 import { eventsIn, savingIn } from './schedule';
 import { investedIn } from './simulation';
 
@@ -42,14 +42,14 @@ export function yearByYear(projection, planEvents = []) {
       event,
       step: EVENT_KINDS[event.kind].isOnce ? monthIndex : monthIndex + 1,
     }));
-  const balances = months.map((month) => Math.round(balanceAt(projection, month)));
+  const balances = months.map((month) => shownBalanceAt(projection, month));
 
   return months.map((monthIndex, row) => {
     const previous = Math.max(0, row - 1);
     const flows = flowsBetween(projection, months[previous], monthIndex);
     const [putIn, events, growth] = [flows.putIn, flows.events, flows.growth].map(Math.round);
     const rounding = balances[row] - balances[previous] - putIn - events - growth;
-    const most = 2 + Math.floor(Math.abs(balances[row]) * 1e-13);
+    const most = 3 + Math.floor(Math.abs(balances[row]) * 1e-13);
     return {
       monthIndex,
       date: dayOfMonthIndex(today, monthIndex),

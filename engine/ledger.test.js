@@ -42,3 +42,26 @@ test('the target in the money of its year', () => {
   expect(inflatedTarget({ fiNumber: 1000, fiMonthIndex: 24 }, 10)).toBeCloseTo(1210, 6);
   expect(inflatedTarget({ fiNumber: 1000, fiMonthIndex: null }, 10)).toBeNull();
 });
+
+test('someone whose birthday is later this month is still 29 in the first row', () => {
+  const rows = yearByYear(project(makePlan({ profile: { birthDate: '1997-01-20' } })));
+  expect(rows.slice(0, 3).map(({ age }) => age)).toEqual([29, 31, 32]);
+});
+
+test.each([
+  [100000.6, 4, 100000],
+  // 40,000 at 3.5% needs 1,142,857.14, which is shown as 1,142,858.
+  [1142857.1, 3.5, 1142857],
+  [1142857.15, 3.5, 1142858],
+])('a total of %d at %d%% opens the table as %d', (balance, withdrawalRatePct, shown) => {
+  const plan = makePlan({ account: { balance }, assumptions: { withdrawalRatePct } });
+  expect(yearByYear(project(plan))[0].balance).toBe(shown);
+});
+
+test('a later balance that is 40 cents short of the target does not read as the target', () => {
+  const plan = makePlan({
+    account: { balance: 975999.6 },
+    assumptions: { nominalReturnPct: 3 },
+  });
+  expect(yearByYear(project(plan))[1].balance).toBe(999999);
+});

@@ -1,9 +1,9 @@
 // From a plan to its target, its dates and its balance year by year.
-import { dayOfMonthIndex, yearOf } from './calendar';
+import { completedYears, dayOfMonthIndex, monthsBetween, yearOf } from './calendar';
 import { coastGoal } from './coast';
 import { steadyGrowth } from './growth';
 import { withDial } from './levers';
-import { covers, monthlyGrowthOf } from './model';
+import { covers, monthlyGrowthOf, wholeToCover } from './model';
 import { savingIn, scheduleOf } from './schedule';
 import { firstMonthOf, indexAt, MARGIN, simulate, stateAt } from './simulation';
 import { enoughGoal, stopGoal, targetsOf } from './target';
@@ -75,6 +75,7 @@ export function project(saved) {
     total,
     monthlySaving: savingIn(schedule, schedule.first, 0),
     growth,
+    birthDate: plan.profile.birthDate,
     ageMonths,
     lastMonthIndex: lastMonth,
     run,
@@ -85,13 +86,30 @@ export function project(saved) {
 /** A projection's money in any month up to its last. */
 export const stateIn = ({ run }, monthIndex) => stateAt(run, monthIndex);
 
-/** The user's age in whole years. */
-export const ageIn = ({ ageMonths }, monthIndex) => Math.floor((ageMonths + monthIndex) / 12);
+/** The user's age on a day, in calendar months, short of a birthday that has not come yet. */
+export const ageMonthsOn = ({ birthDate }, day) =>
+  Math.min(monthsBetween(birthDate, day), completedYears(birthDate, day) * 12 + 11);
+
+/** The user's age in whole years. Month 0 is a day; a later month has the age that is turned in it. */
+export const ageIn = ({ birthDate, today, ageMonths }, monthIndex) =>
+  monthIndex === 0 ? completedYears(birthDate, today) : Math.floor((ageMonths + monthIndex) / 12);
 
 export const balanceAt = (projection, monthIndex) => stateIn(projection, monthIndex).total;
 
 /** The target for stopping in any month up to the last. */
 export const targetAt = ({ targets }, monthIndex) => targets.byMonth[monthIndex];
+
+/**
+ * A month's balance in whole units, for all that show it. Entered balances and debts round down, and
+ * the rest to the nearest. The target rounds up, so a balance is then kept on its own side of that.
+ */
+export function shownBalanceAt(projection, monthIndex) {
+  const [balance, target] = [balanceAt(projection, monthIndex), targetAt(projection, monthIndex)];
+  if (!covers(balance, 0)) return -wholeToCover(-balance);
+  const whole = monthIndex === 0 ? Math.floor(balance) : Math.round(balance);
+  const needed = wholeToCover(target);
+  return covers(balance, target) ? Math.max(0, whole, needed) : Math.min(whole, needed - 1);
+}
 
 export const highestTarget = ({ targets }) => Math.max(...targets.byMonth);
 
@@ -100,6 +118,10 @@ export const hasMovingTarget = ({ targets }) => targets.needs.steadyFrom > 0;
 
 /** Whether any account is still locked. */
 export const hasLocks = ({ targets }) => targets.bridges.length > 0;
+
+/** Whether any account stays locked until a month or later. A month of null, for never, counts as 0. */
+export const hasLocksUntil = ({ targets }, monthIndex) =>
+  targets.bridges.some(({ month }) => month >= (monthIndex ?? 0));
 
 /** Whether a projected month has arrived. Only new balances can show that it came true. */
 export const isDue = (projection, monthIndex, today) =>

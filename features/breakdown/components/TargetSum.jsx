@@ -6,6 +6,7 @@ import { hasMovingTarget } from '@/engine/projection';
 import { targetParts } from '@/engine/targetParts';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import ValueRow from '@/shared/components/cards/ValueRow';
+import { inSentence } from '@/shared/constants/wording';
 import { dayPhrase, longMonth } from '@/shared/utils/timeFormat';
 import Passage from './Passage';
 
@@ -67,7 +68,7 @@ export default function TargetSum({ plan, projection, today, format }) {
           ({ kind, event, name, amount }) => (
             <ValueRow
               key={event?.id ?? kind}
-              text={`${amount < 0 ? 'Less' : 'Plus'} ${event?.name ?? name ?? NAMES[kind]}`}
+              text={`${amount < 0 ? 'Less' : 'Plus'} ${event ? inSentence(event.name) : (name ?? NAMES[kind])}`}
               value={`${amount > 0 ? '+' : ''}${wholeMoney(amount)}`}
             />
           ),

@@ -1,14 +1,14 @@
 // What is put in, what events bring or take, the growth, the balance and the target, a year at a time.
 import { StyleSheet, View } from 'react-native';
 import { yearByYear } from '@/engine/ledger';
-import { hasMovingTarget, isDue } from '@/engine/projection';
+import { ageIn, hasMovingTarget, isDue } from '@/engine/projection';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
-import { MILESTONE_NAMES } from '@/shared/constants/wording';
+import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
 import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
@@ -32,7 +32,7 @@ function markOf({ kind, monthIndex, date }, projection, today) {
 }
 
 const VERBS = { windfall: '', purchase: '', paymentEnds: ': no more to pay' };
-const startOf = ({ name, kind }) => name + (VERBS[kind] ?? ' starts');
+const startOf = ({ name, kind }) => inSentence(name) + (VERBS[kind] ?? ' starts');
 
 function rowOf(row, projection, today, format) {
   const { monthIndex, date, age, putIn, events, growth, balance, target } = row;
@@ -114,6 +114,7 @@ export default function YearTable() {
     events: rows.some(({ cells }) => cells.events !== NONE),
     target: hasMovingTarget(projection),
   };
+  const isBirthdayAhead = ageIn(projection, 0) < ageIn(projection, 12) - 1;
   const names = Object.keys(HEADINGS).filter((name) => has[name] ?? true);
 
   // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
@@ -156,6 +157,7 @@ export default function YearTable() {
         In today&apos;s money, if you keep saving and draw nothing
         {has.events && ' but what your events take'}. Growth is what is left after inflation.
         {has.target && ' Each target is what you would need to stop in that month.'}
+        {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
       </AppText>
     </Card>
   );

@@ -8,7 +8,7 @@ import { AGES_HEIGHT, labelledMonths } from './chartFrame';
 
 const BELOW_FLOOR = 34;
 
-function AgeAxis({ frame, ageMonths }) {
+function AgeAxis({ frame, projection }) {
   return (
     <Svg
       testID="chart-ages"
@@ -18,7 +18,7 @@ function AgeAxis({ frame, ageMonths }) {
     >
       {labelledMonths(frame).map((month) => (
         <AxisLabel key={month} x={frame.xOf(month)} y={frame.floor + BELOW_FLOOR}>
-          {`${month === 0 ? 'age ' : ''}${ageIn({ ageMonths }, month)}`}
+          {`${month === 0 ? 'age ' : ''}${ageIn(projection, month)}`}
         </AxisLabel>
       ))}
     </Svg>

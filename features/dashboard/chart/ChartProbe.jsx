@@ -5,10 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { dayOfMonthIndex } from '@/engine/calendar';
 import { eventStarts } from '@/engine/eventStarts';
 import { clampTo } from '@/engine/limits';
-import { ageIn, balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
+import { ageIn, hasMovingTarget, shownBalanceAt, targetAt } from '@/engine/projection';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
+import { inSentence } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
@@ -30,7 +31,7 @@ function Reading({ frame, x }) {
     min: 0,
     max: Math.min(frame.lastMonth, projection.lastMonthIndex),
   });
-  const balance = balanceAt(projection, month);
+  const balance = shownBalanceAt(projection, month);
   const age = ageIn(projection, month);
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
@@ -39,7 +40,7 @@ function Reading({ frame, x }) {
     : '';
   const events = eventStarts(plan.events, projection)
     .filter(({ monthIndex }) => Math.round(monthIndex / 12) === Math.round(month / 12))
-    .map(({ event }) => event.name);
+    .map(({ event }) => inSentence(event.name));
 
   // It is a reading of the resting line, so it hides while the dial is held.
   return (

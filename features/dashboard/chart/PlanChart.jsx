@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dayOfMonthIndex } from '@/engine/calendar';
-import { balanceAt, hasMovingTarget, horizonOf, targetAt } from '@/engine/projection';
+import { hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine/projection';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -12,6 +12,7 @@ import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
 import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
 import LuckBand from '../odds/LuckBand';
 import { useOdds } from '../odds/OddsScope';
+import { BAND_WORDS } from '../odds/oddsWords';
 import AgeAxis from './AgeAxis';
 import { AGES_HEIGHT, AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
 import ChartProbe from './ChartProbe';
@@ -33,17 +34,17 @@ function targetPhrase(projection, end, { neededMoney }) {
 
 function summaryOf(projection, today, format) {
   const end = horizonOf(projection);
-  const [from, to] = [projection.total, balanceAt(projection, end)].map(format.wholeMoney);
+  const [from, to] = [0, end].map((month) => format.wholeMoney(shownBalanceAt(projection, month)));
   const target = targetPhrase(projection, end, format);
   const until = longMonth(dayOfMonthIndex(projection.today, end));
   return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
 function bandSummaryOf(odds, { wholeMoney }) {
-  if (!odds || odds.isStale) return '';
-  const { month, low, high } = odds.range.band.at(-1);
+  if (!odds?.band || odds.isStale) return '';
+  const { month, low, high } = odds.band.at(-1);
   const when = longMonth(dayOfMonthIndex(odds.preview.plan.today, month));
-  return ` With past markets' swings, 8 in 10 runs hold ${wholeMoney(low)} to ${wholeMoney(high)} in ${when}.`;
+  return ` ${BAND_WORDS} In ${when} it runs from ${wholeMoney(low)} to ${wholeMoney(high)}.`;
 }
 
 export default function PlanChart() {
@@ -75,7 +76,7 @@ export default function PlanChart() {
     >
       <View aria-hidden style={styles.drawing}>
         <SavedPlanChart frame={frame} projection={saved} />
-        <AgeAxis frame={frame} ageMonths={saved.ageMonths} />
+        <AgeAxis frame={frame} projection={saved} />
         <LuckBand frame={frame} />
         <LiveLine frame={frame} saved={saved} />
         <ChartProbe frame={frame} />

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 import * as solvers from '@/engine/solvers';
 import * as whatIfs from '@/engine/whatIfs';
 import { layOut, user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeAccount, makeSaved } from '@/testing/plans';
 
 test('the cards do no work while the dial moves', async () => {
   const work = [
@@ -47,7 +47,7 @@ test('with nothing saved, only saving is said to do it, and it is tried past the
   user.reads('goal', /65Only saving more is enough.*no cut is enough.*even 15% falls short/);
   user.reads('movers', /^What moves your dateFor now, small changes aren't enough/);
   user.reads('spread', /not by 100$/);
-  expect(screen.queryByLabelText(/^Cut yearly spending to/)).toBeNull();
+  expect(screen.queryByLabelText(/^Cut retirement spending to/)).toBeNull();
 
   // 4,200,000 over 420 months with no real growth.
   await user.tap(/^Save extra each month/);
@@ -87,10 +87,10 @@ test('the age holds after its answer is applied, with no room to spare', async (
 test('a reached plan offers the spending that keeps it reached', async () => {
   await user.launch(makeSaved({ account: { balance: 2000000 } }));
   expect(screen.queryByLabelText(/^Growth needed/)).toBeNull();
-  await user.tap('Yearly spending could rise to: $80,000');
+  await user.tap('Retirement spending could rise to: $80,000 a year');
   await user.tap('Apply');
   user.reads('fi-date', 'Reached');
-  user.reads('goal', /Most you can spend a year\$80,000/);
+  user.reads('goal', /Most you can spend in retirement\$80,000/);
 });
 
 test('a reached plan says so, from the next birthday', async () => {
@@ -107,4 +107,15 @@ test('the withdrawal rate is among the movers, and leads to Assumptions', async 
   await user.launch(makeSaved());
   await user.tap(/^Withdraw a safer 3\.5% a year/);
   user.holds('Withdrawal rate', '4');
+});
+
+test('when a lock sets the date, both cards say where the saving must go', async () => {
+  const accounts = [
+    makeAccount({ name: 'Work plan', lockedUntilAge: 60, monthlyContribution: 1700 }),
+    makeAccount({ balance: 0, monthlyContribution: 300 }),
+  ];
+  await user.launch(makeSaved({ accounts }));
+  user.reads('lock-line', /^Locked accounts hold you back/);
+  user.reads('movers', /Save \$100 more a month, outside locked accounts/);
+  user.reads('goal', /Save extra each month, outside locked accounts/);
 });

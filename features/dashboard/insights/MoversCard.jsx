@@ -10,17 +10,19 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
 import { useFormat, usePlan, useSavedProjection } from '@/store/selectors';
+import { whereToSave } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
 import TryRow from './TryRow';
 
 const CHANGES = {
-  extraMonthly: (format, change) => `Save ${format.money(change)} more a month`,
-  returnPct(format, change) {
+  extraMonthly: (format, { change, projection }) =>
+    `Save ${format.money(change)} more a month${whereToSave(projection, projection.fiMonthIndex)}`,
+  returnPct(format, { change }) {
     const points = Math.abs(change);
     return `Get a return ${format.number(points)} ${points === 1 ? 'point' : 'points'} ${change > 0 ? 'higher' : 'lower'}`;
   },
-  spending: (format, change) => `Spend ${format.money(-change)} less in retirement`,
-  withdrawalRatePct: (format, _, value) => `Withdraw a safer ${format.percent(value)} a year`,
+  spending: (format, { change }) => `Spend ${format.money(-change)} less in retirement`,
+  withdrawalRatePct: (format, { dial }) => `Withdraw a safer ${format.percent(dial.value)} a year`,
 };
 
 // Rows that change nothing say little one by one, so three or more of them become a sentence.
@@ -53,9 +55,10 @@ export default function MoversCard({ onTry }) {
       <SavedPlanNote />
       {movers
         .filter((mover) => !folded.includes(mover))
-        .map(({ dial, change, shift }) => {
+        .map((mover) => {
+          const { dial, shift } = mover;
           const { text: value, tone } = describeShift(shift);
-          const row = { text: CHANGES[dial.mode](format, change, dial.value), value, tone };
+          const row = { text: CHANGES[dial.mode](format, mover), value, tone };
           return DIAL_MODES.includes(dial.mode) ? (
             <TryRow key={row.text} {...row} dial={dial} onTry={onTry} />
           ) : (

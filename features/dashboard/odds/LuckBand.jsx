@@ -1,5 +1,5 @@
-// The middle 8 in 10 of the runs through past markets, behind the chart's lines. It fades while it is
-// out of date.
+// Each year's middle 8 in 10 of the runs through past markets' swings, behind the chart's lines. It
+// fades while it is out of date.
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { STALE_OPACITY } from '@/shared/constants/theme';
@@ -11,7 +11,7 @@ import { useOdds } from './OddsScope';
 export default function LuckBand({ frame }) {
   const { colors } = useLook();
   const odds = useOdds();
-  if (!odds) return null;
+  if (!odds?.band) return null;
 
   return (
     <LiveFade
@@ -20,7 +20,7 @@ export default function LuckBand({ frame }) {
       style={StyleSheet.absoluteFill}
     >
       <Svg width={frame.width} height={frame.height}>
-        <Path d={bandOutline(frame, odds.range.band)} fill={colors.violet} fillOpacity={0.18} />
+        <Path d={bandOutline(frame, odds.band)} fill={colors.violet} fillOpacity={0.18} />
       </Svg>
     </LiveFade>
   );

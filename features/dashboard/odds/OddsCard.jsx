@@ -13,7 +13,7 @@ import LiveFade from '@/shared/live/LiveFade';
 import { lastedPctOf, oddsNote } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 import { useOdds } from './OddsScope';
-import { riskWords, yearsBetween } from './oddsWords';
+import { BAND_WORDS, riskWords, yearsBetween } from './oddsWords';
 
 const TITLE = 'How sure is it?';
 
@@ -57,7 +57,7 @@ export default function OddsCard() {
   );
   if (!odds) return null;
 
-  const note = oddsNote(preview.plan, format);
+  const note = (odds.band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format);
   return (
     <Card
       label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}
@@ -84,7 +84,7 @@ export default function OddsCard() {
         ))}
       </LiveFade>
       <AppText variant="caption" tone="muted">
-        {`8 in 10 past markets stayed inside the chart's band. ${note}`}
+        {note}
       </AppText>
     </Card>
   );

@@ -12,13 +12,22 @@ import { selectHasSavings, useSavedProjection } from '@/store/selectors';
 
 const WHILE_HELD_MS = 200;
 
+/** As a share of the chart's height, which is a pixel or so. */
+const THINNEST_BAND = 0.01;
+
 const OddsContext = createContext(null);
 
 /**
- * @returns {{ preview: object, range: object, backtest: object | null, isStale: boolean } | null} Null
- *   until the first are known. Stale ones belong to an earlier preview.
+ * @returns {{ preview: object, range: object, band: object[] | null, backtest: object | null, isStale:
+ *   boolean } | null} Null until the first are known. Stale ones belong to an earlier preview.
  */
 export const useOdds = () => useContext(OddsContext);
+
+/** Null where it would be too thin to see, as when nothing is invested. */
+function visibleBand({ band }, { fiNumber }) {
+  const top = Math.max(fiNumber, ...band.map(({ high }) => high));
+  return band.some(({ low, high }) => high - Math.max(0, low) > top * THINNEST_BAND) ? band : null;
+}
 
 function oddsOf(preview, saved) {
   const { plan, projection } = preview;
@@ -27,7 +36,12 @@ function oddsOf(preview, saved) {
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
   const range = rangeOf(plan, projection.run.schedule, projection.targets, bandMonth);
-  return { preview, range, backtest: backtestOnDate(preview) };
+  return {
+    preview,
+    range,
+    band: visibleBand(range, projection),
+    backtest: backtestOnDate(preview),
+  };
 }
 
 export default function OddsScope({ children }) {

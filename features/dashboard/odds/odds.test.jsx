@@ -29,7 +29,18 @@ test('the known scenario has its range, its share rounded down, and no warning',
   user.reads('odds', '93%');
   user.sees(/US history, and no promise.*grew 6% a year after inflation, and you assume 3\.9%/);
   user.lacks(/^Risky/);
-  expect(screen.getByTestId('chart')).toHaveAccessibleName(/8 in 10 runs hold \$[\d,]+ to \$/);
+  user.sees(/^The chart's band adds .* to your own return\. In any one year, 8 in 10 outcomes/);
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(
+    /In any one year, 8 in 10 .* In January 2052 it runs from \$[\d,]+ to \$/,
+  );
+});
+
+test('a plan that is all cash has no band, and no word of one', async () => {
+  await user.launch(makeSaved({ account: { type: 'cash', isCash: true } }));
+  user.sees(/^This is US history/);
+  user.lacks(/band/);
+  expect(screen.queryByTestId('luck-band', HIDDEN_TOO)).toBeNull();
+  expect(screen.getByTestId('chart')).not.toHaveAccessibleName(/8 in 10/);
 });
 
 test('they follow a preview on release, and fade without any work until then', async () => {

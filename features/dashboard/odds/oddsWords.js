@@ -4,6 +4,10 @@ import { lastedPctOf } from '@/store/odds';
 
 const RISKY_BELOW_PCT = 75;
 
+// Few runs stay inside the band from end to end, so it is a claim about each year by itself.
+export const BAND_WORDS =
+  "The chart's band adds the ups and downs of past markets to your own return. In any one year, 8 in 10 outcomes fall inside it.";
+
 /** "2041 to 2053", for a sooner and a later month of a projection, either of which may be never. */
 export function yearsBetween({ today }, sooner, later, joiner) {
   if (sooner === null) return 'not by 100';

@@ -36,7 +36,7 @@ function Lead({ width }) {
         testID="lead"
         role="heading"
         variant="lead"
-        tone="muted"
+        tone={({ shift }) => (shift ? 'accent' : 'muted')}
         align="center"
         width={width}
         text={(preview) => wordsOf(preview).lead}

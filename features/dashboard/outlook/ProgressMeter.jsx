@@ -2,8 +2,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { wholeToCover } from '@/engine/model';
-import { highestTarget, shownProgress } from '@/engine/projection';
+import { highestTarget, shownBalanceAt, shownProgress } from '@/engine/projection';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
@@ -37,9 +36,7 @@ export default function ProgressMeter() {
   const format = useFormat();
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = useSavedProjection();
-  // The target is rounded up, and a total that meets it by a few cents must not look short of it.
-  const least = saved.fiMonthIndex === 0 ? wholeToCover(saved.fiNumber) : 0;
-  const total = format.wholeMoney(Math.max(least, Math.floor(saved.total)));
+  const total = format.wholeMoney(shownBalanceAt(saved, 0));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
   const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} target 100%`;

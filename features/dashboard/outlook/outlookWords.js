@@ -1,11 +1,18 @@
 // The words of the headline and the chips, written once per projection for all that show them.
 import memoizeOne from 'memoize-one';
-import { calendarDifference, monthsBetween } from '@/engine/calendar';
+import { calendarDifference } from '@/engine/calendar';
 import { firstReachedOn, MILESTONE_KINDS, milestoneOf, milestoneStatus } from '@/engine/milestones';
-import { isDue } from '@/engine/projection';
+import { ageMonthsOn, isDue } from '@/engine/projection';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
 import { resultTitle } from '@/shared/utils/resultWords';
-import { ageAt, countdownText, shortDay, shortMonth } from '@/shared/utils/timeFormat';
+import {
+  ageAt,
+  capitalised,
+  countdownText,
+  shortDay,
+  shortMonth,
+  spanText,
+} from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { selectRecords, useToday } from '@/store/selectors';
 
@@ -24,11 +31,11 @@ const CHIPS = {
 /** The words that lead into the date. */
 function leadOf(projection, today) {
   const { fiMonthIndex } = projection;
-  if (fiMonthIndex === null) return 'On this plan, your target is';
-  if (fiMonthIndex === 0) return 'You have enough to stop now';
+  if (fiMonthIndex === null) return 'on this plan, your target is';
+  if (fiMonthIndex === 0) return 'you have enough to stop now';
   return isDue(projection, fiMonthIndex, today)
-    ? 'Your date to stop working'
-    : 'You could stop working in';
+    ? 'your date to stop working'
+    : 'you could stop working in';
 }
 
 function countdownOf(projection, today) {
@@ -39,17 +46,19 @@ function countdownOf(projection, today) {
   return `${countdownText(calendarDifference(today, fiDate))} to go`;
 }
 
-function wordsFor(projection, records, today) {
+/** A plan that is reached shows today's age, however old its balances. */
+function ageOf(projection, today) {
   const { fiMonthIndex } = projection;
-  // A plan that is reached shows today's age, however old its balances.
-  const monthsGone = monthsBetween(projection.today, today);
+  if (fiMonthIndex === null) return 'No date yet';
+  return `Age ${fiMonthIndex === 0 ? spanText(ageMonthsOn(projection, today)) : ageAt(projection, fiMonthIndex)}`;
+}
+
+function wordsFor(projection, isPreview, records, today) {
+  const lead = leadOf(projection, today);
   const words = {
-    lead: leadOf(projection, today),
+    lead: isPreview ? `Preview: ${lead}` : capitalised(lead),
     title: resultTitle(projection, today),
-    age:
-      fiMonthIndex === null
-        ? 'No date yet'
-        : `Age ${ageAt(projection, fiMonthIndex || monthsGone)}`,
+    age: ageOf(projection, today),
     countdown: countdownOf(projection, today),
   };
   for (const kind of MILESTONE_KINDS) {
@@ -69,8 +78,8 @@ const written = new WeakMap();
 export function useOutlookWords() {
   const records = usePlanStore(selectRecords);
   const today = useToday();
-  return ({ projection }) => {
+  return ({ projection, shift }) => {
     if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
-    return written.get(projection)(projection, records, today);
+    return written.get(projection)(projection, Boolean(shift), records, today);
   };
 }

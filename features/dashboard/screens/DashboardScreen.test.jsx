@@ -114,6 +114,39 @@ test.each([
   user.reads('lead', lead);
 });
 
+test('a preview is marked above the date, from the first step until Reset', async () => {
+  await user.launch(makeSaved({ account: { balance: 900000 } }));
+  await user.tap('Spending');
+  const lift = await user.holdDial(0.5, 0);
+  user.reads('lead', 'Preview: you have enough to stop now');
+  await lift();
+  user.reads('lead', 'Preview: you have enough to stop now');
+  await user.tap('Reset');
+  user.reads('lead', 'You could stop working in');
+});
+
+test('every screen has the same total, and the same age a fortnight before a birthday', async () => {
+  const parts = { profile: { birthDate: '1997-01-20' }, account: { balance: 2000000.6 } };
+  await user.launch(makeSaved(parts));
+  user.reads('total', '$2,000,000');
+  user.reads('fi-age', 'Age 29 y 11 m');
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(/from \$2,000,000 today/);
+  await user.tap(/^Year by year/);
+  expect(screen.getByTestId('year-Today')).toHaveAccessibleName(/Age 29,.*Balance \$2,000,000,/);
+  user.sees(/Each later age is the one you turn in that month/);
+  await user.tap('Back');
+  await user.open('Will it last?');
+  user.reads('stop', 'If you stop now, at 29');
+  expect(screen.getByTestId('paths')).toHaveAccessibleName(/from \$2,000,000 at 29/);
+});
+
+test('a right-to-left name is fenced off in the table and in the target', async () => {
+  await user.launch(makeSaved({ events: [makeEvent({ name: 'פנסיה', fromAge: 45 })] }));
+  await user.tap(/^Year by year/);
+  user.sees('\u200e\u2068פנסיה\u2069 starts');
+  user.sees('Less \u200e\u2068פנסיה\u2069');
+});
+
 test('the chips run in date order', async () => {
   await user.launch(makeSaved({ assumptions: { coastAge: 52 } }));
   const chips = screen.getAllByTestId(/^chip-/).map(({ props }) => props.testID);

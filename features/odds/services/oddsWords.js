@@ -2,7 +2,7 @@
 import { dayOfMonthIndex } from '@/engine/calendar';
 import { FINAL_AGE } from '@/engine/limits';
 import { covers } from '@/engine/model';
-import { ageIn, balanceAt } from '@/engine/projection';
+import { ageIn, balanceAt, shownBalanceAt } from '@/engine/projection';
 import { listed } from '@/shared/constants/wording';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { failedSpans, recordYears } from './startYears';
@@ -53,8 +53,9 @@ export function worstSentence(projection, result, format) {
 
 export function pathsSummary(projection, { typical, poor, worst }, format) {
   const ending = ({ amount }) => (covers(0, amount) ? 'nothing' : format.wholeMoney(amount));
+  const [{ month }] = typical;
   const lines = [
-    `Chart of your savings from ${format.wholeMoney(typical[0].amount)} at ${ageIn(projection, typical[0].month)}.`,
+    `Chart of your savings from ${format.wholeMoney(shownBalanceAt(projection, month))} at ${ageIn(projection, month)}.`,
     `At ${FINAL_AGE}, the typical start has ${ending(typical.at(-1))} left, and the 1-in-10 start has ${ending(poor.at(-1))}.`,
     worst ? `The worst runs out at ${ageIn(projection, worst.at(-1).month)}.` : 'None runs out.',
   ];
