@@ -11,6 +11,7 @@ export const odds = {
   async 'the known scenario lasts in 1,702 starts, and its own month stays a stop'(user) {
     await openOdds(user, 'known');
     await user.reads('stop', 'If you stop in March 2048, at 51');
+    await user.reads('tested', /^with a projected \$1,00\d,\d{3}$/);
     await user.reads('lasted', '93%');
     await user.reads('worst', 'From the worst start, January 1966, the money ran out at 77.');
     await user.reads('start-years', /^127 of 1,829 starts ran out, in /);
@@ -23,6 +24,25 @@ export const odds = {
     await user.reads('lasted', '93%');
     await user.tap('Stop later');
     await user.reads('stop', 'If you stop in January 2049, at 52');
+  },
+
+  async 'the rate that makes it 95% is tried, dropped, and then saved'(user, expect) {
+    const savedRate = async () => (await user.stored()).assumptions.withdrawalRatePct;
+    await openOdds(user, 'known');
+    await user.tap(/^Plan to withdraw 3\.9% a year/);
+    await user.sees('Preview, not saved yet');
+    await user.reads('trial', /target is \$1,025,642 and your date moves from March 2048 to /);
+    await user.reads('lasted', /^9[5-9]%$/);
+    await user.tap('Reset');
+    await user.reads('lasted', '93%');
+    expect(await savedRate()).toBe(4);
+
+    await user.tap(/^Plan to withdraw/);
+    await user.tap('Apply');
+    await user.lacks('Preview, not saved yet');
+    expect(await savedRate()).toBe(3.9);
+    await user.tap('Back');
+    await user.reads('odds', /^9[5-9]%$/);
   },
 
   async 'a couple tries 51, and then the first month that is safe'(user) {

@@ -8,10 +8,11 @@ import PathsCard from './PathsCard';
 import StartYearsCard from './StartYearsCard';
 import WaysCard from './WaysCard';
 
-export default function Findings({ preview, result, now, onStop }) {
+export default function Findings({ stop, onStop, onTryRate }) {
   const format = useFormat();
-  const { projection } = preview;
-  const { paths, lastPaths, safeMonth, spending } = useFindings(preview, result, now);
+  const { tested, result } = stop;
+  const { projection } = tested;
+  const { paths, lastPaths, ...ways } = useFindings(stop);
 
   return (
     <>
@@ -27,7 +28,7 @@ export default function Findings({ preview, result, now, onStop }) {
           <StartYearsCard result={result} />
         </>
       )}
-      <WaysCard {...{ projection, result, safeMonth, spending, onStop }} />
+      <WaysCard {...{ stop, ways, onStop, onTryRate }} />
     </>
   );
 }

@@ -11,24 +11,35 @@ import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLook } from '@/shared/hooks/useLook';
 import { lastedPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
-import { lastedWords, stopWords } from '../services/oddsWords';
-import { stopsAround } from '../services/stops';
+import { lastedWords, stopWords, totalWords } from '../services/oddsWords';
+import { monthNow, stopsAround } from '../services/stops';
 
 const NARROW = 300;
 
-export default function StopCard({ projection, result, now, onStop }) {
+export default function StopCard({ stop, onStop }) {
+  const {
+    preview: { projection },
+    month,
+    today,
+    result,
+  } = stop;
+  const format = useFormat();
   const { isCramped, cardWidth } = useLook();
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
-  const { earlier, later } = stopsAround(projection, now, result.monthIndex);
-  const when = stopWords(projection, result.monthIndex, now);
-  const share = useFormat().percent(lastedPctOf(result));
-  useAnnouncement(`${when.join(' ')}, ${share} lasted`);
+  const { earlier, later } = stopsAround(projection, monthNow(projection, today), month);
+  const when = stopWords(stop);
+  const total = totalWords(stop, format);
+  const share = format.percent(lastedPctOf(result));
+  useAnnouncement(`${when.join(' ')}, ${total}, ${share} lasted`);
 
   // The words above the buttons keep their number of lines, so that a step never moves them.
   return (
     <Card tinted role="status" style={styles.card}>
       <Figure testID="stop" variant={variant} tone="muted" center>
         {when.join(isCramped ? '\n' : ' ')}
+      </Figure>
+      <Figure testID="tested" variant={variant} tone="muted" center>
+        {total}
       </Figure>
       <View style={styles.row}>
         <IconButton

@@ -1,9 +1,11 @@
-// Two ways to 95%: stopping later, or spending less. A plan that is there already gets its most spending.
+// The ways to 95%. A lower withdrawal rate changes the plan; stopping later and living on less do not.
+// A stop that is safe already gets its most spending.
 import { StyleSheet, View } from 'react-native';
 import { dayOfMonthIndex } from '@/engine/calendar';
 import { SAFE_PCT } from '@/engine/market/backtest';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
+import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { shortMonth, spanText, spoken } from '@/shared/utils/timeFormat';
@@ -13,16 +15,42 @@ import { isSafeResult } from '../services/findings';
 const WORKING = { value: 'working…', tone: 'muted' };
 const NONE = { value: 'not enough', tone: 'muted' };
 
-/** `safeMonth` and `spending` are undefined until they are known, and null where there is none. */
-export default function WaysCard({ projection, result, safeMonth, spending, onStop }) {
+const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
+const SPENDING_NOTE =
+  'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
+
+function Note({ children }) {
+  return (
+    <AppText variant="caption" tone="muted" style={styles.note}>
+      {children}
+    </AppText>
+  );
+}
+
+/** Each of `ways` is undefined until it is known, and null where there is none. */
+export default function WaysCard({ stop, ways, onStop, onTryRate }) {
+  const { preview, month, result } = stop;
+  const { projection } = preview;
+  const { safeRate, safeMonth, spending } = ways;
   const format = useFormat();
   const { isCramped, lineOf } = useLook();
   const isSafe = isSafeResult(result);
 
+  function rateRow() {
+    if (!safeRate)
+      return { text: 'A lower withdrawal rate', ...(safeRate === null ? NONE : WORKING) };
+    return {
+      text: `Plan to withdraw ${format.percent(safeRate.value)} a year`,
+      value: shortMonth(safeRate.date),
+      hint: 'Previews that rate',
+      onPress: () => onTryRate(safeRate.value),
+    };
+  }
+
   function laterRow() {
     if (safeMonth === undefined) return { text: 'Stopping later', ...WORKING };
     if (safeMonth === null) return { text: 'Stopping later', ...NONE };
-    const months = safeMonth - result.monthIndex;
+    const months = safeMonth - month;
     return {
       text: `Stop ${months > 12 || isCramped ? spanText(months) : spoken(spanText(months))} later`,
       value: shortMonth(dayOfMonthIndex(projection.today, safeMonth)),
@@ -32,7 +60,7 @@ export default function WaysCard({ projection, result, safeMonth, spending, onSt
   }
 
   function spendingRow() {
-    const text = isSafe ? 'Spend up to' : 'Or keep the date, and spend';
+    const text = isSafe ? 'Once stopped, live on up to' : 'Stop as shown, and live on';
     if (spending === undefined) return { text, ...WORKING };
     if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };
     return {
@@ -46,6 +74,14 @@ export default function WaysCard({ projection, result, safeMonth, spending, onSt
   const goal = format.percent(SAFE_PCT);
   return (
     <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} style={styles.card}>
+      {!isSafe && month === projection.fiMonthIndex && (
+        <>
+          <View testID="way-rate" style={room}>
+            <ValueRow {...rateRow()} />
+          </View>
+          {safeRate !== null && <Note>{RATE_NOTE}</Note>}
+        </>
+      )}
       {!isSafe && (
         <View testID="way-later" style={room}>
           <ValueRow {...laterRow()} />
@@ -54,8 +90,12 @@ export default function WaysCard({ projection, result, safeMonth, spending, onSt
       <View testID="way-spending" style={room}>
         <ValueRow {...spendingRow()} />
       </View>
+      {spending !== null && <Note>{SPENDING_NOTE}</Note>}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: SPACE.xs } });
+const styles = StyleSheet.create({
+  card: { paddingBottom: SPACE.xs },
+  note: { marginBottom: SPACE.mid },
+});

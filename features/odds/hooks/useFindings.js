@@ -4,15 +4,14 @@ import { afterFrame } from '@/shared/utils/afterFrame';
 import { findingsFor } from '../services/findings';
 
 /**
- * @returns {{ paths?: object, spending?: number | null, safeMonth?: number | null, lastPaths?: object }}
- *   What is known for this result so far. `lastPaths` are the newest, which can be another result's.
+ * @returns What is known for this stop so far, and `lastPaths`: the newest, which can be another's.
  */
-export function useFindings(preview, result, now) {
+export function useFindings(stop) {
   const [found, setFound] = useState({});
 
   useEffect(() => {
-    const work = findingsFor(preview, result, now);
-    let known = { result };
+    const work = findingsFor(stop);
+    let known = { stop };
     return afterFrame(() => {
       try {
         const { value, done } = work.next();
@@ -22,8 +21,8 @@ export function useFindings(preview, result, now) {
         setFound({ fault });
       }
     });
-  }, [now, preview, result]);
+  }, [stop]);
 
   if (found.fault) throw found.fault;
-  return { ...(found.result === result && found), lastPaths: found.paths };
+  return { ...(found.stop === stop && found), lastPaths: found.paths };
 }

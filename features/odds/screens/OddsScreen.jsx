@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { leverOf } from '@/engine/levers';
 import { FINAL_AGE } from '@/engine/limits';
-import { backtestRun } from '@/engine/market/backtest';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
@@ -16,32 +15,30 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { shieldTaps } from '@/shared/services/tapShield';
-import { backtestOnDate, oddsNote } from '@/store/odds';
+import { oddsNote } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
-import { selectDialPreview, selectHasSavings, useFormat, useToday } from '@/store/selectors';
+import { selectHasSavings, useFormat, useToday } from '@/store/selectors';
 import Findings from '../components/Findings';
 import StopCard from '../components/StopCard';
+import TrialCard from '../components/TrialCard';
+import { useRateTrial } from '../hooks/useRateTrial';
 import { recordCredit } from '../services/oddsWords';
-import { firstStop, monthNow } from '../services/stops';
+import { firstStop, monthNow, stopOf } from '../services/stops';
 
-function Odds({ navigation }) {
+function Odds({ navigation, trial }) {
   const format = useFormat();
-  const preview = usePlanStore(selectDialPreview);
+  const today = useToday();
+  const { preview } = trial;
   const { plan, projection } = preview;
-  const now = monthNow(projection, useToday());
+  const now = monthNow(projection, today);
   const [chosen, setChosen] = useState(null);
   const month = Math.min(chosen ?? firstStop(projection, now), projection.lastMonthIndex);
-  const result = useMemo(
-    () =>
-      month === projection.fiMonthIndex
-        ? backtestOnDate(preview)
-        : backtestRun(plan, projection.run, month),
-    [month, plan, preview, projection],
-  );
+  const stop = useMemo(() => stopOf(preview, month, today), [month, preview, today]);
   const scroller = useRef(null);
   const animated = !useReducedMotion();
   const stockPct = leverOf(plan, 'stockSharePct');
 
+  /** Null is the plan's own month. */
   function jumpTo(safeMonth) {
     setChosen(safeMonth);
     // Another row comes under the finger.
@@ -49,11 +46,17 @@ function Odds({ navigation }) {
     scroller.current.scrollTo({ y: 0, animated });
   }
 
+  function tryRate(value) {
+    trial.start(value);
+    jumpTo(null);
+  }
+
   return (
     <ScrollView ref={scroller} {...useScrollProps({ reachesFoot: true })}>
-      <StopCard {...{ projection, result, now }} onStop={setChosen} />
+      <StopCard stop={stop} onStop={setChosen} />
+      {trial.isOn && <TrialCard trial={trial} />}
       {month < projection.lastMonthIndex ? (
-        <Findings {...{ preview, result, now }} onStop={jumpTo} />
+        <Findings stop={stop} onStop={jumpTo} onTryRate={tryRate} />
       ) : (
         <Card>
           <AppText variant="small">
@@ -78,16 +81,16 @@ function Odds({ navigation }) {
 
 export default function OddsScreen({ navigation }) {
   const hasSavings = usePlanStore(selectHasSavings);
-  const dial = usePlanStore((state) => state.dial);
+  const trial = useRateTrial();
 
   return (
     <Page>
       <PageHeader
         title="Will it last?"
-        note={dial && "With the dial's preview"}
+        note={trial.isOn ? 'Preview, not saved yet' : trial.hasDial && "With the dial's preview"}
         onBack={useLeave()}
       />
-      {hasSavings ? <Odds navigation={navigation} /> : <NoSavings />}
+      {hasSavings ? <Odds navigation={navigation} trial={trial} /> : <NoSavings />}
     </Page>
   );
 }

@@ -21,7 +21,7 @@ test('it shows a preview, and says so', async () => {
   user.sees("With the dial's preview");
   user.reads('stop', 'If you stop in June 2043, at 46');
   user.reads('worst', /November 1968, the money ran out at 65/);
-  user.reads('way-spending', /^Or keep the date, and spend\$[\d,]+ a year$/);
+  user.reads('way-spending', /^Stop as shown, and live on\$[\d,]+ a year$/);
 });
 
 test('a step shows its share at once, and nothing of the last age as current', async () => {
@@ -67,6 +67,19 @@ test('with old balances it opens on the month that has passed, and now is the ne
   expect(user.control('Stop earlier')).toBeDisabled();
   await user.tap('Stop later');
   user.reads('stop', 'If you stop now, at 30');
+  user.reads('tested', 'with your balances of $2,000,000');
+});
+
+test("a rate that was found with the dial's preview is saved with it", async () => {
+  await openWith(makeSaved(), { mode: 'spending', value: 30000 });
+  await settle();
+  await user.tap(/^Plan to withdraw/);
+  user.reads('trial', /Apply saves the dial's preview too\.$/);
+  await user.tap('Apply');
+  user.lacks(/preview/i);
+  user.reads('lasted', /^9[5-9]%$/);
+  expect(user.stored().assumptions.retirementSpending).toBe(30000);
+  expect(user.stored().assumptions.withdrawalRatePct).toBeLessThan(4);
 });
 
 const debt = makeEvent({ kind: 'purchase', amount: 5000, per: null, fromAge: 40 });

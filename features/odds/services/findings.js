@@ -1,6 +1,10 @@
-// What is too slow for a step of the age: the paths, and the two ways to be safe.
+// What is too slow for a step of the age: the paths, and the ways to be safe.
+import { withLever } from '@/engine/levers';
+import { LIMITS } from '@/engine/limits';
 import { isSafe, mostSafeSpending, pathsOf, SAFE_PCT } from '@/engine/market/backtest';
+import { isDue, project } from '@/engine/projection';
 import { lastedPctOf } from '@/store/odds';
+import { monthNow, testedIn } from './stops';
 
 const SLICE_MS = 8;
 
@@ -10,13 +14,23 @@ const verdicts = new WeakMap();
 export const isSafeResult = (result) => lastedPctOf(result) >= SAFE_PCT;
 
 /** Stopping at 100 is no answer, though it never fails. */
-function* searchSafeMonth({ plan, projection }, first) {
+function isSafeStop({ plan, projection, monthIndex }) {
+  if (monthIndex >= projection.lastMonthIndex) return false;
   if (!verdicts.has(projection)) verdicts.set(projection, new Map());
   const known = verdicts.get(projection);
+  if (!known.has(monthIndex)) known.set(monthIndex, isSafe(plan, projection.run, monthIndex));
+  return known.get(monthIndex);
+}
+
+/**
+ * The first of `count` candidates that passes, or null. It tries each in turn, since neither a later
+ * month nor a lower rate is always safer, and yields between slices.
+ */
+function* search(count, candidateAt, passes) {
   let sliceEnd = performance.now() + SLICE_MS;
-  for (let month = first; month < projection.lastMonthIndex; month++) {
-    if (!known.has(month)) known.set(month, isSafe(plan, projection.run, month));
-    if (known.get(month)) return month;
+  for (let index = 0; index < count; index++) {
+    const candidate = candidateAt(index);
+    if (passes(candidate)) return candidate;
     if (performance.now() < sliceEnd) continue;
     yield;
     sliceEnd = performance.now() + SLICE_MS;
@@ -24,14 +38,52 @@ function* searchSafeMonth({ plan, projection }, first) {
   return null;
 }
 
+function searchSafeMonth(preview, after, today) {
+  const first = Math.max(monthNow(preview.projection, today), after + 1);
+  return search(
+    preview.projection.lastMonthIndex - first,
+    (index) => first + index,
+    (month) => isSafeStop(testedIn(preview, month, today)),
+  );
+}
+
+/** The highest lower withdrawal rate, in tenths, whose own date is safe and has not gone by. */
+function searchSafeRate({ plan: current }, today) {
+  const firstTenths = Math.ceil(current.assumptions.withdrawalRatePct * 10) - 1;
+  return search(
+    firstTenths - LIMITS.withdrawalRatePct.min * 10 + 1,
+    (index) => {
+      const value = (firstTenths - index) / 10;
+      const plan = withLever(current, { mode: 'withdrawalRatePct', value });
+      const projection = project(plan);
+      return { plan, projection, monthIndex: projection.fiMonthIndex };
+    },
+    (tested) =>
+      tested.monthIndex !== null &&
+      !isDue(tested.projection, tested.monthIndex, today) &&
+      isSafeStop(tested),
+  );
+}
+
 /**
- * Works a slice at a time, and after each yields what it found, if anything: `{ paths }`, then
- * `{ spending }`, then `{ safeMonth }` unless the result is safe already. Null means that none exists.
+ * Works a slice at a time, and after each yields what it found, if anything: `{ paths }` and
+ * `{ spending }`; then, unless the result is safe already, `{ safeRate }` in the plan's own month, and
+ * `{ safeMonth }`. Null means that none exists.
+ * @param {object} stop From `stopOf`.
  */
-export function* findingsFor(preview, result, now) {
-  const { plan, projection } = preview;
+export function* findingsFor({ preview, month, today, tested, result }) {
+  const { plan, projection, monthIndex } = tested;
   yield { paths: pathsOf(plan, projection.run, result) };
-  yield { spending: mostSafeSpending(plan, projection.run, result.monthIndex) };
+  yield { spending: mostSafeSpending(plan, projection.run, monthIndex) };
   if (isSafeResult(result)) return;
-  yield { safeMonth: yield* searchSafeMonth(preview, Math.max(now, result.monthIndex + 1)) };
+  if (month === preview.projection.fiMonthIndex) {
+    const found = yield* searchSafeRate(preview, today);
+    yield {
+      safeRate: found && {
+        value: found.plan.assumptions.withdrawalRatePct,
+        date: found.projection.fiDate,
+      },
+    };
+  }
+  yield { safeMonth: yield* searchSafeMonth(preview, month, today) };
 }

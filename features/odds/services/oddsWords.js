@@ -6,13 +6,32 @@ import { ageIn, balanceAt, shownBalanceAt } from '@/engine/projection';
 import { listed } from '@/shared/constants/wording';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { failedSpans, recordYears } from './startYears';
+import { monthNow } from './stops';
 
 /** In two parts, so that large text can give each a line. */
-export function stopWords(projection, month, now) {
-  const age = `at ${ageIn(projection, month)}`;
+export function stopWords({ preview: { projection }, month, today, tested }) {
+  const now = monthNow(projection, today);
+  const age = `at ${ageIn(tested.projection, tested.monthIndex)}`;
   if (month === now) return ['If you stop now,', age];
   const date = longMonth(dayOfMonthIndex(projection.today, month));
   return [month < now ? 'If you had stopped' : 'If you stop', `in ${date}, ${age}`];
+}
+
+/** The total that a stop is tested with. */
+export function totalWords({ tested: { projection, monthIndex } }, { wholeMoney }) {
+  const total = wholeMoney(shownBalanceAt(projection, monthIndex));
+  return monthIndex === 0 ? `with your balances of ${total}` : `with a projected ${total}`;
+}
+
+/** What a rate from `useRateTrial` changes. */
+export function trialSentence({ preview: { plan, projection }, before, hasDial }, format) {
+  const rate = format.percent(plan.assumptions.withdrawalRatePct);
+  const [from, to] = [before.projection, projection].map(({ fiMonthIndex, fiDate }) =>
+    fiMonthIndex === 0 ? 'now' : longMonth(fiDate),
+  );
+  const date = from === to ? 'your date stays' : `your date moves from ${from} to ${to}`;
+  const dial = hasDial ? " Apply saves the dial's preview too." : '';
+  return `With a withdrawal rate of ${rate}, your target is ${format.neededMoney(projection.fiNumber)} and ${date}. What you spend stays the same.${dial}`;
 }
 
 export const lastedWords = () =>

@@ -1,0 +1,32 @@
+// What a withdrawal rate that is being tried does to the plan, with Reset and Apply.
+import { StyleSheet } from 'react-native';
+import ButtonPair from '@/shared/components/buttons/ButtonPair';
+import Card from '@/shared/components/cards/Card';
+import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
+import { shieldTaps } from '@/shared/services/tapShield';
+import { useFormat } from '@/store/selectors';
+import { trialSentence } from '../services/oddsWords';
+
+// The card goes with either button, and another comes under the finger.
+const shielded = (action) => () => {
+  shieldTaps();
+  return action();
+};
+
+export default function TrialCard({ trial }) {
+  const format = useFormat();
+  return (
+    <Card style={styles.card}>
+      <AppText testID="trial" variant="small">
+        {trialSentence(trial, format)}
+      </AppText>
+      <ButtonPair
+        first={{ label: 'Reset', onPress: shielded(trial.reset) }}
+        second={{ label: 'Apply', onPress: shielded(trial.apply) }}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.mid } });

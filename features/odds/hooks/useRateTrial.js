@@ -1,0 +1,43 @@
+// A withdrawal rate that is tried on "Will it last?", on top of the dial's preview if one is on.
+import { useMemo, useState } from 'react';
+import { tellSuccess } from '@/shared/services/messages';
+import { setLever } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
+import { previewOf } from '@/store/preview';
+import { selectDialPreview } from '@/store/selectors';
+
+/** The rate was found for the dial's preview, and keeps its promise only with it. So both are saved. */
+const editFor = (dial, value) => (saved) => {
+  const dialled = dial ? setLever(dial)(saved) : {};
+  return {
+    ...dialled,
+    ...setLever({ mode: 'withdrawalRatePct', value })({ ...saved, ...dialled }),
+  };
+};
+
+/** `preview` is what the screen shows, and `before` is that without the rate. Any save ends a trial. */
+export function useRateTrial() {
+  const before = usePlanStore(selectDialPreview);
+  const dial = usePlanStore((state) => state.dial);
+  const [tried, setTried] = useState(null);
+  const edit = useMemo(
+    () => (tried?.before === before ? editFor(dial, tried.value) : null),
+    [before, dial, tried],
+  );
+  const preview = useMemo(
+    () => (edit ? previewOf(usePlanStore.getState(), edit) : before),
+    [before, edit],
+  );
+
+  return {
+    preview,
+    before,
+    hasDial: dial !== null,
+    isOn: edit !== null,
+    start: (value) => setTried({ before, value }),
+    reset: () => setTried(null),
+    async apply() {
+      if (await save(edit)) tellSuccess('Applied');
+    },
+  };
+}
