@@ -76,9 +76,9 @@ export const timeline = {
     await user.reads('dial-value', '11.32%');
     await user.reads('fi-age', 'Age 45 y');
     for (let year = 0; year < 10; year++) await user.tap('A year older');
-    await user.reads('goal', /55You have room to spare.*\$0.*\$50,422.*5\.48%/);
+    await user.reads('goal', /55You have room to spare.*needednone.*\$50,422.*5\.48%/);
 
-    await user.tap(/^Yearly spending could rise/);
+    await user.tap(/^Retirement spending could rise/);
     await user.tap('Apply');
     await user.sees('Applied');
     expect((await user.stored()).assumptions).toMatchObject({
