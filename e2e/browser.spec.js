@@ -170,10 +170,15 @@ test.describe('on a short phone', () => {
       await user.launch(
         makeSaved({
           accounts: [makeAccount({ lockedUntilAge: 57 })],
-          events: [makeEvent({ kind: 'cost', amount: 9000, fromAge: 35, untilAge: 38 })],
+          events: [
+            makeEvent({ name: 'School', kind: 'cost', amount: 9000, fromAge: 35, untilAge: 38 }),
+          ],
         }),
       );
-      await user.reads('shortfall-line', 'Your savings run short in Feb 2032, by $27,000 in all.');
+      await user.reads(
+        'shortfall-line',
+        '“School” leaves your savings short in Feb 2032, by $27,000 in all.',
+      );
       await user.reads('lock-line', /^Locked accounts hold you back/);
       const [shortfall, lock, bar] = await Promise.all(
         [

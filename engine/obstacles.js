@@ -1,5 +1,6 @@
 // What stands in a plan's way: a lock that holds its date back, and savings that run short.
 import { dayOfMonthIndex } from './calendar';
+import { EVENT_KINDS, monthsOf, yearlyAmountOf } from './events';
 import { withLever } from './levers';
 import { LIMITS } from './limits';
 import { covers } from './model';
@@ -27,22 +28,57 @@ const lowestOpen = ({ states }, lastMonth) =>
   );
 
 /**
- * The `date` on which the savings first run short, and the most that is `missing` before work stops.
- * It `deepens` if that comes later. Null if they never do.
+ * The events that take out money which is not there, soonest first and then largest: a purchase that
+ * leaves the savings below zero, and whatever is running in a month whose flows push them further down.
  */
-export function shortfallOf({ shortMonthIndex, fiMonthIndex, lastMonthIndex, run, today }) {
+function unpaidEvents({ states, schedule }, lastMonth, events) {
+  const shortMonths = [];
+  const sinkingMonths = [];
+  states.forEach(({ month, open, stretch }, index) => {
+    if (month > lastMonth || covers(open, 0)) return;
+    shortMonths.push(month);
+    const beforePurchases = open + (month === stretch.to ? stretch.purchase : 0);
+    if (!covers(beforePurchases, Math.min(0, states[index - 1].open))) sinkingMonths.push(month);
+  });
+
+  function firstUnpaidMonth(event) {
+    const { from, until } = monthsOf(event, schedule.ageMonths);
+    return EVENT_KINDS[event.kind].isOnce
+      ? shortMonths.find((month) => month === from)
+      : sinkingMonths.find((month) => month > from && month <= until);
+  }
+
+  const takesMoneyWhileWorking = ({ kind, amount, fromAge, isCounted }) =>
+    isCounted !== false && EVENT_KINDS[kind].sign < 0 && amount > 0 && fromAge !== 'stop';
+  return events
+    .filter(takesMoneyWhileWorking)
+    .map((event) => ({ event, month: firstUnpaidMonth(event) }))
+    .filter(({ month }) => month !== undefined)
+    .sort((a, b) => a.month - b.month || yearlyAmountOf(b.event) - yearlyAmountOf(a.event))
+    .map(({ event }) => event);
+}
+
+/**
+ * The `date` on which the savings first run short, and the most that is `missing` before work stops.
+ * It `deepens` if that comes later. `unpaid` has those of the plan's `events` that the savings cannot
+ * cover. Null if they never run short.
+ */
+export function shortfallOf(projection, events = []) {
+  const { shortMonthIndex, fiMonthIndex, lastMonthIndex, run, today } = projection;
   if (shortMonthIndex === null) return null;
-  const { month, open } = lowestOpen(run, fiMonthIndex ?? lastMonthIndex);
+  const lastWorked = fiMonthIndex ?? lastMonthIndex;
+  const { month, open } = lowestOpen(run, lastWorked);
   return {
     date: dayOfMonthIndex(today, shortMonthIndex),
     missing: -open,
     deepens: month > shortMonthIndex,
+    unpaid: unpaidEvents(run, lastWorked, events),
   };
 }
 
 /**
- * No setting of the dial leaves more missing than this: the shortfall with no extra saving and the
- * lowest return, for someone who works to 100. It is 0 for a plan that cannot run short.
+ * No setting of the dial leaves more `missing` or `unpaid` than this: the shortfall with no extra saving
+ * and the lowest return, for someone who works to 100. Null for a plan that cannot run short.
  */
 export function worstShortfall(plan) {
   const { run, lastMonthIndex } = project({
@@ -50,5 +86,6 @@ export function worstShortfall(plan) {
     dial: { mode: 'returnPct', value: LIMITS.nominalReturnPct.min },
   });
   const { open } = lowestOpen(run, lastMonthIndex);
-  return covers(open, 0) ? 0 : -open;
+  if (covers(open, 0)) return null;
+  return { missing: -open, unpaid: unpaidEvents(run, lastMonthIndex, plan.events) };
 }

@@ -1,17 +1,8 @@
 // What a spending field must say about events, so that nothing is counted twice or left out.
 import { statusOf } from '@/engine/events';
 import { ageInMonths } from '@/engine/model';
-import { listed } from '@/shared/constants/wording';
+import { eventNames } from '@/shared/utils/resultWords';
 import { usePlanStore } from './planStore';
-
-const MOST_NAMED = 3;
-
-function namesOf(events) {
-  const names = events.map(({ name }) => `“${name}”`);
-  if (names.length > MOST_NAMED)
-    names.splice(MOST_NAMED - 1, Infinity, `${names.length - MOST_NAMED + 1} more`);
-  return listed(names);
-}
 
 function selectPaymentsNote({ plan: { events, profile }, today }) {
   const counted = (kind) => events.filter((event) => event.isCounted && event.kind === kind);
@@ -21,10 +12,10 @@ function selectPaymentsNote({ plan: { events, profile }, today }) {
   const costs = counted('cost').filter(hasBegun);
   const sentences = [
     payments.length > 0 &&
-      `Count ${namesOf(payments)} in this amount: your plan drops it when it ends.`,
+      `Count ${eventNames(payments)} in this amount: your plan drops it when it ends.`,
     ended.length > 0 &&
-      `You no longer pay ${namesOf(ended)}, but keep that in for now. Events can take it off for you.`,
-    costs.length > 0 && `Leave out ${namesOf(costs)}: your plan adds it separately.`,
+      `You no longer pay ${eventNames(ended)}, but keep that in for now. Events can take it off for you.`,
+    costs.length > 0 && `Leave out ${eventNames(costs)}: your plan adds it separately.`,
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }

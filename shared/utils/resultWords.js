@@ -1,6 +1,6 @@
 // A projection's date, what stands in its way, and a shift of it, in words.
 import { isDue } from '@/engine/projection';
-import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
+import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { capitalised, dayPhrase, longMonth, shortDay, shortMonth, spanText } from './timeFormat';
 
 /**
@@ -29,9 +29,19 @@ export function lockSentence({ monthIndex, date, missing }, today, format) {
   return `Locked accounts hold you back. Your total is enough ${when}, but you'd be ${format.neededMoney(missing)} short outside them.`;
 }
 
-/** A result of the engine's `shortfallOf`, as a sentence. */
-export const shortfallSentence = ({ date, missing, deepens }, format) =>
-  `Your savings run short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}.`;
+/** The names of events, `most` of them at most: “Car”, “Roof” and 2 more. */
+export function eventNames(events, most = 3) {
+  const names = events.slice(0, most).map(({ name }) => quotedName(name));
+  return listed(events.length > most ? [...names, `${events.length - most} more`] : names);
+}
+
+/** A result of the engine's `shortfallOf` in words, which name the first event that is `unpaid`. */
+export function shortfallSentence({ date, missing, deepens, unpaid }, format) {
+  const leave = unpaid.length > 1 ? 'leave' : 'leaves';
+  const start =
+    unpaid.length > 0 ? `${eventNames(unpaid, 1)} ${leave} your savings` : 'Your savings run';
+  return `${start} short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}.`;
+}
 
 const SHIFTS = {
   earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },

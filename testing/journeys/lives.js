@@ -9,13 +9,14 @@ const CHOICES = {
   paymentEnds: /^A mortgage/,
   purchase: /^A big purchase/,
 };
+const AMOUNT_FIELDS = { income: 'Amount, after tax', paymentEnds: 'Amount you pay' };
 const AGE_FIELDS = { paymentEnds: 'Ends at age', purchase: 'At age' };
 
 async function addEvent(user, { kind, amount, fromAge, untilAge }, name) {
   await user.tap('Add event');
   await user.tap(CHOICES[kind]);
   await user.type('Name', name);
-  await user.type('Amount, after tax', `${amount}`);
+  await user.type(AMOUNT_FIELDS[kind] ?? 'Amount', `${amount}`);
   await user.type(AGE_FIELDS[kind] ?? 'Starts at age', `${fromAge}`);
   if (untilAge) await user.type('Ends at age', `${untilAge}`);
   await user.tap('Save');

@@ -20,12 +20,12 @@ const NO_SHORTFALL = 'Your savings cover every cost on the way.';
 const WIDE_DAY = '2000-05-20';
 
 function lockLine(saved, worst, today, format) {
-  const most = { date: WIDE_DAY, missing: 2 * highestTarget(saved) + worst };
+  const most = { date: WIDE_DAY, missing: 2 * highestTarget(saved) + (worst?.missing ?? 0) };
   return {
     testID: 'lock-line',
-    longest: lockSentence({ ...most, monthIndex: saved.today === today ? 1 : 0 }, today, format),
+    longest: [lockSentence({ ...most, monthIndex: saved.today === today ? 1 : 0 }, today, format)],
     isInTheWay: ({ enoughMonthIndex, fiMonthIndex }) => enoughMonthIndex !== fiMonthIndex,
-    write(projection) {
+    write({ projection }) {
       const delay = lockDelayOf(projection);
       if (delay) return lockSentence(delay, today, format);
       return projection.fiMonthIndex === null ? LOCKS_BESIDE_THE_POINT : LOCKS_PASSED;
@@ -33,13 +33,19 @@ function lockLine(saved, worst, today, format) {
   };
 }
 
-function shortfallLine(worst, format) {
+function shortfallLine({ missing, unpaid }, format) {
+  // Any of them can be the one that is named, and only the layout knows which name takes most room.
+  const naming = (event) =>
+    shortfallSentence(
+      { date: WIDE_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
+      format,
+    );
   return {
     testID: 'shortfall-line',
-    longest: shortfallSentence({ date: WIDE_DAY, deepens: true, missing: worst }, format),
+    longest: [NO_SHORTFALL, ...new Set(unpaid.map(naming))],
     isInTheWay: ({ shortMonthIndex }) => shortMonthIndex !== null,
-    write(projection) {
-      const shortfall = shortfallOf(projection);
+    write({ plan, projection }) {
+      const shortfall = shortfallOf(projection, plan.events);
       return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
     },
   };
@@ -49,21 +55,25 @@ function shortfallLine(worst, format) {
 export function useObstacles() {
   const [plan, saved, today, format] = [usePlan(), useSavedProjection(), useToday(), useFormat()];
   return useMemo(() => {
-    const worst = plan.events.length > 0 ? worstShortfall(plan) : 0;
+    const worst = plan.events.length > 0 ? worstShortfall(plan) : null;
     return [
-      worst > 0 && shortfallLine(worst, format),
+      worst && shortfallLine(worst, format),
       hasLocks(saved) && lockLine(saved, worst, today, format),
     ].filter(Boolean);
   }, [plan, saved, today, format]);
 }
 
-/** Each takes the height of its longest sentence, which is laid out unseen in the widest digit. */
+/** Each is as high as the tallest of its `longest` sentences, laid out unseen in the widest digit. */
 export default function Obstacles({ obstacles }) {
   return obstacles.map(({ testID, longest, isInTheWay, write }) => (
     <View key={testID}>
-      <AppText aria-hidden variant="caption" style={styles.unseen}>
-        {longest.replace(/\d/g, '4')}
-      </AppText>
+      <View aria-hidden style={styles.unseen}>
+        {longest.map((sentence) => (
+          <AppText key={sentence} variant="caption" style={styles.overlaid}>
+            {sentence.replace(/\d/g, '4')}
+          </AppText>
+        ))}
+      </View>
       <View style={StyleSheet.absoluteFill}>
         <FixedBlock height="100%">
           <LiveFigure
@@ -71,7 +81,7 @@ export default function Obstacles({ obstacles }) {
             wraps
             variant="caption"
             align="center"
-            text={({ projection }) => write(projection)}
+            text={write}
             tone={({ projection }) => (isInTheWay(projection) ? 'caution' : 'muted')}
           />
         </FixedBlock>
@@ -80,4 +90,8 @@ export default function Obstacles({ obstacles }) {
   ));
 }
 
-const styles = StyleSheet.create({ unseen: { opacity: 0, visibility: 'hidden' } });
+const styles = StyleSheet.create({
+  unseen: { flexDirection: 'row', opacity: 0, visibility: 'hidden' },
+  // As wide as the row, and taking none of it, so that all lie on top of each other.
+  overlaid: { width: '100%', marginEnd: '-100%', flexShrink: 0 },
+});

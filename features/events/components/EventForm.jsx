@@ -9,6 +9,7 @@ import Toggle from '@/shared/components/buttons/Toggle';
 import Page from '@/shared/components/layout/Page';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
+import { quotedName } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
@@ -20,10 +21,13 @@ import { useLeave } from '@/shared/hooks/useLeave';
 import { ask } from '@/shared/services/questions';
 import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putEvent, removeEvent } from '@/store/edits';
-import { save } from '@/store/planStore';
-import { useFormat, usePlan, useToday } from '@/store/selectors';
+import { save, usePlanStore } from '@/store/planStore';
+import { previewOf } from '@/store/preview';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import { useDraftResult } from '@/store/useDraftResult';
+import { draftNote } from '../services/eventEffect';
 import { eventFrom, eventRules, fieldsOf } from '../services/eventForm';
+import { fixedWorthText } from '../services/eventWords';
 
 const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
 const PERIODS = optionsOf({ month: 'A month', year: 'A year' });
@@ -37,6 +41,33 @@ function Timing({ form, name, options, ageProps }) {
       <ChoiceField segmented form={form} name={name} options={options} />
       {isAtAge && <EntryField {...ageProps} hidesLabel />}
     </FieldFrame>
+  );
+}
+
+/** The amount is in today's money if it rises with inflation, and otherwise is what will be paid. */
+function AmountField({ form, choice, ageMonths, editFor }) {
+  const state = usePlanStore();
+  const format = useFormat();
+  const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
+
+  function startAge() {
+    if (values.starts !== 'stop') return values.starts === 'now' ? ageMonths / 12 : values.fromAge;
+    if (errors.amount || errors.untilAge) return null;
+    return previewOf(state, editFor(values)).projection.fiAge;
+  }
+
+  function fixedHelp() {
+    const { inflationPct } = state.plan.assumptions;
+    const draft = { ...values, startAge: startAge() };
+    const worth = fixedWorthText(draft, { ageMonths, inflationPct }, format);
+    return worth ? `${choice.fixedHelp} ${worth}` : choice.fixedHelp;
+  }
+
+  const help = values.risesWithInflation === false ? fixedHelp() : choice.amountHelp;
+  return (
+    <EntryField form={form} name="amount" help={help}>
+      {form.rules.per && <ChoiceField segmented form={form} name="per" options={PERIODS} />}
+    </EntryField>
   );
 }
 
@@ -62,31 +93,36 @@ function RisesField({ form, help }) {
 }
 
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
-  const { events, profile, today: balanceDay } = usePlan();
-  const { annualSpending } = profile;
+  const plan = usePlan();
+  const { events, profile, today: balanceDay } = plan;
+  const { birthDate } = profile;
+  const saved = useSavedProjection();
+  const today = useToday();
   const format = useFormat();
   const leave = useLeave();
-  const ageMonths = ageInMonths(profile.birthDate, useToday());
+  const ageMonths = ageInMonths(birthDate, today);
   const event = (!isNew && events.find(({ id }) => id === opened.id)) || opened;
   const rules = useMemo(
-    () => eventRules(format, event, isNew ? null : event, { ageMonths, annualSpending }),
-    [ageMonths, annualSpending, event, format, isNew],
+    () => eventRules(format, event, isNew ? null : event, { ageMonths, plan }),
+    [ageMonths, event, format, isNew, plan],
   );
   const form = useEntryForm(
     rules,
     useMemo(() => fieldsOf(event), [event]),
   );
   // A null start counts from the newest balance, which for old balances would be months too soon.
-  const isBackdated =
-    event.fromAge !== null && ageInMonths(profile.birthDate, balanceDay) < ageMonths;
+  const isBackdated = event.fromAge !== null && ageInMonths(birthDate, balanceDay) < ageMonths;
   const now = isBackdated ? +(ageMonths / 12).toFixed(2) : null;
-  const draft = useDraftResult((values) => putEvent(eventFrom(event, values, now)));
+  const editFor = (values) => putEvent(eventFrom(event, values, now));
+  const draft = useDraftResult(editFor, (preview) =>
+    draftNote(event.id, preview, { saved, today, format }),
+  );
 
   async function askToDelete() {
     const isConfirmed = await ask({
       icon: Trash,
       title: 'Delete this event?',
-      text: `“${event.name}” will be removed from your plan. To try life without it, you can switch it off instead.`,
+      text: `${quotedName(event.name)} will be removed from your plan. To try life without it, you can switch it off instead.`,
       confirmLabel: 'Delete',
     });
     if (isConfirmed && (await save(removeEvent(event.id)))) leave();
@@ -97,7 +133,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     form,
     name,
     placeholder: 'Your age',
-    help: (age) => age && monthAtAgeText(profile.birthDate, age),
+    help: (age) => age && monthAtAgeText(birthDate, age),
   });
   const ends = optionsOf({ never: needsWork ? 'When I stop' : 'Never', age: 'At an age' });
 
@@ -111,9 +147,8 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
       />
       <FormScroll>
         <EntryField form={form} name="name" next="amount" />
-        <EntryField form={form} name="amount" help={choice.amountHelp}>
-          {rules.per && <ChoiceField segmented form={form} name="per" options={PERIODS} />}
-        </EntryField>
+        <AmountField form={form} choice={choice} ageMonths={ageMonths} editFor={editFor} />
+        {rules.risesWithInflation && <RisesField form={form} help={choice.risesHelp} />}
         {rules.starts ? (
           <>
             <Timing
@@ -127,7 +162,6 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
         ) : (
           <EntryField {...ageField('fromAge')} />
         )}
-        {rules.risesWithInflation && <RisesField form={form} help={choice.risesHelp} />}
         <AppText variant="caption" tone="muted">
           {`${event.isCounted ? '' : 'This event is switched off, so it does not move your date. '}All ages are your own. If this is your partner's, enter how old you will be then.`}
         </AppText>

@@ -1,11 +1,6 @@
 // One event: what it is, how far it moves the date, and a switch to try the plan without it.
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shiftBetween } from '@/engine/dial';
-import { statusOf } from '@/engine/events';
-import { balanceDayOf } from '@/engine/finances';
-import { ageInMonths } from '@/engine/model';
-import { project } from '@/engine/projection';
 import Toggle from '@/shared/components/buttons/Toggle';
 import Touchable from '@/shared/components/buttons/Touchable';
 import Card from '@/shared/components/cards/Card';
@@ -13,35 +8,15 @@ import IconDisc from '@/shared/components/cards/IconDisc';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { describeShift } from '@/shared/utils/resultWords';
 import { spoken } from '@/shared/utils/timeFormat';
 import { setEventCounted } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import { choiceOf } from '../services/eventChoices';
+import { effectOf } from '../services/eventEffect';
 import { summaryOf } from '../services/eventWords';
 
 const ICON_NEEDS = 290;
-
-/** The `text` and `tone` of an event's effect. `isLong` ones go under its name, as a `note` does. */
-function effectOf(event, plan, saved, today) {
-  const isPastOn = (day) => statusOf(event, ageInMonths(plan.profile.birthDate, day)) === 'past';
-  if (!event.isCounted) return { text: 'off', tone: 'muted' };
-  if (isPastOn(today)) {
-    if (!isPastOn(plan.today))
-      return { text: 'past', tone: 'muted', note: 'Counted until you update your balances' };
-    if (plan.accounts.map(balanceDayOf).every(isPastOn))
-      return { text: 'past', tone: 'muted', note: 'Your balances should include it by now' };
-    return {
-      text: 'past',
-      tone: 'caution',
-      note: 'No longer counted. Update your older balances to include it',
-    };
-  }
-  const without = project({ ...plan, events: plan.events.filter((one) => one !== event) });
-  const shift = shiftBetween(without, saved);
-  return { ...describeShift(shift), isLong: !shift.months && shift.kind !== 'same' };
-}
 
 function EventRow({ event, onOpen }) {
   const { cardWidth, textScale, isCramped } = useLook();
@@ -49,7 +24,7 @@ function EventRow({ event, onOpen }) {
   const saved = useSavedProjection();
   const today = useToday();
   const summary = summaryOf(event, useFormat());
-  const { text, tone, note, isLong } = useMemo(
+  const { text, tone, note, warning, isLong } = useMemo(
     () => effectOf(event, plan, saved, today),
     [event, plan, saved, today],
   );
@@ -63,7 +38,7 @@ function EventRow({ event, onOpen }) {
   return (
     <Card testID={`event-${event.name}`} style={styles.card}>
       <Touchable
-        label={[event.name, summary, spoken(text), note].filter(Boolean).join(', ')}
+        label={[event.name, summary, spoken(text), note, warning].filter(Boolean).join(', ')}
         onPress={() => onOpen(event)}
         style={styles.opener}
       >
@@ -77,6 +52,11 @@ function EventRow({ event, onOpen }) {
           <AppText variant="caption" tone="muted">
             {note ? `${summary}\n${note}` : summary}
           </AppText>
+          {warning && (
+            <AppText variant="caption" tone="caution">
+              {warning}
+            </AppText>
+          )}
           {isBelow && effect}
         </View>
         {!isBelow && effect}

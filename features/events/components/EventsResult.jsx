@@ -2,21 +2,23 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { shiftBetween } from '@/engine/dial';
-import { lockDelayOf } from '@/engine/obstacles';
+import { lockDelayOf, shortfallOf } from '@/engine/obstacles';
 import { project } from '@/engine/projection';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
-import { describeShift, resultTitle } from '@/shared/utils/resultWords';
+import { describeShift, resultTitle, shortfallSentence } from '@/shared/utils/resultWords';
 import { spanText } from '@/shared/utils/timeFormat';
-import { usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import Timeline from './Timeline';
 
 export default function EventsResult() {
   const plan = usePlan();
   const saved = useSavedProjection();
   const today = useToday();
+  const format = useFormat();
+  const shortfall = shortfallOf(saved, plan.events);
   const without = useMemo(() => project({ ...plan, events: [] }), [plan]);
   const shift = shiftBetween(without, saved);
 
@@ -41,6 +43,11 @@ export default function EventsResult() {
             : `Without them: ${resultTitle(without, today)}`}
         </AppText>
       </AppText>
+      {shortfall && (
+        <AppText variant="caption" tone="caution" center style={styles.comparison}>
+          {shortfallSentence(shortfall, format)}
+        </AppText>
+      )}
       {lockDelayOf(saved) && (
         <AppText variant="caption" tone="muted" center style={styles.comparison}>
           {

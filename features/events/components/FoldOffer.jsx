@@ -7,6 +7,7 @@ import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
+import { quotedName } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
 import { shieldTaps } from '@/shared/services/tapShield';
 import { describeShift } from '@/shared/utils/resultWords';
@@ -53,7 +54,7 @@ export default function FoldOffer({ event }) {
   const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat(), useNavigation());
   return (
     <Card style={styles.card}>
-      <AppText variant="strong">{`“${event.name}” has ${event.kind === 'paymentEnds' ? 'ended' : 'begun'}`}</AppText>
+      <AppText variant="strong">{`${quotedName(event.name)} has ${event.kind === 'paymentEnds' ? 'ended' : 'begun'}`}</AppText>
       <AppText variant="small" tone="muted">
         {text}
       </AppText>

@@ -1,9 +1,10 @@
+import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
 import { busyLife } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
 import { makeAccount, makeEvent, makeSaved } from '@/testing/plans';
 
-const AMOUNT = 'Amount, after tax';
+const AMOUNT = /^Amount/;
 const ROOF = makeEvent({ name: 'Roof', kind: 'purchase', amount: 30000, per: null, fromAge: 36 });
 const loan = (fromAge) =>
   makeEvent({ name: 'Car', kind: 'paymentEnds', amount: 300, per: 'month', fromAge });
@@ -56,6 +57,36 @@ test('the form shows the month of an age, and the date as it is typed, and saves
   expect(device.storage.writeCount).toBe(0);
 });
 
+test('an amount that does not rise is asked for as what will be paid, with its worth', async () => {
+  await add(/^Pension/);
+  await user.type('Amount, after tax', '20k');
+  user.sees("In today's money");
+  await user.tap('Rises with inflation');
+  user.lacks("In today's money");
+  // 20,000 ÷ 1.03^37 is 6,699.66.
+  user.sees(/^The figure that will really be paid.* worth about \$6,700 a year in today's money/);
+  await user.choose('Starts', 'Now');
+  user.sees(/^The figure that will really be paid.* It will buy a little less each year\.$/);
+  await user.choose('Starts', 'When I stop');
+  await user.type(AMOUNT, '10');
+  // Too little to move March 2048, and 10 ÷ 1.03^(254 / 12) is 5.35.
+  user.sees(/worth about \$5 a year/);
+});
+
+test('a purchase that cannot be paid is named on its form, on Events and on the Dashboard', async () => {
+  await add(/^A big purchase/, { assumptions: { nominalReturnPct: 3 } });
+  await user.type('Name', 'בית');
+  await user.type('Amount', '300000');
+  // With no real growth, 100,000 and 60 months of 2,000 leave 80,000 missing.
+  const sentence = '“\u200e\u2068בית\u2069” leaves your savings short in Jan 2032, by $80,000.';
+  user.reads('draft-note', sentence);
+  await user.tap('Save');
+  user.reads('events-result', /“.+בית.+” leaves your savings short in Jan 2032/);
+  user.reads('event-בית', /Your savings can't cover it/);
+  await user.tap('Dashboard');
+  user.reads('shortfall-line', sentence);
+});
+
 test('an end before its start is refused at the field, and mending the start clears it', async () => {
   await add(/^A cost/);
   await user.type(AMOUNT, '12000');
@@ -84,9 +115,14 @@ test('a mistyped age that is no longer asked for blocks nothing, and comes back 
 });
 
 test.each([
-  [/^A big purchase/, 'At age', '30', /^Choose an age that is still to come/],
+  [
+    /^A big purchase/,
+    'At age',
+    '30',
+    /^Choose an age that is still to come, such as 30\.5 for July 2027\./,
+  ],
   [/^A mortgage/, 'Ends at age', '29', /^Choose an age that is still to come/],
-  [/^A mortgage/, AMOUNT, '3400', /^That is more than your spending of \$40,000 a year/],
+  [/^A mortgage/, AMOUNT, '3400', /^With this, your loans come to \$40,800 a year/],
 ])('%s with %s of %s is refused', async (choice, label, text, error) => {
   await add(choice);
   await user.type(AMOUNT, '100');
@@ -94,6 +130,19 @@ test.each([
   await user.tap('Save');
   user.sees(error);
   expect(device.storage.writeCount).toBe(0);
+});
+
+test('a second loan is refused at its amount if the two come to more than spending', async () => {
+  await add(/^A mortgage/, { events: [{ ...loan(40), amount: 2000 }] });
+  await user.type('Amount you pay', '2000');
+  await user.tap('Save');
+  user.sees(
+    'With this, your loans come to $48,000 a year. That is more than your spending of $40,000, which should include them.',
+  );
+  expect(device.storage.writeCount).toBe(0);
+  await user.choose('How often', 'A year');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ per: 'month' }, { amount: 2000, per: 'year' }]);
 });
 
 test('Back from a new form asks, and returns to the choices', async () => {
@@ -122,6 +171,9 @@ test('the switch tries life without an event, and keeps it', async () => {
     /July 20452 y 8 m earlier than without them\sWithout them: March 2048/,
   );
   user.reads('event-State pension', /\$20,000 a year from 67−2 y 8 m/);
+  expect(
+    screen.getByLabelText(/^Timeline from age 30 to 80: State pension\. You stop at 48\.$/),
+  ).toBeTruthy();
   await user.tap('Count State pension');
   user.reads('events-date', 'March 2048');
   user.reads('event-State pension', /off$/);

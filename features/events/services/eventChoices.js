@@ -13,7 +13,8 @@ const USUAL_PENSION_AGE = 67;
 
 /**
  * `start` gives the first values for someone of `age` who could stop at `stopAge` and saves `saving` a
- * month outside locked accounts. `amountHelp` goes under the amount.
+ * month outside locked accounts. `amountHelp` goes under the amount, and `fixedHelp` takes its place
+ * for one that does not rise with inflation.
  */
 export const EVENT_CHOICES = {
   pension: {
@@ -22,6 +23,7 @@ export const EVENT_CHOICES = {
     title: 'Pension or income',
     icon: Landmark,
     amountHelp: "In today's money",
+    fixedHelp: 'The figure that will really be paid to you.',
     risesHelp: 'Most state pensions do',
     start: ({ age }) => ({
       name: 'Pension',
@@ -36,6 +38,7 @@ export const EVENT_CHOICES = {
     title: 'Part-time work',
     icon: Briefcase,
     amountHelp: "Your take-home pay, in today's money",
+    fixedHelp: 'The take-home pay that you will really get.',
     risesHelp: 'Pay usually does',
     start: ({ stopAge }) => ({
       name: 'Part-time work',
@@ -65,6 +68,7 @@ export const EVENT_CHOICES = {
     title: 'A cost for a while',
     icon: GraduationCap,
     amountHelp: "On top of your usual spending, in today's money",
+    fixedHelp: 'The figure that you will really pay, on top of your usual spending.',
     risesHelp: 'Most costs do',
     start: ({ age }) => ({
       name: 'Extra cost',
@@ -79,7 +83,7 @@ export const EVENT_CHOICES = {
     examples: 'After a raise, or once childcare is over',
     title: 'Saving more',
     icon: TrendingUp,
-    amountHelp: 'On top of what you save now, for as long as you work',
+    amountHelp: "On top of what you save now, in today's money, for as long as you work",
     start: ({ age }) => ({ name: 'Saving more', kind: 'saveMore', per: 'month', fromAge: age + 1 }),
   },
   careerBreak: {

@@ -1,12 +1,39 @@
 // An event as the fields of a form, and back. Each kind has only the fields that it needs.
-import { EVENT_KINDS, monthAtAge, yearlyAmountOf } from '@/engine/events';
+import { EVENT_KINDS, monthAtAge } from '@/engine/events';
 import { FINAL_AGE, LIMITS } from '@/engine/limits';
+import { loanExcess } from '@/engine/loans';
 import { amountRule, choiceRule, exactAgeRule, nameRule } from '@/shared/forms/rules/entryRules';
+import { monthAtAgeText } from '@/shared/utils/timeFormat';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
 
+// Only money that comes in can have tax taken off it.
+const AMOUNT_LABELS = {
+  income: 'Amount, after tax',
+  windfall: 'Amount, after tax',
+  paymentEnds: 'Amount you pay',
+};
+
+/** The roundest age after this month and before the next birthday, or else that birthday: 30.5. */
+function soonAge(ageMonths) {
+  const nextEvery = (months) => (Math.floor(ageMonths / months) + 1) * months;
+  const soon = [6, 3, 1].map(nextEvery).find((months) => months % 12 > 0) ?? ageMonths + 1;
+  return +(soon / 12).toFixed(2);
+}
+
+/** The error for a loan that takes all the loans past the spending. Lowering an excess is allowed. */
+function loanError(plan, loan, { money }) {
+  const others = plan.events.filter(({ id }) => id !== loan.id);
+  const excess = loanExcess({ ...plan, events: [...others, loan] });
+  if (!excess || excess.payments <= loanExcess(plan)?.payments) return null;
+  return `With this, your loans come to ${money(excess.payments)} a year. That is more than your spending of ${money(excess.spending)}, which should include them.`;
+}
+
 /** `ageMonths` is the user's age this month. An age that was left as `stored` may be in the past. */
-export function eventRules(format, { kind }, stored, { ageMonths, annualSpending }) {
+export function eventRules(format, event, stored, { ageMonths, plan }) {
+  const { kind } = event;
+  const example = soonAge(ageMonths);
+  const toCome = `Choose an age that is still to come, such as ${format.number(example)} for ${monthAtAgeText(plan.profile.birthDate, example)}`;
   const { isOnce, needsWork } = EVENT_KINDS[kind];
   const monthOf = (age) => monthAtAge(age, ageMonths);
   const ageRule = (name, label, pastError) => ({
@@ -16,30 +43,27 @@ export function eventRules(format, { kind }, stored, { ageMonths, annualSpending
   });
   const common = {
     name: nameRule('Name'),
-    amount: amountRule(format, 'Amount, after tax'),
+    amount: amountRule(format, AMOUNT_LABELS[kind] ?? 'Amount'),
   };
 
   if (isOnce) {
-    const error =
-      'Choose an age that is still to come. Anything earlier is in your balances already.';
+    const error = `${toCome}. Anything earlier is in your balances already.`;
     return { ...common, fromAge: ageRule('fromAge', 'At age', error) };
   }
   const regular = { ...common, per: choiceRule('How often') };
   if (kind === 'paymentEnds') {
-    const error =
-      'Choose an age that is still to come. If it has ended, lower your spending instead.';
-    const tooMuch = `That is more than your spending of ${format.money(annualSpending)} a year, which should include it`;
+    const error = `${toCome}. If it has ended, lower your spending instead.`;
     return {
       ...regular,
       amount: {
         ...common.amount,
-        check: (values) => (yearlyAmountOf(values) > annualSpending ? tooMuch : null),
+        check: (values) => loanError(plan, { ...event, ...values }, format),
       },
       fromAge: ageRule('fromAge', 'Ends at age', error),
     };
   }
 
-  const end = ageRule('untilAge', 'Ends at age', 'Choose an age that is still to come');
+  const end = ageRule('untilAge', 'Ends at age', toCome);
   return {
     ...regular,
     starts: choiceRule('Starts'),

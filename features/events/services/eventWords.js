@@ -1,5 +1,6 @@
 // An event in a line of words.
-import { EVENT_KINDS, yearlyAmountOf } from '@/engine/events';
+import { EVENT_KINDS, monthAtAge, yearlyAmountOf } from '@/engine/events';
+import { fixedWorthIn } from '@/engine/schedule';
 
 function spanOf({ kind, fromAge, untilAge }, number) {
   if (kind === 'paymentEnds') return ` until ${number(fromAge)}`;
@@ -19,6 +20,18 @@ export function summaryOf(event, { money, number }) {
   if (EVENT_KINDS[kind].isOnce) return `${money(amount)} at ${number(fromAge)}`;
   const fixed = risesWithInflation ? '' : ', not rising';
   return `${money(amount)}${SAVING_WORDS[kind] ?? ''} a ${per}${spanOf(event, number)}${fixed}`;
+}
+
+/**
+ * What an amount that does not rise is worth when it starts at `startAge`, for someone who is `ageMonths`
+ * old. Null until the amount and the age are known, and with no inflation.
+ */
+export function fixedWorthText({ amount, per, startAge }, { ageMonths, inflationPct }, format) {
+  if (!amount || !startAge || inflationPct <= 0) return null;
+  const month = monthAtAge(startAge, ageMonths);
+  if (month <= 0) return 'It will buy a little less each year.';
+  const worth = Math.round(amount * fixedWorthIn({ inflation: 1 + inflationPct / 100 }, month));
+  return `When it starts, it will be worth about ${format.money(worth)} a ${per} in today's money, and less each year after.`;
 }
 
 /** What folding an event into the plan's own figures does, given the profile before and after. */

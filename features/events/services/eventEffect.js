@@ -1,0 +1,80 @@
+// What one event does to the plan, in words: on its row, and under its form.
+import { shiftBetween } from '@/engine/dial';
+import { EVENT_KINDS, monthsOf, statusOf } from '@/engine/events';
+import { balanceDayOf } from '@/engine/finances';
+import { ageInMonths, covers } from '@/engine/model';
+import { lockDelayOf, shortfallOf } from '@/engine/obstacles';
+import { project } from '@/engine/projection';
+import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
+
+const FLOAT_NOISE = 1e-6;
+
+const projectWithout = (plan, event) =>
+  project({ ...plan, events: plan.events.filter((one) => one !== event) });
+
+/** Why the date is the same with an event as `without` it. */
+function idleReason(event, projection, without) {
+  const { fiMonthIndex: stop, fiNumber, ageMonths, run } = projection;
+  const { sign, needsWork } = EVENT_KINDS[event.kind];
+  const { from, until } = monthsOf(event, ageMonths);
+  if (event.amount === 0) return 'Its amount is zero';
+  if (stop === null) return 'Your target is out of reach with it or without it';
+  if (stop === 0) return 'You have enough to stop with it or without it';
+  if (needsWork && from >= stop) return 'You stop working before it starts';
+  if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
+
+  const followsUnlock = run.schedule.locks.some(({ month }) => month >= stop && month <= from);
+  if (followsUnlock && lockDelayOf(projection))
+    return 'Your date is set by the years before locked accounts open, and this comes later';
+  const isBeyondTarget = from >= stop && Math.abs(fiNumber - without.fiNumber) < FLOAT_NOISE;
+  if (!isBeyondTarget) return 'It moves your date by less than a month';
+  return sign > 0
+    ? 'It comes too late to pay for the years that set your target'
+    : 'The money that comes in later in your plan covers it';
+}
+
+function pastEffect(plan, isPastOn) {
+  if (!isPastOn(plan.today))
+    return { tone: 'muted', note: 'Counted until you update your balances' };
+  if (plan.accounts.map(balanceDayOf).every(isPastOn))
+    return { tone: 'muted', note: 'Your balances should include it by now' };
+  return { tone: 'caution', note: 'No longer counted. Update your older balances to include it' };
+}
+
+/**
+ * The `text` and `tone` of an event's effect on the plan's `projection`. `isLong` ones go under its
+ * name, as a `note` and a `warning` do.
+ */
+export function effectOf(event, plan, projection, today) {
+  const isPastOn = (day) => statusOf(event, ageInMonths(plan.profile.birthDate, day)) === 'past';
+  if (!event.isCounted) return { text: 'off', tone: 'muted' };
+  if (isPastOn(today)) return { text: 'past', ...pastEffect(plan, isPastOn) };
+
+  const without = projectWithout(plan, event);
+  const shift = shiftBetween(without, projection);
+  const isIdle = without.fiMonthIndex === projection.fiMonthIndex;
+  const isUnpaid = shortfallOf(projection, plan.events)?.unpaid.includes(event);
+  return {
+    ...describeShift(shift),
+    isLong: !shift.months,
+    note: isIdle ? idleReason(event, projection, without) : null,
+    warning: isUnpaid ? "Your savings can't cover it" : null,
+  };
+}
+
+/**
+ * The note under the form of the event with this `id`, in a preview: a shortfall that the event is
+ * part of or makes worse than in the `saved` projection, or else why it leaves the date alone.
+ */
+export function draftNote(id, { plan, projection }, { saved, today, format }) {
+  const event = plan.events.find((one) => one.id === id);
+  const shortfall = shortfallOf(projection, plan.events);
+  const isUnpaid = shortfall?.unpaid.includes(event);
+  if (isUnpaid || !covers(shortfallOf(saved)?.missing ?? 0, shortfall?.missing ?? 0)) {
+    const unpaid = isUnpaid ? [...new Set([event, ...shortfall.unpaid])] : shortfall.unpaid;
+    const text = shortfallSentence({ ...shortfall, unpaid }, format);
+    return { text, brief: 'Savings run short', tone: 'caution' };
+  }
+  const { note } = effectOf(event, plan, projection, today);
+  return note ? { text: `${note}.`, tone: 'muted' } : null;
+}

@@ -1,0 +1,69 @@
+import { project } from '@/engine/projection';
+import { createNumberFormat } from '@/shared/utils/numberFormat';
+import { makeAccount, makeEvent, makePlan, TODAY } from '@/testing/plans';
+import { draftNote, effectOf } from './eventEffect';
+
+const format = createNumberFormat({ decimal: '.', group: ',', symbol: '$' });
+const once = (kind, amount, fromAge, name = kind) =>
+  makeEvent({ name, kind, amount, per: null, fromAge });
+
+const LOCKED = [
+  makeAccount({ name: 'Locked', balance: 2000000, lockedUntilAge: 57 }),
+  makeAccount({ balance: 0 }),
+];
+
+// The known scenario stops at 51.
+test.each(
+  [
+    [/^Its amount is zero/, makeEvent({ amount: 0 })],
+    [/^You stop working before it starts/, makeEvent({ kind: 'saveMore', fromAge: 55 })],
+    [/^It ends before you stop/, makeEvent({ fromAge: 'stop', untilAge: 45 })],
+    [/by less than a month/, once('windfall', 5, 40)],
+    [/^You have enough to stop/, makeEvent(), { account: { balance: 2000000 } }],
+    [/out of reach/, once('windfall', 5, 40), { account: { balance: 0, monthlyContribution: 0 } }],
+    [/before locked accounts open/, makeEvent(), { accounts: LOCKED }],
+    [/^It comes too late/, once('windfall', 5000, 80), { events: [makeEvent({ amount: 60000 })] }],
+    [
+      /later in your plan covers it/,
+      once('purchase', 5000, 80),
+      { events: [makeEvent({ amount: 60000 })] },
+    ],
+  ].map(([reason, event, parts = {}]) => [reason, event, parts]),
+)('an event that leaves the date alone says why: %s', (reason, event, parts) => {
+  const plan = makePlan({ ...parts, events: [event, ...(parts.events ?? [])] });
+  expect(effectOf(event, plan, project(plan), TODAY).note).toMatch(reason);
+});
+
+test('an event that moves the date needs no reason', () => {
+  const plan = makePlan({ events: [makeEvent()] });
+  expect(effectOf(plan.events[0], plan, project(plan), TODAY)).toMatchObject({
+    text: '−2 y 8 m',
+    note: null,
+    warning: null,
+  });
+});
+
+describe('under a form, with no real growth and 220,000 saved by 35', () => {
+  function noteOn(event, others) {
+    const before = makePlan({ assumptions: { nominalReturnPct: 3 }, events: others });
+    const plan = { ...before, events: [...others, event] };
+    const facts = { saved: project(before), today: TODAY, format };
+    return draftNote(event.id, { plan, projection: project(plan) }, facts)?.text;
+  }
+
+  test('a second purchase that cannot be paid is the one that is named', () => {
+    expect(noteOn(once('purchase', 30000, 36, 'Car'), [once('purchase', 300000, 35)])).toBe(
+      '“Car” and 1 more leave your savings short in Jan 2032, by $86,000 in all.',
+    );
+  });
+
+  test('a purchase that takes the money for a later one names that one', () => {
+    expect(
+      noteOn(once('purchase', 30000, 31, 'Car'), [once('purchase', 200000, 35, 'House')]),
+    ).toBe('“House” leaves your savings short in Jan 2032, by $10,000.');
+  });
+
+  test('a shortfall that the event has no part in is left out', () => {
+    expect(noteOn(makeEvent(), [once('purchase', 300000, 35)])).toBeUndefined();
+  });
+});
