@@ -1,38 +1,46 @@
-// The counted events by age: green for money in, amber for money out, and a line where work stops.
+// The counted events by name and age: green for money in, amber for money out, and a line where work stops.
 import { View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { clampTo } from '@/engine/limits';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
+import AppText from '@/shared/components/text/AppText';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, SPACE, TYPE } from '@/shared/constants/theme';
+import { inSentence, listed } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { layOutTimeline } from '../services/timelineLayout';
 
 const LABEL = TYPE.tab.line + SPACE.xs;
-const LANE = 14;
-const LANES_HEIGHT = { min: 2 * LANE, max: 6 * LANE };
-const MARGIN = SPACE.mid;
+const BAR = 7;
+const LANE = TYPE.tab.line + BAR + SPACE.xs + 2;
 const STOP_LABEL_REACH = 26;
 
 export default function Timeline({ events, age, stopAge }) {
   const { colors, cardWidth: width } = useLook();
-  const { first, last, laneCount, marks } = layOutTimeline(events, age, stopAge);
-  const lanesHeight = clampTo(laneCount * LANE, LANES_HEIGHT);
-  const lane = Math.min(LANE, lanesHeight / laneCount);
-  const thickness = lane * 0.65;
-  const axis = LABEL + lanesHeight + SPACE.sm;
-  const xOf = (at) => MARGIN + ((width - 2 * MARGIN) * (at - first)) / (last - first);
+  const layout = layOutTimeline(events, { age, stopAge, width });
+  const { first, last, xOf, laneCount, marks, leftOut } = layout;
+  const axis = LABEL + Math.max(1, laneCount) * LANE + SPACE.sm;
+  const barTop = (lane) => axis - SPACE.sm - BAR - lane * LANE;
+  const stopX = xOf(stopAge);
+  // From the axis up, with a gap for each name that it would cross.
+  const stopLine = marks
+    .filter(({ labelX, labelWidth }) => stopX >= labelX && stopX <= labelX + labelWidth)
+    .sort((a, b) => a.lane - b.lane)
+    .map(({ lane }) => `V${barTop(lane)}m0 ${-TYPE.tab.line - 2}`)
+    .join('');
   const decades = Array.from({ length: 10 }, (_, index) => last - 10 * index).filter(
     (at) => at >= first,
   );
 
-  const stop = stopAge === null ? '' : `, and you stop at ${Math.floor(stopAge)}`;
+  const names = marks.map(({ name }) => inSentence(name));
+  const shown = listed(leftOut > 0 ? [...names, `${leftOut} more`] : names) || 'no events to come';
+  const stop = stopAge === null ? '' : ` You stop at ${Math.floor(stopAge)}.`;
   return (
     <View
       testID="timeline"
       accessible
       role="img"
-      aria-label={`Timeline from age ${first} to ${last}: ${marks.length} of your events still to come or running${stop}.`}
+      aria-label={`Timeline from age ${first} to ${last}: ${shown}.${stop}`}
     >
       <Svg aria-hidden width={width} height={axis + LABEL}>
         <Line
@@ -48,30 +56,17 @@ export default function Timeline({ events, age, stopAge }) {
             {at}
           </AxisLabel>
         ))}
-        {marks.map(({ id, isIn, isOnce, from, to, lane: index }) => (
-          <Rect
-            key={id}
-            x={xOf(from) - (isOnce ? thickness / 2 : 0)}
-            y={axis - SPACE.xs - (index + 1) * lane}
-            width={Math.max(thickness, xOf(to) - xOf(from))}
-            height={thickness}
-            rx={thickness / 2}
-            fill={isIn ? colors.progress : colors.cautionLine}
-          />
-        ))}
         {stopAge !== null && (
           <>
-            <Line
-              x1={xOf(stopAge)}
-              x2={xOf(stopAge)}
-              y1={LABEL}
-              y2={axis}
+            <Path
+              d={`M${stopX} ${axis}${stopLine}V${LABEL}`}
+              fill="none"
               stroke={colors.accent}
               strokeWidth={1.5}
               strokeDasharray="3,3"
             />
             <AxisLabel
-              x={clampTo(xOf(stopAge), { min: STOP_LABEL_REACH, max: width - STOP_LABEL_REACH })}
+              x={clampTo(stopX, { min: STOP_LABEL_REACH, max: width - STOP_LABEL_REACH })}
               y={LABEL - SPACE.xs}
               fill={colors.accent}
               fontFamily={fontStack(FONTS.semibold)}
@@ -80,7 +75,27 @@ export default function Timeline({ events, age, stopAge }) {
             </AxisLabel>
           </>
         )}
+        {marks.map(({ id, label, labelX, isIn, isOnce, from, to, lane }) => (
+          <G key={id}>
+            <Rect
+              x={xOf(from) - (isOnce ? BAR / 2 : 0)}
+              y={barTop(lane)}
+              width={Math.max(BAR, xOf(to) - xOf(from))}
+              height={BAR}
+              rx={BAR / 2}
+              fill={isIn ? colors.progress : colors.cautionLine}
+            />
+            <AxisLabel x={labelX} y={barTop(lane) - SPACE.xs} textAnchor="start" fill={colors.text}>
+              {inSentence(label)}
+            </AxisLabel>
+          </G>
+        ))}
       </Svg>
+      {leftOut > 0 && (
+        <AppText variant="caption" tone="muted" center>
+          {`${leftOut} more in the list below`}
+        </AppText>
+      )}
     </View>
   );
 }

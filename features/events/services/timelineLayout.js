@@ -1,42 +1,75 @@
-// Where each counted event lies on the timeline of ages.
+// Where each counted event, and its name, lie on the timeline of ages.
 import { EVENT_KINDS } from '@/engine/events';
 import { FINAL_AGE } from '@/engine/limits';
 
 const USUAL_LAST_AGE = 80;
+const MOST_LANES = 6;
+const MARGIN = 12;
+const GAP = 10;
+const LONGEST_LABEL = 130;
+
+/** SVG text cannot be measured before it is drawn, so this errs on the wide side. */
+const letterWidth = (letter) =>
+  /[ .,'fijlrt]/.test(letter) ? 4 : /[a-kn-vx-z\d]/.test(letter) ? 7 : 11;
+
+const widthOf = (letters) => letters.reduce((sum, letter) => sum + letterWidth(letter), 0);
+
+function labelOf(name) {
+  const letters = [...name];
+  if (widthOf(letters) <= LONGEST_LABEL) return name;
+  while (widthOf([...letters, '…']) > LONGEST_LABEL) letters.pop();
+  return `${letters.join('').trimEnd()}…`;
+}
+
+/** The ages between which money moves, and which way. A loan is drawn while it is being paid. */
+function spanOf({ kind, fromAge, untilAge }, { age, stopAge, last }) {
+  if (kind === 'paymentEnds') return { isIn: false, from: age, to: fromAge };
+  const { sign, isOnce, needsWork } = EVENT_KINDS[kind];
+  const isIn = sign > 0;
+  if (isOnce) return { isIn, isOnce, from: fromAge, to: fromAge };
+  const start = fromAge === 'stop' ? (stopAge ?? last) : (fromAge ?? age);
+  const to = Math.min(untilAge ?? last, needsWork ? (stopAge ?? last) : last);
+  return { isIn, from: Math.max(age, start), to };
+}
 
 /**
- * @param {number} age The user's age now, and `stopAge` when they could stop, or null.
- * @returns {{ first: number, last: number, laneCount: number, marks: object[] }} Each mark runs `from`
- *   one age `to` another in its `lane`, counted from the axis up, and lanes hold no overlap.
+ * @param {{ age: number, stopAge: number | null, width: number }} frame The user's age now and when they
+ *   could stop, and the drawing's width.
+ * @returns The `first` and `last` age, `xOf` an age, and the `marks`. Each runs `from` one age `to`
+ *   another in its `lane`, counted from the axis up, under a `label` that starts at `labelX`. Lanes
+ *   hold no overlap, and `leftOut` counts the events for which none had room.
  */
-export function layOutTimeline(events, age, stopAge) {
+export function layOutTimeline(events, { age, stopAge, width }) {
   const named = events.flatMap(({ fromAge, untilAge }) => [fromAge, untilAge]);
   const oldest = Math.max(age, stopAge, ...named.filter((one) => typeof one === 'number'));
   const last = Math.min(FINAL_AGE, Math.max(USUAL_LAST_AGE, Math.ceil((oldest + 3) / 10) * 10));
   const first = Math.min(Math.floor(age), last - 10);
+  const xOf = (at) => MARGIN + ((width - 2 * MARGIN) * (at - first)) / (last - first);
 
-  const marks = events
-    .map(({ id, kind, fromAge, untilAge }) => {
-      const { sign, isOnce, needsWork } = EVENT_KINDS[kind];
-      const start = fromAge === 'stop' ? (stopAge ?? last) : (fromAge ?? age);
-      const end = Math.min(untilAge ?? last, needsWork ? (stopAge ?? last) : last);
-      return {
-        id,
-        isIn: sign > 0,
-        isOnce,
-        from: isOnce ? start : Math.max(age, start),
-        to: isOnce ? start : end,
-      };
-    })
+  const spans = events
+    .map((event) => ({ id: event.id, name: event.name, ...spanOf(event, { age, stopAge, last }) }))
     .filter(({ isOnce, from, to }) => (isOnce ? from > age : to > from))
     .sort((a, b) => a.from - b.from);
 
-  const gap = (last - first) / 20;
+  const marks = [];
   const laneEnds = [];
-  for (const mark of marks) {
-    const free = laneEnds.findIndex((end) => end + gap <= mark.from);
-    mark.lane = free < 0 ? laneEnds.length : free;
-    laneEnds[mark.lane] = mark.to;
+  for (const span of spans) {
+    const label = labelOf(span.name);
+    const labelWidth = widthOf([...label]);
+    const labelX = Math.min(xOf(span.from), width - labelWidth);
+    const free = laneEnds.findIndex((end) => end + GAP <= labelX);
+    const lane = free < 0 ? laneEnds.length : free;
+    if (lane < MOST_LANES) {
+      laneEnds[lane] = Math.max(xOf(span.to), labelX + labelWidth);
+      marks.push({ ...span, label, labelX, labelWidth, lane });
+    }
   }
-  return { first, last, laneCount: laneEnds.length, marks };
+  return {
+    first,
+    last,
+    xOf,
+    laneCount: laneEnds.length,
+    marks,
+    leftOut: spans.length - marks.length,
+  };
 }
