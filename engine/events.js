@@ -38,3 +38,7 @@ export function statusOf(event, ageMonths) {
   if (until <= 0 || (EVENT_KINDS[event.kind].isOnce && from <= 0)) return 'past';
   return from > 0 || event.fromAge === 'stop' ? 'ahead' : 'begun';
 }
+
+/** The counted events that are moving money now. A loan's starts to once its payments have ended. */
+export const runningEvents = (events, ageMonths) =>
+  events.filter((event) => event.isCounted && statusOf(event, ageMonths) === 'begun');

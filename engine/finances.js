@@ -1,25 +1,48 @@
 // What the profile and accounts say about today, apart from the projection.
 import { localDayOf, shiftMonths } from './calendar';
-import { monthAtAge } from './events';
+import { monthAtAge, runningEvents, yearlyAmountOf } from './events';
 import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
 import { ageInMonths, sumAccounts } from './model';
 
-/** The share of take-home income that is not spent, or null with no income. */
-export const savingsRatePct = ({ annualIncome, annualSpending }) =>
-  annualIncome > 0 ? ((annualIncome - annualSpending) * 100) / annualIncome : null;
+/**
+ * A year's `income` and `spending` at the pace of `today`, with the `events` that change them. A spell
+ * of saving less counts as spending. `savedMore` is what running events say is being saved on top.
+ */
+export function budgetOf({ profile, events = [] }, today) {
+  const running = runningEvents(events, ageInMonths(profile.birthDate, today));
+  const yearly = (kind) =>
+    running.reduce((sum, event) => sum + (event.kind === kind ? yearlyAmountOf(event) : 0), 0);
+  const outgoings = profile.annualSpending + yearly('cost') + yearly('saveLess');
+  return {
+    income: roundToCents(profile.annualIncome + yearly('income')),
+    spending: roundToCents(Math.max(0, outgoings - yearly('paymentEnds'))),
+    savedMore: yearly('saveMore'),
+    events: running.filter(({ kind }) => kind !== 'saveMore'),
+  };
+}
+
+/** The share of a budget's income that is not spent, or null with no income. */
+export const savingsRatePct = ({ income, spending }) =>
+  income > 0 ? ((income - spending) * 100) / income : null;
 
 /**
  * Whole units a month that are neither spent nor saved. It is a floor, and 0 is no error: payroll
  * deductions and employer matches reach accounts without being take-home pay.
+ *
+ * Events can only lower it. The projection already saves whatever they bring in, so offering that
+ * money as extra saving would count it twice.
  */
-export function monthlySurplus({ annualIncome, annualSpending }, { monthlySaving }) {
-  const surplus = roundToCents((annualIncome - annualSpending) / 12 - monthlySaving);
-  return Math.max(0, Math.floor(surplus));
+export function monthlySurplus(plan, today) {
+  const { annualIncome, annualSpending, extraMonthlySaving } = plan.profile;
+  const { income, spending, savedMore } = budgetOf(plan, today);
+  const kept = Math.min(annualIncome - annualSpending, income - spending);
+  const saved = sumAccounts(plan.accounts).contributions + extraMonthlySaving + savedMore / 12;
+  return Math.max(0, Math.floor(roundToCents(kept / 12 - saved)));
 }
 
-/** What the income leaves each month for extra saving, after spending and contributions. */
-export const leftForExtraSaving = ({ profile, accounts }) =>
-  monthlySurplus(profile, { monthlySaving: sumAccounts(accounts).contributions });
+/** What the income leaves each month for extra saving: the surplus if there were none yet. */
+export const leftForExtraSaving = (plan, today = plan.today) =>
+  monthlySurplus({ ...plan, profile: { ...plan.profile, extraMonthlySaving: 0 } }, today);
 
 /** The dial setting that saves a surplus on top of the extra saving already applied. */
 export const dialForSurplus = ({ extraMonthlySaving }, surplus) => ({

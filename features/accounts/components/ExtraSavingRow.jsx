@@ -1,4 +1,4 @@
-// The extra saving applied from the dial, which belongs to no account.
+// The plan's extra saving, which belongs to no account.
 import Gauge from 'lucide-react-native/icons/gauge';
 import X from 'lucide-react-native/icons/x';
 import IconButton from '@/shared/components/buttons/IconButton';
@@ -24,7 +24,11 @@ export default function ExtraSavingRow() {
   }
 
   return (
-    <NoteCard icon={Gauge} title="Extra saving" text={`+${amount} a month, from the dial`}>
+    <NoteCard
+      icon={Gauge}
+      title="Extra saving"
+      text={`+${amount} a month, on top of your contributions`}
+    >
       <IconButton label="Remove extra saving" icon={X} onPress={askToRemove} />
     </NoteCard>
   );

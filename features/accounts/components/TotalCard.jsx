@@ -1,10 +1,13 @@
 // The combined total, the monthly total, the date that they give, and the split by type.
 import { StyleSheet, View } from 'react-native';
+import { runningEvents } from '@/engine/events';
 import { totalsByType } from '@/engine/finances';
+import { ageInMonths } from '@/engine/model';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
 import { resultPhrase } from '@/shared/utils/resultWords';
+import { capitalised } from '@/shared/utils/timeFormat';
 import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
@@ -12,7 +15,11 @@ export default function TotalCard() {
   const format = useFormat();
   const projection = useSavedProjection();
   const today = useToday();
-  const parts = totalsByType(usePlan().accounts).map(({ type, total }) => ({
+  const { accounts, events, profile } = usePlan();
+  const isChanged = runningEvents(events, ageInMonths(profile.birthDate, today)).length > 0;
+  const monthly = `${format.money(projection.monthlySaving)} a month`;
+  const result = resultPhrase(projection, today);
+  const parts = totalsByType(accounts).map(({ type, total }) => ({
     type,
     sharePct: (total * 100) / projection.total,
     backgroundColor: SPLIT_COLORS[type],
@@ -23,7 +30,9 @@ export default function TotalCard() {
       testID="accounts-total"
       name="Combined total"
       figure={format.money(projection.total)}
-      text={`${format.money(projection.monthlySaving)} a month · ${resultPhrase(projection, today)}`}
+      text={
+        isChanged ? `${monthly} before events\n${capitalised(result)}` : `${monthly} · ${result}`
+      }
     >
       {parts.length > 0 && (
         <>

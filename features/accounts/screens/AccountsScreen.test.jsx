@@ -19,7 +19,7 @@ test('the top shows the totals, the date and the split', async () => {
 
 test('the extra saving is a line of its own, and can be removed', async () => {
   await openWith(makeSaved({ profile: { extraMonthlySaving: 100 } }));
-  user.sees('+$100 a month, from the dial');
+  user.sees('+$100 a month, on top of your contributions');
   user.sees('$2,100 a month · independent in July 2047');
   await user.tap('Remove extra saving');
   await user.tap('Remove');
