@@ -290,9 +290,9 @@ test('with old balances, "Now" is this month and not theirs', async () => {
   expect(user.stored().events).toMatchObject([{ fromAge: 30 }]);
 });
 
-test('a spending below the payments that it includes asks first', async () => {
+test('a spending below the payments that it includes is refused', async () => {
   await user.launch(makeSaved({ events: [{ ...loan(40), amount: 1000 }] }));
   await user.tap('Assumptions');
   await user.enter('Retirement spending', '10000');
-  user.sees(/^That is less than the \$12,000 of payments/);
+  user.sees(/^Your loans come to \$12,000 a year, which is more than retirement spending/);
 });
