@@ -2,6 +2,7 @@
 import { monthsBetween } from './calendar';
 import { leverOf, LEVERS } from './levers';
 import { clampTo, isWithin, LIMITS, roundToCents } from './limits';
+import { loansOf, paymentsOf } from './loans';
 
 export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
 
@@ -21,10 +22,11 @@ export function moneyScaleOf({ profile }) {
 const GRIDS = {
   extraMonthly: (_, scale) => ({ origin: 0, step: 50 * scale, min: 0, max: 5000 * scale }),
   returnPct: () => ({ origin: 0, step: 0.25, min: 0, max: 12 }),
-  spending: (baseline, scale) => ({
+  // Loans are part of spending, so it cannot go below them.
+  spending: (baseline, scale, plan) => ({
     origin: baseline,
     step: 500 * scale,
-    min: baseline * 0.5,
+    min: clampTo(paymentsOf(loansOf(plan)), { min: baseline * 0.5, max: baseline }),
     max: clampTo(baseline * 1.5, LIMITS.spending),
   }),
 };
@@ -35,7 +37,7 @@ const GRIDS = {
  */
 export function dialScale(plan, mode) {
   const baseline = leverOf(plan, mode);
-  const grid = GRIDS[mode](baseline, moneyScaleOf(plan));
+  const grid = GRIDS[mode](baseline, moneyScaleOf(plan), plan);
   const originStop = Math.floor((grid.origin - grid.min) / grid.step);
   const lastStop = originStop + Math.floor((grid.max - grid.origin) / grid.step);
   return { ...grid, mode, baseline, originStop, lastStop };

@@ -1,4 +1,4 @@
-import { makePlan, TODAY } from '../testing/plans';
+import { makeEvent, makePlan, TODAY } from '../testing/plans';
 import { dialScale, nextStopValue, shiftBetween, valueAtStop } from './dial';
 import { withLever } from './levers';
 
@@ -118,4 +118,9 @@ test.each([
 ])('with balances eight months on, a target that is %s', (_, from, to, shift) => {
   const before = { fiMonthIndex: from, today: TODAY };
   expect(shiftBetween(before, { fiMonthIndex: to, today: '2027-09-06' })).toEqual(shift);
+});
+
+test('the spending dial stops at what loans take', () => {
+  const events = [makeEvent({ kind: 'paymentEnds', amount: 2010, per: 'month', fromAge: 50 })];
+  expect(valueAtStop(dialScale(makePlan({ events }), 'spending'), 0)).toBe(24500);
 });

@@ -61,9 +61,6 @@ export const totalsByType = (accounts) =>
 export const isStillLocked = (lockedUntilAge, birthDate, today) =>
   monthAtAge(lockedUntilAge ?? 0, ageInMonths(birthDate, today)) > 0;
 
-/** A cash account from 1.0, whose owner has not yet said how it grows. It counts as invested. */
-export const isUndecidedCash = ({ type, isCash }) => type === 'cash' && isCash === undefined;
-
 export const balanceDayOf = (account) => localDayOf(new Date(account.updatedAt));
 
 /** A test for accounts whose balance is over a month old. */

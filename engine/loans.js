@@ -17,3 +17,6 @@ export function loanExcess(plan, spending = plan.profile.annualSpending) {
   const payments = paymentsOf(loansOf(plan));
   return payments > spending ? { payments, spending } : null;
 }
+
+/** Whether a plan could be saved with a retirement spending, which has to hold its loans. */
+export const holdsLoans = (plan, spending) => spending !== null && !loanExcess(plan, spending);

@@ -2,6 +2,7 @@
 import { dialScale, moneyScaleOf } from './dial';
 import { leverOf, LEVERS, withLever } from './levers';
 import { clampTo, roundToCents } from './limits';
+import { holdsLoans } from './loans';
 import { project } from './projection';
 
 const NUDGE = 0.05;
@@ -44,7 +45,10 @@ export const dateMovers = (plan, projection) =>
     whatIf(plan, 'returnPct', -1),
     whatIf(plan, 'spending', -spendingNudge(plan)),
     whatIf(plan, 'withdrawalRatePct', -0.5),
-  ].filter(({ change }) => change !== 0);
+  ].filter(
+    ({ dial, change }) =>
+      change !== 0 && (dial.mode !== 'spending' || holdsLoans(plan, dial.value)),
+  );
 
 /** Two points more, the saved return and two points less, within the limits and without repeats. */
 export const returnSpread = (plan) =>

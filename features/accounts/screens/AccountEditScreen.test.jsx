@@ -77,25 +77,25 @@ test('a double tap on Save makes one account, and goes back once', async () => {
 
 test('leaving during a slow save goes back one screen, and not two', async () => {
   await open(/^Index funds,/);
-  await user.type('Balance', '123');
+  await user.type('Balance', '123000');
   const release = device.storage.stall('setItem');
   await user.tap('Save');
   await user.tap('Back');
   await user.tap('Discard');
   release();
   await settle();
-  user.reads('accounts-total', '$123');
+  user.reads('accounts-total', '$123,000');
 });
 
 test('a failed write keeps what was typed, and Save works again', async () => {
   await open(/^Index funds,/);
-  await user.type('Balance', '123');
+  await user.type('Balance', '123000');
   device.storage.fail('setItem');
   await user.tap('Save');
   user.sees("Couldn't save");
-  user.holds('Balance', '123');
+  user.holds('Balance', '123000');
   await user.tap('Save');
-  user.reads('accounts-total', '$123');
+  user.reads('accounts-total', '$123,000');
 });
 
 test('typed changes are not thrown away without a question, and never reach the next account', async () => {

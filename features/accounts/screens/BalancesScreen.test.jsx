@@ -17,6 +17,7 @@ async function openAt(moment, parts) {
 async function saveBalance(balance) {
   await user.type('Index funds', balance);
   await user.tap('Save');
+  if (user.has(/^Does “Index funds” hold/)) await user.tap('Yes, save it');
 }
 
 // A month on, 100,000 × 1.07 ^ (1 / 12) + 2,000 × 1.03 ^ (1 / 12) is 102,570.

@@ -29,7 +29,7 @@ test('it shows the real return, the multiple and the coast date, and they follow
 
 test.each([
   ['Annual return', '−2,125', { nominalReturnPct: -2.125 }],
-  ['Retirement spending', '500,000.50', { retirementSpending: 500000.5 }],
+  ['Retirement spending', '150,000.50', { retirementSpending: 150000.5 }],
   ['Coast retirement age', '31', { coastAge: 31 }],
 ])('%s typed as %s is kept exactly', async (label, text, fields) => {
   await openWith();
@@ -69,6 +69,7 @@ test('retirement spending follows current spending until it is set, and again on
   await (
     await user.holdSlider('Retirement spending', 0, 1)
   )();
+  await user.tap('Yes, save it');
   expect(saved().retirementSpending).toBe(120000);
   await restore('retirementSpending');
   expect(saved().retirementSpending).toBeNull();

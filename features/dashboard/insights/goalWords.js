@@ -1,6 +1,7 @@
 // The rows of "Get there by age", and a lead line that is true of them.
 import { leverOf } from '@/engine/levers';
 import { LIMITS } from '@/engine/limits';
+import { holdsLoans } from '@/engine/loans';
 import { hasLocksUntil } from '@/engine/projection';
 import { solveForAge } from '@/engine/solvers';
 
@@ -65,6 +66,7 @@ export function goalWords(plan, projection, age, format) {
   const hasTime = isReached || (isOnTime && fiAge < age);
   // A plan that is there is solved for now, so that trying a row keeps it there.
   const solved = solveForAge(plan, isReached ? ageMonths / 12 : age);
+  if (!holdsLoans(plan, solved.spending)) solved.spending = null;
   const extraSaving = leverOf(plan, 'extraMonthly');
   const where = whereToSave(projection, age * 12 - ageMonths);
   const levers = Object.entries(leverWords(format, where));

@@ -1,6 +1,7 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
 import { withLever } from '@/engine/levers';
 import { LIMITS } from '@/engine/limits';
+import { holdsLoans } from '@/engine/loans';
 import { isSafe, mostSafeSpending, pathsOf, SAFE_PCT } from '@/engine/market/backtest';
 import { isDue, project } from '@/engine/projection';
 import { lastedPctOf } from '@/store/odds';
@@ -74,7 +75,8 @@ function searchSafeRate({ plan: current }, today) {
 export function* findingsFor({ preview, month, today, tested, result }) {
   const { plan, projection, monthIndex } = tested;
   yield { paths: pathsOf(plan, projection.run, result) };
-  yield { spending: mostSafeSpending(plan, projection.run, monthIndex) };
+  const spending = mostSafeSpending(plan, projection.run, monthIndex);
+  yield { spending: holdsLoans(plan, spending) ? spending : null };
   if (isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {
     const found = yield* searchSafeRate(preview, today);
