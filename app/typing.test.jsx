@@ -1,10 +1,9 @@
-import { act } from '@testing-library/react-native';
 import * as fc from 'fast-check';
 import { TextInput } from 'react-native';
 import { amounts, holds } from '@/testing/arbitraries';
 import { device } from '@/testing/device';
 import { typing } from '@/testing/journeys/typing';
-import { runJourneys, settle, user } from '@/testing/phoneUser';
+import { fire, runJourneys, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
 runJourneys(typing);
@@ -66,21 +65,26 @@ test.each(REGIONS)(
   },
 );
 
-test.each([
-  ['after the 5', 2, 2, [1, 1]],
-  ['over the last two zeros', 5, 7, [3, 5]],
-  ['past the end', 7, 7, [0, 5]],
-])('a tap %s of $50,000 keeps its place, or selects it all', async (_, start, end, selected) => {
-  await user.launch(makeSaved({ account: { balance: 50000 } }));
+test('a tap selects the whole amount wherever it lands, and a second tap is left alone', async () => {
+  await user.launch(makeSaved({ account: { balance: 120000 } }));
   await user.tap('Accounts');
   await user.tap(/^Index funds,/);
-  await act(async () => {
-    const { onPressIn, onFocus, onSelectionChange } = user.field('Balance').props;
-    onPressIn();
-    onFocus();
-    onSelectionChange({ nativeEvent: { selection: { start, end } } });
-  });
-  await settle();
-  user.holds('Balance', '50000');
-  expect(TextInput.prototype.setSelection.mock.calls).toEqual([selected]);
+  const { setSelection } = TextInput.prototype;
+  async function tapAt(place) {
+    await fire(user.field('Balance'), 'pressIn');
+    const selection = { start: place, end: place };
+    await fire(user.field('Balance'), 'selectionChange', { nativeEvent: { selection } });
+  }
+
+  // iOS moves a tap near the start of "$120,000" to the edge of the word.
+  await tapAt(0);
+  expect(await user.edit('Balance', null, [...'95000'])).toBe('95000');
+  await tapAt(2);
+  expect(await user.edit('Balance', 2, ['Backspace', '8'])).toBe('98000');
+  expect(setSelection.mock.calls).toEqual([[0, 6]]);
+
+  await user.leave('Balance');
+  await fire(user.field('Name'), 'focus');
+  await fire(user.field('Balance'), 'focus');
+  expect(setSelection.mock.calls.slice(1)).toEqual([[0, 5]]);
 });

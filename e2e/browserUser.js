@@ -143,11 +143,13 @@ export async function createUser(page) {
       await field(label).press('ControlOrMeta+V');
     },
     async edit(label, selection, keys) {
-      const [from, to = from] = [selection].flat();
       await field(label).tap();
-      await page.keyboard.press('Home');
-      for (let at = 0; at < to; at++)
-        await page.keyboard.press(at < from ? 'ArrowRight' : 'Shift+ArrowRight');
+      if (selection !== null) {
+        const [from, to = from] = [selection].flat();
+        await page.keyboard.press('Home');
+        for (let at = 0; at < to; at++)
+          await page.keyboard.press(at < from ? 'ArrowRight' : 'Shift+ArrowRight');
+      }
       for (const key of keys) await page.keyboard.press(key);
     },
     pickBirthDate: (day) => user.type('Birth date', day),

@@ -149,33 +149,48 @@ function pointAfter(input, count) {
   return { x: left + pen.measureText(input.value.slice(0, count)).width, y: top + height / 2 };
 }
 
-for (const [how, balance, from, to, keys, total] of [
-  ['tap', 50000, 2, 2, ['Backspace', '4'], '$40,000'],
-  ['click', 1250000, 5, 5, ['Backspace', '7'], '$1,270,000'],
-  ['drag', 45000, 5, 7, ['Backspace'], '$450'],
-  ['tap', 45000, 30, 30, ['7'], '$7'],
-]) {
-  test(`a ${how} at character ${from} of ${balance} edits there, and saves ${total}`, async ({
+for (const how of ['tap', 'click']) {
+  test(`a ${how} selects the whole amount, and a second one places the caret`, async ({
     user,
     page,
   }) => {
-    await user.launch(makeSaved({ account: { balance } }));
+    await user.launch(makeSaved({ account: { balance: 120000 } }));
     await user.tap('Accounts');
     await user.tap(/^Index funds,/);
-    await page.waitForTimeout(500);
-    const [start, end] = await Promise.all(
-      [from, to].map((count) => user.field('Balance').evaluate(pointAfter, count)),
-    );
-    if (how === 'tap') await page.touchscreen.tap(start.x, start.y);
-    else {
-      await page.mouse.move(start.x, start.y);
-      await page.mouse.down();
-      await page.mouse.move(end.x, end.y, { steps: 3 });
-      await page.mouse.up();
+    async function pressAfter(count) {
+      // Long enough not to count as a double tap.
+      await page.waitForTimeout(600);
+      const { x, y } = await user.field('Balance').evaluate(pointAfter, count);
+      await (how === 'tap' ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
     }
-    await user.holds('Balance', `${balance}`);
-    for (const key of keys) await page.keyboard.press(key);
+
+    await pressAfter(2);
+    await user.holds('Balance', '120000');
+    await page.keyboard.type('95000');
+    await user.holds('Balance', '95000');
+
+    await user.leave('Balance');
+    await pressAfter(4);
+    await pressAfter(2);
+    await page.keyboard.press('Backspace');
+    await page.keyboard.press('8');
     await user.tap('Save');
-    await user.reads('accounts-total', total);
+    await user.reads('accounts-total', '$98,000');
   });
 }
+
+test('a tap on an assumption selects it, and leaving the tab saves what was typed', async ({
+  user,
+  page,
+}) => {
+  await user.launch(makeSaved());
+  await user.tap('Assumptions');
+  await user.edit('Annual return', null, ['6']);
+  await page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect.poll(async () => (await user.stored()).assumptions.nominalReturnPct).toBe(6);
+  await page.keyboard.type('.5');
+  await user.holds('Annual return', '6.5');
+});

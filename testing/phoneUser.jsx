@@ -10,7 +10,7 @@ import {
 } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { Profiler } from 'react';
-import { AppState, DeviceEventEmitter, Modal, Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Modal, Platform, TextInput } from 'react-native';
 import { GestureDetector, State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -38,6 +38,12 @@ export async function fire(element, event, ...data) {
 export async function pressSystemBack() {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
   await settle();
+}
+
+/** Tells the app that it is now 'active', 'inactive' or in the 'background'. */
+export async function setAppState(state) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener(state)));
 }
 
 export const layOut = (element, layout) =>
@@ -148,8 +154,7 @@ export const user = {
   /** Brings the app back to the front at another time. */
   async comeBackAt(moment) {
     jest.setSystemTime(new Date(moment));
-    const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-    await act(async () => listeners.forEach(([, listener]) => listener('active')));
+    await setAppState('active');
   },
   /** Every phone test is offline: `phoneSetup.js` fails it on any network call. */
   goOffline() {},
@@ -175,13 +180,15 @@ export const user = {
   leave: (label) => fire(field(label), 'blur'),
   paste: (label, text) => user.type(label, text),
   /**
-   * Taps a field, puts the caret at a place or selects `[from, to]`, and presses keys one by one.
-   * It fails if the app ever rewrites the text under the caret, and returns the text.
+   * Taps a field, which selects a number whole. Unless `selection` is null, it then puts the caret at
+   * a place or selects `[from, to]`. It presses keys one by one, fails if the app ever rewrites the
+   * text under the caret, and returns the text.
    */
   async edit(label, selection, keys) {
     await fire(field(label), 'focus');
     let text = field(label).props.value;
-    let [from, to = from] = [selection].flat().map((end) => Math.min(end, text.length));
+    const ends = selection ?? TextInput.prototype.setSelection.mock.lastCall;
+    let [from, to = from] = [ends].flat().map((end) => Math.min(end, text.length));
     for (const key of keys) {
       const typed = key === 'Backspace' ? '' : key;
       if (!typed && from === to) from = Math.max(0, from - 1);

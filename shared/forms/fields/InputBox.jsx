@@ -33,12 +33,9 @@ export default function InputBox({
   const { colors, scheme, scaleOf, cardWidth, lineOf } = useLook();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
-  const number = useNumberFocus(input, numberKind, value, onFocus);
-  function leave() {
-    number.onBlur?.();
-    onBlur();
-  }
-  const { boxStyle, focusProps } = useFieldBox(error, leave, number.onFocus);
+  const isNumber = numberKind !== undefined;
+  const { isFocused, boxStyle, focusProps } = useFieldBox(error, onBlur, onFocus);
+  const numberProps = useNumberFocus(input, { isNumber, isFocused, text: value });
   const compact = compactFor !== undefined;
 
   // A long figure widens a compact box, and then shrinks, so that all of it stays in view.
@@ -71,7 +68,7 @@ export default function InputBox({
         keyboardAppearance={scheme}
         placeholderTextColor={colors.muted}
         selectionColor={`${colors.violet}99`}
-        {...number}
+        {...numberProps}
         {...focusProps}
         style={[
           styles.input,

@@ -1,24 +1,19 @@
-// What a number's input needs from a browser beyond its props.
-export const select = (input, start, end) => input.setSelectionRange(start, end);
+// What a number's input needs from a browser beyond the props that every platform shares.
+export const selectAll = (input) => input.select();
 
-/** A click or a tap gives focus on the way down, and has placed its caret or selection on the way up. */
-export function watchTaps() {
-  let pressed = null;
-  return {
-    props: {
-      onMouseDown({ target }) {
-        pressed = target;
-        window.addEventListener('mouseup', () => (pressed = null), { once: true });
-      },
-    },
-    afterTap(onCaret) {
-      const input = pressed;
-      const onUp = () => onCaret({ start: input.selectionStart, end: input.selectionEnd });
-      if (input) window.addEventListener('mouseup', onUp, { once: true });
-      return input !== null;
-    },
-  };
-}
+export const TAP_PROPS = {
+  onMouseDown(event) {
+    const input = event.target;
+    if (input !== document.activeElement) {
+      // A browser places a tap's caret after it gives the focus, which would undo the selection.
+      event.preventDefault();
+      input.focus();
+    } else if (event.button === 0) {
+      // A finger on selected text would only bring up Chrome's handles, and place no caret.
+      input.selectionEnd = input.selectionStart;
+    }
+  },
+};
 
 const LINE_BREAKS = /[\r\n]+/g;
 

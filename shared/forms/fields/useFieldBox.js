@@ -9,6 +9,7 @@ export function useFieldBox(error, onBlur, onFocus) {
   const [isFocused, setFocused] = useState(false);
   const borderColor = colors[(error && 'bad') || (isFocused ? 'violet' : 'outline')];
   return {
+    isFocused,
     boxStyle: [styles.box, { borderColor, backgroundColor: colors.card }],
     focusProps: {
       onFocus() {
