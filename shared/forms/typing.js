@@ -8,9 +8,11 @@ export function startTyping(save) {
   unfinished = save;
 }
 
+export const isTyping = (save) => unfinished === save;
+
 /** Forgets a field's typing, and returns whether there was any. */
 export function endTyping(save) {
-  const wasTyping = unfinished === save;
+  const wasTyping = isTyping(save);
   if (wasTyping) unfinished = null;
   return wasTyping;
 }

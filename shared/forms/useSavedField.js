@@ -1,10 +1,11 @@
 // A field of an entry form that has no Save button. What was typed is saved on Done, on leaving the
-// field or the screen, and when any other control is touched.
+// field, the screen or the app, and when any other control is touched.
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { tellNotSaved } from '@/shared/services/messages';
-import { endTyping, finishTyping, startTyping } from './typing';
+import { dropQuestion } from '@/shared/services/questions';
+import { endTyping, finishTyping, isTyping, startTyping } from './typing';
 
 export const UNSAVED = 'This change is not saved yet';
 
@@ -30,21 +31,43 @@ export function useSavedField(form, name, save) {
       methods.clearErrors(name);
     }
 
-    async function store(value) {
+    async function attempt(value) {
       const tried = { text: readText(), value };
       underWay++;
       const isSaved = await latest.current.save(value);
       underWay--;
       setFailure(isSaved === false ? tried : null);
-      if (isSaved === null) setText(savedText());
+      return isSaved;
+    }
+
+    async function store(value) {
+      if ((await attempt(value)) === null) setText(savedText());
+    }
+
+    function readTyped() {
+      const { read, rules } = latest.current.form;
+      const { value, error } = read(name, readText());
+      const isNew = !error && (underWay > 0 || rules[name].write(value) !== savedText());
+      return { value, error, isNew };
     }
 
     function saveTyped() {
-      const { read, rules, methods } = latest.current.form;
-      const { value, error } = read(name, readText());
+      const { rules, methods } = latest.current.form;
+      const { value, error, isNew } = readTyped();
       methods.trigger(name);
       if (error) tellNotSaved(rules[name].label, error);
-      else if (underWay > 0 || rules[name].write(value) !== savedText()) store(value);
+      else if (isNew) store(value);
+    }
+
+    /**
+     * The user may have gone to look a figure up, so the text and the caret stay. A value that is
+     * refused or questioned may be half typed, and waits unsaved until they have finished.
+     */
+    function saveUnattended() {
+      const { value, isNew } = readTyped();
+      if (!isTyping(saveTyped) || !isNew) return;
+      attempt(value);
+      dropQuestion();
     }
 
     return {
@@ -58,6 +81,7 @@ export function useSavedField(form, name, save) {
       },
       revert: () => setText(savedText()),
       saveTyped,
+      saveUnattended,
     };
   }, [name]);
 
@@ -68,6 +92,14 @@ export function useSavedField(form, name, save) {
       subscription.remove();
       actions.onLeft();
     };
+  }, [actions]);
+
+  // An app that is not in front can be killed with no notice. In iOS's app switcher it is "inactive".
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') actions.saveUnattended();
+    });
+    return () => subscription.remove();
   }, [actions]);
 
   function retry() {
