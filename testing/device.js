@@ -26,6 +26,11 @@ export const device = {
 class Entry {
   /** The library answers so for a cancel, and for any failure of the picker. */
   static pickFileAsync = jest.fn(async () => ({ canceled: true, result: null }));
+  /** Android rejects so for a cancel. */
+  static pickDirectoryAsync = jest.fn(async () => {
+    const error = new Error('The file picker was cancelled by the user');
+    throw Object.assign(error, { code: 'ERR_PICKER_CANCELLED' });
+  });
 
   constructor(...parts) {
     this.uri = parts.map((part) => part.uri ?? part).join('/');
@@ -36,6 +41,14 @@ class Entry {
   }
   create() {
     device.files.add(this.uri);
+  }
+  /** In a picked folder, Android numbers a name that is taken. */
+  createFile(name) {
+    let file = new Entry(this, name);
+    for (let copy = 1; file.exists; copy++)
+      file = new Entry(this, name.replace('.', ` (${copy}).`));
+    file.create();
+    return file;
   }
   get size() {
     return device.contents.get(this.uri)?.length ?? null;

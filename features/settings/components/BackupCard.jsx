@@ -1,5 +1,5 @@
-// The two buttons for the backup file.
-import { StyleSheet, View } from 'react-native';
+// The buttons for the backup file.
+import { Platform, StyleSheet, View } from 'react-native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
@@ -10,12 +10,14 @@ import { backupText, MAX_BACKUP_MB } from '@/store/document/backup';
 import { partsOf } from '@/store/plan';
 import { usePlanStore, whenSaved } from '@/store/planStore';
 import { useOneAtATime } from '../hooks/useOneAtATime';
+import { keepBackup } from '../services/keepBackup';
 import { shareBackup } from '../services/shareBackup';
 import RestoreButton from './RestoreButton';
 
 const OVERSIZED = `Your plan is over ${MAX_BACKUP_MB} MB, which is too large to restore.`;
 
-async function saveBackup() {
+/** `deliver` takes the file's text and name, and `failure` is the title if that fails. */
+async function backUp(deliver, failure) {
   dismissProblem();
   // A symbol that has just been typed belongs in the file.
   finishTyping();
@@ -23,15 +25,16 @@ async function saveBackup() {
   const state = usePlanStore.getState();
   try {
     const text = backupText(partsOf(state), state.today);
-    await shareBackup(text, `fire-calculator-backup-${state.today}.json`);
+    await deliver(text, `fire-calculator-backup-${state.today}.json`);
   } catch (error) {
     const cause = error?.kind === 'oversized' ? OVERSIZED : 'Please try again.';
-    tellProblem("Couldn't save the backup", cause);
+    tellProblem(failure, cause);
   }
 }
 
 export default function BackupCard() {
-  const onSave = useOneAtATime(saveBackup);
+  const onSave = useOneAtATime(() => backUp(keepBackup, "Couldn't save the backup"));
+  const onShare = useOneAtATime(() => backUp(shareBackup, "Couldn't share the backup"));
   return (
     <Card title="Backup">
       <AppText variant="small" tone="muted">
@@ -40,6 +43,9 @@ export default function BackupCard() {
       </AppText>
       <View style={styles.buttons}>
         <ActionButton label="Save a backup" onPress={onSave} />
+        {Platform.OS === 'android' && (
+          <ActionButton label="Share a backup" kind="secondary" onPress={onShare} />
+        )}
         <RestoreButton />
       </View>
     </Card>

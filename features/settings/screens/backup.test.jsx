@@ -1,6 +1,6 @@
-// Saving and restoring a backup, against stand-ins for the share sheet and the file picker.
+// Saving and restoring a backup, against stand-ins for the share sheet and the pickers.
 import { act, fireEvent } from '@testing-library/react-native';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Buffer } from 'node:buffer';
 import { Platform } from 'react-native';
@@ -15,6 +15,10 @@ const QUESTION = 'Restore this backup?';
 const isIos = Platform.OS === 'ios';
 /** iOS hands over a copy, and Android the user's own file. */
 const PICKED = isIos ? 'file:///tmp/Inbox/plan.txt' : 'content://downloads/document/msf%3A12';
+/** On Android, Save goes to a folder, and the share sheet has a button of its own. */
+const [SHARE, NOT_SHARED] = isIos
+  ? ['Save a backup', "Couldn't save the backup"]
+  : ['Share a backup', "Couldn't share the backup"];
 const OLD = makeSaved({
   account: { balance: 5000 },
   events: [makeEvent()],
@@ -57,7 +61,7 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
   await user.open('Settings');
   user.sees(/It is not encrypted/);
   await user.type('Your own symbol', 'Ksh');
-  await user.tap('Save a backup');
+  await user.tap(SHARE);
   expect(shareAsync.mock.calls).toEqual([
     [CACHED, { mimeType: 'application/json', UTI: 'public.json' }],
   ]);
@@ -87,26 +91,95 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
 
 test('sharing opens one sheet, survives a failure, and is cleared at the next launch', async () => {
   await openSettings();
-  await tapTwice('Save a backup', shareAsync);
+  await tapTwice(SHARE, shareAsync);
   user.lacks(/Couldn't/);
 
   shareAsync.mockRejectedValueOnce(new Error('Failed to share the file'));
-  await user.tap('Save a backup');
-  user.sees("Couldn't save the backup");
-  await user.tap('Save a backup');
+  await user.tap(SHARE);
+  user.sees(NOT_SHARED);
+  await user.tap(SHARE);
   user.lacks(/Couldn't/);
 
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('No space left');
   });
-  await user.tap('Save a backup');
-  user.sees("Couldn't save the backup");
+  await user.tap(SHARE);
+  user.sees(NOT_SHARED);
   expect(shareAsync).toHaveBeenCalledTimes(3);
 
   expect(device.files).toContain(CACHED);
   device.files.add('file:///cache/snapshots');
   await user.restart();
   expect([...device.files]).toEqual([]);
+});
+
+if (!isIos)
+  describe('saving to a folder', () => {
+    const FOLDER = 'content://storage/tree/Documents';
+    const FILE = `${FOLDER}/fire-calculator-backup-2027-01-06.json`;
+    const SAVED = 'Your backup is saved';
+    const FAILED = "Couldn't save the backup";
+    const filesInFolder = () => [...device.files].filter((uri) => uri.startsWith(FOLDER));
+    const refuse = () => {
+      throw new Error('No space left');
+    };
+
+    async function saveToFolder() {
+      Directory.pickDirectoryAsync.mockResolvedValueOnce(new Directory(FOLDER));
+      await user.tap('Save a backup');
+    }
+
+    test('opens one picker, says so, and leaves a file that outlives Erase and restores', async () => {
+      await openSettings();
+      await tapTwice('Save a backup', Directory.pickDirectoryAsync, new Directory(FOLDER));
+      await settle();
+      user.sees(SAVED);
+      expect(shareAsync).not.toHaveBeenCalled();
+
+      await user.tap('Erase all data');
+      await user.tap('Erase');
+      expect([...device.files]).toEqual([FILE]);
+      await pick(device.contents.get(FILE));
+      await user.tap('Restore');
+      expect(user.stored()).toEqual(OLD);
+    });
+
+    test('a cancel says nothing, and a failure leaves only the earlier backup', async () => {
+      await openSettings();
+      await user.tap('Save a backup');
+      expect(Directory.pickDirectoryAsync).toHaveBeenCalledTimes(1);
+      user.lacks(/Couldn't|is saved/);
+      expect(filesInFolder()).toEqual([]);
+
+      new File(FILE).write('earlier');
+      for (const [service, step, fail] of [
+        [Directory, 'pickDirectoryAsync', async () => refuse()],
+        [Directory.prototype, 'createFile', refuse],
+        [File.prototype, 'write', refuse],
+      ]) {
+        jest.spyOn(service, step).mockImplementationOnce(fail);
+        await (service === Directory ? user.tap('Save a backup') : saveToFolder());
+        user.sees(FAILED);
+        expect(filesInFolder()).toEqual([FILE]);
+        await settle(6000);
+        user.lacks(FAILED);
+      }
+
+      await saveToFolder();
+      user.sees(SAVED);
+      expect(filesInFolder()).toHaveLength(2);
+      expect(device.contents.get(FILE).toString()).toBe('earlier');
+    });
+  });
+
+test('a picker that fails says so, and the next try works', async () => {
+  await openSettings();
+  File.pickFileAsync.mockRejectedValueOnce(new Error('No activity found'));
+  await user.tap('Restore a backup');
+  user.sees("Couldn't open that file");
+  await pick(backupFile());
+  user.sees(QUESTION);
+  user.lacks("Couldn't open that file");
 });
 
 test('a restore says what it replaces, and leaves nothing of that on any screen', async () => {
