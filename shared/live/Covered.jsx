@@ -1,9 +1,15 @@
 // Swaps resting text for a leaf's reading while a finger is down. A Text's string is a child, which
 // only React can change. A TextInput's is a prop, which Reanimated can.
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
+
+// On iOS a Text centres its letters in a line that is taller than the font's own, and an input leaves
+// them at the foot (react-native #39145). So there the cover is lifted by half of the spare height.
+const LIFTED_SHARE = Platform.OS === 'ios' ? 0.5 : 0;
+/** The height of Inter's own line, in ems. */
+const FONT_LINE = 1.21;
 
 /**
  * @param props.leaf Reads `{ text, color, fontSize, lines, length }`.
@@ -31,10 +37,13 @@ export default function Covered({
   });
   const showing = useAnimatedStyle(() => {
     const live = readout.get()[id];
+    const size = live?.fontSize ?? fontSize;
+    const spare = Math.max(0, lineHeight - FONT_LINE * size);
     return {
       opacity: live ? 1 : 0,
       color: live?.color ?? color,
-      fontSize: live?.fontSize ?? fontSize,
+      fontSize: size,
+      transform: [{ translateY: -LIFTED_SHARE * spare }],
     };
   });
   // Reanimated hands props that have settled back to React, whose TextInput ignores `text`.

@@ -1,5 +1,7 @@
 // A slider over a scale's stops. A drag previews until release; any other change commits at once.
 // It uses the library's native component, since the wrapper sets React state at every step.
+// `tapToSeek` stays off: iOS reads the value while the thumb is still gliding to the tap, and can
+// report the wrong stop (react-native-slider #718).
 import NativeSlider from '@react-native-community/slider/dist/RNCSliderNativeComponent';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -57,7 +59,6 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
           minimumValue={0}
           maximumValue={scale.lastIndex}
           step={1}
-          tapToSeek
           onRNCSliderSlidingStart={() => (hold.current = { stop: null })}
           onChange={onValueChange}
           onRNCSliderValueChange={onValueChange}

@@ -1,6 +1,6 @@
 // Takes touches on the spot that `shieldTaps` has covered. A sheet lies above the app, and has its own.
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useShieldedSpot } from '@/shared/services/tapShield';
 
 const SHIELD_MS = 400;
@@ -25,4 +25,12 @@ export default function TapShield() {
   );
 }
 
-const styles = StyleSheet.create({ shield: { position: 'absolute', width: SIZE, height: SIZE } });
+const styles = StyleSheet.create({
+  shield: {
+    position: 'absolute',
+    width: SIZE,
+    height: SIZE,
+    // On Android, gesture-handler passes a touch through a view that has no background.
+    backgroundColor: Platform.select({ android: 'rgba(0, 0, 0, 0.01)' }),
+  },
+});
