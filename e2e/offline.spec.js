@@ -13,9 +13,15 @@ import { listen } from './site';
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern
   site: async ({}, run) => {
-    let answer = sirv('dist');
+    let answer = sirv('dist', { etag: true });
+    const downloads = [];
     await run({
-      address: await listen((request, response) => answer(request, response)),
+      address: await listen((request, response) => {
+        response.on('finish', () => response.statusCode === 200 && downloads.push(request.url));
+        answer(request, response);
+      }),
+      /** The path of each file that was sent in full. */
+      downloads,
       publish: (folder) => (answer = sirv(folder)),
       takeDown: () => (answer = (request) => request.socket.destroy()),
     });
@@ -76,6 +82,13 @@ test('after one visit, the whole job is done in a relaunch with no network', asy
   expect(fonts).toEqual(['loaded', 'loaded', 'loaded']);
   await user.open('Settings');
   expect(await user.exportSnapshot()).toBe('fire-calculator-2027-01-06.png');
+});
+
+test('a first visit downloads the bundle once', async ({ user, page, site }) => {
+  await user.launch();
+  await workerTakesOver(page);
+  expect(await keptBundles(page)).toEqual([bundleOf('dist')]);
+  expect(site.downloads.filter((name) => name === bundleOf('dist'))).toHaveLength(1);
 });
 
 test('a new page opens the saved plan with no network', async ({ user, page, context, site }) => {

@@ -9,6 +9,9 @@ async function writeWorker(folder) {
     // In place of the default, which leaves out the libraries' images under assets/node_modules.
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 10e6,
+    // A file with a hash in its name never changes, so the copy that the page has just loaded will
+    // do. Workbox downloads any other afresh.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     swDest: path.join(folder, 'sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,
