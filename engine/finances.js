@@ -41,7 +41,7 @@ export function monthlySurplus(plan, today) {
 }
 
 /** What the income leaves each month for extra saving: the surplus if there were none yet. */
-export const leftForExtraSaving = (plan, today = plan.today) =>
+export const leftForExtraSaving = (plan, today) =>
   monthlySurplus({ ...plan, profile: { ...plan.profile, extraMonthlySaving: 0 } }, today);
 
 /** The dial setting that saves a surplus on top of the extra saving already applied. */

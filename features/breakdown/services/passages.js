@@ -94,7 +94,7 @@ export function workingsOf(facts) {
   const { fiNumber, fiMonthIndex, fiDate, growth } = projection;
   const yearly = yearlyGrowthOf(nominalReturnPct, inflationPct);
   const factor = (ratePct) => number(1 + ratePct / 100);
-  const shortfall = shortfallOf(projection);
+  const shortfall = shortfallOf(projection, plan.events);
 
   return [
     hasMovingTarget(projection) && ['How later years count', weighting(facts)],

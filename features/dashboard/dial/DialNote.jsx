@@ -10,7 +10,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { describeShift } from '@/shared/utils/resultWords';
 import { usePlanStore } from '@/store/planStore';
-import { selectSavedPreview, useFormat } from '@/store/selectors';
+import { selectSavedPreview, useFormat, useToday } from '@/store/selectors';
 import { overSavingWords } from './dialWords';
 
 // The width of the longest line, in the usual text size.
@@ -19,8 +19,8 @@ const LONGEST = 318;
 const SLACK = 1.15;
 
 const NOTES = {
-  extraMonthly: ({ plan }, _, format) =>
-    overSavingWords(plan, format) ?? 'On top of what goes into your accounts',
+  extraMonthly: ({ plan }, _, format, today) =>
+    overSavingWords(plan, today, format) ?? 'On top of what goes into your accounts',
   returnPct: ({ plan }) =>
     `Before inflation, on ${hasCash(plan) ? 'what is invested' : 'every account'}`,
   spending({ plan, shift }, saved) {
@@ -37,6 +37,7 @@ export default function DialNote({ mode }) {
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = usePlanStore(selectSavedPreview);
   const format = useFormat();
+  const today = useToday();
   const lines = Math.ceil((LONGEST * textScale) / cardWidth);
 
   return (
@@ -47,9 +48,9 @@ export default function DialNote({ mode }) {
         variant="caption"
         align="center"
         width={cardWidth * SLACK}
-        text={(preview) => NOTES[mode](preview, saved, format)}
+        text={(preview) => NOTES[mode](preview, saved, format, today)}
         tone={({ plan }) =>
-          mode === 'extraMonthly' && overSavingWords(plan, format) ? 'caution' : 'muted'
+          mode === 'extraMonthly' && overSavingWords(plan, today, format) ? 'caution' : 'muted'
         }
       />
     </FixedBlock>

@@ -87,7 +87,8 @@ export async function applyPreview() {
   const { dial } = usePlanStore.getState();
   if (!dial || !(await save(setLever(dial)))) return;
   const state = usePlanStore.getState();
-  const warning = dial.mode === 'extraMonthly' && overSavingWords(state.plan, selectFormat(state));
+  const warning =
+    dial.mode === 'extraMonthly' && overSavingWords(state.plan, state.today, selectFormat(state));
   if (warning) tellWarning('Applied', warning);
   else tellSuccess('Applied');
 }

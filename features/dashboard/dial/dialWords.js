@@ -29,8 +29,8 @@ export function dialReading(mode, format, { plan, shift }) {
 }
 
 /** A warning if a plan's extra saving is more than its income leaves; else null. */
-export function overSavingWords(plan, { money }) {
-  const left = leftForExtraSaving(plan);
+export function overSavingWords(plan, today, { money }) {
+  const left = leftForExtraSaving(plan, today);
   if (leverOf(plan, 'extraMonthly') <= left) return null;
   return left > 0
     ? `That's more than the ${money(left)} a month your income leaves`

@@ -23,7 +23,7 @@ export default function InputBox({
   error,
   unit,
   compactFor,
-  numberKind,
+  isNumber,
   liveText,
   value,
   onFocus,
@@ -33,7 +33,6 @@ export default function InputBox({
   const { colors, scheme, scaleOf, cardWidth, lineOf } = useLook();
   const input = useRef(null);
   useImperativeHandle(ref, () => input.current, []);
-  const isNumber = numberKind !== undefined;
   const { isFocused, boxStyle, focusProps } = useFieldBox(error, onBlur, onFocus);
   const numberProps = useNumberFocus(input, { isNumber, isFocused, text: value });
   const compact = compactFor !== undefined;

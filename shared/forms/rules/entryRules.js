@@ -61,7 +61,7 @@ function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
     show: orEmpty(show),
     input: {
       keyboardType: limit.min < 0 ? SIGNED_KEYBOARD : keypad,
-      numberKind: kind === 'money' ? 'amount' : 'figure',
+      isNumber: true,
     },
   };
 }
