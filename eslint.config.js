@@ -60,6 +60,16 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: LAYERS.slice(0, -1).map((layer) => `${layer}/**`),
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@/engine/*'], message: 'Import from @/engine.' }] },
+      ],
+    },
+  },
   { files: TESTS, languageOptions: { globals: { ...globals.jest, setTimeZone: 'readonly' } } },
   {
     files: ['*.js', '{bench,e2e,plugins,scripts,testing}/**'],

@@ -2,8 +2,8 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
-import * as market from '@/engine/market/backtest';
-import * as engine from '@/engine/projection';
+import * as market from '@/engine/markets/backtest';
+import * as engine from '@/engine/projection/project';
 import { setAssumptions } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { busyLife, lifeNamed } from '@/testing/lives';
@@ -133,19 +133,19 @@ test.each([
   await launch();
   await user.tap('Assumptions');
   await user.tap('More');
-  const backtestRun = jest.spyOn(market, 'backtestRun');
+  const backtestOf = jest.spyOn(market, 'backtestOf');
   await expectQuiet(async () => {
     await slide(label, 'SlidingStart', 10);
     for (const stop of [9, 12, last]) await slide(label, 'ValueChange', stop);
   });
-  expect(backtestRun).not.toHaveBeenCalled();
+  expect(backtestOf).not.toHaveBeenCalled();
   user.reads(testID, /^93% lasted/);
   expect(opacityOf(screen.getByTestId(testID))).toBe(0.3);
 
   await slide(label, 'SlidingComplete', last);
   await settle();
-  expect(backtestRun).toHaveBeenCalled();
-  backtestRun.mockRestore();
+  expect(backtestOf).toHaveBeenCalled();
+  backtestOf.mockRestore();
   user.reads(testID, /^(?!93)\d+% lasted/);
   expect(opacityOf(screen.getByTestId(testID))).toBe(1);
 });

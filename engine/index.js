@@ -1,5 +1,5 @@
-// The engine's four entry points. The app imports its other parts by file.
-export { backtest } from './market/backtest';
-export { dateRange } from './market/dateRange';
-export { project } from './projection';
-export { solveForAge } from './solvers';
+// The engine's one entry. docs/model.md defines its words, and says what each topic holds.
+export * from './markets';
+export * from './plan';
+export * from './projection';
+export * from './time';

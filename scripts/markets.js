@@ -26,5 +26,5 @@ module.exports = { factorsOf };
 
 if (require.main === module) {
   const factors = factorsOf(readFileSync('assets/markets/us-markets.csv', 'utf8'));
-  writeFileSync('engine/market/factors.json', `${JSON.stringify(factors)}\n`);
+  writeFileSync('engine/markets/factors.json', `${JSON.stringify(factors)}\n`);
 }

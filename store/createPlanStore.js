@@ -1,7 +1,6 @@
 // The app's state. A change reaches it only after storage has taken it.
 import { create } from 'zustand';
-import { localDayOf } from '@/engine/calendar';
-import { DIAL_MODES } from '@/engine/dial';
+import { DIAL_MODES, localDayOf } from '@/engine';
 import { createPersistence } from './document/persistence';
 import { salvage } from './document/salvage';
 import { SCHEMA_VERSION } from './document/schema';
@@ -176,7 +175,7 @@ export function createPlanStore(outside) {
       salvaged: null,
       /** Rises each time that another plan takes this one's place, so that the screens start afresh. */
       restoreCount: 0,
-      /** `{ profile, accounts, assumptions, events, today }`, as the engine takes it: see `datedPlan`. */
+      /** `{ profile, accounts, assumptions, events, startDay }`, as the engine takes it: see `datedPlan`. */
       plan: null,
       /** The real today. */
       today: null,

@@ -1,4 +1,4 @@
-import { project } from '@/engine/projection';
+import { project } from '@/engine';
 import { createMemoryStorage } from '@/testing/memoryStorage';
 import { makeAccount, makeEvent, makeSaved, manyEntries, manyAccounts, NOW } from '@/testing/plans';
 import { createPlanStore } from './createPlanStore';
@@ -46,7 +46,7 @@ describe('loading', () => {
       accounts: [accounts[0], { ...accounts[1], isCash: true }],
       assumptions,
       events: [],
-      today: '2027-01-02',
+      startDay: '2027-01-02',
     });
     expect(state().history).toEqual([]);
     expect(accounts).toHaveLength(2);
@@ -65,7 +65,13 @@ describe('loading', () => {
     const milestones = whole.milestones.with(1, { kind: 'halfway', firstReachedAt: '2026-09-28' });
 
     const state = await startWith(format2);
-    expect(state().plan).toEqual({ profile, accounts, assumptions, events, today: '2027-01-02' });
+    expect(state().plan).toEqual({
+      profile,
+      accounts,
+      assumptions,
+      events,
+      startDay: '2027-01-02',
+    });
     expect(state()).toMatchObject({ milestones, history });
     expect(history).toHaveLength(2);
     expect(storage.values()).toEqual(whole);
@@ -261,11 +267,11 @@ describe('saving', () => {
     const dated = (name, day) => makeAccount({ name, updatedAt: `${day}T20:00:00.000Z` });
     const accounts = [dated('a', '2026-03-01'), dated('b', '2026-11-30')];
     const state = await startWith(makeSaved({ accounts }));
-    expect(state()).toMatchObject({ today: '2027-01-06', plan: { today: '2026-11-30' } });
+    expect(state()).toMatchObject({ today: '2027-01-06', plan: { startDay: '2026-11-30' } });
     await state().save(putAccount({ ...accounts[0], balance: 5 }));
-    expect(state().plan.today).toBe('2027-01-06');
+    expect(state().plan.startDay).toBe('2027-01-06');
     const ahead = await startWith(makeSaved({ accounts: [dated('a', '2029-01-01')] }));
-    expect(ahead().plan.today).toBe('2027-01-06');
+    expect(ahead().plan.startDay).toBe('2027-01-06');
   });
 });
 

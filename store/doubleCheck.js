@@ -1,6 +1,5 @@
 // Every save passes here first, whichever control it came from, so that no slip is stored in silence.
-import { paymentsOf } from '@/engine/loans';
-import { loansInDoubt, newLoanExcess, slipsBetween } from '@/engine/slips';
+import { loansInDoubt, newLoanExcess, paymentsOf, slipsBetween } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { createNumberFormat } from '@/shared/utils/numberFormat';

@@ -2,10 +2,7 @@
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change. One that changes the total also returns `balances`, for the history: 'saved' if the
 // user entered any, and 'removed' if an account left.
-import { spendingMomentOf } from '@/engine/checkIn';
-import { foldedIn, isDueToFold } from '@/engine/fold';
-import { LEVERS } from '@/engine/levers';
-import { defaultAssumptions } from '@/engine/limits';
+import { defaultAssumptions, foldedIn, isDueToFold, LEVERS, spendingMomentOf } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>

@@ -1,6 +1,5 @@
 // What several screens say about the plan that they show.
-import { MILESTONE_KINDS, milestoneOf } from '@/engine/milestones';
-import { isDue } from '@/engine/projection';
+import { isDue, MILESTONE_KINDS, milestoneOf } from '@/engine';
 import { MILESTONE_NAMES, SAVED_PLAN_NOTE } from '@/shared/constants/wording';
 import { usePlanStore } from './planStore';
 import { selectHasStaleBalances, selectSaved } from './selectors';

@@ -1,17 +1,14 @@
 // A preview against market history, worked out once for all that show it. None of it is cheap enough
 // for a step of the dial, and calling any of it loads the market record.
-import { leverOf } from '@/engine/levers';
-import { backtestRun } from '@/engine/market/backtest';
-import { marketReturnPct } from '@/engine/market/record';
-import { yearlyGrowthOf } from '@/engine/model';
+import { backtestOf, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
 
 const backtests = new WeakMap();
 
 /** The backtest of stopping on a preview's own date, or null if it has none. */
-export function backtestOnDate({ plan, projection }) {
-  const { run, fiMonthIndex } = projection;
+export function backtestOnDate({ projection }) {
+  const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return null;
-  if (!backtests.has(projection)) backtests.set(projection, backtestRun(plan, run, fiMonthIndex));
+  if (!backtests.has(projection)) backtests.set(projection, backtestOf(projection, fiMonthIndex));
   return backtests.get(projection);
 }
 

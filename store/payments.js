@@ -1,15 +1,15 @@
 // What a spending field must say about events, so that nothing is counted twice or left out.
-import { statusOf } from '@/engine/events';
-import { ageInMonths } from '@/engine/model';
+import { kindOf, loansOf, runningEvents } from '@/engine';
 import { eventNames } from '@/shared/utils/resultWords';
 import { usePlanStore } from './planStore';
 
-function selectPaymentsNote({ plan: { events, profile }, today }) {
-  const counted = (kind) => events.filter((event) => event.isCounted && event.kind === kind);
-  const hasBegun = (event) => statusOf(event, ageInMonths(profile.birthDate, today)) === 'begun';
-  const payments = counted('paymentEnds');
-  const ended = payments.filter(hasBegun);
-  const costs = counted('cost').filter(hasBegun);
+function selectPaymentsNote({ plan, today }) {
+  const running = runningEvents(plan, today);
+  const payments = loansOf(plan);
+  const ended = running.filter((event) => kindOf(event).isLoan);
+  const costs = running.filter(
+    (event) => kindOf(event).changes === 'spending' && kindOf(event).sign < 0,
+  );
   const sentences = [
     payments.length > 0 &&
       `Count ${eventNames(payments)} in this amount: your plan drops it when it ends.`,

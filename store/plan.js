@@ -1,11 +1,16 @@
 // The plan as the engine takes it, and what an edit makes of it.
 import memoizeOne from 'memoize-one';
-import { localDayOf, monthsBetween } from '@/engine/calendar';
-import { aroundMonth, entryOf, withEntry } from '@/engine/history';
-import { defaultAssumptions } from '@/engine/limits';
-import { sumAccounts } from '@/engine/model';
-import { project } from '@/engine/projection';
-import { reviseRecords } from '@/engine/records';
+import {
+  aroundMonth,
+  defaultAssumptions,
+  entryOf,
+  localDayOf,
+  monthsBetween,
+  project,
+  reviseRecords,
+  sumAccounts,
+  withEntry,
+} from '@/engine';
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
@@ -21,7 +26,7 @@ const newestDayOf = memoizeOne((accounts) => {
  */
 export function datedPlan(parts, today) {
   const day = newestDayOf(parts.accounts) ?? today;
-  return { ...parts, today: day < today ? day : today };
+  return { ...parts, startDay: day < today ? day : today };
 }
 
 /** The plan, milestone records and history of a stored document, with defaults for absent keys. */
@@ -63,7 +68,7 @@ const PLAN_KEYS = ['profile', 'accounts', 'assumptions', 'events'];
  */
 function historyAfter(before, { plan, history, balances }, today) {
   const { own } = aroundMonth(history, today);
-  const isCurrent = plan.accounts.length > 0 && monthsBetween(plan.today, today) === 0;
+  const isCurrent = plan.accounts.length > 0 && monthsBetween(plan.startDay, today) === 0;
   if (!(balances === 'saved' ? isCurrent : own && (isCurrent || balances))) return history;
   const entry = isCurrent ? entryOf(project(plan), balances ? today : own.day) : null;
   if (own && Object.keys(own).every((key) => own[key] === entry?.[key])) return history;

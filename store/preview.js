@@ -1,8 +1,6 @@
 // A preview is an unsaved edit of the plan. The store keeps one, the dial's, between drags.
 import memoizeOne from 'memoize-one';
-import { DIAL_MODES, shiftBetween } from '@/engine/dial';
-import { leverOf } from '@/engine/levers';
-import { project } from '@/engine/projection';
+import { DIAL_MODES, leverOf, project, shiftBetween } from '@/engine';
 import { setLever } from './edits';
 import { applyEdit } from './plan';
 

@@ -1,8 +1,6 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
-import { dialScale } from '@/engine/dial';
-import { EVENT_KINDS } from '@/engine/events';
-import { staleTest } from '@/engine/finances';
+import { dialScale, EVENT_KINDS, staleTest } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
 import { dialPreview, savedPreview } from './preview';
@@ -41,7 +39,6 @@ export const selectHasStaleBalances = ({ plan, today }) => hasStale(plan.account
 
 export const selectRecords = ({ milestones }) => milestones;
 
-/** The real today. A plan's own `today` is the day that it is projected from. */
 export const useToday = () => usePlanStore((state) => state.today);
 
 export const usePlan = () => usePlanStore((state) => state.plan);

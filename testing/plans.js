@@ -85,7 +85,11 @@ export const makeSaved = ({
   ...(history && { history }),
 });
 
-export const makePlan = ({ today = TODAY, ...parts } = {}) => ({ ...makeSaved(parts), today });
+export const makePlan = ({ today = TODAY, ...parts } = {}) => ({
+  ...makeSaved(parts),
+  today,
+  startDay: today,
+});
 
 /** The known scenario, spread over four kinds of account. */
 export const TYPICAL = makeSaved({

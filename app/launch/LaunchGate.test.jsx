@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter } from 'react-native';
-import * as ledger from '@/engine/ledger';
+import * as ledger from '@/engine/projection/ledger';
 import { device } from '@/testing/device';
 import { settle, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';

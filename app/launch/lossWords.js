@@ -1,6 +1,5 @@
 // Names the damaged parts that `salvage` would leave out. Nothing in a damaged item can be trusted.
-import { isDay } from '@/engine/calendar';
-import { nameProblem } from '@/engine/text';
+import { isDay, nameProblem } from '@/engine';
 import { listed, MILESTONE_NAMES, quotedName } from '@/shared/constants/wording';
 import { longMonth } from '@/shared/utils/timeFormat';
 

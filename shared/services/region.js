@@ -1,7 +1,6 @@
 // How the device's region writes numbers and money.
 import { getLocales } from 'expo-localization';
-import { DEFAULT_SYMBOL } from '@/engine/limits';
-import { symbolProblem } from '@/engine/text';
+import { DEFAULT_SYMBOL, symbolProblem } from '@/engine';
 import { symbolOf } from './regionSymbol';
 
 const LAKH_REGIONS = ['IN', 'BD', 'NP', 'BT'];

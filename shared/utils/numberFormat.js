@@ -1,5 +1,5 @@
 // The one number formatter. It avoids Intl, which is slow on Android and incomplete on iOS.
-import { wholeToCover } from '@/engine/model';
+import { wholeToCover } from '@/engine';
 import { parseNumber } from '@/shared/forms/rules/parseNumber';
 
 const THOUSANDS = /\B(?=(\d{3})+$)/g;

@@ -1,5 +1,5 @@
 // A projection's date, what stands in its way, and a shift of it, in words.
-import { isDue } from '@/engine/projection';
+import { isDue } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { capitalised, dayPhrase, longMonth, shortDay, shortMonth, spanText } from './timeFormat';
 

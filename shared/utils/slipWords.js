@@ -1,6 +1,6 @@
 // What the app says before it saves a figure that looks like a slip. `engine/slips.js` finds them.
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { paymentsOf } from '@/engine/loans';
+import { paymentsOf } from '@/engine';
 import { listed, quotedName } from '@/shared/constants/wording';
 
 const MOST_LISTED = 3;

@@ -1,5 +1,5 @@
 // Dates, ages and spans of time, in words.
-import { dayOfMonth, dayOfMonthIndex, monthNumberOf, yearOf } from '@/engine/calendar';
+import { dayOfMonth, dayOfMonthIndex, monthNumberOf, yearOf } from '@/engine';
 
 // date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
 const MONTHS =

@@ -1,6 +1,5 @@
 // The backup file: the whole document as readable JSON, with the app's name and the day.
-import { completedYears, isDay } from '@/engine/calendar';
-import { LIMITS } from '@/engine/limits';
+import { completedYears, isDay, LIMITS } from '@/engine';
 import { isSetUp } from '../plan';
 import { decode, openDocument } from './open';
 import { encode, pendingText } from './persistence';

@@ -1,7 +1,5 @@
 // The steps from each stored format to the next. Older formats are dealt with here, and nowhere else.
-import { balanceDayOf } from '@/engine/finances';
-import { sumAccounts } from '@/engine/model';
-import { kindsMetBy } from '@/engine/records';
+import { balanceDayOf, kindsMetBy, sumAccounts } from '@/engine';
 import { isSetUp, savedFrom } from '../plan';
 import { FORMAT_2_SCHEMAS } from './schema';
 import { validate } from './validate';
@@ -21,13 +19,13 @@ function accountsHolding(accounts, total) {
  * Format 2 showed a record only while the total stored with it would still meet the milestone, either
  * split as the accounts now are or all invested and open. A record with no total always showed.
  */
-function wasShown({ kind, firstReachedAt: today, total }, document) {
+function wasShown({ kind, firstReachedAt: day, total }, document) {
   if (total === undefined || !isSetUp(document)) return true;
-  const { plan } = savedFrom(document, today);
+  const { plan } = savedFrom(document, day);
   const held = accountsHolding(plan.accounts, total);
   const allOpen = held.map((account) => ({ ...account, isCash: false, lockedUntilAge: null }));
   return [held, allOpen].some((accounts) =>
-    kindsMetBy({ ...plan, accounts, today }).includes(kind),
+    kindsMetBy({ ...plan, accounts, startDay: day }).includes(kind),
   );
 }
 

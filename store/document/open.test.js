@@ -1,4 +1,4 @@
-import { ACCOUNT_TYPES, LIMITS, MAX_ACCOUNTS, MAX_EVENTS } from '@/engine/limits';
+import { ACCOUNT_TYPES, LIMITS, MAX_ACCOUNTS, MAX_EVENTS } from '@/engine';
 import { makeAccount, makeEvent, makeSaved, manyAccounts, manyEntries } from '@/testing/plans';
 import { decode, openDocument } from './open';
 

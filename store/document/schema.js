@@ -25,7 +25,7 @@ import {
   union,
   variant,
 } from 'valibot';
-import { isDay } from '@/engine/calendar';
+import { isDay } from '@/engine';
 
 export const SCHEMA_VERSION = 3;
 

@@ -1,6 +1,6 @@
 // An account's name, type, balance and monthly contribution, and whether it is locked or cash.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf, isStillLocked } from '@/engine/finances';
+import { balanceDayOf, isStillLocked } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';

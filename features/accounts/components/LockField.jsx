@@ -1,5 +1,5 @@
 // The age until which an account is locked, with the month that it falls in.
-import { isStillLocked } from '@/engine/finances';
+import { isStillLocked } from '@/engine';
 import EntryField from '@/shared/forms/fields/EntryField';
 import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { usePlan, useToday } from '@/store/selectors';

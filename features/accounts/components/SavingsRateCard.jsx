@@ -1,7 +1,7 @@
 // The savings rate, and any surplus that goes into no account, with a way to try it on the dial.
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { budgetOf, dialForSurplus, monthlySurplus, savingsRatePct } from '@/engine/finances';
+import { budgetOf, dialForSurplus, monthlySurplus, savingsRatePct } from '@/engine';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import { eventNames } from '@/shared/utils/resultWords';
 import { preview } from '@/store/planStore';

@@ -1,8 +1,6 @@
 // The combined total, the monthly total, the date that they give, and the split by type.
 import { StyleSheet, View } from 'react-native';
-import { runningEvents } from '@/engine/events';
-import { totalsByType } from '@/engine/finances';
-import { ageInMonths } from '@/engine/model';
+import { runningEvents, totalsByType } from '@/engine';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
@@ -15,11 +13,11 @@ export default function TotalCard() {
   const format = useFormat();
   const projection = useSavedProjection();
   const today = useToday();
-  const { accounts, events, profile } = usePlan();
-  const isChanged = runningEvents(events, ageInMonths(profile.birthDate, today)).length > 0;
+  const plan = usePlan();
+  const isChanged = runningEvents(plan, today).length > 0;
   const monthly = `${format.money(projection.monthlySaving)} a month`;
   const result = resultPhrase(projection, today);
-  const parts = totalsByType(accounts).map(({ type, total }) => ({
+  const parts = totalsByType(plan.accounts).map(({ type, total }) => ({
     type,
     sharePct: (total * 100) / projection.total,
     backgroundColor: SPLIT_COLORS[type],

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ACCOUNT_TYPES, LIMITS } from '@/engine/limits';
+import { ACCOUNT_TYPES, LIMITS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';

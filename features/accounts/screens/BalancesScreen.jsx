@@ -1,9 +1,7 @@
 // The monthly check-in: every balance in one pass, beside what the plan expected, and spending.
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { expectedBalance, expectedTotal, spendingRaise } from '@/engine/checkIn';
-import { balanceDayOf } from '@/engine/finances';
-import { leverOf } from '@/engine/levers';
+import { balanceDayOf, expectedBalance, expectedTotal, leverOf, spendingRaise } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';

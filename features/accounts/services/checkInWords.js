@@ -1,7 +1,5 @@
 // What a check-in says before it is saved, and after.
-import { monthsBetween } from '@/engine/calendar';
-import { aheadBy } from '@/engine/checkIn';
-import { aroundMonth, entryOf, isReached, moveBetween } from '@/engine/history';
+import { aheadBy, aroundMonth, entryOf, isReached, monthsBetween, moveBetween } from '@/engine';
 import { longMonth, spanText, spoken } from '@/shared/utils/timeFormat';
 
 /** `expected` is the engine's `expectedTotal`. */
@@ -36,7 +34,7 @@ function dateClause(last, entry) {
   const date = longMonth(entry.fiDate);
   if (!last) return { text: `your date is ${date}`, sign: 0 };
   if (kind === 'gained') return { text: `your target is now within reach, in ${date}`, sign: 1 };
-  if (kind === 'slipped') return { text: `you should be back at your target in ${date}`, sign: 0 };
+  if (isReached(last)) return { text: `you should be back at your target in ${date}`, sign: 0 };
   const isLastMonth = monthsBetween(last.day, entry.day) === 1;
   const checkIn = isLastMonth ? 'last month' : `your ${longMonth(last.day)} check-in`;
   if (kind === 'same') return { text: `your date hasn't moved since ${checkIn}`, sign: 1 };

@@ -1,6 +1,6 @@
 // One assumption: its numeric entry, its slider, a line of help, and Restore default.
 import { StyleSheet, View } from 'react-native';
-import { leverOf } from '@/engine/levers';
+import { leverOf } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import FixedBlock from '@/shared/components/layout/FixedBlock';

@@ -1,6 +1,6 @@
 // The share of past starts that lasted from the plan's date, and the line that goes with any odds.
 import { StyleSheet } from 'react-native';
-import { FINAL_AGE } from '@/engine/limits';
+import { FINAL_AGE } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';

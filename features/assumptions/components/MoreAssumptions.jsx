@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { leverOf } from '@/engine/levers';
+import { leverOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';

@@ -5,7 +5,7 @@
 import NativeSlider from '@react-native-community/slider/dist/RNCSliderNativeComponent';
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clampTo } from '@/engine/limits';
+import { clampTo } from '@/engine';
 import { TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { adjustable } from '@/shared/utils/adjustable';

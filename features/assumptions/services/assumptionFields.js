@@ -1,11 +1,16 @@
 // The assumptions as fields: each one's lever, entry rule, slider and line of help.
-import { completedYears } from '@/engine/calendar';
-import { EVENT_KINDS } from '@/engine/events';
-import { leverOf, LEVERS } from '@/engine/levers';
-import { coastAgeLimit } from '@/engine/limits';
-import { marketReturnPct } from '@/engine/market/record';
-import { hasCash, isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
-import { isDue } from '@/engine/projection';
+import {
+  coastAgeLimit,
+  completedYears,
+  EVENT_KINDS,
+  hasCash,
+  isDue,
+  isPastCoastAge,
+  leverOf,
+  LEVERS,
+  marketReturnPct,
+  yearlyGrowthOf,
+} from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { longMonth } from '@/shared/utils/timeFormat';

@@ -1,5 +1,5 @@
 // The preview of the assumptions as the form shows them, saved or not.
-import { leverOf } from '@/engine/levers';
+import { leverOf } from '@/engine';
 import { inOneEdit, setLever } from '@/store/edits';
 import { previewOf } from '@/store/preview';
 

@@ -1,6 +1,6 @@
 // A slider's stops. It is driven by small whole indexes: its floats are noisy, and each of its
 // renders allocates an entry per step.
-import { clampTo, LIMITS, roundToCents } from '@/engine/limits';
+import { clampTo, LIMITS, roundToCents } from '@/engine';
 
 const MOST_STOPS = 160;
 

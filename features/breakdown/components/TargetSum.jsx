@@ -1,9 +1,7 @@
 // The target as the sum of its parts; or as one formula, where spending is its only part.
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { leverOf } from '@/engine/levers';
-import { hasMovingTarget } from '@/engine/projection';
-import { targetParts } from '@/engine/targetParts';
+import { hasMovingTarget, leverOf, targetParts } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import { inSentence } from '@/shared/constants/wording';
@@ -28,7 +26,7 @@ function folded(parts, events) {
 export default function TargetSum({ plan, projection, today, format }) {
   const { money, wholeMoney, neededMoney, number, percent } = format;
   const [showsAll, setShowsAll] = useState(false);
-  const [base, ...parts] = useMemo(() => targetParts(plan, projection), [plan, projection]);
+  const [base, ...parts] = useMemo(() => targetParts(projection), [projection]);
   const { withdrawalRatePct } = plan.assumptions;
   const spending = money(leverOf(plan, 'spending'));
   const formula = `${spending} a year ÷ ${percent(withdrawalRatePct)}`;
@@ -42,7 +40,7 @@ export default function TargetSum({ plan, projection, today, format }) {
   const when =
     projection.fiMonthIndex > 0
       ? `in ${longMonth(projection.fiDate)}`
-      : dayPhrase(plan.today, today);
+      : dayPhrase(plan.startDay, today);
   const lead = `What you need to stop${hasMovingTarget(projection) ? ` ${when}` : ''}.`;
 
   return (

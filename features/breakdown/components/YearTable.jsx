@@ -1,7 +1,6 @@
 // What is put in, what events bring or take, the growth, the balance and the target, a year at a time.
 import { StyleSheet, View } from 'react-native';
-import { yearByYear } from '@/engine/ledger';
-import { ageIn, hasMovingTarget, isDue } from '@/engine/projection';
+import { ageIn, hasMovingTarget, isDue, yearByYear } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -11,7 +10,7 @@ import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
 
 const HEADINGS = {
   date: 'Up to',
@@ -107,9 +106,7 @@ export default function YearTable() {
   const format = useFormat();
   const projection = useSavedProjection();
   const today = useToday();
-  const rows = yearByYear(projection, usePlan().events).map((row) =>
-    rowOf(row, projection, today, format),
-  );
+  const rows = yearByYear(projection).map((row) => rowOf(row, projection, today, format));
   const has = {
     events: rows.some(({ cells }) => cells.events !== NONE),
     target: hasMovingTarget(projection),

@@ -1,12 +1,21 @@
 // The workings and what they leave out, each as `[name, text]`, in words that are true of the plan.
-import { yearOf } from '@/engine/calendar';
-import { eventStarts } from '@/engine/eventStarts';
-import { inflatedTarget } from '@/engine/ledger';
-import { leverOf } from '@/engine/levers';
-import { covers, hasCash, isPastCoastAge, yearlyGrowthOf } from '@/engine/model';
-import { lockDelayOf, shortfallOf } from '@/engine/obstacles';
-import { hasLocks, hasMovingTarget, isDue, targetAt } from '@/engine/projection';
-import { weightingOf } from '@/engine/targetParts';
+import {
+  covers,
+  eventStarts,
+  hasCash,
+  hasLocks,
+  hasMovingTarget,
+  inflatedTarget,
+  isDue,
+  isPastCoastAge,
+  leverOf,
+  lockDelayOf,
+  shortfallOf,
+  targetAt,
+  weightingOf,
+  yearlyGrowthOf,
+  yearOf,
+} from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
 import { dayPhrase, longMonth, spanText } from '@/shared/utils/timeFormat';
@@ -26,7 +35,7 @@ function outcome({ projection, today }) {
   const delay = lockDelayOf(projection);
   return sentences(
     enoughMonthIndex === 0
-      ? `It meets the target ${dayPhrase(projection.today, today)}.`
+      ? `It meets the target ${dayPhrase(projection.startDay, today)}.`
       : `It first meets the target after ${spanText(enoughMonthIndex)}, in ${longMonth(delay?.date ?? fiDate)}.`,
     delay &&
       (fiDate
@@ -40,7 +49,7 @@ function eachMonth(facts) {
   const { plan, projection, today, format } = facts;
   const { money, number, percent } = format;
   const { total, monthlySaving, growth } = projection;
-  const start = `The balance starts at ${money(total)} ${dayPhrase(plan.today, today)}`;
+  const start = `The balance starts at ${money(total)} ${dayPhrase(plan.startDay, today)}`;
   const [factor, saving] = [number(growth, 6), money(monthlySaving)];
   const savingGrowthPct = leverOf(plan, 'savingGrowthPct');
   return sentences(
@@ -71,7 +80,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
     return `Your coast age is behind you, so Coast now needs the whole ${target}.`;
 
   const months = coastAge * 12 - ageMonths;
-  const needed = `${neededMoney(coastNumber)} ${dayPhrase(plan.today, today)}`;
+  const needed = `${neededMoney(coastNumber)} ${dayPhrase(plan.startDay, today)}`;
   const withEvents = hasEvents(plan, projection);
   if (withEvents || hasMovingTarget(projection) || hasCash(plan))
     return sentences(
@@ -94,7 +103,7 @@ export function workingsOf(facts) {
   const { fiNumber, fiMonthIndex, fiDate, growth } = projection;
   const yearly = yearlyGrowthOf(nominalReturnPct, inflationPct);
   const factor = (ratePct) => number(1 + ratePct / 100);
-  const shortfall = shortfallOf(projection, plan.events);
+  const shortfall = shortfallOf(projection);
 
   return [
     hasMovingTarget(projection) && ['How later years count', weighting(facts)],
@@ -116,7 +125,7 @@ export function workingsOf(facts) {
     fiMonthIndex > 0 &&
       !covers(0, fiNumber) && [
         `In the money of ${yearOf(fiDate)}`,
-        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} ${dayPhrase(plan.today, today)}.`,
+        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} ${dayPhrase(plan.startDay, today)}.`,
       ],
   ].filter(Boolean);
 }

@@ -2,7 +2,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { ageIn } from '@/engine/projection';
+import { ageIn } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
 import { AGES_HEIGHT, labelledMonths } from './chartFrame';
 

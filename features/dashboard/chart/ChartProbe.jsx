@@ -2,10 +2,15 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { dayOfMonthIndex } from '@/engine/calendar';
-import { eventStarts } from '@/engine/eventStarts';
-import { clampTo } from '@/engine/limits';
-import { ageIn, hasMovingTarget, shownBalanceAt, targetAt } from '@/engine/projection';
+import {
+  ageIn,
+  clampTo,
+  dayOfMonthIndex,
+  eventStarts,
+  hasMovingTarget,
+  shownBalanceAt,
+  targetAt,
+} from '@/engine';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
@@ -80,7 +85,7 @@ function Reading({ frame, x }) {
           center
           width={frame.width - 2 * SPACE.lg}
         >
-          {`${shortMonth(dayOfMonthIndex(projection.today, month))} · age ${age} · ${format.wholeMoney(balance)}${target}`}
+          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${target}`}
         </Figure>
       </View>
     </LiveFade>

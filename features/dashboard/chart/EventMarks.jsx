@@ -1,6 +1,5 @@
 // A dot on the chart's floor where each counted event starts: one colour for money in, one for out.
-import { EVENT_KINDS } from '@/engine/events';
-import { eventStarts } from '@/engine/eventStarts';
+import { EVENT_KINDS, eventStarts } from '@/engine';
 import { useLook } from '@/shared/hooks/useLook';
 import LivePath from '@/shared/live/LivePath';
 import { usePlan } from '@/store/selectors';

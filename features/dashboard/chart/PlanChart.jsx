@@ -1,8 +1,7 @@
 // Balance against target by year. The axes hold still under the finger, and refit on release.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonthIndex } from '@/engine/calendar';
-import { hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine/projection';
+import { dayOfMonthIndex, hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -36,14 +35,14 @@ function summaryOf(projection, today, format) {
   const end = horizonOf(projection);
   const [from, to] = [0, end].map((month) => format.wholeMoney(shownBalanceAt(projection, month)));
   const target = targetPhrase(projection, end, format);
-  const until = longMonth(dayOfMonthIndex(projection.today, end));
-  return `Chart: the balance goes from ${from} ${dayPhrase(projection.today, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
+  const until = longMonth(dayOfMonthIndex(projection.startDay, end));
+  return `Chart: the balance goes from ${from} ${dayPhrase(projection.startDay, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
 }
 
 function bandSummaryOf(odds, { wholeMoney }) {
   if (!odds?.band || odds.isStale) return '';
   const { month, low, high } = odds.band.at(-1);
-  const when = longMonth(dayOfMonthIndex(odds.preview.plan.today, month));
+  const when = longMonth(dayOfMonthIndex(odds.preview.plan.startDay, month));
   return ` ${BAND_WORDS} In ${when} it runs from ${wholeMoney(low)} to ${wholeMoney(high)}.`;
 }
 

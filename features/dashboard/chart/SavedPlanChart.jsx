@@ -2,8 +2,7 @@
 // `LiveLine` is drawn over it.
 import { memo } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
-import { yearOf } from '@/engine/calendar';
-import { yearlyMonths } from '@/engine/projection';
+import { yearlyMonths, yearOf } from '@/engine';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -33,7 +32,7 @@ function SavedPlanChart({ frame, projection }) {
       yAxisLabelWidth={frame.labelWidth}
       formatYLabel={(amount) => (amount === 0 ? '0' : format.shortMoney(amount))}
       formatXLabel={(month) =>
-        labelled.includes(month) ? `${yearOf(projection.today) + month / 12}` : ''
+        labelled.includes(month) ? `${yearOf(projection.startDay) + month / 12}` : ''
       }
       labelStrategy="show"
       edgeLabelPolicy="show"

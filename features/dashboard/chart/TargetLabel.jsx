@@ -1,6 +1,6 @@
 // The name of the target line, placed clear of both lines.
 import { StyleSheet } from 'react-native';
-import { balanceAt, hasMovingTarget, targetAt } from '@/engine/projection';
+import { balanceAt, hasMovingTarget, targetAt } from '@/engine';
 import AppText from '@/shared/components/text/AppText';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { TYPE } from '@/shared/constants/theme';

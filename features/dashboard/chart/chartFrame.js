@@ -1,6 +1,5 @@
 // The chart's axes, and where a projection falls on them.
-import { clampTo } from '@/engine/limits';
-import { balanceAt, horizonOf, targetAt, yearlyMonths } from '@/engine/projection';
+import { balanceAt, clampTo, cornerMonths, horizonOf, targetAt, yearlyMonths } from '@/engine';
 
 export const AXIS_FONT_SIZE = 11;
 
@@ -23,12 +22,6 @@ function withFewGridLines(top) {
   return range ? range[1] * power : top;
 }
 
-/** The months on either side of each windfall and purchase, where both lines jump. */
-const jumpMonths = ({ run }) =>
-  run.schedule.stretches.flatMap(({ to, windfall, purchase }) =>
-    windfall || purchase ? [to - 1, to] : [],
-  );
-
 /** Each year up to `lastMonth`, and those of `more` that fall between two. */
 function monthsTo(lastMonth, more) {
   const between = more.filter((month) => month % 12 > 0 && month < lastMonth);
@@ -38,10 +31,8 @@ function monthsTo(lastMonth, more) {
 
 /** A projection's `{ month, amount }` for each year, as far as `lastMonth` or its own end. */
 function balancesTo(lastMonth, projection) {
-  const { fiMonthIndex, lastMonthIndex, run } = projection;
-  // Events can bend the line within a year, so it is taken through the crossing's marker.
-  const bends = run.schedule.stretches.length > 1 ? [fiMonthIndex, ...jumpMonths(projection)] : [];
-  return monthsTo(Math.min(lastMonth, lastMonthIndex), bends).map((month) => ({
+  const end = Math.min(lastMonth, projection.lastMonthIndex);
+  return monthsTo(end, cornerMonths(projection)).map((month) => ({
     month,
     amount: balanceAt(projection, month),
   }));
@@ -49,7 +40,7 @@ function balancesTo(lastMonth, projection) {
 
 /** The same for its target, which holds its last value out to `lastMonth`. */
 const targetsTo = (lastMonth, projection) =>
-  monthsTo(lastMonth, jumpMonths(projection)).map((month) => ({
+  monthsTo(lastMonth, cornerMonths(projection)).map((month) => ({
     month,
     amount: targetAt(projection, Math.min(month, projection.lastMonthIndex)),
   }));

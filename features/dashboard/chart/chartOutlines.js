@@ -1,5 +1,5 @@
 // SVG outlines of a projection on the chart's frame.
-import { balanceAt } from '@/engine/projection';
+import { balanceAt } from '@/engine';
 import { balancePoints, targetPoints, within } from './chartFrame';
 
 export const NOTHING = 'M0,0';

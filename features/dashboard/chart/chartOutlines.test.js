@@ -3,11 +3,13 @@ import { targetOutline } from './chartOutlines';
 // One unit across for each month, and 100 up from a floor at 100.
 const FRAME = { lastMonth: 48, top: 100, xOf: (month) => month, yOf: (amount) => 100 - amount };
 
-const withYearly = (targets) => ({
-  targets: { byMonth: targets.flatMap((target) => Array(12).fill(target)) },
-  lastMonthIndex: (targets.length - 1) * 12,
-  run: { schedule: { stretches: [] } },
-});
+// A projection here is only its yearly targets.
+jest.mock('@/engine', () => ({
+  ...jest.requireActual('@/engine'),
+  targetAt: ({ targets }, month) => targets[month / 12],
+  cornerMonths: () => [],
+}));
+const withYearly = (targets) => ({ targets, lastMonthIndex: (targets.length - 1) * 12 });
 
 test.each([
   ['level', [40, 40, 40, 40, 40], 'M0,60L48,60'],

@@ -1,8 +1,7 @@
 // The arc and its readout, as one control for keys and screen readers.
 import memoizeOne from 'memoize-one';
 import { StyleSheet, View } from 'react-native';
-import { positionOf, valueAtStop } from '@/engine/dial';
-import { clampTo } from '@/engine/limits';
+import { clampTo, positionOf, valueAtStop } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { RADIUS, SPACE } from '@/shared/constants/theme';

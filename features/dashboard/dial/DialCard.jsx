@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DIAL_MODES } from '@/engine/dial';
+import { DIAL_MODES } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';

@@ -1,9 +1,6 @@
 // The line under the dial: what its mode changes, or what else there is to know about its value.
 import { StyleSheet } from 'react-native';
-import { shiftBetween } from '@/engine/dial';
-import { leverOf } from '@/engine/levers';
-import { hasCash } from '@/engine/model';
-import { withSpendingFromToday } from '@/engine/whatIfs';
+import { hasCash, leverOf, shiftBetween, withSpendingFromToday } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';

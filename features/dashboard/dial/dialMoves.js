@@ -1,5 +1,5 @@
 // What the dial's arc, buttons and keys do.
-import { nextStopValue, valueAtStop } from '@/engine/dial';
+import { nextStopValue, valueAtStop } from '@/engine';
 import { tick } from '@/shared/services/haptics';
 import { tellSuccess, tellWarning } from '@/shared/services/messages';
 import { setLever } from '@/store/edits';

@@ -1,6 +1,5 @@
 // How the dial's modes and readings are worded.
-import { leftForExtraSaving } from '@/engine/finances';
-import { leverOf } from '@/engine/levers';
+import { leftForExtraSaving, leverOf } from '@/engine';
 import { describeShift } from '@/shared/utils/resultWords';
 
 export const MODE_WORDS = {

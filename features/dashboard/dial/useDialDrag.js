@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { positionOf } from '@/engine/dial';
+import { positionOf } from '@/engine';
 import { FIRM_SPRING } from '@/shared/constants/theme';
 import { useDrag } from '@/shared/live/useLive';
 import { usePlanStore } from '@/store/planStore';

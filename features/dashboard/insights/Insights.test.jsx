@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import * as solvers from '@/engine/solvers';
-import * as whatIfs from '@/engine/whatIfs';
+import * as solvers from '@/engine/projection/solvers';
+import * as whatIfs from '@/engine/projection/whatIfs';
 import { layOut, user } from '@/testing/phoneUser';
 import { makeAccount, makeSaved } from '@/testing/plans';
 

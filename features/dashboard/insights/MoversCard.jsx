@@ -2,8 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { DIAL_MODES, shiftBetween } from '@/engine/dial';
-import { dateMovers } from '@/engine/whatIfs';
+import { dateMovers, DIAL_MODES, shiftBetween } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import AppText from '@/shared/components/text/AppText';

@@ -1,9 +1,5 @@
 // The rows of "Get there by age", and a lead line that is true of them.
-import { leverOf } from '@/engine/levers';
-import { LIMITS } from '@/engine/limits';
-import { holdsLoans } from '@/engine/loans';
-import { hasLocksUntil } from '@/engine/projection';
-import { solveForAge } from '@/engine/solvers';
+import { hasLocksUntil, holdsLoans, leverOf, LIMITS, solveForAge } from '@/engine';
 
 /**
  * Extra saving counts as money that can be drawn at once. Put into an account that is still locked in

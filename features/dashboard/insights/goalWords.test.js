@@ -1,4 +1,4 @@
-import { project } from '@/engine/projection';
+import { project } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { makePlan } from '@/testing/plans';
 import { goalWords } from './goalWords';

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { returnSpread } from '@/engine/whatIfs';
+import { returnSpread } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';

@@ -2,8 +2,7 @@
 // the preview, and never while a finger is down, so they cost the launch and a drag nothing.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { rangeOf } from '@/engine/market/dateRange';
-import { horizonOf } from '@/engine/projection';
+import { horizonOf, rangeOf } from '@/engine';
 import { useDrag, useResting } from '@/shared/live/useLive';
 import { afterFrame } from '@/shared/utils/afterFrame';
 import { backtestOnDate } from '@/store/odds';
@@ -30,12 +29,12 @@ function visibleBand({ band }, { fiNumber }) {
 }
 
 function oddsOf(preview, saved) {
-  const { plan, projection } = preview;
+  const { projection } = preview;
   const bandMonth = Math.min(
     projection.lastMonthIndex,
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
-  const range = rangeOf(plan, projection.run.schedule, projection.targets, bandMonth);
+  const range = rangeOf(projection, bandMonth);
   return {
     preview,
     range,

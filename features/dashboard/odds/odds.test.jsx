@@ -2,8 +2,8 @@
 import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
-import * as dateRange from '@/engine/market/dateRange';
-import * as record from '@/engine/market/record';
+import * as dateRange from '@/engine/markets/dateRange';
+import * as record from '@/engine/markets/record';
 import { lifeNamed } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
 import { makeEvent, makeSaved } from '@/testing/plans';

@@ -1,5 +1,5 @@
 // The odds in the few words that the Dashboard has room for.
-import { dayOfMonthIndex, yearOf } from '@/engine/calendar';
+import { dayOfMonthIndex, yearOf } from '@/engine';
 import { lastedPctOf } from '@/store/odds';
 
 const RISKY_BELOW_PCT = 75;
@@ -9,10 +9,10 @@ export const BAND_WORDS =
   "The chart's band adds the ups and downs of past markets to your own return. In any one year, 8 in 10 outcomes fall inside it.";
 
 /** "2041 to 2053", for a sooner and a later month of a projection, either of which may be never. */
-export function yearsBetween({ today }, sooner, later, joiner) {
+export function yearsBetween({ startDay }, sooner, later, joiner) {
   if (sooner === null) return 'not by 100';
   if (later === 0) return 'already there';
-  const yearIn = (month) => (month === 0 ? 'now' : `${yearOf(dayOfMonthIndex(today, month))}`);
+  const yearIn = (month) => (month === 0 ? 'now' : `${yearOf(dayOfMonthIndex(startDay, month))}`);
   if (later === null) return `${yearIn(sooner)}, or not by 100`;
   return [...new Set([sooner, later].map(yearIn))].join(` ${joiner} `);
 }

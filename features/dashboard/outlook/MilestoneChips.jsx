@@ -1,6 +1,6 @@
 // The three milestones at a glance.
 import { StyleSheet } from 'react-native';
-import { MILESTONE_KINDS, milestoneOf } from '@/engine/milestones';
+import { MILESTONE_KINDS, milestoneOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';

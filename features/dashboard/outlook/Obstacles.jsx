@@ -2,8 +2,7 @@
 // any setting of the dial could call for it, so that none ever appears or vanishes under a finger.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lockDelayOf, shortfallOf, worstShortfall } from '@/engine/obstacles';
-import { hasLocks, highestTarget } from '@/engine/projection';
+import { hasLocks, highestTarget, lockDelayOf, shortfallOf, worstShortfall } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
 import LiveFigure from '@/shared/live/LiveFigure';
@@ -23,7 +22,9 @@ function lockLine(saved, worst, today, format) {
   const most = { date: WIDE_DAY, missing: 2 * highestTarget(saved) + (worst?.missing ?? 0) };
   return {
     testID: 'lock-line',
-    longest: [lockSentence({ ...most, monthIndex: saved.today === today ? 1 : 0 }, today, format)],
+    longest: [
+      lockSentence({ ...most, monthIndex: saved.startDay === today ? 1 : 0 }, today, format),
+    ],
     isInTheWay: ({ enoughMonthIndex, fiMonthIndex }) => enoughMonthIndex !== fiMonthIndex,
     write({ projection }) {
       const delay = lockDelayOf(projection);
@@ -45,7 +46,7 @@ function shortfallLine({ missing, unpaid }, format) {
     longest: [NO_SHORTFALL, ...new Set(unpaid.map(naming))],
     isInTheWay: ({ shortMonthIndex }) => shortMonthIndex !== null,
     write({ plan, projection }) {
-      const shortfall = shortfallOf(projection, plan.events);
+      const shortfall = shortfallOf(projection);
       return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
     },
   };

@@ -1,8 +1,7 @@
 // The date, the figures, the chart and the chips; or the target alone while there are no savings.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { leverOf } from '@/engine/levers';
-import { targetParts } from '@/engine/targetParts';
+import { leverOf, targetParts } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import { SPACE } from '@/shared/constants/theme';
@@ -22,7 +21,7 @@ function TargetCard() {
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
   const spending = format.money(leverOf(plan, 'spending'));
   const saved = useSavedProjection();
-  const [, ...added] = targetParts(plan, saved);
+  const [, ...added] = targetParts(saved);
   const extras = [...new Set(added.map(({ kind }) => (kind === 'tax' ? 'tax' : 'your events')))];
 
   return (

@@ -17,7 +17,7 @@ export default function SnapshotCard() {
   const { pageWidth } = useLook();
   const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
-  const balanceDay = saved.plan.today;
+  const balanceDay = saved.plan.startDay;
   const hasDate = usePlanStore(selectHasSavings);
   const wordsOf = useOutlookWords();
   const risk = riskWords(backtestOnDate(saved));

@@ -1,8 +1,14 @@
 // The words of the headline and the chips, written once per projection for all that show them.
 import memoizeOne from 'memoize-one';
-import { calendarDifference } from '@/engine/calendar';
-import { firstReachedOn, MILESTONE_KINDS, milestoneOf, milestoneStatus } from '@/engine/milestones';
-import { ageMonthsOn, isDue } from '@/engine/projection';
+import {
+  ageMonthsOn,
+  calendarDifference,
+  firstReachedOn,
+  isDue,
+  MILESTONE_KINDS,
+  milestoneOf,
+  milestoneStatus,
+} from '@/engine';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
 import { resultTitle } from '@/shared/utils/resultWords';
 import {

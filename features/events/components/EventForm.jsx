@@ -3,8 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_KINDS } from '@/engine/events';
-import { ageInMonths } from '@/engine/model';
+import { ageInMonths, kindOf } from '@/engine';
 import Toggle from '@/shared/components/buttons/Toggle';
 import Page from '@/shared/components/layout/Page';
 import AppText from '@/shared/components/text/AppText';
@@ -94,7 +93,7 @@ function RisesField({ form, help }) {
 
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const plan = usePlan();
-  const { events, profile, today: balanceDay } = plan;
+  const { events, profile, startDay: balanceDay } = plan;
   const { birthDate } = profile;
   const saved = useSavedProjection();
   const today = useToday();
@@ -128,7 +127,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     if (isConfirmed && (await save(removeEvent(event.id)))) leave();
   }
 
-  const { needsWork } = EVENT_KINDS[event.kind];
+  const { needsWork } = kindOf(event);
   const ageField = (name) => ({
     form,
     name,

@@ -1,9 +1,7 @@
 // The date with the events, how it compares with the date without them, and their timeline.
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { shiftBetween } from '@/engine/dial';
-import { lockDelayOf, shortfallOf } from '@/engine/obstacles';
-import { project } from '@/engine/projection';
+import { lockDelayOf, project, shiftBetween, shortfallOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';

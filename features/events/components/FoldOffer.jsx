@@ -1,7 +1,7 @@
 // Offers to move an event that time has reached into the plan's own figures.
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { foldedIn, isDueToFold } from '@/engine/fold';
+import { foldedIn, isDueToFold, kindOf } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
@@ -26,7 +26,7 @@ async function settle(edit) {
 function offerFor(event, state, format, navigation) {
   const { plan } = state;
   // Folding it into older balances would count it for months before it began.
-  if (!isDueToFold(event, plan.profile, plan.today)) {
+  if (!isDueToFold(event, plan.profile, plan.startDay)) {
     const action = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
     return {
       text: 'Enter fresh balances, and then it can become part of your own figures.',
@@ -54,7 +54,7 @@ export default function FoldOffer({ event }) {
   const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat(), useNavigation());
   return (
     <Card style={styles.card}>
-      <AppText variant="strong">{`${quotedName(event.name)} has ${event.kind === 'paymentEnds' ? 'ended' : 'begun'}`}</AppText>
+      <AppText variant="strong">{`${quotedName(event.name)} has ${kindOf(event).isLoan ? 'ended' : 'begun'}`}</AppText>
       <AppText variant="small" tone="muted">
         {text}
       </AppText>

@@ -1,7 +1,7 @@
 // The counted events by name and age: green for money in, amber for money out, and a line where work stops.
 import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
-import { clampTo } from '@/engine/limits';
+import { clampTo } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
 import AppText from '@/shared/components/text/AppText';
 import { fontStack } from '@/shared/components/text/typography';

@@ -3,8 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { completedYears } from '@/engine/calendar';
-import { MAX_EVENTS, roundToCents } from '@/engine/limits';
+import { completedYears, isStillLocked, MAX_EVENTS, roundToCents, sumAccounts } from '@/engine';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
@@ -44,13 +43,13 @@ function ChoiceList({ isFull, onChoose }) {
 }
 
 export default function EventEditScreen({ route: { params } }) {
-  const { events, profile } = usePlan();
-  const { fiAge, run } = useSavedProjection();
-  const age = completedYears(profile.birthDate, useToday());
-  const {
-    first: { open },
-    extraSaving,
-  } = run.schedule;
+  const { accounts, events, profile } = usePlan();
+  const { fiAge } = useSavedProjection();
+  const today = useToday();
+  const age = completedYears(profile.birthDate, today);
+  const open = accounts.filter(
+    (one) => !isStillLocked(one.lockedUntilAge, profile.birthDate, today),
+  );
   const isFull = events.length >= MAX_EVENTS;
 
   // A new event has its id from the start, so that saving twice cannot make two.
@@ -58,7 +57,7 @@ export default function EventEditScreen({ route: { params } }) {
     const person = {
       age,
       stopAge: Math.ceil(Math.max(age, fiAge)),
-      saving: roundToCents(open.contribution + open.cashContribution + extraSaving),
+      saving: roundToCents(sumAccounts(open).contributions + profile.extraMonthlySaving),
     };
     return { choice, event: newEvent(randomUUID(), choice, person), isNew: true };
   }

@@ -3,7 +3,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { isDueToFold } from '@/engine/fold';
+import { isDueToFold } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';

@@ -7,7 +7,7 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { FINAL_AGE } from '@/engine/limits';
+import { FINAL_AGE } from '@/engine';
 
 const USUAL_PENSION_AGE = 67;
 

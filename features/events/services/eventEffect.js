@@ -1,10 +1,17 @@
 // What one event does to the plan, in words: on its row, and under its form.
-import { shiftBetween } from '@/engine/dial';
-import { EVENT_KINDS, monthsOf, statusOf } from '@/engine/events';
-import { balanceDayOf } from '@/engine/finances';
-import { ageInMonths, covers } from '@/engine/model';
-import { lockDelayOf, shortfallOf } from '@/engine/obstacles';
-import { project } from '@/engine/projection';
+import {
+  ageInMonths,
+  balanceDayOf,
+  covers,
+  kindOf,
+  lockDelayOf,
+  monthsOf,
+  project,
+  shiftBetween,
+  shortfallOf,
+  statusOf,
+  unlockMonths,
+} from '@/engine';
 import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
 
 const FLOAT_NOISE = 1e-6;
@@ -14,8 +21,8 @@ const projectWithout = (plan, event) =>
 
 /** Why the date is the same with an event as `without` it. */
 function idleReason(event, projection, without) {
-  const { fiMonthIndex: stop, fiNumber, ageMonths, run } = projection;
-  const { sign, needsWork } = EVENT_KINDS[event.kind];
+  const { fiMonthIndex: stop, fiNumber, ageMonths } = projection;
+  const { sign, needsWork } = kindOf(event);
   const { from, until } = monthsOf(event, ageMonths);
   if (event.amount === 0) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
@@ -23,7 +30,7 @@ function idleReason(event, projection, without) {
   if (needsWork && from >= stop) return 'You stop working before it starts';
   if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
 
-  const followsUnlock = run.schedule.locks.some(({ month }) => month >= stop && month <= from);
+  const followsUnlock = unlockMonths(projection).some((month) => month >= stop && month <= from);
   if (followsUnlock && lockDelayOf(projection))
     return 'Your date is set by the years before locked accounts open, and this comes later';
   const isBeyondTarget = from >= stop && Math.abs(fiNumber - without.fiNumber) < FLOAT_NOISE;
@@ -34,7 +41,7 @@ function idleReason(event, projection, without) {
 }
 
 function pastEffect(plan, isPastOn) {
-  if (!isPastOn(plan.today))
+  if (!isPastOn(plan.startDay))
     return { tone: 'muted', note: 'Counted until you update your balances' };
   if (plan.accounts.map(balanceDayOf).every(isPastOn))
     return { tone: 'muted', note: 'Your balances should include it by now' };
@@ -53,7 +60,7 @@ export function effectOf(event, plan, projection, today) {
   const without = projectWithout(plan, event);
   const shift = shiftBetween(without, projection);
   const isIdle = without.fiMonthIndex === projection.fiMonthIndex;
-  const isUnpaid = shortfallOf(projection, plan.events)?.unpaid.includes(event);
+  const isUnpaid = shortfallOf(projection)?.unpaid.includes(event);
   return {
     ...describeShift(shift),
     isLong: !shift.months,
@@ -68,7 +75,7 @@ export function effectOf(event, plan, projection, today) {
  */
 export function draftNote(id, { plan, projection }, { saved, today, format }) {
   const event = plan.events.find((one) => one.id === id);
-  const shortfall = shortfallOf(projection, plan.events);
+  const shortfall = shortfallOf(projection);
   const isUnpaid = shortfall?.unpaid.includes(event);
   if (isUnpaid || !covers(shortfallOf(saved)?.missing ?? 0, shortfall?.missing ?? 0)) {
     const unpaid = isUnpaid ? [...new Set([event, ...shortfall.unpaid])] : shortfall.unpaid;

@@ -1,4 +1,4 @@
-import { project } from '@/engine/projection';
+import { project } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { makeAccount, makeEvent, makePlan, TODAY } from '@/testing/plans';
 import { draftNote, effectOf } from './eventEffect';

@@ -1,7 +1,5 @@
 // An event as the fields of a form, and back. Each kind has only the fields that it needs.
-import { EVENT_KINDS, monthAtAge } from '@/engine/events';
-import { FINAL_AGE, LIMITS } from '@/engine/limits';
-import { loanExcess } from '@/engine/loans';
+import { EVENT_KINDS, FINAL_AGE, LIMITS, loanExcess, monthAtAge } from '@/engine';
 import { amountRule, choiceRule, exactAgeRule, nameRule } from '@/shared/forms/rules/entryRules';
 import { monthAtAgeText } from '@/shared/utils/timeFormat';
 
@@ -34,7 +32,7 @@ export function eventRules(format, event, stored, { ageMonths, plan }) {
   const { kind } = event;
   const example = soonAge(ageMonths);
   const toCome = `Choose an age that is still to come, such as ${format.number(example)} for ${monthAtAgeText(plan.profile.birthDate, example)}`;
-  const { isOnce, needsWork } = EVENT_KINDS[kind];
+  const { isOnce, isLoan, needsWork } = EVENT_KINDS[kind];
   const monthOf = (age) => monthAtAge(age, ageMonths);
   const ageRule = (name, label, pastError) => ({
     ...exactAgeRule(format, label, AGES),
@@ -51,7 +49,7 @@ export function eventRules(format, event, stored, { ageMonths, plan }) {
     return { ...common, fromAge: ageRule('fromAge', 'At age', error) };
   }
   const regular = { ...common, per: choiceRule('How often') };
-  if (kind === 'paymentEnds') {
+  if (isLoan) {
     const error = `${toCome}. If it has ended, lower your spending instead.`;
     return {
       ...regular,

@@ -1,9 +1,8 @@
 // An event in a line of words.
-import { EVENT_KINDS, monthAtAge, yearlyAmountOf } from '@/engine/events';
-import { fixedWorthIn } from '@/engine/schedule';
+import { EVENT_KINDS, fixedWorthIn, monthAtAge, yearlyAmountOf } from '@/engine';
 
 function spanOf({ kind, fromAge, untilAge }, number) {
-  if (kind === 'paymentEnds') return ` until ${number(fromAge)}`;
+  if (EVENT_KINDS[kind].isLoan) return ` until ${number(fromAge)}`;
   if (typeof fromAge === 'number')
     return untilAge === null
       ? ` from ${number(fromAge)}`

@@ -1,6 +1,5 @@
 // Where each counted event, and its name, lie on the timeline of ages.
-import { EVENT_KINDS } from '@/engine/events';
-import { FINAL_AGE } from '@/engine/limits';
+import { EVENT_KINDS, FINAL_AGE } from '@/engine';
 
 const USUAL_LAST_AGE = 80;
 const MOST_LANES = 6;
@@ -23,8 +22,8 @@ function labelOf(name) {
 
 /** The ages between which money moves, and which way. A loan is drawn while it is being paid. */
 function spanOf({ kind, fromAge, untilAge }, { age, stopAge, last }) {
-  if (kind === 'paymentEnds') return { isIn: false, from: age, to: fromAge };
-  const { sign, isOnce, needsWork } = EVENT_KINDS[kind];
+  const { sign, isOnce, isLoan, needsWork } = EVENT_KINDS[kind];
+  if (isLoan) return { isIn: false, from: age, to: fromAge };
   const isIn = sign > 0;
   if (isOnce) return { isIn, isOnce, from: fromAge, to: fromAge };
   const start = fromAge === 'stop' ? (stopAge ?? last) : (fromAge ?? age);

@@ -5,9 +5,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import { StyleSheet, View } from 'react-native';
-import { firstReachedOn, milestoneOf, milestoneStatus } from '@/engine/milestones';
-import { ageInMonths } from '@/engine/model';
-import { hasMovingTarget, isDue } from '@/engine/projection';
+import {
+  ageInMonths,
+  firstReachedOn,
+  hasMovingTarget,
+  isDue,
+  milestoneOf,
+  milestoneStatus,
+} from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
@@ -113,7 +118,7 @@ export default function MilestoneCard({ kind }) {
       <ValueRow
         text={
           isAmountForNow
-            ? `Amount needed ${dayPhrase(plan.today, today, shortDay)}`
+            ? `Amount needed ${dayPhrase(plan.startDay, today, shortDay)}`
             : 'Amount needed'
         }
         value={format.neededMoney(amount)}

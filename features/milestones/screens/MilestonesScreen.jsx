@@ -1,6 +1,6 @@
 // Coast, Halfway and Full.
 import { ScrollView, StyleSheet } from 'react-native';
-import { MILESTONE_KINDS } from '@/engine/milestones';
+import { MILESTONE_KINDS } from '@/engine';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Page from '@/shared/components/layout/Page';

@@ -1,7 +1,5 @@
 // What each milestone means, in words that are true of the plan.
-import { covers, isPastCoastAge } from '@/engine/model';
-import { lockDelayOf } from '@/engine/obstacles';
-import { hasLocks, hasMovingTarget } from '@/engine/projection';
+import { covers, hasLocks, hasMovingTarget, isPastCoastAge, lockDelayOf } from '@/engine';
 import { lockSentence } from '@/shared/utils/resultWords';
 
 const needsNoSavings = ({ fiNumber }) => covers(0, fiNumber);

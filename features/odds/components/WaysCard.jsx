@@ -1,8 +1,7 @@
 // The ways to 95%. A lower withdrawal rate changes the plan; stopping later and living on less do not.
 // A stop that is safe already gets its most spending.
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonthIndex } from '@/engine/calendar';
-import { SAFE_PCT } from '@/engine/market/backtest';
+import { dayOfMonthIndex, SAFE_PCT } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import AppText from '@/shared/components/text/AppText';
@@ -53,7 +52,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
     const months = safeMonth - month;
     return {
       text: `Stop ${months > 12 || isCramped ? spanText(months) : spoken(spanText(months))} later`,
-      value: shortMonth(dayOfMonthIndex(projection.today, safeMonth)),
+      value: shortMonth(dayOfMonthIndex(projection.startDay, safeMonth)),
       hint: 'Steps to that month',
       onPress: () => onStop(safeMonth),
     };

@@ -1,6 +1,6 @@
 // The shares and ages are those of `testing/cases/lives.json`.
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import * as market from '@/engine/market/backtest';
+import * as market from '@/engine/markets/backtest';
 import { preview } from '@/store/planStore';
 import { lifeNamed } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';

@@ -1,9 +1,15 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
-import { withLever } from '@/engine/levers';
-import { LIMITS } from '@/engine/limits';
-import { holdsLoans } from '@/engine/loans';
-import { isSafe, mostSafeSpending, pathsOf, SAFE_PCT } from '@/engine/market/backtest';
-import { isDue, project } from '@/engine/projection';
+import {
+  holdsLoans,
+  isDue,
+  isSafe,
+  LIMITS,
+  mostSafeSpending,
+  pathsOf,
+  project,
+  SAFE_PCT,
+  withLever,
+} from '@/engine';
 import { lastedPctOf } from '@/store/odds';
 import { monthNow, testedIn } from './stops';
 
@@ -15,11 +21,11 @@ const verdicts = new WeakMap();
 export const isSafeResult = (result) => lastedPctOf(result) >= SAFE_PCT;
 
 /** Stopping at 100 is no answer, though it never fails. */
-function isSafeStop({ plan, projection, monthIndex }) {
+function isSafeStop({ projection, monthIndex }) {
   if (monthIndex >= projection.lastMonthIndex) return false;
   if (!verdicts.has(projection)) verdicts.set(projection, new Map());
   const known = verdicts.get(projection);
-  if (!known.has(monthIndex)) known.set(monthIndex, isSafe(plan, projection.run, monthIndex));
+  if (!known.has(monthIndex)) known.set(monthIndex, isSafe(projection, monthIndex));
   return known.get(monthIndex);
 }
 
@@ -74,8 +80,8 @@ function searchSafeRate({ plan: current }, today) {
  */
 export function* findingsFor({ preview, month, today, tested, result }) {
   const { plan, projection, monthIndex } = tested;
-  yield { paths: pathsOf(plan, projection.run, result) };
-  const spending = mostSafeSpending(plan, projection.run, monthIndex);
+  yield { paths: pathsOf(projection, result) };
+  const spending = mostSafeSpending(projection, monthIndex);
   yield { spending: holdsLoans(plan, spending) ? spending : null };
   if (isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {

@@ -1,4 +1,4 @@
-import { backtest, project } from '@/engine/index';
+import { backtest, project } from '@/engine';
 import { lifeNamed } from '@/testing/lives';
 import { makePlan, TODAY } from '@/testing/plans';
 import { reference } from '@/testing/reference';

@@ -1,8 +1,5 @@
 // A backtest in words. `result` is the engine's, for a month of `projection`.
-import { dayOfMonthIndex } from '@/engine/calendar';
-import { FINAL_AGE } from '@/engine/limits';
-import { covers } from '@/engine/model';
-import { ageIn, balanceAt, shownBalanceAt } from '@/engine/projection';
+import { ageIn, balanceAt, covers, dayOfMonthIndex, FINAL_AGE, shownBalanceAt } from '@/engine';
 import { listed } from '@/shared/constants/wording';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { failedSpans, recordYears } from './startYears';
@@ -13,7 +10,7 @@ export function stopWords({ preview: { projection }, month, today, tested }) {
   const now = monthNow(projection, today);
   const age = `at ${ageIn(tested.projection, tested.monthIndex)}`;
   if (month === now) return ['If you stop now,', age];
-  const date = longMonth(dayOfMonthIndex(projection.today, month));
+  const date = longMonth(dayOfMonthIndex(projection.startDay, month));
   return [month < now ? 'If you had stopped' : 'If you stop', `in ${date}, ${age}`];
 }
 

@@ -1,5 +1,5 @@
 // The amounts and ages on the axes of the paths' chart.
-import { FINAL_AGE } from '@/engine/limits';
+import { FINAL_AGE } from '@/engine';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 
 const peakOf = (path) => Math.max(0, ...(path ?? []).map(({ amount }) => amount));

@@ -1,6 +1,5 @@
 // A backtest's failures, by the year that they started in.
-import { yearOf } from '@/engine/calendar';
-import { startCount, startMonth } from '@/engine/market/record';
+import { startCount, startMonth, yearOf } from '@/engine';
 
 export const recordYears = () => ({
   first: yearOf(startMonth(0)),

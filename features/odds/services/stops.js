@@ -1,18 +1,15 @@
 // The months that the stepper stops on: this one, each birthday up to 100, and the plan's own. And what
 // is tested in each.
 import memoizeOne from 'memoize-one';
-import { monthsBetween } from '@/engine/calendar';
-import { clampTo, USUAL_RETIREMENT_AGE } from '@/engine/limits';
-import { backtestRun } from '@/engine/market/backtest';
-import { project } from '@/engine/projection';
+import { backtestOf, clampTo, monthsBetween, project, USUAL_RETIREMENT_AGE } from '@/engine';
 import { backtestOnDate } from '@/store/odds';
 
 /** The real today's month, which is later than month 0 once the balances are old. */
 export const monthNow = (projection, today) =>
-  Math.min(projection.lastMonthIndex, monthsBetween(projection.today, today));
+  Math.min(projection.lastMonthIndex, monthsBetween(projection.startDay, today));
 
 const projectedFrom = memoizeOne((saved, today) => {
-  const plan = { ...saved, today };
+  const plan = { ...saved, startDay: today };
   return { plan, projection: project(plan) };
 });
 
@@ -22,19 +19,19 @@ const projectedFrom = memoizeOne((saved, today) => {
  * @returns {{ plan: object, projection: object, monthIndex: number }} The month is that projection's.
  */
 export function testedIn({ plan, projection }, month, today) {
-  if (month !== monthNow(projection, today) || plan.today === today)
+  if (month !== monthNow(projection, today) || plan.startDay === today)
     return { plan, projection, monthIndex: month };
-  return { ...projectedFrom(plan, today), monthIndex: 0 };
+  return { ...projectedFrom(projection.plan, today), monthIndex: 0 };
 }
 
 /** Stopping in a month of a preview, with what is `tested` for it and the backtest's `result`. */
 export function stopOf(preview, month, today) {
   const tested = testedIn(preview, month, today);
-  const { plan, projection, monthIndex } = tested;
+  const { projection, monthIndex } = tested;
   const result =
     monthIndex === projection.fiMonthIndex
       ? backtestOnDate(tested)
-      : backtestRun(plan, projection.run, monthIndex);
+      : backtestOf(projection, monthIndex);
   return { preview, month, today, tested, result };
 }
 

@@ -2,8 +2,7 @@
 import Target from 'lucide-react-native/icons/target';
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { completedYears, shiftMonths } from '@/engine/calendar';
-import { birthDateLimit } from '@/engine/limits';
+import { birthDateLimit, completedYears, shiftMonths } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';

@@ -1,6 +1,5 @@
 // The history as points and axes. Months are spaced by the calendar, so a gap keeps its length.
-import { dayOfMonthIndex, monthNumberOf } from '@/engine/calendar';
-import { isReached } from '@/engine/history';
+import { dayOfMonthIndex, isReached, monthNumberOf } from '@/engine';
 import { shortMonth } from '@/shared/utils/timeFormat';
 
 const STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600];

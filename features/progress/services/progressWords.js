@@ -1,7 +1,5 @@
 // The history in words: a summary of each chart, and the lines of an entry.
-import { isReached, moveBetween } from '@/engine/history';
-import { roundToCents } from '@/engine/limits';
-import { shownProgress } from '@/engine/projection';
+import { isReached, moveBetween, roundToCents, shownProgress } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
 import { describeShift } from '@/shared/utils/resultWords';
 import { capitalised, longMonth, shortMonth, spanText, spoken } from '@/shared/utils/timeFormat';

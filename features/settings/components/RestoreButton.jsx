@@ -1,6 +1,6 @@
 // Restores a backup: picks the file, checks it, and asks before anything is replaced.
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { localDayOf } from '@/engine/calendar';
+import { localDayOf } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import { dismissProblem, tellProblem, tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';

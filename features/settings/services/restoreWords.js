@@ -1,6 +1,5 @@
 // What a restore says: its question, and why a file was refused.
-import { sumAccounts } from '@/engine/model';
-import { project } from '@/engine/projection';
+import { project, sumAccounts } from '@/engine';
 import { APP_NAME, listed } from '@/shared/constants/wording';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';

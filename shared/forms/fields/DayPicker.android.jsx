@@ -1,7 +1,7 @@
 // A day field on Android: the system's dialog, opened on its list of years.
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useRef } from 'react';
-import { localDayOf, localNoonOf } from '@/engine/calendar';
+import { localDayOf, localNoonOf } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import DayButton from './DayButton';
 

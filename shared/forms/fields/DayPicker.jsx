@@ -2,7 +2,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { localDayOf, localNoonOf } from '@/engine/calendar';
+import { localDayOf, localNoonOf } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';

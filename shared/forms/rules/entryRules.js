@@ -1,14 +1,15 @@
 // How a field's text becomes a value, and back.
 import { Platform } from 'react-native';
-import { isDay } from '@/engine/calendar';
 import {
   birthDateLimit,
+  isDay,
   isWithin,
   LIMITS,
   MAX_NAME_LENGTH,
   MAX_SYMBOL_LENGTH,
-} from '@/engine/limits';
-import { nameProblem, symbolProblem } from '@/engine/text';
+  nameProblem,
+  symbolProblem,
+} from '@/engine';
 import { shortDay } from '@/shared/utils/timeFormat';
 
 /**

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { LIMITS } from '@/engine/limits';
+import { LIMITS } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import cases from '@/testing/cases/typed-numbers.json';
 import { amountRule, birthDateRule, nameRule, percentRule } from './entryRules';

@@ -1,5 +1,5 @@
 // Numbers as people type and paste them. docs/inputs.md has the rules.
-import { roundToCents } from '@/engine/limits';
+import { roundToCents } from '@/engine';
 import { CURRENCY, WORD_END } from './currencyNames';
 
 const ZERO_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];

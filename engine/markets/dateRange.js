@@ -1,0 +1,68 @@
+// How far could luck move the date? History's swings around the user's own average return.
+import memoizeOne from 'memoize-one';
+import { leverOf, monthlyGrowthOf } from '../plan';
+import { firstMonthOf, growthYear, project, simulate, stopGoal } from '../projection';
+import { mixOf, startCount } from './record';
+
+const januaryCount = () => Math.ceil(startCount() / 12);
+
+/** The record a year at a time, going round for as long as the last run can need. */
+const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct, lastMonth) => {
+  const { months, mean } = mixOf(stockSharePct);
+  const scale = monthlyGrowthOf(returnPct, inflationPct) / mean;
+  return Array.from({ length: januaryCount() + Math.ceil(lastMonth / 12) }, (_, year) =>
+    growthYear((month) => months[(year * 12 + month) % months.length] * scale, inflationPct),
+  );
+});
+
+function atRanks(values, ...shares) {
+  const sorted = new Float64Array(values).sort();
+  return shares.map((share) => sorted[Math.ceil(sorted.length * share) - 1]);
+}
+
+/**
+ * As `dateRange`, for a projection. `band` has the `low` and `high`
+ * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`.
+ */
+export function rangeOf({ plan, targets }, bandMonth = 0) {
+  const { schedule } = targets;
+  const { nominalReturnPct, inflationPct } = plan.assumptions;
+  const years = yearsOf(
+    leverOf(plan, 'stockSharePct'),
+    nominalReturnPct,
+    inflationPct,
+    schedule.lastMonth,
+  );
+  const goal = stopGoal(targets);
+  const dates = [];
+  const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
+
+  for (let january = 0; january < januaryCount(); january++) {
+    let hasStopped = false;
+    const run = simulate(schedule, years.slice(january), (state) => {
+      const { month } = state;
+      if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(state.total);
+      return (hasStopped ||= goal.isMet(state)) && month >= bandMonth;
+    });
+    dates.push(firstMonthOf(run, goal, run.states[run.states.length - 1].month) ?? Infinity);
+  }
+
+  const [early, middle, late] = atRanks(dates, 0.1, 0.5, 0.9).map((month) =>
+    month === Infinity ? null : month,
+  );
+  const band = totals.map((all, year) => {
+    const [low, high] = atRanks(all, 0.1, 0.9);
+    return { month: year * 12, low, high };
+  });
+  return { early, middle, late, band };
+}
+
+/**
+ * The date from each January of the record.
+ * @returns {{ early: number | null, middle: number | null, late: number | null }} The month indexes at
+ *   1, 5 and 9 tenths of the way through them, or null for never.
+ */
+export function dateRange(input) {
+  const { band, ...range } = rangeOf(project(input));
+  return range;
+}

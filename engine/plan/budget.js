@@ -1,0 +1,74 @@
+// What the profile and accounts say about today, apart from the projection.
+import { ageInMonths, localDayOf, shiftMonths } from './calendar';
+import { kindOf, monthAtAge, runningEvents, yearlyAmountOf } from './events';
+import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
+import { sumAccounts } from './money';
+
+/**
+ * A year's `income` and `spending` at the pace of `today`, with the `events` that change them. A spell
+ * of saving less counts as spending. `savedMore` is what running events say is being saved on top.
+ */
+export function budgetOf(plan, today) {
+  const running = runningEvents(plan, today);
+  const isIncome = (event) => kindOf(event).changes === 'income';
+  const isSavingMore = (event) => kindOf(event).changes === 'saving' && kindOf(event).sign > 0;
+  const yearly = (test) =>
+    running
+      .filter(test)
+      .reduce((sum, event) => sum + kindOf(event).sign * yearlyAmountOf(event), 0);
+  const spentLess = yearly((event) => !isIncome(event) && !isSavingMore(event));
+  return {
+    income: roundToCents(plan.profile.annualIncome + yearly(isIncome)),
+    spending: roundToCents(Math.max(0, plan.profile.annualSpending - spentLess)),
+    savedMore: yearly(isSavingMore),
+    events: running.filter((event) => !isSavingMore(event)),
+  };
+}
+
+/** The share of a budget's income that is not spent, or null with no income. */
+export const savingsRatePct = ({ income, spending }) =>
+  income > 0 ? ((income - spending) * 100) / income : null;
+
+/**
+ * Whole units a month that are neither spent nor saved. It is a floor, and 0 is no error: payroll
+ * deductions and employer matches reach accounts without being take-home pay.
+ *
+ * Events can only lower it. The projection already saves whatever they bring in, so offering that
+ * money as extra saving would count it twice.
+ */
+export function monthlySurplus(plan, today) {
+  const { annualIncome, annualSpending, extraMonthlySaving } = plan.profile;
+  const { income, spending, savedMore } = budgetOf(plan, today);
+  const kept = Math.min(annualIncome - annualSpending, income - spending);
+  const saved = sumAccounts(plan.accounts).contributions + extraMonthlySaving + savedMore / 12;
+  return Math.max(0, Math.floor(roundToCents(kept / 12 - saved)));
+}
+
+/** What the income leaves each month for extra saving: the surplus if there were none yet. */
+export const leftForExtraSaving = (plan, today) =>
+  monthlySurplus({ ...plan, profile: { ...plan.profile, extraMonthlySaving: 0 } }, today);
+
+/** The dial setting that saves a surplus on top of the extra saving already applied. */
+export const dialForSurplus = ({ extraMonthlySaving }, surplus) => ({
+  mode: 'extraMonthly',
+  value: clampTo(roundToCents(extraMonthlySaving + surplus), LIMITS.amount),
+});
+
+/** The total of each account type that holds anything. */
+export const totalsByType = (accounts) =>
+  ACCOUNT_TYPES.map((type) => ({
+    type,
+    total: sumAccounts(accounts.filter((account) => account.type === type)).total,
+  })).filter(({ total }) => total > 0);
+
+/** An account opens in the month that its age falls in. With no age, it is never locked. */
+export const isStillLocked = (lockedUntilAge, birthDate, today) =>
+  monthAtAge(lockedUntilAge ?? 0, ageInMonths(birthDate, today)) > 0;
+
+export const balanceDayOf = (account) => localDayOf(new Date(account.updatedAt));
+
+/** A test for accounts whose balance is over a month old. */
+export function staleTest(today) {
+  const oldestFreshDay = shiftMonths(today, -1);
+  return (account) => balanceDayOf(account) < oldestFreshDay;
+}

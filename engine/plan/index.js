@@ -1,0 +1,9 @@
+// What a person enters: its limits, its calendar, and what it says without any projecting.
+export * from './budget';
+export * from './calendar';
+export * from './events';
+export * from './levers';
+export * from './limits';
+export * from './loans';
+export * from './money';
+export * from './text';

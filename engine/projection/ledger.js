@@ -1,0 +1,72 @@
+// The projection as a table that adds up, and the target in the money of its own day.
+import { clampTo, dayOfMonthIndex, kindOf } from '../plan';
+import { MILESTONE_KINDS, milestoneOf } from './milestones';
+import { ageIn, eventStarts, horizonOf, shownBalanceAt, targetAt, yearlyMonths } from './readings';
+import { eventsIn, savingIn } from './schedule';
+import { investedIn, lockedIn, stateAt } from './simulation';
+
+/** What was saved, what events brought or took, and what investments earned, between two months. */
+function flowsBetween(projection, from, to) {
+  const { schedule } = projection.run;
+  const flows = { putIn: 0, events: 0, growth: 0 };
+  for (let month = from, before = stateAt(projection.run, from); month < to; month++) {
+    const after = stateAt(projection.run, month + 1);
+    const { stretch } = after;
+    flows.putIn += savingIn(schedule, stretch, month);
+    flows.events += eventsIn(schedule, stretch, month);
+    if (after.month === stretch.to) flows.events += stretch.windfall - stretch.purchase;
+    flows.growth +=
+      (Math.max(0, before.open) + investedIn(lockedIn(before), before.units)) *
+      (projection.growth - 1);
+    before = after;
+  }
+  return flows;
+}
+
+/**
+ * A row for month 0, then one for each period of up to 12 months, dated by its end. Amounts are whole
+ * units. Growth is what investments earned, give or take the rounding of the other figures, so that
+ * each balance is the last plus `putIn`, `events` and `growth`. `milestones` lists those in the period,
+ * and `starts` the events that are first paid in it, for someone who keeps working.
+ */
+export function yearByYear(projection) {
+  const { startDay, ageMonths, plan } = projection;
+  const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
+  const months = yearlyMonths(horizonOf(projection));
+  const firstSteps = eventStarts(plan.events, { ageMonths, fiMonthIndex: null })
+    .filter(({ monthIndex }) => monthIndex > 0)
+    .map(({ event, monthIndex }) => ({
+      event,
+      step: kindOf(event).isOnce ? monthIndex : monthIndex + 1,
+    }));
+  const balances = months.map((month) => shownBalanceAt(projection, month));
+
+  return months.map((monthIndex, row) => {
+    const previous = Math.max(0, row - 1);
+    const flows = flowsBetween(projection, months[previous], monthIndex);
+    const [putIn, events, growth] = [flows.putIn, flows.events, flows.growth].map(Math.round);
+    const rounding = balances[row] - balances[previous] - putIn - events - growth;
+    const most = 3 + Math.floor(Math.abs(balances[row]) * 1e-13);
+    return {
+      monthIndex,
+      date: dayOfMonthIndex(startDay, monthIndex),
+      age: ageIn(projection, monthIndex),
+      putIn,
+      events,
+      growth: growth + clampTo(rounding, { min: -most, max: most }),
+      balance: balances[row],
+      target: targetAt(projection, monthIndex),
+      starts: firstSteps
+        .filter(({ step }) => Math.ceil(step / 12) === row)
+        .map(({ event }) => event),
+      milestones: milestones.filter(
+        (milestone) =>
+          milestone.monthIndex !== null && Math.ceil(milestone.monthIndex / 12) === row,
+      ),
+    };
+  });
+}
+
+/** The target after inflation up to the month in which it is reached, or null if it never is. */
+export const inflatedTarget = ({ fiNumber, fiMonthIndex }, inflationPct) =>
+  fiMonthIndex === null ? null : fiNumber * (1 + inflationPct / 100) ** (fiMonthIndex / 12);

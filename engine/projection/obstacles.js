@@ -1,0 +1,94 @@
+// What stands in a plan's way: a lock that holds its date back, and savings that run short.
+import {
+  covers,
+  dayOfMonthIndex,
+  EVENT_KINDS,
+  kindOf,
+  LIMITS,
+  monthsOf,
+  withLever,
+  yearlyAmountOf,
+} from '../plan';
+import { project } from './project';
+import { stateAt } from './simulation';
+import { bridgeGapOf } from './target';
+
+/**
+ * The month that the total alone would give, and the most that is `missing` then outside the locked
+ * accounts. Null if no lock holds the date back.
+ */
+export function lockDelayOf(projection) {
+  const { enoughMonthIndex: monthIndex, fiMonthIndex, run, targets, startDay } = projection;
+  if (monthIndex === fiMonthIndex) return null;
+  const missing = bridgeGapOf(targets, stateAt(run, monthIndex));
+  return { monthIndex, date: dayOfMonthIndex(startDay, monthIndex), missing };
+}
+
+/** A run keeps every month of a shortfall, so the lowest is among its states. */
+const lowestOpen = ({ states }, lastMonth) =>
+  states.reduce((low, state) =>
+    state.month <= lastMonth && !covers(state.open, low.open) ? state : low,
+  );
+
+/**
+ * The events that take out money which is not there, soonest first and then largest: a purchase that
+ * leaves the savings below zero, and whatever is running in a month whose flows push them further down.
+ */
+function unpaidEvents({ states, schedule }, lastMonth, events) {
+  const shortMonths = [];
+  const sinkingMonths = [];
+  states.forEach(({ month, open, stretch }, index) => {
+    if (month > lastMonth || covers(open, 0)) return;
+    shortMonths.push(month);
+    const beforePurchases = open + (month === stretch.to ? stretch.purchase : 0);
+    if (!covers(beforePurchases, Math.min(0, states[index - 1].open))) sinkingMonths.push(month);
+  });
+
+  function firstUnpaidMonth(event) {
+    const { from, until } = monthsOf(event, schedule.ageMonths);
+    return kindOf(event).isOnce
+      ? shortMonths.find((month) => month === from)
+      : sinkingMonths.find((month) => month > from && month <= until);
+  }
+
+  const takesMoneyWhileWorking = ({ kind, amount, fromAge, isCounted }) =>
+    isCounted !== false && EVENT_KINDS[kind].sign < 0 && amount > 0 && fromAge !== 'stop';
+  return events
+    .filter(takesMoneyWhileWorking)
+    .map((event) => ({ event, month: firstUnpaidMonth(event) }))
+    .filter(({ month }) => month !== undefined)
+    .sort((a, b) => a.month - b.month || yearlyAmountOf(b.event) - yearlyAmountOf(a.event))
+    .map(({ event }) => event);
+}
+
+/**
+ * The `date` on which the savings first run short, and the most that is `missing` before work stops.
+ * It `deepens` if that comes later. `unpaid` has the events that the savings cannot
+ * cover. Null if they never run short.
+ */
+export function shortfallOf(projection) {
+  const { shortMonthIndex, fiMonthIndex, lastMonthIndex, run, startDay, plan } = projection;
+  if (shortMonthIndex === null) return null;
+  const lastWorked = fiMonthIndex ?? lastMonthIndex;
+  const { month, open } = lowestOpen(run, lastWorked);
+  return {
+    date: dayOfMonthIndex(startDay, shortMonthIndex),
+    missing: -open,
+    deepens: month > shortMonthIndex,
+    unpaid: unpaidEvents(run, lastWorked, plan.events),
+  };
+}
+
+/**
+ * No setting of the dial leaves more `missing` or `unpaid` than this: the shortfall with no extra saving
+ * and the lowest return, for someone who works to 100. Null for a plan that cannot run short.
+ */
+export function worstShortfall(plan) {
+  const { run, lastMonthIndex } = project({
+    ...withLever(plan, { mode: 'extraMonthly', value: 0 }),
+    dial: { mode: 'returnPct', value: LIMITS.nominalReturnPct.min },
+  });
+  const { open } = lowestOpen(run, lastMonthIndex);
+  if (covers(open, 0)) return null;
+  return { missing: -open, unpaid: unpaidEvents(run, lastMonthIndex, plan.events) };
+}

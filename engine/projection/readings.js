@@ -1,0 +1,96 @@
+// What screens ask of a projection.
+import {
+  completedYears,
+  countedEvents,
+  covers,
+  dayOfMonthIndex,
+  isOverBy,
+  monthsOf,
+  wholeToCover,
+} from '../plan';
+import { stateAt } from './simulation';
+import { targetIn } from './target';
+
+/** The user's age in whole years. Month 0 is a day; a later month has the age that is turned in it. */
+export const ageIn = ({ birthDate, startDay, ageMonths }, monthIndex) =>
+  monthIndex === 0
+    ? completedYears(birthDate, startDay)
+    : Math.floor((ageMonths + monthIndex) / 12);
+
+export const balanceAt = (projection, monthIndex) => stateAt(projection.run, monthIndex).total;
+
+/** The target for stopping in any month up to the last. */
+export const targetAt = ({ targets }, monthIndex) => targetIn(targets, monthIndex);
+
+/**
+ * A month's balance in whole units, for all that show it. Entered balances and debts round down, and
+ * the rest to the nearest. The target rounds up, so a balance is then kept on its own side of that.
+ */
+export function shownBalanceAt(projection, monthIndex) {
+  const [balance, target] = [balanceAt(projection, monthIndex), targetAt(projection, monthIndex)];
+  if (!covers(balance, 0)) return -wholeToCover(-balance);
+  const whole = monthIndex === 0 ? Math.floor(balance) : Math.round(balance);
+  const needed = wholeToCover(target);
+  return covers(balance, target) ? Math.max(0, whole, needed) : Math.min(whole, needed - 1);
+}
+
+/** The highest of the yearly targets, for leaving room on a screen. */
+export const highestTarget = ({ series }) => Math.max(...series.map(({ target }) => target));
+
+/** Whether the target depends on the month of stopping. */
+export const hasMovingTarget = ({ targets }) => targets.steadyFrom > 0;
+
+/** Each month in which an account opens. */
+export const unlockMonths = ({ run }) => run.schedule.locks.map(({ month }) => month);
+
+/** Whether any account is still locked. */
+export const hasLocks = (projection) => unlockMonths(projection).length > 0;
+
+/** Whether any account stays locked until a month or later. A month of null, for never, counts as 0. */
+export const hasLocksUntil = (projection, monthIndex) =>
+  unlockMonths(projection).some((month) => month >= (monthIndex ?? 0));
+
+/** Whether a projected month has arrived. Only new balances can show that it came true. */
+export const isDue = (projection, monthIndex, today) =>
+  monthIndex > 0 && dayOfMonthIndex(projection.startDay, monthIndex) <= today;
+
+/** Whole percent, rounded down, so that 100 appears only with "Reached". */
+export const shownProgress = ({ fiMonthIndex, progressPct }) =>
+  fiMonthIndex === 0 ? 100 : Math.min(99, Math.floor(progressPct + 1e-9));
+
+/** The last month worth showing: a few years past the crossing, or the month of turning 100. */
+export function horizonOf({ fiMonthIndex, lastMonthIndex }) {
+  if (fiMonthIndex === null) return lastMonthIndex;
+  return Math.min(lastMonthIndex, Math.max(5, Math.ceil(fiMonthIndex / 12) + 3) * 12);
+}
+
+/** Month 0, every 12th month, and `lastMonth` itself. */
+export const yearlyMonths = (lastMonth) =>
+  Array.from({ length: Math.ceil(lastMonth / 12) + 1 }, (_, year) =>
+    Math.min(year * 12, lastMonth),
+  );
+
+/** The months in which the balance's line has a corner: the date, and each side of a one-off event. */
+export function cornerMonths({ run, fiMonthIndex }) {
+  const { stretches } = run.schedule;
+  const jumps = stretches.flatMap(({ to, windfall, purchase }) =>
+    windfall || purchase ? [to - 1, to] : [],
+  );
+  return stretches.length > 1 && fiMonthIndex !== null ? [fiMonthIndex, ...jumps] : jumps;
+}
+
+/**
+ * Those of some events that are counted and not over, each with the month in which it starts: 0 for one
+ * that is under way, and the date for one that starts on stopping.
+ * @returns {{ event: object, monthIndex: number }[]}
+ */
+export const eventStarts = (events, { ageMonths, fiMonthIndex }) =>
+  countedEvents({ events }).flatMap((event) => {
+    const waits = event.fromAge === 'stop';
+    if (waits && fiMonthIndex === null) return [];
+    if (isOverBy(event, ageMonths, waits ? fiMonthIndex : 0)) return [];
+    return {
+      event,
+      monthIndex: waits ? fiMonthIndex : Math.max(0, monthsOf(event, ageMonths).from),
+    };
+  });
