@@ -1,4 +1,4 @@
-// The model of docs/calculation.md, word for word and month by month, with no thought for speed. It
+// The model of docs/model.md, word for word and month by month, with no thought for speed. It
 // shares no code with the engine, so that tests can hold one against the other.
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 const reaches = (amount, threshold) => amount >= threshold - 0.005;

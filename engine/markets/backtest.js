@@ -11,7 +11,7 @@ import {
   fixedWorthIn,
   mostSpending,
   needsOf,
-  runUntil,
+  runOf,
   stateAt,
   worthOf,
 } from '../projection';
@@ -159,9 +159,11 @@ export function backtestOf(projection, monthIndex) {
   };
 }
 
-/** The same for a plan. */
-export const backtest = (input, monthIndex) =>
-  backtestOf(runUntil(planOf(input), monthIndex), monthIndex);
+/** The same for a plan, which it does not take the time to project in full. */
+export function backtest(input, monthIndex) {
+  const plan = planOf(input);
+  return backtestOf({ plan, run: runOf(plan) }, monthIndex);
+}
 
 /** Whether stopping in a month lasts in `SAFE_PCT` of starts. Later is not always safer. */
 export function isSafe(projection, monthIndex) {

@@ -1,7 +1,7 @@
 // How far could luck move the date? History's swings around the user's own average return.
 import memoizeOne from 'memoize-one';
 import { leverOf, monthlyGrowthOf } from '../plan';
-import { firstMonthOf, growthYear, project, simulate, stopGoal } from '../projection';
+import { firstMonthOf, growthYear, project, simulate, statesTo, stopGoal } from '../projection';
 import { mixOf, startCount } from './record';
 
 const januaryCount = () => Math.ceil(startCount() / 12);
@@ -22,9 +22,9 @@ function atRanks(values, ...shares) {
 
 /**
  * As `dateRange`, for a projection. `band` has the `low` and `high`
- * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`.
+ * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`, if given.
  */
-export function rangeOf({ plan, targets }, bandMonth = 0) {
+export function rangeOf({ plan, targets }, bandMonth = -1) {
   const { schedule } = targets;
   const { nominalReturnPct, inflationPct } = plan.assumptions;
   const years = yearsOf(
@@ -38,13 +38,11 @@ export function rangeOf({ plan, targets }, bandMonth = 0) {
   const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
 
   for (let january = 0; january < januaryCount(); january++) {
-    let hasStopped = false;
-    const run = simulate(schedule, years.slice(january), (state) => {
-      const { month } = state;
-      if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(state.total);
-      return (hasStopped ||= goal.isMet(state)) && month >= bandMonth;
-    });
-    dates.push(firstMonthOf(run, goal, run.states[run.states.length - 1].month) ?? Infinity);
+    const run = simulate(schedule, years.slice(january));
+    dates.push(firstMonthOf(run, goal, schedule.lastMonth) ?? Infinity);
+    if (bandMonth < 0) continue;
+    for (const { month, total } of statesTo(run, bandMonth))
+      if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(total);
   }
 
   const [early, middle, late] = atRanks(dates, 0.1, 0.5, 0.9).map((month) =>

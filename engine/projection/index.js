@@ -15,5 +15,5 @@ export * from './whatIfs';
 export { growthYear } from './growth';
 export { needsOf } from './needs';
 export { fixedWorthIn } from './schedule';
-export { allCashOf, firstMonthOf, simulate, stateAt, worthOf } from './simulation';
+export { allCashOf, firstMonthOf, simulate, stateAt, statesTo, worthOf } from './simulation';
 export { stopGoal } from './target';

@@ -10,7 +10,7 @@ import {
   yearlyAmountOf,
 } from '../plan';
 import { project } from './project';
-import { stateAt } from './simulation';
+import { stateAt, statesTo } from './simulation';
 import { bridgeGapOf } from './target';
 
 /**
@@ -25,8 +25,8 @@ export function lockDelayOf(projection) {
 }
 
 /** A run keeps every month of a shortfall, so the lowest is among its states. */
-const lowestOpen = ({ states }, lastMonth) =>
-  states.reduce((low, state) =>
+const lowestOpen = (run, lastMonth) =>
+  statesTo(run, lastMonth).reduce((low, state) =>
     state.month <= lastMonth && !covers(state.open, low.open) ? state : low,
   );
 

@@ -3,8 +3,11 @@ import { covers, dayOfMonthIndex, monthlyGrowthOf, planOf, yearOf } from '../pla
 import { coastGoal } from './coast';
 import { steadyGrowth } from './growth';
 import { savingIn, scheduleOf } from './schedule';
-import { firstMonthOf, MARGIN, simulate } from './simulation';
+import { firstMonthOf, MARGIN, simulate, statesTo } from './simulation';
 import { enoughGoal, stopGoal, targetIn, targetsOf } from './target';
+
+/** The balance while working, at the plan's own return. */
+export const runOf = (plan) => simulate(scheduleOf(plan), steadyGrowth(plan));
 
 const amountGoal = (amount) => ({
   isMet: ({ total }) => covers(total, amount),
@@ -21,11 +24,10 @@ export function project(input) {
   const plan = planOf(input);
   const { assumptions, startDay } = plan;
   const growth = monthlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-  const schedule = scheduleOf(plan);
+  const run = runOf(plan);
+  const { schedule, states } = run;
   const { ageMonths, lastMonth } = schedule;
   const targets = targetsOf(schedule, plan);
-  const run = simulate(schedule, steadyGrowth(plan));
-  const { states } = run;
   const firstMonth = (goal, until) => firstMonthOf(run, goal, until);
 
   const enough = enoughGoal(targets);
@@ -43,19 +45,18 @@ export function project(input) {
   const coast = coastGoal(schedule, targets, assumptions.coastAge, growth);
   const coastMonthIndex = firstMonth(coast, Math.min(coast.lastMonth, lastWorked)) ?? fiMonthIndex;
 
-  const series = [];
-  const firstYear = yearOf(startDay);
-  let shortMonthIndex = null;
-  for (let index = 0; index < states.length; index++) {
-    const { month, total, open } = states[index];
-    if (open < 0 && month <= lastWorked && !covers(open, 0)) shortMonthIndex ??= month;
-    if (month % 12 === 0)
-      series.push({
-        year: firstYear + month / 12,
-        balance: total,
+  const isShort = ({ month, open }) => open < 0 && month <= lastWorked && !covers(open, 0);
+  const shortMonthIndex = statesTo(run, lastWorked).find(isShort)?.month ?? null;
+
+  let series;
+  const yearlyPoints = () =>
+    statesTo(run, lastMonth)
+      .filter(({ month }) => month % 12 === 0)
+      .map(({ month, total: balance }) => ({
+        year: yearOf(startDay) + month / 12,
+        balance,
         target: targetIn(targets, month),
-      });
-  }
+      }));
 
   const [{ total }] = states;
   const dateOf = (month) => (month === null ? null : dayOfMonthIndex(startDay, month));
@@ -65,7 +66,10 @@ export function project(input) {
     fiMonthIndex,
     fiDate: dateOf(fiMonthIndex),
     fiAge: fiMonthIndex === null ? null : (ageMonths + fiMonthIndex) / 12,
-    series,
+    // On first use, since a step of the dial has no need of the years to 100.
+    get series() {
+      return (series ??= yearlyPoints());
+    },
     coastNumber: coast.numberOf(states[0]),
     coastMonthIndex,
     coastDate: dateOf(coastMonthIndex),
@@ -86,9 +90,3 @@ export function project(input) {
     targets,
   };
 }
-
-/** Only the `plan` and `run` of a projection, as far as a month, for a caller that needs no target. */
-export const runUntil = (plan, lastMonth) => ({
-  plan,
-  run: simulate(scheduleOf(plan), steadyGrowth(plan), ({ month }) => month >= lastMonth),
-});

@@ -21,6 +21,7 @@ import {
  * @property {number} working Recurring events a month while working, signed; `stopped` once not.
  * @property {number} workingFixed The same for events that do not rise with inflation, in the money
  *   of month 0; and `stoppedFixed`.
+ * @property {Stretch | null} next
  * @property {number} windfall One-off money in, paid in its last step; and `purchase`, money out.
  */
 
@@ -143,7 +144,9 @@ export function scheduleOf(plan) {
       stoppedFixed: (stoppedFixed += change.stoppedFixed) / 1200,
       windfall: windfall / 100,
       purchase: purchase / 100,
+      next: null,
     });
+    if (index > 0) stretches[index - 1].next = stretches[index];
     if (unlocking) {
       locks.push({ month: to, pool: locked });
       open = combined(open, unlocking, 1);

@@ -135,28 +135,31 @@ function move(run, state, stretch, months) {
   return next;
 }
 
-/**
- * @param {(state: State) => boolean} [isDone] Asked at each state, and ends the run early.
- * @returns {Run} Its states run from month 0 to the last, and include every twelfth month.
- */
-export function simulate(schedule, growth, isDone) {
-  let state = startOf(schedule);
-  const states = [state];
-  const run = { schedule, growth, states };
-  for (let index = 0; !isDone?.(state) && state.month < schedule.lastMonth;) {
-    const stretch = schedule.stretches[index];
-    const toYearEnd = 12 - (state.month % 12);
-    const toStretchEnd = stretch.to - state.month;
-    state = move(run, state, stretch, toYearEnd < toStretchEnd ? toYearEnd : toStretchEnd);
-    states.push(state);
-    if (state.month === stretch.to) index++;
-  }
-  return run;
+/** @returns {Run} It starts with month 0 alone, and gains states as later months are asked for. */
+export const simulate = (schedule, growth) => ({ schedule, growth, states: [startOf(schedule)] });
+
+/** Adds the next state: at the end of the year or of the stretch, whichever comes first. */
+function extend(run) {
+  const { states } = run;
+  const state = states[states.length - 1];
+  const stretch = state.month === state.stretch.to ? state.stretch.next : state.stretch;
+  const toYearEnd = 12 - (state.month % 12);
+  const toStretchEnd = stretch.to - state.month;
+  const next = move(run, state, stretch, toYearEnd < toStretchEnd ? toYearEnd : toStretchEnd);
+  states.push(next);
+  return next;
+}
+
+/** A run's states, as far as a month at least. They include every twelfth month. */
+export function statesTo(run, month) {
+  const { states } = run;
+  for (let last = states[states.length - 1]; last.month < month;) last = extend(run);
+  return states;
 }
 
 /** The state in any month of a run. */
 export function stateAt(run, month) {
-  const { states } = run;
+  const states = statesTo(run, month);
   const index = firstPassing(0, states.length - 1, (at) => states[at].month >= month);
   if (states[index].month === month) return states[index];
   const before = states[index - 1];
@@ -175,7 +178,7 @@ export function firstMonthOf(run, { isMet, mayBeMet }, lastMonth) {
   const { states } = run;
   if (isMet(states[0])) return 0;
   for (let index = 1, state = states[0]; state.month < lastMonth; state = states[index++]) {
-    const after = states[index];
+    const after = states[index] ?? extend(run);
     if (!mayBeMet(state, after)) continue;
     while (state !== after && state.month < lastMonth) {
       state = state.month + 1 === after.month ? after : move(run, state, after.stretch, 1);

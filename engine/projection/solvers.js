@@ -23,23 +23,22 @@ export function solveForAge(input, age) {
   const goalMonths = Math.round(clampTo(age, { min: 0, max: FINAL_AGE }) * 12);
   const lastMonth = Math.max(0, goalMonths - schedule.ageMonths);
 
-  const runOf = (flows, growth) => simulate(flows, growth, ({ month }) => month >= lastMonth);
   const isInTime = (run, goal) => firstMonthOf(run, goal, lastMonth) !== null;
 
   const growth = steadyGrowth(plan);
-  const savedRun = runOf(schedule, growth);
+  const savedRun = simulate(schedule, growth);
   const goal = stopGoal(targetsOf(schedule, plan));
   const { min, max } = LIMITS.nominalReturnPct;
   const hundredths = firstPassing(min * 100, max * 100, (value) =>
     isInTime(
-      runOf(schedule, steadyGrowth(withLever(plan, { mode: 'returnPct', value: value / 100 }))),
+      simulate(schedule, steadyGrowth(withLever(plan, { mode: 'returnPct', value: value / 100 }))),
       goal,
     ),
   );
 
   return {
     extraMonthly: firstAmountPassing(0, (extraSaving) =>
-      isInTime(runOf({ ...schedule, extraSaving }, growth), goal),
+      isInTime(simulate({ ...schedule, extraSaving }, growth), goal),
     ),
     spending: mostSpending((value) => {
       const targets = targetsOf(schedule, withLever(plan, { mode: 'spending', value }));

@@ -5,7 +5,7 @@ import { fixedWorthIn } from './schedule';
 import { MARGIN, worthOf } from './simulation';
 import { weightsOf } from './weights';
 
-/** All that a month's target is worked out from. `known` keeps each one once it has been asked for. */
+/** All that a month's target is worked out from. `known` and `mostFall` are filled in on first use. */
 export function targetsOf(schedule, plan) {
   const { withdrawalRatePct } = plan.assumptions;
   const { needs, yearlyAfter } = needsOf(schedule, plan);
@@ -19,6 +19,7 @@ export function targetsOf(schedule, plan) {
     steadyFrom: changing.length > 0 ? changing[changing.length - 1].to : 0,
     steadyTarget: (yearlyAfter * 100) / withdrawalRatePct,
     known: [],
+    mostFall: null,
   };
 }
 
@@ -66,22 +67,21 @@ export function bridgeGapOf(targets, state) {
 }
 
 /**
- * The most that a target can fall in the year after a month. It loses that year's costs, and money that
- * comes in later draws nearer, and so counts for a little more.
+ * For each year, the most that a target can fall in it. The target loses that year's costs; and all the
+ * money that comes in later draws a year nearer, and so counts for a little more.
  */
-function mostFallAfter({ needs, weights }, month) {
-  let costs = 0;
+function mostFallByYear({ schedule, needs, weights }) {
+  const costs = Array(Math.floor(schedule.lastMonth / 12) + 1).fill(0);
   let income = 0;
-  for (let index = 0; index < needs.length; index++) {
-    const { from, to, rising, fixed } = needs[index];
-    if (to <= month) continue;
-    const least = fixed < 0 ? rising + fixed : rising;
-    const most = fixed > 0 ? rising + fixed : rising;
-    if (least < 0) income -= least * (to - from);
-    if (most > 0 && from < month + 12)
-      costs += most * (Math.min(to, month + 12) - Math.max(from, month));
+  for (const { from, to, rising, fixed } of needs) {
+    income -= Math.min(0, rising, rising + fixed) * (to - from);
+    const most = Math.max(0, rising, rising + fixed);
+    for (let start = from - (from % 12); start < to; start += 12)
+      costs[start / 12] +=
+        most * ((to < start + 12 ? to : start + 12) - (from > start ? from : start));
   }
-  return costs + income * (weights.decay ** -12 - 1);
+  const nearer = income * (weights.decay ** -12 - 1);
+  return costs.map((cost) => cost + nearer);
 }
 
 /**
@@ -101,7 +101,9 @@ function yearTest(targets, amountIn) {
     const start = month - (month % 12);
     const year = start / 12;
     return (
-      ceiling + MARGIN >= (roughFloors[year] ??= amountIn(start) - mostFallAfter(targets, start)) &&
+      ceiling + MARGIN >=
+        (roughFloors[year] ??=
+          amountIn(start) - (targets.mostFall ??= mostFallByYear(targets))[year]) &&
       ceiling + MARGIN >= (floors[year] ??= floorFrom(start))
     );
   };

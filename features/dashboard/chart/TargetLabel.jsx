@@ -12,7 +12,7 @@ const INSET = 12;
 const GAP = 3;
 const SAMPLES = 12;
 
-const firstTarget = ({ projection }) => projection.series[0].target;
+const firstTarget = ({ projection }) => targetAt(projection, 0);
 
 /** Just above the target line; or below it, or above both, where the balance is in the way. */
 function topOf(frame, projection, text) {
