@@ -96,3 +96,13 @@ test('both phones launch on the dark page colour in dark mode', () => {
     read('ios/FireCalculator/Images.xcassets/SplashScreenBackground.colorset/Contents.json'),
   ).toContain('"dark"');
 });
+
+test('both releases write a source map, which keeps debug information out of the bundle', () => {
+  const settings = read('ios/FireCalculator.xcodeproj/project.pbxproj').match(
+    /isa = XCBuildConfiguration;.*?name = \w+;/gs,
+  );
+  const ofTheApp = settings.find((text) => /INFOPLIST_FILE.*name = Release;/s.test(text));
+  expect(ofTheApp).toContain('SOURCEMAP_FILE = "$(PROJECT_DIR)/main.jsbundle.map";');
+  // Gradle writes one unless its flags are overridden.
+  expect(read('android/app/build.gradle')).not.toMatch(/^\s*hermesFlags/m);
+});

@@ -1,4 +1,5 @@
-// Fails if either phone's exported Hermes bundle is over its budget.
+// Fails if either phone's exported Hermes bundle is over its budget. `build:phones` exports them with
+// the flags of a release, so these are the sizes that ship.
 const { readFileSync, statSync } = require('node:fs');
 const { fileMetadata } = JSON.parse(readFileSync('build/phones/metadata.json'));
 
