@@ -4,6 +4,8 @@ import { eventNames } from '@/shared/utils/resultWords';
 import { usePlanStore } from './planStore';
 
 function selectPaymentsNote({ plan, today }) {
+  // In Setup there is no age yet to place events by.
+  if (!plan.profile.birthDate) return null;
   const running = runningEvents(plan, today);
   const payments = loansOf(plan);
   const ended = running.filter((event) => kindOf(event).isLoan);
