@@ -52,7 +52,7 @@ for (const colorScheme of ['light', 'dark']) {
     await user.open('Settings');
     await pick(user, `\ufeff${backupFile().replaceAll('\n', '\r\n')}`);
     await user.sees(/20 November 2026, and has 2 accounts with €100,000 in all/);
-    await page.waitForTimeout(500);
+    await user.settle();
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
     await user.tap('Restore');
     await user.reads('total', '€100,000');

@@ -73,15 +73,14 @@ test('a double tap on a suggestion previews it, and presses nothing else', async
   const row = await user.control(/^Save \$100 more/);
   // A first try shows where Apply comes to rest, and the row is then put in that place.
   await row.tap();
-  await page.waitForTimeout(600);
+  await user.settle();
   const { x, y } = await apply.boundingBox();
   await user.tap('Reset');
   const distance = (await row.boundingBox()).y - y;
   await page.getByTestId('dashboard').evaluate((node, by) => node.scrollBy(0, by), distance);
 
-  await page.touchscreen.tap(x + 40, y + 20);
-  await page.touchscreen.tap(x + 40, y + 20);
-  await page.waitForTimeout(600);
+  await user.settle();
+  await user.doubleTap({ x: x + 40, y: y + 20 }, () => user.reads('dial-delta', '−8 m'));
   await user.reads('dial-delta', '−8 m');
   expect(await user.stored()).toEqual(saved);
 });
@@ -110,7 +109,8 @@ test('a jump through 40 accounts lands on rows that are drawn already', async ({
     await list.evaluate((node) => node.scroll({ top: node.scrollHeight }));
     await expect(last).toBeInViewport({ timeout: 200 });
   }).toPass();
-  await page.waitForTimeout(500);
+  await expect(list.locator('[aria-label^="Account "]')).toHaveCount(40);
+  await user.settle();
   const drawn = await list.evaluate((node) => {
     node.scroll({ top: 1200 });
     return node.querySelectorAll('[aria-label^="Account "]').length;
@@ -124,19 +124,13 @@ test('the second half of a double tap does not press the next screen', async ({ 
   await user.pickBirthDate('1997-01-06');
   await user.type('Annual take-home income', '70000');
   await user.type('Annual spending', '40000');
-  await page.waitForTimeout(600);
-  await page.clock.install();
-  await page.clock.pauseAt(Date.now() + 60000);
+  await user.settle();
   // The Events tab comes to lie under the middle of Save.
   const { x, y, width, height } = await (await user.control('Save')).boundingBox();
-  const tap = () => page.touchscreen.tap(x + width / 2, y + height / 2);
-  await tap();
-  await user.sees('Add your first account');
-  await tap();
-  await page.clock.resume();
-  await page.waitForTimeout(500);
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  await user.doubleTap(middle, () => user.sees('Add your first account'));
   await user.lacks('Life events');
-  await tap();
+  await page.touchscreen.tap(middle.x, middle.y);
   await user.sees('Life events');
 });
 

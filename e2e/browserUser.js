@@ -4,6 +4,8 @@ import { ARC, pointAt } from '../features/dashboard/dial/arc';
 import { NOW } from '../testing/plans';
 
 const MOVES = 12;
+const FRAME_MS = 16;
+const DOUBLE_TAP_MS = 100;
 
 /** Runs in the page. Playwright's own clock would also replace the frame timer. */
 function startClockAt(now) {
@@ -22,6 +24,21 @@ function startClockAt(now) {
   };
 }
 
+/** Runs in the page. Resolves when nothing has changed, scrolled or faded for several frames. */
+async function untilStill() {
+  let stillFrames = 0;
+  const stir = () => (stillFrames = 0);
+  const changes = new MutationObserver(stir);
+  changes.observe(document, { subtree: true, childList: true, attributes: true });
+  addEventListener('scroll', stir, true);
+  while (stillFrames++ < 6) {
+    await new Promise(requestAnimationFrame);
+    if (document.getAnimations().some(({ playState }) => playState === 'running')) stir();
+  }
+  changes.disconnect();
+  removeEventListener('scroll', stir, true);
+}
+
 function seedOnce(saved) {
   if (sessionStorage.isSeeded) return;
   sessionStorage.isSeeded = 'yes';
@@ -32,8 +49,13 @@ function seedOnce(saved) {
 
 export async function createUser(page) {
   const devtools = await page.context().newCDPSession(page);
-  const touch = (type, point) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+  /** The browser tells flings and double taps by a touch's time, which `agoMs` sets back. */
+  const touch = (type, point, agoMs = 0) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: point ? [point] : [],
+      timestamp: (Date.now() - agoMs) / 1000,
+    });
   const shown = (locator) => locator.filter({ visible: true });
   const field = (label) => shown(page.getByLabel(label, { exact: true }));
   const ready = () => shown(page.getByRole('heading')).first().waitFor();
@@ -43,16 +65,39 @@ export async function createUser(page) {
     return locator.boundingBox();
   }
 
+  /** Waits for the tap shield to lift, and for the screen to stop moving. */
+  async function settle() {
+    await expect(page.getByTestId('tap-shield')).toHaveCount(0);
+    await page.evaluate(untilStill);
+  }
+
   /** Drags along `pointFor(0)` to `pointFor(1)`, and returns a function that lifts the finger. */
   async function drag(pointFor) {
-    await touch('touchStart', pointFor(0));
-    for (let move = 1; move <= MOVES; move++) await touch('touchMove', pointFor(move / MOVES));
+    // The moves are dated back: a finger that lifts while moving flings, and swallows the next tap.
+    const agoMs = (move) => 200 + (MOVES - move) * FRAME_MS;
+    await touch('touchStart', pointFor(0), agoMs(0));
+    for (let move = 1; move <= MOVES; move++)
+      await touch('touchMove', pointFor(move / MOVES), agoMs(move));
     return async () => {
-      // A finger that lifts while moving starts a fling, which swallows the next tap.
-      await page.waitForTimeout(150);
       await touch('touchEnd');
-      await page.waitForTimeout(150);
+      await settle();
     };
+  }
+
+  /**
+   * Taps a point twice. The page's clock is stopped meanwhile, so the gap is the same on any machine.
+   * `afterFirst` waits for what the first tap does.
+   */
+  async function doubleTap({ x, y }, afterFirst) {
+    const time = await page.evaluate(() => Date.now());
+    await page.clock.install({ time });
+    await page.clock.pauseAt(time + 60000);
+    await page.touchscreen.tap(x, y);
+    await afterFirst();
+    await page.clock.runFor(DOUBLE_TAP_MS);
+    await page.touchscreen.tap(x, y);
+    await page.clock.resume();
+    await settle();
   }
 
   async function arcPoints() {
@@ -79,6 +124,8 @@ export async function createUser(page) {
     devtools,
     touch,
     drag,
+    doubleTap,
+    settle,
     field,
     arcPoints,
     sliderPoints,

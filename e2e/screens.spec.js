@@ -55,7 +55,7 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
       test(name, async ({ user, page }) => {
         await setTextScale(user, scale);
         await tour(user, async (screen) => {
-          await page.waitForTimeout(500);
+          await user.settle();
           const { violations } = await new AxeBuilder({ page }).analyze();
           const found = violations.flatMap(({ id, nodes }) =>
             nodes.map(({ html }) => `${id}: ${html}`),

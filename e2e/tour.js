@@ -61,7 +61,7 @@ export async function tourPlan(user, saved, look) {
   await user.tap('Delete');
   await look('confirm');
   await user.tap('Cancel');
-  await user.page.waitForTimeout(600);
+  await user.settle();
   await user.tap(row);
   await look('account');
   await user.type('Balance', '-5');

@@ -4,46 +4,27 @@ import { addAccount } from '../testing/journeys/steps';
 import { makeSaved, manyAccounts, TYPICAL } from '../testing/plans';
 import { createUser, test } from './browserUser';
 
-async function doubleTap({ page, control }, name, gapMs) {
-  const target = await control(name);
+/** A point in the right half of a control, once that is at rest in the middle of the screen. */
+async function pointOn(user, name) {
+  const target = await user.control(name);
   await target.evaluate((node) => node.scrollIntoView({ block: 'center' }));
-  await page.waitForTimeout(500);
+  await user.settle();
   const { x, y, width, height } = await target.boundingBox();
-  const tap = () => page.touchscreen.tap(x + width * 0.75, y + height / 2);
-  await tap();
-  await page.waitForTimeout(gapMs);
-  await tap();
-  await page.waitForTimeout(600);
+  return { x: x + width * 0.75, y: y + height / 2 };
 }
 
 test('a double tap on the first account opens it, and changes nothing', async ({ user }) => {
   await user.launch(TYPICAL);
   await user.tap('Accounts');
-  await doubleTap(user, /^Work plan,/, 100);
+  await user.doubleTap(await pointOn(user, /^Work plan,/), () => user.sees('Edit account'));
   await expect(await user.control('Retirement pre-tax')).toBeChecked();
   await user.tap('Back');
   await user.sees('Combined total');
 });
 
-test('a double tap on a suggestion previews it, and saves nothing', async ({ user, page }) => {
-  await page.emulateMedia({ reducedMotion: 'reduce' });
-  await user.launch(makeSaved());
-  // Puts the row where Apply will be once the page has scrolled back to the dial.
-  const apply = await (await user.control('Apply')).boundingBox();
-  const row = await user.control(/^Get a return 1 point higher/);
-  const top = (await row.boundingBox()).y;
-  await page.getByTestId('dashboard').evaluate((node, y) => node.scroll(0, y), top - apply.y);
-  for (let tap = 0; tap < 2; tap++) {
-    await page.touchscreen.tap(apply.x + 40, apply.y + 20);
-    await page.waitForTimeout(100);
-  }
-  await user.reads('dial-value', '8%');
-  expect(await user.stored()).toEqual(makeSaved());
-});
-
 test('a double tap on Reset does not answer its own question', async ({ user, page }) => {
   await user.launch({ ...makeSaved(), accounts: '{' });
-  await doubleTap(user, 'Reset', 100);
+  await user.doubleTap(await pointOn(user, 'Reset'), () => user.sees('Reset the app?'));
   await user.sees('Reset the app?');
   expect(await page.evaluate(() => localStorage.accounts)).toBe('{');
 });
@@ -157,11 +138,16 @@ for (const how of ['tap', 'click']) {
     await user.launch(makeSaved({ account: { balance: 120000 } }));
     await user.tap('Accounts');
     await user.tap(/^Index funds,/);
+    // Taps are dated a second apart, so that the browser takes none for a double tap.
+    let agoMs = 3000;
     async function pressAfter(count) {
-      // Long enough not to count as a double tap.
-      await page.waitForTimeout(600);
-      const { x, y } = await user.field('Balance').evaluate(pointAfter, count);
-      await (how === 'tap' ? page.touchscreen.tap(x, y) : page.mouse.click(x, y));
+      await user.settle();
+      const point = await user.field('Balance').evaluate(pointAfter, count);
+      if (how === 'click') return page.mouse.click(point.x, point.y);
+      agoMs -= 1000;
+      await user.touch('touchStart', point, agoMs);
+      await user.touch('touchEnd', null, agoMs);
+      return user.settle();
     }
 
     await pressAfter(2);
