@@ -66,7 +66,7 @@ function checkDashboard({ input, expected }) {
   expect(years * 12 + +months).toBe(fiMonthIndex - atEight);
 
   const [spending] =
-    textIn('goal').match(/(?<=(?:spending to|rise to|spend a year)\$)[\d,]+/) ?? [];
+    textIn('goal').match(/(?<=(?:spending to|rise to|spend in retirement)\$)[\d,]+/) ?? [];
   if (!spending) return user.reads('goal', /no cut is enough/);
   const monthsToGoal = (textIn('goal-age') - (2027 - input.profile.birthDate.slice(0, 4))) * 12;
   const isInTime = (retirementSpending) =>

@@ -28,8 +28,7 @@ test.each(REGIONS)(
   'in $regionCode, any run of edits to a shown amount saves the digits on screen or is refused',
   async (region) => {
     device.locale = region;
-    await user.launch(makeSaved());
-    await user.tap('Accounts');
+    await user.launchOn('Accounts', makeSaved());
     const balance = () => user.stored().accounts[0].balance;
     const outcomes = new Set();
 
@@ -43,6 +42,7 @@ test.each(REGIONS)(
       }
       const before = balance();
       await user.tap('Save');
+      if (user.has('Yes, save it')) await user.tap('Yes, save it');
 
       const isRefused = user.has('Edit account');
       outcomes.add(isRefused);
@@ -66,8 +66,7 @@ test.each(REGIONS)(
 );
 
 test('a tap selects the whole amount wherever it lands, and a second tap is left alone', async () => {
-  await user.launch(makeSaved({ account: { balance: 120000 } }));
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', makeSaved({ account: { balance: 120000 } }));
   await user.tap(/^Index funds,/);
   const { setSelection } = TextInput.prototype;
   async function tapAt(place) {

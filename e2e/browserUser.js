@@ -139,6 +139,10 @@ export async function createUser(page) {
       await user.visit(saved);
       await ready();
     },
+    async launchOn(route, saved) {
+      await user.launch(saved);
+      await (route === 'Settings' ? user.open(route) : user.tap(route));
+    },
     async restart() {
       await page.reload();
       await ready();

@@ -16,10 +16,13 @@ export const device = {
   /** The bytes of the files that have any, by URI. */
   contents: new Map(),
   locale: US,
+  /** The route that the drawer starts on, in place of the app's own choice. */
+  firstRoute: null,
   reset() {
     device.files.clear();
     device.contents.clear();
     device.locale = US;
+    device.firstRoute = null;
   },
 };
 

@@ -26,6 +26,16 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// For `user.launchOn`.
+jest.mock('../app/navigation/AppDrawer', () => {
+  const AppDrawer = jest.requireActual('../app/navigation/AppDrawer').default;
+  const { createElement } = require('react');
+  const { device } = require('./device');
+  const Drawer = (props) =>
+    createElement(AppDrawer, { ...props, firstRoute: device.firstRoute ?? props.firstRoute });
+  return { __esModule: true, default: Drawer };
+});
+
 // Nothing is laid out in Jest. This puts a swiped row's Delete button 88 from the row's right edge.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');

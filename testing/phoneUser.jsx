@@ -139,6 +139,12 @@ export const user = {
     device.storage.fill(saved);
     await user.restart();
   },
+  /** Starts on a screen of the bottom bar, or on Settings. It is far quicker: no Dashboard is drawn. */
+  async launchOn(route, saved) {
+    device.firstRoute = route;
+    await user.launch(saved);
+    device.firstRoute = null;
+  },
   async restart() {
     if (screen.isDetached === undefined) screen.unmount();
     usePlanStore.setState(usePlanStore.getInitialState(), true);

@@ -43,8 +43,7 @@ test.each([
 });
 
 test('a fault in the app is not blamed on storage', async () => {
-  await user.launch(makeSaved());
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved());
   jest.spyOn(edits, 'setAssumptions').mockReturnValueOnce(({ missing }) => missing.field);
   await user.enter('Inflation', '2');
   user.sees(/^Something went wrong in the app/);
@@ -71,8 +70,7 @@ test('a read that never answers does not hold up Try again', async () => {
 });
 
 test('a write that hangs is shown until it is done', async () => {
-  await user.launch(makeSaved());
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved());
   const release = device.storage.stall('setItem');
   await user.enter('Inflation', '2');
   await settle(5000);

@@ -51,8 +51,7 @@ export const checkIns = {
     };
     const months = [standing(0)];
 
-    await user.launch(plan);
-    await user.tap('Accounts');
+    await user.launchOn('Accounts', plan);
     await user.tap('Update balances');
     await user.tap('Save');
     await user.sees(

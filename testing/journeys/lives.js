@@ -67,8 +67,7 @@ export const lives = {
   ...Object.fromEntries(typed),
 
   async 'the known scenario with 20,000 a year from 67'(user) {
-    await user.launch(makeSaved());
-    await user.tap('Events');
+    await user.launchOn('Events', makeSaved());
     await addEvent(user, { kind: 'income', amount: 20000, fromAge: 67 }, 'State pension');
     await user.restart();
     await user.reads('fi-date', 'July 2045');

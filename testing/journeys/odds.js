@@ -70,8 +70,7 @@ export const odds = {
   },
 
   async 'the withdrawal rate shows the share that lasted, typed or dragged'(user) {
-    await user.launch(savedLife(lifeNamed('a pension from 67')));
-    await user.tap('Assumptions');
+    await user.launchOn('Assumptions', savedLife(lifeNamed('a pension from 67')));
     await user.reads('lasted-withdrawalRatePct', /^91% lasted.*no promise/s);
     await user.type('Withdrawal rate', '3.5');
     await user.reads('lasted-withdrawalRatePct', /^97% lasted/);

@@ -16,8 +16,7 @@ export const timeline = {
   },
 
   async 'a slider previews while held, and saves on release'(user, expect) {
-    await user.launch(makeSaved());
-    await user.tap('Assumptions');
+    await user.launchOn('Assumptions', makeSaved());
     const lift = await user.holdSlider('Annual return', 0.6, 0.7);
     await user.holds('Annual return', '9');
     await user.reads('pinned-result', /Age 47 y 9 m.*October 2044.*\$1,000,000/);

@@ -2,14 +2,12 @@
 import { makeSaved } from '../plans';
 
 const openAccount = async (user, account) => {
-  await user.launch(makeSaved({ account }));
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', makeSaved({ account }));
   await user.tap(/^Index funds,/);
 };
 
 async function openAssumptions(user, parts) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved(parts));
 }
 
 const ROUTES_TO = {

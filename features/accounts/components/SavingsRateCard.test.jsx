@@ -3,8 +3,10 @@ import { makeEvent, makeSaved } from '@/testing/plans';
 
 async function openWithChildcare(amount, profile) {
   const fields = { name: 'Childcare', kind: 'cost', per: 'month', fromAge: null, untilAge: 35 };
-  await user.launch(makeSaved({ profile, events: [makeEvent({ ...fields, amount })] }));
-  await user.tap('Accounts');
+  await user.launchOn(
+    'Accounts',
+    makeSaved({ profile, events: [makeEvent({ ...fields, amount })] }),
+  );
 }
 
 test('a cost that is running leaves nothing over, and lowers the savings rate', async () => {

@@ -8,16 +8,14 @@ import { makeSaved, TYPICAL } from '@/testing/plans';
 const lastFocused = () => TextInput.prototype.focus.mock.contexts.at(-1).props['aria-label'];
 
 async function open(control, saved = makeSaved()) {
-  await user.launch(saved);
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', saved);
   await user.tap(control);
 }
 
 test.each(['👩‍👩‍👧'.repeat(40), 'חשבון פנסיה', '<b>Mine</b> & "co"'])(
   'the name %s is stored and shown as typed',
   async (name) => {
-    await user.launch(makeSaved({ accounts: [] }));
-    await user.tap('Accounts');
+    await user.launchOn('Accounts', makeSaved({ accounts: [] }));
     await addAccount(user, name, '10');
     expect(user.stored().accounts).toMatchObject([{ name, balance: 10, monthlyContribution: 0 }]);
   },

@@ -5,8 +5,7 @@ import { fire, settle, user } from '@/testing/phoneUser';
 import { makeAccount, makeSaved, manyAccounts, TYPICAL } from '@/testing/plans';
 
 async function openWith(saved) {
-  await user.launch(saved);
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', saved);
 }
 
 test('the top shows the totals, the date and the split', async () => {

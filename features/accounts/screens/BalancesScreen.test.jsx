@@ -9,8 +9,7 @@ const january = (fiDate) => [{ day: TODAY, total: 100000, fiNumber: 1000000, fiD
 
 async function openAt(moment, parts) {
   jest.setSystemTime(new Date(moment));
-  await user.launch(makeSaved(parts));
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', makeSaved(parts));
   await user.tap(/Update balances$/);
 }
 

@@ -8,8 +8,7 @@ const accounts = () => user.stored().accounts;
 const isChosen = (name) => expect(user.control(name)).toBeChecked();
 
 async function open(parts, control) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Accounts');
+  await user.launchOn('Accounts', makeSaved(parts));
   if (control) await user.tap(control);
 }
 

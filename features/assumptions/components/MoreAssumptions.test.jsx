@@ -7,8 +7,7 @@ import { makeEvent, makeSaved } from '@/testing/plans';
 const saved = () => user.stored().assumptions;
 
 async function openWith(parts) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved(parts));
 }
 
 test('it starts closed, saving growth is live, and its default is not stored', async () => {

@@ -9,8 +9,7 @@ const restore = (name) =>
   fire(within(screen.getByTestId(`assumption-${name}`)).getByLabelText('Restore default'), 'press');
 
 async function openWith(parts) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved(parts));
 }
 
 test('it shows the real return, the multiple and the coast date, and they follow each keystroke', async () => {

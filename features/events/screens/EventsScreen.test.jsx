@@ -10,8 +10,7 @@ const loan = (fromAge) =>
   makeEvent({ name: 'Car', kind: 'paymentEnds', amount: 300, per: 'month', fromAge });
 
 async function openWith(parts) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Events');
+  await user.launchOn('Events', makeSaved(parts));
 }
 
 async function add(choice, parts) {
@@ -291,8 +290,7 @@ test('with old balances, "Now" is this month and not theirs', async () => {
 });
 
 test('a spending below the payments that it includes is refused', async () => {
-  await user.launch(makeSaved({ events: [{ ...loan(40), amount: 1000 }] }));
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved({ events: [{ ...loan(40), amount: 1000 }] }));
   await user.enter('Retirement spending', '10000');
   user.sees(/^Your loans come to \$12,000 a year, which is more than retirement spending/);
 });

@@ -2,8 +2,7 @@ import { user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
 async function openWith(parts) {
-  await user.launch(makeSaved(parts));
-  await user.tap('Milestones');
+  await user.launchOn('Milestones', makeSaved(parts));
 }
 
 test('each has its status, age, date and amount', async () => {

@@ -114,8 +114,7 @@ test.each([
 );
 
 test('it says when the target uses retirement spending, and offers to follow spending again', async () => {
-  await user.launch(makeSaved({ assumptions: { retirementSpending: 55000 } }));
-  await user.tap('Assumptions');
+  await user.launchOn('Assumptions', makeSaved({ assumptions: { retirementSpending: 55000 } }));
   await user.tap(/Edit profile$/);
   await user.type('Extra monthly saving', '75');
   user.sees(/retirement spending of \$55,000/);

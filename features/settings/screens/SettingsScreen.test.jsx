@@ -10,8 +10,7 @@ const SNAPSHOT = 'file:///cache/exports/fire-calculator-2027-01-06.png';
 const HIDDEN = { includeHiddenElements: true };
 
 async function openSettings() {
-  await user.launch(makeSaved());
-  await user.open('Settings');
+  await user.launchOn('Settings', makeSaved());
 }
 
 test('export shares a cache file, without the Dashboard having been opened', async () => {
@@ -95,8 +94,7 @@ test.each([
   ['shillings', 'Use at most 6 characters'],
   ['', 'Enter a symbol, or choose one above'],
 ])('the own symbol "%s" is refused aloud, even on the way out', async (text, error) => {
-  await user.launch(makeSaved({ profile: { currency: 'Ksh' } }));
-  await user.open('Settings');
+  await user.launchOn('Settings', makeSaved({ profile: { currency: 'Ksh' } }));
   await user.type('Your own symbol', text);
   await user.tap('Dashboard');
   user.sees(`Your own symbol: ${error}`);

@@ -32,8 +32,7 @@ function expectReady() {
 }
 
 beforeEach(async () => {
-  await user.launch(makeSaved());
-  await user.open('Settings');
+  await user.launchOn('Settings', makeSaved());
 });
 
 test('cancelling the sheet says nothing, changes nothing, and export works again', async () => {
