@@ -1,5 +1,5 @@
 // A whole page that says what went wrong, with the ways on in its footer.
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
@@ -9,12 +9,10 @@ export default function ProblemPage({ header, footer, children, ...prompt }) {
     <Page footer={footer}>
       {header}
       <ScrollView tabIndex={0} {...useScrollProps()}>
-        <Prompt isPage style={styles.middle} {...prompt}>
+        <Prompt isPage isCentred {...prompt}>
           {children}
         </Prompt>
       </ScrollView>
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ middle: { marginVertical: 'auto' } });

@@ -7,7 +7,6 @@ import { AppState } from 'react-native';
 import { useLook } from '@/shared/hooks/useLook';
 import { deleteExports } from '@/shared/services/exportedFiles';
 import { dropQuestion } from '@/shared/services/questions';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { watchStorage } from '@/store/otherTabs';
 import { isSetUp } from '@/store/plan';
 import { follow, followRestore, load, refreshToday, usePlanStore } from '@/store/planStore';
@@ -70,7 +69,6 @@ export default function LaunchGate() {
     return watchStorage(follow, followRestore);
   }, []);
   useEffect(() => {
-    shieldTaps();
     // A question was about the plan that has just gone, as when another tab restores or erases.
     dropQuestion();
   }, [stage, restoreCount]);

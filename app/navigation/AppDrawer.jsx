@@ -8,7 +8,6 @@ import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME } from '@/shared/constants/wording';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLook } from '@/shared/hooks/useLook';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
@@ -44,7 +43,7 @@ export default function AppDrawer({ firstRoute }) {
   }, [colors, scheme]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE} onStateChange={shieldTaps}>
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Drawer.Navigator
         initialRouteName={firstRoute}
         backBehavior="history"

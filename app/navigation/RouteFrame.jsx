@@ -1,25 +1,46 @@
-// What surrounds each screen: its fault boundary, and the bottom bar or the swipe back.
+// What surrounds each screen: its copy of the store, its fault boundary, and the bottom bar or the swipe back.
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useIsFocused } from '@react-navigation/native';
+import { useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { createStore } from 'zustand';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import SwipeBackView from '@/shared/components/layout/SwipeBackView';
 import { APP_NAME } from '@/shared/constants/wording';
+import { planStore, StoreContext } from '@/store/planStore';
 import FaultBoundary from '../FaultBoundary';
 import BottomBar from './BottomBar';
 import { ROUTES } from './routes';
+
+/**
+ * A copy of the store that follows it only while the screen is shown, so a save costs a hidden screen
+ * nothing. It catches up in a layout effect, which runs before the screen is painted.
+ */
+function useStoreWhileShown(isShown) {
+  const [copy] = useState(() => createStore(planStore.getState));
+  useLayoutEffect(() => {
+    if (!isShown) return undefined;
+    const catchUp = () => copy.setState(planStore.getState(), true);
+    catchUp();
+    return planStore.subscribe(catchUp);
+  }, [copy, isShown]);
+  return copy;
+}
 
 export default function RouteFrame({ name, children }) {
   const { stays, isInner } = ROUTES[name];
   const isFocused = useIsFocused();
   const isCovered = useDrawerStatus() === 'open';
+  const copy = useStoreWhileShown(stays && isFocused);
   if (!isFocused && !stays) return null;
 
   // Android and browsers keep the screen's edge for a Back of their own.
   const Frame = isInner && Platform.OS === 'ios' ? SwipeBackView : View;
   return (
     <Frame style={styles.frame} inert={isCovered}>
-      <FaultBoundary header={<PageHeader title={APP_NAME} />}>{children}</FaultBoundary>
+      <StoreContext value={stays ? copy : planStore}>
+        <FaultBoundary header={<PageHeader title={APP_NAME} />}>{children}</FaultBoundary>
+      </StoreContext>
       {!isInner && <BottomBar current={name} />}
     </Frame>
   );

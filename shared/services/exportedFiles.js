@@ -3,7 +3,8 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
 const FOLDER = 'exports';
-const FOLDER_OF_FIRST_RELEASE = 'snapshots';
+/** Release 1.0 left its snapshots here. They show the user's figures, so Erase must reach them too. */
+const OLD_FOLDER = 'snapshots';
 
 function fileNamed(name) {
   const folder = new Directory(Paths.cache, FOLDER);
@@ -28,7 +29,7 @@ export function keepText(text, name) {
 }
 
 export async function deleteExports() {
-  for (const name of [FOLDER, FOLDER_OF_FIRST_RELEASE]) {
+  for (const name of [FOLDER, OLD_FOLDER]) {
     const folder = new Directory(Paths.cache, name);
     if (folder.exists) folder.delete();
   }

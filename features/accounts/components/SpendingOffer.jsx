@@ -7,7 +7,6 @@ import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { useFormat, usePlan } from '@/store/selectors';
 
@@ -24,12 +23,10 @@ export default function SpendingOffer({ form, raise: { since, raised }, isKept, 
     `When you save, spending ${isChanged ? 'becomes' : 'stays at'} ${money(annual ?? profile.annualSpending)} a year${retirement ? `, with ${money(retirement)} in retirement` : ''}.`;
   useAnnouncement(answer);
 
-  // The fields move under the finger as the card changes its height.
   function choose(keeps, textOf) {
     onKeep(keeps);
     if (textOf)
       for (const name of names) form.methods.setValue(name, textOf(name), { shouldValidate: true });
-    shieldTaps();
   }
 
   if (answer)

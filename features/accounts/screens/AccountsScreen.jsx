@@ -3,7 +3,8 @@ import { useNavigationState } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { MAX_ACCOUNTS, staleTest } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
@@ -11,12 +12,11 @@ import LinkCard from '@/shared/components/cards/LinkCard';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
-import { useNewRowReveal } from '@/shared/components/layout/useNewRowReveal';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import RowList from '@/shared/components/layout/RowList';
 import { SPACE } from '@/shared/constants/theme';
 import { tellProblem } from '@/shared/services/messages';
 import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
-import { usePlanStore } from '@/store/planStore';
+import { planStore, usePlanStore } from '@/store/planStore';
 import { selectNeedsAccount, usePlan, useToday } from '@/store/selectors';
 import AccountRow from '../components/AccountRow';
 import ExtraSavingRow from '../components/ExtraSavingRow';
@@ -28,7 +28,9 @@ import TotalCard from '../components/TotalCard';
 const SCREENS_DRAWN = { atFirst: 2, scrolled: 21 };
 
 /** True from the saving of a first account until the Dashboard is next shown. */
-function useNewDate(hasAccounts) {
+function useIsDateUnseen() {
+  // From the real store, since that account can be added while this screen is hidden.
+  const hasAccounts = useStore(planStore, ({ plan }) => plan.accounts.length > 0);
   const isOnDashboard = useNavigationState(
     ({ routes, index }) => routes[index].name === 'Dashboard',
   );
@@ -44,8 +46,7 @@ export default function AccountsScreen({ navigation }) {
   const notice = useBalancesNotice();
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
-
-  const hasNewDate = useNewDate(accounts.length > 0);
+  const isDateUnseen = useIsDateUnseen();
 
   const swiped = useRef(null);
   const closeOtherRow = useCallback((swipeable) => {
@@ -68,7 +69,7 @@ export default function AccountsScreen({ navigation }) {
     <View style={styles.stack}>
       <TotalCard />
       {notice && <BalancesRequest reason={notice} />}
-      {hasNewDate && (
+      {isDateUnseen && (
         <ActionButton label="See my date" onPress={() => navigation.navigate('Dashboard')} />
       )}
       {accounts.length > 0 && !notice && (
@@ -78,7 +79,7 @@ export default function AccountsScreen({ navigation }) {
           onPress={() => navigation.navigate('Balances')}
         />
       )}
-      {accounts.length > 0 && !hasNewDate && (
+      {accounts.length > 0 && !isDateUnseen && (
         <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
       )}
       <ExtraSavingRow />
@@ -90,7 +91,7 @@ export default function AccountsScreen({ navigation }) {
       icon={Wallet}
       title="Add your first account"
       text="Retirement, health savings, brokerage or cash: they all count towards one total."
-      style={styles.empty}
+      isCentred
     >
       <ActionButton label="Add account" onPress={add} />
     </Prompt>
@@ -105,12 +106,9 @@ export default function AccountsScreen({ navigation }) {
           accounts.length > 0 && { label: 'Add account', icon: Plus, filled: true, onPress: add }
         }
       />
-      <FlatList
+      <RowList
         testID="accounts"
-        {...useScrollProps({ hasBar: true })}
-        {...useNewRowReveal(accounts.length)}
-        data={accounts}
-        keyExtractor={({ id }) => id}
+        rows={accounts}
         renderItem={({ item }) => (
           <AccountRow
             account={item}
@@ -119,8 +117,6 @@ export default function AccountsScreen({ navigation }) {
             onSwipe={closeOtherRow}
           />
         )}
-        initialNumToRender={7}
-        maxToRenderPerBatch={6}
         windowSize={hasScrolled ? SCREENS_DRAWN.scrolled : SCREENS_DRAWN.atFirst}
         onScroll={() => setScrolled(true)}
         ListHeaderComponent={top || null}
@@ -131,7 +127,4 @@ export default function AccountsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.sm },
-  empty: { marginVertical: 'auto', paddingBottom: SPACE.lg },
-});
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

@@ -1,11 +1,9 @@
 // The dial with its modes, step buttons, Reset and Apply.
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIAL_MODES } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
-import IconButton from '@/shared/components/buttons/IconButton';
+import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
@@ -19,9 +17,9 @@ import { MODE_WORDS } from './dialWords';
 
 const MODE_OPTIONS = DIAL_MODES.map((value) => ({ value, label: MODE_WORDS[value].label }));
 
-function StepButton({ steps, ...props }) {
-  const isAtEnd = usePlanStore((state) => valueAfter(state, steps) === null);
-  return <IconButton disabled={isAtEnd} onPress={() => stepDial(steps)} {...props} />;
+function DialStep({ step, ...props }) {
+  const isAtEnd = usePlanStore((state) => valueAfter(state, step) === null);
+  return <StepButton step={step} disabled={isAtEnd} onPress={() => stepDial(step)} {...props} />;
 }
 
 function Decision() {
@@ -51,8 +49,8 @@ function DialCard() {
       />
       <View style={!hasRoom && styles.lowered}>
         <Dial />
-        <StepButton label="Step down" icon={Minus} steps={-1} style={[styles.down, { top }]} />
-        <StepButton label="Step up" icon={Plus} steps={1} style={[styles.up, { top }]} />
+        <DialStep label="Step down" step={-1} style={[styles.down, { top }]} />
+        <DialStep label="Step up" step={1} style={[styles.up, { top }]} />
       </View>
       <Decision />
       <DialNote mode={mode} />

@@ -1,10 +1,8 @@
 // Get there by age: what each lever alone would have to be.
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampTo, goalAgeLimit, USUAL_RETIREMENT_AGE } from '@/engine';
-import IconButton from '@/shared/components/buttons/IconButton';
+import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -53,18 +51,18 @@ export default function GoalAgeCard({ onTry }) {
           Get there by age
         </AppText>
         <View style={styles.stepper}>
-          <IconButton
+          <StepButton
             label="A year younger"
-            icon={Minus}
+            step={-1}
             disabled={age <= limit.min}
             onPress={() => setChosen(age - 1)}
           />
           <Figure testID="goal-age" role="status" variant="heading" center style={styles.age}>
             {`${age}`}
           </Figure>
-          <IconButton
+          <StepButton
             label="A year older"
-            icon={Plus}
+            step={1}
             disabled={age >= limit.max}
             onPress={() => setChosen(age + 1)}
           />

@@ -7,7 +7,6 @@ import Page from '@/shared/components/layout/Page';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { SPACE } from '@/shared/constants/theme';
 import LiveScope from '@/shared/live/LiveScope';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { preview, usePlanStore } from '@/store/planStore';
 import { selectDialPreview, selectHasSavings } from '@/store/selectors';
 import DialCard from '../dial/DialCard';
@@ -37,8 +36,6 @@ export default function DashboardScreen({ navigation, route }) {
   const tryOnDial = useCallback(
     (dial) => {
       preview(dial);
-      // The scroll can bring Apply under the finger.
-      shieldTaps();
       reveal();
     },
     [reveal],
@@ -68,7 +65,6 @@ export default function DashboardScreen({ navigation, route }) {
               icon={Wallet}
               title="Complete Setup to see your date"
               text="Add an account with what you have saved, and what you put in each month."
-              style={styles.prompt}
             />
           )}
         </ScrollView>
@@ -77,7 +73,4 @@ export default function DashboardScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
-  top: { gap: SPACE.sm },
-  prompt: { marginVertical: 'auto', paddingBottom: SPACE.lg },
-});
+const styles = StyleSheet.create({ top: { gap: SPACE.sm } });

@@ -9,7 +9,6 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { quotedName } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { describeShift } from '@/shared/utils/resultWords';
 import { foldEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
@@ -18,9 +17,7 @@ import { useFormat } from '@/store/selectors';
 import { foldText } from '../services/eventWords';
 
 async function settle(edit) {
-  if (!(await save(edit))) return;
-  shieldTaps();
-  tellSuccess('Your plan is up to date');
+  if (await save(edit)) tellSuccess('Your plan is up to date');
 }
 
 function offerFor(event, state, format, navigation) {

@@ -10,7 +10,6 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import EventForm from '../components/EventForm';
 import { choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
@@ -67,12 +66,8 @@ export default function EventEditScreen({ route: { params } }) {
     return params.choice && !isFull ? start(EVENT_CHOICES[params.choice]) : null;
   });
 
-  function show(next) {
-    setOpened(next);
-    shieldTaps();
-  }
-
-  if (!opened) return <ChoiceList isFull={isFull} onChoose={(choice) => show(start(choice))} />;
+  if (!opened)
+    return <ChoiceList isFull={isFull} onChoose={(choice) => setOpened(start(choice))} />;
   const cameFromList = opened.isNew && !params.choice;
-  return <EventForm {...opened} onBack={cameFromList ? () => show(null) : undefined} />;
+  return <EventForm {...opened} onBack={cameFromList ? () => setOpened(null) : undefined} />;
 }

@@ -2,14 +2,13 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { isDueToFold } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
-import { useNewRowReveal } from '@/shared/components/layout/useNewRowReveal';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import RowList from '@/shared/components/layout/RowList';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useSavedPlanNote } from '@/store/notices';
@@ -40,7 +39,7 @@ export default function EventsScreen({ navigation }) {
       icon={CalendarRange}
       title="What will change along the way?"
       text="Add money that starts or stops at an age: a pension, a mortgage that ends, children's costs, a career break or a big purchase. You will see what each does to your date."
-      style={styles.empty}
+      isCentred
     >
       <ActionButton {...add} />
     </Prompt>
@@ -59,16 +58,11 @@ export default function EventsScreen({ navigation }) {
         note={useSavedPlanNote()}
         action={hasEvents && { ...add, icon: Plus, filled: true }}
       />
-      <FlatList
+      <RowList
         testID="events"
-        {...useScrollProps({ hasBar: true })}
-        {...useNewRowReveal(events.length)}
-        data={events}
-        keyExtractor={({ id }) => id}
+        rows={events}
         renderItem={({ item }) => <EventRow event={item} onOpen={open} />}
         // Each row projects the plan without its event, so few are drawn beyond the screen.
-        initialNumToRender={7}
-        maxToRenderPerBatch={6}
         windowSize={3}
         ListHeaderComponent={hasEvents ? top : null}
         ListEmptyComponent={empty}
@@ -78,7 +72,4 @@ export default function EventsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.sm },
-  empty: { marginVertical: 'auto', paddingBottom: SPACE.lg },
-});
+const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

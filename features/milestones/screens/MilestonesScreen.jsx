@@ -1,12 +1,11 @@
 // Coast, Halfway and Full.
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { MILESTONE_KINDS } from '@/engine';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
-import { SPACE } from '@/shared/constants/theme';
 import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings } from '@/store/selectors';
@@ -24,7 +23,6 @@ export default function MilestonesScreen() {
           <AddAccountPrompt
             title="See when you get there"
             text="Add an account with what you have saved, and each milestone gets its date."
-            style={styles.prompt}
           />
         )}
         {notice && <BalancesRequest reason={notice} />}
@@ -35,5 +33,3 @@ export default function MilestonesScreen() {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { paddingBottom: SPACE.lg } });

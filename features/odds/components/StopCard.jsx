@@ -1,8 +1,6 @@
 // The share that lasted, between the buttons that step the age of stopping.
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
-import IconButton from '@/shared/components/buttons/IconButton';
+import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
@@ -42,18 +40,18 @@ export default function StopCard({ stop, onStop }) {
         {total}
       </Figure>
       <View style={styles.row}>
-        <IconButton
+        <StepButton
           label="Stop earlier"
-          icon={Minus}
+          step={-1}
           disabled={earlier === undefined}
           onPress={() => onStop(earlier)}
         />
         <Figure testID="lasted" variant="hero">
           {share}
         </Figure>
-        <IconButton
+        <StepButton
           label="Stop later"
-          icon={Plus}
+          step={1}
           disabled={later === undefined}
           onPress={() => onStop(later)}
         />

@@ -4,15 +4,8 @@ import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { useFormat } from '@/store/selectors';
 import { trialSentence } from '../services/oddsWords';
-
-// The card goes with either button, and another comes under the finger.
-const shielded = (action) => () => {
-  shieldTaps();
-  return action();
-};
 
 export default function TrialCard({ trial }) {
   const format = useFormat();
@@ -22,8 +15,8 @@ export default function TrialCard({ trial }) {
         {trialSentence(trial, format)}
       </AppText>
       <ButtonPair
-        first={{ label: 'Reset', onPress: shielded(trial.reset) }}
-        second={{ label: 'Apply', onPress: shielded(trial.apply) }}
+        first={{ label: 'Reset', onPress: trial.reset }}
+        second={{ label: 'Apply', onPress: trial.apply }}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 // Will it last? The Dashboard's plan against market history, for any age of stopping.
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FINAL_AGE, leverOf } from '@/engine';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
@@ -11,9 +11,7 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { shieldTaps } from '@/shared/services/tapShield';
 import { oddsNote } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, useFormat, useToday } from '@/store/selectors';
@@ -40,8 +38,6 @@ function Odds({ navigation, trial }) {
   /** Null is the plan's own month. */
   function jumpTo(safeMonth) {
     setChosen(safeMonth);
-    // Another row comes under the finger.
-    shieldTaps();
     scroller.current.scrollTo({ y: 0, animated });
   }
 
@@ -101,10 +97,7 @@ function NoSavings() {
         icon={Wallet}
         title="Add an account to find out"
         text="Then you can see how your savings would have lasted through 150 years of markets."
-        style={styles.prompt}
       />
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({ prompt: { marginVertical: 'auto', paddingBottom: SPACE.lg } });

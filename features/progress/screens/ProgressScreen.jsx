@@ -35,7 +35,7 @@ function Beginning({ entry, navigation }) {
           ? `Update your balances ${isThisMonth ? 'next month' : 'again'}, and ${TO_COME}`
           : `Save your balances once a month, and ${TO_COME}`
       }
-      style={styles.prompt}
+      isCentred
     >
       {!isThisMonth && <ActionButton label={label} onPress={() => navigation.navigate(...route)} />}
     </Prompt>
@@ -48,18 +48,16 @@ export default function ProgressScreen({ navigation }) {
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);
 
-  const top = (
+  const top = entries.length > 0 && (
     <View style={styles.stack}>
       {entries.length > 1 ? (
         <HistoryCharts entries={entries} />
       ) : (
         <Beginning entry={entries[0]} navigation={navigation} />
       )}
-      {entries.length > 0 && (
-        <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
-          Your check-ins
-        </AppText>
-      )}
+      <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
+        Your check-ins
+      </AppText>
     </View>
   );
 
@@ -76,8 +74,8 @@ export default function ProgressScreen({ navigation }) {
         initialNumToRender={6}
         windowSize={hasScrolled ? 21 : 2}
         onScroll={() => setScrolled(true)}
-        ListHeaderComponent={top}
-        ListHeaderComponentStyle={entries.length === 0 && styles.alone}
+        ListHeaderComponent={top || null}
+        ListEmptyComponent={<Beginning navigation={navigation} />}
       />
     </Page>
   );
@@ -85,7 +83,5 @@ export default function ProgressScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   stack: { gap: SPACE.sm },
-  alone: { marginVertical: 'auto' },
-  prompt: { paddingBottom: SPACE.lg },
   heading: { marginTop: SPACE.sm, marginLeft: SPACE.md },
 });

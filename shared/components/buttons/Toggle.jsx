@@ -13,7 +13,13 @@ export default function Toggle({ label, isOn, onChange }) {
     marginLeft: withSpring(isOn ? WIDTH - KNOB - 2 * RIM : 0, FIRM_SPRING),
   }));
   return (
-    <Touchable role="switch" label={label} aria-checked={isOn} onPress={() => onChange(!isOn)}>
+    <Touchable
+      repeats
+      role="switch"
+      label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+    >
       <View style={[styles.track, { backgroundColor: isOn ? colors.fill : colors.outline }]}>
         <Animated.View style={[styles.knob, { backgroundColor: colors.onFill }, slide]} />
       </View>

@@ -1,13 +1,22 @@
 // The base of every control: named, thumb-sized, and shrinking a little while pressed.
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { shieldSpotOf } from '@/shared/components/layout/TapShield';
 import { SPRING, TOUCH_SIZE } from '@/shared/constants/theme';
 import { finishTyping } from '@/shared/forms/typing';
-import { notePress } from '@/shared/services/tapShield';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
-export default function Touchable({ label, role = 'button', disabled, style, onPress, ...props }) {
+/** One that `repeats` stays where it is and may be tapped quickly, so it raises no tap shield. */
+export default function Touchable({
+  label,
+  role = 'button',
+  repeats,
+  disabled,
+  style,
+  onPress,
+  ...props
+}) {
   const scale = useSharedValue(1);
   // No transform at rest: each one is a layer that a browser must sort again on every frame.
   const shrink = useAnimatedStyle(() => ({
@@ -19,7 +28,7 @@ export default function Touchable({ label, role = 'button', disabled, style, onP
       aria-label={label}
       disabled={disabled}
       onPress={(event) => {
-        notePress(event);
+        if (!repeats) shieldSpotOf(event);
         onPress(event);
         finishTyping();
       }}

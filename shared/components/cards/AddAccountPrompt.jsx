@@ -6,7 +6,7 @@ import Prompt from './Prompt';
 export default function AddAccountPrompt(prompt) {
   const navigation = useNavigation();
   return (
-    <Prompt {...prompt}>
+    <Prompt isCentred {...prompt}>
       <ActionButton
         label="Add account"
         onPress={() => navigation.navigate('AccountEdit', { id: null })}

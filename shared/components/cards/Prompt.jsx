@@ -4,10 +4,10 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import IconDisc from './IconDisc';
 
-/** With `isPage`, the title is the page's own heading. */
-export default function Prompt({ icon, tone, title, text, isPage, style, children }) {
+/** With `isPage`, the title is the page's own heading. `isCentred` puts it in the middle of the free room. */
+export default function Prompt({ icon, tone, title, text, isPage, isCentred, style, children }) {
   return (
-    <View style={[styles.prompt, style]}>
+    <View style={[styles.prompt, isCentred && styles.centred, style]}>
       {icon && <IconDisc icon={icon} tone={tone} size={isPage ? 88 : 72} />}
       <View style={styles.words}>
         <AppText
@@ -31,5 +31,6 @@ export default function Prompt({ icon, tone, title, text, isPage, style, childre
 
 const styles = StyleSheet.create({
   prompt: { alignItems: 'center', gap: SPACE.md, paddingTop: SPACE.lg },
+  centred: { marginVertical: 'auto', paddingBottom: SPACE.lg },
   words: { alignSelf: 'stretch', gap: SPACE.xs, paddingHorizontal: SPACE.sm },
 });

@@ -5,7 +5,6 @@ import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { shieldTaps } from '@/shared/services/tapShield';
 import TapShield from './TapShield';
 
 const RISE = 120;
@@ -16,9 +15,7 @@ export default function Sheet({ label, onClose, children }) {
   const translateY = useSharedValue(RISE);
   useEffect(() => {
     Keyboard.dismiss();
-    shieldTaps();
     translateY.set(withSpring(0, FIRM_SPRING));
-    return shieldTaps;
   }, [translateY]);
 
   return (

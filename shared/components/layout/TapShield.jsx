@@ -1,10 +1,20 @@
-// Takes touches on the spot that `shieldTaps` has covered. A sheet lies above the app, and has its own.
+// The second half of a double tap would land on whatever the first has put under the finger. So after
+// a press, this covers that spot for a moment. A sheet lies above the app, and draws one of its own.
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useShieldedSpot } from '@/shared/services/tapShield';
+import { create } from 'zustand';
 
 const SHIELD_MS = 400;
 const SIZE = 64;
+
+/** `{ x, y }` while a spot is covered. */
+const useShieldedSpot = create(() => null);
+
+/** `Touchable` calls this. A press from a keyboard or a screen reader has no spot. */
+export function shieldSpotOf(press) {
+  const { pageX: x, pageY: y } = press?.nativeEvent ?? {};
+  if (x && y) useShieldedSpot.setState({ x, y }, true);
+}
 
 export default function TapShield() {
   const spot = useShieldedSpot();

@@ -35,6 +35,7 @@ export default function Choices({ label, options, value, onChange, segmented, co
         return (
           <Touchable
             key={option.value}
+            repeats
             role="radio"
             label={option.label}
             aria-checked={isChosen}
