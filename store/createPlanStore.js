@@ -1,19 +1,12 @@
 // The app's state. A change reaches it only after storage has taken it.
 import { create } from 'zustand';
 import { DIAL_MODES, localDayOf } from '@/engine';
-import { createPersistence } from './document/persistence';
+import { failureWords } from '@/shared/utils/storageWords';
+import { createPersistence, StorageError } from './document/persistence';
 import { salvage } from './document/salvage';
 import { SCHEMA_VERSION } from './document/schema';
 import { applyToSave, datedPlan, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
-import {
-  FAILED_ERASE,
-  failedRestore,
-  failedSave,
-  SLOW_ERASE,
-  SLOW_RESTORE,
-  SLOW_SAVE,
-} from './problems';
 
 const PATIENCE_MS = 5000;
 
@@ -24,6 +17,11 @@ function unlessSlow(work, onSlow) {
   let timer;
   const slow = new Promise((resolve) => (timer = setTimeout(() => resolve(onSlow()), PATIENCE_MS)));
   return Promise.race([work, slow]).finally(() => clearTimeout(timer));
+}
+
+function causeOf(error) {
+  if (!(error instanceof StorageError)) return error?.kind;
+  return error.isFull ? 'full' : 'refused';
 }
 
 function stateFrom(document) {
@@ -58,8 +56,8 @@ export function createPlanStore(outside) {
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
 
-  function failWith(problem) {
-    tellProblem(...problem);
+  function failWith(action, cause) {
+    tellProblem(...failureWords(action, cause));
     return false;
   }
   function succeed() {
@@ -128,7 +126,7 @@ export function createPlanStore(outside) {
         await write(edit);
         return succeed();
       } catch (error) {
-        return failWith(failedSave(error));
+        return failWith('save', causeOf(error));
       }
     }
 
@@ -151,7 +149,7 @@ export function createPlanStore(outside) {
         return succeed();
       } catch (error) {
         if (error?.kind === 'newer') set({ status: 'newer' });
-        return failWith(failedRestore(error));
+        return failWith('restore', causeOf(error));
       }
     }
 
@@ -163,7 +161,7 @@ export function createPlanStore(outside) {
       await read();
       set({ dialMode: DIAL_MODES[0] });
       const isErased = outcomes.every(({ status }) => status === 'fulfilled');
-      return isErased ? succeed() : failWith(FAILED_ERASE);
+      return isErased ? succeed() : failWith('erase', 'partial');
     }
 
     return {
@@ -213,12 +211,12 @@ export function createPlanStore(outside) {
         try {
           if (status === 'ready' && doubleCheck) checked = await doubleCheck(get(), edit);
         } catch (error) {
-          return failWith(failedSave(error));
+          return failWith('save', causeOf(error));
         }
         if (!checked) return null;
         return unlessSlow(
           inTurn(() => saveInTurn(checked, restoreCount)),
-          () => failWith(SLOW_SAVE),
+          () => failWith('save', 'slow'),
         );
       },
 
@@ -229,10 +227,10 @@ export function createPlanStore(outside) {
       restore: (document) =>
         unlessSlow(
           inTurn(() => restoreInTurn(document)),
-          () => failWith(SLOW_RESTORE),
+          () => failWith('restore', 'slow'),
         ),
 
-      erase: () => unlessSlow(inTurn(eraseInTurn), () => failWith(SLOW_ERASE)),
+      erase: () => unlessSlow(inTurn(eraseInTurn), () => failWith('erase', 'slow')),
 
       refreshToday() {
         const { plan } = get();

@@ -1,6 +1,6 @@
 // A preview against market history, worked out once for all that show it. None of it is cheap enough
 // for a step of the dial, and calling any of it loads the market record.
-import { backtestOf, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
+import { backtestOf } from '@/engine';
 
 const backtests = new WeakMap();
 
@@ -14,11 +14,3 @@ export function backtestOnDate({ projection }) {
 
 /** Rounded down, so that 100% means every start. */
 export const lastedPctOf = ({ lasted, starts }) => Math.floor((lasted * 100) / starts);
-
-/** The line that goes wherever odds do. */
-export function oddsNote(plan, { percent }) {
-  const { nominalReturnPct, inflationPct } = plan.assumptions;
-  const own = (yearlyGrowthOf(nominalReturnPct, inflationPct) - 1) * 100;
-  const past = marketReturnPct(leverOf(plan, 'stockSharePct'));
-  return `This is US history, and no promise. Your mix of stocks and bonds grew ${percent(past, 1)} a year after inflation, and you assume ${percent(own, 1)}.`;
-}

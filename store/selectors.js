@@ -1,9 +1,9 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
-import { dialScale, EVENT_KINDS, staleTest } from '@/engine';
+import { dialScale, EVENT_KINDS, isDue, MILESTONE_KINDS, milestoneOf, staleTest } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
-import { dialPreview, savedPreview } from './preview';
+import { dialPreview, previewOf, savedPreview } from './preview';
 
 const previewWith = memoizeOne((plan, milestones, today, dial) =>
   dialPreview({ plan, milestones, today }, dial),
@@ -35,9 +35,32 @@ const bringsMoney = ({ kind, isCounted }) => isCounted && EVENT_KINDS[kind].sign
 export const selectHasSavings = (state) =>
   !selectNeedsAccount(state) || state.plan.events.some(bringsMoney);
 
-export const selectHasStaleBalances = ({ plan, today }) => hasStale(plan.accounts, today);
+/** Why fresh balances are wanted: the last milestone whose date has come, or 'stale'; else null. */
+export function selectBalancesReason(state) {
+  const { plan, today } = state;
+  const saved = selectSaved(state);
+  const due = MILESTONE_KINDS.filter((kind) =>
+    isDue(saved, milestoneOf(saved, kind).monthIndex, today),
+  );
+  return due.at(-1) ?? (hasStale(plan.accounts, today) ? 'stale' : null);
+}
 
 export const selectRecords = ({ milestones }) => milestones;
+
+export const useHasPreview = () => usePlanStore((state) => state.dial !== null);
+
+/**
+ * For `SaveFooter`: how to preview a form's values, and how to save them.
+ * @param {(values: object) => Function} editFor Turns those values into one of `edits.js`.
+ */
+export function useDraft(editFor) {
+  const state = usePlanStore();
+  return {
+    today: state.today,
+    preview: (values) => previewOf(state, editFor(values)),
+    save: (values) => state.save(editFor(values)),
+  };
+}
 
 export const useToday = () => usePlanStore((state) => state.today);
 

@@ -13,6 +13,13 @@ export const NOT_REACHED = 'not reached by 100';
 
 export const BALANCES_REQUEST = 'update your balances';
 
+export const BALANCES_REASONS = {
+  coast: 'Your Coast date has arrived',
+  halfway: 'Your Halfway date has arrived',
+  full: 'Your date has arrived',
+  stale: 'Some balances are over a month old',
+};
+
 export const SAVED_PLAN_NOTE = 'Your saved plan, not the preview';
 
 export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full' };

@@ -4,14 +4,28 @@ import ActionButton from '@/shared/components/buttons/ActionButton';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { useLook } from '@/shared/hooks/useLook';
+import { describeShift, resultTitle } from '@/shared/utils/resultWords';
 
-/** `resultOf` and `save` take the form's values, and come from the store's `useDraftResult`. */
-export default function SaveFooter({ form, resultOf, save, onSaved, onRefused }) {
+function dateWords({ projection, shift }, today) {
+  const title = resultTitle(projection, today);
+  if (!shift?.months) return { text: title, tone: 'muted' };
+  const { text, tone } = describeShift(shift);
+  return { text: `${title} (${text})`, tone };
+}
+
+/**
+ * @param props.draft From the store's `useDraft`.
+ * @param {(preview: object) => { text: string, brief?: string, tone: string } | null} [props.noteOn] What
+ *   the date alone would not tell. A cramped screen shows only its `brief`, if it has one.
+ */
+export default function SaveFooter({ form, draft, noteOn, onSaved, onRefused }) {
   const { pageWidth, isCramped } = useLook();
   const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
   // A name that is still to come does not change the date.
-  const result = Object.keys(errors).every((name) => name === 'name') && resultOf(values);
-  const note = result && result.note?.[isCramped ? 'brief' : 'text'];
+  const preview = Object.keys(errors).every((name) => name === 'name') && draft.preview(values);
+  const result = preview && dateWords(preview, draft.today);
+  const note = preview && noteOn?.(preview);
+  const noteText = note && (isCramped ? note.brief : note.text);
 
   return (
     <>
@@ -20,12 +34,12 @@ export default function SaveFooter({ form, resultOf, save, onSaved, onRefused })
           {`${isCramped ? 'Date' : 'Your date with this'}: ${result.text}`}
         </Figure>
       )}
-      {note && (
-        <AppText testID="draft-note" variant="caption" tone={result.note.tone} center>
-          {note}
+      {noteText && (
+        <AppText testID="draft-note" variant="caption" tone={note.tone} center>
+          {noteText}
         </AppText>
       )}
-      <ActionButton label="Save" onPress={() => form.submit(save, onSaved, onRefused)} />
+      <ActionButton label="Save" onPress={() => form.submit(draft.save, onSaved, onRefused)} />
     </>
   );
 }

@@ -1,7 +1,15 @@
-// A projection's date, what stands in its way, and a shift of it, in words.
-import { isDue } from '@/engine';
+// A projection's date, what stands in its way, a shift of it and its odds, in words.
+import { isDue, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
-import { capitalised, dayPhrase, longMonth, shortDay, shortMonth, spanText } from './timeFormat';
+import {
+  capitalised,
+  countOf,
+  dayPhrase,
+  longMonth,
+  shortDay,
+  shortMonth,
+  spanText,
+} from './timeFormat';
 
 /**
  * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
@@ -44,8 +52,8 @@ export function shortfallSentence({ date, missing, deepens, unpaid }, format) {
 }
 
 const SHIFTS = {
-  earlier: { tone: 'good', write: (months) => `−${spanText(months)}` },
-  later: { tone: 'bad', write: (months) => `+${spanText(months)}` },
+  earlier: { tone: 'good', write: (span) => `−${span}`, phrase: (span) => `${span} earlier` },
+  later: { tone: 'bad', write: (span) => `+${span}`, phrase: (span) => `${span} later` },
   same: { tone: 'muted', write: () => 'no change' },
   kept: { tone: 'muted', write: () => 'still reached' },
   gained: { tone: 'good', write: () => 'now within reach' },
@@ -53,8 +61,20 @@ const SHIFTS = {
   never: { tone: 'muted', write: () => 'still out of reach' },
 };
 
-/** The text and colour for a result of the engine's `shiftBetween`. */
-export const describeShift = ({ kind, months }) => ({
-  text: SHIFTS[kind].write(months),
-  tone: SHIFTS[kind].tone,
-});
+/** A result of the engine's `shiftBetween`, as `text` ("−8 m"), `spoken` ("−8 months") and a colour. */
+export function describeShift({ kind, months = 0 }) {
+  const { write, tone } = SHIFTS[kind];
+  return { text: write(spanText(months)), spoken: write(spanText(months, countOf)), tone };
+}
+
+/** "8 m earlier", for a shift by some months. `writeUnit` is as for `spanText`. */
+export const shiftPhrase = ({ kind, months }, writeUnit) =>
+  SHIFTS[kind].phrase(spanText(months, writeUnit));
+
+/** The line that goes wherever odds do. */
+export function oddsNote(plan, { percent }) {
+  const { nominalReturnPct, inflationPct } = plan.assumptions;
+  const own = (yearlyGrowthOf(nominalReturnPct, inflationPct) - 1) * 100;
+  const past = marketReturnPct(leverOf(plan, 'stockSharePct'));
+  return `This is US history, and no promise. Your mix of stocks and bonds grew ${percent(past, 1)} a year after inflation, and you assume ${percent(own, 1)}.`;
+}

@@ -25,18 +25,25 @@ export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const spanText = (months) =>
-  [months >= 12 && `${Math.floor(months / 12)} y`, months % 12 > 0 && `${months % 12} m`]
+const abbreviated = (count, unit) => `${count} ${unit[0]}`;
+
+/**
+ * "2 y 3 m". With `countOf` as `write` it is "2 years 3 months", which screen readers need: they say
+ * "metres" for "m".
+ */
+export const spanText = (months, write = abbreviated) =>
+  [
+    months >= 12 && write(Math.floor(months / 12), 'year'),
+    months % 12 > 0 && write(months % 12, 'month'),
+  ]
     .filter(Boolean)
     .join(' ');
 
 /** "51 y 2 m": the age in a month of a projection. */
 export const ageAt = ({ ageMonths }, monthIndex) => spanText(ageMonths + monthIndex);
 
-export const countdownText = ({ years, months, days }) => `${years} y ${months} m ${days} d`;
+export const countdownText = ({ years, months, days }, write = abbreviated) =>
+  `${write(years, 'year')} ${write(months, 'month')} ${write(days, 'day')}`;
 
-/** Replaces "y", "m" and "d" with words, since screen readers say "metres" for "m". */
-export const spoken = (text) =>
-  text.replace(/(\d+) ([ymd])\b/g, (_, count, unit) =>
-    countOf(Number(count), { y: 'year', m: 'month', d: 'day' }[unit]),
-  );
+/** Keeps a short phrase on one line. */
+export const unbroken = (text) => text.replaceAll(' ', '\u00a0');

@@ -21,8 +21,7 @@ import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
 import { putAccount } from '@/store/edits';
-import { useFormat, usePlan } from '@/store/selectors';
-import { useDraftResult } from '@/store/useDraftResult';
+import { useDraft, useFormat, usePlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
 import LockField from '../components/LockField';
 import { TYPE_LOOKS } from '../services/accountTypes';
@@ -70,16 +69,10 @@ export default function AccountEditScreen({ route }) {
     if ((next === 'cash') !== (type === 'cash')) form.methods.setValue('isCash', next === 'cash');
   }
 
+  const draft = useDraft((values) => putAccount({ ...values, id: account.id }));
+
   return (
-    <Page
-      footer={
-        <SaveFooter
-          form={form}
-          {...useDraftResult((values) => putAccount({ ...values, id: account.id }))}
-          onSaved={leave}
-        />
-      }
-    >
+    <Page footer={<SaveFooter form={form} draft={draft} onSaved={leave} />}>
       <EditHeader
         title={isNew ? 'New account' : 'Edit account'}
         hasEdits={form.hasEdits}

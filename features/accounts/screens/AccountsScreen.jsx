@@ -15,9 +15,14 @@ import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
 import { SPACE } from '@/shared/constants/theme';
 import { tellProblem } from '@/shared/services/messages';
-import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { planStore, usePlanStore } from '@/store/planStore';
-import { selectNeedsAccount, usePlan, useToday } from '@/store/selectors';
+import {
+  selectBalancesReason,
+  selectNeedsAccount,
+  useHasPreview,
+  usePlan,
+  useToday,
+} from '@/store/selectors';
 import AccountRow from '../components/AccountRow';
 import ExtraSavingRow from '../components/ExtraSavingRow';
 import SavingsRateCard from '../components/SavingsRateCard';
@@ -43,7 +48,7 @@ function useIsDateUnseen() {
 export default function AccountsScreen({ navigation }) {
   const { accounts } = usePlan();
   const hasTotal = !usePlanStore(selectNeedsAccount);
-  const notice = useBalancesNotice();
+  const balancesReason = usePlanStore(selectBalancesReason);
   const isStale = staleTest(useToday());
   const [hasScrolled, setScrolled] = useState(false);
   const isDateUnseen = useIsDateUnseen();
@@ -68,11 +73,11 @@ export default function AccountsScreen({ navigation }) {
   const top = hasTotal && (
     <View style={styles.stack}>
       <TotalCard />
-      {notice && <BalancesRequest reason={notice} />}
+      {balancesReason && <BalancesRequest reason={balancesReason} />}
       {isDateUnseen && (
         <ActionButton label="See my date" onPress={() => navigation.navigate('Dashboard')} />
       )}
-      {accounts.length > 0 && !notice && (
+      {accounts.length > 0 && !balancesReason && (
         <ActionButton
           kind="secondary"
           label="Update balances"
@@ -101,7 +106,7 @@ export default function AccountsScreen({ navigation }) {
     <Page>
       <PageHeader
         title="Accounts"
-        note={useSavedPlanNote()}
+        omitsPreview={useHasPreview()}
         action={
           accounts.length > 0 && { label: 'Add account', icon: Plus, filled: true, onPress: add }
         }

@@ -15,12 +15,11 @@ import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
 import { tellNews } from '@/shared/services/messages';
+import { paymentsNote } from '@/shared/utils/paymentsNote';
 import { shortDay } from '@/shared/utils/timeFormat';
 import { setBalances } from '@/store/edits';
-import { usePaymentsNote } from '@/store/payments';
 import { usePlanStore } from '@/store/planStore';
-import { selectSaved, useFormat, usePlan, useToday } from '@/store/selectors';
-import { useDraftResult } from '@/store/useDraftResult';
+import { selectSaved, useDraft, useFormat, usePlan, useToday } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
 import SpendingOffer from '../components/SpendingOffer';
 import { TYPE_LOOKS } from '../services/accountTypes';
@@ -103,14 +102,14 @@ export default function BalancesScreen() {
   }
 
   const review = 'Prices rise too. Is this still what a year costs you?';
-  const spendingHelp = [review, usePaymentsNote()].filter(Boolean).join(' ');
+  const spendingHelp = [review, paymentsNote(plan, today)].filter(Boolean).join(' ');
 
   return (
     <Page
       footer={
         <SaveFooter
           form={form}
-          {...useDraftResult(editFor)}
+          draft={useDraft(editFor)}
           onSaved={tellAndLeave}
           onRefused={scrollToField}
         />

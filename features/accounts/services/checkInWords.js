@@ -1,6 +1,7 @@
 // What a check-in says before it is saved, and after.
 import { aheadBy, aroundMonth, entryOf, isReached, monthsBetween, moveBetween } from '@/engine';
-import { longMonth, spanText, spoken } from '@/shared/utils/timeFormat';
+import { shiftPhrase } from '@/shared/utils/resultWords';
+import { countOf, longMonth } from '@/shared/utils/timeFormat';
 
 /** `expected` is the engine's `expectedTotal`. */
 export function introOf(expected, { wholeMoney }) {
@@ -25,7 +26,8 @@ function totalClause(total, expected, { money, wholeMoney }) {
 }
 
 function dateClause(last, entry) {
-  const { kind, months } = last ? moveBetween(last, entry) : {};
+  const move = last && moveBetween(last, entry);
+  const kind = move?.kind;
   if (kind === 'kept') return { text: 'you still have enough to stop working', sign: 1 };
   if (isReached(entry)) return { text: "you've reached your target", sign: 1 };
   if (kind === 'lost') return { text: 'your target is out of reach at the moment', sign: -1 };
@@ -39,7 +41,7 @@ function dateClause(last, entry) {
   const checkIn = isLastMonth ? 'last month' : `your ${longMonth(last.day)} check-in`;
   if (kind === 'same') return { text: `your date hasn't moved since ${checkIn}`, sign: 1 };
   return {
-    text: `your date is ${spoken(spanText(months))} ${kind} than ${isLastMonth ? '' : 'at '}${checkIn}`,
+    text: `your date is ${shiftPhrase(move, countOf)} than ${isLastMonth ? '' : 'at '}${checkIn}`,
     sign: kind === 'earlier' ? 1 : -1,
   };
 }

@@ -8,7 +8,8 @@ import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
-import { backtestOnDate, lastedPctOf, oddsNote } from '@/store/odds';
+import { oddsNote } from '@/shared/utils/resultWords';
+import { backtestOnDate, lastedPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 
 /** A backtest is too slow for every slider, so under the others it holds, faded, until release. */

@@ -13,10 +13,9 @@ import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import LiveScope from '@/shared/live/LiveScope';
 import { useDrag } from '@/shared/live/useLive';
-import { useSavedPlanNote } from '@/store/notices';
-import { usePaymentsNote } from '@/store/payments';
+import { paymentsNote } from '@/shared/utils/paymentsNote';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useFormat, usePlan, useToday } from '@/store/selectors';
+import { selectHasSavings, useFormat, useHasPreview, usePlan, useToday } from '@/store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
 import MoreAssumptions from '../components/MoreAssumptions';
 import PinnedResult from '../components/PinnedResult';
@@ -33,7 +32,7 @@ function FormScope({ form, children }) {
 function Cards({ form, defaults, navigation, wanted }) {
   const plan = usePlan();
   const hasSavings = usePlanStore(selectHasSavings);
-  const paymentsNote = usePaymentsNote();
+  const today = useToday();
   const drag = useDrag();
   const [interruptions, setInterruptions] = useState(0);
   const scrollProps = useScrollProps({ hasBar: true });
@@ -60,7 +59,7 @@ function Cards({ form, defaults, navigation, wanted }) {
       name={name}
       byDefault={{ stored: defaults[name], shown: defaultOf(name) }}
       isDefault={plan.assumptions[name] === defaults[name]}
-      remark={name === 'retirementSpending' ? paymentsNote : null}
+      remark={name === 'retirementSpending' ? paymentsNote(plan, today) : null}
       interruptions={interruptions}
       onLayout={name === wanted ? showWanted : undefined}
     />
@@ -124,7 +123,7 @@ export default function AssumptionsScreen({ navigation, route }) {
 
   return (
     <Page>
-      <PageHeader title="Assumptions" note={useSavedPlanNote()} />
+      <PageHeader title="Assumptions" omitsPreview={useHasPreview()} />
       <FormScope form={form}>
         <PinnedResult />
         <Cards

@@ -4,14 +4,14 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { useSavedPlanNote } from '@/store/notices';
+import { useHasPreview } from '@/store/selectors';
 import Workings from '../components/Workings';
 import YearTable from '../components/YearTable';
 
 export default function BreakdownScreen() {
   return (
     <Page>
-      <PageHeader title="Year by year" note={useSavedPlanNote()} onBack={useLeave()} />
+      <PageHeader title="Year by year" omitsPreview={useHasPreview()} onBack={useLeave()} />
       <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
         <YearTable />
         <Workings />

@@ -10,7 +10,6 @@ import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
 import { adjustable } from '@/shared/utils/adjustable';
-import { spoken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { selectDialScale, useFormat } from '@/store/selectors';
 import { ARC } from './arc';
@@ -73,13 +72,13 @@ function EndLabels({ scale }) {
 
 export default function Dial() {
   const scale = usePlanStore(selectDialScale);
-  const { amount, value, shift } = dialReading(scale.mode, useFormat(), useResting());
+  const { amount, value, spoken } = dialReading(scale.mode, useFormat(), useResting());
   const { label, unit } = MODE_WORDS[scale.mode];
 
   return (
     <View
       testID="dial"
-      {...adjustable(`${label} dial`, `${value} ${unit}${shift && `, ${spoken(shift)}`}`, stepDial)}
+      {...adjustable(`${label} dial`, `${value} ${unit}${spoken ? `, ${spoken}` : ''}`, stepDial)}
       tabIndex={0}
 
       aria-valuemin={0}

@@ -6,6 +6,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { describeShift } from '@/shared/utils/resultWords';
+import { unbroken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { selectSavedPreview, useFormat, useToday } from '@/store/selectors';
 import { overSavingWords } from './dialWords';
@@ -26,7 +27,7 @@ const NOTES = {
     const { text } = describeShift(
       shiftBetween(saved.projection, withSpendingFromToday(saved.plan, after)),
     );
-    return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${text.replaceAll(' ', '\u00a0')}`;
+    return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${unbroken(text)}`;
   },
 };
 

@@ -20,11 +20,11 @@ export const MODE_WORDS = {
   },
 };
 
-/** The dial's `amount` in a preview, and its `value`, `shift` and `tone` as shown. */
+/** The dial's `amount` in a preview, and its `value`, `shift` and `tone` as shown. `spoken` is the shift in full. */
 export function dialReading(mode, format, { plan, shift }) {
   const amount = leverOf(plan, mode);
-  const { text = '', tone } = shift ? describeShift(shift) : {};
-  return { amount, value: MODE_WORDS[mode].write(format, amount), shift: text, tone };
+  const { text = '', spoken, tone } = shift ? describeShift(shift) : {};
+  return { amount, value: MODE_WORDS[mode].write(format, amount), shift: text, spoken, tone };
 }
 
 /** A warning if a plan's extra saving is more than its income leaves; else null. */

@@ -56,13 +56,14 @@ export default function MoversCard({ onTry }) {
         .filter((mover) => !folded.includes(mover))
         .map((mover) => {
           const { dial, shift } = mover;
-          const { text: value, tone } = describeShift(shift);
-          const row = { text: CHANGES[dial.mode](format, mover), value, tone };
+          const { text: value, spoken, tone } = describeShift(shift);
+          const text = CHANGES[dial.mode](format, mover);
+          const row = { text, value, tone, label: `${text}: ${spoken}` };
           return DIAL_MODES.includes(dial.mode) ? (
-            <TryRow key={row.text} {...row} dial={dial} onTry={onTry} />
+            <TryRow key={text} {...row} dial={dial} onTry={onTry} />
           ) : (
             <ValueRow
-              key={row.text}
+              key={text}
               {...row}
               hint="Opens Assumptions"
               onPress={() => navigation.navigate('Assumptions')}

@@ -2,14 +2,14 @@
 import { StyleSheet } from 'react-native';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
-import { useSavedPlanNote } from '@/store/notices';
+import { SAVED_PLAN_NOTE } from '@/shared/constants/wording';
+import { useHasPreview } from '@/store/selectors';
 
 export default function SavedPlanNote() {
-  const note = useSavedPlanNote();
-  if (!note) return null;
+  if (!useHasPreview()) return null;
   return (
     <AppText variant="tag" tone="accent" style={styles.note}>
-      {note}
+      {SAVED_PLAN_NOTE}
     </AppText>
   );
 }

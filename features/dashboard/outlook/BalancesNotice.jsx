@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
+import { BALANCES_REASONS } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
-import { useBalancesNotice } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, selectNeedsAccount } from '@/store/selectors';
+import { selectBalancesReason, selectHasSavings, selectNeedsAccount } from '@/store/selectors';
 
 const UPDATE = { action: 'Update balances', route: ['Balances'] };
 const SET_UP = {
@@ -22,7 +22,7 @@ export default function BalancesNotice() {
   const isEventsAlone = usePlanStore(
     (state) => selectHasSavings(state) && selectNeedsAccount(state),
   );
-  const update = { ...UPDATE, notice: useBalancesNotice() };
+  const update = { ...UPDATE, notice: BALANCES_REASONS[usePlanStore(selectBalancesReason)] };
   const { notice, action, route } = isEventsAlone ? SET_UP : update;
   if (!notice) return null;
 

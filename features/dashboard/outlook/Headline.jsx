@@ -6,13 +6,14 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
-import { spoken } from '@/shared/utils/timeFormat';
-import { useOutlookWords } from './outlookWords';
+import { useToday } from '@/store/selectors';
+import { spokenHeadline, useOutlookWords } from './outlookWords';
 
 export default function Headline({ isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
   const wordsOf = useOutlookWords();
-  const { lead, title, age, countdown } = wordsOf(useResting());
+  const resting = useResting();
+  const today = useToday();
   // In a row, the age and the countdown each grow away from the dot between them.
   const live = (name, share, align) => ({
     text: (preview) => wordsOf(preview)[name],
@@ -25,7 +26,7 @@ export default function Headline({ isDateInHeader }) {
       height={lineOf('hero') + lineOf('body') * (isCramped ? 2 : 1)}
       accessible
       role="status"
-      aria-label={spoken(`${lead}: ${title}. ${age}, ${countdown}`)}
+      aria-label={spokenHeadline(wordsOf(resting), resting.projection, today)}
     >
       <LiveFigure
         testID={isDateInHeader ? undefined : 'fi-date'}

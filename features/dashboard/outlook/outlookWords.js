@@ -12,9 +12,9 @@ import {
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
 import { resultTitle } from '@/shared/utils/resultWords';
 import {
-  ageAt,
   capitalised,
   countdownText,
+  countOf,
   shortDay,
   shortMonth,
   spanText,
@@ -44,20 +44,25 @@ function leadOf(projection, today) {
     : 'you could stop working in';
 }
 
-function countdownOf(projection, today) {
+function countdownOf(projection, today, writeUnit) {
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return 'saving more would help';
   if (fiMonthIndex === 0) return '0 days to go';
   if (isDue(projection, fiMonthIndex, today)) return BALANCES_REQUEST;
-  return `${countdownText(calendarDifference(today, fiDate))} to go`;
+  return `${countdownText(calendarDifference(today, fiDate), writeUnit)} to go`;
 }
 
 /** A plan that is reached shows today's age, however old its balances. */
-function ageOf(projection, today) {
-  const { fiMonthIndex } = projection;
+function ageOf(projection, today, writeUnit) {
+  const { fiMonthIndex, ageMonths } = projection;
   if (fiMonthIndex === null) return 'No date yet';
-  return `Age ${fiMonthIndex === 0 ? spanText(ageMonthsOn(projection, today)) : ageAt(projection, fiMonthIndex)}`;
+  const months = fiMonthIndex === 0 ? ageMonthsOn(projection, today) : ageMonths + fiMonthIndex;
+  return `Age ${spanText(months, writeUnit)}`;
 }
+
+/** The headline for a screen reader, with years, months and days in full. */
+export const spokenHeadline = ({ lead, title }, projection, today) =>
+  `${lead}: ${title}. ${ageOf(projection, today, countOf)}, ${countdownOf(projection, today, countOf)}`;
 
 function wordsFor(projection, isPreview, records, today) {
   const lead = leadOf(projection, today);

@@ -22,8 +22,7 @@ import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
-import { useDraftResult } from '@/store/useDraftResult';
+import { useDraft, useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import { draftNote } from '../services/eventEffect';
 import { eventFrom, eventRules, fieldsOf } from '../services/eventForm';
 import { fixedWorthText } from '../services/eventWords';
@@ -113,9 +112,8 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const isBackdated = event.fromAge !== null && ageInMonths(birthDate, balanceDay) < ageMonths;
   const now = isBackdated ? +(ageMonths / 12).toFixed(2) : null;
   const editFor = (values) => putEvent(eventFrom(event, values, now));
-  const draft = useDraftResult(editFor, (preview) =>
-    draftNote(event.id, preview, { saved, today, format }),
-  );
+  const draft = useDraft(editFor);
+  const noteOn = (preview) => draftNote(event.id, preview, { saved, today, format });
 
   async function askToDelete() {
     const isConfirmed = await ask({
@@ -137,7 +135,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const ends = optionsOf({ never: needsWork ? 'When I stop' : 'Never', age: 'At an age' });
 
   return (
-    <Page footer={<SaveFooter form={form} {...draft} onSaved={leave} />}>
+    <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>
       <EditHeader
         title={choice.title}
         hasEdits={form.hasEdits}

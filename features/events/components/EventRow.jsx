@@ -8,7 +8,6 @@ import IconDisc from '@/shared/components/cards/IconDisc';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { spoken } from '@/shared/utils/timeFormat';
 import { setEventCounted } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
@@ -24,7 +23,7 @@ function EventRow({ event, onOpen }) {
   const saved = useSavedProjection();
   const today = useToday();
   const summary = summaryOf(event, useFormat());
-  const { text, tone, note, warning, isLong } = useMemo(
+  const { text, spoken, tone, note, warning, isLong } = useMemo(
     () => effectOf(event, plan, saved, today),
     [event, plan, saved, today],
   );
@@ -38,7 +37,7 @@ function EventRow({ event, onOpen }) {
   return (
     <Card testID={`event-${event.name}`} style={styles.card}>
       <Touchable
-        label={[event.name, summary, spoken(text), note, warning].filter(Boolean).join(', ')}
+        label={[event.name, summary, spoken ?? text, note, warning].filter(Boolean).join(', ')}
         onPress={() => onOpen(event)}
         style={styles.opener}
       >

@@ -6,8 +6,12 @@ import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
-import { describeShift, resultTitle, shortfallSentence } from '@/shared/utils/resultWords';
-import { spanText } from '@/shared/utils/timeFormat';
+import {
+  describeShift,
+  resultTitle,
+  shiftPhrase,
+  shortfallSentence,
+} from '@/shared/utils/resultWords';
 import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
 import Timeline from './Timeline';
 
@@ -31,7 +35,7 @@ export default function EventsResult() {
       <AppText variant="small" center style={styles.comparison}>
         {shift.months > 0 && (
           <AppText variant="label" tone={describeShift(shift).tone}>
-            {`${spanText(shift.months)} ${shift.kind}`}
+            {shiftPhrase(shift)}
           </AppText>
         )}
         {shift.months > 0 ? ' than without them\n' : ''}

@@ -11,8 +11,7 @@ import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
-import { useSavedPlanNote } from '@/store/notices';
-import { usePlan, useToday } from '@/store/selectors';
+import { useHasPreview, usePlan, useToday } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
 import FoldOffer from '../components/FoldOffer';
@@ -55,7 +54,7 @@ export default function EventsScreen({ navigation }) {
     <Page>
       <PageHeader
         title="Life events"
-        note={useSavedPlanNote()}
+        omitsPreview={useHasPreview()}
         action={hasEvents && { ...add, icon: Plus, filled: true }}
       />
       <RowList

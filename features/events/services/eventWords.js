@@ -11,6 +11,7 @@ function spanOf({ kind, fromAge, untilAge }, number) {
   return ` ${start}${untilAge === null ? '' : `, until ${number(untilAge)}`}`;
 }
 
+const PER_WORDS = { month: 'a month', year: 'a year' };
 const SAVING_WORDS = { saveMore: ' more', saveLess: ' less' };
 
 /** "$20,000 a year from 67". */
@@ -18,7 +19,7 @@ export function summaryOf(event, { money, number }) {
   const { kind, amount, per, fromAge, risesWithInflation } = event;
   if (EVENT_KINDS[kind].isOnce) return `${money(amount)} at ${number(fromAge)}`;
   const fixed = risesWithInflation ? '' : ', not rising';
-  return `${money(amount)}${SAVING_WORDS[kind] ?? ''} a ${per}${spanOf(event, number)}${fixed}`;
+  return `${money(amount)}${SAVING_WORDS[kind] ?? ''} ${PER_WORDS[per]}${spanOf(event, number)}${fixed}`;
 }
 
 /**
@@ -30,7 +31,7 @@ export function fixedWorthText({ amount, per, startAge }, { ageMonths, inflation
   const month = monthAtAge(startAge, ageMonths);
   if (month <= 0) return 'It will buy a little less each year.';
   const worth = Math.round(amount * fixedWorthIn({ inflation: 1 + inflationPct / 100 }, month));
-  return `When it starts, it will be worth about ${format.money(worth)} a ${per} in today's money, and less each year after.`;
+  return `When it starts, it will be worth about ${format.money(worth)} ${PER_WORDS[per]} in today's money, and less each year after.`;
 }
 
 /** What folding an event into the plan's own figures does, given the profile before and after. */

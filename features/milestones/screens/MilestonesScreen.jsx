@@ -6,18 +6,17 @@ import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
-import { useBalancesNotice, useSavedPlanNote } from '@/store/notices';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings } from '@/store/selectors';
+import { selectBalancesReason, selectHasSavings, useHasPreview } from '@/store/selectors';
 import MilestoneCard from '../components/MilestoneCard';
 
 export default function MilestonesScreen() {
   const hasSavings = usePlanStore(selectHasSavings);
-  const notice = useBalancesNotice();
+  const balancesReason = usePlanStore(selectBalancesReason);
 
   return (
     <Page>
-      <PageHeader title="Milestones" note={useSavedPlanNote()} />
+      <PageHeader title="Milestones" omitsPreview={useHasPreview()} />
       <ScrollView tabIndex={0} {...useScrollProps({ hasBar: true })}>
         {!hasSavings && (
           <AddAccountPrompt
@@ -25,7 +24,7 @@ export default function MilestonesScreen() {
             text="Add an account with what you have saved, and each milestone gets its date."
           />
         )}
-        {notice && <BalancesRequest reason={notice} />}
+        {balancesReason && <BalancesRequest reason={balancesReason} />}
         {MILESTONE_KINDS.map((kind) => (
           <MilestoneCard key={kind} kind={kind} />
         ))}

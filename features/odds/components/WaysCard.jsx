@@ -7,7 +7,7 @@ import ValueRow from '@/shared/components/cards/ValueRow';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { shortMonth, spanText, spoken } from '@/shared/utils/timeFormat';
+import { countOf, shortMonth, spanText } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { isSafeResult } from '../services/findings';
 
@@ -50,9 +50,12 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
     if (safeMonth === undefined) return { text: 'Stopping later', ...WORKING };
     if (safeMonth === null) return { text: 'Stopping later', ...NONE };
     const months = safeMonth - month;
+    const value = shortMonth(dayOfMonthIndex(projection.startDay, safeMonth));
+    const inFull = `Stop ${spanText(months, countOf)} later`;
     return {
-      text: `Stop ${months > 12 || isCramped ? spanText(months) : spoken(spanText(months))} later`,
-      value: shortMonth(dayOfMonthIndex(projection.startDay, safeMonth)),
+      text: months > 12 || isCramped ? `Stop ${spanText(months)} later` : inFull,
+      label: `${inFull}: ${value}`,
+      value,
       hint: 'Steps to that month',
       onPress: () => onStop(safeMonth),
     };

@@ -12,7 +12,7 @@ import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { oddsNote } from '@/store/odds';
+import { oddsNote } from '@/shared/utils/resultWords';
 import { usePlanStore } from '@/store/planStore';
 import { selectHasSavings, useFormat, useToday } from '@/store/selectors';
 import Findings from '../components/Findings';

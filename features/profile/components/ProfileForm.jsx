@@ -13,8 +13,8 @@ import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
 import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { paymentsNote } from '@/shared/utils/paymentsNote';
 import { setProfile } from '@/store/edits';
-import { usePaymentsNote } from '@/store/payments';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useToday } from '@/store/selectors';
 
@@ -67,10 +67,10 @@ const ownSpendingWords = (willFollow, amount, onPress) =>
 
 /** Setup passes an `intro` in place of the title, and `onLeave` for its way back. */
 export default function ProfileForm({ intro, onLeave, onSaved }) {
-  const { profile, assumptions } = usePlan();
+  const plan = usePlan();
+  const { profile, assumptions } = plan;
   const today = useToday();
   const format = useFormat();
-  const paymentsNote = usePaymentsNote();
   const isSetup = Boolean(intro);
 
   const rules = useMemo(
@@ -113,7 +113,7 @@ export default function ProfileForm({ intro, onLeave, onSaved }) {
           name="annualSpending"
           next={isSetup ? undefined : 'extraMonthlySaving'}
           help={(amount) =>
-            [withMonthly('Everything you spend in a year')(amount), paymentsNote]
+            [withMonthly('Everything you spend in a year')(amount), paymentsNote(plan, today)]
               .filter(Boolean)
               .join('\n')
           }

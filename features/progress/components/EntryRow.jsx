@@ -10,7 +10,7 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { ask } from '@/shared/services/questions';
-import { longMonth, spoken } from '@/shared/utils/timeFormat';
+import { longMonth } from '@/shared/utils/timeFormat';
 import { removeEntry } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat } from '@/store/selectors';
@@ -39,7 +39,7 @@ function EntryRow({ entry, before }) {
         testID={`entry-${entry.day.slice(0, 7)}`}
         accessible
         role="group"
-        aria-label={spoken(`${month}: ${total}, ${share}. ${date.text}`)}
+        aria-label={`${month}: ${total}, ${share}. ${date.spoken ?? date.text}`}
         style={!isCramped && styles.words}
       >
         <WrapRow>
@@ -50,7 +50,7 @@ function EntryRow({ entry, before }) {
         </WrapRow>
         <WrapRow>
           <AppText variant="caption" tone={date.tone} style={styles.detail}>
-            {date.text.replace(/\(.*\)/, (shift) => shift.replaceAll(' ', '\u00a0'))}
+            {date.text}
           </AppText>
           <AppText variant="caption" tone="muted" style={styles.detail}>
             {share}

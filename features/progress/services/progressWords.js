@@ -1,8 +1,8 @@
 // The history in words: a summary of each chart, and the lines of an entry.
 import { isReached, moveBetween, roundToCents, shownProgress } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
-import { describeShift } from '@/shared/utils/resultWords';
-import { capitalised, longMonth, shortMonth, spanText, spoken } from '@/shared/utils/timeFormat';
+import { describeShift, shiftPhrase } from '@/shared/utils/resultWords';
+import { capitalised, countOf, longMonth, shortMonth, unbroken } from '@/shared/utils/timeFormat';
 
 /** "12% of $1,000,000", rounded as on the Dashboard. */
 export function shareText(entry, { neededMoney }) {
@@ -31,17 +31,18 @@ const standingOf = (entry) =>
 
 export function dateSummary(entries) {
   const [first, last] = [entries[0], entries.at(-1)];
-  const { kind, months } = moveBetween(first, last);
+  const move = moveBetween(first, last);
+  const { kind, months } = move;
   const [then, was, is] = [longMonth(first.day), standingOf(first), standingOf(last)];
   if (kind === 'same') return `Your date is ${is}, just as it was in ${then}.`;
   if (kind === 'kept') return `Your target is reached, as it was in ${then}.`;
   if (kind === 'never') return `Your target isn't within reach yet.`;
   if (months)
-    return `Since ${then}, your date has moved ${spoken(spanText(months))} ${kind}, from ${was} to ${is}.`;
+    return `Since ${then}, your date has moved ${shiftPhrase(move, countOf)}, from ${was} to ${is}.`;
   return `In ${then}, your date was ${was}. Now it is ${is}.`;
 }
 
-/** An entry's date, and how it moved from the one `before`, if that is a number of months. */
+/** An entry's date, and how it moved from the one `before`, if that is a number of months. Only then is it `spoken` differently. */
 export function dateLine(entry, before) {
   if (entry.fiDate === null || isReached(entry))
     return { text: capitalised(standingOf(entry)), tone: isReached(entry) ? 'good' : 'muted' };
@@ -49,5 +50,9 @@ export function dateLine(entry, before) {
   const move = before && moveBetween(before, entry);
   if (!move?.months) return { text, tone: 'muted' };
   const shift = describeShift(move);
-  return { text: `${text} (${shift.text})`, tone: shift.tone };
+  return {
+    text: `${text} (${unbroken(shift.text)})`,
+    spoken: `${text} (${shift.spoken})`,
+    tone: shift.tone,
+  };
 }

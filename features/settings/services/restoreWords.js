@@ -29,14 +29,15 @@ const REFUSALS = {
   newer: ['That backup needs a newer app', `Update ${APP_NAME}, then try again.`],
 };
 
-/** `accounts.0.balance` is “balance” in entry 1 of “accounts”. */
+/** Quotes the file's own field names: `accounts.0.balance` is “balance” in entry 1 of “accounts”. */
 const placeWords = (path) =>
   path
     .split('.')
+    .map((step) => (/^\d+$/.test(step) ? [`entry ${Number(step) + 1}`, 'of'] : [`“${step}”`, 'in']))
     .reverse()
-    .map((step) => (/^\d+$/.test(step) ? `entry ${Number(step) + 1} of` : `“${step}” in`))
-    .join(' ')
-    .replace(/ in$/, '');
+    .flat()
+    .slice(0, -1)
+    .join(' ');
 
 /** A title and a line of text, for whatever `readBackup` throws. */
 export function refusalWords(error) {

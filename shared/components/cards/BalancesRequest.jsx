@@ -1,6 +1,7 @@
-// A card that asks for fresh balances. `reason` says why they are wanted.
+// A card that asks for fresh balances. `reason` is the store's `selectBalancesReason`.
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
+import { BALANCES_REASONS } from '@/shared/constants/wording';
 import NoteCard from './NoteCard';
 
 export default function BalancesRequest({ reason }) {
@@ -9,7 +10,7 @@ export default function BalancesRequest({ reason }) {
     <NoteCard
       icon={Clock}
       tone="caution"
-      title={reason}
+      title={BALANCES_REASONS[reason]}
       text="Fresh figures will show how far you have come."
       action={{ label: 'Update balances', onPress: () => navigation.navigate('Balances') }}
     />

@@ -7,11 +7,18 @@ import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { spoken } from '@/shared/utils/timeFormat';
 
 const CHEVRON = 16;
 
-export default function ValueRow({ text, value, tone, hint, onPress }) {
+/** `label` is the button's name for screen readers, where its words abbreviate a span of time. */
+export default function ValueRow({
+  text,
+  value,
+  label = `${text}: ${value}`,
+  tone,
+  hint,
+  onPress,
+}) {
   const { colors, cardWidth } = useLook();
   const style = [styles.row, { borderColor: colors.border }];
   const line = (
@@ -32,12 +39,7 @@ export default function ValueRow({ text, value, tone, hint, onPress }) {
       </View>
     );
   return (
-    <Touchable
-      label={spoken(`${text}: ${value}`)}
-      accessibilityHint={hint}
-      onPress={onPress}
-      style={style}
-    >
+    <Touchable label={label} accessibilityHint={hint} onPress={onPress} style={style}>
       {line}
       <ChevronRight size={CHEVRON} color={colors.outline} />
     </Touchable>

@@ -8,6 +8,7 @@ import IconButton from '@/shared/components/buttons/IconButton';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { PAGE_COLUMN, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import { SAVED_PLAN_NOTE } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { useSwipeBack } from './SwipeBackView';
 
@@ -23,8 +24,12 @@ export const useTitleProps = () => ({
   width: useLook().pageWidth - 2 * TOUCH_SIZE,
 });
 
-/** `title` and `note` are strings, or elements to put in their place. `action` is IconButton props. */
-export default function PageHeader({ title, note, onBack, action }) {
+/**
+ * `title` and `note` are strings, or elements to put in their place. `action` is IconButton props.
+ * A screen that `omitsPreview` shows the saved plan while the dial previews another, and says so.
+ */
+export default function PageHeader({ title, omitsPreview, onBack, action, ...props }) {
+  const note = omitsPreview ? SAVED_PLAN_NOTE : props.note;
   const titleProps = useTitleProps();
   useSwipeBack(onBack);
   return (

@@ -1,9 +1,9 @@
 // What a spending field must say about events, so that nothing is counted twice or left out.
 import { kindOf, loansOf, runningEvents } from '@/engine';
-import { eventNames } from '@/shared/utils/resultWords';
-import { usePlanStore } from './planStore';
+import { eventNames } from './resultWords';
 
-function selectPaymentsNote({ plan, today }) {
+/** A sentence or two that name the payments which spending includes and leaves out; or null. */
+export function paymentsNote(plan, today) {
   // In Setup there is no age yet to place events by.
   if (!plan.profile.birthDate) return null;
   const running = runningEvents(plan, today);
@@ -21,6 +21,3 @@ function selectPaymentsNote({ plan, today }) {
   ];
   return sentences.filter(Boolean).join(' ') || null;
 }
-
-/** A sentence or two that name the payments which spending includes and leaves out; or null. */
-export const usePaymentsNote = () => usePlanStore(selectPaymentsNote);
