@@ -2,13 +2,11 @@
 // Android's too: the acceptance checks, and each file with a test that differs by platform.
 const ALSO_ON_ANDROID = [
   'acceptance',
-  'AssumptionsScreen',
   'backup',
   'DayPicker',
-  'Dial',
-  'drag',
   'entryRules',
   'interruptions',
+  'platforms',
   'ProfileForm',
   'snapshot',
   'swipeBack',
@@ -63,6 +61,8 @@ const phone = (platform, names) => ({
   },
 });
 
+// `npm run jest` adds three of V8's options, which spend less on collecting garbage and on
+// optimising code that each test file loads anew.
 module.exports = {
   testTimeout: 180000,
   // Each worker compiles and warms up the same libraries, so more of them add work.

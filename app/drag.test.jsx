@@ -1,5 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { Dimensions, Platform } from 'react-native';
+import { act, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import * as market from '@/engine/markets/backtest';
@@ -200,19 +199,4 @@ test('a tap on the track of a slider is not asked to set it', async () => {
   await user.tap('Assumptions');
   const [slider] = screen.getAllByTestId('slider', HIDDEN_TOO);
   expect(slider).not.toHaveProp('tapToSeek', true);
-});
-
-test("on iOS a figure's cover is lifted onto the baseline of the text that it hides", async () => {
-  const window = Dimensions.get('window');
-  act(() => Dimensions.set({ window: { ...window, fontScale: 1 } }));
-  await launch();
-  await sweepDial([0, 0.1]);
-  function liftOf(testID) {
-    const cover = within(screen.getByTestId(testID)).getByTestId('live-cover', HIDDEN_TOO);
-    return -getAnimatedStyle(cover).transform[0].translateY;
-  }
-  // Size 16 on a line of 22 has 22 − 19.36 to spare. Size 40 on a line of 48 has none.
-  expect(liftOf('fi-age')).toBeCloseTo(Platform.OS === 'ios' ? 1.32 : 0);
-  expect(liftOf('fi-date')).toBeCloseTo(0);
-  act(() => Dimensions.set({ window }));
 });

@@ -1,7 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter } from 'react-native';
 import { device } from '@/testing/device';
-import { fire, pressSystemBack, settle, slide, user } from '@/testing/phoneUser';
+import { fire, settle, slide, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
 
 const saved = () => user.stored().assumptions;
@@ -156,24 +156,6 @@ test.each([
   expect(user.stored()).toMatchObject({
     assumptions: { retirementSpending: stored },
     milestones: [],
-  });
-});
-
-test('going back with half a number asks on the next screen, and records nothing', async () => {
-  await openWith();
-  await user.type('Retirement spending', '4');
-  await (Platform.OS === 'android' ? pressSystemBack() : user.tap('Dashboard'));
-  await user.tap('Cancel');
-  user.reads('fi-date', 'March 2048');
-  expect(device.storage.writeCount).toBe(0);
-});
-
-test('a slider takes a touch on its whole height, and an Android input is not right-aligned', async () => {
-  await openWith();
-  const [slider] = screen.UNSAFE_getAllByProps({ testID: 'slider' });
-  expect(slider.props.style).toEqual({ height: 44 });
-  expect(user.field('Inflation')).toHaveStyle({
-    textAlign: Platform.OS === 'ios' ? 'right' : 'left',
   });
 });
 

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { device } from '@/testing/device';
 import { changeBalance, dragDial } from '@/testing/journeys/steps';
@@ -85,16 +84,6 @@ test('the delta is in words where one side is never reached', async () => {
   await user.tap('Apply');
   await dragDial(user, 0, 0.5);
   user.reads('dial-delta', 'now within reach');
-});
-
-test('each step ticks once, even if ticking fails, and a drag writes nothing', async () => {
-  const tick = Platform.OS === 'ios' ? selectionAsync : performAndroidHapticsAsync;
-  tick.mockRejectedValueOnce(new Error('No haptics'));
-  await user.launch(makeSaved());
-  await dragDial(user, 0, 0.04);
-  user.reads('dial-value', '+$200');
-  expect(tick.mock.calls).toEqual(Array(4).fill(Platform.OS === 'ios' ? [] : ['clock-tick']));
-  expect(device.storage.writeCount).toBe(0);
 });
 
 test('a touch on the arc takes at once, and one inside it is left to the page', async () => {
