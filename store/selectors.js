@@ -66,9 +66,17 @@ export const useToday = () => usePlanStore((state) => state.today);
 
 export const usePlan = () => usePlanStore((state) => state.plan);
 
-export const useSavedProjection = () => usePlanStore(selectSaved);
+export const useHasSavings = () => usePlanStore(selectHasSavings);
 
 /** The number formatter and parser for the region and the user's symbol. */
 export const selectFormat = ({ region, plan }) => formatWith(region, plan.profile.currency);
 
 export const useFormat = () => usePlanStore(selectFormat);
+
+/** All that a card needs to describe the saved plan. */
+export const useSavedPlan = () => ({
+  plan: usePlan(),
+  projection: usePlanStore(selectSaved),
+  today: useToday(),
+  format: useFormat(),
+});

@@ -18,7 +18,7 @@ const STAGES = {
   setup: () => require('@/features/onboarding/screens/SetupScreen'),
   main: () => require('../navigation/AppDrawer'),
   unreadable: () => require('./UnreadableScreen'),
-  newer: () => require('./NewerDataScreen'),
+  newer: () => require('./UnreadableScreen'),
 };
 
 function selectStage({ status, plan }) {

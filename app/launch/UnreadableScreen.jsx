@@ -1,4 +1,5 @@
 // Saved data that cannot be opened. It stays untouched until the user chooses a way on.
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
 import RestoreButton from '@/features/settings/components/RestoreButton';
@@ -35,6 +36,16 @@ function explanationOf({ isPartlyErased, salvaged }) {
 export default function UnreadableScreen() {
   const state = usePlanStore();
   const { salvaged, isPartlyErased } = state;
+
+  // Data in a later format gets no Reset, since an update opens it whole.
+  if (state.status === 'newer')
+    return (
+      <ProblemPage
+        icon={CircleArrowUp}
+        title="A newer app is needed"
+        text="Your data was saved by a newer version of Fire Calculator. Update the app to open it. Nothing has been changed."
+      />
+    );
 
   return (
     <ProblemPage

@@ -55,7 +55,7 @@ export const ROUTES = {
     isInner: true,
   },
   Profile: {
-    screen: () => require('@/features/profile/screens/ProfileScreen').default,
+    screen: () => require('@/features/profile/components/ProfileForm').default,
     icon: UserRound,
     isInner: true,
   },

@@ -2,9 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import NoteCard from '@/shared/components/cards/NoteCard';
-import { SPACE } from '@/shared/constants/theme';
+import Stack from '@/shared/components/layout/Stack';
 import EntryField from '@/shared/forms/fields/EntryField';
 import { ask } from '@/shared/services/questions';
 import { useFormat } from '@/store/selectors';
@@ -31,7 +30,7 @@ export default function BalanceField({ form, name, ...props }) {
   }
 
   return (
-    <View style={styles.stack}>
+    <Stack>
       <EntryField form={form} name={name} {...props} />
       {isDebt && (
         <NoteCard
@@ -41,8 +40,6 @@ export default function BalanceField({ form, name, ...props }) {
           action={{ label: 'Add a mortgage or loan', onPress: askToLeave }}
         />
       )}
-    </View>
+    </Stack>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

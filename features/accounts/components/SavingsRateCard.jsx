@@ -5,7 +5,7 @@ import { budgetOf, dialForSurplus, monthlySurplus, savingsRatePct } from '@/engi
 import NoteCard from '@/shared/components/cards/NoteCard';
 import { eventNames } from '@/shared/utils/resultWords';
 import { preview } from '@/store/planStore';
-import { useFormat, usePlan, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 
 /** The projection pays for events out of savings, and knows nothing of any other overspending. */
 function overspendingText({ annualIncome, annualSpending }, { events }, format) {
@@ -18,9 +18,7 @@ function overspendingText({ annualIncome, annualSpending }, { events }, format) 
 
 export default function SavingsRateCard() {
   const navigation = useNavigation();
-  const format = useFormat();
-  const plan = usePlan();
-  const today = useToday();
+  const { plan, today, format } = useSavedPlan();
   const budget = budgetOf(plan, today);
   const surplus = monthlySurplus(plan, today);
   const ratePct = savingsRatePct(budget);

@@ -43,7 +43,7 @@ export default function SpendingOffer({ form, raise: { since, raised }, isKept, 
     ? `, and your ${money(assumptions.retirementSpending)} in retirement is ${money(raised.retirementSpending)}`
     : '';
   return (
-    <Card tinted testID="spending-offer" style={styles.card}>
+    <Card tinted testID="spending-offer" gap={SPACE.xs}>
       <AppText variant="strong">{`Raise your spending to ${money(raised.annualSpending)}?`}</AppText>
       <AppText variant="small" tone="muted" style={styles.reason}>
         {`With ${percent(assumptions.inflationPct)} inflation, that is what your ${money(profile.annualSpending)} from ${longMonth(since)} comes to now${inRetirement}. Old prices make your date look too early.`}
@@ -60,7 +60,6 @@ export default function SpendingOffer({ form, raise: { since, raised }, isKept, 
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs },
   reason: { marginBottom: SPACE.sm },
   answered: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
   answer: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },

@@ -6,14 +6,11 @@ import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised } from '@/shared/utils/timeFormat';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
 export default function TotalCard() {
-  const format = useFormat();
-  const projection = useSavedProjection();
-  const today = useToday();
-  const plan = usePlan();
+  const { plan, projection, today, format } = useSavedPlan();
   const isChanged = runningEvents(plan, today).length > 0;
   const monthly = `${format.money(projection.monthlySaving)} a month`;
   const result = resultPhrase(projection, today);

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ACCOUNT_TYPES, LIMITS } from '@/engine';
+import { ACCOUNT_TYPES, isStillLocked, LIMITS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
@@ -20,10 +20,10 @@ import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
+import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putAccount } from '@/store/edits';
-import { useDraft, useFormat, usePlan } from '@/store/selectors';
+import { useDraft, usePlan, useSavedPlan, useToday } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
-import LockField from '../components/LockField';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
 
@@ -33,9 +33,28 @@ const GROWTH_OPTIONS = [
   { value: true, label: 'Keeps pace with inflation' },
 ];
 
+/** The age until which an account is locked, with the month that it falls in. */
+function LockField({ form, type }) {
+  const { birthDate } = usePlan().profile;
+  const today = useToday();
+
+  function helpFor(age) {
+    if (!age) {
+      return TYPE_LOOKS[type].isForRetirement
+        ? 'Often 59½ in the US, and 57 in the UK from 2028. Leave it empty if you can draw on it at any age.'
+        : 'Leave it empty if you can draw on it at any age.';
+    }
+    return isStillLocked(age, birthDate, today)
+      ? `Opens in ${monthAtAgeText(birthDate, age)}. Until then, you would live on your other accounts.`
+      : 'You have reached that age, so this account is open.';
+  }
+
+  return <EntryField form={form} name="lockedUntilAge" placeholder="Not locked" help={helpFor} />;
+}
+
 export default function AccountEditScreen({ route }) {
-  const { accounts } = usePlan();
-  const format = useFormat();
+  const { plan, format } = useSavedPlan();
+  const { accounts } = plan;
   const { textScale } = useLook();
   const isNew = route.params.id === null;
   // A new account has its id from the start, so that saving twice cannot make two.

@@ -3,7 +3,6 @@ import { useNavigationState } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { MAX_ACCOUNTS, staleTest } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
@@ -13,7 +12,7 @@ import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
-import { SPACE } from '@/shared/constants/theme';
+import Stack from '@/shared/components/layout/Stack';
 import { tellProblem } from '@/shared/services/messages';
 import { planStore, usePlanStore } from '@/store/planStore';
 import {
@@ -71,7 +70,7 @@ export default function AccountsScreen({ navigation }) {
   }
 
   const top = hasTotal && (
-    <View style={styles.stack}>
+    <Stack>
       <TotalCard />
       {balancesReason && <BalancesRequest reason={balancesReason} />}
       {isDateUnseen && (
@@ -88,7 +87,7 @@ export default function AccountsScreen({ navigation }) {
         <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
       )}
       <ExtraSavingRow />
-    </View>
+    </Stack>
   );
 
   const empty = (
@@ -131,5 +130,3 @@ export default function AccountsScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

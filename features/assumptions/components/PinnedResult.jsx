@@ -8,8 +8,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { ageAt } from '@/shared/utils/timeFormat';
-import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import { useHasSavings, useSavedPlan } from '@/store/selectors';
 
 const LONGEST_BESIDE = 14;
 
@@ -19,15 +18,14 @@ const ageOf = ({ projection }) =>
     : 'Independence';
 
 export default function PinnedResult() {
-  const format = useFormat();
+  const { projection: saved, today, format } = useSavedPlan();
   const { cardWidth, isCramped, lineOf } = useLook();
-  const today = useToday();
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection, today) : 'No date yet');
   const targetOf = ({ projection }) => format.neededMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
-  const isLong = format.wholeMoney(useSavedProjection().fiNumber).length > LONGEST_BESIDE;
+  const isLong = format.wholeMoney(saved.fiNumber).length > LONGEST_BESIDE;
   const isStacked = isCramped || isLong;
   const live = { width: isStacked ? cardWidth : cardWidth / 2 };
 

@@ -15,7 +15,7 @@ import LiveScope from '@/shared/live/LiveScope';
 import { useDrag } from '@/shared/live/useLive';
 import { paymentsNote } from '@/shared/utils/paymentsNote';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useFormat, useHasPreview, usePlan, useToday } from '@/store/selectors';
+import { useHasPreview, useHasSavings, useSavedPlan } from '@/store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
 import MoreAssumptions from '../components/MoreAssumptions';
 import PinnedResult from '../components/PinnedResult';
@@ -30,9 +30,8 @@ function FormScope({ form, children }) {
 
 /** `wanted` names the field that another screen sent the user to. */
 function Cards({ form, defaults, navigation, wanted }) {
-  const plan = usePlan();
-  const hasSavings = usePlanStore(selectHasSavings);
-  const today = useToday();
+  const { plan, today } = useSavedPlan();
+  const hasSavings = useHasSavings();
   const drag = useDrag();
   const [interruptions, setInterruptions] = useState(0);
   const scrollProps = useScrollProps({ hasBar: true });
@@ -98,11 +97,9 @@ function Cards({ form, defaults, navigation, wanted }) {
 }
 
 export default function AssumptionsScreen({ navigation, route }) {
-  const plan = usePlan();
+  const { plan, today, format } = useSavedPlan();
   const { profile } = plan;
-  const today = useToday();
-  const format = useFormat();
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const fields = useMemo(
     () => assumptionFields(format, profile, today, hasSavings),
     [format, hasSavings, profile, today],

@@ -10,7 +10,7 @@ import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
-import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 
 const HEADINGS = {
   date: 'Up to',
@@ -103,9 +103,7 @@ function Stacked({ cells }) {
 
 export default function YearTable() {
   const { colors, textScale, cardWidth } = useLook();
-  const format = useFormat();
-  const projection = useSavedProjection();
-  const today = useToday();
+  const { projection, today, format } = useSavedPlan();
   const rows = yearByYear(projection).map((row) => rowOf(row, projection, today, format));
   const has = {
     events: rows.some(({ cells }) => cells.events !== NONE),

@@ -1,12 +1,33 @@
 // Year by year, and how it's worked out.
 import { ScrollView } from 'react-native';
+import Card from '@/shared/components/cards/Card';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { useHasPreview } from '@/store/selectors';
-import Workings from '../components/Workings';
+import { useHasPreview, useSavedPlan } from '@/store/selectors';
+import Passage from '../components/Passage';
+import TargetSum from '../components/TargetSum';
 import YearTable from '../components/YearTable';
+import { leftOutOf, workingsOf } from '../services/passages';
+
+const toPassage = ([name, text]) => <Passage key={name} name={name} text={text} />;
+
+/** The formulas with the user's own figures in them, and what the model leaves out. */
+function Workings() {
+  const facts = useSavedPlan();
+  return (
+    <>
+      <Card testID="workings" title="How it's worked out" endsInRow>
+        <TargetSum {...facts} />
+        {workingsOf(facts).map(toPassage)}
+      </Card>
+      <Card title="What this leaves out" endsInRow>
+        {leftOutOf(facts).map(toPassage)}
+      </Card>
+    </>
+  );
+}
 
 export default function BreakdownScreen() {
   return (

@@ -1,19 +1,27 @@
 // Balance against target by year. The axes hold still under the finger, and refit on release.
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonthIndex, hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine';
+import Svg from 'react-native-svg';
+import {
+  ageIn,
+  dayOfMonthIndex,
+  hasMovingTarget,
+  horizonOf,
+  shownBalanceAt,
+  targetAt,
+} from '@/engine';
+import AxisLabel from '@/shared/components/charts/AxisLabel';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useResting } from '@/shared/live/useLive';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
-import { useFormat, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import LuckBand from '../odds/LuckBand';
 import { useOdds } from '../odds/OddsScope';
 import { BAND_WORDS } from '../odds/oddsWords';
-import AgeAxis from './AgeAxis';
-import { AGES_HEIGHT, AXIS_FONT_SIZE, fitAxes, placeAxes } from './chartFrame';
+import { AGES_HEIGHT, AXIS_FONT_SIZE, fitAxes, labelledMonths, placeAxes } from './chartFrame';
 import ChartProbe from './ChartProbe';
 import LiveLine from './LiveLine';
 import SavedPlanChart from './SavedPlanChart';
@@ -22,6 +30,26 @@ import SavedPlanChart from './SavedPlanChart';
 const BLEED = SPACE.md;
 
 const WIDE_LABELS = [500000, 15000000];
+
+const BELOW_FLOOR = 34;
+
+/** The user's age under each year of the chart. */
+const AgeAxis = memo(function AgeAxis({ frame, projection }) {
+  return (
+    <Svg
+      testID="chart-ages"
+      width={frame.width}
+      height={frame.height + AGES_HEIGHT}
+      style={StyleSheet.absoluteFill}
+    >
+      {labelledMonths(frame).map((month) => (
+        <AxisLabel key={month} x={frame.xOf(month)} y={frame.floor + BELOW_FLOOR}>
+          {`${month === 0 ? 'age ' : ''}${ageIn(projection, month)}`}
+        </AxisLabel>
+      ))}
+    </Svg>
+  );
+});
 
 function targetPhrase(projection, end, { neededMoney }) {
   const target = neededMoney(projection.fiNumber);
@@ -48,9 +76,7 @@ function bandSummaryOf(odds, { wholeMoney }) {
 
 export default function PlanChart() {
   const { cardWidth } = useLook();
-  const format = useFormat();
-  const today = useToday();
-  const saved = useSavedProjection();
+  const { projection: saved, today, format } = useSavedPlan();
   const odds = useOdds();
   const resting = useResting().projection;
 

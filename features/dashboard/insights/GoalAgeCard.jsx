@@ -9,7 +9,7 @@ import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import { goalWords } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
 import TryRow from './TryRow';
@@ -21,12 +21,10 @@ function suggestedAge({ fiAge, ageMonths }) {
 }
 
 export default function GoalAgeCard({ onTry }) {
-  const format = useFormat();
-  const plan = usePlan();
-  const saved = useSavedProjection();
+  const { plan, projection: saved, today, format } = useSavedPlan();
   const [chosen, setChosen] = useState(null);
 
-  const { min, max } = goalAgeLimit(plan.profile, useToday());
+  const { min, max } = goalAgeLimit(plan.profile, today);
   // A later age changes nothing for a plan that is there already.
   const limit = { min, max: saved.fiMonthIndex === 0 ? min : max };
   const age = clampTo(chosen ?? suggestedAge(saved), limit);

@@ -8,7 +8,7 @@ import ValueRow from '@/shared/components/cards/ValueRow';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
-import { useFormat, usePlan, useSavedProjection } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import { whereToSave } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
 import TryRow from './TryRow';
@@ -35,9 +35,7 @@ const UNMOVED = {
 
 export default function MoversCard({ onTry }) {
   const navigation = useNavigation();
-  const format = useFormat();
-  const saved = useSavedProjection();
-  const plan = usePlan();
+  const { plan, projection: saved, format } = useSavedPlan();
   const movers = useMemo(
     () =>
       dateMovers(plan, saved).map((mover) => ({
@@ -50,7 +48,7 @@ export default function MoversCard({ onTry }) {
   const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
 
   return (
-    <Card testID="movers" title="What moves your date" style={styles.card}>
+    <Card testID="movers" title="What moves your date" endsInRow>
       <SavedPlanNote />
       {movers
         .filter((mover) => !folded.includes(mover))
@@ -79,7 +77,4 @@ export default function MoversCard({ onTry }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.xs },
-  rest: { marginBottom: SPACE.mid },
-});
+const styles = StyleSheet.create({ rest: { marginBottom: SPACE.mid } });

@@ -6,8 +6,7 @@ import { horizonOf, rangeOf } from '@/engine';
 import { useDrag, useResting } from '@/shared/live/useLive';
 import { afterFrame } from '@/shared/utils/afterFrame';
 import { backtestOnDate } from '@/store/odds';
-import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useSavedProjection } from '@/store/selectors';
+import { useHasSavings, useSavedPlan } from '@/store/selectors';
 
 const WHILE_HELD_MS = 200;
 
@@ -45,11 +44,11 @@ function oddsOf(preview, saved) {
 
 export default function OddsScope({ children }) {
   const preview = useResting();
-  const saved = useSavedProjection();
+  const { projection: saved } = useSavedPlan();
   const drag = useDrag();
   const [found, setFound] = useState(null);
   const isStale = found?.preview !== preview;
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const isWanted = useIsFocused() && hasSavings && isStale;
 
   useEffect(() => {

@@ -7,7 +7,7 @@ import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 
 const LOCKS_PASSED =
   "Locked accounts don't hold you back. You'll have enough outside them until they open.";
@@ -54,7 +54,7 @@ function shortfallLine({ missing, unpaid }, format) {
 
 /** The lines that the saved plan has. */
 export function useObstacles() {
-  const [plan, saved, today, format] = [usePlan(), useSavedProjection(), useToday(), useFormat()];
+  const { plan, projection: saved, today, format } = useSavedPlan();
   return useMemo(() => {
     const worst = plan.events.length > 0 ? worstShortfall(plan) : null;
     return [

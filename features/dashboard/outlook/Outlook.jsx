@@ -1,13 +1,13 @@
 // The date, the figures, the chart and the chips; or the target alone while there are no savings.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { leverOf, targetParts } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
+import Stack from '@/shared/components/layout/Stack';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useFormat, usePlan, useSavedProjection } from '@/store/selectors';
+import { useHasSavings, useSavedPlan } from '@/store/selectors';
 import PlanChart from '../chart/PlanChart';
 import Headline from './Headline';
 import MilestoneChips from './MilestoneChips';
@@ -16,11 +16,9 @@ import ProgressMeter from './ProgressMeter';
 
 /** The target, which is known before there is any account. */
 function TargetCard() {
-  const format = useFormat();
-  const plan = usePlan();
+  const { plan, projection: saved, format } = useSavedPlan();
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
   const spending = format.money(leverOf(plan, 'spending'));
-  const saved = useSavedProjection();
   const [, ...added] = targetParts(saved);
   const extras = [...new Set(added.map(({ kind }) => (kind === 'tax' ? 'tax' : 'your events')))];
 
@@ -60,21 +58,18 @@ const Figures = memo(function Figures() {
 
 /** It shows the preview of the `LiveScope` around it. `Notice` goes under the date. */
 function Outlook({ isDateInHeader, Notice }) {
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   if (!hasSavings) return <TargetCard />;
 
   return (
-    <View style={styles.stack}>
+    <Stack>
       <Headline isDateInHeader={isDateInHeader} />
       {Notice && <Notice />}
       <Figures />
-    </View>
+    </Stack>
   );
 }
 
 export default memo(Outlook);
 
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.sm },
-  card: { paddingTop: SPACE.mid, paddingBottom: 0 },
-});
+const styles = StyleSheet.create({ card: { paddingTop: SPACE.mid, paddingBottom: 0 } });

@@ -10,7 +10,7 @@ import { RADIUS, SPACE, FIRM_SPRING, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
-import { useFormat, useSavedProjection } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 
 const BAR_HEIGHT = 8;
 const BAR_GAP = 6;
@@ -33,9 +33,8 @@ function Bar() {
 }
 
 export default function ProgressMeter() {
-  const format = useFormat();
+  const { projection: saved, format } = useSavedPlan();
   const { cardWidth, textScale, lineOf } = useLook();
-  const saved = useSavedProjection();
   const total = format.wholeMoney(shownBalanceAt(saved, 0));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.

@@ -8,7 +8,7 @@ import LiveScope from '@/shared/live/LiveScope';
 import { longDay } from '@/shared/utils/timeFormat';
 import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, selectSavedPreview, useToday } from '@/store/selectors';
+import { selectSavedPreview, useHasSavings, useToday } from '@/store/selectors';
 import { riskWords } from '../odds/oddsWords';
 import Outlook from './Outlook';
 import { useOutlookWords } from './outlookWords';
@@ -18,7 +18,7 @@ export default function SnapshotCard() {
   const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
   const balanceDay = saved.plan.startDay;
-  const hasDate = usePlanStore(selectHasSavings);
+  const hasDate = useHasSavings();
   const wordsOf = useOutlookWords();
   const risk = riskWords(backtestOnDate(saved));
   return (

@@ -1,14 +1,14 @@
 // The date, the chart, the dial, and what explains them.
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Page from '@/shared/components/layout/Page';
+import Stack from '@/shared/components/layout/Stack';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
-import { SPACE } from '@/shared/constants/theme';
 import LiveScope from '@/shared/live/LiveScope';
 import { preview, usePlanStore } from '@/store/planStore';
-import { selectDialPreview, selectHasSavings } from '@/store/selectors';
+import { selectDialPreview, useHasSavings } from '@/store/selectors';
 import DialCard from '../dial/DialCard';
 import { useDialReveal } from '../dial/useDialReveal';
 import Insights from '../insights/Insights';
@@ -29,7 +29,7 @@ function DialScope({ children }) {
 }
 
 export default function DashboardScreen({ navigation, route }) {
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const [isScrolled, setScrolled] = useState(false);
   const { scrollerProps, onTopLayout, reveal } = useDialReveal(navigation, route);
 
@@ -54,10 +54,10 @@ export default function DashboardScreen({ navigation, route }) {
           }
           scrollEventThrottle={32}
         >
-          <View onLayout={onTopLayout} style={styles.top}>
+          <Stack onLayout={onTopLayout}>
             <Outlook isDateInHeader={isScrolled} Notice={BalancesNotice} />
             {hasSavings && <DialCard />}
-          </View>
+          </Stack>
           {hasSavings ? (
             <Insights onTry={tryOnDial} />
           ) : (
@@ -72,5 +72,3 @@ export default function DashboardScreen({ navigation, route }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ top: { gap: SPACE.sm } });

@@ -22,7 +22,7 @@ import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
-import { useDraft, useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useDraft, useFormat, useSavedPlan } from '@/store/selectors';
 import { draftNote } from '../services/eventEffect';
 import { eventFrom, eventRules, fieldsOf } from '../services/eventForm';
 import { fixedWorthText } from '../services/eventWords';
@@ -91,12 +91,9 @@ function RisesField({ form, help }) {
 }
 
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
-  const plan = usePlan();
+  const { plan, projection: saved, today, format } = useSavedPlan();
   const { events, profile, startDay: balanceDay } = plan;
   const { birthDate } = profile;
-  const saved = useSavedProjection();
-  const today = useToday();
-  const format = useFormat();
   const leave = useLeave();
   const ageMonths = ageInMonths(birthDate, today);
   const event = (!isNew && events.find(({ id }) => id === opened.id)) || opened;

@@ -10,7 +10,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { setEventCounted } from '@/store/edits';
 import { save } from '@/store/planStore';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import { choiceOf } from '../services/eventChoices';
 import { effectOf } from '../services/eventEffect';
 import { summaryOf } from '../services/eventWords';
@@ -19,10 +19,8 @@ const ICON_NEEDS = 290;
 
 function EventRow({ event, onOpen }) {
   const { cardWidth, textScale, isCramped } = useLook();
-  const plan = usePlan();
-  const saved = useSavedProjection();
-  const today = useToday();
-  const summary = summaryOf(event, useFormat());
+  const { plan, projection: saved, today, format } = useSavedPlan();
+  const summary = summaryOf(event, format);
   const { text, spoken, tone, note, warning, isLong } = useMemo(
     () => effectOf(event, plan, saved, today),
     [event, plan, saved, today],

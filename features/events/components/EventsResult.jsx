@@ -12,14 +12,11 @@ import {
   shiftPhrase,
   shortfallSentence,
 } from '@/shared/utils/resultWords';
-import { useFormat, usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import Timeline from './Timeline';
 
 export default function EventsResult() {
-  const plan = usePlan();
-  const saved = useSavedProjection();
-  const today = useToday();
-  const format = useFormat();
+  const { plan, projection: saved, today, format } = useSavedPlan();
   const shortfall = shortfallOf(saved, plan.events);
   const without = useMemo(() => project({ ...plan, events: [] }), [plan]);
   const shift = shiftBetween(without, saved);

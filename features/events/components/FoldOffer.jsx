@@ -50,7 +50,7 @@ function offerFor(event, state, format, navigation) {
 export default function FoldOffer({ event }) {
   const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat(), useNavigation());
   return (
-    <Card style={styles.card}>
+    <Card gap={SPACE.sm}>
       <AppText variant="strong">{`${quotedName(event.name)} has ${kindOf(event).isLoan ? 'ended' : 'begun'}`}</AppText>
       <AppText variant="small" tone="muted">
         {text}
@@ -67,7 +67,4 @@ export default function FoldOffer({ event }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
-  link: { alignSelf: 'center', marginVertical: -SPACE.sm },
-});
+const styles = StyleSheet.create({ link: { alignSelf: 'center', marginVertical: -SPACE.sm } });

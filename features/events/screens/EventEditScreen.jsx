@@ -10,7 +10,7 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { usePlan, useSavedProjection, useToday } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import EventForm from '../components/EventForm';
 import { choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
 
@@ -42,9 +42,9 @@ function ChoiceList({ isFull, onChoose }) {
 }
 
 export default function EventEditScreen({ route: { params } }) {
-  const { accounts, events, profile } = usePlan();
-  const { fiAge } = useSavedProjection();
-  const today = useToday();
+  const { plan, projection, today } = useSavedPlan();
+  const { accounts, events, profile } = plan;
+  const { fiAge } = projection;
   const age = completedYears(profile.birthDate, today);
   const open = accounts.filter(
     (one) => !isStillLocked(one.lockedUntilAge, profile.birthDate, today),

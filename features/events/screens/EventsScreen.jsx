@@ -2,35 +2,34 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { isDueToFold } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
+import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
-import { useHasPreview, usePlan, useToday } from '@/store/selectors';
+import { useHasPreview, useSavedPlan } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
 import FoldOffer from '../components/FoldOffer';
 
 export default function EventsScreen({ navigation }) {
-  const { events, profile } = usePlan();
-  const today = useToday();
+  const { plan, today } = useSavedPlan();
+  const { events, profile } = plan;
   const open = useCallback(({ id }) => navigation.navigate('EventEdit', { id }), [navigation]);
   const add = { label: 'Add event', onPress: () => navigation.navigate('EventEdit', {}) };
   const hasEvents = events.length > 0;
   const due = events.filter((event) => isDueToFold(event, profile, today));
 
   const top = (
-    <View style={styles.stack}>
+    <Stack>
       <EventsResult />
       {due.map((event) => (
         <FoldOffer key={event.id} event={event} />
       ))}
-    </View>
+    </Stack>
   );
 
   const empty = (
@@ -70,5 +69,3 @@ export default function EventsScreen({ navigation }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

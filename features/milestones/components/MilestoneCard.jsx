@@ -33,14 +33,7 @@ import {
 } from '@/shared/utils/timeFormat';
 import { clearMilestone } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
-import {
-  selectHasSavings,
-  selectRecords,
-  useFormat,
-  usePlan,
-  useSavedProjection,
-  useToday,
-} from '@/store/selectors';
+import { selectRecords, useHasSavings, useSavedPlan } from '@/store/selectors';
 import { MEANINGS } from '../services/meanings';
 
 const ICONS = { coast: Sailboat, halfway: Mountain, full: Flag };
@@ -56,11 +49,8 @@ const STATUSES = {
 
 export default function MilestoneCard({ kind }) {
   const { colors } = useLook();
-  const format = useFormat();
-  const plan = usePlan();
-  const today = useToday();
-  const hasSavings = usePlanStore(selectHasSavings);
-  const projection = useSavedProjection();
+  const { plan, projection, today, format } = useSavedPlan();
+  const hasSavings = useHasSavings();
   const records = usePlanStore(selectRecords);
 
   const { monthIndex, date, amount } = milestoneOf(projection, kind);
@@ -86,7 +76,7 @@ export default function MilestoneCard({ kind }) {
   }
 
   return (
-    <Card testID={`milestone-${kind}`} style={styles.card}>
+    <Card testID={`milestone-${kind}`} endsInRow>
       <View style={styles.top}>
         <IconDisc icon={isReached ? Check : ICONS[kind]} tone={isReached ? 'good' : 'accent'} />
         <WrapRow style={styles.name}>
@@ -129,7 +119,6 @@ export default function MilestoneCard({ kind }) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.mid },
   name: { flex: 1 },
   badge: {

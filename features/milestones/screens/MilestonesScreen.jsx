@@ -7,11 +7,11 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import { usePlanStore } from '@/store/planStore';
-import { selectBalancesReason, selectHasSavings, useHasPreview } from '@/store/selectors';
+import { selectBalancesReason, useHasPreview, useHasSavings } from '@/store/selectors';
 import MilestoneCard from '../components/MilestoneCard';
 
 export default function MilestonesScreen() {
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const balancesReason = usePlanStore(selectBalancesReason);
 
   return (

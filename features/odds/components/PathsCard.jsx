@@ -14,7 +14,7 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
   const { worst, ...others } = PATH_LINES;
 
   return (
-    <Card style={styles.card}>
+    <Card gap={SPACE.sm}>
       <View
         testID="paths"
         accessible
@@ -38,7 +38,6 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.sm },
   chart: { height: CHART_HEIGHT },
   faded: { opacity: STALE_OPACITY },
 });

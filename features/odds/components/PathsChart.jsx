@@ -1,8 +1,9 @@
 // The savings left at each age, on the typical, the 1-in-10 and the worst path.
 import { memo } from 'react';
+import { FINAL_AGE } from '@/engine';
 import LineChart from '@/shared/components/charts/LineChart';
+import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useFormat } from '@/store/selectors';
-import { ageTicks, amountTicks } from '../services/pathAxes';
 
 export const CHART_HEIGHT = 150;
 
@@ -12,6 +13,25 @@ export const PATH_LINES = {
   poor: { name: '1 in 10 did worse', tone: 'cautionLine', strokeWidth: 2, strokeDasharray: '5,4' },
   worst: { name: 'Worst', tone: 'bad', strokeWidth: 1.5 },
 };
+
+const peakOf = (path) => Math.max(0, ...(path ?? []).map(({ amount }) => amount));
+
+/**
+ * Round amounts from 0. The bad paths are the point, so a typical one that grows far past them
+ * leaves through the top.
+ */
+function amountTicks({ typical, poor, worst }) {
+  const typicalShown = Math.min(peakOf(typical), typical[0].amount * 1.5);
+  return roundAmountsTo(Math.max(typicalShown, peakOf(poor), peakOf(worst)) || peakOf(typical));
+}
+
+/** At most six round ages, from `firstAge` or after it to 100. */
+function ageTicks(firstAge) {
+  const span = FINAL_AGE - firstAge;
+  const every = [1, 2, 5, 10, 20].find((years) => span / years < 6);
+  const count = Math.floor(span / every);
+  return Array.from({ length: count + 1 }, (_, index) => FINAL_AGE - (count - index) * every);
+}
 
 function PathsChart({ paths, ageMonths }) {
   const { shortMoney } = useFormat();

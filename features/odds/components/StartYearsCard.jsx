@@ -1,6 +1,6 @@
 // A bar for each start year. One that ran out is red, and taller the more of its months did.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '@/shared/components/cards/Card';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
@@ -39,7 +39,7 @@ function StartYearsCard({ result }) {
   const failed = years.filter(({ share }) => share > 0);
 
   return (
-    <Card style={styles.card}>
+    <Card gap={SPACE.sm}>
       <AppText variant="label" role="heading" aria-level={2}>
         Start years that ran out
       </AppText>
@@ -68,5 +68,3 @@ function StartYearsCard({ result }) {
 }
 
 export default memo(StartYearsCard);
-
-const styles = StyleSheet.create({ card: { gap: SPACE.sm } });

@@ -75,7 +75,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   const room = isCramped && { minHeight: 2 * lineOf('small') + 2 * SPACE.sm + 1 };
   const goal = format.percent(SAFE_PCT);
   return (
-    <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} style={styles.card}>
+    <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} endsInRow>
       {!isSafe && month === projection.fiMonthIndex && (
         <>
           <View testID="way-rate" style={room}>
@@ -97,7 +97,4 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingBottom: SPACE.xs },
-  note: { marginBottom: SPACE.mid },
-});
+const styles = StyleSheet.create({ note: { marginBottom: SPACE.mid } });

@@ -1,19 +1,16 @@
 // A withdrawal rate that is tried on "Will it last?", on top of the dial's preview if one is on.
 import { useMemo, useState } from 'react';
 import { tellSuccess } from '@/shared/services/messages';
-import { setLever } from '@/store/edits';
+import { inOneEdit, setLever } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
 import { selectDialPreview } from '@/store/selectors';
 
 /** The rate was found for the dial's preview, and keeps its promise only with it. So both are saved. */
-const editFor = (dial, value) => (saved) => {
-  const dialled = dial ? setLever(dial)(saved) : {};
-  return {
-    ...dialled,
-    ...setLever({ mode: 'withdrawalRatePct', value })({ ...saved, ...dialled }),
-  };
-};
+function editFor(dial, value) {
+  const rate = setLever({ mode: 'withdrawalRatePct', value });
+  return dial ? inOneEdit(setLever(dial), rate) : rate;
+}
 
 /** `preview` is what the screen shows, and `before` is that without the rate. Any save ends a trial. */
 export function useRateTrial() {

@@ -4,6 +4,7 @@ import { useMemo, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FINAL_AGE, leverOf } from '@/engine';
+import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
@@ -11,16 +12,31 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
+import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { oddsNote } from '@/shared/utils/resultWords';
-import { usePlanStore } from '@/store/planStore';
-import { selectHasSavings, useFormat, useToday } from '@/store/selectors';
+import { useFormat, useHasSavings, useToday } from '@/store/selectors';
 import Findings from '../components/Findings';
 import StopCard from '../components/StopCard';
-import TrialCard from '../components/TrialCard';
 import { useRateTrial } from '../hooks/useRateTrial';
-import { recordCredit } from '../services/oddsWords';
+import { recordCredit, trialSentence } from '../services/oddsWords';
 import { firstStop, monthNow, stopOf } from '../services/stops';
+
+/** What a withdrawal rate that is being tried does to the plan, with Reset and Apply. */
+function TrialCard({ trial }) {
+  const format = useFormat();
+  return (
+    <Card gap={SPACE.mid}>
+      <AppText testID="trial" variant="small">
+        {trialSentence(trial, format)}
+      </AppText>
+      <ButtonPair
+        first={{ label: 'Reset', onPress: trial.reset }}
+        second={{ label: 'Apply', onPress: trial.apply }}
+      />
+    </Card>
+  );
+}
 
 function Odds({ navigation, trial }) {
   const format = useFormat();
@@ -75,7 +91,7 @@ function Odds({ navigation, trial }) {
 }
 
 export default function OddsScreen({ navigation }) {
-  const hasSavings = usePlanStore(selectHasSavings);
+  const hasSavings = useHasSavings();
   const trial = useRateTrial();
 
   return (

@@ -1,4 +1,4 @@
-// Birth date, income and spending; and after Setup, the applied extra saving too.
+// The Profile screen, and Setup's form: birth date, income and spending, and after Setup, extra saving.
 import Target from 'lucide-react-native/icons/target';
 import { useMemo, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -13,6 +13,7 @@ import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
 import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
+import { useLeave } from '@/shared/hooks/useLeave';
 import { paymentsNote } from '@/shared/utils/paymentsNote';
 import { setProfile } from '@/store/edits';
 import { save } from '@/store/planStore';
@@ -66,11 +67,12 @@ const ownSpendingWords = (willFollow, amount, onPress) =>
       };
 
 /** Setup passes an `intro` in place of the title, and `onLeave` for its way back. */
-export default function ProfileForm({ intro, onLeave, onSaved }) {
+export default function ProfileForm({ intro, onLeave }) {
   const plan = usePlan();
   const { profile, assumptions } = plan;
   const today = useToday();
   const format = useFormat();
+  const leave = useLeave();
   const isSetup = Boolean(intro);
 
   const rules = useMemo(
@@ -86,7 +88,7 @@ export default function ProfileForm({ intro, onLeave, onSaved }) {
   const [willFollow, setWillFollow] = useState(false);
 
   const editFor = (values) => setProfile(values, willFollow ? { retirementSpending: null } : {});
-  const submit = () => form.submit((values) => save(editFor(values)), onSaved);
+  const submit = () => form.submit((values) => save(editFor(values)), isSetup ? undefined : leave);
   const withMonthly = (text) => (amount) =>
     amount ? `${text} · ${format.wholeMoney(amount / 12)} a month` : text;
 

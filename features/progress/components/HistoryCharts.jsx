@@ -1,13 +1,12 @@
 // The latest total, the total against the target, and the date, for a history of two entries or more.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
+import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
-import { SPACE } from '@/shared/constants/theme';
 import { longDay } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { amountPoints, dateLevels, datePoints, timeAxis } from '../services/historyLines';
@@ -20,7 +19,7 @@ const DASHED = { tone: 'good', strokeWidth: 1.5, strokeDasharray: '5,4' };
 function ChartCard({ title, testID, summary, note, children }) {
   return (
     <Card title={title}>
-      <View style={styles.stack}>
+      <Stack>
         <AppText testID={testID} variant="small">
           {summary}
         </AppText>
@@ -30,7 +29,7 @@ function ChartCard({ title, testID, summary, note, children }) {
             {note}
           </AppText>
         )}
-      </View>
+      </Stack>
     </Card>
   );
 }
@@ -91,5 +90,3 @@ function HistoryCharts({ entries }) {
 }
 
 export default memo(HistoryCharts);
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.sm } });

@@ -1,12 +1,13 @@
 // The history: the total against the target, how the date has moved, and each month's entry.
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { inOrder } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
+import Stack from '@/shared/components/layout/Stack';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
@@ -49,7 +50,7 @@ export default function ProgressScreen({ navigation }) {
   const [hasScrolled, setScrolled] = useState(false);
 
   const top = entries.length > 0 && (
-    <View style={styles.stack}>
+    <Stack>
       {entries.length > 1 ? (
         <HistoryCharts entries={entries} />
       ) : (
@@ -58,7 +59,7 @@ export default function ProgressScreen({ navigation }) {
       <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
         Your check-ins
       </AppText>
-    </View>
+    </Stack>
   );
 
   return (
@@ -81,7 +82,4 @@ export default function ProgressScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: SPACE.sm },
-  heading: { marginTop: SPACE.sm, marginLeft: SPACE.md },
-});
+const styles = StyleSheet.create({ heading: { marginTop: SPACE.sm, marginLeft: SPACE.md } });

@@ -1,8 +1,8 @@
 // The currency symbol: a common one, or a short one of the user's own.
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
+import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
@@ -33,7 +33,7 @@ export default function CurrencyCard() {
 
   return (
     <Card title="Currency symbol">
-      <View style={styles.stack}>
+      <Stack gap={SPACE.mid}>
         <AppText variant="small" tone="muted">
           {`It only changes how amounts look, as in ${format.money(annualSpending)}.`}
         </AppText>
@@ -48,9 +48,7 @@ export default function CurrencyCard() {
           <InputBox {...inputProps} autoCapitalize="none" />
         </FieldFrame>
         {own.retry && <LinkButton title="Try again" onPress={own.retry} />}
-      </View>
+      </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: SPACE.mid } });

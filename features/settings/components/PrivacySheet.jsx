@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
+import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 
@@ -27,14 +28,14 @@ export default function PrivacySheet({ onClose }) {
       <View tabIndex={-1} style={styles.policy}>
         <Prompt icon={ShieldCheck} tone="good" title="Privacy policy" />
         {Object.entries(POLICY).map(([title, text]) => (
-          <View key={title} style={styles.part}>
+          <Stack key={title} gap={2}>
             <AppText variant="label" role="heading" aria-level={3}>
               {title}
             </AppText>
             <AppText variant="small" tone="muted">
               {text}
             </AppText>
-          </View>
+          </Stack>
         ))}
       </View>
       <ActionButton label="Done" kind="secondary" onPress={onClose} />
@@ -44,5 +45,4 @@ export default function PrivacySheet({ onClose }) {
 
 const styles = StyleSheet.create({
   policy: { gap: SPACE.md, outlineStyle: 'solid', outlineWidth: 0 },
-  part: { gap: 2 },
 });

@@ -5,7 +5,8 @@ import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
-export default function Card({ title, tinted, style, children, ...props }) {
+/** `gap` parts its children. A `ValueRow` pads itself, so a card that `endsInRow` needs less below. */
+export default function Card({ title, tinted, gap, endsInRow, style, children, ...props }) {
   const { colors } = useLook();
   const Surface = props.onPress ? Touchable : View;
   const fill = tinted
@@ -13,7 +14,7 @@ export default function Card({ title, tinted, style, children, ...props }) {
     : { backgroundColor: colors.card, borderColor: colors.border };
 
   return (
-    <Surface style={[styles.card, fill, style]} {...props}>
+    <Surface style={[styles.card, fill, { gap }, endsInRow && styles.shortFoot, style]} {...props}>
       {title && (
         <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
           {title}
@@ -26,5 +27,6 @@ export default function Card({ title, tinted, style, children, ...props }) {
 
 const styles = StyleSheet.create({
   card: { ...SHADOW.card, padding: SPACE.md, borderRadius: RADIUS.card, borderWidth: 1 },
+  shortFoot: { paddingBottom: SPACE.xs },
   title: { marginBottom: SPACE.sm },
 });

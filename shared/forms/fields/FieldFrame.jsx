@@ -1,12 +1,13 @@
 // A label above a control, and help or an error below it.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import FieldNote from './FieldNote';
 
 export default function FieldFrame({ label, help, error, children }) {
   return (
-    <View style={styles.frame}>
+    <Stack gap={SPACE.xs + 2}>
       {label && (
         <AppText variant="label" style={styles.label}>
           {label}
@@ -14,8 +15,8 @@ export default function FieldFrame({ label, help, error, children }) {
       )}
       {children}
       <FieldNote help={help} error={error} />
-    </View>
+    </Stack>
   );
 }
 
-const styles = StyleSheet.create({ frame: { gap: SPACE.xs + 2 }, label: { textAlign: 'left' } });
+const styles = StyleSheet.create({ label: { textAlign: 'left' } });

@@ -1,5 +1,5 @@
 // A text input in its box.
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
@@ -8,10 +8,27 @@ import { fontStyle } from '@/shared/components/text/typography';
 import { SPACE, TOUCH_SIZE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveInput from '@/shared/live/LiveInput';
+import { TAP_PROPS, keepPastedLinesApart, selectAll } from './numberInput';
 import { useFieldBox } from './useFieldBox';
-import { useNumberFocus } from './useNumberFocus';
 
 const BOX_PADDING = 2 * SPACE.md;
+
+/**
+ * A number is selected whole as its field takes focus, so that typing replaces it, and a second tap
+ * places the caret. The first tap's place cannot be trusted: iOS moves it to the edge of the word.
+ * @returns Props for the input.
+ */
+function useNumberFocus(input, { isNumber, isFocused, text }) {
+  useEffect(() => (isNumber ? keepPastedLinesApart(input.current) : undefined), [input, isNumber]);
+
+  // After the render that takes out the grouping, and never again while the caret is in the field.
+  const selectText = useEffectEvent(() => selectAll(input.current, text));
+  useLayoutEffect(() => {
+    if (isNumber && isFocused) selectText();
+  }, [isNumber, isFocused]);
+
+  return isNumber && TAP_PROPS;
+}
 
 /**
  * `compactFor` makes the small box that sits beside a label, with room for that text. Inside a

@@ -83,18 +83,18 @@ function moneyRule(
 }
 
 /** An amount of zero or more. With `whenEmpty`, an empty field has that value. */
-export const amountRule = (format, label, whenEmpty) =>
-  moneyRule(format, { label, limit: LIMITS.amount, tooLittle: 'Enter 0 or more', whenEmpty });
-
-/** An account's balance or contribution. */
-export const accountAmountRule = (format, label, whenEmpty) =>
+export const amountRule = (format, label, whenEmpty, forMore) =>
   moneyRule(format, {
     label,
     limit: LIMITS.amount,
     tooLittle: 'Enter 0 or more',
-    forMore: 'For more, split it over two accounts',
     whenEmpty,
+    forMore,
   });
+
+/** An account's balance or contribution. */
+export const accountAmountRule = (format, label, whenEmpty) =>
+  amountRule(format, label, whenEmpty, 'For more, split it over two accounts');
 
 export const spendingRule = (format, label) =>
   moneyRule(format, { label, limit: LIMITS.spending, tooLittle: 'Enter spending above zero' });
@@ -138,7 +138,7 @@ export const choiceRule = (label) => ({
 });
 
 /** A field whose text is its value. `problemWith` gives the error for a text, if it has one. */
-const textRule = (label, problemWith = () => null) => ({
+const textRule = (label, problemWith) => ({
   label,
   write: orEmpty(String),
   show: orEmpty(String),
