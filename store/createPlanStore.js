@@ -60,6 +60,9 @@ export function createPlanStore(outside) {
     tellProblem(...failureWords(action, cause));
     return false;
   }
+  /** Runs a job in its turn. If it takes too long, the user is told, and this resolves to false. */
+  const attempt = (action, job) => unlessSlow(inTurn(job), () => failWith(action, 'slow'));
+
   function succeed() {
     dismissProblem?.();
     return true;
@@ -213,24 +216,16 @@ export function createPlanStore(outside) {
         } catch (error) {
           return failWith('save', causeOf(error));
         }
-        if (!checked) return null;
-        return unlessSlow(
-          inTurn(() => saveInTurn(checked, restoreCount)),
-          () => failWith('save', 'slow'),
-        );
+        return checked ? attempt('save', () => saveInTurn(checked, restoreCount)) : null;
       },
 
       /** Resolves once the saves under way are over, or have taken too long. */
       whenSaved: () => unlessSlow(queue, () => {}),
 
       /** Replaces everything with a document from `readBackup` or `salvage`, and resolves to whether it did. */
-      restore: (document) =>
-        unlessSlow(
-          inTurn(() => restoreInTurn(document)),
-          () => failWith('restore', 'slow'),
-        ),
+      restore: (document) => attempt('restore', () => restoreInTurn(document)),
 
-      erase: () => unlessSlow(inTurn(eraseInTurn), () => failWith('erase', 'slow')),
+      erase: () => attempt('erase', eraseInTurn),
 
       refreshToday() {
         const { plan } = get();

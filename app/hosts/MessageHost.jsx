@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import AppText from '@/shared/components/text/AppText';
+import TitledText from '@/shared/components/text/TitledText';
 import { PAGE_COLUMN, RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
@@ -26,14 +26,7 @@ function MessageCard({ message: { message, description, type } }) {
         style={[styles.card, { backgroundColor: colors.card, borderColor: color }]}
       >
         <Icon size={22} color={color} />
-        <View style={styles.words}>
-          <AppText variant="label">{message}</AppText>
-          {description && (
-            <AppText variant="small" tone="muted">
-              {description}
-            </AppText>
-          )}
-        </View>
+        <TitledText title={message} text={description} gap={0} style={styles.words} />
       </View>
     </Animated.View>
   );

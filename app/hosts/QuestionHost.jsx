@@ -7,16 +7,7 @@ import { dropQuestion, useQuestion } from '@/shared/services/questions';
 export default function QuestionHost() {
   const question = useQuestion();
   if (!question) return null;
-  const {
-    id,
-    icon,
-    tone = 'bad',
-    title,
-    text,
-    cancelLabel = 'Cancel',
-    confirmLabel,
-    answer,
-  } = question;
+  const { id, icon, tone, title, text, cancelLabel, confirmLabel, answer } = question;
 
   // iOS counts a Modal as presented even if it failed to show, and never tries again. So each
   // question gets a new one, by its key.

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Touchable from '@/shared/components/buttons/Touchable';
 import BrandMark from '@/shared/components/cards/BrandMark';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { APP_NAME } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
@@ -32,9 +33,7 @@ export default function DrawerMenu({ state, navigation }) {
         <BrandMark size={56} />
         <View>
           <AppText variant="title">{APP_NAME}</AppText>
-          <AppText variant="small" tone="muted">
-            Private, and on this device
-          </AppText>
+          <HelpText>Private, and on this device</HelpText>
         </View>
       </View>
       {routesWith('icon').map(([name, { icon: Icon, title = name }]) => {

@@ -1,7 +1,7 @@
 // Save, under the date that saving would give.
 import { useWatch } from 'react-hook-form';
 import ActionButton from '@/shared/components/buttons/ActionButton';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { useLook } from '@/shared/hooks/useLook';
 import { describeShift, resultTitle } from '@/shared/utils/resultWords';
@@ -35,9 +35,9 @@ export default function SaveFooter({ form, draft, noteOn, onSaved, onRefused }) 
         </Figure>
       )}
       {noteText && (
-        <AppText testID="draft-note" variant="caption" tone={note.tone} center>
+        <Caption testID="draft-note" tone={note.tone} center>
           {noteText}
-        </AppText>
+        </Caption>
       )}
       <ActionButton label="Save" onPress={() => form.submit(draft.save, onSaved, onRefused)} />
     </>

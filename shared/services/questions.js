@@ -24,6 +24,13 @@ export function ask(question) {
       useQuestion.setState(null, true);
       resolve(value);
     }
-    useQuestion.setState({ ...question, id: ++questionsAsked, answer }, true);
+    useQuestion.setState(
+      { tone: 'bad', cancelLabel: 'Cancel', ...question, id: ++questionsAsked, answer },
+      true,
+    );
   });
 }
+
+/** Before leaving a form that has typed changes. */
+export const askToDiscard = (question) =>
+  ask({ cancelLabel: 'Keep editing', confirmLabel: 'Discard', ...question });

@@ -5,6 +5,7 @@ import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -42,19 +43,13 @@ export default function AccountCard({ account, isStale, ...button }) {
           <Figure>{balance}</Figure>
         </WrapRow>
         <WrapRow>
-          <AppText variant="caption" tone="muted" style={styles.words}>
-            {type}
-          </AppText>
+          <Caption style={styles.words}>{type}</Caption>
           <Figure variant="caption" tone="muted">
             {monthly}
           </Figure>
         </WrapRow>
         {traits.length > 0 && <AppText variant="caption">{traits.join(' · ')}</AppText>}
-        {age && (
-          <AppText variant="caption" tone="caution">
-            {age}
-          </AppText>
-        )}
+        <Caption tone="caution">{age}</Caption>
       </View>
     </Card>
   );

@@ -5,7 +5,7 @@ import { useWatch } from 'react-hook-form';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Stack from '@/shared/components/layout/Stack';
 import EntryField from '@/shared/forms/fields/EntryField';
-import { ask } from '@/shared/services/questions';
+import { askToDiscard } from '@/shared/services/questions';
 import { useFormat } from '@/store/selectors';
 
 export default function BalanceField({ form, name, ...props }) {
@@ -15,13 +15,11 @@ export default function BalanceField({ form, name, ...props }) {
   const isDebt = (value ?? readings?.[0]) < 0;
 
   async function askToLeave() {
-    const isConfirmed = await ask({
+    const isConfirmed = await askToDiscard({
       icon: HandCoins,
       tone: 'caution',
       title: 'Leave to add the loan?',
       text: 'What you typed here has not been saved. To keep it, enter 0 or more and save first.',
-      cancelLabel: 'Keep editing',
-      confirmLabel: 'Discard',
     });
     if (!isConfirmed) return;
     // Back from the loan must not return to this form, emptied.

@@ -5,6 +5,7 @@ import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { longMonth } from '@/shared/utils/timeFormat';
@@ -45,9 +46,9 @@ export default function SpendingOffer({ form, raise: { since, raised }, isKept, 
   return (
     <Card tinted testID="spending-offer" gap={SPACE.xs}>
       <AppText variant="strong">{`Raise your spending to ${money(raised.annualSpending)}?`}</AppText>
-      <AppText variant="small" tone="muted" style={styles.reason}>
+      <HelpText style={styles.reason}>
         {`With ${percent(assumptions.inflationPct)} inflation, that is what your ${money(profile.annualSpending)} from ${longMonth(since)} comes to now${inRetirement}. Old prices make your date look too early.`}
-      </AppText>
+      </HelpText>
       <ButtonPair
         first={{ label: 'Keep it', onPress: () => choose(true) }}
         second={{

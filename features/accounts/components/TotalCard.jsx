@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { runningEvents, totalsByType } from '@/engine';
 import HeroCard from '@/shared/components/cards/HeroCard';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised } from '@/shared/utils/timeFormat';
@@ -40,9 +40,9 @@ export default function TotalCard() {
             {parts.map(({ type, sharePct, backgroundColor }) => (
               <View key={type} style={styles.key}>
                 <View style={[styles.dot, { backgroundColor }]} />
-                <AppText variant="caption" tone="muted" style={styles.name}>
+                <Caption style={styles.name}>
                   {`${TYPE_LOOKS[type].label} ${sharePct < 0.5 ? '<1%' : format.percent(sharePct, 0)}`}
-                </AppText>
+                </Caption>
               </View>
             ))}
           </View>

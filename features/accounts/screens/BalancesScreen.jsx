@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { balanceDayOf, expectedBalance, expectedTotal, leverOf, spendingRaise } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
-import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
@@ -137,9 +137,7 @@ export default function BalancesScreen() {
                 onKeep={setConfirmsSpending}
               />
             )}
-            <AppText testID="check-in-intro" variant="small" tone="muted">
-              {introOf(expected, format)}
-            </AppText>
+            <HelpText testID="check-in-intro">{introOf(expected, format)}</HelpText>
           </View>
         }
         renderItem={({ item, index }) => (

@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { FINAL_AGE } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
@@ -37,9 +37,7 @@ export default function LastedShare({ testID }) {
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
         <LiveFigure variant="label" text={shareOf} />
       </FixedBlock>
-      <AppText variant="caption" tone="muted">
-        {oddsNote(resting.plan, format)}
-      </AppText>
+      <Caption>{oddsNote(resting.plan, format)}</Caption>
     </LiveFade>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { leverOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { finishTyping } from '@/shared/forms/typing';
 import { useLook } from '@/shared/hooks/useLook';
@@ -49,9 +50,7 @@ export default function MoreAssumptions({ form, defaultOf, cardFor, wanted }) {
       >
         <View style={styles.words}>
           <AppText variant="label">More</AppText>
-          <AppText id="more-summary" variant="caption" tone="muted">
-            {summary}
-          </AppText>
+          <Caption id="more-summary">{summary}</Caption>
         </View>
         <Chevron size={20} color={colors.muted} />
       </Card>

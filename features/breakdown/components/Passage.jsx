@@ -1,21 +1,15 @@
 // A named paragraph of a card, under a rule.
-import { StyleSheet, View } from 'react-native';
-import AppText from '@/shared/components/text/AppText';
+import { StyleSheet } from 'react-native';
+import TitledText from '@/shared/components/text/TitledText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
 export default function Passage({ name, text }) {
   const { colors } = useLook();
-  return (
-    <View accessible style={[styles.passage, { borderColor: colors.border }]}>
-      <AppText variant="label">{name}</AppText>
-      <AppText variant="small" tone="muted">
-        {text}
-      </AppText>
-    </View>
-  );
+  const style = [styles.passage, { borderColor: colors.border }];
+  return <TitledText accessible title={name} text={text} style={style} />;
 }
 
 const styles = StyleSheet.create({
-  passage: { gap: 2, paddingVertical: SPACE.mid, borderTopWidth: 1 },
+  passage: { paddingVertical: SPACE.mid, borderTopWidth: 1 },
 });

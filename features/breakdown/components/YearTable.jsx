@@ -4,6 +4,7 @@ import { ageIn, hasMovingTarget, isDue, yearByYear } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
@@ -148,12 +149,12 @@ export default function YearTable() {
           </View>
         ))}
       </View>
-      <AppText variant="caption" tone="muted" style={styles.year}>
+      <Caption style={styles.year}>
         In today&apos;s money, if you keep saving and draw nothing
         {has.events && ' but what your events take'}. Growth is what is left after inflation.
         {has.target && ' Each target is what you would need to stop in that month.'}
         {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
-      </AppText>
+      </Caption>
     </Card>
   );
 }

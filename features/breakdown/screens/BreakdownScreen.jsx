@@ -1,10 +1,6 @@
 // Year by year, and how it's worked out.
-import { ScrollView } from 'react-native';
 import Card from '@/shared/components/cards/Card';
-import Page from '@/shared/components/layout/Page';
-import PageHeader from '@/shared/components/layout/PageHeader';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
-import { useLeave } from '@/shared/hooks/useLeave';
+import InnerPage from '@/shared/components/layout/InnerPage';
 import { useHasPreview, useSavedPlan } from '@/store/selectors';
 import Passage from '../components/Passage';
 import TargetSum from '../components/TargetSum';
@@ -31,12 +27,9 @@ function Workings() {
 
 export default function BreakdownScreen() {
   return (
-    <Page>
-      <PageHeader title="Year by year" omitsPreview={useHasPreview()} onBack={useLeave()} />
-      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
-        <YearTable />
-        <Workings />
-      </ScrollView>
-    </Page>
+    <InnerPage title="Year by year" omitsPreview={useHasPreview()}>
+      <YearTable />
+      <Workings />
+    </InnerPage>
   );
 }

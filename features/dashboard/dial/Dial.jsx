@@ -80,14 +80,12 @@ export default function Dial() {
       testID="dial"
       {...adjustable(`${label} dial`, `${value} ${unit}${spoken ? `, ${spoken}` : ''}`, stepDial)}
       tabIndex={0}
-
       aria-valuemin={0}
       aria-valuemax={scale.lastStop}
       aria-valuenow={clampTo(Math.round(positionOf(scale, amount)), {
         min: 0,
         max: scale.lastStop,
       })}
-
       onKeyDown={onDialKey}
       style={styles.dial}
     >

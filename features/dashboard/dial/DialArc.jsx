@@ -10,7 +10,6 @@ import DialTouchArea from './DialTouchArea';
 import { useDialDrag } from './useDialDrag';
 
 const STROKE = 14;
-
 const THUMB = 30;
 
 const TRACK = `M${pathPoint(0, ARC.radius)}${arcTo(1, ARC.radius, 1)}`;

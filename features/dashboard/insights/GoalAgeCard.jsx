@@ -6,6 +6,7 @@ import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
@@ -66,9 +67,7 @@ export default function GoalAgeCard({ onTry }) {
           />
         </View>
       </WrapRow>
-      <AppText variant="caption" tone="muted" style={styles.lead}>
-        {lead}
-      </AppText>
+      <Caption style={styles.lead}>{lead}</Caption>
       <SavedPlanNote />
       <View role="status">
         {rows.map((row) => (

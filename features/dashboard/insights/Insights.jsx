@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import LinkCard from '@/shared/components/cards/LinkCard';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
 import OddsCard from '../odds/OddsCard';
@@ -21,9 +21,7 @@ function Insights({ onTry }) {
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />
       <LinkCard label={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} />
-      <AppText variant="caption" tone="muted" center>
-        {SHORT_DISCLAIMER}
-      </AppText>
+      <Caption center>{SHORT_DISCLAIMER}</Caption>
     </>
   );
 }

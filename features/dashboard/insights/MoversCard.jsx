@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { dateMovers, DIAL_MODES, shiftBetween } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
-import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
@@ -69,9 +69,9 @@ export default function MoversCard({ onTry }) {
           );
         })}
       {folded.length > 0 && (
-        <AppText variant="small" tone="muted" style={styles.rest}>
+        <HelpText style={styles.rest}>
           {UNMOVED[folded[0].shift.kind](folded.length < movers.length ? 'Other' : 'For now,')}
-        </AppText>
+        </HelpText>
       )}
     </Card>
   );

@@ -7,6 +7,7 @@ import { returnSpread } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
@@ -84,9 +85,7 @@ export default function OddsCard() {
           </WrapRow>
         ))}
       </LiveFade>
-      <AppText variant="caption" tone="muted">
-        {note}
-      </AppText>
+      <Caption>{note}</Caption>
     </Card>
   );
 }

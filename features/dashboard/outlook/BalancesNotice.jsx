@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { BALANCES_REASONS } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
@@ -32,9 +33,9 @@ export default function BalancesNotice() {
       onPress={() => navigation.navigate(...route)}
       style={[styles.notice, { backgroundColor: colors.cautionTint }]}
     >
-      <AppText variant="caption" tone="caution" center>
+      <Caption tone="caution" center>
         {notice}
-      </AppText>
+      </Caption>
       <AppText variant="tag" tone="accent" center>
         {action}
       </AppText>

@@ -1,6 +1,7 @@
 // The Dashboard of the saved plan, as it is exported.
 import { StyleSheet, View } from 'react-native';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME, SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
@@ -40,9 +41,7 @@ export default function SnapshotCard() {
       <LiveScope resting={saved}>
         <Outlook />
       </LiveScope>
-      <AppText variant="caption" tone="muted" center>
-        {SHORT_DISCLAIMER}
-      </AppText>
+      <Caption center>{SHORT_DISCLAIMER}</Caption>
     </View>
   );
 }

@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { ageInMonths, kindOf } from '@/engine';
 import Toggle from '@/shared/components/buttons/Toggle';
 import Page from '@/shared/components/layout/Page';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
+import TitledText from '@/shared/components/text/TitledText';
 import { SPACE } from '@/shared/constants/theme';
 import { quotedName } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
@@ -73,12 +74,7 @@ function RisesField({ form, help }) {
   const { label } = form.rules.risesWithInflation;
   return (
     <View style={styles.row}>
-      <View style={styles.words}>
-        <AppText variant="label">{label}</AppText>
-        <AppText variant="caption" tone="muted">
-          {help}
-        </AppText>
-      </View>
+      <TitledText title={label} text={help} variant="caption" gap={0} style={styles.words} />
       <Controller
         control={form.methods.control}
         name="risesWithInflation"
@@ -156,9 +152,9 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
         ) : (
           <EntryField {...ageField('fromAge')} />
         )}
-        <AppText variant="caption" tone="muted">
+        <Caption>
           {`${event.isCounted ? '' : 'This event is switched off, so it does not move your date. '}All ages are your own. If this is your partner's, enter how old you will be then.`}
-        </AppText>
+        </Caption>
       </FormScroll>
     </Page>
   );

@@ -6,6 +6,7 @@ import Touchable from '@/shared/components/buttons/Touchable';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { setEventCounted } from '@/store/edits';
@@ -46,14 +47,8 @@ function EventRow({ event, onOpen }) {
           <AppText variant="strong" style={styles.name}>
             {event.name}
           </AppText>
-          <AppText variant="caption" tone="muted">
-            {note ? `${summary}\n${note}` : summary}
-          </AppText>
-          {warning && (
-            <AppText variant="caption" tone="caution">
-              {warning}
-            </AppText>
-          )}
+          <Caption>{note ? `${summary}\n${note}` : summary}</Caption>
+          <Caption tone="caution">{warning}</Caption>
           {isBelow && effect}
         </View>
         {!isBelow && effect}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { lockDelayOf, project, shiftBetween, shortfallOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import {
@@ -23,9 +24,7 @@ export default function EventsResult() {
 
   return (
     <Card tinted testID="events-result" style={styles.card}>
-      <AppText variant="caption" tone="muted" center>
-        With these events
-      </AppText>
+      <Caption center>With these events</Caption>
       <Figure testID="events-date" variant="display" role="status" center>
         {resultTitle(saved, today)}
       </Figure>
@@ -43,16 +42,16 @@ export default function EventsResult() {
         </AppText>
       </AppText>
       {shortfall && (
-        <AppText variant="caption" tone="caution" center style={styles.comparison}>
+        <Caption tone="caution" center style={styles.comparison}>
           {shortfallSentence(shortfall, format)}
-        </AppText>
+        </Caption>
       )}
       {lockDelayOf(saved) && (
-        <AppText variant="caption" tone="muted" center style={styles.comparison}>
+        <Caption center style={styles.comparison}>
           {
             "Locked accounts set your date, so more income after they open wouldn't bring it forward."
           }
-        </AppText>
+        </Caption>
       )}
       <Timeline
         events={plan.events.filter(({ isCounted }) => isCounted)}

@@ -6,6 +6,7 @@ import ActionButton from '@/shared/components/buttons/ActionButton';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { quotedName } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
@@ -52,9 +53,7 @@ export default function FoldOffer({ event }) {
   return (
     <Card gap={SPACE.sm}>
       <AppText variant="strong">{`${quotedName(event.name)} has ${kindOf(event).isLoan ? 'ended' : 'begun'}`}</AppText>
-      <AppText variant="small" tone="muted">
-        {text}
-      </AppText>
+      <HelpText>{text}</HelpText>
       {action && <ActionButton {...action} />}
       {mayBeDone && (
         <LinkButton

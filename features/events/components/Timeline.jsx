@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { clampTo } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, listed } from '@/shared/constants/wording';
@@ -91,11 +91,7 @@ export default function Timeline({ events, age, stopAge }) {
           </G>
         ))}
       </Svg>
-      {leftOut > 0 && (
-        <AppText variant="caption" tone="muted" center>
-          {`${leftOut} more in the list below`}
-        </AppText>
-      )}
+      {leftOut > 0 && <Caption center>{`${leftOut} more in the list below`}</Caption>}
     </View>
   );
 }

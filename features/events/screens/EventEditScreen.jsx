@@ -2,42 +2,35 @@
 import { randomUUID } from 'expo-crypto';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { completedYears, isStillLocked, MAX_EVENTS, roundToCents, sumAccounts } from '@/engine';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Prompt from '@/shared/components/cards/Prompt';
-import Page from '@/shared/components/layout/Page';
-import PageHeader from '@/shared/components/layout/PageHeader';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
-import { useLeave } from '@/shared/hooks/useLeave';
+import InnerPage from '@/shared/components/layout/InnerPage';
 import { useSavedPlan } from '@/store/selectors';
 import EventForm from '../components/EventForm';
 import { choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
 
 function ChoiceList({ isFull, onChoose }) {
   return (
-    <Page>
-      <PageHeader title="Add an event" onBack={useLeave()} />
-      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
-        {isFull ? (
-          <Prompt
-            icon={CalendarRange}
-            title={`${MAX_EVENTS} events is the limit`}
-            text="Combine or delete some to add another."
+    <InnerPage title="Add an event">
+      {isFull ? (
+        <Prompt
+          icon={CalendarRange}
+          title={`${MAX_EVENTS} events is the limit`}
+          text="Combine or delete some to add another."
+        />
+      ) : (
+        Object.values(EVENT_CHOICES).map((choice) => (
+          <NoteCard
+            key={choice.label}
+            icon={choice.icon}
+            title={choice.label}
+            text={choice.examples}
+            onPress={() => onChoose(choice)}
           />
-        ) : (
-          Object.values(EVENT_CHOICES).map((choice) => (
-            <NoteCard
-              key={choice.label}
-              icon={choice.icon}
-              title={choice.label}
-              text={choice.examples}
-              onPress={() => onChoose(choice)}
-            />
-          ))
-        )}
-      </ScrollView>
-    </Page>
+        ))
+      )}
+    </InnerPage>
   );
 }
 

@@ -9,7 +9,7 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
 import Stack from '@/shared/components/layout/Stack';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { useHasPreview, useSavedPlan } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
@@ -44,9 +44,9 @@ export default function EventsScreen({ navigation }) {
   );
 
   const footnote = (
-    <AppText variant="caption" tone="muted" center>
+    <Caption center>
       Each figure is how far that event moves your date. Switch one off to try life without it.
-    </AppText>
+    </Caption>
   );
 
   return (

@@ -19,6 +19,7 @@ import IconDisc from '@/shared/components/cards/IconDisc';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { MILESTONE_NAMES, NOT_REACHED } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
@@ -92,9 +93,9 @@ export default function MilestoneCard({ kind }) {
           </AppText>
         </WrapRow>
       </View>
-      <AppText variant="small" tone="muted" style={styles.meaning}>
+      <HelpText style={styles.meaning}>
         {MEANINGS[kind]({ plan, projection, today, format })}
-      </AppText>
+      </HelpText>
       {reachedOn && <ValueRow text={`Reached at ${reachedAge}`} value={longDay(reachedOn)} />}
       {monthIndex > 0 && (
         <ValueRow

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useFormat } from '@/store/selectors';
 import { pathsSummary, worstSentence } from '../services/oddsWords';
@@ -25,11 +26,11 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
         {lastPaths && <PathsChart paths={lastPaths} ageMonths={projection.ageMonths} />}
       </View>
       <LineKeys lines={Object.values(others).concat(result.worst ? worst : [])} />
-      <AppText variant="caption" tone="muted">
+      <Caption>
         {
           "What you'd have left, in today's money. Typical means that half of the starts did better."
         }
-      </AppText>
+      </Caption>
       <AppText testID="worst" variant="small">
         {worstSentence(projection, result, format)}
       </AppText>

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import Card from '@/shared/components/cards/Card';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useFormat } from '@/store/selectors';
@@ -60,9 +61,7 @@ function StartYearsCard({ result }) {
             ))}
         </Svg>
       </View>
-      <AppText testID="start-years" variant="caption" tone="muted">
-        {sentence}
-      </AppText>
+      <Caption testID="start-years">{sentence}</Caption>
     </Card>
   );
 }

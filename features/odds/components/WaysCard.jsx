@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayOfMonthIndex, SAFE_PCT } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { countOf, shortMonth, spanText } from '@/shared/utils/timeFormat';
@@ -17,14 +17,6 @@ const NONE = { value: 'not enough', tone: 'muted' };
 const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
 const SPENDING_NOTE =
   'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
-
-function Note({ children }) {
-  return (
-    <AppText variant="caption" tone="muted" style={styles.note}>
-      {children}
-    </AppText>
-  );
-}
 
 /** Each of `ways` is undefined until it is known, and null where there is none. */
 export default function WaysCard({ stop, ways, onStop, onTryRate }) {
@@ -65,10 +57,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
     const text = isSafe ? 'Once stopped, live on up to' : 'Stop as shown, and live on';
     if (spending === undefined) return { text, ...WORKING };
     if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };
-    return {
-      text,
-      value: `${format.wholeMoney(spending)} a year`,
-    };
+    return { text, value: `${format.wholeMoney(spending)} a year` };
   }
 
   // Large text needs more lines for an answer than for the wait, so they are kept free.
@@ -81,7 +70,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
           <View testID="way-rate" style={room}>
             <ValueRow {...rateRow()} />
           </View>
-          {safeRate !== null && <Note>{RATE_NOTE}</Note>}
+          {safeRate !== null && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
         </>
       )}
       {!isSafe && (
@@ -92,7 +81,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
       <View testID="way-spending" style={room}>
         <ValueRow {...spendingRow()} />
       </View>
-      {spending !== null && <Note>{SPENDING_NOTE}</Note>}
+      {spending !== null && <Caption style={styles.note}>{SPENDING_NOTE}</Caption>}
     </Card>
   );
 }

@@ -1,19 +1,16 @@
 // Will it last? The Dashboard's plan against market history, for any age of stopping.
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useMemo, useRef, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { FINAL_AGE, leverOf } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
-import Page from '@/shared/components/layout/Page';
-import PageHeader from '@/shared/components/layout/PageHeader';
-import { useScrollProps } from '@/shared/components/layout/useScrollProps';
+import InnerPage from '@/shared/components/layout/InnerPage';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
-import { useLeave } from '@/shared/hooks/useLeave';
 import { oddsNote } from '@/shared/utils/resultWords';
 import { useFormat, useHasSavings, useToday } from '@/store/selectors';
 import Findings from '../components/Findings';
@@ -38,7 +35,7 @@ function TrialCard({ trial }) {
   );
 }
 
-function Odds({ navigation, trial }) {
+function Odds({ navigation, trial, scroller }) {
   const format = useFormat();
   const today = useToday();
   const { preview } = trial;
@@ -47,7 +44,6 @@ function Odds({ navigation, trial }) {
   const [chosen, setChosen] = useState(null);
   const month = Math.min(chosen ?? firstStop(projection, now), projection.lastMonthIndex);
   const stop = useMemo(() => stopOf(preview, month, today), [month, preview, today]);
-  const scroller = useRef(null);
   const animated = !useReducedMotion();
   const stockPct = leverOf(plan, 'stockSharePct');
 
@@ -63,7 +59,7 @@ function Odds({ navigation, trial }) {
   }
 
   return (
-    <ScrollView ref={scroller} {...useScrollProps({ reachesFoot: true })}>
+    <>
       <StopCard stop={stop} onStop={setChosen} />
       {trial.isOn && <TrialCard trial={trial} />}
       {month < projection.lastMonthIndex ? (
@@ -80,40 +76,29 @@ function Odds({ navigation, trial }) {
         accessibilityHint="Changes the stock share"
         onPress={() => navigation.navigate('Assumptions', { shows: 'stockSharePct' })}
       />
-      <AppText variant="caption" tone="muted" center>
-        {oddsNote(plan, format)}
-      </AppText>
-      <AppText variant="caption" tone="muted" center>
-        {recordCredit()}
-      </AppText>
-    </ScrollView>
+      <Caption center>{oddsNote(plan, format)}</Caption>
+      <Caption center>{recordCredit()}</Caption>
+    </>
   );
 }
 
 export default function OddsScreen({ navigation }) {
   const hasSavings = useHasSavings();
   const trial = useRateTrial();
+  const scroller = useRef(null);
+  const note = trial.isOn ? 'Preview, not saved yet' : trial.hasDial && "With the dial's preview";
 
   return (
-    <Page>
-      <PageHeader
-        title="Will it last?"
-        note={trial.isOn ? 'Preview, not saved yet' : trial.hasDial && "With the dial's preview"}
-        onBack={useLeave()}
-      />
-      {hasSavings ? <Odds navigation={navigation} trial={trial} /> : <NoSavings />}
-    </Page>
-  );
-}
-
-function NoSavings() {
-  return (
-    <ScrollView {...useScrollProps({ reachesFoot: true })}>
-      <AddAccountPrompt
-        icon={Wallet}
-        title="Add an account to find out"
-        text="Then you can see how your savings would have lasted through 150 years of markets."
-      />
-    </ScrollView>
+    <InnerPage title="Will it last?" note={note} scrollRef={scroller}>
+      {hasSavings ? (
+        <Odds navigation={navigation} trial={trial} scroller={scroller} />
+      ) : (
+        <AddAccountPrompt
+          icon={Wallet}
+          title="Add an account to find out"
+          text="Then you can see how your savings would have lasted through 150 years of markets."
+        />
+      )}
+    </InnerPage>
   );
 }

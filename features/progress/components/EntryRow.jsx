@@ -6,6 +6,7 @@ import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -49,12 +50,10 @@ function EntryRow({ entry, before }) {
           </Figure>
         </WrapRow>
         <WrapRow>
-          <AppText variant="caption" tone={date.tone} style={styles.detail}>
+          <Caption tone={date.tone} style={styles.detail}>
             {date.text}
-          </AppText>
-          <AppText variant="caption" tone="muted" style={styles.detail}>
-            {share}
-          </AppText>
+          </Caption>
+          <Caption style={styles.detail}>{share}</Caption>
         </WrapRow>
       </View>
       <IconButton

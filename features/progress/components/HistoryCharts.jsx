@@ -7,6 +7,7 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import { longDay } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { amountPoints, dateLevels, datePoints, timeAxis } from '../services/historyLines';
@@ -24,11 +25,7 @@ function ChartCard({ title, testID, summary, note, children }) {
           {summary}
         </AppText>
         {children}
-        {note && (
-          <AppText variant="caption" tone="muted">
-            {note}
-          </AppText>
-        )}
+        <Caption>{note}</Caption>
       </Stack>
     </Card>
   );

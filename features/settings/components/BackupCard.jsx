@@ -2,7 +2,7 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Card from '@/shared/components/cards/Card';
-import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { finishTyping } from '@/shared/forms/typing';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
@@ -37,10 +37,10 @@ export default function BackupCard() {
   const onShare = useOneAtATime(() => backUp(shareBackup, "Couldn't share the backup"));
   return (
     <Card title="Backup">
-      <AppText variant="small" tone="muted">
+      <HelpText>
         One file with your whole plan. Keep a copy somewhere else, so you can restore it on a new
         phone. It is not encrypted, so anyone who has it can read it.
-      </AppText>
+      </HelpText>
       <View style={styles.buttons}>
         <ActionButton label="Save a backup" onPress={onSave} />
         {Platform.OS === 'android' && (

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import Stack from '@/shared/components/layout/Stack';
-import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
@@ -34,9 +34,9 @@ export default function CurrencyCard() {
   return (
     <Card title="Currency symbol">
       <Stack gap={SPACE.mid}>
-        <AppText variant="small" tone="muted">
+        <HelpText>
           {`It only changes how amounts look, as in ${format.money(annualSpending)}.`}
-        </AppText>
+        </HelpText>
         <Choices
           label="Common symbols"
           columns={4}

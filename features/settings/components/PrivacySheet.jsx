@@ -6,6 +6,7 @@ import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
 import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 
 const POLICY = {
@@ -32,9 +33,7 @@ export default function PrivacySheet({ onClose }) {
             <AppText variant="label" role="heading" aria-level={3}>
               {title}
             </AppText>
-            <AppText variant="small" tone="muted">
-              {text}
-            </AppText>
+            <HelpText>{text}</HelpText>
           </Stack>
         ))}
       </View>

@@ -9,7 +9,7 @@ import Card from '@/shared/components/cards/Card';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
-import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
 import FormScroll from '@/shared/forms/FormScroll';
@@ -50,9 +50,9 @@ export default function SettingsScreen() {
           <CurrencyCard />
           <BackupCard />
           <Card title="Snapshot">
-            <AppText variant="small" tone="muted" style={styles.text}>
+            <HelpText style={styles.text}>
               An image of your Dashboard, with your total and target on it.
-            </AppText>
+            </HelpText>
             <ActionButton
               label="Export snapshot"
               kind="secondary"

@@ -1,20 +1,17 @@
 // A tinted card with one large figure, its name above and a line of text below.
-import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
+import HelpText from '@/shared/components/text/HelpText';
 import Card from './Card';
 
 export default function HeroCard({ name, figure, text, testID, children }) {
   return (
     <Card tinted>
-      <AppText variant="caption" tone="muted" center>
-        {name}
-      </AppText>
+      <Caption center>{name}</Caption>
       <Figure testID={testID} variant="hero" center>
         {figure}
       </Figure>
-      <AppText variant="small" tone="muted" center>
-        {text}
-      </AppText>
+      <HelpText center>{text}</HelpText>
       {children}
     </Card>
   );

@@ -1,6 +1,7 @@
 // A card with an icon, a title and a line of text. With `action` or `onPress`, the whole card is its button.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '@/shared/components/text/AppText';
+import TitledText from '@/shared/components/text/TitledText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import Card from './Card';
@@ -17,17 +18,13 @@ export default function NoteCard({ icon, tone, title, text, action, onPress, chi
   return (
     <Card style={[styles.card, !isCramped && styles.row]} {...button}>
       {!isCramped && <IconDisc icon={icon} tone={tone} />}
-      <View style={[styles.words, !isCramped && styles.beside]}>
-        <AppText variant="label">{title}</AppText>
-        <AppText variant="small" tone="muted">
-          {text}
-        </AppText>
+      <TitledText title={title} text={text} style={!isCramped && styles.beside}>
         {action && (
           <AppText variant="label" tone="accent">
             {action.label}
           </AppText>
         )}
-      </View>
+      </TitledText>
       {children}
     </Card>
   );
@@ -36,6 +33,5 @@ export default function NoteCard({ icon, tone, title, text, action, onPress, chi
 const styles = StyleSheet.create({
   card: { gap: SPACE.mid },
   row: { flexDirection: 'row', alignItems: 'center' },
-  words: { gap: 2 },
   beside: { flex: 1 },
 });

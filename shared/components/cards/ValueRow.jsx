@@ -20,29 +20,20 @@ export default function ValueRow({
   onPress,
 }) {
   const { colors, cardWidth } = useLook();
-  const style = [styles.row, { borderColor: colors.border }];
-  const line = (
-    <WrapRow style={styles.line}>
-      <AppText variant="small" style={styles.text}>
-        {text}
-      </AppText>
-      <Figure variant="label" tone={tone} width={cardWidth - CHEVRON - SPACE.xs}>
-        {value}
-      </Figure>
-    </WrapRow>
-  );
-
-  if (!onPress)
-    return (
-      <View accessible style={style}>
-        {line}
-      </View>
-    );
+  const Row = onPress ? Touchable : View;
+  const button = onPress && { label, accessibilityHint: hint, onPress };
   return (
-    <Touchable label={label} accessibilityHint={hint} onPress={onPress} style={style}>
-      {line}
-      <ChevronRight size={CHEVRON} color={colors.outline} />
-    </Touchable>
+    <Row accessible style={[styles.row, { borderColor: colors.border }]} {...button}>
+      <WrapRow style={styles.line}>
+        <AppText variant="small" style={styles.text}>
+          {text}
+        </AppText>
+        <Figure variant="label" tone={tone} width={cardWidth - CHEVRON - SPACE.xs}>
+          {value}
+        </Figure>
+      </WrapRow>
+      {onPress && <ChevronRight size={CHEVRON} color={colors.outline} />}
+    </Row>
   );
 }
 

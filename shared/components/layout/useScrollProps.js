@@ -1,5 +1,4 @@
 // Props that give a ScrollView or FlatList the page's margins, and room for the bottom bar.
-import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BOTTOM_BAR_HEIGHT, PAGE_COLUMN, SPACE } from '@/shared/constants/theme';
 
@@ -9,16 +8,13 @@ export const useBarLift = () => Math.max(useSafeAreaInsets().bottom, SPACE.md);
 /** A list that `reachesFoot` has no bar or footer under it, and clears the home bar by itself. */
 export function useScrollProps({ hasBar = false, reachesFoot = hasBar, gap = SPACE.sm } = {}) {
   const lift = useBarLift();
-  return useMemo(
-    () => ({
-      keyboardShouldPersistTaps: 'handled',
-      contentContainerStyle: {
-        ...PAGE_COLUMN,
-        flexGrow: 1,
-        gap,
-        paddingBottom: SPACE.md + (reachesFoot ? lift : 0) + (hasBar ? BOTTOM_BAR_HEIGHT : 0),
-      },
-    }),
-    [gap, hasBar, lift, reachesFoot],
-  );
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {
+      ...PAGE_COLUMN,
+      flexGrow: 1,
+      gap,
+      paddingBottom: SPACE.md + (reachesFoot ? lift : 0) + (hasBar ? BOTTOM_BAR_HEIGHT : 0),
+    },
+  };
 }

@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   },
   chip: {
     flexGrow: 1,
-
     padding: SPACE.xs,
     borderRadius: RADIUS.control,
     borderWidth: 1.5,

@@ -36,7 +36,7 @@ function quoted(text) {
 const orEmpty = (write) => (value) => (value === null || value === undefined ? '' : write(value));
 
 /** `describe` gives the advice for a kind of problem. */
-function numberRule(format, { label, kind, limit, show, describe, whenEmpty }) {
+function numberRule(format, { label, kind, limit, show = format.number, describe, whenEmpty }) {
   const ungrouped = (text) => text.split(format.group).join('');
 
   function read(text) {
@@ -105,7 +105,6 @@ export const percentRule = (format, label, limit, forMore) =>
     label,
     kind: 'percent',
     limit,
-    show: format.number,
     describe: (problem) =>
       `Enter a rate from ${format.percent(limit.min)} to ${format.percent(limit.max)}${problem === 'high' && forMore ? `. ${forMore}` : ''}`,
   });
@@ -115,7 +114,6 @@ export const ageRule = (format, label, limit) =>
     label,
     kind: 'whole',
     limit,
-    show: format.number,
     describe: () => `Enter a whole age from ${limit.min} to ${limit.max}`,
   });
 
@@ -126,7 +124,6 @@ export const exactAgeRule = (format, label, limit, whenEmpty) =>
     kind: 'years',
     limit,
     whenEmpty,
-    show: format.number,
     describe: () => `Enter an age from ${limit.min} to ${limit.max}`,
   });
 

@@ -1,0 +1,17 @@
+// A page with a Back button and no fields. A browser's keyboard can focus its body, and so scroll it.
+import { ScrollView } from 'react-native';
+import { useLeave } from '@/shared/hooks/useLeave';
+import Page from './Page';
+import PageHeader from './PageHeader';
+import { useScrollProps } from './useScrollProps';
+
+export default function InnerPage({ scrollRef, children, ...header }) {
+  return (
+    <Page>
+      <PageHeader onBack={useLeave()} {...header} />
+      <ScrollView ref={scrollRef} tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
+        {children}
+      </ScrollView>
+    </Page>
+  );
+}
