@@ -8,14 +8,16 @@ import { SCHEMA_VERSION } from './document/schema';
 import { applyToSave, datedPlan, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 
-const PATIENCE_MS = 5000;
+const SLOW_AFTER_MS = 5000;
 
 const readToday = () => localDayOf(new Date());
 
 /** Resolves as `work` does or, if that takes too long, to what `onSlow` returns. The work goes on. */
 function unlessSlow(work, onSlow) {
   let timer;
-  const slow = new Promise((resolve) => (timer = setTimeout(() => resolve(onSlow()), PATIENCE_MS)));
+  const slow = new Promise(
+    (resolve) => (timer = setTimeout(() => resolve(onSlow()), SLOW_AFTER_MS)),
+  );
   return Promise.race([work, slow]).finally(() => clearTimeout(timer));
 }
 
@@ -69,7 +71,7 @@ export function createPlanStore(outside) {
   }
 
   return create((set, get) => {
-    /** A read that answers late counts only if nothing has been started since. */
+    /** A slow read can answer after a newer read, a restore or Erase has begun. It is then ignored. */
     let latest = null;
 
     function read() {
@@ -86,8 +88,8 @@ export function createPlanStore(outside) {
       try {
         const opened = stateFrom(persistence.open(found));
         // Another tab can have erased this plan and begun a new one, all while this one slept.
-        const [was, is] = [plan, opened.plan].map((one) => one?.profile?.createdAt);
-        const isAnotherPlan = was && is && was !== is;
+        const [oldStart, newStart] = [plan, opened.plan].map((one) => one?.profile?.createdAt);
+        const isAnotherPlan = oldStart && newStart && oldStart !== newStart;
         set({
           ...opened,
           region: region ?? readRegion(),
@@ -114,8 +116,8 @@ export function createPlanStore(outside) {
     }
 
     /**
-     * Finishes a change that was cut short, and records what the stored balances already meet. If
-     * that fails, the next save does it.
+     * An empty save. It finishes a write that was cut short, and records any milestone that the stored
+     * balances already meet. If it fails, the next save does both.
      */
     const catchUp = () => write(() => ({})).catch(() => {});
 
@@ -170,7 +172,7 @@ export function createPlanStore(outside) {
     return {
       /** @type {'loading' | 'ready' | 'unreadable' | 'newer'} */
       status: 'loading',
-      /** Whether an Erase has begun, and nothing readable has come of it. */
+      /** True from the start of an Erase until storage can be read again. */
       isPartlyErased: false,
       /** While data is unreadable: what `salvage` could open of it, or null. Storage is left as it is. */
       salvaged: null,

@@ -1,5 +1,5 @@
-// A preview against market history, worked out once for all that show it. None of it is cheap enough
-// for a step of the dial, and calling any of it loads the market record.
+// A preview tested against market history, worked out once and shared by every card that shows it.
+// It is too slow to run at each step of the dial, and the first call loads the market record.
 import { backtestOf } from '@/engine';
 
 const backtests = new WeakMap();

@@ -49,11 +49,11 @@ function useFreshToday() {
 
 export default function LaunchGate() {
   const { colors } = useLook();
-  const [areFontsDue, setFontsDue] = useState(true);
+  const [areFontsLoading, setFontsLoading] = useState(true);
   const stage = usePlanStore(selectStage);
-  const isWaiting = stage === 'loading' || areFontsDue;
+  const isWaiting = stage === 'loading' || areFontsLoading;
 
-  // Setup leads to Accounts. A restore after it leads to the date, with every screen made anew.
+  // The app opens on Accounts straight after Setup, and on the Dashboard after a launch or a restore.
   const restoreCount = usePlanStore((state) => state.restoreCount);
   const [countAtSetup, setCountAtSetup] = useState(null);
   if (stage === 'setup' && countAtSetup !== restoreCount) setCountAtSetup(restoreCount);
@@ -63,8 +63,8 @@ export default function LaunchGate() {
   useEffect(() => {
     load();
     // Without its fonts the app still works, in the system's.
-    Promise.allSettled([loadFonts()]).then(() => setFontsDue(false));
-    // One that will not go is tried again at the next launch, and on Erase, which reports it.
+    Promise.allSettled([loadFonts()]).then(() => setFontsLoading(false));
+    // A file that cannot be deleted is tried again at the next launch, and on Erase, which reports it.
     deleteExports().catch(() => {});
     return watchStorage(follow, followRestore);
   }, []);

@@ -1,5 +1,4 @@
 // The floating pill of tabs. It drives the drawer's routes, and hides while the keyboard is up.
-import { useNavigation } from '@react-navigation/native';
 import { memo, useSyncExternalStore } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
@@ -13,7 +12,7 @@ import { routesWith } from './routes';
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 // On a narrower page, only the current tab keeps its label.
-const ALL_LABELS_NEED = 340;
+const MIN_WIDTH_FOR_LABELS = 340;
 
 function watchKeyboard(onChange) {
   const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map((event) =>
@@ -23,7 +22,6 @@ function watchKeyboard(onChange) {
 }
 
 function BottomBar({ current }) {
-  const navigation = useNavigation();
   const { colors, pageWidth } = useLook();
   const bottom = useBarLift();
   const isTyping = useSyncExternalStore(watchKeyboard, () => Keyboard.isVisible());
@@ -43,11 +41,11 @@ function BottomBar({ current }) {
               role={TAB_ROLE}
               label={name}
               aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name)}
+              to={name}
               style={[styles.tab, isCurrent && { backgroundColor: colors.tint }]}
             >
               <Icon size={21} color={colors[tone]} strokeWidth={isCurrent ? 2.2 : 1.7} />
-              {(isCurrent || pageWidth >= ALL_LABELS_NEED) && (
+              {(isCurrent || pageWidth >= MIN_WIDTH_FOR_LABELS) && (
                 <AppText variant="tab" tone={tone}>
                   {name}
                 </AppText>

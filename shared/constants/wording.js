@@ -32,7 +32,7 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\u2067\ufb1d-\ufdff\ufe70
 
 /**
  * A user's name for something, ready to stand inside a sentence. One in Hebrew or Arabic would pull the
- * figures and words beside it into its own direction, so it is fenced off. The left-to-right mark in
+ * figures and words beside it into its own direction, so it is wrapped in Unicode isolates. The left-to-right mark in
  * front keeps a sentence that starts with such a name from being laid out right to left.
  */
 export const inSentence = (name) => (RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name);

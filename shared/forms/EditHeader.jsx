@@ -1,5 +1,6 @@
 // The header of a form. Going back asks first if there are typed changes.
 import PencilOff from 'lucide-react-native/icons/pencil-off';
+import Trash from 'lucide-react-native/icons/trash';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { askToDiscard } from '@/shared/services/questions';
@@ -11,8 +12,8 @@ const QUESTION = {
   text: 'What you typed here has not been saved.',
 };
 
-/** `onLeave` takes the place of leaving the screen. */
-export default function EditHeader({ hasEdits, onLeave, ...props }) {
+/** `onLeave` takes the place of leaving the screen. With `onDelete`, it has a Delete button. */
+export default function EditHeader({ hasEdits, onLeave, onDelete, ...props }) {
   const leaveScreen = useLeave();
   const leave = onLeave ?? leaveScreen;
 
@@ -21,5 +22,6 @@ export default function EditHeader({ hasEdits, onLeave, ...props }) {
   }
   useSystemBack({ onBack, hasEdits });
 
-  return <PageHeader onBack={onBack} {...props} />;
+  const action = onDelete && { label: 'Delete', icon: Trash, tone: 'bad', onPress: onDelete };
+  return <PageHeader onBack={onBack} action={action} {...props} />;
 }

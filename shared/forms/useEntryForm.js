@@ -67,15 +67,15 @@ export function useEntryForm(rules, saved) {
   }, [methods, rules]);
 
   // A tap is ignored while a save is under way, and after one has succeeded.
-  const isTaken = useRef(false);
+  const isSubmitted = useRef(false);
   const submit = useCallback(
     (save, onSaved, onRefused) =>
       methods.handleSubmit(
         async (values) => {
-          if (isTaken.current) return;
-          isTaken.current = true;
-          isTaken.current = await save(values);
-          if (isTaken.current) onSaved?.();
+          if (isSubmitted.current) return;
+          isSubmitted.current = true;
+          isSubmitted.current = await save(values);
+          if (isSubmitted.current) onSaved?.();
         },
         (errors) => {
           const [[name, { message }]] = Object.entries(errors);

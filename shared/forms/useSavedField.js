@@ -22,7 +22,7 @@ export function useSavedField(form, name, save) {
   const actions = useMemo(() => {
     const readText = () => latest.current.form.methods.getValues(name);
     const savedText = () => latest.current.form.written[name];
-    let underWay = 0;
+    let savesUnderWay = 0;
 
     function setText(next) {
       const { methods } = latest.current.form;
@@ -33,9 +33,9 @@ export function useSavedField(form, name, save) {
 
     async function attempt(value) {
       const tried = { text: readText(), value };
-      underWay++;
+      savesUnderWay++;
       const isSaved = await latest.current.save(value);
-      underWay--;
+      savesUnderWay--;
       setFailure(isSaved === false ? tried : null);
       return isSaved;
     }
@@ -47,7 +47,7 @@ export function useSavedField(form, name, save) {
     function readTyped() {
       const { read, rules } = latest.current.form;
       const { value, error } = read(name, readText());
-      const isNew = !error && (underWay > 0 || rules[name].write(value) !== savedText());
+      const isNew = !error && (savesUnderWay > 0 || rules[name].write(value) !== savedText());
       return { value, error, isNew };
     }
 
@@ -61,9 +61,9 @@ export function useSavedField(form, name, save) {
 
     /**
      * The user may have gone to look a figure up, so the text and the caret stay. A value that is
-     * refused or questioned may be half typed, and waits unsaved until they have finished.
+     * refused or would be asked about may be half typed, so it waits unsaved until they have finished.
      */
-    function saveUnattended() {
+    function saveOnLeavingApp() {
       const { value, isNew } = readTyped();
       if (!isTyping(saveTyped) || !isNew) return;
       attempt(value);
@@ -81,25 +81,22 @@ export function useSavedField(form, name, save) {
       },
       revert: () => setText(savedText()),
       saveTyped,
-      saveUnattended,
+      saveOnLeavingApp,
     };
   }, [name]);
 
-  // Android's Back button closes the keyboard, and then the screen, with no blur.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', finishTyping);
+    // Android's Back button closes the keyboard, and then the screen, with no blur.
+    const keyboard = Keyboard.addListener('keyboardDidHide', finishTyping);
+    // An app that is not in front can be killed with no notice. In iOS's app switcher it is "inactive".
+    const app = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') actions.saveOnLeavingApp();
+    });
     return () => {
-      subscription.remove();
+      keyboard.remove();
+      app.remove();
       actions.onLeft();
     };
-  }, [actions]);
-
-  // An app that is not in front can be killed with no notice. In iOS's app switcher it is "inactive".
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state !== 'active') actions.saveUnattended();
-    });
-    return () => subscription.remove();
   }, [actions]);
 
   function retry() {

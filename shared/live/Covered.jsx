@@ -26,7 +26,7 @@ export default function Covered({
 }) {
   const { color, fontSize, lines, length } = resting;
 
-  // The hidden text takes the reading's room, so that what lies beside and below it makes way.
+  // The hidden text's margins grow to the size of the live text, which pushes its neighbours aside.
   const hiding = useAnimatedStyle(() => {
     const live = readout.get()[id];
     return {

@@ -1,5 +1,5 @@
 // A TextInput that shows `liveText` of the preview during a drag. The input itself is left to React:
-// once it has been typed in, a phone drops any text that lacks its count of edits.
+// once it has been typed in, a phone ignores text that comes without React's count of its edits.
 import { StyleSheet, TextInput } from 'react-native';
 import Covered from './Covered';
 import { useLeaf } from './useLive';

@@ -7,7 +7,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export default function LivePath({ outline, ...props }) {
   const { readout, id, resting } = useLeaf(outline);
-  // An animated prop wins over React's for good, so the resting outline goes the same way.
+  // Once `d` has been animated, React's own `d` is ignored. So the resting outline is animated too.
   const animatedProps = useAnimatedProps(() => ({ d: readout.get()[id] ?? resting }));
   return <AnimatedPath animatedProps={animatedProps} {...props} />;
 }

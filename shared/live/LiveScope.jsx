@@ -1,4 +1,5 @@
-// Gives the live leaves inside it the preview that they rest on, and one drag to follow.
+// A leaf is a figure, a path or a fade that changes during a drag. This gives the leaves inside it
+// the preview to show while no finger is down (`resting`), and one drag to follow.
 import { useEffect, useReducer, useState } from 'react';
 import { createDrag } from './drag';
 import { DragContext, RestingContext } from './useLive';

@@ -1,5 +1,5 @@
-// A drag's readout: what each live leaf shows under the finger, in one shared value. It goes round
-// React, because each React commit pauses Reanimated's, and so the thumb.
+// A drag's readout: what each live leaf shows under the finger, in one shared value. It bypasses
+// React, because each React commit pauses Reanimated's own, which would make the thumb stutter.
 import { makeMutable } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 
@@ -12,10 +12,10 @@ const MOST_STOPS_KEPT = 256;
 export function createDrag({ onRelease, onFault }) {
   /** Plain readings by leaf id, for the leaves that differ from how they rest. */
   const readout = makeMutable({});
-  // On a phone, reading a shared value from JavaScript can wait for the UI thread.
+  // A copy of the readout: on a phone, reading a shared value can wait for the UI thread.
   let readings = {};
   const leaves = new Map();
-  /** Makes the preview under the finger. */
+  /** A function that makes the preview under the finger, or null while no finger is down. */
   let held = null;
   /** The readings of this drag's stops. A finger goes back and forth over the same few. */
   const byStop = new Map();
@@ -54,7 +54,7 @@ export function createDrag({ onRelease, onFault }) {
       }
     },
 
-    /** Call it along with the change, if any, that makes the drag's result the resting preview. */
+    /** The finger has lifted. Store the drag's value in the same tick, so that React draws both at once. */
     release() {
       if (held === null) return;
       held = null;

@@ -14,7 +14,7 @@ import { usePlanStore } from '@/store/planStore';
 import { useFormat } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
-const ICON_NEEDS = 280;
+const MIN_WIDTH_FOR_ICON = 280;
 
 export default function AccountCard({ account, isStale, ...button }) {
   const format = useFormat();
@@ -34,7 +34,7 @@ export default function AccountCard({ account, isStale, ...button }) {
 
   return (
     <Card label={label} style={styles.card} {...button}>
-      {cardWidth / textScale >= ICON_NEEDS && <IconDisc icon={icon} />}
+      {cardWidth / textScale >= MIN_WIDTH_FOR_ICON && <IconDisc icon={icon} />}
       <View style={styles.lines}>
         <WrapRow>
           <AppText variant="strong" style={styles.words}>

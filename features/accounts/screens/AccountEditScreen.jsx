@@ -1,6 +1,5 @@
 // Adds an account, or changes or deletes one. The route's `id` is null for a new account.
 import { randomUUID } from 'expo-crypto';
-import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ACCOUNT_TYPES, isStillLocked, LIMITS } from '@/engine';
@@ -95,14 +94,7 @@ export default function AccountEditScreen({ route }) {
       <EditHeader
         title={isNew ? 'New account' : 'Edit account'}
         hasEdits={form.hasEdits}
-        action={
-          !isNew && {
-            label: 'Delete',
-            icon: Trash,
-            tone: 'bad',
-            onPress: async () => (await deleteAccount(account)) && leave(),
-          }
-        }
+        onDelete={!isNew && (async () => (await deleteAccount(account)) && leave())}
       />
       <FormScroll>
         <EntryField form={form} name="name" next="balance" placeholder="Work plan, index funds…" />

@@ -73,19 +73,11 @@ export default function AccountsScreen({ navigation }) {
     <Stack>
       <TotalCard />
       {balancesReason && <BalancesRequest reason={balancesReason} />}
-      {isDateUnseen && (
-        <ActionButton label="See my date" onPress={() => navigation.navigate('Dashboard')} />
-      )}
+      {isDateUnseen && <ActionButton label="See my date" to="Dashboard" />}
       {accounts.length > 0 && !balancesReason && (
-        <ActionButton
-          kind="secondary"
-          label="Update balances"
-          onPress={() => navigation.navigate('Balances')}
-        />
+        <ActionButton kind="secondary" label="Update balances" to="Balances" />
       )}
-      {accounts.length > 0 && !isDateUnseen && (
-        <LinkCard label="See your progress" onPress={() => navigation.navigate('Progress')} />
-      )}
+      {accounts.length > 0 && !isDateUnseen && <LinkCard label="See your progress" to="Progress" />}
       <ExtraSavingRow />
     </Stack>
   );

@@ -70,11 +70,7 @@ export default function AssumptionCard({
   onLayout,
 }) {
   const { label, scale, unit, help, isFixed, hasOdds, show } = form.rules[name];
-  const { field, error, thumbValue, preview, commit, cancel } = useAssumption(
-    form,
-    name,
-    byDefault,
-  );
+  const { field, error, thumbValue, ...slider } = useAssumption(form, name, byDefault);
   const { retry } = field;
 
   return (
@@ -92,9 +88,7 @@ export default function AssumptionCard({
           scale={scale}
           value={thumbValue}
           valueText={`${show(thumbValue)}${unit ?? ''}`}
-          onPreview={preview}
-          onCommit={commit}
-          onCancel={cancel}
+          {...slider}
         />
       )}
       <WrapRow>
@@ -107,7 +101,7 @@ export default function AssumptionCard({
             accessibilityHint={label}
             aria-describedby={`${name}-label`}
             disabled={isDefault && thumbValue === byDefault.shown && !error}
-            onPress={() => commit(byDefault.shown)}
+            onPress={() => slider.onCommit(byDefault.shown)}
           />
         )}
       </WrapRow>

@@ -12,7 +12,7 @@ import { oddsNote } from '@/shared/utils/resultWords';
 import { backtestOnDate, lastedPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 
-/** A backtest is too slow for every slider, so under the others it holds, faded, until release. */
+/** A backtest is slow, so only the withdrawal rate's slider reruns it. Under others it fades until release. */
 const isOutOfDate = ({ heldMode }) => heldMode !== undefined && heldMode !== 'withdrawalRatePct';
 
 export default function LastedShare({ testID }) {

@@ -24,7 +24,7 @@ export default function MoreAssumptions({ form, defaultOf, cardFor, wanted }) {
       return { name, label, isSet, text: isSet ? `${label} ${show(value)}${unit}` : label };
     });
   const [isOpen, setOpen] = useState(rows.some(({ name, isSet }) => isSet || name === wanted));
-  // While open it holds still, so that a save moves no slider.
+  // While open it leaves the values out: a longer summary could wrap, and push the sliders down.
   const summary = rows.map(({ label, text }) => (isOpen ? label : text)).join(' · ');
   const Chevron = isOpen ? ChevronUp : ChevronDown;
 

@@ -10,7 +10,7 @@ import { resultTitle } from '@/shared/utils/resultWords';
 import { ageAt } from '@/shared/utils/timeFormat';
 import { useHasSavings, useSavedPlan } from '@/store/selectors';
 
-const LONGEST_BESIDE = 14;
+const LONGEST_TARGET_BESIDE_DATE = 14;
 
 const ageOf = ({ projection }) =>
   projection.fiMonthIndex > 0
@@ -25,7 +25,7 @@ export default function PinnedResult() {
   const targetOf = ({ projection }) => format.neededMoney(projection.fiNumber);
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
-  const isLong = format.wholeMoney(saved.fiNumber).length > LONGEST_BESIDE;
+  const isLong = format.wholeMoney(saved.fiNumber).length > LONGEST_TARGET_BESIDE_DATE;
   const isStacked = isCramped || isLong;
   const live = { width: isStacked ? cardWidth : cardWidth / 2 };
 

@@ -24,7 +24,7 @@ export function useAssumption(form, name, { shown, stored }) {
   /** A slider that rests on the default is at the default, which for spending means following. */
   const asStored = useCallback((value) => (value === shown ? stored : value), [shown, stored]);
 
-  const preview = useCallback(
+  const onPreview = useCallback(
     (value) => {
       if (isInvalid) revert();
       finishTyping();
@@ -36,7 +36,7 @@ export function useAssumption(form, name, { shown, stored }) {
     [asStored, drag, form, isInvalid, methods, mode, revert],
   );
 
-  const commit = useCallback(
+  const onCommit = useCallback(
     (value) => {
       set(value, asStored(value));
       finishTyping();
@@ -49,8 +49,8 @@ export function useAssumption(form, name, { shown, stored }) {
     field,
     error: errors[name]?.message,
     thumbValue: (isInvalid ? read(name, written[name]) : typed).value,
-    preview,
-    commit,
-    cancel: drag.release,
+    onPreview,
+    onCommit,
+    onCancel: drag.release,
   };
 }

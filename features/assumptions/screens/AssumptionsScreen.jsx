@@ -22,14 +22,15 @@ import PinnedResult from '../components/PinnedResult';
 import { assumptionFields } from '../services/assumptionFields';
 import { formPreview } from '../services/formPreview';
 
-// Apart from the screen, so that a keystroke renders only what reads the preview.
+// A component of its own, so that a keystroke renders only what reads the preview.
 function FormScope({ form, children }) {
   const texts = useWatch({ control: form.methods.control });
   return <LiveScope resting={formPreview(usePlanStore(), form, texts)}>{children}</LiveScope>;
 }
 
-/** `wanted` names the field that another screen sent the user to. */
-function Cards({ form, defaults, navigation, wanted }) {
+function Cards({ form, defaults, navigation, route }) {
+  // The field that another screen sent the user to.
+  const wanted = route.params?.shows;
   const { plan, today } = useSavedPlan();
   const hasSavings = useHasSavings();
   const drag = useDrag();
@@ -76,10 +77,7 @@ function Cards({ form, defaults, navigation, wanted }) {
           icon={Wallet}
           title="Add an account to see your date"
           text="Then you can watch it move as you change these."
-          action={{
-            label: 'Add account',
-            onPress: () => navigation.navigate('AccountEdit', { id: null }),
-          }}
+          action={{ label: 'Add account', to: ['AccountEdit', { id: null }] }}
         />
       )}
       {Object.keys(form.rules)
@@ -90,7 +88,7 @@ function Cards({ form, defaults, navigation, wanted }) {
         icon={UserRound}
         title="About you"
         text="Your birth date, income and current spending."
-        action={{ label: 'Edit profile', onPress: () => navigation.navigate('Profile') }}
+        action={{ label: 'Edit profile', to: 'Profile' }}
       />
     </ScrollView>
   );
@@ -123,12 +121,7 @@ export default function AssumptionsScreen({ navigation, route }) {
       <PageHeader title="Assumptions" omitsPreview={useHasPreview()} />
       <FormScope form={form}>
         <PinnedResult />
-        <Cards
-          form={form}
-          defaults={defaults}
-          navigation={navigation}
-          wanted={route.params?.shows}
-        />
+        <Cards form={form} defaults={defaults} navigation={navigation} route={route} />
       </FormScope>
     </Page>
   );

@@ -58,6 +58,15 @@ function stockHelp(plan, format) {
   return `Changes the odds, not the date. This mix grew ${past} a year after inflation`;
 }
 
+const RATE_HELP = {
+  returnPct: returnHelp,
+  inflationPct: () => 'How fast prices rise. Your saving and spending rise with them',
+  withdrawalRatePct: withdrawalHelp,
+  savingGrowthPct: () => 'How much your contributions rise each year, on top of inflation',
+  retirementTaxPct: () => 'The average tax on what you draw from your savings',
+  stockSharePct: stockHelp,
+};
+
 /**
  * The fields, by the name that each is stored under. Each is an entry rule with its lever's `mode`,
  * a `scale`, a `unit`, and `help` as a function of the preview. One that `isOptional` sits under
@@ -65,33 +74,19 @@ function stockHelp(plan, format) {
  * that lasted.
  */
 export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
-  const rate = (mode, label, step, help) => ({
+  const rate = (mode, label, step) => ({
     mode,
     ...percentRule(format, label, LEVERS[mode].limit, FOR_MORE[mode]),
     scale: scaleOver(LEVERS[mode].limit, step),
     unit: '%',
-    help,
-  });
-  const optionalRate = (mode, label, step, help) => ({
-    ...rate(mode, label, step, () => help),
-    isOptional: true,
+    help: ({ plan }) => RATE_HELP[mode](plan, format),
   });
   const ages = coastAgeLimit(birthDate, today);
 
   const rows = [
-    rate('returnPct', 'Annual return', 0.25, ({ plan }) => returnHelp(plan, format)),
-    rate(
-      'inflationPct',
-      'Inflation',
-      0.1,
-      () => 'How fast prices rise. Your saving and spending rise with them',
-    ),
-    {
-      ...rate('withdrawalRatePct', 'Withdrawal rate', 0.1, ({ plan }) =>
-        withdrawalHelp(plan, format),
-      ),
-      hasOdds: hasSavings,
-    },
+    rate('returnPct', 'Annual return', 0.25),
+    rate('inflationPct', 'Inflation', 0.1),
+    { ...rate('withdrawalRatePct', 'Withdrawal rate', 0.1), hasOdds: hasSavings },
     {
       mode: 'spending',
       ...spendingRule(format, 'Retirement spending'),
@@ -111,23 +106,9 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
           ? coastHelp(preview, today)
           : 'Coast is when you could stop saving and still get there by this age',
     },
-    optionalRate(
-      'savingGrowthPct',
-      'Saving growth',
-      0.25,
-      'How much your contributions rise each year, on top of inflation',
-    ),
-    optionalRate(
-      'retirementTaxPct',
-      'Tax in retirement',
-      1,
-      'The average tax on what you draw from your savings',
-    ),
-    {
-      ...rate('stockSharePct', 'Stock share', 5, ({ plan }) => stockHelp(plan, format)),
-      isOptional: true,
-      hasOdds: hasSavings,
-    },
+    { ...rate('savingGrowthPct', 'Saving growth', 0.25), isOptional: true },
+    { ...rate('retirementTaxPct', 'Tax in retirement', 1), isOptional: true },
+    { ...rate('stockSharePct', 'Stock share', 5), isOptional: true, hasOdds: hasSavings },
   ];
   return Object.fromEntries(rows.map((row) => [LEVERS[row.mode].field, row]));
 }

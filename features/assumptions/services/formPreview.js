@@ -6,7 +6,7 @@ import { previewOf } from '@/store/preview';
 const setLevers = (settings) => inOneEdit(...settings.map(setLever));
 
 /**
- * A field with an error counts as saved.
+ * For a field with an error, it uses the saved value.
  * @param {{ mode: string, value: * }} [dragged] What releasing a held slider would store. The
  *   preview names its mode as `heldMode`.
  */

@@ -1,5 +1,5 @@
-// A slider's stops. It is driven by small whole indexes: its floats are noisy, and each of its
-// renders allocates an entry per step.
+// A slider's stops. The slider itself works in whole indexes, which a scale turns into values: given
+// fractions it reports them with rounding errors, and each of its renders allocates an entry per step.
 import { clampTo, LIMITS, roundToCents } from '@/engine';
 
 const MOST_STOPS = 160;

@@ -35,7 +35,7 @@ export default function TargetSum({ plan, projection, today, format }) {
 
   const events = parts.filter(({ event }) => event);
   const isLong = events.length > EVENTS_AT_FIRST;
-  // At 3.5% the multiple is 28.571…, which would not multiply out as shown.
+  // "25 × spending" suits 4%. At 3.5% the multiple is 28.571…, so the row shows the division instead.
   const multiple = 100 / withdrawalRatePct;
   const when =
     projection.fiMonthIndex > 0

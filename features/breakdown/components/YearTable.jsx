@@ -69,7 +69,7 @@ function Columns({ cells, columns, isHeader }) {
   );
 }
 
-/** Cells with their headings, in place of columns. The target keeps to the side of the balance. */
+/** Cells with their headings, in place of columns. The target goes on the right, under the balance. */
 function Labelled({ cells, names }) {
   const { isCramped } = useLook();
   const filled = names.filter((name) => cells[name] !== NONE);

@@ -46,25 +46,15 @@ function Reading({ frame, x }) {
   const events = eventStarts(plan.events, projection)
     .filter(({ monthIndex }) => Math.round(monthIndex / 12) === Math.round(month / 12))
     .map(({ event }) => inSentence(event.name));
+  const rule = { left, top: frame.ceiling, height: frame.floor - frame.ceiling };
+  const underAxis = { top: frame.floor + SPACE.xs + 2 };
 
   // It is a reading of the resting line, so it hides while the dial is held.
   return (
     <LiveFade opacity={(_, isHeld) => (isHeld ? 0 : 1)} style={StyleSheet.absoluteFill}>
-      <View
-        style={[
-          styles.rule,
-          {
-            left,
-            top: frame.ceiling,
-            height: frame.floor - frame.ceiling,
-            backgroundColor: colors.outline,
-          },
-        ]}
-      />
+      <View style={[styles.rule, rule, { backgroundColor: colors.outline }]} />
       <View style={[styles.dot, { left, top, backgroundColor: colors.accent }]} />
-      <View
-        style={[styles.cover, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.card }]}
-      />
+      <View style={[styles.cover, underAxis, { backgroundColor: colors.card }]} />
       {events.length > 0 && (
         <AppText
           testID="chart-events"
@@ -75,9 +65,7 @@ function Reading({ frame, x }) {
           {events.join(', ')}
         </AppText>
       )}
-      <View
-        style={[styles.bubble, { top: frame.floor + SPACE.xs + 2, backgroundColor: colors.text }]}
-      >
+      <View style={[styles.bubble, underAxis, { backgroundColor: colors.text }]}>
         <Figure
           testID="chart-reading"
           variant={target ? 'tab' : 'tag'}

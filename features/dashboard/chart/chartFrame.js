@@ -22,7 +22,7 @@ function withFewGridLines(top) {
   return range ? range[1] * power : top;
 }
 
-/** Each year up to `lastMonth`, and those of `more` that fall between two. */
+/** Every twelfth month up to `lastMonth`, with the months in `more` added in their places. */
 function monthsTo(lastMonth, more) {
   const between = more.filter((month) => month % 12 > 0 && month < lastMonth);
   const years = yearlyMonths(lastMonth);
@@ -79,29 +79,29 @@ export function placeAxes(axes, { width, height, labelWidth }) {
 }
 
 /**
- * Holds points between 0 and the top, with a new one wherever the line passes either. Those that
+ * Clips points to between 0 and the top, with a new one wherever the line passes either. Those that
  * lay over the top are marked `isAbove`: a line is not drawn there.
  */
 export function within(top, points) {
-  const held = [];
+  const clipped = [];
   let last = points[0];
   for (const point of points) {
     const { month, amount } = point;
     for (const edge of amount > last.amount ? [0, top] : [top, 0]) {
       const share = (edge - last.amount) / (amount - last.amount);
       if (share > 0 && share < 1)
-        held.push({ month: last.month + (month - last.month) * share, amount: edge });
+        clipped.push({ month: last.month + (month - last.month) * share, amount: edge });
     }
-    held.push({ month, amount: clampTo(amount, { min: 0, max: top }), isAbove: amount > top });
+    clipped.push({ month, amount: clampTo(amount, { min: 0, max: top }), isAbove: amount > top });
     last = point;
   }
-  return held;
+  return clipped;
 }
 
 export const balancePoints = ({ lastMonth, top }, projection) =>
   within(top, balancesTo(lastMonth, projection));
 
-/** A level stretch needs only its two ends. */
+/** Where the target is level, only the first and the last point are kept. */
 export const targetPoints = ({ lastMonth, top }, projection) =>
   within(
     top,

@@ -12,8 +12,8 @@ import { selectSavedPreview, useFormat, useToday } from '@/store/selectors';
 import { overSavingWords } from './dialWords';
 
 // The width of the longest line, in the usual text size.
-const LONGEST = 318;
-// Widths are estimated for bold digits, and these small letters need less.
+const LONGEST_WIDTH = 318;
+// Text is fitted as if it were bold digits. Small letters are narrower, so this allows them more room.
 const SLACK = 1.15;
 
 const NOTES = {
@@ -36,7 +36,7 @@ export default function DialNote({ mode }) {
   const saved = usePlanStore(selectSavedPreview);
   const format = useFormat();
   const today = useToday();
-  const lines = Math.ceil((LONGEST * textScale) / cardWidth);
+  const lines = Math.ceil((LONGEST_WIDTH * textScale) / cardWidth);
 
   return (
     <FixedBlock height={lines * lineOf('caption') + SPACE.sm} style={styles.note}>

@@ -34,8 +34,8 @@ export function withinArc(fraction) {
 }
 
 /**
- * The finger's turn after a move. Turns add up past the ends, so going round underneath never
- * arrives at the other end. Moves near the centre or across it, where the angle flips, are ignored.
+ * How far round the finger is after a move, as a fraction. It keeps counting past 0 and 1, so circling
+ * under the dial never jumps to its other end. Moves near the centre or across it, where the angle flips, are ignored.
  */
 export function turnTo(turn, x, y) {
   'worklet';

@@ -4,7 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useBarLift } from '@/shared/components/layout/useScrollProps';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
 
-/** A hidden screen measures 0, so that is left out. */
+/** A view's last real height. While its screen is hidden it measures 0, which is ignored. */
 function useHeight() {
   const [height, setHeight] = useState(0);
   const onLayout = ({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height);
@@ -20,12 +20,12 @@ export function useDialReveal(navigation, route) {
   const y = Math.max(0, dialFoot + SPACE.sm + BOTTOM_BAR_HEIGHT + useBarLift() - viewport);
   const reveal = useCallback(() => scroller.current.scrollTo({ y, animated }), [animated, y]);
 
-  const isDue = Boolean(route.params?.showsDial) && viewport > 0 && dialFoot > 0;
+  const isRequested = Boolean(route.params?.showsDial) && viewport > 0 && dialFoot > 0;
   useEffect(() => {
-    if (!isDue) return;
+    if (!isRequested) return;
     reveal();
     navigation.setParams({ showsDial: false });
-  }, [isDue, navigation, reveal]);
+  }, [isRequested, navigation, reveal]);
 
   return { scrollerProps: { ref: scroller, onLayout: onViewportLayout }, onTopLayout, reveal };
 }

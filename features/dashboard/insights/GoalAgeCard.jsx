@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { clampTo, goalAgeLimit, USUAL_RETIREMENT_AGE } from '@/engine';
 import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
+import ValueRow from '@/shared/components/cards/ValueRow';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
@@ -11,9 +12,8 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useSavedPlan } from '@/store/selectors';
-import { goalWords } from './goalWords';
+import { goalWords, TRY_HINT } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
-import TryRow from './TryRow';
 
 /** Two years before the projected age; with none, a round age that is some way off. */
 function suggestedAge({ fiAge, ageMonths }) {
@@ -26,7 +26,7 @@ export default function GoalAgeCard({ onTry }) {
   const [chosen, setChosen] = useState(null);
 
   const { min, max } = goalAgeLimit(plan.profile, today);
-  // A later age changes nothing for a plan that is there already.
+  // A later age changes nothing for a plan that has reached its target.
   const limit = { min, max: saved.fiMonthIndex === 0 ? min : max };
   const age = clampTo(chosen ?? suggestedAge(saved), limit);
   const { lead, rows } = useMemo(
@@ -37,7 +37,7 @@ export default function GoalAgeCard({ onTry }) {
     chosen && `By ${age}. ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
   );
 
-  // The age holds once a row is tried, or applying it would move the suggestion on.
+  // Trying a row fixes the age. Otherwise Apply would move the date, and the suggested age with it.
   function tryRow(dial) {
     setChosen(age);
     onTry(dial);
@@ -70,8 +70,13 @@ export default function GoalAgeCard({ onTry }) {
       <Caption style={styles.lead}>{lead}</Caption>
       <SavedPlanNote />
       <View role="status">
-        {rows.map((row) => (
-          <TryRow key={row.dial.mode} {...row} onTry={tryRow} />
+        {rows.map(({ dial, ...row }) => (
+          <ValueRow
+            key={dial.mode}
+            {...row}
+            hint={TRY_HINT}
+            onPress={dial.value !== null && (() => tryRow(dial))}
+          />
         ))}
       </View>
     </Card>

@@ -1,5 +1,4 @@
 // The cards below the dial. They do no work while it moves.
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import Caption from '@/shared/components/text/Caption';
@@ -12,7 +11,6 @@ import MoversCard from './MoversCard';
 const BREAKDOWN = "Year by year, and how it's worked out";
 
 function Insights({ onTry }) {
-  const navigation = useNavigation();
   if (!useFirstFrameDone()) return null;
 
   return (
@@ -20,7 +18,7 @@ function Insights({ onTry }) {
       <OddsCard />
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />
-      <LinkCard label={BREAKDOWN} onPress={() => navigation.navigate('Breakdown')} />
+      <LinkCard label={BREAKDOWN} to="Breakdown" />
       <Caption center>{SHORT_DISCLAIMER}</Caption>
     </>
   );

@@ -1,5 +1,4 @@
 // What moves your date: a few small changes, and the shift that each gives.
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { dateMovers, DIAL_MODES, shiftBetween } from '@/engine';
@@ -9,9 +8,8 @@ import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
-import { whereToSave } from './goalWords';
+import { TRY_HINT, whereToSave } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
-import TryRow from './TryRow';
 
 const CHANGES = {
   extraMonthly: (format, { change, projection }) =>
@@ -34,7 +32,6 @@ const UNMOVED = {
 };
 
 export default function MoversCard({ onTry }) {
-  const navigation = useNavigation();
   const { plan, projection: saved, format } = useSavedPlan();
   const movers = useMemo(
     () =>
@@ -56,17 +53,11 @@ export default function MoversCard({ onTry }) {
           const { dial, shift } = mover;
           const { text: value, spoken, tone } = describeShift(shift);
           const text = CHANGES[dial.mode](format, mover);
+          const action = DIAL_MODES.includes(dial.mode)
+            ? { hint: TRY_HINT, onPress: () => onTry(dial) }
+            : { hint: 'Opens Assumptions', to: 'Assumptions' };
           const row = { text, value, tone, label: `${text}: ${spoken}` };
-          return DIAL_MODES.includes(dial.mode) ? (
-            <TryRow key={text} {...row} dial={dial} onTry={onTry} />
-          ) : (
-            <ValueRow
-              key={text}
-              {...row}
-              hint="Opens Assumptions"
-              onPress={() => navigation.navigate('Assumptions')}
-            />
-          );
+          return <ValueRow key={text} {...row} {...action} />;
         })}
       {folded.length > 0 && (
         <HelpText style={styles.rest}>

@@ -1,6 +1,8 @@
 // The rows of "Get there by age", and a lead line that is true of them.
 import { hasLocksUntil, holdsLoans, leverOf, LIMITS, solveForAge } from '@/engine';
 
+export const TRY_HINT = 'Shows it on the dial';
+
 /**
  * Extra saving counts as money that can be drawn at once. Put into an account that is still locked in
  * the month of stopping, it might not give the date that a row promises.
@@ -8,8 +10,8 @@ import { hasLocksUntil, holdsLoans, leverOf, LIMITS, solveForAge } from '@/engin
 export const whereToSave = (projection, monthIndex) =>
   hasLocksUntil(projection, monthIndex) ? ', outside locked accounts' : '';
 
-// A row's words are `short` while the plan misses the age. Once it makes it, they are `spare` for a
-// lever that can ease off, and `tight` for one that cannot.
+// A row has three wordings: `short` if the plan's date is after the chosen age; otherwise `spare` if
+// this lever could ease off and still make that age, and `tight` if it could not.
 const leverWords = (format, where) => ({
   extraMonthly: {
     short: `Save extra each month${where}`,
@@ -60,7 +62,7 @@ export function goalWords(plan, projection, age, format) {
   const isReached = fiMonthIndex === 0;
   const isOnTime = fiAge !== null && fiAge <= age;
   const hasTime = isReached || (isOnTime && fiAge < age);
-  // A plan that is there is solved for now, so that trying a row keeps it there.
+  // A plan that has reached its target is solved for today's age, so that no row would undo that.
   const solved = solveForAge(plan, isReached ? ageMonths / 12 : age);
   if (!holdsLoans(plan, solved.spending)) solved.spending = null;
   const extraSaving = leverOf(plan, 'extraMonthly');

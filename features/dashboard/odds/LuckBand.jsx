@@ -1,5 +1,5 @@
-// Each year's middle 8 in 10 of the runs through past markets' swings, behind the chart's lines. It
-// fades while it is out of date.
+// The band behind the chart's lines: in each year, 8 in 10 outcomes with past markets' swings fall
+// inside it. It fades while it is out of date.
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { STALE_OPACITY } from '@/shared/constants/theme';

@@ -1,5 +1,4 @@
 // How sure is it? How far luck or another return could move the date, and how often the money lasted.
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +47,6 @@ function rowsOf({ preview: { plan, projection }, range, backtest }, { percent })
 }
 
 export default function OddsCard() {
-  const navigation = useNavigation();
   const { colors } = useLook();
   const format = useFormat();
   const odds = useOdds();
@@ -63,7 +61,7 @@ export default function OddsCard() {
   return (
     <Card
       label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}
-      onPress={() => navigation.navigate('Odds')}
+      to="Odds"
       style={styles.card}
     >
       <View style={styles.top}>

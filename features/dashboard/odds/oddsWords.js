@@ -4,7 +4,7 @@ import { lastedPctOf } from '@/store/odds';
 
 const RISKY_BELOW_PCT = 75;
 
-// Few runs stay inside the band from end to end, so it is a claim about each year by itself.
+// It says "in any one year" because far fewer than 8 in 10 outcomes stay inside the band throughout.
 export const BAND_WORDS =
   "The chart's band adds the ups and downs of past markets to your own return. In any one year, 8 in 10 outcomes fall inside it.";
 

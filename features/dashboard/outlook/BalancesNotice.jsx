@@ -1,5 +1,4 @@
 // One line under the date that asks for balances: fresh ones, or the first for a plan of events alone.
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
@@ -10,7 +9,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { usePlanStore } from '@/store/planStore';
 import { selectBalancesReason, selectHasSavings, selectNeedsAccount } from '@/store/selectors';
 
-const UPDATE = { action: 'Update balances', route: ['Balances'] };
+const UPDATE = { action: 'Update balances', route: 'Balances' };
 const SET_UP = {
   notice: 'Only your events count so far',
   action: 'Add an account to complete Setup',
@@ -18,7 +17,6 @@ const SET_UP = {
 };
 
 export default function BalancesNotice() {
-  const navigation = useNavigation();
   const { colors } = useLook();
   const isEventsAlone = usePlanStore(
     (state) => selectHasSavings(state) && selectNeedsAccount(state),
@@ -30,7 +28,7 @@ export default function BalancesNotice() {
   return (
     <Touchable
       label={`${notice}. ${action}`}
-      onPress={() => navigation.navigate(...route)}
+      to={route}
       style={[styles.notice, { backgroundColor: colors.cautionTint }]}
     >
       <Caption tone="caution" center>

@@ -9,17 +9,18 @@ import LiveFigure from '@/shared/live/LiveFigure';
 import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
 
-const LOCKS_PASSED =
+const LOCKS_NO_DELAY =
   "Locked accounts don't hold you back. You'll have enough outside them until they open.";
-const LOCKS_BESIDE_THE_POINT =
+const TOTAL_TOO_SMALL =
   "Locked accounts aren't what holds you back. The total itself is too small to stop on.";
 const NO_SHORTFALL = 'Your savings cover every cost on the way.';
 
-// Its month is the widest to write.
-const WIDE_DAY = '2000-05-20';
+// A line keeps room for its longest sentence, and of all months "May" is the widest when drawn.
+const WIDEST_DAY = '2000-05-20';
 
 function lockLine(saved, worst, today, format) {
-  const most = { date: WIDE_DAY, missing: 2 * highestTarget(saved) + (worst?.missing ?? 0) };
+  // More than any setting of the dial could leave missing.
+  const most = { date: WIDEST_DAY, missing: 2 * highestTarget(saved) + (worst?.missing ?? 0) };
   return {
     testID: 'lock-line',
     longest: [
@@ -29,23 +30,23 @@ function lockLine(saved, worst, today, format) {
     write({ projection }) {
       const delay = lockDelayOf(projection);
       if (delay) return lockSentence(delay, today, format);
-      return projection.fiMonthIndex === null ? LOCKS_BESIDE_THE_POINT : LOCKS_PASSED;
+      return projection.fiMonthIndex === null ? TOTAL_TOO_SMALL : LOCKS_NO_DELAY;
     },
   };
 }
 
 function shortfallLine({ missing, unpaid }, format) {
-  // Any of them can be the one that is named, and only the layout knows which name takes most room.
+  // The sentence can name any unpaid event, and only the layout knows which name takes most room.
   const naming = (event) =>
     shortfallSentence(
-      { date: WIDE_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
+      { date: WIDEST_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
       format,
     );
   return {
     testID: 'shortfall-line',
     longest: [NO_SHORTFALL, ...new Set(unpaid.map(naming))],
     isInTheWay: ({ shortMonthIndex }) => shortMonthIndex !== null,
-    write({ plan, projection }) {
+    write({ projection }) {
       const shortfall = shortfallOf(projection);
       return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
     },
@@ -64,7 +65,7 @@ export function useObstacles() {
   }, [plan, saved, today, format]);
 }
 
-/** Each is as high as the tallest of its `longest` sentences, laid out unseen in the widest digit. */
+/** A line's height is set by an invisible copy of its `longest` sentences, with each digit a wide 4. */
 export default function Obstacles({ obstacles }) {
   return obstacles.map(({ testID, longest, isInTheWay, write }) => (
     <View key={testID}>
@@ -93,6 +94,6 @@ export default function Obstacles({ obstacles }) {
 
 const styles = StyleSheet.create({
   unseen: { flexDirection: 'row', opacity: 0, visibility: 'hidden' },
-  // As wide as the row, and taking none of it, so that all lie on top of each other.
+  // The negative margin gives the width back, so all the sentences lie on top of each other.
   overlaid: { width: '100%', marginEnd: '-100%', flexShrink: 0 },
 });

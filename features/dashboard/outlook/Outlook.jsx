@@ -36,10 +36,10 @@ function TargetCard() {
   );
 }
 
-// Apart from the headline, which re-renders when a scroll hands its date to the header.
+// Memoised, so that it does not render again when a scroll moves the date into the header.
 const Figures = memo(function Figures() {
   const obstacles = useObstacles();
-  // Below the chart they stay in view from the dial. Longer ones would fall below the fold there.
+  // One short line goes under the chart, near the dial. More text would be cut off there, so goes above.
   const isLong = useLook().isCramped || obstacles.length > 1;
   const lines = <Obstacles obstacles={obstacles} />;
 

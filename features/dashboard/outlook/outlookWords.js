@@ -80,7 +80,8 @@ function wordsFor(projection, isPreview, records, today) {
   return words;
 }
 
-const written = new WeakMap();
+// Every figure asks about the same preview in turn, so it is enough to remember the last.
+const lastWords = memoizeOne(wordsFor);
 
 /**
  * @returns A function from a preview to `{ lead, title, age, countdown }`, and a `{ text, tone }` for each
@@ -89,8 +90,5 @@ const written = new WeakMap();
 export function useOutlookWords() {
   const records = usePlanStore(selectRecords);
   const today = useToday();
-  return ({ projection, shift }) => {
-    if (!written.has(projection)) written.set(projection, memoizeOne(wordsFor));
-    return written.get(projection)(projection, Boolean(shift), records, today);
-  };
+  return ({ projection, shift }) => lastWords(projection, Boolean(shift), records, today);
 }

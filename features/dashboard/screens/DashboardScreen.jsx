@@ -19,7 +19,7 @@ import Outlook from '../outlook/Outlook';
 
 const HEADLINE_HIDDEN_AT = 16;
 
-// Apart from the screen, so that a new preview renders only what reads it.
+// A component of its own, so that a new preview renders only what reads it.
 function DialScope({ children }) {
   return (
     <LiveScope resting={usePlanStore(selectDialPreview)}>

@@ -101,7 +101,8 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     rules,
     useMemo(() => fieldsOf(event), [event]),
   );
-  // A null start counts from the newest balance, which for old balances would be months too soon.
+  // "Now" is stored as null, which means the month of the newest balance. If that month is past, the
+  // event would start too early, so today's age is stored instead.
   const isBackdated = event.fromAge !== null && ageInMonths(birthDate, balanceDay) < ageMonths;
   const now = isBackdated ? +(ageMonths / 12).toFixed(2) : null;
   const editFor = (values) => putEvent(eventFrom(event, values, now));
@@ -133,7 +134,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
         title={choice.title}
         hasEdits={form.hasEdits}
         onLeave={onBack}
-        action={!isNew && { label: 'Delete', icon: Trash, tone: 'bad', onPress: askToDelete }}
+        onDelete={!isNew && askToDelete}
       />
       <FormScroll>
         <EntryField form={form} name="name" next="amount" />

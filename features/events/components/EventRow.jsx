@@ -16,7 +16,7 @@ import { choiceOf } from '../services/eventChoices';
 import { effectOf } from '../services/eventEffect';
 import { summaryOf } from '../services/eventWords';
 
-const ICON_NEEDS = 290;
+const MIN_WIDTH_FOR_ICON = 290;
 
 function EventRow({ event, onOpen }) {
   const { cardWidth, textScale, isCramped } = useLook();
@@ -40,7 +40,7 @@ function EventRow({ event, onOpen }) {
         onPress={() => onOpen(event)}
         style={styles.opener}
       >
-        {cardWidth / textScale >= ICON_NEEDS && (
+        {cardWidth / textScale >= MIN_WIDTH_FOR_ICON && (
           <IconDisc icon={choiceOf(event).icon} tone={event.isCounted ? 'accent' : 'muted'} />
         )}
         <View style={styles.words}>

@@ -1,5 +1,4 @@
 // Offers to move an event that time has reached into the plan's own figures.
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { foldedIn, isDueToFold, kindOf } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
@@ -21,15 +20,12 @@ async function settle(edit) {
   if (await save(edit)) tellSuccess('Your plan is up to date');
 }
 
-function offerFor(event, state, format, navigation) {
+function offerFor(event, state, format) {
   const { plan } = state;
   // Folding it into older balances would count it for months before it began.
   if (!isDueToFold(event, plan.profile, plan.startDay)) {
-    const action = { label: 'Update balances', onPress: () => navigation.navigate('Balances') };
-    return {
-      text: 'Enter fresh balances, and then it can become part of your own figures.',
-      action,
-    };
+    const text = 'Enter fresh balances, and then it can become part of your own figures.';
+    return { text, action: { label: 'Update balances', to: 'Balances' } };
   }
 
   const stays = { text: 'It is counted here, so leave it out of your other figures.' };
@@ -49,7 +45,7 @@ function offerFor(event, state, format, navigation) {
 }
 
 export default function FoldOffer({ event }) {
-  const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat(), useNavigation());
+  const { text, action, mayBeDone } = offerFor(event, usePlanStore(), useFormat());
   return (
     <Card gap={SPACE.sm}>
       <AppText variant="strong">{`${quotedName(event.name)} has ${kindOf(event).isLoan ? 'ended' : 'begun'}`}</AppText>

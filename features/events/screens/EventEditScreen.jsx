@@ -26,7 +26,7 @@ function ChoiceList({ isFull, onChoose }) {
             icon={choice.icon}
             title={choice.label}
             text={choice.examples}
-            onPress={() => onChoose(choice)}
+            action={{ onPress: () => onChoose(choice) }}
           />
         ))
       )}

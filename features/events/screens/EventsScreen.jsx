@@ -19,7 +19,7 @@ export default function EventsScreen({ navigation }) {
   const { plan, today } = useSavedPlan();
   const { events, profile } = plan;
   const open = useCallback(({ id }) => navigation.navigate('EventEdit', { id }), [navigation]);
-  const add = { label: 'Add event', onPress: () => navigation.navigate('EventEdit', {}) };
+  const add = { label: 'Add event', to: ['EventEdit', {}] };
   const hasEvents = events.length > 0;
   const due = events.filter((event) => isDueToFold(event, profile, today));
 

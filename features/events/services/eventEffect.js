@@ -20,7 +20,7 @@ const projectWithout = (plan, event) =>
   project({ ...plan, events: plan.events.filter((one) => one !== event) });
 
 /** Why the date is the same with an event as `without` it. */
-function idleReason(event, projection, without) {
+function whyDateIsUnmoved(event, projection, without) {
   const { fiMonthIndex: stop, fiNumber, ageMonths } = projection;
   const { sign, needsWork } = kindOf(event);
   const { from, until } = monthsOf(event, ageMonths);
@@ -59,12 +59,12 @@ export function effectOf(event, plan, projection, today) {
 
   const without = projectWithout(plan, event);
   const shift = shiftBetween(without, projection);
-  const isIdle = without.fiMonthIndex === projection.fiMonthIndex;
+  const isUnmoved = without.fiMonthIndex === projection.fiMonthIndex;
   const isUnpaid = shortfallOf(projection)?.unpaid.includes(event);
   return {
     ...describeShift(shift),
     isLong: !shift.months,
-    note: isIdle ? idleReason(event, projection, without) : null,
+    note: isUnmoved ? whyDateIsUnmoved(event, projection, without) : null,
     warning: isUnpaid ? "Your savings can't cover it" : null,
   };
 }

@@ -35,8 +35,8 @@ function spanOf({ kind, fromAge, untilAge }, { age, stopAge, last }) {
  * @param {{ age: number, stopAge: number | null, width: number }} frame The user's age now and when they
  *   could stop, and the drawing's width.
  * @returns The `first` and `last` age, `xOf` an age, and the `marks`. Each runs `from` one age `to`
- *   another in its `lane`, counted from the axis up, under a `label` that starts at `labelX`. Lanes
- *   hold no overlap, and `leftOut` counts the events for which none had room.
+ *   another in its `lane`, counted from the axis up, under a `label` that starts at `labelX`. Marks
+ *   in a lane never overlap, and `leftOut` counts the events for which none had room.
  */
 export function layOutTimeline(events, { age, stopAge, width }) {
   const named = events.flatMap(({ fromAge, untilAge }) => [fromAge, untilAge]);

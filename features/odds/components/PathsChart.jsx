@@ -17,8 +17,8 @@ export const PATH_LINES = {
 const peakOf = (path) => Math.max(0, ...(path ?? []).map(({ amount }) => amount));
 
 /**
- * Round amounts from 0. The bad paths are the point, so a typical one that grows far past them
- * leaves through the top.
+ * Round amounts from 0. The bad paths matter most, so the axis fits them, and a typical path that
+ * grows far higher runs off the top.
  */
 function amountTicks({ typical, poor, worst }) {
   const typicalShown = Math.min(peakOf(typical), typical[0].amount * 1.5);

@@ -15,12 +15,8 @@ import { monthNow, stopsAround } from '../services/stops';
 const NARROW = 300;
 
 export default function StopCard({ stop, onStop }) {
-  const {
-    preview: { projection },
-    month,
-    today,
-    result,
-  } = stop;
+  const { preview, month, today, result } = stop;
+  const { projection } = preview;
   const format = useFormat();
   const { isCramped, cardWidth } = useLook();
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';

@@ -62,25 +62,19 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
 
   // Large text needs more lines for an answer than for the wait, so they are kept free.
   const room = isCramped && { minHeight: 2 * lineOf('small') + 2 * SPACE.sm + 1 };
+  const way = (testID, row) => (
+    <View testID={testID} style={room}>
+      <ValueRow {...row} />
+    </View>
+  );
+  const offersRate = !isSafe && month === projection.fiMonthIndex;
   const goal = format.percent(SAFE_PCT);
   return (
     <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} endsInRow>
-      {!isSafe && month === projection.fiMonthIndex && (
-        <>
-          <View testID="way-rate" style={room}>
-            <ValueRow {...rateRow()} />
-          </View>
-          {safeRate !== null && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
-        </>
-      )}
-      {!isSafe && (
-        <View testID="way-later" style={room}>
-          <ValueRow {...laterRow()} />
-        </View>
-      )}
-      <View testID="way-spending" style={room}>
-        <ValueRow {...spendingRow()} />
-      </View>
+      {offersRate && way('way-rate', rateRow())}
+      {offersRate && safeRate !== null && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
+      {!isSafe && way('way-later', laterRow())}
+      {way('way-spending', spendingRow())}
       {spending !== null && <Caption style={styles.note}>{SPENDING_NOTE}</Caption>}
     </Card>
   );

@@ -6,7 +6,7 @@ import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
 import { selectDialPreview } from '@/store/selectors';
 
-/** The rate was found for the dial's preview, and keeps its promise only with it. So both are saved. */
+/** The rate was found to be safe together with the dial's preview, so Apply saves both. */
 function editFor(dial, value) {
   const rate = setLever({ mode: 'withdrawalRatePct', value });
   return dial ? inOneEdit(setLever(dial), rate) : rate;

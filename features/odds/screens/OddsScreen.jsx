@@ -35,7 +35,7 @@ function TrialCard({ trial }) {
   );
 }
 
-function Odds({ navigation, trial, scroller }) {
+function Odds({ trial, scroller }) {
   const format = useFormat();
   const today = useToday();
   const { preview } = trial;
@@ -74,7 +74,7 @@ function Odds({ navigation, trial, scroller }) {
       <LinkCard
         label={`${format.percent(stockPct)} stocks, ${format.percent(100 - stockPct)} bonds`}
         accessibilityHint="Changes the stock share"
-        onPress={() => navigation.navigate('Assumptions', { shows: 'stockSharePct' })}
+        to={['Assumptions', { shows: 'stockSharePct' }]}
       />
       <Caption center>{oddsNote(plan, format)}</Caption>
       <Caption center>{recordCredit()}</Caption>
@@ -82,7 +82,7 @@ function Odds({ navigation, trial, scroller }) {
   );
 }
 
-export default function OddsScreen({ navigation }) {
+export default function OddsScreen() {
   const hasSavings = useHasSavings();
   const trial = useRateTrial();
   const scroller = useRef(null);
@@ -91,7 +91,7 @@ export default function OddsScreen({ navigation }) {
   return (
     <InnerPage title="Will it last?" note={note} scrollRef={scroller}>
       {hasSavings ? (
-        <Odds navigation={navigation} trial={trial} scroller={scroller} />
+        <Odds trial={trial} scroller={scroller} />
       ) : (
         <AddAccountPrompt
           icon={Wallet}

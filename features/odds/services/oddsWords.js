@@ -59,7 +59,7 @@ export function worstSentence(projection, result, format) {
   const [money, lock] = isWorstLockedOut
     ? ['the money you can reach', ', before a locked account opened']
     : ['the money', ''];
-  // The record's first start was a good one. It comes out worst only in a tie, as with all cash.
+  // The first start on record is the worst only when all tie, as for an all-cash plan, so name none.
   if (lasted === 0 && worstStart === 0)
     return `Whatever markets did, ${money} ran out, as early as age ${age}${lock}.`;
   const start = longMonth(`${worst.start}-01`);

@@ -1,5 +1,5 @@
-// The months that the stepper stops on: this one, each birthday up to 100, and the plan's own. And what
-// is tested in each.
+// A stop is a month in which to stop working. The stepper offers this month, each birthday up to 100
+// and the plan's own date.
 import memoizeOne from 'memoize-one';
 import { backtestOf, clampTo, monthsBetween, project, USUAL_RETIREMENT_AGE } from '@/engine';
 import { backtestOnDate } from '@/store/odds';
@@ -14,8 +14,8 @@ const projectedFrom = memoizeOne((saved, today) => {
 });
 
 /**
- * What is tested for stopping in a month of a preview. For now, that is the balances as they were
- * entered, however long ago, and not what they should have grown to.
+ * What is tested for stopping in a month of a preview. Stopping this month uses the balances as they
+ * were entered, however long ago, and not what they should have grown to.
  * @returns {{ plan: object, projection: object, monthIndex: number }} The month is that projection's.
  */
 export function testedIn({ plan, projection }, month, today) {

@@ -20,7 +20,7 @@ import HistoryCharts from '../components/HistoryCharts';
 const TO_COME = "you'll see your total against your target, and how your date has moved.";
 
 /** What will appear, for a history of one entry or none. It offers the next step if that is due. */
-function Beginning({ entry, navigation }) {
+function Beginning({ entry }) {
   const hasAccounts = usePlan().accounts.length > 0;
   const isThisMonth = useToday().startsWith(entry?.day.slice(0, 7));
   const [label, ...route] = hasAccounts
@@ -38,12 +38,12 @@ function Beginning({ entry, navigation }) {
       }
       isCentred
     >
-      {!isThisMonth && <ActionButton label={label} onPress={() => navigation.navigate(...route)} />}
+      {!isThisMonth && <ActionButton label={label} to={route} />}
     </Prompt>
   );
 }
 
-export default function ProgressScreen({ navigation }) {
+export default function ProgressScreen() {
   const history = usePlanStore((state) => state.history);
   const entries = useMemo(() => inOrder(history), [history]);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
@@ -51,11 +51,7 @@ export default function ProgressScreen({ navigation }) {
 
   const top = entries.length > 0 && (
     <Stack>
-      {entries.length > 1 ? (
-        <HistoryCharts entries={entries} />
-      ) : (
-        <Beginning entry={entries[0]} navigation={navigation} />
-      )}
+      {entries.length > 1 ? <HistoryCharts entries={entries} /> : <Beginning entry={entries[0]} />}
       <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
         Your check-ins
       </AppText>
@@ -76,7 +72,7 @@ export default function ProgressScreen({ navigation }) {
         windowSize={hasScrolled ? 21 : 2}
         onScroll={() => setScrolled(true)}
         ListHeaderComponent={top || null}
-        ListEmptyComponent={<Beginning navigation={navigation} />}
+        ListEmptyComponent={<Beginning />}
       />
     </Page>
   );

@@ -1,12 +1,12 @@
 // The buttons for the backup file.
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform } from 'react-native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Card from '@/shared/components/cards/Card';
-import HelpText from '@/shared/components/text/HelpText';
-import { SPACE } from '@/shared/constants/theme';
+import Stack from '@/shared/components/layout/Stack';
 import { finishTyping } from '@/shared/forms/typing';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
-import { backupText, MAX_BACKUP_MB } from '@/store/document/backup';
+import { backupText } from '@/store/document/backup';
+import { MAX_STORED_MB } from '@/store/document/persistence';
 import { partsOf } from '@/store/plan';
 import { usePlanStore, whenSaved } from '@/store/planStore';
 import { useOneAtATime } from '../hooks/useOneAtATime';
@@ -14,7 +14,9 @@ import { keepBackup } from '../services/keepBackup';
 import { shareBackup } from '../services/shareBackup';
 import RestoreButton from './RestoreButton';
 
-const OVERSIZED = `Your plan is over ${MAX_BACKUP_MB} MB, which is too large to restore.`;
+const EXPLANATION =
+  'One file with your whole plan. Keep a copy somewhere else, so you can restore it on a new phone. It is not encrypted, so anyone who has it can read it.';
+const OVERSIZED = `Your plan is over ${MAX_STORED_MB} MB, which is too large to restore.`;
 
 /** `deliver` takes the file's text and name, and `failure` is the title if that fails. */
 async function backUp(deliver, failure) {
@@ -27,8 +29,7 @@ async function backUp(deliver, failure) {
     const text = backupText(partsOf(state), state.today);
     await deliver(text, `fire-calculator-backup-${state.today}.json`);
   } catch (error) {
-    const cause = error?.kind === 'oversized' ? OVERSIZED : 'Please try again.';
-    tellProblem(failure, cause);
+    tellProblem(failure, error?.kind === 'tooLargeToStore' ? OVERSIZED : 'Please try again.');
   }
 }
 
@@ -36,20 +37,14 @@ export default function BackupCard() {
   const onSave = useOneAtATime(() => backUp(keepBackup, "Couldn't save the backup"));
   const onShare = useOneAtATime(() => backUp(shareBackup, "Couldn't share the backup"));
   return (
-    <Card title="Backup">
-      <HelpText>
-        One file with your whole plan. Keep a copy somewhere else, so you can restore it on a new
-        phone. It is not encrypted, so anyone who has it can read it.
-      </HelpText>
-      <View style={styles.buttons}>
+    <Card title="Backup" text={EXPLANATION}>
+      <Stack>
         <ActionButton label="Save a backup" onPress={onSave} />
         {Platform.OS === 'android' && (
           <ActionButton label="Share a backup" kind="secondary" onPress={onShare} />
         )}
         <RestoreButton />
-      </View>
+      </Stack>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ buttons: { marginTop: SPACE.mid, gap: SPACE.sm } });

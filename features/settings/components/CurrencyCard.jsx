@@ -3,7 +3,6 @@ import { useMemo } from 'react';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import Stack from '@/shared/components/layout/Stack';
-import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
@@ -20,7 +19,7 @@ const COMMON = ['$', '€', '£', '¥', '₹', 'CHF', 'kr', 'R$'];
 const OPTIONS = COMMON.map((symbol) => ({ value: symbol, label: symbol }));
 const RULES = { own: symbolRule('Your own symbol') };
 
-// An empty field is valid only while a common symbol is in use, and then changes nothing.
+// The field is empty while a common symbol is in use. Leaving it so saves nothing, and is no failure.
 const saveSymbol = async (currency) => currency === '' || save(setProfile({ currency }));
 
 export default function CurrencyCard() {
@@ -30,13 +29,11 @@ export default function CurrencyCard() {
   const form = useEntryForm(RULES, saved);
   const own = useSavedField(form, 'own', saveSymbol);
   const { inputProps, error } = useEntryField(form, 'own', own);
+  const text = `It only changes how amounts look, as in ${format.money(annualSpending)}.`;
 
   return (
-    <Card title="Currency symbol">
+    <Card title="Currency symbol" text={text}>
       <Stack gap={SPACE.mid}>
-        <HelpText>
-          {`It only changes how amounts look, as in ${format.money(annualSpending)}.`}
-        </HelpText>
         <Choices
           label="Common symbols"
           columns={4}

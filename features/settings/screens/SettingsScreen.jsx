@@ -9,7 +9,6 @@ import Card from '@/shared/components/cards/Card';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
-import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
 import FormScroll from '@/shared/forms/FormScroll';
@@ -49,10 +48,10 @@ export default function SettingsScreen() {
         <FormScroll hasBar gap={SPACE.sm}>
           <CurrencyCard />
           <BackupCard />
-          <Card title="Snapshot">
-            <HelpText style={styles.text}>
-              An image of your Dashboard, with your total and target on it.
-            </HelpText>
+          <Card
+            title="Snapshot"
+            text="An image of your Dashboard, with your total and target on it."
+          >
             <ActionButton
               label="Export snapshot"
               kind="secondary"
@@ -81,7 +80,4 @@ export default function SettingsScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, overflow: 'hidden' },
-  text: { marginBottom: SPACE.mid },
-});
+const styles = StyleSheet.create({ screen: { flex: 1, overflow: 'hidden' } });

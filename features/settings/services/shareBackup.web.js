@@ -3,12 +3,9 @@ import { download } from '@/shared/services/exportedFiles.web';
 
 // Safari reads the file only once the user has agreed to the download.
 const KEPT_MS = 60000;
-// A download has no sheet to take the second half of a double tap.
-const DOUBLE_TAP_MS = 500;
 
 export async function shareBackup(text, name) {
   const url = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
   download(url, name);
   setTimeout(() => URL.revokeObjectURL(url), KEPT_MS);
-  await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
 }

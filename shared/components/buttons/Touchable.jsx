@@ -1,4 +1,6 @@
 // The base of every control: named, thumb-sized, and shrinking a little while pressed.
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { shieldSpotOf } from '@/shared/components/layout/TapShield';
@@ -7,16 +9,13 @@ import { finishTyping } from '@/shared/forms/typing';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
-/** One that `repeats` stays where it is and may be tapped quickly, so it raises no tap shield. */
-export default function Touchable({
-  label,
-  role = 'button',
-  repeats,
-  disabled,
-  style,
-  onPress,
-  ...props
-}) {
+/**
+ * A link has `to` in place of `onPress`: a route's name, or its `[name, params]`. A control that
+ * `repeats` stays where it is and may be tapped quickly, so it raises no tap shield.
+ */
+export default function Touchable({ label, to, repeats, style, onPress, ...props }) {
+  const navigation = useContext(NavigationContext);
+  const press = to ? () => navigation.navigate(...[to].flat()) : onPress;
   const scale = useSharedValue(1);
   // No transform at rest: each one is a layer that a browser must sort again on every frame.
   const shrink = useAnimatedStyle(() => ({
@@ -24,23 +23,22 @@ export default function Touchable({
   }));
   return (
     <SpringyPressable
-      role={role}
+      role="button"
       aria-label={label}
-      disabled={disabled}
       onPress={(event) => {
         if (!repeats) shieldSpotOf(event);
-        onPress(event);
+        press(event);
         finishTyping();
       }}
       // On the space bar, react-native-web presses only a button.
       onKeyDown={(event) => {
-        if (event.key !== ' ' || role === 'button') return;
+        if (event.key !== ' ' || (props.role ?? 'button') === 'button') return;
         event.preventDefault();
-        onPress(event);
+        press(event);
       }}
       onPressIn={() => scale.set(withSpring(0.96, SPRING))}
       onPressOut={() => scale.set(withSpring(1, SPRING))}
-      style={[styles.target, disabled && styles.disabled, style, shrink]}
+      style={[styles.target, props.disabled && styles.disabled, style, shrink]}
       {...props}
     />
   );

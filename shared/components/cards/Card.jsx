@@ -1,14 +1,15 @@
-// A rounded surface, with an optional title. With `onPress` and a `label` it is a button.
+// A rounded surface, with an optional title and text. With a `label`, and `onPress` or `to`, it is a button.
 import { StyleSheet, View } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
+import HelpText from '@/shared/components/text/HelpText';
 import { RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 
 /** `gap` parts its children. A `ValueRow` pads itself, so a card that `endsInRow` needs less below. */
-export default function Card({ title, tinted, gap, endsInRow, style, children, ...props }) {
+export default function Card({ title, text, tinted, gap, endsInRow, style, children, ...props }) {
   const { colors } = useLook();
-  const Surface = props.onPress ? Touchable : View;
+  const Surface = props.onPress || props.to ? Touchable : View;
   const fill = tinted
     ? { backgroundColor: colors.tint, borderColor: colors.tintBorder }
     : { backgroundColor: colors.card, borderColor: colors.border };
@@ -20,6 +21,7 @@ export default function Card({ title, tinted, gap, endsInRow, style, children, .
           {title}
         </AppText>
       )}
+      <HelpText style={styles.text}>{text}</HelpText>
       {children}
     </Surface>
   );
@@ -28,5 +30,6 @@ export default function Card({ title, tinted, gap, endsInRow, style, children, .
 const styles = StyleSheet.create({
   card: { ...SHADOW.card, padding: SPACE.md, borderRadius: RADIUS.card, borderWidth: 1 },
   shortFoot: { paddingBottom: SPACE.xs },
+  text: { marginBottom: SPACE.mid },
   title: { marginBottom: SPACE.sm },
 });

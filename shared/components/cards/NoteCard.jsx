@@ -1,4 +1,4 @@
-// A card with an icon, a title and a line of text. With `action` or `onPress`, the whole card is its button.
+// A card with an icon, a title and a line of text. With `action`, the whole card is its button.
 import { StyleSheet } from 'react-native';
 import AppText from '@/shared/components/text/AppText';
 import TitledText from '@/shared/components/text/TitledText';
@@ -7,19 +7,15 @@ import { useLook } from '@/shared/hooks/useLook';
 import Card from './Card';
 import IconDisc from './IconDisc';
 
-/** @param {{ label: string, onPress: () => void }} [props.action] */
-export default function NoteCard({ icon, tone, title, text, action, onPress, children }) {
+/** @param {{ label?: string, onPress?: () => void, to?: * }} [props.action] As for `Touchable`. */
+export default function NoteCard({ icon, tone, title, text, action, children }) {
   const { isCramped } = useLook();
-  const press = action?.onPress ?? onPress;
-  const button = press && {
-    onPress: press,
-    label: `${title}. ${text} ${action?.label ?? ''}`.trim(),
-  };
+  const button = action && { ...action, label: `${title}. ${text} ${action.label ?? ''}`.trim() };
   return (
     <Card style={[styles.card, !isCramped && styles.row]} {...button}>
       {!isCramped && <IconDisc icon={icon} tone={tone} />}
       <TitledText title={title} text={text} style={!isCramped && styles.beside}>
-        {action && (
+        {action?.label && (
           <AppText variant="label" tone="accent">
             {action.label}
           </AppText>

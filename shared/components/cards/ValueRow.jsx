@@ -1,4 +1,4 @@
-// A ruled line of a card: words on the left, a figure on the right. With `onPress` it is a button.
+// A ruled line of a card: words on the left, a figure on the right. With `onPress` or `to` it is a button.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
@@ -11,17 +11,11 @@ import { useLook } from '@/shared/hooks/useLook';
 const CHEVRON = 16;
 
 /** `label` is the button's name for screen readers, where its words abbreviate a span of time. */
-export default function ValueRow({
-  text,
-  value,
-  label = `${text}: ${value}`,
-  tone,
-  hint,
-  onPress,
-}) {
+export default function ValueRow({ text, value, tone, label, hint, to, onPress }) {
   const { colors, cardWidth } = useLook();
-  const Row = onPress ? Touchable : View;
-  const button = onPress && { label, accessibilityHint: hint, onPress };
+  const name = label ?? `${text}: ${value}`;
+  const button = (to || onPress) && { label: name, accessibilityHint: hint, to, onPress };
+  const Row = button ? Touchable : View;
   return (
     <Row accessible style={[styles.row, { borderColor: colors.border }]} {...button}>
       <WrapRow style={styles.line}>
@@ -32,7 +26,7 @@ export default function ValueRow({
           {value}
         </Figure>
       </WrapRow>
-      {onPress && <ChevronRight size={CHEVRON} color={colors.outline} />}
+      {button && <ChevronRight size={CHEVRON} color={colors.outline} />}
     </Row>
   );
 }

@@ -15,7 +15,7 @@ export default function Page({ footer, children }) {
   };
 
   // Android draws edge to edge and does not resize for the keyboard, so both phones pad. The
-  // keyboard covers the home bar, so the footer's room for that is given back.
+  // keyboard covers the home bar, so the offset takes off the footer's padding for that bar.
   return (
     <KeyboardAvoidingView
       role="main"

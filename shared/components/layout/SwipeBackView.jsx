@@ -6,7 +6,7 @@ import { SPACE } from '@/shared/constants/theme';
 
 const SLOP = 12;
 const FAR_ENOUGH = 80;
-/** A flick counts for as far as it would coast in this time, either way. */
+/** A flick adds the distance that it would cover in this time, so a flick to the left cancels. */
 const COAST_SECONDS = 0.15;
 
 const BackContext = createContext(null);

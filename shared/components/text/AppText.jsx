@@ -18,7 +18,7 @@ export default function AppText({
   const { size, line } = TYPE[variant];
   const scale = scaleOf(variant);
 
-  // Enlarged text gives some of its size back before a long amount would break across lines.
+  // Enlarged text shrinks towards its usual size rather than break a long amount across lines.
   const isEnlarged = scale > 1 && typeof props.children === 'string';
   const fontSize =
     maxSize ??

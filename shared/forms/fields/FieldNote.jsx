@@ -4,16 +4,11 @@ import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 export default function FieldNote({ help, error, style }) {
   useAnnouncement(error);
-  if (!error && !help) return null;
+  if (!error) return <Caption style={style}>{help}</Caption>;
+  // The key makes it a new element, which is when a browser reads an alert out.
   return (
-    <Caption
-      key={error ? 'error' : 'help'}
-
-      tone={error ? 'bad' : 'muted'}
-      role={error ? 'alert' : undefined}
-      style={style}
-    >
-      {error ?? help}
+    <Caption key="error" tone="bad" role="alert" style={style}>
+      {error}
     </Caption>
   );
 }
