@@ -57,6 +57,8 @@ export function createPlanStore(outside) {
   // Loads, writes, restores and Erase take turns, and each sees the result of the one before. No job throws.
   let queue = Promise.resolve();
   const inTurn = (job) => (queue = queue.then(job));
+  /** A save joins the queue only after its double check, so `whenSaved` must wait for this too. */
+  let lastSave = null;
 
   function failWith(action, cause) {
     tellProblem(...failureWords(action, cause));
@@ -130,6 +132,16 @@ export function createPlanStore(outside) {
         if (!plan.profile && !edit.startsAfresh) return false;
         await write(edit);
         return succeed();
+      } catch (error) {
+        return failWith('save', causeOf(error));
+      }
+    }
+
+    async function checkAndSave(edit) {
+      const { status, restoreCount } = get();
+      try {
+        const checked = status === 'ready' && doubleCheck ? await doubleCheck(get(), edit) : edit;
+        return checked ? attempt('save', () => saveInTurn(checked, restoreCount)) : null;
       } catch (error) {
         return failWith('save', causeOf(error));
       }
@@ -210,19 +222,10 @@ export function createPlanStore(outside) {
        * Saves one of `edits.js`. It resolves to whether the edit was stored, or to null if it was
        * refused, or the user was asked and said no.
        */
-      async save(edit) {
-        const { status, restoreCount } = get();
-        let checked = edit;
-        try {
-          if (status === 'ready' && doubleCheck) checked = await doubleCheck(get(), edit);
-        } catch (error) {
-          return failWith('save', causeOf(error));
-        }
-        return checked ? attempt('save', () => saveInTurn(checked, restoreCount)) : null;
-      },
+      save: (edit) => (lastSave = checkAndSave(edit)),
 
       /** Resolves once the saves under way are over, or have taken too long. */
-      whenSaved: () => unlessSlow(queue, () => {}),
+      whenSaved: () => unlessSlow(Promise.all([lastSave, queue]), () => {}),
 
       /** Replaces everything with a document from `readBackup` or `salvage`, and resolves to whether it did. */
       restore: (document) => attempt('restore', () => restoreInTurn(document)),

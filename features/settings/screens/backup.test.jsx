@@ -54,6 +54,13 @@ async function tapTwice(name, open, answer) {
   await act(async () => close(answer));
 }
 
+test('a plan that is too large to restore says so, and is not shared', async () => {
+  await user.launchOn('Settings', { ...OLD, profile: { ...OLD.profile, note: 'x'.repeat(2e6) } });
+  await user.tap(SHARE);
+  user.sees('Your plan is over 1.9 MB, which is too large to restore.');
+  expect(shareAsync).not.toHaveBeenCalled();
+});
+
 test('a backup holds the saved plan, leaves the cache on Erase, and restores from Welcome', async () => {
   await user.launch(OLD);
   await user.tap('Step up');
