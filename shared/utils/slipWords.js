@@ -1,4 +1,4 @@
-// What the app says before it saves a figure that looks like a slip. `engine/slips.js` finds them.
+// What the app says before it saves a figure that looks like a slip. `engine/time/slips.js` finds them.
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { paymentsOf } from '@/engine';
 import { listed, quotedName } from '@/shared/constants/wording';

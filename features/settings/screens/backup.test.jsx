@@ -89,7 +89,9 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
   expect([...device.files]).toEqual([]);
 
   await pick(text);
-  user.sees(/6 January 2027, and has 1 account with Ksh 5,000\. There is no plan on this device/);
+  user.sees(
+    /6 January 2027, and has 1 account with Ksh 5,000, 1 event and 2 months of history\. .* There is no plan on this device/,
+  );
   await user.tap('Restore');
   user.reads('total', 'Ksh 5,000');
   expect(user.stored()).toEqual(saved);
