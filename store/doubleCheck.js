@@ -1,5 +1,5 @@
 // Every save passes here first, whichever control it came from, so that no slip is stored in silence.
-import { loansInDoubt, newLoanExcess, paymentsOf, slipsBetween } from '@/engine';
+import { loansInDoubt, newLoanExcess, slipsBetween } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
@@ -15,12 +15,12 @@ export async function doubleCheck(state, edit) {
   const after = applyEdit(state, edit).plan;
   let checked = edit;
 
-  const loans = loansInDoubt(before, after);
-  if (loans.length > 0) {
+  const doubt = loansInDoubt(before, after);
+  if (doubt) {
     const { retirementSpending } = after.assumptions;
-    const includesThem = await ask(loanQuestion(loans, retirementSpending, format));
+    const includesThem = await ask(loanQuestion(doubt, retirementSpending, format));
     if (includesThem === null) return null;
-    const withLoans = { mode: 'spending', value: retirementSpending + paymentsOf(loans) };
+    const withLoans = { mode: 'spending', value: retirementSpending + doubt.payments };
     if (!includesThem) checked = inOneEdit(edit, setLever(withLoans));
   }
 

@@ -56,7 +56,11 @@ export default function UnreadableScreen() {
       footer={
         <ButtonPair
           first={{ label: 'Reset', onPress: askToReset }}
-          second={{ label: 'Try again', onPress: tryAgain }}
+          second={{
+            label: 'Try again',
+            kind: salvaged ? 'secondary' : 'primary',
+            onPress: tryAgain,
+          }}
         />
       }
     >

@@ -11,6 +11,7 @@ const WHOLE = makeSaved({
   milestones: [coast],
 });
 const { accounts, ...withoutAccounts } = WHOLE;
+const CAREFUL = { ...WHOLE.assumptions, withdrawalRatePct: 3 };
 const withBad = (key, ...items) => ({ ...WHOLE, [key]: [...WHOLE[key], ...items] });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
@@ -34,7 +35,12 @@ test.each([
     { ...WHOLE, accounts: '[', events: 7 },
     { accounts: [], events: [] },
   ],
-  ['your assumptions, which would go back to the defaults', { ...WHOLE, assumptions: {} }],
+  ['your assumptions, which would go back to the defaults', { ...WHOLE, assumptions: 7 }],
+  [
+    'one assumption, which would go back to its default',
+    { ...WHOLE, assumptions: { ...CAREFUL, coastAge: 'x' } },
+    { assumptions: CAREFUL },
+  ],
   ['the last change that you saved', { ...WHOLE, pending: '{"acc' }],
 ])('%s is named, and the rest opens on request: case %#', async (words, saved, emptied = {}) => {
   const { state, storage } = await launchStore(saved);

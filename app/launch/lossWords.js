@@ -34,7 +34,12 @@ const PARTS = {
     named: ({ kind }) =>
       Object.keys(MILESTONE_NAMES).includes(kind) && `your ${MILESTONE_NAMES[kind]} record`,
   },
-  assumptions: { whole: 'your assumptions, which would go back to the defaults' },
+  assumptions: {
+    whole: 'your assumptions, which would go back to the defaults',
+    one: 'one assumption, which would go back to its default',
+    several: 'assumptions, which would go back to their defaults',
+    named: () => null,
+  },
   pending: { whole: 'the last change that you saved' },
 };
 

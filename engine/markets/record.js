@@ -1,17 +1,17 @@
 // The market record: real monthly growth since 1871. `assets/markets/README.md` has its source.
 import memoizeOne from 'memoize-one';
 import { dayOfMonthIndex } from '../plan';
-import factors from './factors.json';
+// By name, since Metro loads a default import at launch, and a named one on first use.
+import { bonds, firstMonth, stocks } from './factors.json';
 
 /** The number of months, each of which is a start. */
-export const startCount = () => factors.stocks.length;
+export const startCount = () => stocks.length;
 
 /** 'YYYY-MM' for a start. */
-export const startMonth = (start) => dayOfMonthIndex(`${factors.firstMonth}-01`, start).slice(0, 7);
+export const startMonth = (start) => dayOfMonthIndex(`${firstMonth}-01`, start).slice(0, 7);
 
 /** Each month's growth for a share of stocks, the rest being bonds, and its geometric `mean`. */
 export const mixOf = memoizeOne((stockSharePct) => {
-  const { stocks, bonds } = factors;
   const share = stockSharePct / 100;
   const months = [];
   let grown = 1;

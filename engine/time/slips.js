@@ -25,7 +25,8 @@ function balanceSlips(before, after, today) {
     const old = known.get(id);
     if (!old || old.balance === amount) return [];
     const usual = expectedBalance(before, old, today) ?? old.balance;
-    const matters = Math.abs(amount - usual) >= total / 10;
+    // No slip of a digit turns nothing into something.
+    const matters = usual > 0 && Math.abs(amount - usual) >= total / 10;
     return matters && isFarFrom(amount, usual) ? [{ field: 'balance', name, usual, amount }] : [];
   });
 }
@@ -41,20 +42,29 @@ export const slipsBetween = (before, after, today) => [
 ];
 
 /**
- * The loans that a retirement spending may already leave out, so that the plan would take them off
- * twice: those that are new, or all of them if the figure is new and is about spending less the loans.
+ * The `loans` that a retirement spending may already leave out, so that the plan would take their
+ * `payments` off twice; or null. They are those that a change adds to or switches on. Or they are all of
+ * them, if the figure has just been cut to about spending less the loans, or lower.
  */
 export function loansInDoubt(before, after) {
   const { retirementSpending } = after.assumptions;
-  if (retirementSpending === null) return [];
+  if (retirementSpending === null) return null;
   const loans = loansOf(after);
-  if (retirementSpending === before.assumptions.retirementSpending)
-    return loans.filter(({ id }) => !before.events.some((event) => event.id === id));
-
   const payments = paymentsOf(loans);
+
+  const olds = loansOf(before);
+  const grown = loans.filter(
+    (loan) => paymentsOf([loan]) > paymentsOf(olds.filter(({ id }) => id === loan.id)),
+  );
+  const added = payments - paymentsOf(olds);
+  if (added > 0) return { loans: grown, payments: added };
+
   const leavesThemOut = (plan) =>
-    Math.abs(plan.profile.annualSpending - payments - leverOf(plan, 'spending')) < payments / 10;
-  return leavesThemOut(after) && !leavesThemOut(before) ? loans : [];
+    plan.profile.annualSpending - leverOf(plan, 'spending') > payments * 0.9;
+  const isCut = retirementSpending < leverOf(before, 'spending');
+  return payments > 0 && isCut && leavesThemOut(after) && !leavesThemOut(before)
+    ? { loans, payments }
+    : null;
 }
 
 /**

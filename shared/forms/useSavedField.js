@@ -13,6 +13,8 @@ export const UNSAVED = 'This change is not saved yet';
 export function useSavedField(form, name, save) {
   /** `{ text, value }` after a write has failed. */
   const [failure, setFailure] = useState(null);
+  /** `{ text }` once the text that the field held has been saved. */
+  const [success, setSuccess] = useState(null);
   const text = useWatch({ control: form.methods.control, name });
   const latest = useRef(null);
   useLayoutEffect(() => {
@@ -41,7 +43,10 @@ export function useSavedField(form, name, save) {
     }
 
     async function store(value) {
-      if ((await attempt(value)) === null) setText(savedText());
+      const tried = { text: readText() };
+      const isSaved = await attempt(value);
+      if (isSaved === null) setText(savedText());
+      if (isSaved && savesUnderWay === 0) setSuccess(tried);
     }
 
     function readTyped() {
@@ -98,6 +103,13 @@ export function useSavedField(form, name, save) {
       actions.onLeft();
     };
   }, [actions]);
+
+  // An answer to a question can save another value than the one that was typed.
+  useEffect(() => {
+    const { methods, written } = latest.current.form;
+    const isStillShown = success?.text === methods.getValues(name) && !isTyping(actions.saveTyped);
+    if (isStillShown && success.text !== written[name]) actions.revert();
+  }, [actions, name, success]);
 
   function retry() {
     if (text === failure.text) return actions.store(failure.value);

@@ -1,7 +1,7 @@
 // What the app says before it saves a figure that looks like a slip. `engine/time/slips.js` finds them.
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { paymentsOf } from '@/engine';
-import { listed, quotedName } from '@/shared/constants/wording';
+import { quotedName } from '@/shared/constants/wording';
+import { eventNames } from './resultWords';
 
 const MOST_LISTED = 3;
 const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
@@ -27,7 +27,7 @@ function listOf(slips, { money, wholeMoney }) {
     .slice(0, MOST_LISTED)
     .map(
       ({ field, name, amount, usual }) =>
-        `${FIELD_NAMES[field] ?? quotedName(name)}: ${money(amount)}, not about ${wholeMoney(usual)}`,
+        `${FIELD_NAMES[field] ?? quotedName(name)}: ${money(amount)} (about ${wholeMoney(usual)} was expected)`,
     );
   if (slips.length > MOST_LISTED) lines.push(`and ${slips.length - MOST_LISTED} more`);
   return `${lines.join('\n')}\n\nCheck for a missing or an extra digit.`;
@@ -40,18 +40,13 @@ export const slipQuestion = (slips, format) => ({
   confirmLabel: 'Yes, save it',
 });
 
-export function loanQuestion(loans, retirementSpending, { money }) {
-  const payments = paymentsOf(loans);
-  const names =
-    loans.length > MOST_LISTED ? 'your loans' : listed(loans.map(({ name }) => quotedName(name)));
-  return {
-    ...LOOK,
-    title: `Does your retirement spending of ${money(retirementSpending)} include ${names}?`,
-    text: `Your plan takes off the ${money(payments)} a year when the payments end. If you have left them out already, it adds them back first, making ${money(retirementSpending + payments)}, so that they don't come off twice.`,
-    cancelLabel: 'No, add it back',
-    confirmLabel: 'Yes, save it',
-  };
-}
+export const loanQuestion = ({ loans, payments }, retirementSpending, { money }) => ({
+  ...LOOK,
+  title: `Does your retirement spending of ${money(retirementSpending)} include ${eventNames(loans)}?`,
+  text: `It should, since your plan takes the payments off when they end. If you left out this ${money(payments)} a year, adding it back makes ${money(retirementSpending + payments)}, so that it doesn't come off twice.`,
+  cancelLabel: 'No, add it back',
+  confirmLabel: 'Yes, save it',
+});
 
 export const loanRefusal = ({ field, payments, spending }, { money }) => [
   'Not saved',

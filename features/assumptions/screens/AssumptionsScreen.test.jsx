@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import { device } from '@/testing/device';
 import { fire, settle, slide, user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeEvent, makeSaved } from '@/testing/plans';
 
 const saved = () => user.stored().assumptions;
 const restore = (name) =>
@@ -178,4 +178,19 @@ test('during a preview on the dial, it says that it shows the saved plan', async
   await user.tap('Assumptions');
   user.sees('Your saved plan, not the preview');
   user.reads('pinned-result', /March 2048/);
+});
+
+test('a field shows the figure that was saved, when an answer has added a loan back', async () => {
+  const mortgage = {
+    name: 'Mortgage',
+    kind: 'paymentEnds',
+    amount: 1000,
+    per: 'month',
+    fromAge: 45,
+  };
+  await openWith({ events: [makeEvent(mortgage)] });
+  await user.enter('Retirement spending', '28000');
+  await user.tap('No, add it back');
+  user.holds('Retirement spending', '$40,000');
+  user.reads('pinned-result', /\$700,000/);
 });
