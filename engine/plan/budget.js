@@ -1,5 +1,5 @@
 // What the profile and accounts say about today, apart from the projection.
-import { ageInMonths, localDayOf, shiftMonths } from './calendar';
+import { ageInMonths } from './calendar';
 import { kindOf, monthAtAge, runningEvents, yearlyAmountOf } from './events';
 import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
 import { sumAccounts } from './money';
@@ -25,6 +25,10 @@ export function budgetOf(plan, today) {
   };
 }
 
+/** Contributions and extra saving, as they were entered. */
+export const monthlySavingOf = ({ accounts, profile }) =>
+  roundToCents(sumAccounts(accounts).contributions + (profile.extraMonthlySaving ?? 0));
+
 /** The share of a budget's income that is not spent, or null with no income. */
 export const savingsRatePct = ({ income, spending }) =>
   income > 0 ? ((income - spending) * 100) / income : null;
@@ -37,10 +41,10 @@ export const savingsRatePct = ({ income, spending }) =>
  * money as extra saving would count it twice.
  */
 export function monthlySurplus(plan, today) {
-  const { annualIncome, annualSpending, extraMonthlySaving } = plan.profile;
+  const { annualIncome, annualSpending } = plan.profile;
   const { income, spending, savedMore } = budgetOf(plan, today);
   const kept = Math.min(annualIncome - annualSpending, income - spending);
-  const saved = sumAccounts(plan.accounts).contributions + extraMonthlySaving + savedMore / 12;
+  const saved = monthlySavingOf(plan) + savedMore / 12;
   return Math.max(0, Math.floor(roundToCents(kept / 12 - saved)));
 }
 
@@ -64,11 +68,3 @@ export const totalsByType = (accounts) =>
 /** An account opens in the month that its age falls in. With no age, it is never locked. */
 export const isStillLocked = (lockedUntilAge, birthDate, today) =>
   monthAtAge(lockedUntilAge ?? 0, ageInMonths(birthDate, today)) > 0;
-
-export const balanceDayOf = (account) => localDayOf(new Date(account.updatedAt));
-
-/** A test for accounts whose balance is over a month old. */
-export function staleTest(today) {
-  const oldestFreshDay = shiftMonths(today, -1);
-  return (account) => balanceDayOf(account) < oldestFreshDay;
-}

@@ -1,11 +1,11 @@
 import { makeEvent, makePlan, TODAY } from '../../testing/plans';
+import { staleTest } from '../time';
 import {
   budgetOf,
   dialForSurplus,
   leftForExtraSaving,
   monthlySurplus,
   savingsRatePct,
-  staleTest,
 } from './budget';
 
 const profile = { annualIncome: 70000, annualSpending: 42000, extraMonthlySaving: 100 };

@@ -42,7 +42,7 @@ export function withLever(plan, { mode, value }) {
  * A plan is projected from its `startDay`. Callers from outside give that as `today`. The app does not,
  * because there "today" is the real one, and the balances can be months older.
  */
-export function planOf({ profile, accounts, assumptions, events = [], today, startDay, dial }) {
-  const plan = { profile, accounts, assumptions, events, startDay: today ?? startDay };
+export function planOf({ today, dial, ...input }) {
+  const plan = { ...input, events: input.events ?? [], startDay: today ?? input.startDay };
   return dial ? withLever(plan, dial) : plan;
 }

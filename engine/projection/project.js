@@ -1,5 +1,5 @@
 // From a plan to its target, its dates and its balance year by year.
-import { covers, dayOfMonthIndex, monthlyGrowthOf, planOf, yearOf } from '../plan';
+import { covers, dayOfMonthIndex, monthlyGrowthOf, planOf, sumAccounts, yearOf } from '../plan';
 import { coastGoal } from './coast';
 import { steadyGrowth } from './growth';
 import { savingIn, scheduleOf } from './schedule';
@@ -8,6 +8,10 @@ import { enoughGoal, stopGoal, targetIn, targetsOf } from './target';
 
 /** The balance while working, at the plan's own return. */
 export const runOf = (plan) => simulate(scheduleOf(plan), steadyGrowth(plan));
+
+/** A plan that starts from estimates has its `entered` balances too. This is the plan of those alone. */
+export const enteredIn = (plan) =>
+  plan.entered ? { ...plan, ...plan.entered, entered: null, priceRise: 1 } : plan;
 
 const amountGoal = (amount) => ({
   isMet: ({ total }) => covers(total, amount),
@@ -28,22 +32,33 @@ export function project(input) {
   const { schedule, states } = run;
   const { ageMonths, lastMonth } = schedule;
   const targets = targetsOf(schedule, plan);
-  const firstMonth = (goal, until) => firstMonthOf(run, goal, until);
+
+  // Only entered balances can show that a milestone is reached. One that estimates meet is for next month.
+  let asEntered;
+  function firstMonth(field, goal, until) {
+    const month = firstMonthOf(run, goal, until);
+    if (month !== 0 || !plan.entered) return month;
+    asEntered ??= project(enteredIn(plan));
+    if (asEntered[field] === 0) return 0;
+    const isMet = (state) => state.month > 0 && goal.isMet(state);
+    return firstMonthOf(run, { ...goal, isMet }, until) ?? Math.min(1, until);
+  }
 
   const enough = enoughGoal(targets);
-  const enoughMonthIndex = firstMonth(enough, lastMonth);
+  const enoughMonthIndex = firstMonth('enoughMonthIndex', enough, lastMonth);
   const mayWait = enoughMonthIndex !== null && schedule.locks.length > 0;
   const fiMonthIndex = mayWait
-    ? firstMonth(stopGoal(targets, enough), lastMonth)
+    ? firstMonth('fiMonthIndex', stopGoal(targets, enough), lastMonth)
     : enoughMonthIndex;
   const lastWorked = fiMonthIndex ?? lastMonth;
   const fiNumber = targetIn(targets, fiMonthIndex ?? 0);
   const hasTarget = !covers(0, fiNumber);
   const halfwayMonthIndex = hasTarget
-    ? firstMonth(amountGoal(fiNumber / 2), lastWorked)
+    ? firstMonth('halfwayMonthIndex', amountGoal(fiNumber / 2), lastWorked)
     : fiMonthIndex;
   const coast = coastGoal(schedule, targets, assumptions.coastAge, growth);
-  const coastMonthIndex = firstMonth(coast, Math.min(coast.lastMonth, lastWorked)) ?? fiMonthIndex;
+  const coastMonthIndex =
+    firstMonth('coastMonthIndex', coast, Math.min(coast.lastMonth, lastWorked)) ?? fiMonthIndex;
 
   const isShort = ({ month, open }) => open < 0 && month <= lastWorked && !covers(open, 0);
   const shortMonthIndex = statesTo(run, lastWorked).find(isShort)?.month ?? null;
@@ -58,7 +73,7 @@ export function project(input) {
         target: targetIn(targets, month),
       }));
 
-  const [{ total }] = states;
+  const total = plan.entered ? sumAccounts(plan.entered.accounts).total : states[0].total;
   const dateOf = (month) => (month === null ? null : dayOfMonthIndex(startDay, month));
   const share = hasTarget ? Math.min(100, (total * 100) / fiNumber) : 0;
   return {
@@ -79,6 +94,7 @@ export function project(input) {
     shortMonthIndex,
     progressPct: fiMonthIndex === 0 ? 100 : share,
     startDay,
+    /** Of the balances as they were entered. The run starts from the estimates, if there are any. */
     total,
     monthlySaving: savingIn(schedule, schedule.first, 0),
     growth,

@@ -22,17 +22,28 @@ export const balanceAt = (projection, monthIndex) => stateAt(projection.run, mon
 /** The target for stopping in any month up to the last. */
 export const targetAt = ({ targets }, monthIndex) => targetIn(targets, monthIndex);
 
-/**
- * A month's balance in whole units, for all that show it. Entered balances and debts round down, and
- * the rest to the nearest. The target rounds up, so a balance is then kept on its own side of that.
- */
-export function shownBalanceAt(projection, monthIndex) {
-  const [balance, target] = [balanceAt(projection, monthIndex), targetAt(projection, monthIndex)];
+/** Whole units. The target is shown rounded up, so a balance is kept on its own side of that. */
+function shown(balance, target, round) {
   if (!covers(balance, 0)) return -wholeToCover(-balance);
-  const whole = monthIndex === 0 ? Math.floor(balance) : Math.round(balance);
   const needed = wholeToCover(target);
+  const whole = round(balance);
   return covers(balance, target) ? Math.max(0, whole, needed) : Math.min(whole, needed - 1);
 }
+
+/** A month's balance, for all that show it. Month 0's rounds down, as the total does. */
+export const shownBalanceAt = (projection, monthIndex) =>
+  shown(
+    balanceAt(projection, monthIndex),
+    targetAt(projection, monthIndex),
+    monthIndex === 0 ? Math.floor : Math.round,
+  );
+
+/** The total of the balances as they were entered. */
+export const shownTotal = (projection) =>
+  shown(projection.total, targetAt(projection, 0), Math.floor);
+
+/** Whether month 0's balance has estimates in it, and so is not the total. */
+export const startsFromEstimates = ({ plan }) => Boolean(plan.entered);
 
 /** The highest of the yearly targets, for leaving room on a screen. */
 export const highestTarget = ({ series }) => Math.max(...series.map(({ target }) => target));

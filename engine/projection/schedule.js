@@ -63,6 +63,10 @@ const combined = (pool, other, sign) => ({
   cashContribution: (cents(pool.cashContribution) + sign * other.cashContribution) / 100,
 });
 
+/** A plan can start months after the day whose money it is in. A fixed amount has lost its `priceRise`. */
+export const worthAtStart = (event, { priceRise = 1 }) =>
+  event.risesWithInflation === false ? 1 / priceRise : 1;
+
 const blankChange = () => ({
   working: 0,
   workingFixed: 0,
@@ -73,7 +77,8 @@ const blankChange = () => ({
 });
 
 /** What the events change in each month: cents a year from then on, and cents paid once. */
-function changesByMonth(events, ageMonths, lastMonth) {
+function changesByMonth(plan, ageMonths, lastMonth) {
+  const events = countedEvents(plan);
   const changes = new Map();
   const changeIn = (month) => getOrAdd(changes, month, blankChange);
 
@@ -91,7 +96,7 @@ function changesByMonth(events, ageMonths, lastMonth) {
     if (isOnce) {
       if (from > 0) changeIn(from)[sign > 0 ? 'windfall' : 'purchase'] += cents(event.amount);
     } else if (until > Math.max(0, from)) {
-      const yearly = sign * cents(yearlyAmountOf(event));
+      const yearly = sign * cents(yearlyAmountOf(event) * worthAtStart(event, plan));
       addRecurring(Math.max(0, from), event, yearly);
       if (until <= lastMonth) addRecurring(until, event, -yearly);
     }
@@ -110,7 +115,7 @@ export function scheduleOf(plan) {
   const ageMonths = ageInMonths(plan.profile.birthDate, plan.startDay);
   const lastMonth = Math.max(0, FINAL_AGE * 12 - ageMonths);
   const pools = poolsByMonth(plan.accounts, ageMonths);
-  const changes = changesByMonth(countedEvents(plan), ageMonths, lastMonth);
+  const changes = changesByMonth(plan, ageMonths, lastMonth);
   const months = [...new Set([...pools.keys(), ...changes.keys(), lastMonth])];
   months.sort((a, b) => a - b);
 

@@ -9,7 +9,7 @@ import {
   wholeToCover,
   yearlyAmountOf,
 } from '../plan';
-import { fixedWorthIn } from './schedule';
+import { fixedWorthIn, worthAtStart } from './schedule';
 
 /** How many months after stopping count in full, and how much less each later year counts. */
 export const weightingOf = ({ targets: { weights } }) => ({
@@ -36,12 +36,13 @@ function weightOver({ schedule, weights }, month, { from, to, isFixed }) {
 }
 
 /** What an event adds to the target. Money that comes in is negative. */
-function eventPart(event, ageMonths, weigh) {
+function eventPart(event, { plan, ageMonths }, weigh) {
   const { sign, isOnce } = kindOf(event);
   const { from, until } = monthsOf(event, ageMonths);
   const weighed = isOnce
     ? event.amount * weigh({ from: from - 1, to: from })
     : (yearlyAmountOf(event) / 12) *
+      worthAtStart(event, plan) *
       weigh({ from, to: until, isFixed: event.risesWithInflation === false });
   return { kind: 'event', event, amount: -sign * weighed };
 }
@@ -63,7 +64,7 @@ export function targetParts({ plan, fiNumber, fiMonthIndex, ageMonths, targets }
   const base = { kind: 'spending', amount: (spending * 100) / plan.assumptions.withdrawalRatePct };
   const events = countedEvents(plan)
     .filter((event) => !kindOf(event).needsWork)
-    .map((event) => eventPart(event, ageMonths, weigh))
+    .map((event) => eventPart(event, { plan, ageMonths }, weigh))
     .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
 
   // Needs have their tax in them. The one after 100 is a surplus, with no tax, if none is left.

@@ -1,10 +1,17 @@
 // The record of past totals, one entry for a calendar month, and how the date moved between two.
-import { monthsBetween } from '../plan';
-import { shiftBetween } from '../projection';
+import { monthsBetween, roundToCents } from '../plan';
+import { balanceAt, project, shiftBetween } from '../projection';
+import { isFromBefore } from './balances';
+import { startingPlanOf } from './standing';
 
 /**
- * @typedef {{ day: string, total: number, fiNumber: number, fiDate: string | null }} Entry
- *   The plan as it stood on a day, in the money of that day.
+ * @typedef {object} Entry The plan as it stood on a day, in the money of that day.
+ * @property {string} day
+ * @property {number} total
+ * @property {number} fiNumber
+ * @property {string | null} fiDate
+ * @property {number} [gap] How far the month's balances were above what the plan expected.
+ * @property {true} [hasEstimates] Whether some of the total is estimated.
  */
 
 const MAX_ENTRIES = 1200;
@@ -12,7 +19,20 @@ const MAX_ENTRIES = 1200;
 const monthStartOf = (day) => `${day.slice(0, 7)}-01`;
 
 /** @returns {Entry} */
-export const entryOf = ({ total, fiNumber, fiDate }, day) => ({ day, total, fiNumber, fiDate });
+export function entryOf(projection, day, gap) {
+  const { plan, fiNumber, fiDate } = projection;
+  const total = Math.max(0, roundToCents(balanceAt(projection, 0) * (plan.priceRise ?? 1)));
+  return {
+    day,
+    total,
+    fiNumber,
+    fiDate,
+    ...(gap !== undefined && { gap: roundToCents(gap) }),
+    ...(plan.entered && { hasEstimates: true }),
+  };
+}
+
+const addGaps = (one, other) => (one === undefined ? other : roundToCents(one + (other ?? 0)));
 
 /** Oldest first, as the app stores them. A file that was edited need not be. */
 export const inOrder = (history) =>
@@ -30,14 +50,41 @@ export function aroundMonth(history, day) {
 }
 
 /**
- * The history with a month's entry added, replaced or, for null, removed. Later entries mean that the
- * clock has gone back, so the month's own is then left alone, unless it holds `lastTotal`: the total
- * before this change, which shows that it is the one most recently saved.
+ * The history after a change of the plan. Saved balances, and money that moved, make this month's entry.
+ * Any other change corrects the one that the month has, or the next check-in would report that change as
+ * news. With no balance from this month left and no gap to keep, the entry goes.
+ *
+ * Later entries mean that the clock has gone back. The month's own is then left alone, unless it holds
+ * the total from before this change, which shows that it is the one most recently saved.
+ * @param {{ before: object, after: object, hasBalances: boolean, gap?: number }} change Two saved plans.
  */
-export function withEntry(history, day, entry, lastTotal) {
-  const { earlier, own, later } = aroundMonth(history, day);
-  if (own && later.length > 0 && own.total !== lastTotal) return history;
+export function historyAfter(history, { before, after, hasBalances, gap }, today) {
+  const { earlier, own, later } = aroundMonth(history, today);
+  const entryFor = (saved, day, sum) => entryOf(project(startingPlanOf(saved, today)), day, sum);
+  const isNews = hasBalances || gap !== undefined;
+  if (!own && !isNews) return history;
+  if (own && later.length > 0 && own.total !== entryFor(before, today).total) return history;
+
+  const monthsGap = addGaps(own?.gap, gap);
+  const isWanted = monthsGap !== undefined || !after.accounts.every(isFromBefore(today));
+  const entry = isWanted ? entryFor(after, isNews ? today : own.day, monthsGap) : null;
+  if (own && JSON.stringify(own) === JSON.stringify(entry)) return history;
   return earlier.concat(entry ?? [], later).slice(-MAX_ENTRIES);
+}
+
+/** The history without one entry. Its gap is still in the balances, so the nearest entry takes it on. */
+export function withoutEntry(history, day) {
+  const { earlier, own, later } = aroundMonth(history, day);
+  const heir = own?.gap === undefined ? null : (later[0] ?? earlier.at(-1));
+  return [...earlier, ...later].map((entry) =>
+    entry === heir ? { ...entry, gap: addGaps(entry.gap, own.gap) } : entry,
+  );
+}
+
+/** For each of some entries in order, the gaps up to it added up; or null while there has been none. */
+export function runningGaps(entries) {
+  let sum;
+  return entries.map(({ gap }) => (sum = addGaps(sum, gap)) ?? null);
 }
 
 export const isReached = ({ day, fiDate }) => fiDate !== null && fiDate <= day;

@@ -1,6 +1,11 @@
-// What becomes of a plan as months pass and balances are saved.
-export * from './checkIn';
-export * from './fold';
+// The one owner of time: what becomes of a saved plan as months pass, and as it is changed.
+// docs/progress.md has the promise that these rules keep.
+export * from './arrivals';
+export * from './balances';
+export * from './change';
+export * from './expected';
 export * from './history';
 export * from './records';
+export * from './review';
 export * from './slips';
+export * from './standing';

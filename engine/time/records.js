@@ -3,8 +3,9 @@
 // People try figures out, so a record must tell an achievement from an experiment. Saved balances make a
 // firm record. A change of assumptions, spending or events makes one that `isTentative` until balances
 // are next saved, and undoing the change takes it away again.
-import { balanceDayOf } from '../plan';
 import { MILESTONE_KINDS, milestoneOf, project } from '../projection';
+import { newestDayOf } from './balances';
+import { enteredPlanOf, startingPlanOf } from './standing';
 
 /**
  * @typedef {object} MilestoneRecord
@@ -20,12 +21,10 @@ export function kindsMetBy(plan) {
 }
 
 /** The kinds that a change stops meeting for a reason other than its balances. */
-function kindsUndone(before, after, hasNewBalances) {
-  const changed = hasNewBalances
-    ? { ...after, accounts: before.accounts, startDay: before.startDay }
-    : after;
-  const stillMet = kindsMetBy(changed);
-  return kindsMetBy(before).filter((kind) => !stillMet.includes(kind));
+function kindsUndone({ before, after, today, hasNewBalances }) {
+  const changed = hasNewBalances ? { ...after, accounts: before.accounts } : after;
+  const [met, stillMet] = [before, changed].map((saved) => kindsMetBy(enteredPlanOf(saved, today)));
+  return met.filter((kind) => !stillMet.includes(kind));
 }
 
 /**
@@ -33,12 +32,12 @@ function kindsUndone(before, after, hasNewBalances) {
  * @param {boolean} hasNewBalances Whether the change saved balances, or only confirms those stored.
  * @returns {MilestoneRecord[]}
  */
-export function reviseRecords(records, { before, after, today, hasNewBalances }) {
+export function reviseRecords(records, change) {
+  const { before, after, today, hasNewBalances } = change;
   // A clock that is behind the balances is wrong, and so is the age that Coast would go by.
-  if (after.accounts.some((account) => balanceDayOf(account) > today)) return records;
-  const met = kindsMetBy(after);
-  const isUndone = (kind) =>
-    !met.includes(kind) && kindsUndone(before, after, hasNewBalances).includes(kind);
+  if (newestDayOf(after.accounts) > today) return records;
+  const met = kindsMetBy(startingPlanOf(after, today));
+  const isUndone = (kind) => !met.includes(kind) && kindsUndone(change).includes(kind);
 
   function revised(kind, record) {
     const firm = (firstReachedAt) => ({ kind, firstReachedAt });

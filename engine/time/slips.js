@@ -1,6 +1,6 @@
 // Changes that are more likely a slip than a fact, found by comparing a plan before and after one.
 import { leverOf, loanExcess, loansOf, paymentsOf, sumAccounts } from '../plan';
-import { expectedBalance } from './checkIn';
+import { expectedBalances } from './expected';
 
 /** One digit too many or too few is a factor of ten. Real changes are rarely a factor of four. */
 const isFarFrom = (amount, usual) => amount < usual / 4 || amount > usual * 4;
@@ -21,10 +21,11 @@ function spendingSlips(before, after) {
 function balanceSlips(before, after, today) {
   const known = new Map(before.accounts.map((account) => [account.id, account]));
   const { total } = sumAccounts(before.accounts);
+  let expected;
   return after.accounts.flatMap(({ id, name, balance: amount }) => {
     const old = known.get(id);
     if (!old || old.balance === amount) return [];
-    const usual = expectedBalance(before, old, today) ?? old.balance;
+    const usual = (expected ??= expectedBalances(before, today)).get(id);
     // No slip of a digit turns nothing into something.
     const matters = usual > 0 && Math.abs(amount - usual) >= total / 10;
     return matters && isFarFrom(amount, usual) ? [{ field: 'balance', name, usual, amount }] : [];

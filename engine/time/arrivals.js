@@ -1,0 +1,39 @@
+// Events that time has reached, and that are still to be settled.
+import { countedEvents, kindOf, monthNumberOf, monthsBetween, monthsOf } from '../plan';
+import { checkInDayOf } from './balances';
+import { eventDayOf } from './prices';
+
+/** An event's `from` and `until` as `monthNumberOf` gives months. One from "now" has always been running. */
+export function calendarMonthsOf(event, { profile }) {
+  const { from, until } = monthsOf(event, -monthNumberOf(profile.birthDate));
+  return { from: event.fromAge === null ? -Infinity : from, until };
+}
+
+/** The one-offs whose month has come since balances were last saved, soonest first. */
+export function arrivedOneOffs(saved, day) {
+  const checkInDay = checkInDayOf(saved);
+  if (!checkInDay) return [];
+  const monthOf = (event) => calendarMonthsOf(event, saved).from;
+  const [since, now] = [checkInDay, day].map(monthNumberOf);
+  return countedEvents(saved)
+    .filter((event) => kindOf(event).isOnce && monthOf(event) > since && monthOf(event) <= now)
+    .sort((a, b) => monthOf(a) - monthOf(b));
+}
+
+/**
+ * The changes in spending or saving that have begun and have no end, and so can become part of the plan's
+ * own figures. One that was entered this month as starting now is still being thought about.
+ */
+export function lastingChanges(saved, today) {
+  const now = monthNumberOf(today);
+  return countedEvents(saved).filter((event) => {
+    const { changes, isLoan } = kindOf(event);
+    if (!changes || changes === 'income' || event.fromAge === 'stop') return false;
+    if (event.risesWithInflation === false && !isLoan) return false;
+    const { from, until } = calendarMonthsOf(event, saved);
+    const isNew =
+      (from === now || event.fromAge === null) &&
+      monthsBetween(eventDayOf(event, saved), today) === 0;
+    return until === Infinity && from <= now && (isLoan || !isNew);
+  });
+}

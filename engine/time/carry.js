@@ -1,0 +1,164 @@
+// Carries each account from its last known balance to a later month, by the projection's own rules. The
+// results are what a statement of that month should show, so they have inflation in them.
+import { countedEvents, kindOf, monthNumberOf, yearlyAmountOf } from '../plan';
+import { calendarMonthsOf } from './arrivals';
+import { balanceDayOf, checkInDayOf } from './balances';
+import {
+  contributionDayOf,
+  eventDayOf,
+  growthDayOf,
+  priceRise,
+  profileAmountDayOf,
+} from './prices';
+
+/** The id that holds extra saving and events for a plan with no open invested account. */
+export const NO_ACCOUNT = '';
+
+/**
+ * @typedef {object} Holding An account on its way.
+ * @property {number} amount
+ * @property {number} knownIn The month of its balance or last estimate.
+ * @property {boolean} [isAhead] Whether that is later than the step at hand, whose money is then in it already.
+ * @property {number} opensIn
+ */
+
+function holdingsOf(saved) {
+  const { profile, accounts } = saved;
+  const { day, balances = {} } = profile.estimates ?? {};
+  const holdings = accounts.map((account) => {
+    const isEstimated = Object.hasOwn(balances, account.id);
+    return {
+      id: account.id,
+      isCash: Boolean(account.isCash),
+      amount: isEstimated ? balances[account.id] : account.balance,
+      knownIn: monthNumberOf(isEstimated ? day : balanceDayOf(account)),
+      opensIn: monthNumberOf(profile.birthDate) + Math.round((account.lockedUntilAge ?? 0) * 12),
+      contribution: account.monthlyContribution,
+      pricedIn: monthNumberOf(contributionDayOf(account)),
+      growsFrom: monthNumberOf(growthDayOf(account)),
+    };
+  });
+  const knownIn = Math.max(...holdings.map((holding) => holding.knownIn));
+  const unheld = {
+    id: NO_ACCOUNT,
+    isCash: false,
+    amount: balances[NO_ACCOUNT] ?? 0,
+    knownIn,
+    opensIn: 0,
+    contribution: 0,
+  };
+  return [...holdings, unheld];
+}
+
+const heldBy = (holdings) => holdings.reduce((sum, { amount }) => sum + Math.max(0, amount), 0);
+
+/** Adds a sum to holdings, each taking the share that its balance has of theirs. */
+export function share(holdings, sum) {
+  const held = heldBy(holdings);
+  for (const holding of holdings) {
+    const part = held > 0 ? Math.max(0, holding.amount) / held : 1 / holdings.length;
+    if (!holding.isAhead) holding.amount += sum * part;
+  }
+}
+
+/**
+ * Money that belongs to no account goes where the projection puts it: into open investments, and out of
+ * them before cash, except that a purchase takes cash first. Giving cash a share of extra saving would
+ * stop that part growing, and the date would slip at every check-in.
+ */
+function allot(holdings, sum, { month, takesCashFirst = false }) {
+  const open = holdings.filter(({ opensIn }) => opensIn <= month);
+  const cash = open.filter(({ isCash }) => isCash);
+  const invested = open.filter(({ id, isCash }) => !isCash && id !== NO_ACCOUNT);
+  const unheld = open.filter(
+    ({ id, amount }) => id === NO_ACCOUNT && (amount !== 0 || invested.length === 0),
+  );
+  const investments = [...invested, ...unheld];
+
+  const spentFirst = takesCashFirst ? 0 : heldBy(investments);
+  const fromCash = Math.min(heldBy(cash), Math.max(0, -sum - spentFirst));
+  if (fromCash > 0) share(cash, -fromCash);
+  share(investments, sum + fromCash);
+}
+
+/** What an event's amount has become by a month, signed. */
+function amountIn(event, saved, month) {
+  const { sign, isLoan } = kindOf(event);
+  const { from } = calendarMonthsOf(event, saved);
+  // A fixed payment that has ended is saved from then on, and saving rises with prices.
+  const fixedSince = isLoan ? from : month - 1;
+  const since =
+    event.risesWithInflation === false ? fixedSince : monthNumberOf(eventDayOf(event, saved));
+  return sign * yearlyAmountOf(event) * priceRise(saved, month - since);
+}
+
+/** Extra saving and recurring events, in the step that ends in a month. */
+function recurringIn(saved, month) {
+  const { profile } = saved;
+  const extraDay = profileAmountDayOf(profile, 'extraMonthlySaving');
+  let sum = (profile.extraMonthlySaving ?? 0) * priceRise(saved, month - monthNumberOf(extraDay));
+  for (const event of countedEvents(saved)) {
+    if (kindOf(event).isOnce || event.fromAge === 'stop') continue;
+    const { from, until } = calendarMonthsOf(event, saved);
+    if (from < month && month <= until) sum += amountIn(event, saved, month) / 12;
+  }
+  return sum;
+}
+
+/** Pays a one-off in a month that may be after its own, with the growth that it has missed since. */
+export function payOneOff(holdings, event, saved, month) {
+  const { from } = calendarMonthsOf(event, saved);
+  const cashGrowth = priceRise(saved, month - from);
+  const growth = (1 + saved.assumptions.nominalReturnPct / 100) ** ((month - from) / 12);
+  const sum = amountIn(event, saved, from) * cashGrowth;
+  const cash = heldBy(holdings.filter(({ isCash, opensIn }) => isCash && opensIn <= month));
+  const fromCash = Math.min(cash, Math.max(0, -sum));
+  allot(holdings, ((sum + fromCash) * growth) / cashGrowth - fromCash, {
+    month,
+    takesCashFirst: true,
+  });
+}
+
+function step(holdings, saved, month) {
+  const { nominalReturnPct, savingGrowthPct = 0 } = saved.assumptions;
+  const growth = (1 + nominalReturnPct / 100) ** (1 / 12);
+  const prices = priceRise(saved, 1);
+  for (const holding of holdings) {
+    const { amount, isCash, knownIn, contribution, pricedIn, growsFrom } = holding;
+    holding.isAhead = knownIn >= month;
+    if (holding.isAhead) continue;
+    holding.amount *= isCash || amount < 0 ? prices : growth;
+    if (contribution === 0) continue;
+    const years = Math.max(0, Math.floor((month - 1 - growsFrom) / 12));
+    holding.amount +=
+      contribution * priceRise(saved, month - pricedIn) * (1 + savingGrowthPct / 100) ** years;
+  }
+  const sum = recurringIn(saved, month);
+  if (sum !== 0) allot(holdings, sum, { month });
+}
+
+/**
+ * @param {number} lastMonth As `monthNumberOf` gives it.
+ * @param {object[]} happened Those of `arrivedOneOffs` to count. A stored estimate holds none of them,
+ *   since the user has yet to say whether they happened.
+ * @returns {Holding[]} One for each account, and one for `NO_ACCOUNT`.
+ */
+export function carry(saved, lastMonth, happened = []) {
+  const holdings = holdingsOf(saved);
+  const firstMonth = Math.min(...holdings.map(({ knownIn }) => knownIn));
+  const checkInMonth = monthNumberOf(checkInDayOf(saved));
+  const monthOf = (event) => calendarMonthsOf(event, saved).from;
+  // One from before the last check-in is in the newer balances, and still missing from any older one.
+  const earlier = countedEvents(saved).filter(
+    (event) => kindOf(event).isOnce && monthOf(event) <= checkInMonth,
+  );
+
+  for (const event of happened)
+    if (monthOf(event) <= firstMonth) payOneOff(holdings, event, saved, firstMonth);
+  for (let month = firstMonth + 1; month <= lastMonth; month++) {
+    step(holdings, saved, month);
+    for (const event of [...earlier, ...happened])
+      if (monthOf(event) === month) payOneOff(holdings, event, saved, month);
+  }
+  return holdings.map(({ id, amount, isCash, opensIn }) => ({ id, amount, isCash, opensIn }));
+}

@@ -1,0 +1,97 @@
+// The one way in which a saved plan changes, for forms, previews and the check-in alike.
+import { monthsBetween } from '../plan';
+import { arrivedOneOffs } from './arrivals';
+import { isFromBefore, presentDayOf } from './balances';
+import { NO_ACCOUNT } from './carry';
+import { compareBalances, expectedBalances } from './expected';
+import { withPriceDays } from './prices';
+import { reviewOf, settled } from './review';
+import { estimatesOn, withEstimates } from './standing';
+
+/** Fields that the projection does not read. */
+const IDLE_FIELDS = ['name', 'type', 'currency', 'annualIncome', 'updatedAt', 'stockSharePct'];
+
+function differs(before, after) {
+  if (before === after) return false;
+  if (Array.isArray(before))
+    return before.length !== after.length || before.some((item, at) => differs(item, after[at]));
+  return Object.keys({ ...before, ...after }).some(
+    (field) => !IDLE_FIELDS.includes(field) && before[field] !== after[field],
+  );
+}
+
+const bearsOnDate = (before, after) =>
+  ['profile', 'assumptions', 'accounts', 'events'].some((part) =>
+    differs(before[part], after[part]),
+  );
+
+/** Whether a plan goes back before this month, so that there is something to be ahead of or behind. */
+export const hasPast = ({ accounts }, history, today) =>
+  accounts.some(isFromBefore(today)) ||
+  history.some(({ day, gap }) => gap !== undefined || monthsBetween(day, today) > 0);
+
+/** The estimates without those of accounts that are gone; or undefined if that leaves none. */
+function forAccounts(estimates, accounts) {
+  const ids = new Set(accounts.map(({ id }) => id));
+  const kept = Object.entries(estimates.balances).filter(
+    ([id]) => id === NO_ACCOUNT || ids.has(id),
+  );
+  if (!kept.some(([id]) => id !== NO_ACCOUNT)) return undefined;
+  return { ...estimates, balances: Object.fromEntries(kept) };
+}
+
+/**
+ * What a change puts the plan ahead by, or undefined if it says nothing of that. Money that only joined or
+ * left the plan is no gain, and nor is a correction to an account in the month that it joined. Money that
+ * `moved` counts, so that it cancels out against the account at the other end.
+ */
+function gapOf(before, after, today, { gaps, moved }) {
+  const justJoined = before.accounts.filter(
+    ({ joinedOn }) => joinedOn && monthsBetween(joinedOn, today) === 0,
+  );
+  const parts = [...gaps]
+    .filter(([id]) => !justJoined.some((account) => account.id === id))
+    .map(([, gap]) => gap);
+  for (const id of moved) {
+    const arrived = after.accounts.find((account) => account.id === id);
+    parts.push(arrived ? arrived.balance : -(expectedBalances(before, today).get(id) ?? 0));
+  }
+  return parts.length > 0 ? parts.reduce((sum, part) => sum + part) : undefined;
+}
+
+/**
+ * Brings the rules of time to bear on an edit from one saved plan to another.
+ * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
+ * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
+ * @param {import('./review').Answers} [change.answers]
+ * @returns {{ plan: object, review: object | null, gap?: number }} The plan to save, what there was to ask
+ *   about, and how far this puts it ahead.
+ */
+export function applyChange(before, edited, realToday, { entered = [], moved = [], answers = {} }) {
+  const today = presentDayOf(before, realToday);
+  const typed = withPriceDays(before, edited, today);
+  if (entered.length === 0 && !bearsOnDate(before, edited)) return { plan: typed, review: null };
+
+  const review = reviewOf(before, typed, today, entered.length > 0);
+  const plan = review ? settled(typed, review, answers, today) : typed;
+  let [gaps, estimates] = [new Map(), null];
+  if (entered.length > 0) {
+    const ids = new Set(entered);
+    const balances = new Map(
+      edited.accounts.filter(({ id }) => ids.has(id)).map(({ id, balance }) => [id, balance]),
+    );
+    const happened = arrivedOneOffs(before, today).filter(
+      ({ id }) => !answers.notYet?.includes(id),
+    );
+    ({ gaps, estimates } = compareBalances(before, today, balances, happened));
+  } else {
+    estimates = estimatesOn(before, today);
+    if (estimates && edited.accounts.length < before.accounts.length)
+      estimates = forAccounts(estimates, edited.accounts);
+  }
+  return {
+    plan: withEstimates(plan, estimates),
+    review,
+    gap: gapOf(before, edited, today, { gaps, moved }),
+  };
+}
