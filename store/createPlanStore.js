@@ -5,7 +5,7 @@ import { failureWords } from '@/shared/utils/storageWords';
 import { createPersistence, StorageError } from './document/persistence';
 import { salvage } from './document/salvage';
 import { SCHEMA_VERSION } from './document/schema';
-import { applyToSave, datedPlan, partsOf, savedFrom } from './plan';
+import { applyToSave, partsOf, savedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 
 const SLOW_AFTER_MS = 5000;
@@ -113,8 +113,7 @@ export function createPlanStore(outside) {
       await persistence.write(Object.fromEntries(changes));
       if (changes.length === 0) return;
       // Midnight may have passed during the write.
-      const today = readToday();
-      set({ ...after, plan: datedPlan(after.plan, today), today, ...AT_REST });
+      set({ ...after, today: readToday(), ...AT_REST });
     }
 
     /**
@@ -190,12 +189,11 @@ export function createPlanStore(outside) {
       salvaged: null,
       /** Rises each time that another plan takes this one's place, so that the screens start afresh. */
       restoreCount: 0,
-      /** `{ profile, accounts, assumptions, events, startDay }`, as the engine takes it: see `datedPlan`. */
+      /** `{ profile, accounts, assumptions, events }`, as they are stored. */
       plan: null,
-      /** The real today. */
       today: null,
       milestones: [],
-      /** One `{ day, total, fiNumber, fiDate }` for each month in which balances were saved. */
+      /** One entry for each month in which balances were saved. */
       history: [],
       /** Read once, so that text in an open form never changes its meaning. */
       region: null,
@@ -232,11 +230,7 @@ export function createPlanStore(outside) {
 
       erase: () => attempt('erase', eraseInTurn),
 
-      refreshToday() {
-        const { plan } = get();
-        const today = readToday();
-        if (plan && get().today !== today) set({ plan: datedPlan(plan, today), today });
-      },
+      refreshToday: () => get().plan && set({ today: readToday() }),
     };
   });
 }

@@ -4,7 +4,7 @@ import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
-import { inOneEdit, setLever } from './edits';
+import { answered, inOneEdit, setLever } from './edits';
 import { applyEdit, isSetUp } from './plan';
 
 /** Resolves to the edit to save, which an answer may have added to; or to null for none. */
@@ -12,24 +12,37 @@ export async function doubleCheck(state, edit) {
   const { plan: before, region, today } = state;
   if (!isSetUp(before)) return edit;
   const format = createNumberFormat({ ...region, symbol: before.profile.currency });
-  const after = applyEdit(state, edit).plan;
   let checked = edit;
+  let result = applyEdit(state, edit);
+  function amend(next) {
+    checked = next;
+    result = applyEdit(state, next);
+  }
 
-  const doubt = loansInDoubt(before, after);
+  // Before the review has raised or folded anything: those changes are the app's own.
+  const typed = result.edited;
+
+  const doubt = loansInDoubt(before, typed);
   if (doubt) {
-    const { retirementSpending } = after.assumptions;
+    const { retirementSpending } = typed.assumptions;
     const includesThem = await ask(loanQuestion(doubt, retirementSpending, format));
     if (includesThem === null) return null;
     const withLoans = { mode: 'spending', value: retirementSpending + doubt.payments };
-    if (!includesThem) checked = inOneEdit(edit, setLever(withLoans));
+    if (!includesThem) amend(inOneEdit(edit, setLever(withLoans)));
   }
 
-  const excess = newLoanExcess(before, checked === edit ? after : applyEdit(state, checked).plan);
+  if (result.review && !result.isAnswered) {
+    const answers = await ask({ review: result.review });
+    if (!answers) return null;
+    amend(answered(checked, answers));
+  }
+
+  const excess = newLoanExcess(before, result.plan);
   if (excess) {
     tellProblem(...loanRefusal(excess, format));
     return null;
   }
 
-  const slips = slipsBetween(before, after, today);
+  const slips = slipsBetween(before, result.plan, today);
   return slips.length === 0 || (await ask(slipQuestion(slips, format))) ? checked : null;
 }

@@ -1,8 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
-// that change. One that changes the total also returns `balances`, for the history: 'saved' if the
-// user entered any, and 'removed' if an account left.
-import { defaultAssumptions, foldedIn, isDueToFold, LEVERS, spendingMomentOf } from '@/engine';
+// that change. It may add `entered`, `moved` and `answers`, for the engine's `applyChange`.
+import { defaultAssumptions, hasPast, LEVERS, withoutEntry } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>
@@ -10,16 +9,8 @@ const withFields = (record, fields, stamp) =>
     ? record
     : { ...record, ...fields, ...stamp };
 
-/** Spending is dated when it changes or is confirmed. Any other change keeps the date that it had. */
-function changedProfile({ profile, now }, fields, confirmsSpending = false) {
-  const { annualSpending = profile.annualSpending } = fields;
-  if (confirmsSpending || annualSpending !== profile.annualSpending)
-    return { ...profile, ...fields, updatedAt: now, spendingUpdatedAt: now };
-  return withFields(profile, fields, {
-    updatedAt: now,
-    spendingUpdatedAt: spendingMomentOf(profile),
-  });
-}
+const changedProfile = ({ profile, now }, fields) =>
+  withFields(profile, fields, { updatedAt: now });
 
 /** The one edit that needs no profile. */
 export function startProfile(currency) {
@@ -67,7 +58,7 @@ export const setProfile = (fields, assumptions) => (saved) => {
   };
 };
 
-/** One lever of `engine/levers.js`, at a value. */
+/** One lever of `engine/plan/levers.js`, at a value. */
 export function setLever({ mode, value }) {
   const { part, field } = LEVERS[mode];
   const fields = { [field]: value };
@@ -86,52 +77,58 @@ function withoutUnset({ isCash, lockedUntilAge, ...fields }, old = {}) {
   };
 }
 
-/** Adds or replaces by id. `updatedAt` dates the balance, so other changes leave it alone. */
+/** `updatedAt` and `balanceDay` date the balance, so other changes leave them alone. */
+const freshly = ({ now, today }) => ({ updatedAt: now, balanceDay: today });
+
+/**
+ * Adds or replaces by id.
+ * @param {boolean} [options.confirmsBalance] Makes a balance fresh though it is the same.
+ * @param {boolean} [options.isMoved] For a new account: its money came from another one here.
+ */
 export const putAccount =
-  (fields) =>
-  ({ accounts, now }) => {
-    const old = accounts.find(({ id }) => id === fields.id);
-    const isNewBalance = old?.balance !== fields.balance;
-    const updatedAt = isNewBalance ? now : old.updatedAt;
-    const account = { ...old, ...withoutUnset(fields, old), updatedAt };
+  (fields, { confirmsBalance, isMoved } = {}) =>
+  (saved) => {
+    const { accounts, history, today } = saved;
+    const { id } = fields;
+    const old = accounts.find((one) => one.id === id);
+    if (!old) {
+      const joined = !isMoved && hasPast(saved, history, today) && { joinedOn: today };
+      const account = { ...withoutUnset(fields), ...freshly(saved), ...joined };
+      return { accounts: [...accounts, account], entered: [id], moved: isMoved ? [id] : [] };
+    }
+    const isEntered = confirmsBalance || old.balance !== fields.balance;
+    const dates = isEntered ? freshly(saved) : { updatedAt: old.updatedAt };
+    const account = { ...old, ...withoutUnset(fields, old), ...dates };
     return {
-      accounts: old ? accounts.map((one) => (one === old ? account : one)) : [...accounts, account],
-      ...(isNewBalance && { balances: 'saved' }),
+      accounts: accounts.map((one) => (one === old ? account : one)),
+      entered: isEntered ? [id] : [],
     };
   };
 
+/** `isMoved` means that its money went to another account here. */
 export const removeAccount =
-  (id) =>
+  (id, { isMoved } = {}) =>
   ({ accounts }) => ({
     accounts: accounts.filter((account) => account.id !== id),
-    balances: 'removed',
+    moved: isMoved ? [id] : [],
   });
 
-/**
- * A check-in. Spending that is left as it was stays as old as it was, unless `confirmsSpending`.
- * @param {Map<string, number>} balances By account id.
- */
-export const setBalances = (
-  balances,
-  annualSpending,
-  { retirementSpending, confirmsSpending } = {},
-) =>
-  inOneEdit(
-    (saved) => ({
-      accounts: saved.accounts.map((account) =>
-        balances.has(account.id)
-          ? { ...account, balance: balances.get(account.id), updatedAt: saved.now }
-          : account,
-      ),
-      profile: changedProfile(saved, { annualSpending }, confirmsSpending),
-      balances: 'saved',
-    }),
-    setAssumptions(retirementSpending ? { retirementSpending } : {}),
-  );
+/** @param {Map<string, number>} balances By account id. Any that it leaves out become estimates. */
+export const setBalances = (balances) => (saved) => ({
+  accounts: saved.accounts.map((account) =>
+    balances.has(account.id)
+      ? { ...account, balance: balances.get(account.id), ...freshly(saved) }
+      : account,
+  ),
+  entered: saved.accounts.map(({ id }) => id).filter((id) => balances.has(id)),
+});
+
+/** An edit, with the user's answers to the review that it calls for. */
+export const answered = (edit, answers) => inOneEdit(edit, () => ({ answers }));
 
 export const removeEntry =
   (day) =>
-  ({ history }) => ({ history: history.filter((entry) => entry.day !== day) });
+  ({ history }) => ({ history: withoutEntry(history, day) });
 
 export const clearMilestone =
   (kind) =>
@@ -150,12 +147,6 @@ export const putEvent =
 export const setEventCounted =
   (id, isCounted) =>
   ({ events }) => ({ events: events.map((one) => (one.id === id ? { ...one, isCounted } : one)) });
-
-/** Moves an event that time has reached into the plan's own figures. A second tap finds it gone. */
-export const foldEvent = (id) => (saved) => {
-  const event = saved.events.find((one) => one.id === id);
-  return event && isDueToFold(event, saved.profile, saved.today) ? foldedIn(saved, event) : {};
-};
 
 export const removeEvent =
   (id) =>

@@ -1,34 +1,36 @@
 // A preview is an unsaved edit of the plan. The store keeps one, the dial's, between drags.
 import memoizeOne from 'memoize-one';
-import { DIAL_MODES, leverOf, project, shiftBetween } from '@/engine';
+import { DIAL_MODES, leverOf, project, shiftBetween, startingPlanOf } from '@/engine';
 import { setLever } from './edits';
-import { applyEdit } from './plan';
+import { applyEdit, isSamePlan } from './plan';
 
 /** The saved plan, in the shape of a preview. */
-export const savedPreview = memoizeOne((plan) => ({
+export const savedPreview = memoizeOne((plan, today) => ({
   plan,
-  projection: project(plan),
+  projection: project(startingPlanOf(plan, today)),
   shift: null,
 }));
 
 /**
  * What saving one of `edits.js` would give.
- * @returns {{ plan: object, projection: object, shift: object | null }} `shift` is how the date
- *   moves from the saved plan's, or null if the edit changes nothing.
+ * @returns {{ plan: object, projection: object, shift: object | null, gap?: number }} `shift` is how the
+ *   date moves from the saved plan's, or null if the edit changes nothing.
  */
 export function previewOf(state, edit) {
-  const saved = savedPreview(state.plan);
-  const { plan } = applyEdit(state, edit);
-  if (Object.keys(plan).every((part) => plan[part] === state.plan[part])) return saved;
-  const projection = project(plan);
-  return { plan, projection, shift: shiftBetween(saved.projection, projection) };
+  const saved = savedPreview(state.plan, state.today);
+  const { plan, gap } = applyEdit(state, edit);
+  if (isSamePlan(plan, state.plan)) return saved;
+  const projection = project(startingPlanOf(plan, state.today));
+  return { plan, projection, shift: shiftBetween(saved.projection, projection), gap };
 }
 
 const isAtBaseline = (plan, dial) => dial === null || dial.value === leverOf(plan, dial.mode);
 
 /** What Apply would give with the dial at `{ mode, value }`, or at null. */
 export const dialPreview = (state, dial) =>
-  isAtBaseline(state.plan, dial) ? savedPreview(state.plan) : previewOf(state, setLever(dial));
+  isAtBaseline(state.plan, dial)
+    ? savedPreview(state.plan, state.today)
+    : previewOf(state, setLever(dial));
 
 /** Any saved change drops the preview. */
 export const AT_REST = { dial: null };

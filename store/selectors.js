@@ -1,6 +1,15 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
-import { dialScale, EVENT_KINDS, isDue, MILESTONE_KINDS, milestoneOf, staleTest } from '@/engine';
+import {
+  dialScale,
+  estimateCountOf,
+  EVENT_KINDS,
+  isDue,
+  MILESTONE_KINDS,
+  milestoneOf,
+  planFromNow,
+  staleTest,
+} from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { usePlanStore } from './planStore';
 import { dialPreview, previewOf, savedPreview } from './preview';
@@ -10,9 +19,11 @@ const previewWith = memoizeOne((plan, milestones, today, dial) =>
 );
 const scaleOf = memoizeOne(dialScale);
 const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
+const countEstimates = memoizeOne(estimateCountOf);
+const fromNow = memoizeOne(planFromNow);
 const formatWith = memoizeOne((region, symbol) => createNumberFormat({ ...region, symbol }));
 
-export const selectSavedPreview = ({ plan }) => savedPreview(plan);
+export const selectSavedPreview = ({ plan, today }) => savedPreview(plan, today);
 
 /** The projection of the saved plan. */
 export const selectSaved = (state) => selectSavedPreview(state).projection;
@@ -42,8 +53,11 @@ export function selectBalancesReason(state) {
   const due = MILESTONE_KINDS.filter((kind) =>
     isDue(saved, milestoneOf(saved, kind).monthIndex, today),
   );
-  return due.at(-1) ?? (hasStale(plan.accounts, today) ? 'stale' : null);
+  if (due.length > 0) return due.at(-1);
+  return selectEstimateCount(state) > 0 || hasStale(plan.accounts, today) ? 'stale' : null;
 }
+
+export const selectEstimateCount = ({ plan }) => countEstimates(plan);
 
 export const selectRecords = ({ milestones }) => milestones;
 
@@ -65,6 +79,9 @@ export function useDraft(editFor) {
 export const useToday = () => usePlanStore((state) => state.today);
 
 export const usePlan = () => usePlanStore((state) => state.plan);
+
+/** The saved plan as the engine takes it for trying a change, which would count from this month. */
+export const usePlanFromNow = () => usePlanStore(({ plan, today }) => fromNow(plan, today));
 
 export const useHasSavings = () => usePlanStore(selectHasSavings);
 

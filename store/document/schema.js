@@ -21,6 +21,7 @@ import {
   optional,
   picklist,
   pipe,
+  record,
   string,
   union,
   variant,
@@ -57,6 +58,15 @@ const moment = stringThat(
   'Not an ISO moment',
 );
 
+const signedSum = pipe(number(), finite());
+
+const estimates = object({
+  day,
+  checkInDay: day,
+  priceRise: pipe(number(), finite(), minValue(1)),
+  balances: record(string(), signedSum),
+});
+
 const profileWith = (setupFields) =>
   object({
     ...setupFields,
@@ -65,6 +75,8 @@ const profileWith = (setupFields) =>
     createdAt: moment,
     updatedAt: moment,
     spendingUpdatedAt: optional(moment),
+    pricedOn: optional(record(string(), day)),
+    estimates: optional(estimates),
   });
 
 const profile = variant('birthDate', [
@@ -79,6 +91,10 @@ const account = object({
   balance: amount,
   monthlyContribution: amount,
   updatedAt: moment,
+  balanceDay: optional(day),
+  pricedOn: optional(day),
+  growsFrom: optional(day),
+  joinedOn: optional(day),
   isCash: optional(boolean()),
   lockedUntilAge: optional(nullable(between(16, 100))),
 });
@@ -116,6 +132,7 @@ const eventOf = (kinds, timing) =>
     ...timing,
     risesWithInflation: boolean(),
     isCounted: boolean(),
+    pricedOn: optional(day),
   });
 
 const event = variant('kind', [
@@ -129,7 +146,14 @@ const event = variant('kind', [
   eventOf(['windfall', 'purchase'], { per: null_(), fromAge: age, untilAge: null_() }),
 ]);
 
-const historyEntry = object({ day, total: sum, fiNumber: sum, fiDate: nullable(day) });
+const historyEntry = object({
+  day,
+  total: sum,
+  fiNumber: sum,
+  fiDate: nullable(day),
+  gap: optional(signedSum),
+  hasEstimates: optional(literal(true)),
+});
 
 /** The schema of each key of the document. Any key may be absent. */
 export const SCHEMAS = {
