@@ -1,27 +1,52 @@
 // Where a question from `ask` appears: a sheet with two equal buttons.
+import { useState } from 'react';
+import ReviewSheet from '@/features/accounts/review/ReviewSheet';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
+import Choices from '@/shared/forms/fields/Choices';
+import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import { dropQuestion, useQuestion } from '@/shared/services/questions';
 
-export default function QuestionHost() {
-  const question = useQuestion();
-  if (!question) return null;
-  const { id, icon, tone, title, text, cancelLabel, confirmLabel, answer } = question;
-
-  // iOS counts a Modal as presented even if it failed to show, and never tries again. So each
-  // question gets a new one, by its key.
+function QuestionSheet({
+  icon,
+  tone = 'bad',
+  title,
+  text,
+  choice,
+  cancelLabel = 'Cancel',
+  confirmLabel,
+  answer,
+}) {
+  const [chosen, setChosen] = useState(choice ? choice.options[0].value : true);
   return (
-    <Sheet key={id} label={title} onClose={dropQuestion}>
+    <Sheet label={title} onClose={dropQuestion}>
       <Prompt icon={icon} tone={tone} title={title} text={text} />
+      {choice && (
+        <FieldFrame
+          label={choice.label}
+          help={choice.options.find(({ value }) => value === chosen).help}
+        >
+          <Choices {...choice} columns={2} value={chosen} onChange={setChosen} />
+        </FieldFrame>
+      )}
       <ButtonPair
         first={{ label: cancelLabel, onPress: () => answer(false) }}
         second={{
           label: confirmLabel,
           kind: tone === 'bad' ? 'danger' : 'primary',
-          onPress: () => answer(true),
+          onPress: () => answer(chosen),
         }}
       />
     </Sheet>
   );
+}
+
+export default function QuestionHost() {
+  const question = useQuestion();
+  if (!question) return null;
+  // iOS counts a Modal as presented even if it failed to show, and never tries again. So each
+  // question gets a new one, by its key.
+  const Shown = question.review ? ReviewSheet : QuestionSheet;
+  return <Shown key={question.id} {...question} />;
 }

@@ -13,7 +13,8 @@ export function dropQuestion() {
 
 /**
  * @param {{ icon, title: string, text: string, confirmLabel: string, cancelLabel?: string,
- *   tone?: 'bad' | 'caution' | 'accent' }} question
+ *   tone?: 'bad' | 'caution' | 'accent', choice?: { label, options } }} question With a `choice`, whose first
+ *   option is the default, confirming gives the chosen value. `{ review }` asks the engine's review.
  * @returns {Promise<boolean | null>} True for the confirm button and false for the other. Null if
  *   the question went unanswered: a tap outside it, Back, another question, or `dropQuestion`.
  */

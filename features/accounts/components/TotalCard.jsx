@@ -1,6 +1,6 @@
 // The combined total, the monthly total, the date that they give, and the split by type.
 import { StyleSheet, View } from 'react-native';
-import { runningEvents, totalsByType } from '@/engine';
+import { monthlySavingOf, runningEvents, totalsByType } from '@/engine';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import Caption from '@/shared/components/text/Caption';
 import { RADIUS, SPACE, SPLIT_COLORS } from '@/shared/constants/theme';
@@ -12,7 +12,7 @@ import { TYPE_LOOKS } from '../services/accountTypes';
 export default function TotalCard() {
   const { plan, projection, today, format } = useSavedPlan();
   const isChanged = runningEvents(plan, today).length > 0;
-  const monthly = `${format.money(projection.monthlySaving)} a month`;
+  const monthly = `${format.money(monthlySavingOf(plan))} a month`;
   const result = resultPhrase(projection, today);
   const parts = totalsByType(plan.accounts).map(({ type, total }) => ({
     type,

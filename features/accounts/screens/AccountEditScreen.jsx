@@ -2,7 +2,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ACCOUNT_TYPES, isStillLocked, LIMITS } from '@/engine';
+import { ACCOUNT_TYPES, hasPast, isFromBefore, isStillLocked, LIMITS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
@@ -19,8 +19,10 @@ import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
+import { contributionNote } from '@/shared/utils/countedNotes';
 import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putAccount } from '@/store/edits';
+import { usePlanStore } from '@/store/planStore';
 import { useDraft, usePlan, useSavedPlan, useToday } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
 import { TYPE_LOOKS } from '../services/accountTypes';
@@ -30,6 +32,11 @@ const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[va
 const GROWTH_OPTIONS = [
   { value: false, label: 'Invested' },
   { value: true, label: 'Keeps pace with inflation' },
+];
+
+const SOURCE_OPTIONS = [
+  { value: false, label: 'New to this plan' },
+  { value: true, label: 'Moved from another account here' },
 ];
 
 /** The age until which an account is locked, with the month that it falls in. */
@@ -52,7 +59,7 @@ function LockField({ form, type }) {
 }
 
 export default function AccountEditScreen({ route }) {
-  const { plan, format } = useSavedPlan();
+  const { plan, today, format } = useSavedPlan();
   const { accounts } = plan;
   const { textScale } = useLook();
   const isNew = route.params.id === null;
@@ -64,7 +71,7 @@ export default function AccountEditScreen({ route }) {
   );
   // Another browser tab may change it, or delete it, while the form is open.
   const stored = (!isNew && accounts.find(({ id }) => id === opened.id)) || opened;
-  const account = useMemo(() => ({ isCash: false, ...stored }), [stored]);
+  const account = useMemo(() => ({ isCash: false, isMoved: false, ...stored }), [stored]);
 
   const rules = useMemo(
     () => ({
@@ -72,13 +79,20 @@ export default function AccountEditScreen({ route }) {
       type: choiceRule('Type'),
       balance: accountAmountRule(format, 'Balance'),
       monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0),
+      isMoved: choiceRule('This money is'),
       isCash: choiceRule('Growth'),
       lockedUntilAge: exactAgeRule(format, 'Locked until age', LIMITS.lockedUntilAge, null),
     }),
     [format],
   );
   const form = useEntryForm(rules, account);
-  const [type, isCash] = useWatch({ control: form.methods.control, name: ['type', 'isCash'] });
+  const [type, isCash, isMoved] = useWatch({
+    control: form.methods.control,
+    name: ['type', 'isCash', 'isMoved'],
+  });
+  const [confirmsBalance, setConfirmsBalance] = useState(false);
+  const history = usePlanStore((state) => state.history);
+  const [asksSource] = useState(isNew && accounts.length > 0 && hasPast(plan, history, today));
   const leave = useLeave();
 
   /** Choosing the type Cash selects "Keeps pace with inflation", and leaving it selects "Invested". */
@@ -87,13 +101,15 @@ export default function AccountEditScreen({ route }) {
     if ((next === 'cash') !== (type === 'cash')) form.methods.setValue('isCash', next === 'cash');
   }
 
-  const draft = useDraft((values) => putAccount({ ...values, id: account.id }));
+  const draft = useDraft(({ isMoved: _, ...fields }) =>
+    putAccount({ ...fields, id: account.id }, { confirmsBalance, isMoved }),
+  );
 
   return (
     <Page footer={<SaveFooter form={form} draft={draft} onSaved={leave} />}>
       <EditHeader
         title={isNew ? 'New account' : 'Edit account'}
-        hasEdits={form.hasEdits}
+        hasEdits={() => confirmsBalance || form.hasEdits()}
         onDelete={!isNew && (async () => (await deleteAccount(account)) && leave())}
       />
       <FormScroll>
@@ -112,12 +128,31 @@ export default function AccountEditScreen({ route }) {
           name="balance"
           next="monthlyContribution"
           help="What it holds today. A debt goes under Events."
+          isConfirmed={confirmsBalance}
+          onConfirm={!isNew && isFromBefore(today)(account) && setConfirmsBalance}
         />
+        {asksSource && (
+          <FieldFrame
+            label="This money is"
+            help={
+              isMoved
+                ? 'Update the account that it came from too, or it counts twice.'
+                : "It adds to your total, and doesn't count as getting ahead."
+            }
+          >
+            <ChoiceField form={form} name="isMoved" columns={2} options={SOURCE_OPTIONS} />
+          </FieldFrame>
+        )}
         <EntryField
           form={form}
           name="monthlyContribution"
           placeholder={format.money(0)}
-          help="Include any employer match. It is in today's money, so it rises with inflation."
+          help={[
+            "Include any employer match. It is in today's money, so it rises with inflation.",
+            contributionNote(plan, today, format),
+          ]
+            .filter(Boolean)
+            .join(' ')}
         />
         <FieldFrame
           label="Growth"

@@ -1,7 +1,8 @@
-// The monthly check-in: every balance in one pass, beside what the plan expected, and spending.
+// The check-in: every balance in one pass, beside what the plan expected, and all that time has brought.
 import { useEffect, useMemo, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { balanceDayOf, expectedBalance, expectedTotal, leverOf, spendingRaise } from '@/engine';
+import { expectedBalances, isFromBefore, presentDayOf, reviewOf } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
 import HelpText from '@/shared/components/text/HelpText';
@@ -15,94 +16,126 @@ import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
 import { tellNews } from '@/shared/services/messages';
-import { paymentsNote } from '@/shared/utils/paymentsNote';
-import { shortDay } from '@/shared/utils/timeFormat';
-import { setBalances } from '@/store/edits';
+import { spendingNote } from '@/shared/utils/countedNotes';
+import { answered, inOneEdit, setBalances, setProfile } from '@/store/edits';
 import { usePlanStore } from '@/store/planStore';
-import { selectSaved, useDraft, useFormat, usePlan, useToday } from '@/store/selectors';
+import { selectSaved, useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
-import SpendingOffer from '../components/SpendingOffer';
-import { TYPE_LOOKS } from '../services/accountTypes';
-import { checkInSentence, introOf } from '../services/checkInWords';
+import { FigureCards, OneOffCards } from '../review/ReviewCards';
+import { oneOffField, useReview } from '../review/useReview';
+import { balanceHelp, checkInSentence, gapNote, introOf } from '../services/checkInWords';
 
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
 const fieldName = (index) => `balance${index}`;
 
-export default function BalancesScreen() {
-  const plan = usePlan();
-  const { annualSpending } = plan.profile;
-  const { retirementSpending } = plan.assumptions;
-  const hasRetirementSpending = retirementSpending !== null;
-  // The fields keep their order, whatever another browser tab does to the accounts.
+/** The plan's accounts in the order that they had on opening, whatever another browser tab does to them. */
+function useSteadyAccounts(plan) {
   const [opened] = useState(plan.accounts);
-  const accounts = useMemo(() => {
+  return useMemo(() => {
     const byId = new Map(plan.accounts.map((account) => [account.id, account]));
     return opened.map((account) => byId.get(account.id) ?? account);
   }, [opened, plan.accounts]);
+}
+
+/** What each account should hold, with the one-offs that the user has not put off. */
+function useExpected(form, plan, today, oneOffs) {
+  const happened = useWatch({
+    control: form.methods.control,
+    compute: (values) => oneOffs.filter((_, at) => values[oneOffField(at)] !== false),
+  });
+  return useMemo(
+    () => ({ happened, balances: expectedBalances(plan, today, happened) }),
+    [happened, plan, today],
+  );
+}
+
+/** A far-off field is not mounted, so the form cannot focus it. The list gets there in leaps. */
+function useFieldScroll(accounts) {
+  const reveal = useFieldReveal();
+  const list = reveal.ref;
+  const retry = useRef(null);
+  useEffect(() => () => clearTimeout(retry.current), []);
+
+  function scrollToField(name) {
+    const index = accounts.findIndex((_, at) => fieldName(at) === name);
+    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+    else if (name.startsWith('oneOff')) list.current.scrollToOffset({ offset: 0, animated: false });
+    else list.current.scrollToEnd({ animated: false });
+  }
+
+  function onScrollToIndexFailed({ index, averageItemLength }) {
+    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
+    retry.current = setTimeout(() => scrollToField(fieldName(index)), 100);
+  }
+
+  return { scrollToField, listProps: { ...reveal, onScrollToIndexFailed } };
+}
+
+export default function BalancesScreen() {
+  const { plan, today: realToday, format } = useSavedPlan();
+  const today = presentDayOf(plan, realToday);
+  const accounts = useSteadyAccounts(plan);
   const leave = useLeave();
-  const format = useFormat();
-  const today = useToday();
-  const expected = useMemo(() => expectedTotal(plan, today), [plan, today]);
-  const raise = useMemo(() => spendingRaise(plan, today), [plan, today]);
-  const [confirmsSpending, setConfirmsSpending] = useState(false);
+  const review = useReview(useMemo(() => reviewOf(plan, plan, today, true), [plan, today]));
+  const hasSpendingField = !review.figures.some(({ key }) => key === 'annualSpending');
+  const { annualSpending } = plan.profile;
 
   const [rules, saved] = useMemo(() => {
     const perAccount = (pick) =>
       Object.fromEntries(accounts.map((account, index) => [fieldName(index), pick(account)]));
     return [
       {
+        ...review.oneOffRules,
         ...perAccount(({ name }) => accountAmountRule(format, name)),
-        annualSpending: spendingRule(format, 'Annual spending'),
-        ...(retirementSpending !== null && {
-          retirementSpending: spendingRule(format, 'Retirement spending'),
-        }),
+        ...(hasSpendingField && { annualSpending: spendingRule(format, 'Annual spending') }),
+        ...review.figureRules,
       },
-      { ...perAccount(({ balance }) => balance), annualSpending, retirementSpending },
+      { ...review.saved, ...perAccount(({ balance }) => balance), annualSpending },
     ];
-  }, [accounts, annualSpending, format, retirementSpending]);
+  }, [accounts, annualSpending, format, hasSpendingField, review]);
   const form = useEntryForm(rules, saved);
+  const expected = useExpected(form, plan, today, review.oneOffs);
 
-  const editFor = (values) =>
-    setBalances(
-      new Map(accounts.map(({ id }, index) => [id, values[fieldName(index)]])),
-      values.annualSpending,
-      { retirementSpending: values.retirementSpending, confirmsSpending },
+  /** The ids of the accounts whose balance the user has said is unchanged. */
+  const [confirmed, setConfirmed] = useState([]);
+  const confirm = (id, isOn) =>
+    setConfirmed((ids) => (isOn ? [...ids, id] : ids.filter((one) => one !== id)));
+
+  // Someone who enters some balances has not vouched for the rest. Someone who touches none confirms them all.
+  function editFor(values) {
+    const all = accounts.map(({ id }, index) => [id, values[fieldName(index)]]);
+    const touched = all.filter(
+      ([id, value], index) => value !== accounts[index].balance || confirmed.includes(id),
     );
+    const balances = setBalances(new Map(touched.length > 0 ? touched : all));
+    const edit = hasSpendingField
+      ? inOneEdit(balances, setProfile({ annualSpending: values.annualSpending }))
+      : balances;
+    return answered(edit, review.answersOf(values));
+  }
 
   // Above the tabs, so that it hides neither the new date nor the total. Large text needs the whole height.
   const aboveTabs = { bottom: useBarLift() + BOTTOM_BAR_HEIGHT + SPACE.sm };
   const position = useLook().isCramped ? 'top' : aboveTabs;
 
-  // `plan` and `expected` are still those of the render in which Save was pressed.
+  // `plan` is still that of the render in which Save was pressed.
   function tellAndLeave() {
     const state = usePlanStore.getState();
-    const { history, today } = state;
-    const hasNewSpending = leverOf(state.plan, 'spending') !== leverOf(plan, 'spending');
-    const checkIn = { projection: selectSaved(state), history, today, expected, hasNewSpending };
+    const hasNewSpending = hasSpendingField && state.plan.profile.annualSpending !== annualSpending;
+    const checkIn = {
+      projection: selectSaved(state),
+      history: state.history,
+      today,
+      hasNewSpending,
+    };
     if (accounts.length > 0) tellNews('Balances saved', checkInSentence(checkIn, format), position);
     leave();
   }
 
-  const reveal = useFieldReveal();
-  const list = reveal.ref;
-  const retry = useRef(null);
-  useEffect(() => () => clearTimeout(retry.current), []);
-
-  // A far-off field is not mounted, so the form cannot focus it. The list gets there in leaps.
-  function scrollToField(name) {
-    const index = accounts.findIndex((_, at) => fieldName(at) === name);
-    if (index < 0) list.current.scrollToEnd({ animated: false });
-    else list.current.scrollToIndex({ index, viewPosition: 0.3, animated: false });
-  }
-
-  function helpFor(account) {
-    const last = `${TYPE_LOOKS[account.type].label} · ${format.money(account.balance)} on ${shortDay(balanceDayOf(account))}`;
-    const amount = expectedBalance(plan, account, today);
-    return amount === null ? last : `Expected by now: ${format.wholeMoney(amount)}\n${last}`;
-  }
-
-  const review = 'Prices rise too. Is this still what a year costs you?';
-  const spendingHelp = [review, paymentsNote(plan, today)].filter(Boolean).join(' ');
+  const { scrollToField, listProps } = useFieldScroll(accounts);
+  const isOld = isFromBefore(today);
+  const hasEdits = () => confirmed.length > 0 || !review.keepsUp || form.hasEdits();
+  const lastField = hasSpendingField ? 'annualSpending' : undefined;
 
   return (
     <Page
@@ -110,59 +143,55 @@ export default function BalancesScreen() {
         <SaveFooter
           form={form}
           draft={useDraft(editFor)}
+          noteOn={(preview) => gapNote(preview, format)}
           onSaved={tellAndLeave}
           onRefused={scrollToField}
         />
       }
     >
-      <EditHeader title="Update balances" hasEdits={() => confirmsSpending || form.hasEdits()} />
+      <EditHeader title="Update balances" hasEdits={hasEdits} />
       <FlatList
         testID="balances"
         {...useScrollProps({ gap: SPACE.md })}
-        {...reveal}
-        onScrollToIndexFailed={({ index, averageItemLength }) => {
-          list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
-          retry.current = setTimeout(() => scrollToField(fieldName(index)), 100);
-        }}
+        {...listProps}
         data={accounts}
         keyExtractor={({ id }) => id}
         // On Android, a clipped input loses its focus and the keyboard closes.
         removeClippedSubviews={false}
         ListHeaderComponent={
           <View style={styles.stack}>
-            {raise && (
-              <SpendingOffer
-                {...{ form, raise }}
-                isKept={confirmsSpending}
-                onKeep={setConfirmsSpending}
-              />
-            )}
-            <HelpText testID="check-in-intro">{introOf(expected, format)}</HelpText>
+            <OneOffCards form={form} review={review} />
+            <HelpText testID="check-in-intro">
+              {introOf(accounts, accounts.some(isOld) && expected, format)}
+            </HelpText>
           </View>
         }
         renderItem={({ item, index }) => (
           <BalanceField
             form={form}
             name={fieldName(index)}
-            next={index + 1 < accounts.length ? fieldName(index + 1) : 'annualSpending'}
-            help={helpFor(item)}
+            next={index + 1 < accounts.length ? fieldName(index + 1) : lastField}
+            help={balanceHelp(
+              item,
+              isOld(item) ? expected.balances.get(item.id) : undefined,
+              format,
+            )}
+            isConfirmed={confirmed.includes(item.id)}
+            onConfirm={isOld(item) && accounts.length > 1 && ((isOn) => confirm(item.id, isOn))}
           />
         )}
         ListFooterComponent={
           <View style={styles.stack}>
-            <EntryField
-              form={form}
-              name="annualSpending"
-              next={hasRetirementSpending ? 'retirementSpending' : undefined}
-              help={spendingHelp}
-            />
-            {hasRetirementSpending && (
+            {hasSpendingField && (
               <EntryField
                 form={form}
-                name="retirementSpending"
-                help="Your target uses this one, so keep it at today's prices too."
+                name="annualSpending"
+                help={['Is this still what a year costs you?', spendingNote(plan, today)]
+                  .filter(Boolean)
+                  .join(' ')}
               />
             )}
+            <FigureCards form={form} review={review} />
           </View>
         }
       />

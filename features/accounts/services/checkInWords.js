@@ -1,28 +1,57 @@
 // What a check-in says before it is saved, and after.
-import { aheadBy, aroundMonth, entryOf, isReached, monthsBetween, moveBetween } from '@/engine';
-import { shiftPhrase } from '@/shared/utils/resultWords';
-import { countOf, longMonth } from '@/shared/utils/timeFormat';
+import {
+  aheadBy,
+  aroundMonth,
+  balanceAt,
+  balanceDayOf,
+  entryOf,
+  isReached,
+  monthsBetween,
+  moveBetween,
+} from '@/engine';
+import { eventNames, shiftPhrase } from '@/shared/utils/resultWords';
+import { countOf, longMonth, shortDay } from '@/shared/utils/timeFormat';
+import { TYPE_LOOKS } from './accountTypes';
 
-/** `expected` is the engine's `expectedTotal`. */
-export function introOf(expected, { wholeMoney }) {
-  const request = "Enter what each account holds today, and leave any that haven't changed.";
-  if (!expected) return request;
-  const apart = Math.round(expected.noAccount);
-  const note =
-    apart > 0
-      ? `, with ${wholeMoney(apart)} from extra saving and events`
-      : `, after ${wholeMoney(-apart)} for your events`;
-  return `${request} Your plan expected ${wholeMoney(expected.total)} in all${apart ? note : ''}.`;
+/** `expected` has the `balances` by id and the one-offs that `happened`; or is false if none is old. */
+export function introOf(accounts, expected, { wholeMoney }) {
+  if (!expected) return 'Enter what each account holds today.';
+  const total = Math.max(
+    0,
+    [...expected.balances.values()].reduce((sum, one) => sum + one, 0),
+  );
+  const after = expected.happened.length > 0 ? `, counting ${eventNames(expected.happened)}` : '';
+  if (accounts.length === 1) return `Enter what your account holds today${after}.`;
+  return `Enter what each account holds today. If you enter only some, your plan estimates the rest. It expected about ${wholeMoney(total)} in all${after}.`;
+}
+
+export function balanceHelp(account, expected, { money, wholeMoney }) {
+  const last = `${TYPE_LOOKS[account.type].label} · ${money(account.balance)} on ${shortDay(balanceDayOf(account))}`;
+  return expected === undefined
+    ? last
+    : `Your plan expected about ${wholeMoney(Math.max(0, expected))}.\n${last}`;
+}
+
+/** The line above Save: how the balances that are entered compare with the plan. */
+export function gapNote({ gap, projection }, { wholeMoney }) {
+  if (gap === undefined) return null;
+  const ahead = aheadBy(gap, balanceAt(projection, 0));
+  const sum = wholeMoney(Math.abs(ahead));
+  if (ahead === 0)
+    return { text: 'Right where your plan expected', brief: 'On plan', tone: 'good' };
+  return ahead > 0
+    ? { text: `About ${sum} ahead of your plan`, brief: `${sum} ahead`, tone: 'good' }
+    : { text: `About ${sum} behind your plan`, brief: `${sum} behind`, tone: 'caution' };
 }
 
 /** Each clause has a `sign`: 1 for good news, −1 for bad, and 0 for neither. */
-function totalClause(total, expected, { money, wholeMoney }) {
-  if (!expected) return { text: `Your total this month is ${money(total)}`, sign: 0 };
-  const gap = aheadBy(total, expected.total);
-  if (gap === 0) return { text: "You're right where your plan expected", sign: 1 };
-  return gap > 0
-    ? { text: `You're ${wholeMoney(gap)} ahead of your plan`, sign: 1 }
-    : { text: `You're ${wholeMoney(-gap)} behind your plan for now`, sign: -1 };
+function totalClause({ total, gap }, { money, wholeMoney }) {
+  if (gap === undefined) return { text: `Your total this month is ${money(total)}`, sign: 0 };
+  const ahead = aheadBy(gap, total);
+  if (ahead === 0) return { text: "You're right where your plan expected", sign: 1 };
+  return ahead > 0
+    ? { text: `You're ${wholeMoney(ahead)} ahead of your plan`, sign: 1 }
+    : { text: `You're ${wholeMoney(-ahead)} behind your plan for now`, sign: -1 };
 }
 
 function dateClause(last, entry) {
@@ -46,13 +75,12 @@ function dateClause(last, entry) {
   };
 }
 
-/**
- * The saved total against the one `expected` before the save, and the date against the last entry of an
- * earlier month, since a second check-in in one month replaces the first.
- */
-export function checkInSentence({ projection, history, today, expected, hasNewSpending }, format) {
-  const total = totalClause(projection.total, expected, format);
-  const date = dateClause(aroundMonth(history, today).earlier.at(-1), entryOf(projection, today));
+/** This month's entry against what the plan expected, and its date against the last earlier entry's. */
+export function checkInSentence({ projection, history, today, hasNewSpending }, format) {
+  const { earlier, own } = aroundMonth(history, today);
+  const entry = entryOf(projection, today, own?.gap);
+  const total = totalClause(entry, format);
+  const date = dateClause(earlier.at(-1), entry);
   const link = total.sign * date.sign < 0 ? 'but' : 'and';
   return `${total.text}, ${link} ${hasNewSpending ? 'with your new spending ' : ''}${date.text}.`;
 }

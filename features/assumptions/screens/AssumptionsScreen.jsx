@@ -13,7 +13,7 @@ import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import LiveScope from '@/shared/live/LiveScope';
 import { useDrag } from '@/shared/live/useLive';
-import { paymentsNote } from '@/shared/utils/paymentsNote';
+import { spendingNote } from '@/shared/utils/countedNotes';
 import { usePlanStore } from '@/store/planStore';
 import { useHasPreview, useHasSavings, useSavedPlan } from '@/store/selectors';
 import AssumptionCard from '../components/AssumptionCard';
@@ -59,7 +59,9 @@ function Cards({ form, defaults, navigation, route }) {
       name={name}
       byDefault={{ stored: defaults[name], shown: defaultOf(name) }}
       isDefault={plan.assumptions[name] === defaults[name]}
-      remark={name === 'retirementSpending' ? paymentsNote(plan, today) : null}
+      remark={
+        name === 'retirementSpending' ? spendingNote(plan, today, { isRetirement: true }) : null
+      }
       interruptions={interruptions}
       onLayout={name === wanted ? showWanted : undefined}
     />

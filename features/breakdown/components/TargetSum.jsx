@@ -40,7 +40,7 @@ export default function TargetSum({ plan, projection, today, format }) {
   const when =
     projection.fiMonthIndex > 0
       ? `in ${longMonth(projection.fiDate)}`
-      : dayPhrase(plan.startDay, today);
+      : dayPhrase(projection.startDay, today);
   const lead = `What you need to stop${hasMovingTarget(projection) ? ` ${when}` : ''}.`;
 
   return (

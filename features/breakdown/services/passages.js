@@ -10,7 +10,10 @@ import {
   isPastCoastAge,
   leverOf,
   lockDelayOf,
+  monthlySavingOf,
   shortfallOf,
+  shownBalanceAt,
+  startsFromEstimates,
   targetAt,
   weightingOf,
   yearlyGrowthOf,
@@ -48,8 +51,12 @@ function outcome({ projection, today }) {
 function eachMonth(facts) {
   const { plan, projection, today, format } = facts;
   const { money, number, percent } = format;
-  const { total, monthlySaving, growth } = projection;
-  const start = `The balance starts at ${money(total)} ${dayPhrase(plan.startDay, today)}`;
+  const { total, growth } = projection;
+  const monthlySaving = monthlySavingOf(plan);
+  const balance = startsFromEstimates(projection)
+    ? `an estimated ${format.wholeMoney(shownBalanceAt(projection, 0))}`
+    : money(total);
+  const start = `The balance starts at ${balance} ${dayPhrase(projection.startDay, today)}`;
   const [factor, saving] = [number(growth, 6), money(monthlySaving)];
   const savingGrowthPct = leverOf(plan, 'savingGrowthPct');
   return sentences(
@@ -80,7 +87,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
     return `Your coast age is behind you, so Coast now needs the whole ${target}.`;
 
   const months = coastAge * 12 - ageMonths;
-  const needed = `${neededMoney(coastNumber)} ${dayPhrase(plan.startDay, today)}`;
+  const needed = `${neededMoney(coastNumber)} ${dayPhrase(projection.startDay, today)}`;
   const withEvents = hasEvents(plan, projection);
   if (withEvents || hasMovingTarget(projection) || hasCash(plan))
     return sentences(
@@ -125,7 +132,7 @@ export function workingsOf(facts) {
     fiMonthIndex > 0 &&
       !covers(0, fiNumber) && [
         `In the money of ${yearOf(fiDate)}`,
-        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} ${dayPhrase(plan.startDay, today)}.`,
+        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} ${dayPhrase(projection.startDay, today)}.`,
       ],
   ].filter(Boolean);
 }

@@ -70,7 +70,7 @@ function summaryOf(projection, today, format) {
 function bandSummaryOf(odds, { wholeMoney }) {
   if (!odds?.band || odds.isStale) return '';
   const { month, low, high } = odds.band.at(-1);
-  const when = longMonth(dayOfMonthIndex(odds.preview.plan.startDay, month));
+  const when = longMonth(dayOfMonthIndex(odds.preview.projection.startDay, month));
   return ` ${BAND_WORDS} In ${when} it runs from ${wholeMoney(low)} to ${wholeMoney(high)}.`;
 }
 

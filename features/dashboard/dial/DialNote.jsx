@@ -8,7 +8,7 @@ import LiveFigure from '@/shared/live/LiveFigure';
 import { describeShift } from '@/shared/utils/resultWords';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
-import { selectSavedPreview, useFormat, useToday } from '@/store/selectors';
+import { selectSavedPreview, useFormat, usePlanFromNow, useToday } from '@/store/selectors';
 import { overSavingWords } from './dialWords';
 
 // The width of the longest line, in the usual text size.
@@ -25,7 +25,7 @@ const NOTES = {
     if (!shift) return 'Moves the target only, not what you save';
     const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
     const { text } = describeShift(
-      shiftBetween(saved.projection, withSpendingFromToday(saved.plan, after)),
+      shiftBetween(saved.projection, withSpendingFromToday(saved.fromNow, after)),
     );
     return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${unbroken(text)}`;
   },
@@ -33,7 +33,7 @@ const NOTES = {
 
 export default function DialNote({ mode }) {
   const { cardWidth, textScale, lineOf } = useLook();
-  const saved = usePlanStore(selectSavedPreview);
+  const saved = { ...usePlanStore(selectSavedPreview), fromNow: usePlanFromNow() };
   const format = useFormat();
   const today = useToday();
   const lines = Math.ceil((LONGEST_WIDTH * textScale) / cardWidth);

@@ -11,7 +11,7 @@ import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { useSavedPlan } from '@/store/selectors';
+import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
 import { goalWords, TRY_HINT } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
 
@@ -22,7 +22,8 @@ function suggestedAge({ fiAge, ageMonths }) {
 }
 
 export default function GoalAgeCard({ onTry }) {
-  const { plan, projection: saved, today, format } = useSavedPlan();
+  const { projection: saved, today, format } = useSavedPlan();
+  const plan = usePlanFromNow();
   const [chosen, setChosen] = useState(null);
 
   const { min, max } = goalAgeLimit(plan.profile, today);

@@ -7,7 +7,7 @@ import ValueRow from '@/shared/components/cards/ValueRow';
 import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
-import { useSavedPlan } from '@/store/selectors';
+import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
 import { TRY_HINT, whereToSave } from './goalWords';
 import SavedPlanNote from './SavedPlanNote';
 
@@ -32,7 +32,8 @@ const UNMOVED = {
 };
 
 export default function MoversCard({ onTry }) {
-  const { plan, projection: saved, format } = useSavedPlan();
+  const { projection: saved, format } = useSavedPlan();
+  const plan = usePlanFromNow();
   const movers = useMemo(
     () =>
       dateMovers(plan, saved).map((mover) => ({

@@ -1,5 +1,5 @@
 // The rows of "Get there by age", and a lead line that is true of them.
-import { hasLocksUntil, holdsLoans, leverOf, LIMITS, solveForAge } from '@/engine';
+import { enteredIn, hasLocksUntil, holdsLoans, leverOf, LIMITS, solveForAge } from '@/engine';
 
 export const TRY_HINT = 'Shows it on the dial';
 
@@ -63,7 +63,7 @@ export function goalWords(plan, projection, age, format) {
   const isOnTime = fiAge !== null && fiAge <= age;
   const hasTime = isReached || (isOnTime && fiAge < age);
   // A plan that has reached its target is solved for today's age, so that no row would undo that.
-  const solved = solveForAge(plan, isReached ? ageMonths / 12 : age);
+  const solved = isReached ? solveForAge(enteredIn(plan), 0) : solveForAge(plan, age);
   if (!holdsLoans(plan, solved.spending)) solved.spending = null;
   const extraSaving = leverOf(plan, 'extraMonthly');
   const where = whereToSave(projection, age * 12 - ageMonths);

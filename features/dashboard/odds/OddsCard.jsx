@@ -18,8 +18,8 @@ import { BAND_WORDS, riskWords, yearsBetween } from './oddsWords';
 
 const TITLE = 'How sure is it?';
 
-function rowsOf({ preview: { plan, projection }, range, backtest }, { percent }) {
-  const spread = returnSpread(plan);
+function rowsOf({ preview: { projection }, range, backtest }, { percent }) {
+  const spread = returnSpread(projection.plan);
   const [more, less] = [spread[0], spread.at(-1)];
   return [
     {

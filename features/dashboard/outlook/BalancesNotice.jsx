@@ -7,7 +7,12 @@ import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { BALANCES_REASONS } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { usePlanStore } from '@/store/planStore';
-import { selectBalancesReason, selectHasSavings, selectNeedsAccount } from '@/store/selectors';
+import {
+  selectBalancesReason,
+  selectEstimateCount,
+  selectHasSavings,
+  selectNeedsAccount,
+} from '@/store/selectors';
 
 const UPDATE = { action: 'Update balances', route: 'Balances' };
 const SET_UP = {
@@ -21,7 +26,13 @@ export default function BalancesNotice() {
   const isEventsAlone = usePlanStore(
     (state) => selectHasSavings(state) && selectNeedsAccount(state),
   );
-  const update = { ...UPDATE, notice: BALANCES_REASONS[usePlanStore(selectBalancesReason)] };
+  const reason = usePlanStore(selectBalancesReason);
+  const count = usePlanStore(selectEstimateCount);
+  const estimates = count === 1 ? '1 balance is an estimate' : `${count} balances are estimates`;
+  const update = {
+    ...UPDATE,
+    notice: reason === 'stale' && count > 0 ? estimates : BALANCES_REASONS[reason],
+  };
   const { notice, action, route } = isEventsAlone ? SET_UP : update;
   if (!notice) return null;
 

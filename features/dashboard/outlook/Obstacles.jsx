@@ -57,7 +57,7 @@ function shortfallLine({ missing, unpaid }, format) {
 export function useObstacles() {
   const { plan, projection: saved, today, format } = useSavedPlan();
   return useMemo(() => {
-    const worst = plan.events.length > 0 ? worstShortfall(plan) : null;
+    const worst = plan.events.length > 0 ? worstShortfall(saved.plan) : null;
     return [
       worst && shortfallLine(worst, format),
       hasLocks(saved) && lockLine(saved, worst, today, format),

@@ -2,7 +2,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { highestTarget, shownBalanceAt, shownProgress } from '@/engine';
+import { highestTarget, shownProgress, shownTotal } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
@@ -35,7 +35,7 @@ function Bar() {
 export default function ProgressMeter() {
   const { projection: saved, format } = useSavedPlan();
   const { cardWidth, textScale, lineOf } = useLook();
-  const total = format.wholeMoney(shownBalanceAt(saved, 0));
+  const total = format.wholeMoney(shownTotal(saved));
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
   const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} target 100%`;

@@ -1,5 +1,6 @@
 // The Dashboard of the saved plan, as it is exported.
 import { StyleSheet, View } from 'react-native';
+import { newestDayOf } from '@/engine';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
@@ -18,7 +19,7 @@ export default function SnapshotCard() {
   const { pageWidth } = useLook();
   const saved = usePlanStore(selectSavedPreview);
   const today = useToday();
-  const balanceDay = saved.plan.startDay;
+  const balanceDay = newestDayOf(saved.plan.accounts) ?? today;
   const hasDate = useHasSavings();
   const wordsOf = useOutlookWords();
   const risk = riskWords(backtestOnDate(saved));

@@ -2,18 +2,15 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { ageInMonths, kindOf } from '@/engine';
-import Toggle from '@/shared/components/buttons/Toggle';
 import Page from '@/shared/components/layout/Page';
 import Caption from '@/shared/components/text/Caption';
-import TitledText from '@/shared/components/text/TitledText';
-import { SPACE } from '@/shared/constants/theme';
 import { quotedName } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
@@ -73,22 +70,19 @@ function AmountField({ form, choice, ageMonths, editFor }) {
 function RisesField({ form, help }) {
   const { label } = form.rules.risesWithInflation;
   return (
-    <View style={styles.row}>
-      <TitledText title={label} text={help} variant="caption" gap={0} style={styles.words} />
-      <Controller
-        control={form.methods.control}
-        name="risesWithInflation"
-        render={({ field }) => (
-          <Toggle label={label} isOn={field.value} onChange={field.onChange} />
-        )}
-      />
-    </View>
+    <Controller
+      control={form.methods.control}
+      name="risesWithInflation"
+      render={({ field }) => (
+        <SwitchRow title={label} help={help} isOn={field.value} onChange={field.onChange} />
+      )}
+    />
   );
 }
 
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const { plan, projection: saved, today, format } = useSavedPlan();
-  const { events, profile, startDay: balanceDay } = plan;
+  const { events, profile } = plan;
   const { birthDate } = profile;
   const leave = useLeave();
   const ageMonths = ageInMonths(birthDate, today);
@@ -101,10 +95,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     rules,
     useMemo(() => fieldsOf(event), [event]),
   );
-  // "Now" is stored as null, which means the month of the newest balance. If that month is past, the
-  // event would start too early, so today's age is stored instead.
-  const isBackdated = event.fromAge !== null && ageInMonths(birthDate, balanceDay) < ageMonths;
-  const now = isBackdated ? +(ageMonths / 12).toFixed(2) : null;
+  const now = +(ageMonths / 12).toFixed(2);
   const editFor = (values) => putEvent(eventFrom(event, values, now));
   const draft = useDraft(editFor);
   const noteOn = (preview) => draftNote(event.id, preview, { saved, today, format });
@@ -160,8 +151,3 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  words: { flex: 1 },
-});

@@ -13,13 +13,14 @@ import {
   shiftPhrase,
   shortfallSentence,
 } from '@/shared/utils/resultWords';
-import { useSavedPlan } from '@/store/selectors';
+import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
 import Timeline from './Timeline';
 
 export default function EventsResult() {
   const { plan, projection: saved, today, format } = useSavedPlan();
-  const shortfall = shortfallOf(saved, plan.events);
-  const without = useMemo(() => project({ ...plan, events: [] }), [plan]);
+  const shortfall = shortfallOf(saved);
+  const fromNow = usePlanFromNow();
+  const without = useMemo(() => project({ ...fromNow, events: [] }), [fromNow]);
   const shift = shiftBetween(without, saved);
 
   return (
@@ -36,7 +37,7 @@ export default function EventsResult() {
         )}
         {shift.months > 0 ? ' than without them\n' : ''}
         <AppText variant={shift.months > 0 ? 'caption' : 'small'} tone="muted">
-          {without.fiMonthIndex === saved.fiMonthIndex
+          {!shift.months && !['gained', 'lost'].includes(shift.kind)
             ? 'The same as without them'
             : `Without them: ${resultTitle(without, today)}`}
         </AppText>

@@ -2,35 +2,21 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
-import { isDueToFold } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
-import Stack from '@/shared/components/layout/Stack';
 import Caption from '@/shared/components/text/Caption';
-import { useHasPreview, useSavedPlan } from '@/store/selectors';
+import { useHasPreview, usePlan } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
-import FoldOffer from '../components/FoldOffer';
 
 export default function EventsScreen({ navigation }) {
-  const { plan, today } = useSavedPlan();
-  const { events, profile } = plan;
+  const { events } = usePlan();
   const open = useCallback(({ id }) => navigation.navigate('EventEdit', { id }), [navigation]);
   const add = { label: 'Add event', to: ['EventEdit', {}] };
   const hasEvents = events.length > 0;
-  const due = events.filter((event) => isDueToFold(event, profile, today));
-
-  const top = (
-    <Stack>
-      <EventsResult />
-      {due.map((event) => (
-        <FoldOffer key={event.id} event={event} />
-      ))}
-    </Stack>
-  );
 
   const empty = (
     <Prompt
@@ -62,7 +48,7 @@ export default function EventsScreen({ navigation }) {
         renderItem={({ item }) => <EventRow event={item} onOpen={open} />}
         // Each row projects the plan without its event, so few are drawn beyond the screen.
         windowSize={3}
-        ListHeaderComponent={hasEvents ? top : null}
+        ListHeaderComponent={hasEvents ? <EventsResult /> : null}
         ListEmptyComponent={empty}
         ListFooterComponent={hasEvents ? footnote : null}
       />

@@ -1,11 +1,12 @@
 // What one event does to the plan, in words: on its row, and under its form.
 import {
   ageInMonths,
-  balanceDayOf,
+  arrivedOneOffs,
   covers,
   kindOf,
   lockDelayOf,
   monthsOf,
+  planFromNow,
   project,
   shiftBetween,
   shortfallOf,
@@ -16,8 +17,10 @@ import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
 
 const FLOAT_NOISE = 1e-6;
 
-const projectWithout = (plan, event) =>
-  project({ ...plan, events: plan.events.filter((one) => one !== event) });
+const projectWithout = (event, saved, today) => {
+  const plan = planFromNow(saved, today);
+  return project({ ...plan, events: plan.events.filter(({ id }) => id !== event.id) });
+};
 
 /** Why the date is the same with an event as `without` it. */
 function whyDateIsUnmoved(event, projection, without) {
@@ -40,27 +43,25 @@ function whyDateIsUnmoved(event, projection, without) {
     : 'The money that comes in later in your plan covers it';
 }
 
-function pastEffect(plan, isPastOn) {
-  if (!isPastOn(plan.startDay))
-    return { tone: 'muted', note: 'Counted until you update your balances' };
-  if (plan.accounts.map(balanceDayOf).every(isPastOn))
-    return { tone: 'muted', note: 'Your balances should include it by now' };
-  return { tone: 'caution', note: 'No longer counted. Update your older balances to include it' };
-}
-
 /**
  * The `text` and `tone` of an event's effect on the plan's `projection`. `isLong` ones go under its
  * name, as a `note` and a `warning` do.
  */
 export function effectOf(event, plan, projection, today) {
-  const isPastOn = (day) => statusOf(event, ageInMonths(plan.profile.birthDate, day)) === 'past';
   if (!event.isCounted) return { text: 'off', tone: 'muted' };
-  if (isPastOn(today)) return { text: 'past', ...pastEffect(plan, isPastOn) };
+  if (arrivedOneOffs(plan, today).includes(event))
+    return {
+      text: 'due',
+      tone: 'caution',
+      note: 'Still counted. You can settle it when you update your balances',
+    };
+  if (statusOf(event, ageInMonths(plan.profile.birthDate, today)) === 'past')
+    return { text: 'past', tone: 'muted' };
 
-  const without = projectWithout(plan, event);
+  const without = projectWithout(event, plan, today);
   const shift = shiftBetween(without, projection);
   const isUnmoved = without.fiMonthIndex === projection.fiMonthIndex;
-  const isUnpaid = shortfallOf(projection)?.unpaid.includes(event);
+  const isUnpaid = shortfallOf(projection)?.unpaid.some(({ id }) => id === event.id);
   return {
     ...describeShift(shift),
     isLong: !shift.months,

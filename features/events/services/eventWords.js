@@ -1,5 +1,5 @@
 // An event in a line of words.
-import { EVENT_KINDS, fixedWorthIn, monthAtAge, yearlyAmountOf } from '@/engine';
+import { EVENT_KINDS, fixedWorthIn, monthAtAge } from '@/engine';
 
 function spanOf({ kind, fromAge, untilAge }, number) {
   if (EVENT_KINDS[kind].isLoan) return ` until ${number(fromAge)}`;
@@ -32,15 +32,4 @@ export function fixedWorthText({ amount, per, startAge }, { ageMonths, inflation
   if (month <= 0) return 'It will buy a little less each year.';
   const worth = Math.round(amount * fixedWorthIn({ inflation: 1 + inflationPct / 100 }, month));
   return `When it starts, it will be worth about ${format.money(worth)} ${PER_WORDS[per]} in today's money, and less each year after.`;
-}
-
-/** What folding an event into the plan's own figures does, given the profile before and after. */
-export function foldText(event, before, after, { money, number }) {
-  const monthly = money(yearlyAmountOf(event) / 12);
-  const until = event.untilAge === null ? '' : `, until ${number(event.untilAge)}`;
-  return {
-    paymentEnds: `Lower your spending from ${money(before.annualSpending)} to ${money(after.annualSpending)} a year, and save an extra ${monthly} a month.`,
-    saveMore: `Add ${monthly} a month to your extra saving${until}.`,
-    saveLess: `Take ${monthly} a month off what you save${until}.`,
-  }[event.kind];
 }

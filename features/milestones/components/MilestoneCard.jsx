@@ -109,7 +109,7 @@ export default function MilestoneCard({ kind }) {
       <ValueRow
         text={
           isAmountForNow
-            ? `Amount needed ${dayPhrase(plan.startDay, today, shortDay)}`
+            ? `Amount needed ${dayPhrase(projection.startDay, today, shortDay)}`
             : 'Amount needed'
         }
         value={format.neededMoney(amount)}

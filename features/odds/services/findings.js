@@ -1,11 +1,11 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
 import {
   holdsLoans,
-  isDue,
   isSafe,
   LIMITS,
   mostSafeSpending,
   pathsOf,
+  planFromNow,
   project,
   SAFE_PCT,
   withLever,
@@ -54,8 +54,9 @@ function searchSafeMonth(preview, after, today) {
   );
 }
 
-/** The highest lower withdrawal rate, in tenths, whose own date is safe and has not gone by. */
-function searchSafeRate({ plan: current }, today) {
+/** The highest lower withdrawal rate, in tenths, whose own date is safe. */
+function searchSafeRate(preview, today) {
+  const current = planFromNow(preview.plan, today);
   const firstTenths = Math.ceil(current.assumptions.withdrawalRatePct * 10) - 1;
   return search(
     firstTenths - LIMITS.withdrawalRatePct.min * 10 + 1,
@@ -65,10 +66,7 @@ function searchSafeRate({ plan: current }, today) {
       const projection = project(plan);
       return { plan, projection, monthIndex: projection.fiMonthIndex };
     },
-    (tested) =>
-      tested.monthIndex !== null &&
-      !isDue(tested.projection, tested.monthIndex, today) &&
-      isSafeStop(tested),
+    (tested) => tested.monthIndex !== null && isSafeStop(tested),
   );
 }
 

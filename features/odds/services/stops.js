@@ -1,7 +1,15 @@
 // A stop is a month in which to stop working. The stepper offers this month, each birthday up to 100
 // and the plan's own date.
 import memoizeOne from 'memoize-one';
-import { backtestOf, clampTo, monthsBetween, project, USUAL_RETIREMENT_AGE } from '@/engine';
+import {
+  backtestOf,
+  clampTo,
+  enteredIn,
+  monthsBetween,
+  project,
+  startsFromEstimates,
+  USUAL_RETIREMENT_AGE,
+} from '@/engine';
 import { backtestOnDate } from '@/store/odds';
 
 /** The real today's month, which is later than month 0 once the balances are old. */
@@ -9,7 +17,7 @@ export const monthNow = (projection, today) =>
   Math.min(projection.lastMonthIndex, monthsBetween(projection.startDay, today));
 
 const projectedFrom = memoizeOne((saved, today) => {
-  const plan = { ...saved, startDay: today };
+  const plan = { ...enteredIn(saved), startDay: today };
   return { plan, projection: project(plan) };
 });
 
@@ -19,7 +27,10 @@ const projectedFrom = memoizeOne((saved, today) => {
  * @returns {{ plan: object, projection: object, monthIndex: number }} The month is that projection's.
  */
 export function testedIn({ plan, projection }, month, today) {
-  if (month !== monthNow(projection, today) || plan.startDay === today)
+  if (
+    month !== monthNow(projection, today) ||
+    (projection.startDay === today && !startsFromEstimates(projection))
+  )
     return { plan, projection, monthIndex: month };
   return { ...projectedFrom(projection.plan, today), monthIndex: 0 };
 }

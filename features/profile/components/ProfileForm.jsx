@@ -14,7 +14,7 @@ import FormScroll from '@/shared/forms/FormScroll';
 import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { paymentsNote } from '@/shared/utils/paymentsNote';
+import { extraSavingNote, spendingNote } from '@/shared/utils/countedNotes';
 import { setProfile } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useToday } from '@/store/selectors';
@@ -115,7 +115,7 @@ export default function ProfileForm({ intro, onLeave }) {
           name="annualSpending"
           next={isSetup ? undefined : 'extraMonthlySaving'}
           help={(amount) =>
-            [withMonthly('Everything you spend in a year')(amount), paymentsNote(plan, today)]
+            [withMonthly('Everything you spend in a year')(amount), spendingNote(plan, today)]
               .filter(Boolean)
               .join('\n')
           }
@@ -132,7 +132,12 @@ export default function ProfileForm({ intro, onLeave }) {
           <EntryField
             form={form}
             name="extraMonthlySaving"
-            help="What you save on top of your accounts. The dial sets this too"
+            help={[
+              'What you save on top of your accounts. The dial sets this too',
+              extraSavingNote(plan, today),
+            ]
+              .filter(Boolean)
+              .join('\n')}
           />
         )}
       </FormScroll>

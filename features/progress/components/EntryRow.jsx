@@ -15,7 +15,7 @@ import { longMonth } from '@/shared/utils/timeFormat';
 import { removeEntry } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat } from '@/store/selectors';
-import { dateLine, shareText } from '../services/progressWords';
+import { dateLine, entryNote, shareText } from '../services/progressWords';
 
 /** `before` is the entry before this one, if there is one. */
 function EntryRow({ entry, before }) {
@@ -23,6 +23,7 @@ function EntryRow({ entry, before }) {
   const { cardWidth, isCramped } = useLook();
   const [month, total] = [longMonth(entry.day), format.money(entry.total)];
   const [share, date] = [shareText(entry, format), dateLine(entry, before)];
+  const note = entryNote(entry, format);
 
   async function askToDelete() {
     const isConfirmed = await ask({
@@ -40,7 +41,7 @@ function EntryRow({ entry, before }) {
         testID={`entry-${entry.day.slice(0, 7)}`}
         accessible
         role="group"
-        aria-label={`${month}: ${total}, ${share}. ${date.spoken ?? date.text}`}
+        aria-label={`${month}: ${total}, ${share}. ${date.spoken ?? date.text}${note && `. ${note}`}`}
         style={!isCramped && styles.words}
       >
         <WrapRow>
@@ -55,6 +56,7 @@ function EntryRow({ entry, before }) {
           </Caption>
           <Caption style={styles.detail}>{share}</Caption>
         </WrapRow>
+        {note !== '' && <Caption>{note}</Caption>}
       </View>
       <IconButton
         label={`Delete ${month}`}

@@ -1,17 +1,24 @@
-// The latest total, the total against the target, and the date, for a history of two entries or more.
+// Where the history stands against the plan, and its charts of the total and the date.
 import { memo } from 'react';
+import { entryOf, monthsBetween } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
-import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { longDay } from '@/shared/utils/timeFormat';
-import { useFormat } from '@/store/selectors';
-import { amountPoints, dateLevels, datePoints, timeAxis } from '../services/historyLines';
-import { changeText, dateSummary, totalSummary } from '../services/progressWords';
+import { useFormat, useSavedPlan } from '@/store/selectors';
+import {
+  amountLevels,
+  dateLevels,
+  datePoints,
+  expectedPoints,
+  timeAxis,
+  totalPoints,
+} from '../services/historyLines';
+import { dateSummary, standingWords, totalSummary } from '../services/progressWords';
 
 const SOLID = { tone: 'violet', strokeWidth: 2.5, hasDots: true };
 const DASHED = { tone: 'good', strokeWidth: 1.5, strokeDasharray: '5,4' };
@@ -31,16 +38,35 @@ function ChartCard({ title, testID, summary, note, children }) {
   );
 }
 
-function HistoryCharts({ entries }) {
+/** How far ahead or behind the user is; or, until a check-in has shown that, their total. */
+export function Standing({ entries }) {
   const format = useFormat();
-  const latest = entries.at(-1);
-  const across = timeAxis(entries);
+  const standing = standingWords(entries, format);
+  const { day, total } = entries.at(-1);
+  if (standing) return <HeroCard testID="progress-gap" {...standing} />;
+  return (
+    <HeroCard
+      testID="progress-total"
+      name={`Your total on ${longDay(day)}`}
+      figure={format.money(total)}
+      text="Your next check-in will show whether you are ahead of your plan or behind it."
+    />
+  );
+}
+
+function HistoryCharts({ entries }) {
+  const { projection, format } = useSavedPlan();
+  const expected = expectedPoints(entries);
   const amounts = [
-    { ...SOLID, name: 'Your total', points: amountPoints(entries, 'total') },
-    { ...DASHED, name: 'Target', points: amountPoints(entries, 'fiNumber') },
+    ...(expected
+      ? [{ ...DASHED, name: 'What your plan expected', testID: 'expected-line', points: expected }]
+      : []),
+    { ...SOLID, name: 'Your total', testID: 'total-line', points: totalPoints(entries) },
   ];
-  const peak = Math.max(...entries.map(({ total, fiNumber }) => Math.max(total, fiNumber)));
-  const dates = datePoints(entries);
+  // The plan can have changed since the last check-in, and this must agree with the Dashboard.
+  const now = entryOf(projection, projection.startDay);
+  const dated = monthsBetween(entries.at(-1).day, now.day) > 0 ? [...entries, now] : entries;
+  const dates = datePoints(dated);
   const levels = dateLevels(dates);
   const breaks = dates.some(({ amount }) => amount === null)
     ? ' The line stops where your target was out of reach.'
@@ -48,22 +74,20 @@ function HistoryCharts({ entries }) {
 
   return (
     <>
-      <HeroCard
-        testID="progress-total"
-        name={`Your total on ${longDay(latest.day)}`}
-        figure={format.money(latest.total)}
-        text={changeText(entries, format)}
-      />
       <ChartCard
-        title="Towards your target"
+        title="Your total, month by month"
         testID="total-summary"
         summary={totalSummary(entries, format)}
-        note="Past months stay as you saved them."
+        note={
+          expected
+            ? 'The space between the lines is how far ahead or behind you are. Money that joined or left your plan moves both lines.'
+            : 'Past months stay as you saved them.'
+        }
       >
         <LineChart
           height={170}
-          across={across}
-          levels={roundAmountsTo(peak).map((at) => ({ at, label: format.shortMoney(at) }))}
+          across={timeAxis(entries)}
+          levels={amountLevels(amounts).map((at) => ({ at, label: format.shortMoney(at) }))}
           lines={amounts}
         />
         <LineKeys lines={amounts} />
@@ -71,13 +95,14 @@ function HistoryCharts({ entries }) {
       <ChartCard
         title="How your date has moved"
         testID="date-summary"
-        summary={dateSummary(entries)}
+        summary={dateSummary(entries[0], now)}
         note={levels && `A higher line means an earlier date.${breaks}`}
       >
         {levels && (
           <LineChart
             height={130}
-            {...{ across, levels }}
+            across={timeAxis(dated)}
+            levels={levels}
             lines={[{ ...SOLID, name: 'Your date', testID: 'date-line', points: dates }]}
           />
         )}

@@ -1,9 +1,10 @@
-// The history: the total against the target, how the date has moved, and each month's entry.
+// The history: ahead of the plan or behind it, how the date has moved, and each month's entry.
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { inOrder } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
+import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
@@ -13,11 +14,11 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { usePlanStore } from '@/store/planStore';
-import { usePlan, useToday } from '@/store/selectors';
+import { selectBalancesReason, usePlan, useToday } from '@/store/selectors';
 import EntryRow from '../components/EntryRow';
-import HistoryCharts from '../components/HistoryCharts';
+import HistoryCharts, { Standing } from '../components/HistoryCharts';
 
-const TO_COME = "you'll see your total against your target, and how your date has moved.";
+const TO_COME = "you'll see whether you are ahead of your plan, and how your date has moved.";
 
 /** What will appear, for a history of one entry or none. It offers the next step if that is due. */
 function Beginning({ entry }) {
@@ -48,10 +49,14 @@ export default function ProgressScreen() {
   const entries = useMemo(() => inOrder(history), [history]);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);
+  const reason = usePlanStore(selectBalancesReason);
+  const hasStanding = entries.length > 1 || entries[0]?.gap !== undefined;
 
   const top = entries.length > 0 && (
     <Stack>
-      {entries.length > 1 ? <HistoryCharts entries={entries} /> : <Beginning entry={entries[0]} />}
+      {hasStanding ? <Standing entries={entries} /> : <Beginning entry={entries[0]} />}
+      {hasStanding && reason && <BalancesRequest reason={reason} />}
+      {entries.length > 1 && <HistoryCharts entries={entries} />}
       <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
         Your check-ins
       </AppText>

@@ -1,5 +1,6 @@
 // The history as points and axes. Months are spaced by the calendar, so a gap keeps its length.
-import { dayOfMonthIndex, isReached, monthNumberOf } from '@/engine';
+import { dayOfMonthIndex, isReached, monthNumberOf, runningGaps } from '@/engine';
+import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { shortMonth } from '@/shared/utils/timeFormat';
 
 const STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240, 600];
@@ -30,8 +31,31 @@ export function timeAxis(entries) {
   return { from, to, ticks };
 }
 
-export const amountPoints = (entries, field) =>
-  entries.map((entry) => ({ month: monthNumberOf(entry.day), amount: entry[field] }));
+export const totalPoints = (entries) =>
+  entries.map(({ day, total }) => ({ month: monthNumberOf(day), amount: total }));
+
+/** Each total less the gaps up to it, from the entry before the first gap; or null if there is none. */
+export function expectedPoints(entries) {
+  const gaps = runningGaps(entries);
+  const first = gaps.findIndex((gap) => gap !== null);
+  if (first < 0) return null;
+  return totalPoints(entries).map(({ month, amount }, at) => ({
+    month,
+    amount: at < first - 1 ? null : amount - (gaps[at] ?? 0),
+  }));
+}
+
+/**
+ * Round amounts that take in some lines. They need not start at 0, where a drop of a tenth would hardly
+ * show; but they span a tenth at least, so that small change does not look like a crash.
+ */
+export function amountLevels(lines) {
+  const amounts = lines
+    .flatMap(({ points }) => points.map(({ amount }) => amount))
+    .filter((amount) => amount !== null);
+  const high = Math.max(...amounts);
+  return roundAmountsTo(high, Math.min(high * 0.9, ...amounts));
+}
 
 /** Each entry's date, or null for none. A target that stays reached keeps the month in which it was. */
 export function datePoints(entries) {

@@ -1,8 +1,15 @@
 // The history in words: a summary of each chart, and the lines of an entry.
-import { isReached, moveBetween, roundToCents, shownProgress } from '@/engine';
+import { aheadBy, isReached, moveBetween, runningGaps, shownProgress } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
 import { describeShift, shiftPhrase } from '@/shared/utils/resultWords';
-import { capitalised, countOf, longMonth, shortMonth, unbroken } from '@/shared/utils/timeFormat';
+import {
+  capitalised,
+  countOf,
+  longDay,
+  longMonth,
+  shortMonth,
+  unbroken,
+} from '@/shared/utils/timeFormat';
 
 /** "12% of $1,000,000", rounded as on the Dashboard. */
 export function shareText(entry, { neededMoney }) {
@@ -12,12 +19,37 @@ export function shareText(entry, { neededMoney }) {
   return `${share}% of ${neededMoney(fiNumber)}`;
 }
 
-export function changeText(entries, { money }) {
-  const change = roundToCents(entries.at(-1).total - entries[0].total);
-  const since = longMonth(entries[0].day);
-  if (change === 0) return `The same as in ${since}`;
-  return `${change > 0 ? 'Up' : 'Down'} ${money(Math.abs(change))} since ${since}`;
+/** "$700 behind", for a gap against a total. */
+function gapText(gap, total, { wholeMoney }) {
+  const ahead = aheadBy(gap, total);
+  if (ahead === 0) return 'On plan';
+  return ahead > 0 ? `${wholeMoney(ahead)} ahead` : `${wholeMoney(-ahead)} behind`;
 }
+
+/** The months' gaps added up, as the props of a `HeroCard`; or null if no month has one. */
+export function standingWords(entries, format) {
+  const first = entries.findIndex(({ gap }) => gap !== undefined);
+  if (first < 0) return null;
+  const { day, total, hasEstimates } = entries.at(-1);
+  const sum = hasEstimates ? `about ${format.wholeMoney(total)}` : format.money(total);
+  return {
+    name:
+      first > 0
+        ? `Against your plan, since ${longMonth(entries[first - 1].day)}`
+        : 'Against your plan',
+    figure: gapText(runningGaps(entries).at(-1), total, format),
+    text: `Your total on ${longDay(day)} was ${sum}`,
+  };
+}
+
+/** An entry's own gap, and whether its total is partly an estimate; or ''. */
+export const entryNote = ({ gap, total, hasEstimates }, format) =>
+  [
+    gap !== undefined && `${gapText(gap, total, format)} that month`,
+    hasEstimates && 'Partly estimated',
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
 export function totalSummary(entries, format) {
   const [first, last] = [entries[0], entries.at(-1)].map(
@@ -29,8 +61,7 @@ export function totalSummary(entries, format) {
 const standingOf = (entry) =>
   isReached(entry) ? 'reached' : entry.fiDate ? longMonth(entry.fiDate) : NOT_REACHED;
 
-export function dateSummary(entries) {
-  const [first, last] = [entries[0], entries.at(-1)];
+export function dateSummary(first, last) {
   const move = moveBetween(first, last);
   const { kind, months } = move;
   const [then, was, is] = [longMonth(first.day), standingOf(first), standingOf(last)];

@@ -1,5 +1,5 @@
 // What a restore says: its question, and why a file was refused.
-import { project, sumAccounts } from '@/engine';
+import { project, startingPlanOf, sumAccounts } from '@/engine';
 import { APP_NAME, listed } from '@/shared/constants/wording';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';
@@ -71,7 +71,7 @@ function contentsOf({ plan, history }, region, today) {
     plan.events.length > 0 ? countOf(plan.events.length, 'event') : 'no events',
     history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
   ]);
-  return `${holdings}. ${capitalised(resultPhrase(project(plan), today))}.`;
+  return `${holdings}. ${capitalised(resultPhrase(project(startingPlanOf(plan, today)), today))}.`;
 }
 
 /** What a restore would replace, or null if nothing. */

@@ -1,6 +1,14 @@
 // A sheet that rises from the foot of the screen. Render it only while it is open.
 import { useEffect } from 'react';
-import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '@/shared/constants/theme';
@@ -9,9 +17,10 @@ import TapShield from './TapShield';
 
 const RISE = 120;
 
-export default function Sheet({ label, onClose, children }) {
+/** A `footer` stays in view while the rest scrolls. */
+export default function Sheet({ label, onClose, footer, children }) {
   const { colors } = useLook();
-  const { bottom } = useSafeAreaInsets();
+  const foot = { paddingBottom: useSafeAreaInsets().bottom + SPACE.lg };
   const translateY = useSharedValue(RISE);
   useEffect(() => {
     Keyboard.dismiss();
@@ -26,7 +35,8 @@ export default function Sheet({ label, onClose, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <View
+      <KeyboardAvoidingView
+        behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
         collapsable={false}
         onAccessibilityEscape={onClose}
@@ -37,14 +47,15 @@ export default function Sheet({ label, onClose, children }) {
           <ScrollView
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.lg }]}
+            contentContainerStyle={[styles.content, footer ? styles.aboveFooter : foot]}
           >
             {children}
           </ScrollView>
+          {footer && <View style={[styles.content, foot]}>{footer}</View>}
         </Animated.View>
         <Pressable role="button" aria-label="Close" style={styles.outside} onPress={onClose} />
         <TapShield />
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -61,5 +72,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
+  aboveFooter: { paddingBottom: SPACE.md },
   content: { paddingHorizontal: SPACE.lg, gap: SPACE.lg },
 });

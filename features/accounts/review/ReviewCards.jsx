@@ -1,0 +1,137 @@
+// The cards of a review. `review` comes from `useReview`, and its fields are part of `form`.
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import LinkButton from '@/shared/components/buttons/LinkButton';
+import Toggle from '@/shared/components/buttons/Toggle';
+import Card from '@/shared/components/cards/Card';
+import ValueRow from '@/shared/components/cards/ValueRow';
+import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
+import { SPACE } from '@/shared/constants/theme';
+import ChoiceField from '@/shared/forms/fields/ChoiceField';
+import EntryField from '@/shared/forms/fields/EntryField';
+import FieldNote from '@/shared/forms/fields/FieldNote';
+import { useFormat, usePlan } from '@/store/selectors';
+import { lastingWords, oneOffWords, pricesText } from './reviewWords';
+import { figureField, oneOffField } from './useReview';
+
+const ROWS_AT_FIRST = 8;
+const PRICES_TITLE = 'Keep up with prices';
+const HAPPENED_OPTIONS = [
+  { value: true, label: 'It happened' },
+  { value: false, label: 'Not yet' },
+];
+
+function ReviewCard({ title, text, control, children, ...props }) {
+  return (
+    <Card style={styles.card} {...props}>
+      <View style={styles.top}>
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </AppText>
+        {control}
+      </View>
+      <Caption style={styles.text}>{text}</Caption>
+      {children}
+    </Card>
+  );
+}
+
+function OneOffCard({ form, name, event }) {
+  const { control } = form.methods;
+  const { errors } = useFormState({ control, name });
+  const isPutOff = useWatch({ control, name }) === false;
+  return (
+    <ReviewCard {...oneOffWords(event, usePlan().profile.birthDate, useFormat())}>
+      <View style={styles.answer}>
+        <ChoiceField form={form} name={name} columns={2} options={HAPPENED_OPTIONS} />
+        <FieldNote
+          error={errors[name]?.message}
+          help={isPutOff && 'It moves to next month, and stays in your plan.'}
+        />
+      </View>
+    </ReviewCard>
+  );
+}
+
+export const OneOffCards = ({ form, review }) =>
+  review.oneOffs.map((event, index) => (
+    <OneOffCard key={event.id} form={form} name={oneOffField(index)} event={event} />
+  ));
+
+/** The old figure and the new. A tap turns it into a field. */
+function FigureRow({ form, name, figure }) {
+  const { money } = useFormat();
+  const [isOpen, setOpen] = useState(false);
+  const { value } = form.read(name, useWatch({ control: form.methods.control, name }));
+  const [label, old] = [form.rules[name].label, money(figure.value)];
+
+  if (isOpen || value === undefined)
+    return (
+      <View style={styles.answer}>
+        <EntryField form={form} name={name} autoFocus={isOpen} help={`It was ${old}`} />
+      </View>
+    );
+  const isSame = value === figure.value;
+  return (
+    <ValueRow
+      text={label}
+      value={isSame ? old : `${old} → ${money(value)}`}
+      label={isSame ? `${label}: stays at ${old}` : `${label}: from ${old} to ${money(value)}`}
+      hint="Corrects it"
+      onPress={() => setOpen(true)}
+    />
+  );
+}
+
+function FigureRows({ form, review, isFolded }) {
+  const [showsAll, setShowsAll] = useState(false);
+  const rows = review.figures
+    .map((figure, index) => ({ figure, name: figureField(index) }))
+    .filter(({ figure }) => figure.isFolded === isFolded);
+  const shown = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
+  return (
+    <>
+      {shown.map((row) => (
+        <FigureRow key={row.figure.key} form={form} {...row} />
+      ))}
+      {shown.length < rows.length && (
+        <LinkButton title={`Show all ${rows.length}`} onPress={() => setShowsAll(true)} />
+      )}
+    </>
+  );
+}
+
+export function FigureCards({ form, review }) {
+  const format = useFormat();
+  const { savingGrowthPct } = usePlan().assumptions;
+  const { lasting, prices, keepsUp, setKeepsUp } = review;
+  return (
+    <>
+      {lasting.length > 0 && (
+        <ReviewCard testID="lasting" {...lastingWords(lasting)}>
+          <FigureRows form={form} review={review} isFolded />
+        </ReviewCard>
+      )}
+      {prices && (
+        <ReviewCard
+          testID="prices"
+          title={PRICES_TITLE}
+          text={pricesText(review, savingGrowthPct, format)}
+          control={<Toggle label={PRICES_TITLE} isOn={keepsUp} onChange={setKeepsUp} />}
+        >
+          <FigureRows form={form} review={review} isFolded={false} />
+        </ReviewCard>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
+  top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { flex: 1, textAlign: 'left' },
+  text: { marginTop: 2, marginBottom: SPACE.sm },
+  answer: { gap: SPACE.xs, paddingBottom: SPACE.mid },
+});
