@@ -1,16 +1,18 @@
-import { project } from '@/engine';
 import { createMemoryStorage } from '@/testing/memoryStorage';
-import { makeAccount, makeEvent, makeSaved, manyEntries, manyAccounts, NOW } from '@/testing/plans';
-import { createPlanStore } from './createPlanStore';
 import {
-  setLever,
-  putAccount,
-  setAssumptions,
-  setBalances,
-  setProfile,
-  startProfile,
-} from './edits';
+  makeAccount,
+  makeEvent,
+  makeSaved,
+  manyEntries,
+  manyAccounts,
+  NOW,
+  TODAY,
+} from '@/testing/plans';
+import { checkInEdit } from '@/testing/stores';
+import { createPlanStore } from './createPlanStore';
+import { setLever, putAccount, setAssumptions, setProfile, startProfile } from './edits';
 import { partsOf } from './plan';
+import { savedPreview } from './preview';
 import format1 from './samples/format1.json';
 import format2 from './samples/format2.json';
 import format3 from './samples/format3.json';
@@ -31,6 +33,8 @@ function startWith(saved = makeSaved()) {
   return start();
 }
 
+const projectionOf = (state) => savedPreview(state().plan, state().today).projection;
+
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(NOW) });
   jest.clearAllMocks();
@@ -46,14 +50,13 @@ describe('loading', () => {
       accounts: [accounts[0], { ...accounts[1], isCash: true }],
       assumptions,
       events: [],
-      startDay: '2027-01-02',
     });
     expect(state().history).toEqual([]);
     expect(accounts).toHaveLength(2);
     expect(storage.texts()).toEqual(format1);
     // 210,000.25 plus 800.50 a month, growing by 1.061 ÷ 1.025 a year, takes 327.4 months to reach
     // 36,500 ÷ 3.75%. 1.0 gives the same date.
-    expect(project({ ...state().plan, dial: null }).fiDate).toBe('2054-05-01');
+    expect(projectionOf(state)).toMatchObject({ startDay: '2027-01-02', fiDate: '2054-05-01' });
   });
 
   test('the format 2 sample opens whole, and its pending change is finished', async () => {
@@ -70,9 +73,9 @@ describe('loading', () => {
       accounts,
       assumptions,
       events,
-      startDay: '2027-01-02',
     });
     expect(state()).toMatchObject({ milestones, history });
+    expect(projectionOf(state).startDay).toBe('2027-01-02');
     expect(history).toHaveLength(2);
     expect(storage.values()).toEqual(whole);
   });
@@ -128,6 +131,13 @@ describe('loading', () => {
     ['profile', { ...profile, extraMonthlySaving: -1 }],
     ['profile', { ...profile, createdAt: '1970-01-40T00:00:00Z' }],
     ['accounts', [makeAccount({ balance: 1e10 + 1 })]],
+    ['profile', { ...profile, pricedOn: { annualSpending: '2027-02-30' } }],
+    [
+      'profile',
+      { ...profile, estimates: { day: TODAY, checkInDay: TODAY, priceRise: 0, balances: {} } },
+    ],
+    ['accounts', [makeAccount({ balanceDay: '2027-02-30' })]],
+    ['history', [{ ...manyEntries(1)[0], gap: '700' }]],
     ['accounts', [makeAccount({ type: 'crypto' })]],
     ['accounts', [makeAccount({ updatedAt: '2027-02-30T00:00:00Z' })]],
     ['accounts', [makeAccount(), makeAccount()]],
@@ -175,7 +185,7 @@ describe('saving', () => {
   test('a change whose `pending` fails is reported, and leaves every key as it was', async () => {
     const state = await startWith();
     storage.fail('setItem', { key: 'pending', leaks: true });
-    expect(await state().save(setBalances(new Map([['id-first', 5]]), 50000))).toBe(false);
+    expect(await state().save(checkInEdit({ 'id-first': 5 }, 50000))).toBe(false);
     expect(tellProblem).toHaveBeenCalledWith("Couldn't save", expect.any(String));
     expect(storage.values()).toEqual(makeSaved());
     expect(state().plan.accounts[0].balance).toBe(100000);
@@ -199,7 +209,7 @@ describe('saving', () => {
     await state().save(putAccount(makeAccount({ balance: 5 })));
     expect(storage.values()).toStrictEqual(
       makeSaved({
-        account: { note: 'kept', balance: 5 },
+        account: { note: 'kept', balance: 5, balanceDay: TODAY },
         history: [expect.objectContaining({ total: 5 })],
       }),
     );
@@ -267,11 +277,11 @@ describe('saving', () => {
     const dated = (name, day) => makeAccount({ name, updatedAt: `${day}T20:00:00.000Z` });
     const accounts = [dated('a', '2026-03-01'), dated('b', '2026-11-30')];
     const state = await startWith(makeSaved({ accounts }));
-    expect(state()).toMatchObject({ today: '2027-01-06', plan: { startDay: '2026-11-30' } });
+    expect([state().today, projectionOf(state).startDay]).toEqual(['2027-01-06', '2026-11-30']);
     await state().save(putAccount({ ...accounts[0], balance: 5 }));
-    expect(state().plan.startDay).toBe('2027-01-06');
+    expect(projectionOf(state).startDay).toBe('2027-01-06');
     const ahead = await startWith(makeSaved({ accounts: [dated('a', '2029-01-01')] }));
-    expect(ahead().plan.startDay).toBe('2027-01-06');
+    expect(projectionOf(ahead).startDay).toBe('2027-01-06');
   });
 });
 

@@ -2,13 +2,13 @@
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { makeAccount, makeEvent, makeSaved, NOW } from '@/testing/plans';
-import { launchStore } from '@/testing/stores';
+import { checkInEdit, launchStore } from '@/testing/stores';
 import { doubleCheck } from './doubleCheck';
 import {
+  answered,
   putAccount,
   putEvent,
   setAssumptions,
-  setBalances,
   setEventCounted,
   setLever,
   setProfile,
@@ -23,6 +23,7 @@ const loan = (name, amount, fields) =>
 const spend = (annualSpending) => setProfile({ annualSpending });
 const retireOn = (value) => setLever({ mode: 'spending', value });
 const hold = (balance) => putAccount(makeAccount({ balance }));
+const THREE_YEARS_OLD = { account: { balance: 5000, updatedAt: '2024-01-06T18:00:00.000Z' } };
 
 /** Saves edits in turn, giving one `answer` to every question, and returns what is stored. */
 async function storedAfter(parts, answer, ...edits) {
@@ -44,8 +45,8 @@ test.each([
   ['Spend $400,000 a year?', spend(400000)],
   ['Spend $4,500 a year?', retireOn(4500)],
   ['Does “Index funds” hold $1,030,000?', hold(1030000)],
-  ['Does “Index funds” hold $10,300?', setBalances(new Map([['id-first', 10300]]), 40000)],
-  ['Are these figures right?', setBalances(new Map([['id-first', 1030000]]), 4000)],
+  ['Does “Index funds” hold $10,300?', checkInEdit({ 'id-first': 10300 }, 40000)],
+  ['Are these figures right?', checkInEdit({ 'id-first': 1030000 }, 4000)],
 ])('“%s” is asked once, and only a yes saves', async (title, edit) => {
   expect(await storedAfter({}, false, edit)).toEqual(makeSaved());
   expect(titles()).toEqual([title]);
@@ -63,14 +64,22 @@ test.each([
     hold(9000),
   ],
   // 2,000 a month for three years is about 87,000 more.
-  [
-    'what the plan expected',
-    { account: { balance: 5000, updatedAt: '2024-01-06T18:00:00.000Z' } },
-    hold(90000),
-  ],
+  ['what the plan expected', THREE_YEARS_OLD, answered(hold(90000), {})],
 ])('%s is saved with no question', async (_, parts, edit) => {
   expect(await storedAfter(parts, false, edit)).not.toEqual(makeSaved(parts));
   expect(ask).not.toHaveBeenCalled();
+});
+
+test.each([
+  // 2,000 × 1.03³ is 2,185.45.
+  [{}, { balance: 90000, monthlyContribution: 2185 }],
+  [{ keepsUp: false }, { balance: 90000, monthlyContribution: 2000 }],
+  [null, { balance: 5000, monthlyContribution: 2000 }],
+])('old amounts are asked about once, and the answer %j stores %j', async (answer, stored) => {
+  expect((await storedAfter(THREE_YEARS_OLD, answer, hold(90000))).accounts).toMatchObject([
+    stored,
+  ]);
+  expect(ask.mock.calls).toMatchObject([[{ review: { prices: { since: '2024-01-06' } } }]]);
 });
 
 describe('loans never come to more than spending', () => {
@@ -80,7 +89,7 @@ describe('loans never come to more than spending', () => {
     ['a larger one', putEvent(loan('House', 3400)), '$40,800', 'spending of $40,000'],
     ['one switched on', setEventCounted('event-Flat', true), '$48,000', 'spending of $40,000'],
     ['lower spending', spend(23000), '$24,000', 'spending of $23,000'],
-    ['a check-in', setBalances(new Map(), 23000), '$24,000', 'spending of $23,000'],
+    ['a check-in', checkInEdit({ 'id-first': 100000 }, 23000), '$24,000', 'spending of $23,000'],
     ['the dial', retireOn(20000), '$24,000', 'retirement spending of $20,000'],
   ])('through %s', async (_, edit, payments, spending) => {
     expect(await storedAfter({ events }, true, edit)).toEqual(makeSaved({ events }));

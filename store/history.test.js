@@ -1,6 +1,7 @@
 // Which saves make an entry in the history, and what dates the spending.
 import { makeAccount, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
-import { putAccount, removeAccount, setBalances, setLever, setProfile } from './edits';
+import { checkInEdit } from '@/testing/stores';
+import { answered, putAccount, removeAccount, setLever, setProfile } from './edits';
 import { applyEdit, applyToSave, savedFrom } from './plan';
 import { previewOf } from './preview';
 
@@ -8,7 +9,7 @@ const DECEMBER = '2026-12-06T18:00:00.000Z';
 const stateOf = (parts) => ({ ...savedFrom(makeSaved(parts), TODAY), today: TODAY });
 const saving = (parts, ...edits) =>
   edits.reduce((state, edit) => ({ ...state, ...applyToSave(state, edit) }), stateOf(parts));
-const checkIn = (balance, ...rest) => setBalances(new Map([['id-first', balance]]), 40000, ...rest);
+const checkIn = (balance) => checkInEdit({ 'id-first': balance });
 const entry = (day, total = 1) => ({ day, total, fiNumber: 2, fiDate: null });
 const totals = ({ history }) => history.map(({ day, total }) => [day, total]);
 
@@ -18,7 +19,7 @@ test('the latest balances of a month win, and earlier months stay as they were',
   const history = [entry('2026-12-31'), entry('2027-01-02')];
   expect(saving({ history }, checkIn(5), checkIn(100000)).history).toEqual([
     history[0],
-    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2048-03-01' },
+    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2048-03-01', gap: 0 },
   ]);
 });
 
@@ -43,7 +44,8 @@ test("a change of the plan corrects this month's entry, and keeps its day", () =
 test("removing an account corrects this month's entry, and makes none", () => {
   const parts = { account: { updatedAt: DECEMBER } };
   const [add, remove] = [putAccount(makeAccount({ id: 'b', balance: 7 })), removeAccount('b')];
-  expect(totals(saving(parts, add))).toEqual([[TODAY, 100007]]);
+  // December's balance is carried a month: 100,565.41, and a contribution of 2,004.93.
+  expect(saving(parts, add).history).toMatchObject([{ total: 102577.35, hasEstimates: true }]);
   expect(totals(saving(parts, add, checkIn(5), remove))).toEqual([[TODAY, 5]]);
   expect(totals(saving(parts, add, remove))).toEqual([]);
   expect(totals(saving({ accounts: [makeAccount(), makeAccount({ id: 'b' })] }, remove))).toEqual(
@@ -68,13 +70,13 @@ test('the 1,201st month drops the first', () => {
 });
 
 test('only changing or confirming spending makes it fresh', () => {
-  const dateAfter = (...edits) =>
-    saving({ profile: { updatedAt: DECEMBER } }, ...edits).plan.profile.spendingUpdatedAt;
+  const profile = { updatedAt: '2026-01-06T18:00:00.000Z' };
+  const spendingAfter = (...edits) => saving({ profile }, ...edits).plan.profile.annualSpending;
   const extra = setLever({ mode: 'extraMonthly', value: 50 });
   const income = setProfile({ annualIncome: 1, annualSpending: 40000 });
-  expect(dateAfter(checkIn(5), extra, income)).toBe(DECEMBER);
-  expect(dateAfter(checkIn(5, { confirmsSpending: true }))).toBe(NOW);
-  expect(dateAfter(setProfile({ annualSpending: 41000 }))).toBe(NOW);
+  expect(spendingAfter(extra, income, checkIn(5))).toBe(41200);
+  expect(spendingAfter(answered(checkIn(5), { keepsUp: false }), checkIn(6))).toBe(40000);
+  expect(spendingAfter(setProfile({ annualSpending: 41000 }), checkIn(5))).toBe(41000);
 });
 
 test('a preview of new balances shifts the date by the calendar', () => {

@@ -1,12 +1,11 @@
 // Milestone records, through the saves that people make. Halfway is 500,000 and Full 1,000,000, and at
 // 30 Coast needs 263,555 at a return of 7% and about 190,000 at 8%.
 import { makeAccount, makeSaved, NOW, TODAY } from '@/testing/plans';
-import { launchStore } from '@/testing/stores';
-import { putAccount, setAssumptions, setBalances, setProfile } from './edits';
+import { checkInEdit, launchStore } from '@/testing/stores';
+import { putAccount, setAssumptions, setProfile } from './edits';
 
 const LATER = '2027-01-20';
-const withBalance = (balance, spending = 40000) =>
-  setBalances(new Map([['id-first', balance]]), spending);
+const withBalance = (balance, spending) => checkInEdit({ 'id-first': balance }, spending);
 const withRate = (withdrawalRatePct) => setAssumptions({ withdrawalRatePct });
 const withReturn = (nominalReturnPct) => setAssumptions({ nominalReturnPct });
 const withSpending = (annualSpending) => setProfile({ annualSpending });

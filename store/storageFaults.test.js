@@ -3,15 +3,9 @@ import * as fc from 'fast-check';
 import { holds } from '@/testing/arbitraries';
 import { createMemoryStorage } from '@/testing/memoryStorage';
 import { makeAccount, makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
+import { checkInEdit } from '@/testing/stores';
 import { createPlanStore } from './createPlanStore';
-import {
-  putAccount,
-  removeAccount,
-  removeEvent,
-  setAssumptions,
-  setBalances,
-  setLever,
-} from './edits';
+import { putAccount, removeAccount, removeEvent, setAssumptions, setLever } from './edits';
 import { partsOf } from './plan';
 
 const storage = createMemoryStorage();
@@ -47,10 +41,10 @@ async function expectEveryLaunchToAgree(saved) {
 }
 
 // With the old spending, the new balance would meet every milestone. With the new, it meets none.
-const checkIn = setBalances(new Map([['id-first', 1000000]]), 400000);
+const checkIn = checkInEdit({ 'id-first': 1000000 }, 400000);
 const CHECKED_IN = makeSaved({
-  account: { balance: 1000000 },
-  profile: { annualSpending: 400000, spendingUpdatedAt: NOW },
+  account: { balance: 1000000, balanceDay: TODAY },
+  profile: { annualSpending: 400000 },
 });
 const entryOf = (total) => expect.objectContaining({ day: TODAY, total, fiNumber: 1e7 });
 const pending = { profile: CHECKED_IN.profile, accounts: CHECKED_IN.accounts };
@@ -105,7 +99,7 @@ describe('a change to several keys', () => {
     expect(await state().save(lower)).toBe(true);
     expect(storage.values()).toEqual({
       ...CHECKED_IN,
-      accounts: [makeAccount({ balance: 5 })],
+      accounts: [makeAccount({ balance: 5, balanceDay: TODAY })],
       history: [entryOf(5)],
     });
   });
@@ -212,7 +206,7 @@ describe('random edits, failed writes and restarts', () => {
       (model) => (model.pension = model.lastTotal = total),
     ]),
     fc.tuple(id, amount, amount).map(([key, balance, spending]) => [
-      setBalances(new Map([[key, balance]]), spending),
+      checkInEdit({ [key]: balance }, spending),
       (model) => {
         if (key in model.balances) model.balances[key] = balance;
         model.spending = spending;

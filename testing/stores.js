@@ -1,5 +1,6 @@
 // The store without its screens, on a storage of its own.
 import { createPlanStore } from '../store/createPlanStore';
+import { inOneEdit, setBalances, setProfile } from '../store/edits';
 import { createMemoryStorage } from './memoryStorage';
 
 const US = { decimal: '.', group: ',', usesLakhs: false, isSymbolAfter: false };
@@ -22,4 +23,10 @@ export async function launchStore(saved, { before, ...outside } = {}) {
   });
   await state().load();
   return { storage, state };
+}
+
+/** The check-in's edit, for balances by id. It has spending in it only if that is given. */
+export function checkInEdit(balances, annualSpending) {
+  const edit = setBalances(new Map(Object.entries(balances)));
+  return annualSpending === undefined ? edit : inOneEdit(edit, setProfile({ annualSpending }));
 }
