@@ -1,7 +1,7 @@
 // What moves your date: a few small changes, and the shift that each gives.
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { dateMovers, DIAL_MODES, shiftBetween } from '@/engine';
+import { dateMovers, DIAL_MODES, project, shiftBetween } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import HelpText from '@/shared/components/text/HelpText';
@@ -34,14 +34,14 @@ const UNMOVED = {
 export default function MoversCard({ onTry }) {
   const { projection: saved, format } = useSavedPlan();
   const plan = usePlanFromNow();
-  const movers = useMemo(
-    () =>
-      dateMovers(plan, saved).map((mover) => ({
-        ...mover,
-        shift: shiftBetween(saved, mover.projection),
-      })),
-    [plan, saved],
-  );
+  const movers = useMemo(() => {
+    // A saved date can have gone by, and then every change would seem to delay it.
+    const unchanged = plan.startDay === saved.startDay ? saved : project(plan);
+    return dateMovers(plan, saved).map((mover) => ({
+      ...mover,
+      shift: shiftBetween(unchanged, mover.projection),
+    }));
+  }, [plan, saved]);
   const unmoved = movers.filter(({ shift }) => shift.kind in UNMOVED);
   const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
 

@@ -1,7 +1,7 @@
 // The date with the events, how it compares with the date without them, and their timeline.
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { lockDelayOf, project, shiftBetween, shortfallOf } from '@/engine';
+import { lockDelayOf, shortfallOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
@@ -13,15 +13,14 @@ import {
   shiftPhrase,
   shortfallSentence,
 } from '@/shared/utils/resultWords';
-import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
+import { compareWithout } from '../services/eventEffect';
 import Timeline from './Timeline';
 
 export default function EventsResult() {
   const { plan, projection: saved, today, format } = useSavedPlan();
   const shortfall = shortfallOf(saved);
-  const fromNow = usePlanFromNow();
-  const without = useMemo(() => project({ ...fromNow, events: [] }), [fromNow]);
-  const shift = shiftBetween(without, saved);
+  const { without, shift } = useMemo(() => compareWithout(plan.events, plan, today), [plan, today]);
 
   return (
     <Card tinted testID="events-result" style={styles.card}>

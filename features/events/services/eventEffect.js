@@ -1,4 +1,5 @@
 // What one event does to the plan, in words: on its row, and under its form.
+import memoizeOne from 'memoize-one';
 import {
   ageInMonths,
   arrivedOneOffs,
@@ -10,6 +11,7 @@ import {
   project,
   shiftBetween,
   shortfallOf,
+  startsFromEstimates,
   statusOf,
   unlockMonths,
 } from '@/engine';
@@ -17,10 +19,20 @@ import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
 
 const FLOAT_NOISE = 1e-6;
 
-const projectWithout = (event, saved, today) => {
+const projectFromNow = memoizeOne((saved, today) => {
   const plan = planFromNow(saved, today);
-  return project({ ...plan, events: plan.events.filter(({ id }) => id !== event.id) });
-};
+  return { plan, counted: project(plan) };
+});
+
+/**
+ * The projections of a saved plan with some events `counted` and `without` them, and the `shift` that
+ * they make. Both start this month, or the months since the last balance would pass for their effect.
+ */
+export function compareWithout(events, saved, today) {
+  const { plan, counted } = projectFromNow(saved, today);
+  const without = project({ ...plan, events: plan.events.filter((one) => !events.includes(one)) });
+  return { counted, without, shift: shiftBetween(without, counted) };
+}
 
 /** Why the date is the same with an event as `without` it. */
 function whyDateIsUnmoved(event, projection, without) {
@@ -30,6 +42,8 @@ function whyDateIsUnmoved(event, projection, without) {
   if (event.amount === 0) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
   if (stop === 0) return 'You have enough to stop with it or without it';
+  if (stop === 1 && startsFromEstimates(projection))
+    return 'By next month you should have enough with it or without it';
   if (needsWork && from >= stop) return 'You stop working before it starts';
   if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
 
@@ -58,14 +72,13 @@ export function effectOf(event, plan, projection, today) {
   if (statusOf(event, ageInMonths(plan.profile.birthDate, today)) === 'past')
     return { text: 'past', tone: 'muted' };
 
-  const without = projectWithout(event, plan, today);
-  const shift = shiftBetween(without, projection);
-  const isUnmoved = without.fiMonthIndex === projection.fiMonthIndex;
+  const { counted, without, shift } = compareWithout([event], plan, today);
+  const isUnmoved = without.fiMonthIndex === counted.fiMonthIndex;
   const isUnpaid = shortfallOf(projection)?.unpaid.some(({ id }) => id === event.id);
   return {
     ...describeShift(shift),
     isLong: !shift.months,
-    note: isUnmoved ? whyDateIsUnmoved(event, projection, without) : null,
+    note: isUnmoved ? whyDateIsUnmoved(event, counted, without) : null,
     warning: isUnpaid ? "Your savings can't cover it" : null,
   };
 }

@@ -1,6 +1,6 @@
-import { project } from '@/engine';
+import { project, startingPlanOf } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
-import { makeAccount, makeEvent, makePlan, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makePlan, makeSaved, TODAY } from '@/testing/plans';
 import { draftNote, effectOf } from './eventEffect';
 
 const format = createNumberFormat({ decimal: '.', group: ',', symbol: '$' });
@@ -32,6 +32,19 @@ test.each(
 )('an event that leaves the date alone says why: %s', (reason, event, parts) => {
   const plan = makePlan({ ...parts, events: [event, ...(parts.events ?? [])] });
   expect(effectOf(event, plan, project(plan), TODAY).note).toMatch(reason);
+});
+
+test.each([
+  [/^You stop working before it starts/, 100000],
+  // 990,000 was due to reach the target in February.
+  [/^By next month you should have enough/, 990000],
+])('old balances do not pass for the effect of an event: %s', (reason, balance) => {
+  const event = makeEvent({ kind: 'saveMore', fromAge: 55 });
+  const [plan, today] = [makeSaved({ account: { balance }, events: [event] }), '2027-10-06'];
+  expect(effectOf(event, plan, project(startingPlanOf(plan, today)), today)).toMatchObject({
+    text: 'no change',
+    note: expect.stringMatching(reason),
+  });
 });
 
 test('an event that moves the date needs no reason', () => {
