@@ -37,6 +37,10 @@ export function lockSentence({ monthIndex, date, missing }, today, format) {
   return `Locked accounts hold you back. Your total is enough ${when}, but you'd be ${format.neededMoney(missing)} short outside them.`;
 }
 
+/** The total of a history entry. One that is partly estimated has no cents to show. */
+export const entryTotal = ({ total, hasEstimates }, { money, wholeMoney }) =>
+  hasEstimates ? `about ${wholeMoney(total)}` : money(total);
+
 /** The names of events, `most` of them at most: “Car”, “Roof” and 2 more. */
 export function eventNames(events, most = 3) {
   const names = events.slice(0, most).map(({ name }) => quotedName(name));

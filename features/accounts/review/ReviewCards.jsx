@@ -77,7 +77,8 @@ function FigureRow({ form, name, figure }) {
   return (
     <ValueRow
       text={label}
-      value={isSame ? old : `${old} → ${money(value)}`}
+      was={!isSame && old}
+      value={money(value)}
       label={isSame ? `${label}: stays at ${old}` : `${label}: from ${old} to ${money(value)}`}
       hint="Corrects it"
       onPress={() => setOpen(true)}
@@ -110,7 +111,7 @@ export function FigureCards({ form, review }) {
   return (
     <>
       {lasting.length > 0 && (
-        <ReviewCard testID="lasting" {...lastingWords(lasting)}>
+        <ReviewCard testID="lasting" {...lastingWords(review)}>
           <FigureRows form={form} review={review} isFolded />
         </ReviewCard>
       )}

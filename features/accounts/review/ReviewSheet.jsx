@@ -1,5 +1,5 @@
 // The review that a Save brings up outside Update balances, which has it on the page.
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
@@ -16,12 +16,16 @@ export default function ReviewSheet({ review: found, answer }) {
   const review = useReview(found);
   const rules = useMemo(() => ({ ...review.oneOffRules, ...review.figureRules }), [review]);
   const form = useEntryForm(rules, review.saved);
-  const submit = () => form.submit((values) => answer(review.answersOf(values)));
+  const scroll = useRef(null);
+  // The form focuses a refused figure. An unanswered one-off has nothing to focus, and is at the top.
+  const showRefused = (name) => name in review.oneOffRules && scroll.current.scrollTo({ y: 0 });
+  const submit = () => form.submit((values) => answer(review.answersOf(values)), null, showRefused);
 
   return (
     <Sheet
       label={TITLE}
       onClose={dropQuestion}
+      scrollRef={scroll}
       footer={
         <ButtonPair
           first={{ label: 'Cancel', onPress: dropQuestion }}

@@ -24,30 +24,42 @@ export function oneOffWords(event, birthDate, { money }) {
   };
 }
 
-export function lastingWords(events) {
-  if (events.length > 1)
-    return {
-      title: `${eventNames(events)} have arrived`,
-      text: 'They become part of your own figures, and leave your events, so each is counted once. Tap a figure to correct it.',
-    };
+function lastingOpening(events) {
   const [event] = events;
+  if (events.length > 1)
+    return [
+      `${eventNames(events)} have arrived`,
+      'They become part of your own figures, and leave your events, so each is counted once.',
+    ];
   return kindOf(event).isLoan
-    ? {
-        title: `${quotedName(event.name)} has ended`,
-        text: 'Its payment leaves your spending, and your plan saves that money instead. Tap a figure to correct it.',
-      }
-    : {
-        title: `${quotedName(event.name)} has begun`,
-        text: 'It becomes part of your own figures, and leaves your events, so it is counted once. Tap a figure to correct it.',
-      };
+    ? [
+        `${quotedName(event.name)} has ended`,
+        'Its payment leaves your spending, and your plan saves that money instead.',
+      ]
+    : [
+        `${quotedName(event.name)} has begun`,
+        'It becomes part of your own figures, and leaves your events, so it is counted once.',
+      ];
 }
 
-export function pricesText({ prices, keepsUp }, savingGrowthPct, { percent }) {
-  if (!keepsUp)
-    return "These stay as they are, and count as right at today's prices. Tap one to correct it.";
-  const growth =
-    savingGrowthPct > 0 ? ' Contributions get your saving growth as well, once a year.' : '';
-  if (prices.risePct === 0)
-    return `Your plan counts on these rising.${growth} Tap one to correct it.`;
-  return `At your inflation rate, prices are up about ${percent(prices.risePct, 1)} since ${longMonth(prices.since)}. Your plan counts on these rising too.${growth} Tap one to correct it.`;
+export function lastingWords({ lasting, prices, keepsUp }) {
+  const [title, opening] = lastingOpening(lasting);
+  const raised = prices && keepsUp ? ' The new figures allow for prices too.' : '';
+  return { title, text: `${opening}${raised} Tap a figure to correct it.` };
+}
+
+export function pricesText({ prices, keepsUp, figures }, savingGrowthPct, { percent }) {
+  // Every amount that rises may be on the card of a lasting change, above.
+  const hasRows = figures.some(({ isFolded }) => !isFolded);
+  return [
+    !keepsUp && "Nothing is raised, and your amounts count as right at today's prices.",
+    keepsUp &&
+      prices.risePct > 0 &&
+      `At your inflation rate, prices are up about ${percent(prices.risePct, 1)} since ${longMonth(prices.since)}.`,
+    keepsUp && `Your plan counts on ${hasRows ? 'these' : 'the figures above'} rising.`,
+    keepsUp && savingGrowthPct > 0 && 'Contributions get your saving growth once a year.',
+    hasRows && 'Tap one to correct it.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -135,6 +135,9 @@ export default function BalancesScreen() {
   const { scrollToField, listProps } = useFieldScroll(accounts);
   const isOld = isFromBefore(today);
   const hasEdits = () => confirmed.length > 0 || !review.keepsUp || form.hasEdits();
+  const hasEntered = () =>
+    confirmed.length > 0 ||
+    accounts.some((_, at) => form.methods.getValues(fieldName(at)) !== form.written[fieldName(at)]);
   const lastField = hasSpendingField ? 'annualSpending' : undefined;
 
   return (
@@ -143,7 +146,7 @@ export default function BalancesScreen() {
         <SaveFooter
           form={form}
           draft={useDraft(editFor)}
-          noteOn={(preview) => gapNote(preview, format)}
+          noteOn={(preview) => gapNote(preview, hasEntered(), format)}
           onSaved={tellAndLeave}
           onRefused={scrollToField}
         />
@@ -171,11 +174,7 @@ export default function BalancesScreen() {
             form={form}
             name={fieldName(index)}
             next={index + 1 < accounts.length ? fieldName(index + 1) : lastField}
-            help={balanceHelp(
-              item,
-              isOld(item) ? expected.balances.get(item.id) : undefined,
-              format,
-            )}
+            help={balanceHelp(item, isOld(item) && expected, format)}
             isConfirmed={confirmed.includes(item.id)}
             onConfirm={isOld(item) && accounts.length > 1 && ((isOn) => confirm(item.id, isOn))}
           />

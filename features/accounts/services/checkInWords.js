@@ -9,44 +9,56 @@ import {
   monthsBetween,
   moveBetween,
 } from '@/engine';
-import { eventNames, shiftPhrase } from '@/shared/utils/resultWords';
-import { countOf, longMonth, shortDay } from '@/shared/utils/timeFormat';
+import { entryTotal, eventNames, shiftPhrase } from '@/shared/utils/resultWords';
+import { capitalised, countOf, longMonth, shortDay } from '@/shared/utils/timeFormat';
 import { TYPE_LOOKS } from './accountTypes';
+
+const after = ({ happened }) => (happened.length > 0 ? `, after ${eventNames(happened)}` : '');
 
 /** `expected` has the `balances` by id and the one-offs that `happened`; or is false if none is old. */
 export function introOf(accounts, expected, { wholeMoney }) {
+  if (accounts.length === 1) return 'Enter what your account holds today.';
   if (!expected) return 'Enter what each account holds today.';
   const total = Math.max(
     0,
     [...expected.balances.values()].reduce((sum, one) => sum + one, 0),
   );
-  const after = expected.happened.length > 0 ? `, counting ${eventNames(expected.happened)}` : '';
-  if (accounts.length === 1) return `Enter what your account holds today${after}.`;
-  return `Enter what each account holds today. If you enter only some, your plan estimates the rest. It expected about ${wholeMoney(total)} in all${after}.`;
+  return `Enter what each account holds today. If you enter only some, your plan estimates the rest. It expected about ${wholeMoney(total)} in all${after(expected)}.`;
 }
 
+/** `expected` is as for `introOf`. With several accounts, the intro names the one-offs. */
 export function balanceHelp(account, expected, { money, wholeMoney }) {
   const last = `${TYPE_LOOKS[account.type].label} · ${money(account.balance)} on ${shortDay(balanceDayOf(account))}`;
-  return expected === undefined
-    ? last
-    : `Your plan expected about ${wholeMoney(Math.max(0, expected))}.\n${last}`;
+  if (!expected?.balances?.has(account.id)) return last;
+  const amount = wholeMoney(Math.max(0, expected.balances.get(account.id)));
+  return `Your plan expected about ${amount}${expected.balances.size === 1 ? after(expected) : ''}.\n${last}`;
 }
 
-/** The line above Save: how the balances that are entered compare with the plan. */
-export function gapNote({ gap, projection }, { wholeMoney }) {
+/**
+ * The line above Save: how the balances compare with the plan. Until one `isEntered`, they are the old
+ * ones, which Save would confirm.
+ */
+export function gapNote({ gap, projection }, isEntered, { wholeMoney }) {
   if (gap === undefined) return null;
   const ahead = aheadBy(gap, balanceAt(projection, 0));
   const sum = wholeMoney(Math.abs(ahead));
-  if (ahead === 0)
-    return { text: 'Right where your plan expected', brief: 'On plan', tone: 'good' };
-  return ahead > 0
-    ? { text: `About ${sum} ahead of your plan`, brief: `${sum} ahead`, tone: 'good' }
-    : { text: `About ${sum} behind your plan`, brief: `${sum} behind`, tone: 'caution' };
+  const [text, brief, tone] =
+    ahead === 0
+      ? ['right where your plan expected', 'On plan', 'good']
+      : ahead > 0
+        ? [`about ${sum} ahead of your plan`, `${sum} ahead`, 'good']
+        : [`about ${sum} behind your plan`, `${sum} behind`, 'caution'];
+  return isEntered
+    ? { text: capitalised(text), brief, tone }
+    : { text: `If nothing has changed: ${text}`, tone: 'muted' };
 }
 
 /** Each clause has a `sign`: 1 for good news, −1 for bad, and 0 for neither. */
-function totalClause({ total, gap }, { money, wholeMoney }) {
-  if (gap === undefined) return { text: `Your total this month is ${money(total)}`, sign: 0 };
+function totalClause(entry, format) {
+  const { total, gap } = entry;
+  const { wholeMoney } = format;
+  if (gap === undefined)
+    return { text: `Your total this month is ${entryTotal(entry, format)}`, sign: 0 };
   const ahead = aheadBy(gap, total);
   if (ahead === 0) return { text: "You're right where your plan expected", sign: 1 };
   return ahead > 0

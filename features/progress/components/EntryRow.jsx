@@ -21,7 +21,8 @@ import { dateLine, entryNote, shareText } from '../services/progressWords';
 function EntryRow({ entry, before }) {
   const format = useFormat();
   const { cardWidth, isCramped } = useLook();
-  const [month, total] = [longMonth(entry.day), format.money(entry.total)];
+  const month = longMonth(entry.day);
+  const total = entry.hasEstimates ? format.wholeMoney(entry.total) : format.money(entry.total);
   const [share, date] = [shareText(entry, format), dateLine(entry, before)];
   const note = entryNote(entry, format);
 

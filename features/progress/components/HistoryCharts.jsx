@@ -42,13 +42,13 @@ function ChartCard({ title, testID, summary, note, children }) {
 export function Standing({ entries }) {
   const format = useFormat();
   const standing = standingWords(entries, format);
-  const { day, total } = entries.at(-1);
+  const { day, total, hasEstimates } = entries.at(-1);
   if (standing) return <HeroCard testID="progress-gap" {...standing} />;
   return (
     <HeroCard
       testID="progress-total"
       name={`Your total on ${longDay(day)}`}
-      figure={format.money(total)}
+      figure={hasEstimates ? format.wholeMoney(total) : format.money(total)}
       text="Your next check-in will show whether you are ahead of your plan or behind it."
     />
   );

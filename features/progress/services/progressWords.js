@@ -1,7 +1,7 @@
 // The history in words: a summary of each chart, and the lines of an entry.
 import { aheadBy, isReached, moveBetween, runningGaps, shownProgress } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
-import { describeShift, shiftPhrase } from '@/shared/utils/resultWords';
+import { describeShift, entryTotal, shiftPhrase } from '@/shared/utils/resultWords';
 import {
   capitalised,
   countOf,
@@ -19,41 +19,39 @@ export function shareText(entry, { neededMoney }) {
   return `${share}% of ${neededMoney(fiNumber)}`;
 }
 
-/** "$700 behind", for a gap against a total. */
-function gapText(gap, total, { wholeMoney }) {
+/** `words` are what a gap is called when it is too small to speak of, above the plan and below it. */
+function gapText(gap, total, [none, above, below], { wholeMoney }) {
   const ahead = aheadBy(gap, total);
-  if (ahead === 0) return 'On plan';
-  return ahead > 0 ? `${wholeMoney(ahead)} ahead` : `${wholeMoney(-ahead)} behind`;
+  return ahead === 0 ? none : `${wholeMoney(Math.abs(ahead))} ${ahead > 0 ? above : below}`;
 }
+
+const STANDING = ['On plan', 'ahead', 'behind'];
+const ONE_GAP = ['As expected', 'more than expected', 'less than expected'];
 
 /** The months' gaps added up, as the props of a `HeroCard`; or null if no month has one. */
 export function standingWords(entries, format) {
   const first = entries.findIndex(({ gap }) => gap !== undefined);
   if (first < 0) return null;
-  const { day, total, hasEstimates } = entries.at(-1);
-  const sum = hasEstimates ? `about ${format.wholeMoney(total)}` : format.money(total);
+  const last = entries.at(-1);
   return {
     name:
       first > 0
         ? `Against your plan, since ${longMonth(entries[first - 1].day)}`
         : 'Against your plan',
-    figure: gapText(runningGaps(entries).at(-1), total, format),
-    text: `Your total on ${longDay(day)} was ${sum}`,
+    figure: gapText(runningGaps(entries).at(-1), last.total, STANDING, format),
+    text: `Your total on ${longDay(last.day)} was ${entryTotal(last, format)}`,
   };
 }
 
 /** An entry's own gap, and whether its total is partly an estimate; or ''. */
 export const entryNote = ({ gap, total, hasEstimates }, format) =>
-  [
-    gap !== undefined && `${gapText(gap, total, format)} that month`,
-    hasEstimates && 'Partly estimated',
-  ]
+  [gap !== undefined && gapText(gap, total, ONE_GAP, format), hasEstimates && 'Partly estimated']
     .filter(Boolean)
     .join(' · ');
 
 export function totalSummary(entries, format) {
   const [first, last] = [entries[0], entries.at(-1)].map(
-    (entry) => `${format.money(entry.total)} in ${longMonth(entry.day)}`,
+    (entry) => `${entryTotal(entry, format)} in ${longMonth(entry.day)}`,
   );
   return `From ${first} to ${last}, which is ${shareText(entries.at(-1), format)}.`;
 }

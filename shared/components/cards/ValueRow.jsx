@@ -10,9 +10,18 @@ import { useLook } from '@/shared/hooks/useLook';
 
 const CHEVRON = 16;
 
-/** `label` is the button's name for screen readers, where its words abbreviate a span of time. */
-export default function ValueRow({ text, value, tone, label, hint, to, onPress }) {
+/**
+ * `label` is the button's name for screen readers, where its words abbreviate a span of time. `was` is a
+ * figure that `value` replaces.
+ */
+export default function ValueRow({ text, value, was, tone, label, hint, to, onPress }) {
   const { colors, cardWidth } = useLook();
+  const width = cardWidth - CHEVRON - SPACE.xs;
+  const figure = (
+    <Figure variant="label" tone={tone} width={width}>
+      {value}
+    </Figure>
+  );
   const name = label ?? `${text}: ${value}`;
   const button = (to || onPress) && { label: name, accessibilityHint: hint, to, onPress };
   const Row = button ? Touchable : View;
@@ -22,9 +31,14 @@ export default function ValueRow({ text, value, tone, label, hint, to, onPress }
         <AppText variant="small" style={styles.text}>
           {text}
         </AppText>
-        <Figure variant="label" tone={tone} width={cardWidth - CHEVRON - SPACE.xs}>
-          {value}
-        </Figure>
+        {was ? (
+          <View style={styles.change}>
+            <Figure variant="small" tone="muted" width={width}>{`${was} → `}</Figure>
+            {figure}
+          </View>
+        ) : (
+          figure
+        )}
       </WrapRow>
       {button && <ChevronRight size={CHEVRON} color={colors.outline} />}
     </Row>
@@ -41,5 +55,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   line: { flex: 1 },
+  change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 0 },
 });

@@ -18,7 +18,7 @@ import TapShield from './TapShield';
 const RISE = 120;
 
 /** A `footer` stays in view while the rest scrolls. */
-export default function Sheet({ label, onClose, footer, children }) {
+export default function Sheet({ label, onClose, footer, scrollRef, children }) {
   const { colors } = useLook();
   const foot = { paddingBottom: useSafeAreaInsets().bottom + SPACE.lg };
   const translateY = useSharedValue(RISE);
@@ -45,6 +45,7 @@ export default function Sheet({ label, onClose, footer, children }) {
           style={[styles.sheet, { backgroundColor: colors.card, transform: [{ translateY }] }]}
         >
           <ScrollView
+            ref={scrollRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, footer ? styles.aboveFooter : foot]}
