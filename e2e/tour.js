@@ -126,16 +126,35 @@ export async function tourLife(user, saved, look) {
 export async function tourCheckIn(user, saved, look) {
   const total = saved.accounts.reduce((sum, { balance }) => sum + balance, 0);
   const history = manyEntries(2).map((entry) => ({ ...entry, total, fiNumber: total * 10 }));
-  await user.launch({ ...saved, history });
+  const events = [
+    makeEvent({ name: 'Wm'.repeat(20), kind: 'purchase', amount: 12000, per: null, fromAge: 31 }),
+    makeEvent({ name: 'Car loan', kind: 'paymentEnds', amount: 3600, fromAge: 30.5 }),
+  ];
+  await user.launch({ ...saved, history, events });
   await user.comeBackAt('2028-03-06T18:00:00.000Z');
   await user.tap('Accounts');
+  await user.tap('Add account');
+  await user.tap('Moved from another account here');
+  await look('account-source');
+  await user.tap('Back');
+  await user.tap('Discard');
+
+  await user.tap(new RegExp(`^${saved.accounts[0].name},`));
+  await user.tap('Delete');
+  await look('account-destination');
+  await user.tap('Cancel');
+  await user.tap('No change in Balance');
+  await user.tap('Save');
+  await look('review');
+  await user.tap('Cancel');
+  await user.tap('Back');
+  await user.tap('Discard');
+
   await user.tap(/Update balances$/);
   await look('check-in');
-  // The largest spending cannot be raised.
-  if (saved.profile.annualSpending < 1e10) {
-    await user.tap('Raise it');
-    await look('check-in-raised');
-  }
+  await user.tap('It happened');
+  await user.tap(/^Into /);
+  await look('check-in-prices');
   await user.tap('Save');
   await user.sees('Balances saved');
   await look('check-in-saved');

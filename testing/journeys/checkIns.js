@@ -1,6 +1,8 @@
-// Monthly check-ins. Every figure is worked out here, by hand or from `testing/reference.js`.
-import { makeAccount, makeSaved } from '../plans';
+// Years of check-ins. Every figure is worked out by hand, or comes from `testing/reference.js` or
+// `testing/statements.js`.
+import { makeAccount, makeEvent, makeSaved, TODAY } from '../plans';
 import { reference } from '../reference';
+import { statementsOf } from '../statements';
 
 const dollars = (amount) => `$${Math.round(amount).toLocaleString('en-US')}`;
 /** The 6th of the month that is `index` months after January 2027. */
@@ -21,11 +23,19 @@ const RETURNS_PCT = [
   ...[0, 1, -1, 0.57],
   ...[9, 8, 7, 9, 6, 5, 7, 4, 3, 1, 2],
 ];
-/** The first check-in at which January 2027's spending is over a year old. */
-const RAISED_IN = 13;
 const PRICES = 1.03 ** (1 / 12);
+const PRICES_TITLE = 'Keep up with prices';
 
-function sentenceFor({ gap, expected, moved, index }) {
+const RISING = ['annualSpending', 'extraMonthlySaving', 'monthlyContribution'];
+const raisedBy = (factor, part) =>
+  Object.fromEntries(
+    Object.entries(part).map(([field, value]) => [
+      field,
+      RISING.includes(field) ? Math.round(value * factor) : value,
+    ]),
+  );
+
+function sentenceFor({ gap, expected, moved }) {
   const isOnPlan = Math.abs(gap) <= expected / 1000;
   const total = isOnPlan
     ? 'right where your plan expected'
@@ -34,11 +44,121 @@ function sentenceFor({ gap, expected, moved, index }) {
   const date = moved
     ? `is ${spanOf(Math.abs(moved))} ${moved < 0 ? 'earlier' : 'later'} than`
     : "hasn't moved since";
-  const spending = index === RAISED_IN ? 'with your new spending ' : '';
-  return `You're ${total}, ${link} ${spending}your date ${date} last month.`;
+  return `You're ${total}, ${link} your date ${date} last month.`;
 }
 
+const ON_PLAN = /^You're right where your plan expected, /;
+
 export const checkIns = {
+  async 'three years on plan by both routes, and then $8,000 behind'(user, expect) {
+    const plan = makeSaved({
+      accounts: [
+        makeAccount(),
+        makeAccount({ name: 'Savings', isCash: true, balance: 20000, monthlyContribution: 100 }),
+      ],
+      // The roof is for October 2027, and the loan ends in July 2028.
+      events: [
+        makeEvent(),
+        makeEvent({ name: 'New roof', kind: 'purchase', amount: 12000, per: null, fromAge: 30.75 }),
+        makeEvent({ name: 'Car loan', kind: 'paymentEnds', amount: 3600, fromAge: 31.5 }),
+      ],
+    });
+    const { fiMonthIndex } = reference({ ...plan, today: TODAY }).indexes;
+    const onPlanDates = [-2, -1, 0, 1, 2].map((months) => nameOf(fiMonthIndex + months));
+    const truth = statementsOf(plan, 30 * 12);
+    const balanceOf = (name) =>
+      `${Math.round(truth.balances[plan.accounts.findIndex((one) => one.name === name)])}`;
+    const eventNames = async () => (await user.stored()).events.map(({ name }) => name);
+    let month = 0;
+
+    async function liveUntil(index) {
+      for (; month < index; month++) truth.pass();
+      await user.comeBackAt(momentOf(index));
+    }
+    async function checkIn(...names) {
+      await user.tap(/Update balances$/);
+      for (const name of names) await user.type(name, balanceOf(name));
+    }
+    async function editAccount(name) {
+      await user.tap(new RegExp(`^${name},`));
+      await user.type('Balance', balanceOf(name));
+      await user.tap('Save');
+    }
+    async function seesOnDashboard(notice) {
+      await user.tap('Dashboard');
+      await user.reads('fi-date', new RegExp(`^(${onPlanDates.join('|')})$`));
+      if (notice) await user.sees(notice);
+      else await user.lacks(/estimate/);
+      await user.tap('Accounts');
+    }
+    async function seesOnProgress(gap) {
+      await user.tap('See your progress');
+      await user.reads('progress-gap', gap);
+      await user.tap('Back');
+    }
+
+    await user.launchOn('Accounts', plan);
+    await liveUntil(2);
+    await checkIn('Index funds', 'Savings');
+    await user.reads('draft-note', 'Right where your plan expected');
+    await user.tap('Save');
+    await user.sees(ON_PLAN);
+
+    await liveUntil(3);
+    await editAccount('Savings');
+    await seesOnDashboard(/^1 balance is an estimate/);
+
+    // The roof is asked about by name, and Save waits for the answer.
+    await liveUntil(12);
+    await checkIn('Savings');
+    await user.sees('New roof, $12,000');
+    await user.tap('Save');
+    await user.sees('Choose “It happened” or “Not yet”');
+    await user.tap('It happened');
+    await user.reads(
+      'prices',
+      /up about 3% since January 2027.*\$40,000 → \$41,200.*\$2,000 → \$2,060.*\$20,000 → \$20,600/,
+    );
+    await user.tap('Save');
+    await user.sees(ON_PLAN);
+    expect(await eventNames()).toEqual(['State pension', 'Car loan']);
+    await seesOnDashboard(/^1 balance is an estimate/);
+
+    // Prices are up 1.03 ^ (20 / 12) on 40,000 less the loan's 3,600, and on the 300 a month it frees.
+    await liveUntil(20);
+    await editAccount('Index funds');
+    await user.sees('“Car loan” has ended');
+    await user.reads('lasting', /\$41,200 → \$38,238.*\$0 → \$315/);
+    await user.tap('Save');
+    await user.sees('Combined total');
+    expect(await eventNames()).toEqual(['State pension']);
+
+    await liveUntil(27);
+    await checkIn('Index funds', 'Savings');
+    await user.tap('Save');
+    await user.sees(ON_PLAN);
+    await seesOnDashboard(null);
+    await seesOnProgress('On plan');
+
+    // Raised amounts are rounded to whole dollars, which leaves a few dollars either way.
+    const sum = /\$(7,99|8,00)\d behind/;
+    await liveUntil(31);
+    truth.balances[0] -= 8000;
+    await checkIn('Index funds');
+    await user.reads('draft-note', sum);
+    await user.tap('Save');
+    await seesOnProgress(sum);
+
+    // Keeping to the plan from there neither makes up the sum nor adds to it.
+    await liveUntil(36);
+    await checkIn('Index funds', 'Savings');
+    await user.tap('Save');
+    await user.sees(ON_PLAN);
+    await user.restart();
+    await user.tap('Accounts');
+    await seesOnProgress(sum);
+  },
+
   async '24 months with a crash and a recovery, and then an Erase'(user, expect) {
     const fund = makeAccount({ balance: 300000 });
     const cash = makeAccount({ name: 'Savings', type: 'cash', isCash: true });
@@ -58,53 +178,68 @@ export const checkIns = {
       `Your total this month is $320,000, and your date is ${nameOf(months[0].date)}.`,
     );
 
+    let pricedIn = 0;
     for (const [at, returnPct] of RETURNS_PCT.entries()) {
       const index = at + 1;
-      const expected = reference({ ...plan, today: dayOf(at) }).months[1].total * PRICES;
+      const rise = PRICES ** (index - pricedIn);
+      const { extraMonthlySaving } = plan.profile;
+      const balances = [
+        fund.balance * 1.07 ** (1 / 12) + (fund.monthlyContribution + extraMonthlySaving) * rise,
+        cash.balance * PRICES + cash.monthlyContribution * rise,
+      ];
+      const expected = balances[0] + balances[1];
       await user.comeBackAt(momentOf(index));
       await user.tap(/Update balances$/);
-      await user.reads('check-in-intro', new RegExp(`\\${dollars(expected)} in all, with \\$251 `));
-      for (const amount of [
-        fund.balance * 1.07 ** (1 / 12) + 2000 * PRICES,
-        (cash.balance + 100) * PRICES,
-      ])
-        await user.sees(new RegExp(`^Expected by now: \\${dollars(amount)}\\s`));
+      await user.reads('check-in-intro', new RegExp(`about \\${dollars(expected)} in all\\.$`));
+      for (const amount of balances)
+        await user.sees(new RegExp(`^Your plan expected about \\${dollars(amount)}\\.`));
 
-      if (index === RAISED_IN) {
-        // 40,000 × 1.03 ^ (13 / 12)
-        await user.sees('Raise your spending to $41,302?');
-        await user.tap('Raise it');
-        plan.profile.annualSpending = 41302;
-      }
-      await user.lacks(/^Raise your spending/);
+      // Amounts are raised after a year, or once leaving them would move the date by two months.
+      const dateAfter = (factor) =>
+        reference({
+          ...plan,
+          profile: raisedBy(factor, plan.profile),
+          accounts: plan.accounts.map((one, place) => ({
+            ...raisedBy(factor, one),
+            balance: balances[place],
+          })),
+          today: dayOf(index),
+        }).indexes.fiMonthIndex;
+      if (index - pricedIn >= 12 || dateAfter(rise) - dateAfter(1) >= 2) {
+        await user.sees(PRICES_TITLE);
+        for (const part of [plan.profile, fund, cash]) Object.assign(part, raisedBy(rise, part));
+        pricedIn = index;
+      } else await user.lacks(PRICES_TITLE);
       fund.balance = Math.round(fund.balance * (1 + returnPct / 100)) + 2250;
       cash.balance += 150;
       await user.type('Index funds', `${fund.balance}`);
       await user.type('Savings', `${cash.balance}`);
       await user.tap('Save');
 
-      months.push(standing(index));
-      const { total, date } = months[index];
-      const gap = total - Math.round(expected);
-      await user.sees(sentenceFor({ gap, expected, moved: date - months[at].date, index }));
+      const gap = fund.balance + cash.balance - expected;
+      months.push({ ...standing(index), gap });
+      const moved = months[index].date - months[at].date;
+      await user.sees(sentenceFor({ gap, expected, moved }));
     }
 
     expect((await user.stored()).history).toEqual(
-      months.map(({ index, total, fiNumber, date }) => ({
+      months.map(({ index, total, fiNumber, date, gap }) => ({
         day: dayOf(index),
         total,
         fiNumber: expect.closeTo(fiNumber, 2),
         fiDate: `${dayOf(date).slice(0, 8)}01`,
+        ...(index > 0 && { gap: expect.closeTo(gap, 1) }),
       })),
     );
 
     const [first, last] = [months[0], months[24]];
-    const share = `${Math.floor(last.total / 10325.5)}% of $1,032,550`;
+    const share = `${Math.floor((100 * last.total) / last.fiNumber)}% of ${dollars(last.fiNumber)}`;
+    const ahead = months.reduce((sum, { gap = 0 }) => sum + gap, 0);
     await user.restart();
     await user.tap('Accounts');
     await user.tap('See your progress');
-    await user.reads('progress-total', dollars(last.total));
-    await user.sees(`Up ${dollars(last.total - first.total)} since January 2027`);
+    await user.reads('progress-gap', `${dollars(ahead)} ahead`);
+    await user.sees(`Your total on 6 January 2029 was ${dollars(last.total)}`);
     await user.reads(
       'total-summary',
       `From $320,000 in January 2027 to ${dollars(last.total)} in January 2029, which is ${share}.`,

@@ -49,11 +49,12 @@ test('old balances are flagged until Update balances dates them all today', asyn
   user.sees('Over a month old: from 20 Nov 2026');
   await user.tap('Dashboard');
   await user.tap(/Update balances$/);
+  await user.tap('No change in One');
   await user.type('Two.x[0]', '61k');
   await user.type('Annual spending', '41,200');
   await user.tap('Save');
 
-  user.lacks(/over a month old/i);
+  user.lacks(/over a month old|earlier month|estimate/i);
   user.reads('total', '$111,000');
   user.reads('target', '$1,030,000');
   expect(user.stored().accounts.map((account) => account.updatedAt.slice(0, 10))).toEqual([

@@ -1,7 +1,7 @@
 import { device } from '@/testing/device';
 import { addAccount } from '@/testing/journeys/steps';
 import { settle, user } from '@/testing/phoneUser';
-import { makeSaved, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, TODAY } from '@/testing/plans';
 
 const FEBRUARY = '2027-02-06T18:00:00.000Z';
 const TWO_YEARS_ON = '2029-01-06T18:00:00.000Z';
@@ -22,13 +22,14 @@ async function saveBalance(balance) {
 // A month on, 100,000 × 1.07 ^ (1 / 12) + 2,000 × 1.03 ^ (1 / 12) is 102,570.
 test('a typo is put right in the same month, and the sentence stays to be read', async () => {
   await openAt(FEBRUARY, { history: january('2048-03-01') });
+  user.reads('draft-note', 'If nothing has changed: about $2,570 behind your plan');
   await saveBalance('1,023,170');
   user.sees("You're $920,600 ahead of your plan, and you've reached your target.");
   await user.tap('Update balances');
-  user.lacks(/Expected by now/);
+  user.lacks(/Your plan expected/);
   await saveBalance('102,317');
   await settle(7000);
-  user.sees("Your total this month is $102,317, and your date hasn't moved since last month.");
+  user.sees("You're $253 behind your plan for now, but your date hasn't moved since last month.");
   expect(user.stored().history.map(({ total }) => total)).toEqual([100000, 102317]);
 });
 
@@ -71,30 +72,72 @@ test('a new account is not taken for a gain', async () => {
   user.sees(/^You're right where your plan expected, and your date is \w+ \d{4}\.$/);
 });
 
-test('a raise can be undone, takes retirement spending with it, and waits for Save', async () => {
+test('money that moves between accounts is neither a gain nor a loss', async () => {
+  const old = makeAccount({ name: 'Old', isCash: true, balance: 20000, monthlyContribution: 0 });
+  await openAt(FEBRUARY, { accounts: [makeAccount(), old], history: january('2046-01-01') });
+  await user.tap('Back');
+  await user.tap(/^Old,/);
+  await user.tap('Delete');
+  await user.tap('Moved to another account here');
+  await user.tap('Delete');
+  // 20,000 × 1.03 ^ (1 / 12)
+  await user.tap('Add account');
+  await user.type('Name', 'New');
+  await user.type('Balance', '20,049');
+  await user.tap('Moved from another account here');
+  expect(user.stored().history.at(-1).gap).toBeCloseTo(-20049, 0);
+  await user.tap('Save');
+  await user.tap('See your progress');
+  user.reads('progress-gap', 'On plan');
+});
+
+// Two years on, prices are up by 1.03 ^ 2, which is 6.09%.
+test('a raise can be switched off and on, or corrected, and waits for Save', async () => {
   await openAt(TWO_YEARS_ON, { assumptions: { retirementSpending: 30000 } });
-  await user.tap('Raise it');
-  await user.tap('Undo');
-  user.holds('Retirement spending', '$30,000');
-  await user.tap('Raise it');
-  user.sees('When you save, spending becomes $42,436 a year, with $31,827 in retirement.');
+  await user.tap('Keep up with prices');
+  user.reads('prices', /Annual spending\$40,000Retirement spending\$30,000/);
+  await user.tap('Keep up with prices');
+  user.reads('prices', /\$40,000 → \$42,436.*\$30,000 → \$31,827.*\$2,000 → \$2,122/);
+  await user.tap(/^Into Index funds/);
+  await user.type('Into Index funds', '2,500');
   expect(device.storage.writeCount).toBe(0);
   await user.tap('Save');
   expect(user.stored()).toMatchObject({
     profile: { annualSpending: 42436 },
     assumptions: { retirementSpending: 31827 },
+    accounts: [{ monthlyContribution: 2500 }],
   });
 });
 
-test('an offer that is passed over comes back, and one that is declined does not', async () => {
+test('a raise that is left unsaved comes back, and one that is declined does not', async () => {
   await openAt(TWO_YEARS_ON);
+  await user.tap('Back');
+  await user.tap(/Update balances$/);
+  await user.tap('Keep up with prices');
   await user.tap('Save');
   await user.tap('Update balances');
-  await user.tap('Keep it');
-  await user.tap('Save');
-  await user.tap('Update balances');
-  user.lacks(/^Raise your spending/);
+  user.lacks('Keep up with prices');
   user.holds('Annual spending', '$40,000');
+});
+
+test('an account’s form asks about a one-off too: Cancel saves nothing, and "Not yet" moves it', async () => {
+  const roof = { name: 'Roof', kind: 'purchase', amount: 12000, per: null, fromAge: 30.08 };
+  await openAt(FEBRUARY, { events: [makeEvent(roof)] });
+  // 102,570.35 less 12,000 × 1.03 ^ (1 / 12)
+  user.sees(/^Your plan expected about \$90,541, after “Roof”\./);
+  await user.tap('Back');
+  await user.tap(/^Index funds,/);
+  await user.type('Balance', '102,570');
+  await user.tap('Save');
+  await user.tap('Cancel');
+  await user.tap('Save');
+  await user.tap('Save');
+  user.sees('Choose “It happened” or “Not yet”');
+  expect(device.storage.writeCount).toBe(0);
+  await user.tap('Not yet');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ name: 'Roof', fromAge: 30.17 }]);
+  expect(user.stored().history[0].gap).toBeCloseTo(0, 0);
 });
 
 test('a check-in that cannot be stored says so, and makes no entry', async () => {

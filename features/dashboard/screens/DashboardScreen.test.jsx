@@ -28,7 +28,7 @@ test.each([
 
 test('old balances are never called today’s, and fresh ones are asked for', async () => {
   await launchOn('2028-02-01');
-  user.sees('Some balances are over a month old');
+  user.sees('Some balances are from an earlier month');
   user.lacks(/later/);
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/\$100,000 on 31 January 2027 to/);
   await user.tap(/^Year by year/);
@@ -56,13 +56,14 @@ test('a Halfway date that has arrived is due, though the balances are a day old'
   user.reads('year-Jan 2028', /Halfway: due February 2027/);
 });
 
-test('a date that has arrived is announced and exported as due', async () => {
-  // 990,000 gets there in two months, and 5,000 more a month makes it one.
+test('a date that has arrived is exported as due, and no preview is dated in the past', async () => {
+  // 990,000 gets there in March. Only a balance can show that, so a change made now gives April.
   await launchOn('2027-03-01', { balance: 990000 });
+  user.reads('movers', /^(?!.*\+\d+ m).*leave your date where it is/);
   const lift = await user.holdDial(0, 1);
   await lift();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Target due since February 2027, so update your balances',
+    'Independent in April 2027',
   );
   expect(await openSnapshot()).toHaveTextContent(
     /1 March 2027\sBalances from 31 January 2027Your date to stop workingDue March 2027/,

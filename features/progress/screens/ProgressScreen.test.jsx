@@ -4,8 +4,8 @@ import { makeSaved, manyEntries } from '@/testing/plans';
 
 const entry = (day, total, fiDate) => ({ day, total, fiNumber: 1000000, fiDate });
 
-async function openWith(history) {
-  await user.launch(makeSaved({ history }));
+async function openWith(history, parts) {
+  await user.launch(makeSaved({ history, ...parts }));
   await user.open('Progress');
 }
 
@@ -30,7 +30,7 @@ test('a typo is deleted after a question, and its neighbours are then compared',
   expect(user.stored().history).toHaveLength(3);
   await user.tap('Delete November 2026');
   await user.tap('Delete');
-  expect(user.stored().history).toEqual([last, first]);
+  expect(user.stored().history).toEqual([first, last]);
   user.reads('entry-2026-12', /Date: Mar 2048 \(−1 y 2 m\)/);
   user.reads('date-summary', /moved 1 year 2 months earlier, from May 2049 to March 2048\.$/);
 });
@@ -45,7 +45,8 @@ test('months keep their distance over a gap, and the line breaks where there was
   };
   await openWith(Object.entries(dates).map(([month, date]) => entry(`2026-${month}-06`, 1, date)));
   const { d } = screen.getByTestId('date-line', { includeHiddenElements: true }).props;
-  expect(d.match(/[ML]/g).join('')).toBe('MLLM');
+  // The last point is today's plan.
+  expect(d.match(/[ML]/g).join('')).toBe('MLLML');
   const [a, b, c] = d
     .split(/[ML]/)
     .slice(1)
@@ -55,10 +56,27 @@ test('months keep their distance over a gap, and the line breaks where there was
 });
 
 test('a history with no date at all draws no date chart', async () => {
-  await openWith([entry('2026-11-06', 5, null), entry('2026-12-06', 3, null)]);
-  user.sees('Down $2 since November 2026');
+  const account = { balance: 3, monthlyContribution: 0 };
+  await openWith([entry('2026-11-06', 5, null), entry('2026-12-06', 3, null)], { account });
+  user.reads('progress-total', '$3');
+  user.reads('total-summary', /^From \$5 in November 2026 to \$3 in December 2026/);
   user.reads('date-summary', "Your target isn't within reach yet.");
   user.lacks(/A higher line/);
+});
+
+test('gaps add up, an estimated total has no cents, and old balances are asked for', async () => {
+  jest.setSystemTime(new Date('2027-03-06T18:00:00Z'));
+  await openWith([
+    entry('2026-11-06', 96000, '2048-03-01'),
+    { ...entry('2026-12-06', 98000, '2048-03-01'), gap: 200 },
+    { ...entry('2027-01-06', 100000.37, '2048-03-01'), gap: -900, hasEstimates: true },
+  ]);
+  user.reads('progress-gap', '$700 behind');
+  user.sees('Your total on 6 January 2027 was about $100,000');
+  user.reads('entry-2026-12', /\$200 more than expected$/);
+  user.reads('entry-2027-01', /^January 2027\$100,000Date.*\$900 less than expected · Partly/);
+  user.sees('What your plan expected');
+  user.sees('Some balances are from an earlier month');
 });
 
 test('600 entries draw only the newest rows', async () => {
