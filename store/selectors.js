@@ -57,7 +57,7 @@ export function selectBalancesReason(state) {
   return selectEstimateCount(state) > 0 || hasStale(plan.accounts, today) ? 'stale' : null;
 }
 
-export const selectEstimateCount = ({ plan }) => countEstimates(plan);
+export const selectEstimateCount = ({ plan, today }) => countEstimates(plan, today);
 
 export const selectRecords = ({ milestones }) => milestones;
 

@@ -6,7 +6,7 @@ import { NO_ACCOUNT } from './carry';
 import { compareBalances, expectedBalances } from './expected';
 import { withPriceDays } from './prices';
 import { reviewOf, settled } from './review';
-import { estimatesOn, withEstimates } from './standing';
+import { estimatesOn, withEstimates, withoutLaterEstimates } from './standing';
 
 /** Fields that the projection does not read. */
 const IDLE_FIELDS = ['name', 'type', 'currency', 'annualIncome', 'updatedAt', 'stockSharePct'];
@@ -67,10 +67,11 @@ function gapOf(before, after, today, { gaps, moved }) {
  * @returns {{ plan: object, review: object | null, gap?: number }} The plan to save, what there was to ask
  *   about, and how far this puts it ahead.
  */
-export function applyChange(before, edited, realToday, { entered = [], moved = [], answers = {} }) {
-  const today = presentDayOf(before, realToday);
+export function applyChange(stored, edited, realToday, { entered = [], moved = [], answers = {} }) {
+  const today = presentDayOf(stored, realToday);
+  const before = withoutLaterEstimates(stored, today);
   const typed = withPriceDays(before, edited, today);
-  if (entered.length === 0 && !bearsOnDate(before, edited)) return { plan: typed, review: null };
+  if (entered.length === 0 && !bearsOnDate(stored, edited)) return { plan: typed, review: null };
 
   const review = reviewOf(before, typed, today, entered.length > 0);
   const plan = review ? settled(typed, review, answers, today) : typed;

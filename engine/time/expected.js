@@ -1,9 +1,9 @@
 // What each account should hold today, and how the balances that are entered compare.
-import { clampTo, dayOfMonth, monthNumberOf, monthsBetween } from '../plan';
+import { clampTo, dayOfMonth, monthNumberOf, monthsBetween, roundToCents } from '../plan';
 import { arrivedOneOffs } from './arrivals';
 import { balanceDayOf, isFromBefore, knownUntil } from './balances';
 import { carry, NO_ACCOUNT, share } from './carry';
-import { estimatesFrom } from './standing';
+import { estimatesFrom, withoutLaterEstimates } from './standing';
 
 /** A gap this small, as a share of the total, is on plan. */
 const ON_PLAN = 0.001;
@@ -45,27 +45,55 @@ function daysWorth(saved, today) {
  * @param {object[]} [happened] Those of `arrivedOneOffs` to count.
  * @returns {Map<string, number>}
  */
-export function expectedBalances(saved, today, happened = arrivedOneOffs(saved, today)) {
-  if (saved.accounts.length === 0) return new Map();
+export function expectedBalances(stored, today, happened = arrivedOneOffs(stored, today)) {
+  if (stored.accounts.length === 0) return new Map();
+  const saved = withoutLaterEstimates(stored, today);
   const days = daysWorth(saved, today);
   const holdings = carried(saved, monthNumberOf(today), happened);
   return new Map(holdings.map(({ id, amount }, at) => [id, amount + days[at]]));
 }
 
 /**
- * The plan guesses which accounts paid for a one-off. If only some are entered, they show how much of it
- * was really theirs, and the others must take the rest. This is the sum to move to those others.
+ * @typedef {object} OneOffShares Which accounts today's one-offs were paid into or out of. It is stored with
+ *   the estimates, so that a balance which is added or corrected that day counts as if it came with the first.
+ * @property {Record<string, number>} shares By id: shown by a balance, or else guessed.
+ * @property {number} min All that was paid out, as a negative sum.
+ * @property {number} max All that was paid in.
  */
-function misplacedOneOffs(saved, today, { entered, expected }) {
+
+const sumOf = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0);
+
+/** @returns {OneOffShares | undefined} */
+function oneOffSharesOf(saved, today, { happened, expected }) {
+  const { day, oneOffs } = saved.profile.estimates ?? {};
+  if (happened.length === 0) return day === today ? oneOffs : undefined;
   const without = expectedBalances(saved, today, []);
-  const sumOver = (ids, amountOf) =>
-    ids.reduce((sum, id) => sum + amountOf(id) - without.get(id), 0);
-  const ids = [...entered.keys()].filter((id) => without.has(id));
-  const whole = sumOver([...without.keys()], (id) => expected.get(id));
-  const guessed = sumOver(ids, (id) => expected.get(id));
-  const shown = sumOver(ids, (id) => entered.get(id));
-  const limit = { min: Math.min(0, whole, guessed), max: Math.max(0, whole, guessed) };
-  return guessed - clampTo(shown, limit);
+  const shares = [...expected].map(([id, amount]) => [id, amount - without.get(id)]);
+  return {
+    shares: Object.fromEntries(shares),
+    min: sumOf(shares.map(([, amount]) => Math.min(0, amount))),
+    max: sumOf(shares.map(([, amount]) => Math.max(0, amount))),
+  };
+}
+
+/**
+ * The plan guesses which accounts paid for a one-off. If only some are entered, they show how much of it
+ * was really theirs, and the `others` must take the rest.
+ * @returns The `moves` that this makes to those others, by id, and the `oneOffs` to store.
+ */
+function placeOneOffs({ shares, min, max }, gaps, { others, month }) {
+  const isOther = new Set(others.map(({ id }) => id));
+  const known = Object.entries(shares).map(([id, amount]) => [id, amount + (gaps.get(id) ?? 0)]);
+  const [shown, guessed] = [false, true].map((side) =>
+    sumOf(known.filter(([id]) => isOther.has(id) === side).map(([, amount]) => amount)),
+  );
+  const open = others.filter(({ opensIn }) => opensIn <= month);
+  const placed = open.map((holding) => ({ ...holding }));
+  share(placed, min + max - clampTo(shown, { min, max }) - guessed);
+
+  const moves = new Map(placed.map(({ id, amount }, at) => [id, amount - open[at].amount]));
+  const after = known.map(([id, amount]) => [id, roundToCents(amount + (moves.get(id) ?? 0))]);
+  return { moves, oneOffs: { shares: Object.fromEntries(after), min, max } };
 }
 
 /**
@@ -85,12 +113,13 @@ export function compareBalances(saved, today, entered, happened) {
   if (older.length === 0) return { gaps };
   const month = monthNumberOf(today);
   const ids = new Set(older.map(({ id }) => id));
-  const left = carried(saved, month, happened).filter(({ id }) => ids.has(id));
-  const open = left.filter(({ opensIn }) => opensIn <= month);
-  if (open.length > 0 && happened.length > 0) {
-    const misplaced = misplacedOneOffs(saved, today, { entered, expected });
-    share(open, misplaced);
-    gaps.set(NO_ACCOUNT, misplaced);
-  }
-  return { gaps, estimates: estimatesFrom(left, { day: today, checkInDay: today, priceRise: 1 }) };
+  const others = carried(saved, month, happened).filter(({ id }) => ids.has(id));
+  const days = { day: today, checkInDay: today, priceRise: 1 };
+  const guess = oneOffSharesOf(saved, today, { happened, expected });
+  if (!guess) return { gaps, estimates: estimatesFrom(others, days) };
+
+  const { moves, oneOffs } = placeOneOffs(guess, gaps, { others, month });
+  gaps.set(NO_ACCOUNT, sumOf([...moves.values()]));
+  const placed = others.map(({ id, amount }) => ({ id, amount: amount + (moves.get(id) ?? 0) }));
+  return { gaps, estimates: { ...estimatesFrom(placed, days), oneOffs } };
 }

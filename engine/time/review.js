@@ -27,7 +27,8 @@ import { startingPlanOf, withEstimates } from './standing';
  * @property {Figure[]} figures
  *
  * @typedef {import('./prices').Amount & { raised: number, kept: number, isFolded: boolean }} Figure
- *   An amount that changes: to `raised` if the user keeps up with prices, and else to `kept`.
+ *   An amount that changes: to `raised` if the user keeps up with prices, and else to `kept`. Its `day`
+ *   is the one whose prices it is in afterwards.
  *
  * @typedef {object} Answers Whatever is left out takes its default.
  * @property {string[]} [notYet] The ids of the one-offs that have not happened.
@@ -68,15 +69,13 @@ const arePricesDue = memoizeOne((saved, today) => {
 
 /** What a change typed in itself, which may already allow for a lasting event. */
 function typedIn(before, after) {
+  const spending = after.profile.annualSpending - before.profile.annualSpending;
+  // Every step of a drag comes through here, and must not pay for each account.
+  if (before.accounts === after.accounts) return { spending, saving: 0 };
   const ids = new Set(before.accounts.map(({ id }) => id));
   const kept = after.accounts.filter(({ id }) => ids.has(id));
-  const isSameAccounts = before.accounts === after.accounts || kept.length < ids.size;
-  return {
-    spending: after.profile.annualSpending - before.profile.annualSpending,
-    saving: isSameAccounts
-      ? 0
-      : sumAccounts(kept).contributions - sumAccounts(before.accounts).contributions,
-  };
+  const saving = sumAccounts(kept).contributions - sumAccounts(before.accounts).contributions;
+  return { spending, saving: kept.length < ids.size ? 0 : saving };
 }
 
 /**
@@ -161,6 +160,9 @@ export function reviewOf(before, after, today, hasBalances) {
     lasting.length > 0 ? foldedWith(lasting, figures) : new Map(),
   );
   const raiseByKey = new Map(raises.map((raise) => [raise.key, raise]));
+  // Without balances nothing is raised, so a figure stays in its old prices, or takes the event's.
+  const eventDay = amounts.find(({ item }) => leaving.has(item))?.day ?? today;
+  const dayOf = ({ value, day }) => (hasBalances ? today : value > 0 ? day : eventDay);
   const figures = amounts
     .filter(({ key }) => raiseByKey.has(key) || foldedKept.has(key))
     .map((amount) => ({
@@ -169,6 +171,7 @@ export function reviewOf(before, after, today, hasBalances) {
       ...(foldedKept.has(amount.key) && { raised: foldedRaised.get(amount.key) }),
       kept: foldedKept.get(amount.key) ?? amount.value,
       isFolded: foldedKept.has(amount.key),
+      day: dayOf(amount),
     }));
   const since = raises.map(({ day }) => day).sort()[0];
   const prices = since
@@ -187,10 +190,8 @@ export function settled(saved, { oneOffs, lasting, figures }, answers, today) {
   const changes = figures.map((figure) => {
     const value = answeredValue(figure, answers);
     // A figure that the user kept or corrected is a new one, and its saving growth starts afresh.
-    return [
-      figure.key,
-      { value, day: today, growsFrom: value === figure.raised ? figure.growsFrom : undefined },
-    ];
+    const { day, growsFrom } = value === figure.raised ? figure : { day: today };
+    return [figure.key, { value, day, growsFrom }];
   });
   const plan = withAmounts(saved, new Map(changes));
 

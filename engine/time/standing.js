@@ -12,6 +12,7 @@ import { growthDayOf, priceRise } from './prices';
  * @property {Record<string, number>} balances What each should hold in that day's month, by id.
  * @property {string} checkInDay When balances were last saved.
  * @property {number} priceRise How far prices rose between the two days.
+ * @property {import('./expected').OneOffShares} [oneOffs]
  */
 
 /** @returns {Estimates} */
@@ -116,7 +117,8 @@ const hasOlder = memoizeOne((accounts, day) => accounts.some(isFromBefore(day)))
  * date holds still in between. Older balances enter as estimates. It is in the money of the last
  * check-in, as its other amounts are, so that starting later does not move the date by itself.
  */
-export function startingPlanOf(saved, today) {
+export function startingPlanOf(stored, today) {
+  const saved = withoutLaterEstimates(stored, today);
   const entered = enteredPlanOf(saved, today);
   const { profile, accounts, assumptions, events } = saved;
   const known = knownUntil(saved) ?? today;
@@ -148,10 +150,20 @@ export function withEstimates(saved, estimates) {
   return { ...saved, profile: estimates ? { ...profile, estimates } : profile };
 }
 
+/** Estimates for a month that has not come were made under a wrong clock, and would count that time twice. */
+export function withoutLaterEstimates(saved, today) {
+  const day = saved.profile.estimates?.day;
+  const isLater = day && monthsBetween(presentDayOf(saved, today), day) > 0;
+  return isLater ? withEstimates(saved, undefined) : saved;
+}
+
 /** The same date from this month, for suggestions and solvers: what they change counts from now. */
-export const planFromNow = (saved, today) =>
-  startingPlanOf(withEstimates(saved, estimatesOn(saved, presentDayOf(saved, today))), today);
+export function planFromNow(stored, today) {
+  const saved = withoutLaterEstimates(stored, today);
+  const estimates = estimatesOn(saved, presentDayOf(saved, today));
+  return startingPlanOf(withEstimates(saved, estimates), today);
+}
 
 /** How many of a saved plan's balances enter its projection as estimates. */
-export const estimateCountOf = (saved) =>
-  saved.accounts.filter(isFromBefore(knownUntil(saved))).length;
+export const estimateCountOf = (saved, today) =>
+  saved.accounts.filter(isFromBefore(knownUntil(withoutLaterEstimates(saved, today)))).length;

@@ -65,6 +65,9 @@ const estimates = object({
   checkInDay: day,
   priceRise: pipe(number(), finite(), minValue(1)),
   balances: record(string(), signedSum),
+  oneOffs: optional(
+    object({ shares: record(string(), signedSum), min: signedSum, max: signedSum }),
+  ),
 });
 
 const profileWith = (setupFields) =>
