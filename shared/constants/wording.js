@@ -17,7 +17,7 @@ export const BALANCES_REASONS = {
   coast: 'Your Coast date has arrived',
   halfway: 'Your Halfway date has arrived',
   full: 'Your date has arrived',
-  stale: 'Some balances are from an earlier month',
+  stale: 'Some balances are out of date',
 };
 
 export const SAVED_PLAN_NOTE = 'Your saved plan, not the preview';

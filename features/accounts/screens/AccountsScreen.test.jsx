@@ -54,7 +54,7 @@ test('old balances are flagged until Update balances dates them all today', asyn
   await user.type('Annual spending', '41,200');
   await user.tap('Save');
 
-  user.lacks(/over a month old|earlier month|estimate/i);
+  user.lacks(/over a month old|out of date|estimate/i);
   user.reads('total', '$111,000');
   user.reads('target', '$1,030,000');
   expect(user.stored().accounts.map((account) => account.updatedAt.slice(0, 10))).toEqual([

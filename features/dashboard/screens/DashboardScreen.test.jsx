@@ -28,7 +28,7 @@ test.each([
 
 test('old balances are never called today’s, and fresh ones are asked for', async () => {
   await launchOn('2028-02-01');
-  user.sees('Some balances are from an earlier month');
+  user.sees('Some balances are out of date');
   user.lacks(/later/);
   expect(screen.getByTestId('chart')).toHaveAccessibleName(/\$100,000 on 31 January 2027 to/);
   await user.tap(/^Year by year/);

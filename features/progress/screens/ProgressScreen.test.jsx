@@ -76,7 +76,7 @@ test('gaps add up, an estimated total has no cents, and old balances are asked f
   user.reads('entry-2026-12', /\$200 more than expected$/);
   user.reads('entry-2027-01', /^January 2027\$100,000Date.*\$900 less than expected · Partly/);
   user.sees('What your plan expected');
-  user.sees('Some balances are from an earlier month');
+  user.sees('Some balances are out of date');
 });
 
 test('600 entries draw only the newest rows', async () => {

@@ -28,7 +28,7 @@ export default function ValueRow({ text, value, was, tone, label, hint, to, onPr
   return (
     <Row accessible style={[styles.row, { borderColor: colors.border }]} {...button}>
       <WrapRow style={styles.line}>
-        <AppText variant="small" style={styles.text}>
+        <AppText variant="small" style={[styles.text, was && styles.besideChange]}>
           {text}
         </AppText>
         {was ? (
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
   },
   line: { flex: 1 },
+  besideChange: { flexBasis: '25%' },
   change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', maxWidth: '100%' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 0 },
 });

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     maxWidth: MAX_PAGE_WIDTH,
     maxHeight: '90%',
     alignSelf: 'center',
+    overflow: 'hidden',
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
