@@ -14,9 +14,10 @@ export function useEntryForm(rules, saved) {
     [rules, saved],
   );
 
-  // Text that was left alone keeps its stored value, even one that time has put out of range.
+  // Text that was left alone keeps its stored value, even one that time has put out of range. A
+  // field that has just joined the form has no text yet.
   const read = useCallback(
-    (name, text) =>
+    (name, text = written[name]) =>
       text === written[name] && (saved[name] ?? null) !== null
         ? { value: saved[name] }
         : rules[name].read(text),
@@ -49,7 +50,8 @@ export function useEntryForm(rules, saved) {
   useLayoutEffect(() => {
     for (const [name, text] of Object.entries(written)) {
       const last = lastWritten.current[name];
-      if (text !== last && methods.getValues(name) === last) methods.setValue(name, text);
+      const isAlone = !(name in lastWritten.current) || methods.getValues(name) === last;
+      if (text !== last && isAlone) methods.setValue(name, text);
     }
     lastWritten.current = written;
   }, [methods, written]);

@@ -38,7 +38,8 @@ function ReviewCard({ title, text, control, children, ...props }) {
   );
 }
 
-function OneOffCard({ form, name, event }) {
+function OneOffCard({ form, event }) {
+  const name = oneOffField(event);
   const { control } = form.methods;
   const { errors } = useFormState({ control, name });
   const isPutOff = useWatch({ control, name }) === false;
@@ -56,12 +57,11 @@ function OneOffCard({ form, name, event }) {
 }
 
 export const OneOffCards = ({ form, review }) =>
-  review.oneOffs.map((event, index) => (
-    <OneOffCard key={event.id} form={form} name={oneOffField(index)} event={event} />
-  ));
+  review.oneOffs.map((event) => <OneOffCard key={event.id} form={form} event={event} />);
 
 /** The old figure and the new. A tap turns it into a field. */
-function FigureRow({ form, name, figure }) {
+function FigureRow({ form, figure }) {
+  const name = figureField(figure);
   const { money } = useFormat();
   const [isOpen, setOpen] = useState(false);
   const { value } = form.read(name, useWatch({ control: form.methods.control, name }));
@@ -88,14 +88,12 @@ function FigureRow({ form, name, figure }) {
 
 function FigureRows({ form, review, isFolded }) {
   const [showsAll, setShowsAll] = useState(false);
-  const rows = review.figures
-    .map((figure, index) => ({ figure, name: figureField(index) }))
-    .filter(({ figure }) => figure.isFolded === isFolded);
+  const rows = review.figures.filter((figure) => figure.isFolded === isFolded);
   const shown = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
   return (
     <>
-      {shown.map((row) => (
-        <FigureRow key={row.figure.key} form={form} {...row} />
+      {shown.map((figure) => (
+        <FigureRow key={figure.key} form={form} figure={figure} />
       ))}
       {shown.length < rows.length && (
         <LinkButton title={`Show all ${rows.length}`} onPress={() => setShowsAll(true)} />
@@ -132,7 +130,7 @@ export function FigureCards({ form, review }) {
 const styles = StyleSheet.create({
   card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  title: { flex: 1, textAlign: 'left' },
+  title: { flex: 1, minWidth: 0, textAlign: 'left' },
   text: { marginTop: 2, marginBottom: SPACE.sm },
   answer: { gap: SPACE.xs, paddingBottom: SPACE.mid },
 });

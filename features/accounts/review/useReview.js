@@ -8,9 +8,11 @@ import { figureLabel } from './reviewWords';
 
 const NOTHING = { oneOffs: [], lasting: [], figures: [], prices: null };
 
-// By position, since react-hook-form reads a dot or a bracket in a name as a path.
-export const oneOffField = (index) => `oneOff${index}`;
-export const figureField = (index) => `figure${index}`;
+// Not by position: a new month or another browser tab can change an open review, and an answer must stay
+// with its question. react-hook-form reads a dot or a bracket in a name as a path, so those are spelt out.
+const plain = (id) => id.replace(/[^a-z\d]/gi, (mark) => `_${mark.charCodeAt(0)}_`);
+export const oneOffField = ({ id }) => `oneOff${plain(id)}`;
+export const figureField = ({ key }) => `figure${plain(key)}`;
 
 // Either guess could move the date by years, so there is no default.
 const happenedRule = (event) => ({
@@ -27,22 +29,20 @@ export function useReview(found) {
 
   return useMemo(() => {
     const [oneOffRules, figureRules, saved] = [{}, {}, {}];
-    review.oneOffs.forEach(
-      (event, index) => (oneOffRules[oneOffField(index)] = happenedRule(event)),
-    );
-    review.figures.forEach((figure, index) => {
+    for (const event of review.oneOffs) oneOffRules[oneOffField(event)] = happenedRule(event);
+    for (const figure of review.figures) {
       const rule = figure.field.endsWith('Spending') ? spendingRule : amountRule;
-      figureRules[figureField(index)] = rule(format, figureLabel(figure));
-      saved[figureField(index)] = answeredValue(figure, { keepsUp });
-    });
+      figureRules[figureField(figure)] = rule(format, figureLabel(figure));
+      saved[figureField(figure)] = answeredValue(figure, { keepsUp });
+    }
 
     const answersOf = (values) => ({
       keepsUp,
       notYet: review.oneOffs
-        .filter((_, index) => values[oneOffField(index)] === false)
+        .filter((event) => values[oneOffField(event)] === false)
         .map(({ id }) => id),
       corrected: Object.fromEntries(
-        review.figures.map(({ key }, index) => [key, values[figureField(index)]]),
+        review.figures.map((figure) => [figure.key, values[figureField(figure)]]),
       ),
     });
     return { ...review, oneOffRules, figureRules, saved, keepsUp, setKeepsUp, answersOf };

@@ -39,14 +39,14 @@ function useSteadyAccounts(plan) {
 
 /** What each account should hold, with the one-offs that the user has not put off. */
 function useExpected(form, plan, today, oneOffs) {
-  const happened = useWatch({
+  const putOff = useWatch({
     control: form.methods.control,
-    compute: (values) => oneOffs.filter((_, at) => values[oneOffField(at)] !== false),
+    compute: (values) => Object.keys(values).filter((name) => values[name] === false),
   });
-  return useMemo(
-    () => ({ happened, balances: expectedBalances(plan, today, happened) }),
-    [happened, plan, today],
-  );
+  return useMemo(() => {
+    const happened = oneOffs.filter((event) => !putOff.includes(oneOffField(event)));
+    return { happened, balances: expectedBalances(plan, today, happened) };
+  }, [oneOffs, putOff, plan, today]);
 }
 
 /** A far-off field is not mounted, so the form cannot focus it. The list gets there in leaps. */

@@ -140,6 +140,22 @@ test('an account’s form asks about a one-off too: Cancel saves nothing, and "N
   expect(user.stored().history[0].gap).toBeCloseTo(0, 0);
 });
 
+test('a check-in that is open as time moves on takes in the new review, and keeps its answers', async () => {
+  const oneOff = (name, fromAge) =>
+    makeEvent({ id: `${name}.[0]`, name, kind: 'windfall', amount: 1000, per: null, fromAge });
+  await openAt(FEBRUARY, { events: [oneOff('Bonus', 31), oneOff('Gift', 30.08)] });
+  await user.tap('Not yet');
+  await user.comeBackAt(TWO_YEARS_ON);
+  user.reads('prices', /\$40,000 → \$42,436/);
+  user.sees(/, after “Bonus”\./);
+  await user.choose('“Bonus”', 'It happened');
+  await user.tap('Save');
+  expect(user.stored()).toMatchObject({
+    profile: { annualSpending: 42436 },
+    events: [{ name: 'Gift', fromAge: 32.08 }],
+  });
+});
+
 test('a check-in that cannot be stored says so, and makes no entry', async () => {
   await openAt(FEBRUARY);
   device.storage.fail('setItem');
