@@ -29,3 +29,10 @@ export const busyLife = (eventCount, accountCount) => ({
     return makeEvent({ ...fields, amount, name: `Event ${index + 1}` });
   }),
 });
+
+/** The known scenario's money, with each balance a day older than the one before it. */
+export const accountsOfManyDays = (count) =>
+  manyAccounts(count).map((account, index) => ({
+    ...account,
+    updatedAt: new Date(Date.UTC(2027, 0, 6 - index, 18)).toISOString(),
+  }));
