@@ -1,4 +1,4 @@
-// Turns the market record into the real monthly growth factors that the app loads.
+// Turns the market record into the real monthly growth factors, and the prices, that the app loads.
 const { readFileSync, writeFileSync } = require('node:fs');
 
 const MONTHS_LEFT_OF_A_BOND = 119;
@@ -10,6 +10,7 @@ function factorsOf(csv) {
     .slice(1)
     .map((line) => line.split(','));
   const [stocks, bonds] = [[], []];
+  const prices = rows.map((row) => Number(row[3]));
   rows.slice(1).forEach((row, index) => {
     const [, price, , cpi, yieldPct] = rows[index].map(Number);
     const [, nextPrice, nextDividend, nextCpi, nextYieldPct] = row.map(Number);
@@ -19,7 +20,7 @@ function factorsOf(csv) {
     stocks.push((nextPrice + nextDividend / 12) / price / inflation);
     bonds.push((y + y / next + (1 - y / next) * (1 + next) ** -MONTHS_LEFT_OF_A_BOND) / inflation);
   });
-  return { firstMonth: rows[0][0], stocks, bonds };
+  return { firstMonth: rows[0][0], stocks, bonds, prices };
 }
 
 module.exports = { factorsOf };

@@ -2,7 +2,8 @@
 import memoizeOne from 'memoize-one';
 import { leverOf, monthlyGrowthOf } from '../plan';
 import { firstMonthOf, growthYear, project, simulate, statesTo, stopGoal } from '../projection';
-import { mixOf, startCount } from './record';
+import { atRanks, mixOf, startCount } from './record';
+import { finish } from './work';
 
 const januaryCount = () => Math.ceil(startCount() / 12);
 
@@ -15,16 +16,11 @@ const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct, lastMonth) =
   );
 });
 
-function atRanks(values, ...shares) {
-  const sorted = new Float64Array(values).sort();
-  return shares.map((share) => sorted[Math.ceil(sorted.length * share) - 1]);
-}
-
 /**
- * As `dateRange`, for a projection. `band` has the `low` and `high`
+ * As `dateRange`, for a projection, as work. `band` has the `low` and `high`
  * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`, if given.
  */
-export function rangeOf({ plan, targets }, bandMonth = -1) {
+export function* rangeOf({ plan, targets }, bandMonth) {
   const { schedule } = targets;
   const { nominalReturnPct, inflationPct } = plan.assumptions;
   const years = yearsOf(
@@ -35,12 +31,14 @@ export function rangeOf({ plan, targets }, bandMonth = -1) {
   );
   const goal = stopGoal(targets);
   const dates = [];
-  const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
+  const hasBand = bandMonth !== undefined;
+  const totals = Array.from({ length: hasBand ? Math.floor(bandMonth / 12) + 1 : 0 }, () => []);
 
   for (let january = 0; january < januaryCount(); january++) {
+    if (january % 8 === 0) yield;
     const run = simulate(schedule, years.slice(january));
     dates.push(firstMonthOf(run, goal, schedule.lastMonth) ?? Infinity);
-    if (bandMonth < 0) continue;
+    if (!hasBand) continue;
     for (const { month, total } of statesTo(run, bandMonth))
       if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(total);
   }
@@ -61,6 +59,6 @@ export function rangeOf({ plan, targets }, bandMonth = -1) {
  *   1, 5 and 9 tenths of the way through them, or null for never.
  */
 export function dateRange(input) {
-  const { band, ...range } = rangeOf(project(input));
+  const { band, ...range } = finish(rangeOf(project(input)));
   return range;
 }

@@ -2,3 +2,4 @@
 export * from './backtest';
 export * from './dateRange';
 export * from './record';
+export * from './work';

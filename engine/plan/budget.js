@@ -1,6 +1,5 @@
 // What the profile and accounts say about today, apart from the projection.
-import { ageInMonths } from './calendar';
-import { kindOf, monthAtAge, runningEvents, yearlyAmountOf } from './events';
+import { kindOf, runningEvents, yearlyAmountOf } from './events';
 import { ACCOUNT_TYPES, clampTo, LIMITS, roundToCents } from './limits';
 import { sumAccounts } from './money';
 
@@ -41,8 +40,9 @@ export const savingsRatePct = ({ income, spending }) =>
  * money as extra saving would count it twice.
  */
 export function monthlySurplus(plan, today) {
-  const { annualIncome, annualSpending } = plan.profile;
-  const { income, spending, savedMore } = budgetOf(plan, today);
+  const { annualIncome, annualSpending, stoppedOn } = plan.profile;
+  const { income, spending, savedMore, events } = budgetOf(plan, today);
+  if (stoppedOn || events.some((event) => kindOf(event).pausesSaving)) return 0;
   const kept = Math.min(annualIncome - annualSpending, income - spending);
   const saved = monthlySavingOf(plan) + savedMore / 12;
   return Math.max(0, Math.floor(roundToCents(kept / 12 - saved)));
@@ -64,7 +64,3 @@ export const totalsByType = (accounts) =>
     type,
     total: sumAccounts(accounts.filter((account) => account.type === type)).total,
   })).filter(({ total }) => total > 0);
-
-/** An account opens in the month that its age falls in. With no age, it is never locked. */
-export const isStillLocked = (lockedUntilAge, birthDate, today) =>
-  monthAtAge(lockedUntilAge ?? 0, ageInMonths(birthDate, today)) > 0;

@@ -1,6 +1,6 @@
 // Life events: what each kind does to the plan, and when.
-import { ageInMonths } from './calendar';
 import { FINAL_AGE } from './limits';
+import { lastMonthOf, monthAtAge, ownerAgeOf, timelineOf } from './timeline';
 
 /**
  * All that the engine knows of a kind. `sign` is 1 for money in, and `changes` is the part of a budget
@@ -10,8 +10,10 @@ export const EVENT_KINDS = {
   income: { sign: 1, changes: 'income' },
   cost: { sign: -1, changes: 'spending' },
   paymentEnds: { sign: 1, changes: 'spending', isLoan: true },
+  spendLess: { sign: 1, changes: 'spending' },
   saveMore: { sign: 1, changes: 'saving', needsWork: true },
   saveLess: { sign: -1, changes: 'saving', needsWork: true },
+  careerBreak: { sign: -1, changes: 'saving', needsWork: true, pausesSaving: true },
   windfall: { sign: 1, isOnce: true },
   purchase: { sign: -1, isOnce: true },
 };
@@ -21,40 +23,65 @@ export const kindOf = (event) => EVENT_KINDS[event.kind];
 export const countedEvents = ({ events = [] }) =>
   events.filter((event) => event.isCounted !== false);
 
-/** The month index in which an age falls, for someone who is `ageMonths` old in month 0. */
-export const monthAtAge = (age, ageMonths) => Math.round(age * 12) - ageMonths;
+/** Whether an event runs for some years from stopping, so that its end moves with the date. */
+export const isTerm = ({ fromAge, forYears }) => fromAge === 'stop' && Boolean(forYears);
 
 /**
  * The months between which a recurring event runs, and in `from` the month of a one-off. Either can
- * be in the past, and `until` is Infinity for life.
+ * be in the past, and `until` is Infinity for life. Without a month of stopping, an event that starts
+ * then has all the months in which it could run.
  */
-export function monthsOf({ fromAge, untilAge }, ageMonths) {
+export function monthsOf(event, timeline, stopMonth = timeline.stoppedIn) {
+  const { fromAge, untilAge, forYears } = event;
+  const ownerAge = ownerAgeOf(event, timeline);
+  const start = fromAge === 'stop' ? (stopMonth ?? 0) : 0;
+  const from = typeof fromAge === 'number' ? monthAtAge(fromAge, ownerAge) : start;
+  if (isTerm(event) && stopMonth !== null)
+    return { from, until: Math.min(from + Math.round(forYears * 12), lastMonthOf(timeline)) };
   const isForLife = Math.round((untilAge ?? FINAL_AGE) * 12) >= FINAL_AGE * 12;
-  return {
-    from: typeof fromAge === 'number' ? monthAtAge(fromAge, ageMonths) : 0,
-    until: isForLife ? Infinity : monthAtAge(untilAge, ageMonths),
-  };
+  return { from, until: isForLife ? Infinity : monthAtAge(untilAge, ownerAge) };
 }
 
 export const yearlyAmountOf = ({ amount, per }) => (per === 'month' ? amount * 12 : amount);
 
+/**
+ * What a recurring event pays once work has stopped, as `{ from, until, yearly, isFixed }`, signed. A fixed
+ * loan has two parts: its payment leaves the spending that rises with prices, and is paid as a fixed
+ * amount until it ends.
+ */
+export function stoppedFlowsOf(event, timeline, stopMonth) {
+  const { sign, isLoan, isOnce, needsWork } = kindOf(event);
+  if (isOnce || needsWork) return [];
+  const { from, until } = monthsOf(event, timeline, stopMonth);
+  const yearly = sign * yearlyAmountOf(event);
+  const isFixed = event.risesWithInflation === false;
+  if (!isLoan || !isFixed) return [{ from, until, yearly, isFixed }];
+  return [
+    { from: 0, until: Infinity, yearly, isFixed: false },
+    { from: 0, until: from, yearly: -yearly, isFixed: true },
+  ];
+}
+
 /** Whether nothing of an event is left to pay after a month. */
-export function isOverBy(event, ageMonths, month) {
-  const { from, until } = monthsOf(event, ageMonths);
+export function isOverBy(event, timeline, month) {
+  const { from, until } = monthsOf(event, timeline);
   return (kindOf(event).isOnce ? from : until) <= month;
 }
 
 /**
- * Where an event stands for someone who is `ageMonths` old. One that waits for work to stop is ahead.
+ * Where an event stands in month 0. One that waits for work to stop is ahead until it has.
  * @returns {'ahead' | 'begun' | 'past'}
  */
-export function statusOf(event, ageMonths) {
-  if (isOverBy(event, ageMonths, 0)) return 'past';
-  return monthsOf(event, ageMonths).from > 0 || event.fromAge === 'stop' ? 'ahead' : 'begun';
+export function statusOf(event, timeline) {
+  if (isOverBy(event, timeline, 0)) return 'past';
+  const waits = event.fromAge === 'stop' && timeline.stoppedIn === null;
+  return waits || monthsOf(event, timeline).from > 0 ? 'ahead' : 'begun';
 }
 
 /** The counted events that are moving money on a day. A loan's does once its payments have ended. */
 export function runningEvents(plan, day) {
-  const ageMonths = ageInMonths(plan.profile.birthDate, day);
-  return countedEvents(plan).filter((event) => statusOf(event, ageMonths) === 'begun');
+  const timeline = timelineOf(plan.profile, day);
+  const isRunning = (event) =>
+    statusOf(event, timeline) === 'begun' && !(plan.profile.stoppedOn && kindOf(event).needsWork);
+  return countedEvents(plan).filter(isRunning);
 }

@@ -7,3 +7,4 @@ export * from './limits';
 export * from './loans';
 export * from './money';
 export * from './text';
+export * from './timeline';

@@ -22,6 +22,8 @@ export const LEVERS = {
   savingGrowthPct: { ...assumption('savingGrowthPct'), whenUnset: () => 0 },
   retirementTaxPct: { ...assumption('retirementTaxPct'), whenUnset: () => 0 },
   stockSharePct: { ...assumption('stockSharePct'), whenUnset: () => 75 },
+  feePct: { ...assumption('feePct'), whenUnset: () => 0 },
+  crashCutPct: { ...assumption('crashCutPct'), whenUnset: () => 0 },
 };
 
 /** A lever's value in a plan. */

@@ -23,6 +23,10 @@ export const LIMITS = {
   savingGrowthPct: { min: 0, max: 10 },
   retirementTaxPct: { min: 0, max: 50 },
   stockSharePct: { min: 0, max: 100 },
+  feePct: { min: 0, max: 3 },
+  crashCutPct: { min: 0, max: 50 },
+  opensYearsAfterStop: { min: 0, max: 10 },
+  forYears: { min: 0.25, max: 60 },
   age: { min: 16, max: 90 },
   lockedUntilAge: { min: 16, max: FINAL_AGE },
 };

@@ -2,7 +2,7 @@
 import { covers, monthAtAge } from '../plan';
 import { eventsIn, savingIn } from './schedule';
 import { allCashOf, MARGIN } from './simulation';
-import { targetIn } from './target';
+import { requiredIn, targetIn } from './target';
 
 /**
  * For each month up to the coast age: what savings must grow to by that age. It is the target then, plus
@@ -32,10 +32,10 @@ function wantedByMonth(schedule, coastMonth, target, growth) {
 
 /**
  * @returns A goal for the simulation that holds up to `lastMonth`, the last before the coast age,
- *   with `numberOf`, the coast number of a state.
+ *   with `numberOf`, the coast number of a state, which is never more than it takes to stop.
  */
 export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
-  const coastMonth = Math.max(0, monthAtAge(coastAge, schedule.ageMonths));
+  const coastMonth = Math.max(0, monthAtAge(coastAge, schedule.timeline.ageMonths));
   const growth = Math.max(1, monthlyGrowth);
   const wanted = wantedByMonth(schedule, coastMonth, targetIn(targets, coastMonth), growth);
 
@@ -49,7 +49,8 @@ export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
 
   return {
     lastMonth: coastMonth - 1,
-    numberOf,
+    numberOf: (state) =>
+      Math.min(state.month < coastMonth ? numberOf(state) : Infinity, requiredIn(targets, state)),
     isMet: (state) => state.month < coastMonth && covers(state.total, numberOf(state)),
     mayBeMet(before, after) {
       const last = after.month < coastMonth ? after.month : coastMonth;

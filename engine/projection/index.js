@@ -1,5 +1,6 @@
 // From a plan to its target and its date.
 export * from './dial';
+export * from './drawdown';
 export * from './ledger';
 export * from './milestones';
 export * from './obstacles';
@@ -12,8 +13,9 @@ export * from './targetParts';
 export * from './whatIfs';
 
 // For the market tests, which run the same plan under other growth.
+export { stopGoal } from './goals';
 export { growthYear } from './growth';
-export { needsOf } from './needs';
+export { livingOf, oneOffNeedOf, withTax } from './needs';
+export { retirementOf } from './retirement';
 export { fixedWorthIn } from './schedule';
-export { allCashOf, firstMonthOf, simulate, stateAt, statesTo, worthOf } from './simulation';
-export { stopGoal } from './target';
+export { firstMonthOf, simulate, statesTo } from './simulation';

@@ -1,7 +1,8 @@
 // The projection as a table that adds up, and the target in the money of its own day.
 import { clampTo, dayOfMonthIndex, kindOf } from '../plan';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
-import { ageIn, eventStarts, horizonOf, shownBalanceAt, targetAt, yearlyMonths } from './readings';
+import { targetAt } from './project';
+import { ageIn, eventStarts, horizonOf, shownBalanceAt, yearlyMonths } from './readings';
 import { eventsIn, savingIn } from './schedule';
 import { investedIn, lockedIn, stateAt } from './simulation';
 
@@ -30,10 +31,10 @@ function flowsBetween(projection, from, to) {
  * and `starts` the events that are first paid in it, for someone who keeps working.
  */
 export function yearByYear(projection) {
-  const { startDay, ageMonths, plan } = projection;
+  const { startDay, plan } = projection;
   const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
   const months = yearlyMonths(horizonOf(projection));
-  const firstSteps = eventStarts(plan.events, { ageMonths, fiMonthIndex: null })
+  const firstSteps = eventStarts(plan.events, projection, null)
     .filter(({ monthIndex }) => monthIndex > 0)
     .map(({ event, monthIndex }) => ({
       event,

@@ -11,17 +11,21 @@ import {
 } from '../plan';
 import { project } from './project';
 import { stateAt, statesTo } from './simulation';
-import { bridgeGapOf } from './target';
+import { tightestLock } from './target';
 
 /**
  * The month that the total alone would give, and the most that is `missing` then outside the locked
- * accounts. Null if no lock holds the date back.
+ * accounts, to get by until the month that one `opensIn`. Null if no lock holds the date back.
  */
 export function lockDelayOf(projection) {
   const { enoughMonthIndex: monthIndex, fiMonthIndex, run, targets, startDay } = projection;
   if (monthIndex === fiMonthIndex) return null;
-  const missing = bridgeGapOf(targets, stateAt(run, monthIndex));
-  return { monthIndex, date: dayOfMonthIndex(startDay, monthIndex), missing };
+  const state = stateAt(run, monthIndex);
+  const lock = tightestLock(targets, state);
+  const missing = lock ? lock.bridge + lock.locked - state.total : 0;
+  // Estimates alone can hold a date back too, by a month.
+  if (covers(0, missing)) return null;
+  return { monthIndex, date: dayOfMonthIndex(startDay, monthIndex), missing, opensIn: lock.month };
 }
 
 /** A run keeps every month of a shortfall, so the lowest is among its states. */
@@ -45,7 +49,7 @@ function unpaidEvents({ states, schedule }, lastMonth, events) {
   });
 
   function firstUnpaidMonth(event) {
-    const { from, until } = monthsOf(event, schedule.ageMonths);
+    const { from, until } = monthsOf(event, schedule.timeline);
     return kindOf(event).isOnce
       ? shortMonths.find((month) => month === from)
       : sinkingMonths.find((month) => month > from && month <= until);

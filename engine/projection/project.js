@@ -1,10 +1,11 @@
 // From a plan to its target, its dates and its balance year by year.
 import { covers, dayOfMonthIndex, monthlyGrowthOf, planOf, sumAccounts, yearOf } from '../plan';
 import { coastGoal } from './coast';
+import { enoughGoal, stopGoal } from './goals';
 import { steadyGrowth } from './growth';
 import { savingIn, scheduleOf } from './schedule';
-import { firstMonthOf, MARGIN, simulate, statesTo } from './simulation';
-import { enoughGoal, stopGoal, targetIn, targetsOf } from './target';
+import { firstMonthOf, MARGIN, simulate, stateAt, statesTo } from './simulation';
+import { requiredIn, targetIn, targetsOf } from './target';
 
 /** The balance while working, at the plan's own return. */
 export const runOf = (plan) => simulate(scheduleOf(plan), steadyGrowth(plan));
@@ -12,6 +13,12 @@ export const runOf = (plan) => simulate(scheduleOf(plan), steadyGrowth(plan));
 /** A plan that starts from estimates has its `entered` balances too. This is the plan of those alone. */
 export const enteredIn = (plan) =>
   plan.entered ? { ...plan, ...plan.entered, entered: null, priceRise: 1 } : plan;
+
+/** The total that it takes to stop in any month up to the last. */
+export const targetAt = ({ run, targets }, monthIndex) =>
+  run.schedule.locks.at(-1)?.month > monthIndex
+    ? requiredIn(targets, stateAt(run, monthIndex))
+    : targetIn(targets, monthIndex);
 
 const amountGoal = (amount) => ({
   isMet: ({ total }) => covers(total, amount),
@@ -30,7 +37,10 @@ export function project(input) {
   const growth = monthlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
   const run = runOf(plan);
   const { schedule, states } = run;
-  const { ageMonths, lastMonth } = schedule;
+  const { timeline, lastMonth } = schedule;
+  const { ageMonths, partnerAgeMonths, stoppedIn } = timeline;
+  // Someone who has stopped has no date ahead: each milestone is met now, or it is not.
+  const lastWorkable = stoppedIn === null ? lastMonth : 0;
   const targets = targetsOf(schedule, plan);
 
   // Only entered balances can show that a milestone is reached. One that estimates meet is for next month.
@@ -41,17 +51,20 @@ export function project(input) {
     asEntered ??= project(enteredIn(plan));
     if (asEntered[field] === 0) return 0;
     const isMet = (state) => state.month > 0 && goal.isMet(state);
-    return firstMonthOf(run, { ...goal, isMet }, until) ?? Math.min(1, until);
+    return firstMonthOf(run, { ...goal, isMet }, until) ?? (until > 0 ? 1 : null);
   }
 
   const enough = enoughGoal(targets);
-  const enoughMonthIndex = firstMonth('enoughMonthIndex', enough, lastMonth);
+  const enoughMonthIndex = firstMonth('enoughMonthIndex', enough, lastWorkable);
   const mayWait = enoughMonthIndex !== null && schedule.locks.length > 0;
   const fiMonthIndex = mayWait
-    ? firstMonth('fiMonthIndex', stopGoal(targets, enough), lastMonth)
+    ? firstMonth('fiMonthIndex', stopGoal(targets, enough), lastWorkable)
     : enoughMonthIndex;
-  const lastWorked = fiMonthIndex ?? lastMonth;
-  const fiNumber = targetIn(targets, fiMonthIndex ?? 0);
+  const lastWorked = fiMonthIndex ?? lastWorkable;
+  const required = targetAt({ run, targets }, fiMonthIndex ?? 0);
+  // A lock never lowers the target, though the later date that it brings may need less.
+  const fiNumber =
+    fiMonthIndex === null ? required : Math.max(required, targetIn(targets, enoughMonthIndex));
   const hasTarget = !covers(0, fiNumber);
   const halfwayMonthIndex = hasTarget
     ? firstMonth('halfwayMonthIndex', amountGoal(fiNumber / 2), lastWorked)
@@ -67,10 +80,10 @@ export function project(input) {
   const yearlyPoints = () =>
     statesTo(run, lastMonth)
       .filter(({ month }) => month % 12 === 0)
-      .map(({ month, total: balance }) => ({
-        year: yearOf(startDay) + month / 12,
-        balance,
-        target: targetIn(targets, month),
+      .map((state) => ({
+        year: yearOf(startDay) + state.month / 12,
+        balance: state.total,
+        target: requiredIn(targets, state),
       }));
 
   const total = plan.entered ? sumAccounts(plan.entered.accounts).total : states[0].total;
@@ -100,6 +113,8 @@ export function project(input) {
     growth,
     birthDate: plan.profile.birthDate,
     ageMonths,
+    partnerAgeMonths,
+    stoppedIn,
     lastMonthIndex: lastMonth,
     plan,
     run,

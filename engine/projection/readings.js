@@ -8,6 +8,8 @@ import {
   monthsOf,
   wholeToCover,
 } from '../plan';
+import { locksOnStopping } from './pools';
+import { targetAt } from './project';
 import { stateAt } from './simulation';
 import { targetIn } from './target';
 
@@ -19,8 +21,8 @@ export const ageIn = ({ birthDate, startDay, ageMonths }, monthIndex) =>
 
 export const balanceAt = (projection, monthIndex) => stateAt(projection.run, monthIndex).total;
 
-/** The target for stopping in any month up to the last. */
-export const targetAt = ({ targets }, monthIndex) => targetIn(targets, monthIndex);
+/** As `targetAt`, if no account were locked. */
+export const unlockedTargetAt = ({ targets }, monthIndex) => targetIn(targets, monthIndex);
 
 /** Whole units. The target is shown rounded up, so a balance is kept on its own side of that. */
 function shown(balance, target, round) {
@@ -49,13 +51,22 @@ export const startsFromEstimates = ({ plan }) => Boolean(plan.entered);
 export const highestTarget = ({ series }) => Math.max(...series.map(({ target }) => target));
 
 /** Whether the target depends on the month of stopping. */
-export const hasMovingTarget = ({ targets }) => targets.steadyFrom > 0;
+export function hasMovingTarget(projection) {
+  const { targets, fiNumber } = projection;
+  if (targets.steadyFrom > 0) return true;
+  const isRaised = (target) => !covers(targets.steadyTarget, target);
+  return (
+    hasLocks(projection) &&
+    (isRaised(fiNumber) || projection.series.some(({ target }) => isRaised(target)))
+  );
+}
 
-/** Each month in which an account opens. */
-export const unlockMonths = ({ run }) => run.schedule.locks.map(({ month }) => month);
+/** Each month in which an account opens, for stopping on the date. */
+export const unlockMonths = ({ run, fiMonthIndex }) =>
+  locksOnStopping(run.schedule.locks, fiMonthIndex ?? Infinity).map(({ month }) => month);
 
 /** Whether any account is still locked. */
-export const hasLocks = (projection) => unlockMonths(projection).length > 0;
+export const hasLocks = ({ run }) => run.schedule.locks.length > 0;
 
 /** Whether any account stays locked until a month or later. A month of null, for never, counts as 0. */
 export const hasLocksUntil = (projection, monthIndex) =>
@@ -92,16 +103,16 @@ export function cornerMonths({ run, fiMonthIndex }) {
 
 /**
  * Those of some events that are counted and not over, each with the month in which it starts: 0 for one
- * that is under way, and the date for one that starts on stopping.
+ * that is under way, and for one that starts on stopping `stopMonth`, a projection's date unless given.
  * @returns {{ event: object, monthIndex: number }[]}
  */
-export const eventStarts = (events, { ageMonths, fiMonthIndex }) =>
+export const eventStarts = (events, timeline, stopMonth = timeline.fiMonthIndex) =>
   countedEvents({ events }).flatMap((event) => {
-    const waits = event.fromAge === 'stop';
-    if (waits && fiMonthIndex === null) return [];
-    if (isOverBy(event, ageMonths, waits ? fiMonthIndex : 0)) return [];
+    const waits = event.fromAge === 'stop' && timeline.stoppedIn === null;
+    if (waits && stopMonth === null) return [];
+    if (isOverBy(event, timeline, waits ? stopMonth : 0)) return [];
     return {
       event,
-      monthIndex: waits ? fiMonthIndex : Math.max(0, monthsOf(event, ageMonths).from),
+      monthIndex: waits ? stopMonth : Math.max(0, monthsOf(event, timeline).from),
     };
   });

@@ -3,7 +3,7 @@
 // A plain loop over the months is four to seven times slower, so this moves up to a year at a time.
 // Each move also gives a ceiling for the months that it passed over, and a search for the first month
 // that meets a goal looks inside a move only if its ceiling is high enough.
-import { NO_ACCOUNTS } from './schedule';
+import { NO_ACCOUNTS } from './pools';
 import { firstPassing } from './search';
 
 /**
@@ -88,13 +88,14 @@ function move(run, state, stretch, months) {
   const last = first + months;
   const year = (state.month - first) / 12;
   const { grown, deposits, fixedDeposits, peak } = run.growth[year];
-  const raise = schedule.savingGrowth === 1 ? 1 : schedule.savingGrowth ** year;
+  const { saves } = stretch;
+  const raise = schedule.savingGrowth === 1 ? saves : saves * schedule.savingGrowth ** year;
 
   // The balance and the flows are each taken back to the start of the year, where they simply add up.
   const perMonth = deposits[last] - deposits[first];
   const balance = state.open / grown[first];
   const rising =
-    (stretch.open.contribution * raise + schedule.extraSaving + stretch.working) * perMonth;
+    (stretch.open.contribution * raise + schedule.extraSaving * saves + stretch.working) * perMonth;
   const fixed =
     stretch.workingFixed &&
     (stretch.workingFixed / schedule.inflation ** year) *

@@ -1,10 +1,11 @@
-// What it takes to be able to stop by a chosen age.
-import { clampTo, completedYears, FINAL_AGE, LIMITS, planOf, withLever } from '../plan';
+// What it takes to be able to stop by a chosen age, and what can be spent by someone who has.
+import { clampTo, completedYears, covers, FINAL_AGE, LIMITS, planOf, withLever } from '../plan';
+import { stopGoal } from './goals';
 import { steadyGrowth } from './growth';
 import { scheduleOf } from './schedule';
 import { firstAmountPassing, firstPassing, mostSpending } from './search';
 import { firstMonthOf, simulate } from './simulation';
-import { stopGoal, targetsOf } from './target';
+import { requiredIn, targetsOf } from './target';
 
 /** The ages that can be aimed for: from the next birthday to 100. */
 export const goalAgeLimit = ({ birthDate }, today) => ({
@@ -21,7 +22,7 @@ export function solveForAge(input, age) {
   const plan = planOf(input);
   const schedule = scheduleOf(plan);
   const goalMonths = Math.round(clampTo(age, { min: 0, max: FINAL_AGE }) * 12);
-  const lastMonth = Math.max(0, goalMonths - schedule.ageMonths);
+  const lastMonth = Math.max(0, goalMonths - schedule.timeline.ageMonths);
 
   const isInTime = (run, goal) => firstMonthOf(run, goal, lastMonth) !== null;
 
@@ -46,4 +47,15 @@ export function solveForAge(input, age) {
     }),
     returnPct: hundredths === null ? null : hundredths / 100,
   };
+}
+
+/** The most yearly spending, in whole units, whose target a projection meets in month 0; or null if none. */
+export function supportedSpending({ plan, run }) {
+  const [state] = run.states;
+  return mostSpending((value) =>
+    covers(
+      state.total,
+      requiredIn(targetsOf(run.schedule, withLever(plan, { mode: 'spending', value })), state),
+    ),
+  );
 }

@@ -1,21 +1,43 @@
-// The target as a sum that a person can check: spending, each event, and tax.
+// The target as a sum that a person can check: spending, each event, tax, and what is locked away.
 import {
   clampTo,
   countedEvents,
   covers,
   kindOf,
-  leverOf,
   monthsOf,
+  stoppedFlowsOf,
   wholeToCover,
-  yearlyAmountOf,
 } from '../plan';
+import { yearlyGapIn } from './needs';
+import { targetAt } from './project';
 import { fixedWorthIn, worthAtStart } from './schedule';
+import { stateAt } from './simulation';
+import { followingStop, targetIn, tightestLock, weighed } from './target';
 
-/** How many months after stopping count in full, and how much less each later year counts. */
-export const weightingOf = ({ targets: { weights } }) => ({
-  fullMonths: weights.fullMonths,
-  yearlyDropPct: (1 - weights.decay ** 12) * 100,
-});
+/**
+ * What `fiNumber` was worked out from.
+ * @returns `monthIndex`, the month of stopping that it is for; the `weighting` that gave more, 'early' on a
+ *   tie or else 'atRate', with the months that count in full under it and how much less each later year
+ *   counts; and if a lock raises the target, that `lock`, as `{ month, bridge, locked }`.
+ */
+export function targetBasisOf(projection) {
+  const { fiNumber, fiMonthIndex, enoughMonthIndex, run, targets } = projection;
+  const isOfDate = covers(targetAt(projection, fiMonthIndex ?? 0), fiNumber);
+  const monthIndex = isOfDate ? (fiMonthIndex ?? 0) : enoughMonthIndex;
+  const [early, atRate] = [targets.early, targets.atRate].map(
+    (one) => weighed(targets, one, monthIndex).target,
+  );
+  const weighting = covers(early * (1 + 1e-12), atRate) ? 'early' : 'atRate';
+  const { fullMonths, decay } = targets[weighting].weights;
+  const isRaised = !covers(targetIn(targets, monthIndex), fiNumber);
+  return {
+    monthIndex,
+    weighting,
+    fullMonths,
+    yearlyDropPct: (1 - decay ** 12) * 100,
+    lock: isRaised ? tightestLock(targets, stateAt(run, monthIndex)) : null,
+  };
+}
 
 function runningSums(numbers) {
   let sum = 0;
@@ -26,7 +48,7 @@ function runningSums(numbers) {
  * What a monthly amount weighs over the steps `from` one month `to` another, for stopping in `month`.
  * A `to` of Infinity takes in the years after 100, in which a fixed amount keeps its last worth.
  */
-function weightOver({ schedule, weights }, month, { from, to, isFixed }) {
+function weightOver(schedule, weights, month, { from, to, isFixed }) {
   const { lastMonth } = schedule;
   const sums = isFixed ? weights.fixedUpTo : weights.upTo;
   const worthIn = (at) => (isFixed ? fixedWorthIn(schedule, at) : 1);
@@ -35,16 +57,19 @@ function weightOver({ schedule, weights }, month, { from, to, isFixed }) {
   return Math.max(0, upTo(to) - upTo(from)) * worthIn(month) + afterLast * worthIn(lastMonth);
 }
 
-/** What an event adds to the target. Money that comes in is negative. */
-function eventPart(event, { plan, ageMonths }, weigh) {
+/** What an event adds to the target for stopping in a month. Money that comes in is negative. */
+function eventPart(event, projection, month, weigh) {
   const { sign, isOnce } = kindOf(event);
-  const { from, until } = monthsOf(event, ageMonths);
-  const weighed = isOnce
-    ? event.amount * weigh({ from: from - 1, to: from })
-    : (yearlyAmountOf(event) / 12) *
-      worthAtStart(event, plan) *
-      weigh({ from, to: until, isFixed: event.risesWithInflation === false });
-  return { kind: 'event', event, amount: -sign * weighed };
+  const { from: paidIn } = monthsOf(event, projection);
+  let amount = isOnce ? -sign * event.amount * weigh({ from: paidIn - 1, to: paidIn }) : 0;
+  for (const { from, until, yearly, isFixed } of stoppedFlowsOf(
+    event,
+    projection,
+    projection.stoppedIn ?? month,
+  ))
+    amount -=
+      (yearly / 12) * worthAtStart(isFixed, projection.plan) * weigh({ from, to: until, isFixed });
+  return { kind: 'event', event, amount };
 }
 
 const sumOf = (parts) => parts.reduce((sum, { amount }) => sum + amount, 0);
@@ -52,35 +77,43 @@ const sumOf = (parts) => parts.reduce((sum, { amount }) => sum + amount, 0);
 /**
  * The parts of `fiNumber` in whole units, which add up to it as it is shown. Spending is first, and
  * events follow by size. `unused` gives back income that comes too late or is more than is spent.
- * Any other part that makes no difference is left out.
- * @returns {{ kind: 'spending' | 'event' | 'tax' | 'unused', amount: number, event?: object }[]}
+ * `locked` is what a lock adds. Any other part that makes no difference is left out.
+ * @returns {{ kind: 'spending' | 'event' | 'tax' | 'unused' | 'locked', amount: number, event?: object }[]}
  */
-export function targetParts({ plan, fiNumber, fiMonthIndex, ageMonths, targets }) {
-  const { schedule, needs, yearlyAfter } = targets;
+export function targetParts(projection) {
+  const { plan, fiNumber, targets } = projection;
+  const { schedule, living } = targets;
   const { lastMonth, after } = schedule;
-  const spending = leverOf(plan, 'spending');
-  const weigh = (steps) => weightOver(targets, fiMonthIndex ?? 0, steps);
+  const { monthIndex, weighting } = targetBasisOf(projection);
+  const { weights, yearlyAfter } = targets[weighting];
+  const weigh = (steps) => weightOver(schedule, weights, monthIndex, steps);
+  // Where the need after 100 is held to spending alone, events have no part in it.
+  const eventsEnd = yearlyAfter < targets.early.yearlyAfter ? lastMonth : Infinity;
+  const weighEvent = (steps) =>
+    steps.from > lastMonth ? 0 : weigh({ ...steps, to: Math.min(steps.to, eventsEnd) });
 
-  const base = { kind: 'spending', amount: (spending * 100) / plan.assumptions.withdrawalRatePct };
+  const base = {
+    kind: 'spending',
+    amount: (living.spending * 100) / plan.assumptions.withdrawalRatePct,
+  };
   const events = countedEvents(plan)
-    .filter((event) => !kindOf(event).needsWork)
-    .map((event) => eventPart(event, { plan, ageMonths }, weigh))
+    .map((event) => eventPart(event, projection, monthIndex, weighEvent))
     .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
 
   // Needs have their tax in them. The one after 100 is a surplus, with no tax, if none is left.
-  const lastNeed =
-    yearlyAfter / 12 ||
-    spending / 12 - after.stopped - after.stoppedFixed * fixedWorthIn(schedule, lastMonth);
-  const taxed = needs.reduce(
+  const lastNeed = (yearlyAfter || yearlyGapIn(schedule, after, living, lastMonth)) / 12;
+  const taxed = followingStop(targets, monthIndex).needs.reduce(
     (sum, { from, to, rising, fixed }) =>
       sum + rising * weigh({ from, to }) + fixed * weigh({ from, to, isFixed: true }),
     lastNeed * weigh({ from: lastMonth, to: Infinity }),
   );
+  const unlocked = targetIn(targets, monthIndex);
   const noise = 1e-12 * (base.amount + Math.abs(taxed));
   const others = [
     ...events,
     { kind: 'tax', amount: taxed - base.amount - sumOf(events) },
-    { kind: 'unused', amount: fiNumber - taxed },
+    { kind: 'unused', amount: unlocked - taxed },
+    { kind: 'locked', amount: fiNumber - unlocked },
   ].filter(({ amount }) => !covers(noise, Math.abs(amount)));
 
   // Rounding the running total, and not each part, keeps the sum exact.

@@ -9,9 +9,7 @@ import { FINAL_AGE } from '../plan';
  * `upTo[n]` is the sum of the first n weights, so any run of equal needs costs one subtraction.
  * `fixedUpTo` is the same for an amount that does not rise with inflation.
  */
-export const weightsOf = memoizeOne((withdrawalRatePct, inflation) => {
-  const total = 1200 / withdrawalRatePct;
-  const fullMonths = Math.floor(total / 2);
+function weightsFor(total, fullMonths, inflation) {
   const decay = 1 / (1 + 1 / (total - fullMonths));
   const leftAfterAMonth = inflation ** (-1 / 12);
   const upTo = new Float64Array(FINAL_AGE * 12 + 1);
@@ -23,4 +21,13 @@ export const weightsOf = memoizeOne((withdrawalRatePct, inflation) => {
     fixedWorth *= leftAfterAMonth;
   }
   return { total, fullMonths, decay, upTo, fixedUpTo };
+}
+
+/** The two weightings: `early` years in full, and every step discounted `atRate` of withdrawal. */
+export const weightsOf = memoizeOne((withdrawalRatePct, inflation) => {
+  const total = 1200 / withdrawalRatePct;
+  return {
+    early: weightsFor(total, Math.floor(total / 2), inflation),
+    atRate: weightsFor(total, 0, inflation),
+  };
 });

@@ -3,9 +3,16 @@ import { countedEvents, kindOf, monthNumberOf, monthsBetween, monthsOf } from '.
 import { checkInDayOf } from './balances';
 import { eventDayOf } from './prices';
 
+/** A timeline whose months are those of `monthNumberOf`. */
+export const calendarOf = ({ birthDate, partnerBirthDate, stoppedOn }) => ({
+  ageMonths: -monthNumberOf(birthDate),
+  partnerAgeMonths: -monthNumberOf(partnerBirthDate ?? birthDate),
+  stoppedIn: stoppedOn ? monthNumberOf(stoppedOn) : null,
+});
+
 /** An event's `from` and `until` as `monthNumberOf` gives months. One from "now" has always been running. */
 export function calendarMonthsOf(event, { profile }) {
-  const { from, until } = monthsOf(event, -monthNumberOf(profile.birthDate));
+  const { from, until } = monthsOf(event, calendarOf(profile));
   return { from: event.fromAge === null ? -Infinity : from, until };
 }
 

@@ -1,7 +1,6 @@
 // Amounts keep up with prices. Each one that rises with inflation is in the money of the month in which
 // it was typed or confirmed, and remembers that month.
 import {
-  ageInMonths,
   clampTo,
   isOverBy,
   loansOf,
@@ -11,6 +10,7 @@ import {
   paymentsOf,
   roundToCents,
   shiftMonths,
+  timelineOf,
 } from '../plan';
 import { balanceDayOf, newestDayOf } from './balances';
 
@@ -133,7 +133,7 @@ const tidy = (value) => (value < 100 ? roundToCents(value) : Math.round(value));
  * and for a contribution the day that its saving growth then `growsFrom`.
  */
 export function raisesOf(saved, today) {
-  const ageMonths = ageInMonths(saved.profile.birthDate, today);
+  const timeline = timelineOf(saved.profile, today);
   const growth = 1 + (saved.assumptions.savingGrowthPct ?? 0) / 100;
   // A fixed loan's payment is part of spending, but does not rise with the rest.
   const fixed = paymentsOf(loansOf(saved).filter((loan) => loan.risesWithInflation === false));
@@ -154,6 +154,6 @@ export function raisesOf(saved, today) {
 
   return amountsOf(saved)
     .filter(({ value, day }) => value > 0 && monthsBetween(day, today) > 0)
-    .filter(({ field, item }) => field !== 'amount' || !isOverBy(item, ageMonths, 0))
+    .filter(({ field, item }) => field !== 'amount' || !isOverBy(item, timeline, 0))
     .map(raise);
 }
