@@ -1,6 +1,6 @@
 // A preview tested against market history, worked out once and shared by every card that shows it.
 // It is too slow to run at each step of the dial, and the first call loads the market record.
-import { backtestOf } from '@/engine';
+import { backtestOf, finish } from '@/engine';
 
 const backtests = new WeakMap();
 
@@ -8,7 +8,8 @@ const backtests = new WeakMap();
 export function backtestOnDate({ projection }) {
   const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return null;
-  if (!backtests.has(projection)) backtests.set(projection, backtestOf(projection, fiMonthIndex));
+  if (!backtests.has(projection))
+    backtests.set(projection, finish(backtestOf(projection, fiMonthIndex)));
   return backtests.get(projection);
 }
 

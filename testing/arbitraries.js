@@ -68,6 +68,14 @@ const EVENT_SHAPES = {
     recurring(kinds, {
       fromAge: fc.oneof(ages, ages, fc.constantFrom(null, 'stop')),
       risesWithInflation: fc.boolean(),
+      isPartners: fc.boolean(),
+    }),
+  term: (kinds) =>
+    recurring(kinds, {
+      fromAge: fc.constant('stop'),
+      untilAge: fc.constant(null),
+      forYears: fc.oneof(fc.integer({ min: 1, max: 10 }), hundredths(0.25, 60)),
+      risesWithInflation: fc.boolean(),
     }),
   once: (kinds) =>
     fc.record({
@@ -80,25 +88,51 @@ const EVENT_SHAPES = {
     }),
 };
 
+const asEvent = (event) => ({ id: 'event', name: 'Event', isCounted: true, ...event });
+
 const eventsOf = (regular, saving, once, ...more) =>
   fc
-    .oneof(EVENT_SHAPES.regular([regular]), recurring([saving]), EVENT_SHAPES.once([once]), ...more)
-    .map((event) => ({ id: 'event', name: 'Event', isCounted: true, ...event }));
+    .oneof(
+      EVENT_SHAPES.regular([regular]),
+      EVENT_SHAPES.term([regular]),
+      recurring([saving]),
+      EVENT_SHAPES.once([once]),
+      ...more,
+    )
+    .map(asEvent);
 
 export const moneyIn = eventsOf(
   'income',
   'saveMore',
   'windfall',
   recurring(['paymentEnds'], { fromAge: ages, untilAge: fc.constant(null) }),
+  recurring(['spendLess'], { fromAge: ages }),
 );
 export const moneyOut = eventsOf('cost', 'saveLess', 'purchase');
-export const events = fc.oneof(moneyIn, moneyOut);
 
-/** Plans of everyday size with events, cash, locked accounts, saving growth and tax. */
+/** These can move the date either way, since a break also pauses saving less, and a loan's payment shrinks. */
+const mixedBlessings = fc
+  .oneof(
+    recurring(['paymentEnds'], {
+      fromAge: ages,
+      untilAge: fc.constant(null),
+      risesWithInflation: fc.constant(false),
+    }),
+    recurring(['careerBreak'], { fromAge: ages }).map((event) => ({
+      ...event,
+      untilAge: Math.min(100, event.fromAge + 1.5),
+    })),
+  )
+  .map(asEvent);
+
+export const events = fc.oneof(moneyIn, moneyIn, moneyOut, moneyOut, mixedBlessings);
+
+/** Plans of everyday size with all that the model lets a plan add. */
 export const lives = fc
   .record({
     profile: fc.record({
       birthDate: days('1950-01-01', '2011-01-01'),
+      partnerBirthDate: fc.option(days('1950-01-01', '2011-01-01'), { freq: 2 }),
       annualSpending: hundredths(10000, 90000),
       extraMonthlySaving: fc.constantFrom(0, 0, 150),
     }),
@@ -108,6 +142,8 @@ export const lives = fc
         monthlyContribution: fc.oneof(fc.constant(0), hundredths(0, 2000)),
         isCash: fc.constantFrom(false, false, true),
         lockedUntilAge: fc.option(ages, { freq: 2 }),
+        opensYearsAfterStop: fc.option(fc.integer({ min: 0, max: 10 }), { freq: 2 }),
+        isPartners: fc.boolean(),
       }),
       { maxLength: 4 },
     ),
@@ -119,6 +155,8 @@ export const lives = fc
       savingGrowthPct: fc.oneof(fc.constant(0), hundredths(0, 10)),
       retirementTaxPct: fc.oneof(fc.constant(0), hundredths(0, 50)),
       stockSharePct: fc.integer({ min: 0, max: 100 }),
+      feePct: fc.oneof(fc.constant(0), hundredths(0, 3)),
+      crashCutPct: fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 50 })),
     }),
     events: fc.array(events, { maxLength: 6 }),
   })

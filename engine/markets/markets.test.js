@@ -5,40 +5,46 @@ import { holds, lives } from '../../testing/arbitraries';
 import cases from '../../testing/cases/lives.json';
 import trinity from '../../testing/cases/trinity.json';
 import { lifeNamed } from '../../testing/lives';
-import { makePlan } from '../../testing/plans';
+import { makeEvent, makePlan } from '../../testing/plans';
 import { reference } from '../../testing/reference';
 import { project } from '../projection';
 import { backtest, isSafe, mostSafeSpending, pathsOf } from './backtest';
 import { dateRange, rangeOf } from './dateRange';
-import { marketReturnPct } from './record';
+import { downMonthsIn, marketReturnPct } from './record';
+import { finish } from './work';
 import factors from './factors.json';
 
 const N = 1829;
-const mixFor = ({ assumptions: { stockSharePct = 75 } }) =>
+const mixFor = ({ assumptions: { stockSharePct = 75, feePct = 0 } }) =>
   factors.stocks.map(
-    (stock, at) => (stockSharePct * stock + (100 - stockSharePct) * factors.bonds[at]) / 100,
+    (stock, at) =>
+      ((stockSharePct * stock + (100 - stockSharePct) * factors.bonds[at]) / 100) *
+      (1 - feePct / 100) ** (1 / 12),
   );
 
-/** Each start's balance in every month from `stop`, ending early where it runs out. */
+let [stocksValue, stocksPeak] = [1, 1];
+const IS_DOWN = factors.stocks.map((factor) => {
+  const isDown = stocksValue < 0.8 * stocksPeak;
+  stocksPeak = Math.max(stocksPeak, (stocksValue *= factor));
+  return isDown;
+});
+
+/** Each start's life from `stop`, month by month. */
 function liveThrough(plan, stop) {
-  const { months, needs, unlocks } = reference(plan);
-  const { total, cash, locked } = months[stop];
-  const cashShare = total > 0 ? Math.min(1, cash / total) : 0;
+  const liveOn = reference(plan).stopIn(stop);
   const mix = mixFor(plan);
-  const lockedIn = needs.map((_, step) =>
-    locked.reduce((sum, amount, at) => sum + (unlocks[at] >= step ? amount : 0), 0),
+  const { prices } = factors;
+  return mix.map((_, start) =>
+    liveOn((step) => {
+      const month = start + step - 1;
+      const level = month < N ? prices[month] : (prices[N] * prices[month - N]) / prices[0];
+      return {
+        growth: mix[month % N],
+        isDown: IS_DOWN[month % N],
+        priceRise: level / prices[start],
+      };
+    }),
   );
-  return mix.map((_, start) => {
-    const balances = [total];
-    for (let step = stop + 1, grown = 1, balance = total; step < needs.length; step++) {
-      const growth = cashShare + (1 - cashShare) * mix[(start + step - stop - 1) % N];
-      grown *= growth;
-      balance = balance * growth - needs[step];
-      if (balance - lockedIn[step] * grown < -0.005) return { balances, failsIn: step };
-      balances.push(balance);
-    }
-    return { balances, failsIn: Infinity };
-  });
 }
 
 test('the factors that the app loads are those of the record', () => {
@@ -69,10 +75,14 @@ test('a backtest agrees with living through every start month by month', () => {
   holds(
     fc.property(lives, fc.nat(), (plan, pick) => {
       const stop = pick % (project(plan).lastMonthIndex + 1);
-      const ends = liveThrough(plan, stop).map(({ failsIn }) => failsIn);
+      const runs = liveThrough(plan, stop);
+      const ends = runs.map(({ shortIn }) => shortIn ?? Infinity);
       const soonest = Math.min(...ends);
       const result = backtest(plan, stop);
       expect(result.lasted).toBe(ends.filter((end) => end === Infinity).length);
+      expect(result.lockedOut).toBe(
+        runs.filter(({ shortIn, runsOutIn }) => shortIn && !runsOutIn).length,
+      );
       expect([result.worst?.monthIndex ?? Infinity, result.worstStart]).toEqual([
         soonest,
         soonest === Infinity ? null : ends.indexOf(soonest),
@@ -85,15 +95,19 @@ test('a backtest agrees with living through every start month by month', () => {
 test('the paths are the middle, the tenth and the worst of those lives', () => {
   const plan = lifeNamed('46').input;
   const runs = liveThrough(plan, 73);
-  const { typical, poor, worst } = pathsOf(project(plan), backtest(plan, 73));
+  const { typical, poor, worst } = finish(pathsOf(project(plan), backtest(plan, 73)));
   const heldIn = (month) =>
     runs.map(({ balances }) => balances[month - 73] ?? 0).sort((a, b) => a - b);
   for (const { month, amount } of typical) expect(amount).toBeCloseTo(heldIn(month)[914], 2);
   for (const { month, amount } of poor) expect(amount).toBeCloseTo(heldIn(month)[182], 2);
-  // September 1929 runs out in month 108.
+  // September 1929 is short in month 108, until a lock opens, and its line carries on.
   for (const { month, amount } of worst)
     expect(amount).toBeCloseTo(runs[704].balances[month - 73] ?? 0, 2);
-  expect([typical.at(-1).month, worst.at(-1).month]).toEqual([648, 108]);
+  expect([typical.at(-1).month, worst.at(-1).month]).toEqual([
+    648,
+    Math.ceil(runs[704].runsOutIn / 12) * 12,
+  ]);
+  expect(worst.find(({ month }) => month === 108).amount).toBeGreaterThan(0);
 });
 
 test('the band is the middle 8 in 10 of the runs from each January', () => {
@@ -106,7 +120,7 @@ test('the band is the middle 8 in 10 of the runs from each January', () => {
     { length: 153 },
     (_, year) => model.run((step) => mix[(year * 12 + step - 1) % N] * scale)[240].total,
   ).sort((a, b) => a - b);
-  const { month, low, high } = rangeOf(project(plan), 240).band.at(-1);
+  const { month, low, high } = finish(rangeOf(project(plan), 240)).band.at(-1);
   expect(month).toBe(240);
   expect(low).toBeCloseTo(totals[15], 2);
   expect(high).toBeCloseTo(totals[137], 2);
@@ -121,17 +135,39 @@ test.each(['known', '34', '50', 'a pension that does not'])(
     const lasts = (month, value) =>
       backtest({ ...plan, dial: value && { mode: 'spending', value } }, month).lasted >= 0.95 * N;
     let later = fiMonthIndex;
-    while (!isSafe(projection, later)) later++;
+    while (!finish(isSafe(projection, later))) later++;
     expect(lasts(later)).toBe(true);
     for (let month = fiMonthIndex; month < later; month++) expect(lasts(month)).toBe(false);
-    const most = mostSafeSpending(projection, fiMonthIndex);
+    const most = finish(mostSafeSpending(projection, fiMonthIndex));
     expect([lasts(fiMonthIndex, most), lasts(fiMonthIndex, most + 1)]).toEqual([true, false]);
   },
 );
 
+test('stocks are down in 27% of months, and a crash cut lasts as long as they are', () => {
+  expect(Math.round((100 * IS_DOWN.filter(Boolean).length) / N)).toBe(27);
+  const twice = [...IS_DOWN, ...IS_DOWN];
+  const counts = IS_DOWN.map(
+    (_, start) => twice.slice(start, start + 360).filter(Boolean).length,
+  ).sort((a, b) => a - b);
+  expect(downMonthsIn(360)).toEqual({ typical: counts[914], most: counts.at(-1) });
+});
+
+test("a crash cut leaves a loan's payment alone", () => {
+  // With the loan over, both live on 16,000. Half of the 40,000 would be more than all of that.
+  const loan = makeEvent({ kind: 'paymentEnds', amount: 24000, fromAge: 29 });
+  const [withLoan, without] = [{ events: [loan] }, { profile: { annualSpending: 16000 } }].map(
+    (parts) =>
+      backtest(
+        makePlan({ ...parts, account: { balance: 300000 }, assumptions: { crashCutPct: 50 } }),
+        0,
+      ),
+  );
+  expect(withLoan.lasted).toBe(without.lasted);
+});
+
 test('with nothing saved, no spending is safe', () => {
   const plan = makePlan({ accounts: [] });
-  expect(mostSafeSpending(project(plan), 0)).toBeNull();
+  expect(finish(mostSafeSpending(project(plan), 0))).toBeNull();
 });
 
 test("January starts of 1926 to 1995 are within 5 points of the Trinity study's, on average", () => {

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 import { holds, lives } from '../../testing/arbitraries';
+import { lifeNamed } from '../../testing/lives';
 import { makeEvent, makePlan } from '../../testing/plans';
 import { reference } from '../../testing/reference';
 import { project } from './project';
-import { targetParts, weightingOf } from './targetParts';
+import { targetBasisOf, targetParts } from './targetParts';
 
 const partsOf = (plan) => targetParts(project(plan));
 const namedAmounts = (plan) =>
@@ -42,10 +43,26 @@ test('a pension above spending leaves the nine years before it to pay for', () =
 });
 
 test('at 4%, 150 months count in full, and each later year 7.7% less', () => {
-  expect(weightingOf(project(makePlan()))).toEqual({
+  expect(targetBasisOf(project(makePlan()))).toMatchObject({
+    weighting: 'early',
     fullMonths: 150,
     yearlyDropPct: expect.closeTo(7.66, 2),
   });
+});
+
+test('pay that ends is weighed at the withdrawal rate', () => {
+  expect(targetBasisOf(project(lifeNamed('39').input))).toMatchObject({
+    weighting: 'atRate',
+    lock: null,
+  });
+});
+
+test('a lock that raises the target is a part of it', () => {
+  const projection = project(lifeNamed('34, five').input);
+  const { bridge, locked, month } = targetBasisOf(projection).lock;
+  // Born in June 1992, so 59 and a half in December 2051.
+  expect([Math.ceil(bridge + locked), month]).toEqual([1781252, 299]);
+  expect(targetParts(projection).at(-1).kind).toBe('locked');
 });
 
 test("the parts add up to the model's target, with tax only where there is some", () => {
@@ -57,7 +74,9 @@ test("the parts add up to the model's target, with tax only where there is some"
       // Tax is what the events leave unexplained, so a wrong event would show up as tax.
       const amountOf = (name) => parts.find(({ kind }) => kind === name)?.amount ?? 0;
       if (plan.assumptions.retirementTaxPct === 0) expect(amountOf('tax')).toBe(0);
-      expect(Math.min(amountOf('tax'), amountOf('unused'))).toBeGreaterThanOrEqual(0);
+      expect(
+        Math.min(amountOf('tax'), amountOf('unused'), amountOf('locked')),
+      ).toBeGreaterThanOrEqual(0);
     }),
     100,
   );

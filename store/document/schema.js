@@ -9,6 +9,7 @@ import {
   check,
   checkItems,
   finite,
+  integer,
   literal,
   maxLength,
   maxValue,
@@ -77,6 +78,8 @@ const profileWith = (setupFields) =>
     currency: text,
     createdAt: moment,
     updatedAt: moment,
+    partnerBirthDate: optional(nullable(day)),
+    stoppedOn: optional(nullable(day)),
     spendingUpdatedAt: optional(moment),
     pricedOn: optional(record(string(), day)),
     estimates: optional(estimates),
@@ -100,6 +103,8 @@ const account = object({
   joinedOn: optional(day),
   isCash: optional(boolean()),
   lockedUntilAge: optional(nullable(between(16, 100))),
+  opensYearsAfterStop: optional(nullable(pipe(between(0, 10), integer()))),
+  isPartners: optional(boolean()),
 });
 
 const assumptions = object({
@@ -111,6 +116,8 @@ const assumptions = object({
   savingGrowthPct: optional(between(0, 10)),
   retirementTaxPct: optional(between(0, 50)),
   stockSharePct: optional(between(0, 100)),
+  feePct: optional(between(0, 3)),
+  crashCutPct: optional(between(0, 50)),
 });
 
 const recordsWith = (fields) =>
@@ -135,6 +142,7 @@ const eventOf = (kinds, timing) =>
     ...timing,
     risesWithInflation: boolean(),
     isCounted: boolean(),
+    isPartners: optional(boolean()),
     pricedOn: optional(day),
   });
 
@@ -143,9 +151,12 @@ const event = variant('kind', [
     per,
     fromAge: nullable(union([age, literal('stop')])),
     untilAge: nullable(age),
+    forYears: optional(nullable(between(0.25, 60))),
   }),
   eventOf(['paymentEnds'], { per, fromAge: age, untilAge: null_() }),
   eventOf(['saveMore', 'saveLess'], { per, fromAge: nullable(age), untilAge: nullable(age) }),
+  eventOf(['spendLess'], { per, fromAge: age, untilAge: nullable(age) }),
+  eventOf(['careerBreak'], { per, fromAge: nullable(age), untilAge: age }),
   eventOf(['windfall', 'purchase'], { per: null_(), fromAge: age, untilAge: null_() }),
 ]);
 

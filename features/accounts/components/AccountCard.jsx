@@ -23,9 +23,7 @@ export default function AccountCard({ account, isStale, ...button }) {
   const balance = format.money(account.balance);
   const monthly = `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
   const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
-  const isLocked = usePlanStore(({ plan, today }) =>
-    isStillLocked(account.lockedUntilAge, plan.profile.birthDate, today),
-  );
+  const isLocked = usePlanStore(({ plan, today }) => isStillLocked(account, plan.profile, today));
   const traits = [
     isLocked && `Locked until ${format.number(account.lockedUntilAge, 2)}`,
     account.isCash && 'Keeps pace with inflation',

@@ -50,7 +50,7 @@ function LockField({ form, type }) {
         ? 'Often 59½ in the US, and 57 in the UK from 2028. Leave it empty if you can draw on it at any age.'
         : 'Leave it empty if you can draw on it at any age.';
     }
-    return isStillLocked(age, birthDate, today)
+    return isStillLocked({ lockedUntilAge: age }, { birthDate }, today)
       ? `Opens in ${monthAtAgeText(birthDate, age)}. Until then, you would live on your other accounts.`
       : 'You have reached that age, so this account is open.';
   }

@@ -14,8 +14,8 @@ import {
   shortfallOf,
   shownBalanceAt,
   startsFromEstimates,
-  targetAt,
-  weightingOf,
+  targetBasisOf,
+  unlockedTargetAt,
   yearlyGrowthOf,
   yearOf,
 } from '@/engine';
@@ -28,7 +28,7 @@ const sentences = (...parts) => parts.filter(Boolean).join(' ');
 const hasEvents = (plan, projection) => eventStarts(plan.events, projection).length > 0;
 
 function weighting({ projection, format: { number, percent } }) {
-  const { fullMonths, yearlyDropPct } = weightingOf(projection);
+  const { fullMonths, yearlyDropPct } = targetBasisOf(projection);
   return `The first ${number(fullMonths / 12, 1)} years after you stop count in full, and each later year counts about ${percent(yearlyDropPct, 0)} less, because savings have time to grow. Later money never pays for earlier years. So the target depends on when you stop.`;
 }
 
@@ -91,7 +91,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
   const withEvents = hasEvents(plan, projection);
   if (withEvents || hasMovingTarget(projection) || hasCash(plan))
     return sentences(
-      `To stop at ${coastAge} you would need ${neededMoney(targetAt(projection, months))}. To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
+      `To stop at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}. To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
       growth <= 1 && 'There is no real growth to help.',
       hasCash(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
       withEvents &&

@@ -2,7 +2,7 @@
 // the preview, and never while a finger is down, so they cost the launch and a drag nothing.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { horizonOf, rangeOf } from '@/engine';
+import { finish, horizonOf, rangeOf } from '@/engine';
 import { useDrag, useResting } from '@/shared/live/useLive';
 import { afterFrame } from '@/shared/utils/afterFrame';
 import { backtestOnDate } from '@/store/odds';
@@ -33,7 +33,7 @@ function oddsOf(preview, saved) {
     projection.lastMonthIndex,
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
-  const range = rangeOf(projection, bandMonth);
+  const range = finish(rangeOf(projection, bandMonth));
   return {
     preview,
     range,

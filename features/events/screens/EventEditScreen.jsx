@@ -39,9 +39,7 @@ export default function EventEditScreen({ route: { params } }) {
   const { accounts, events, profile } = plan;
   const { fiAge } = projection;
   const age = completedYears(profile.birthDate, today);
-  const open = accounts.filter(
-    (one) => !isStillLocked(one.lockedUntilAge, profile.birthDate, today),
-  );
+  const open = accounts.filter((one) => !isStillLocked(one, profile, today));
   const isFull = events.length >= MAX_EVENTS;
 
   // A new event has its id from the start, so that saving twice cannot make two.

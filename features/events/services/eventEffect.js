@@ -1,7 +1,6 @@
 // What one event does to the plan, in words: on its row, and under its form.
 import memoizeOne from 'memoize-one';
 import {
-  ageInMonths,
   arrivedOneOffs,
   covers,
   kindOf,
@@ -13,6 +12,7 @@ import {
   shortfallOf,
   startsFromEstimates,
   statusOf,
+  timelineOf,
   unlockMonths,
 } from '@/engine';
 import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
@@ -36,9 +36,9 @@ export function compareWithout(events, saved, today) {
 
 /** Why the date is the same with an event as `without` it. */
 function whyDateIsUnmoved(event, projection, without) {
-  const { fiMonthIndex: stop, fiNumber, ageMonths } = projection;
+  const { fiMonthIndex: stop, fiNumber } = projection;
   const { sign, needsWork } = kindOf(event);
-  const { from, until } = monthsOf(event, ageMonths);
+  const { from, until } = monthsOf(event, projection, stop);
   if (event.amount === 0) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
   if (stop === 0) return 'You have enough to stop with it or without it';
@@ -69,7 +69,7 @@ export function effectOf(event, plan, projection, today) {
       tone: 'caution',
       note: 'Still counted. You can settle it when you update your balances',
     };
-  if (statusOf(event, ageInMonths(plan.profile.birthDate, today)) === 'past')
+  if (statusOf(event, timelineOf(plan.profile, today)) === 'past')
     return { text: 'past', tone: 'muted' };
 
   const { counted, without, shift } = compareWithout([event], plan, today);

@@ -1,5 +1,6 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
 import {
+  finish,
   holdsLoans,
   isSafe,
   LIMITS,
@@ -25,7 +26,7 @@ function isSafeStop({ projection, monthIndex }) {
   if (monthIndex >= projection.lastMonthIndex) return false;
   if (!verdicts.has(projection)) verdicts.set(projection, new Map());
   const known = verdicts.get(projection);
-  if (!known.has(monthIndex)) known.set(monthIndex, isSafe(projection, monthIndex));
+  if (!known.has(monthIndex)) known.set(monthIndex, finish(isSafe(projection, monthIndex)));
   return known.get(monthIndex);
 }
 
@@ -78,8 +79,8 @@ function searchSafeRate(preview, today) {
  */
 export function* findingsFor({ preview, month, today, tested, result }) {
   const { plan, projection, monthIndex } = tested;
-  yield { paths: pathsOf(projection, result) };
-  const spending = mostSafeSpending(projection, monthIndex);
+  yield { paths: finish(pathsOf(projection, result)) };
+  const spending = finish(mostSafeSpending(projection, monthIndex));
   yield { spending: holdsLoans(plan, spending) ? spending : null };
   if (isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {

@@ -5,6 +5,7 @@ import {
   backtestOf,
   clampTo,
   enteredIn,
+  finish,
   monthsBetween,
   project,
   startsFromEstimates,
@@ -42,7 +43,7 @@ export function stopOf(preview, month, today) {
   const result =
     monthIndex === projection.fiMonthIndex
       ? backtestOnDate(tested)
-      : backtestOf(projection, monthIndex);
+      : finish(backtestOf(projection, monthIndex));
   return { preview, month, today, tested, result };
 }
 
