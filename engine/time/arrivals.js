@@ -34,8 +34,9 @@ export function arrivedOneOffs(saved, day) {
 export function lastingChanges(saved, today) {
   const now = monthNumberOf(today);
   return countedEvents(saved).filter((event) => {
-    const { changes, isLoan } = kindOf(event);
+    const { changes, isLoan, needsWork } = kindOf(event);
     if (!changes || changes === 'income' || event.fromAge === 'stop') return false;
+    if (needsWork && saved.profile.stoppedOn) return false;
     if (event.risesWithInflation === false && !isLoan) return false;
     const { from, until } = calendarMonthsOf(event, saved);
     const isNew =

@@ -1,7 +1,15 @@
 // Carries each account from its last known balance to a later month, by the projection's own rules. The
 // results are what a statement of that month should show, so they have inflation in them.
-import { countedEvents, kindOf, monthNumberOf, yearlyAmountOf } from '../plan';
-import { calendarMonthsOf } from './arrivals';
+import {
+  countedEvents,
+  kindOf,
+  monthNumberOf,
+  stoppedFlowsOf,
+  unlockMonthOf,
+  yearlyAmountOf,
+} from '../plan';
+import { livingOf, withTax } from '../projection';
+import { calendarMonthsOf, calendarOf } from './arrivals';
 import { balanceDayOf, checkInDayOf } from './balances';
 import {
   contributionDayOf,
@@ -25,6 +33,7 @@ export const NO_ACCOUNT = '';
 function holdingsOf(saved) {
   const { profile, accounts } = saved;
   const { day, balances = {} } = profile.estimates ?? {};
+  const calendar = calendarOf(profile);
   const holdings = accounts.map((account) => {
     const isEstimated = Object.hasOwn(balances, account.id);
     return {
@@ -32,7 +41,7 @@ function holdingsOf(saved) {
       isCash: Boolean(account.isCash),
       amount: isEstimated ? balances[account.id] : account.balance,
       knownIn: monthNumberOf(isEstimated ? day : balanceDayOf(account)),
-      opensIn: monthNumberOf(profile.birthDate) + Math.round((account.lockedUntilAge ?? 0) * 12),
+      opensIn: unlockMonthOf(account, calendar),
       contribution: account.monthlyContribution,
       pricedIn: monthNumberOf(contributionDayOf(account)),
       growsFrom: monthNumberOf(growthDayOf(account)),
@@ -92,17 +101,44 @@ function amountIn(event, saved, month) {
   return sign * yearlyAmountOf(event) * priceRise(saved, month - since);
 }
 
-/** Extra saving and recurring events, in the step that ends in a month. */
-function recurringIn(saved, month) {
+/** The recurring events that are paid in the step that ends in a month, for someone who works. */
+const paidIn = (saved, month) =>
+  countedEvents(saved).filter((event) => {
+    const { from, until } = calendarMonthsOf(event, saved);
+    return !kindOf(event).isOnce && event.fromAge !== 'stop' && from < month && month <= until;
+  });
+
+/** Extra saving and some events, in the step that ends in a month. A career break pauses all saving. */
+function savedIn(saved, month, events, isOnBreak) {
   const { profile } = saved;
   const extraDay = profileAmountDayOf(profile, 'extraMonthlySaving');
-  let sum = (profile.extraMonthlySaving ?? 0) * priceRise(saved, month - monthNumberOf(extraDay));
-  for (const event of countedEvents(saved)) {
-    if (kindOf(event).isOnce || event.fromAge === 'stop') continue;
-    const { from, until } = calendarMonthsOf(event, saved);
-    if (from < month && month <= until) sum += amountIn(event, saved, month) / 12;
+  let sum = isOnBreak
+    ? 0
+    : (profile.extraMonthlySaving ?? 0) * priceRise(saved, month - monthNumberOf(extraDay));
+  for (const event of events) {
+    const { needsWork, pausesSaving } = kindOf(event);
+    if (!isOnBreak || !needsWork || pausesSaving) sum += amountIn(event, saved, month) / 12;
   }
   return sum;
+}
+
+/** What someone who has stopped draws in the step that ends in a month, tax included. */
+function drawnIn(saved, month) {
+  const { profile, assumptions } = saved;
+  const living = livingOf(saved);
+  const field = assumptions.retirementSpending === null ? 'annualSpending' : 'retirementSpending';
+  const riseSince = (day) => priceRise(saved, month - monthNumberOf(day));
+  const spendingRise = riseSince(profileAmountDayOf(profile, field));
+  let yearly = living.spending * spendingRise;
+  for (const event of countedEvents(saved)) {
+    // A fixed loan leaves spending at the prices that spending is in.
+    const rise =
+      event.risesWithInflation === false ? spendingRise : riseSince(eventDayOf(event, saved));
+    for (const flow of stoppedFlowsOf(event, calendarOf(profile)))
+      if (flow.from < month && month <= flow.until)
+        yearly -= flow.yearly * (flow.isFixed ? priceRise(saved, 1) : rise);
+  }
+  return withTax(yearly / 12, living);
 }
 
 /** Pays a one-off in a month that may be after its own, with the growth that it has missed since. */
@@ -110,7 +146,8 @@ export function payOneOff(holdings, event, saved, month) {
   const { from } = calendarMonthsOf(event, saved);
   const cashGrowth = priceRise(saved, month - from);
   const growth = (1 + saved.assumptions.nominalReturnPct / 100) ** ((month - from) / 12);
-  const sum = amountIn(event, saved, from) * cashGrowth;
+  const amount = amountIn(event, saved, from) * cashGrowth;
+  const sum = saved.profile.stoppedOn ? -withTax(-amount, livingOf(saved)) : amount;
   const cash = heldBy(holdings.filter(({ isCash, opensIn }) => isCash && opensIn <= month));
   const fromCash = Math.min(cash, Math.max(0, -sum));
   allot(holdings, ((sum + fromCash) * growth) / cashGrowth - fromCash, {
@@ -123,17 +160,28 @@ function step(holdings, saved, month) {
   const { nominalReturnPct, savingGrowthPct = 0 } = saved.assumptions;
   const growth = (1 + nominalReturnPct / 100) ** (1 / 12);
   const prices = priceRise(saved, 1);
+  const hasStopped = Boolean(saved.profile.stoppedOn);
+  const events = hasStopped ? [] : paidIn(saved, month);
+  const isOnBreak = events.some((event) => kindOf(event).pausesSaving);
   for (const holding of holdings) {
     const { amount, isCash, knownIn, contribution, pricedIn, growsFrom } = holding;
     holding.isAhead = knownIn >= month;
     if (holding.isAhead) continue;
     holding.amount *= isCash || amount < 0 ? prices : growth;
-    if (contribution === 0) continue;
+    if (contribution === 0 || hasStopped || isOnBreak) continue;
     const years = Math.max(0, Math.floor((month - 1 - growsFrom) / 12));
     holding.amount +=
       contribution * priceRise(saved, month - pricedIn) * (1 + savingGrowthPct / 100) ** years;
   }
-  const sum = recurringIn(saved, month);
+  if (hasStopped) {
+    // Each open account pays its share, which keeps the share of cash as the projection does.
+    const open = holdings.filter(
+      ({ id, amount, opensIn }) => opensIn <= month && (id !== NO_ACCOUNT || amount !== 0),
+    );
+    share(open.length > 0 ? open : holdings.slice(-1), -drawnIn(saved, month));
+    return;
+  }
+  const sum = savedIn(saved, month, events, isOnBreak);
   if (sum !== 0) allot(holdings, sum, { month });
 }
 

@@ -9,7 +9,16 @@ import { reviewOf, settled } from './review';
 import { estimatesOn, withEstimates, withoutLaterEstimates } from './standing';
 
 /** Fields that the projection does not read. */
-const IDLE_FIELDS = ['name', 'type', 'currency', 'annualIncome', 'updatedAt', 'stockSharePct'];
+const IDLE_FIELDS = [
+  'name',
+  'type',
+  'currency',
+  'annualIncome',
+  'updatedAt',
+  'stockSharePct',
+  'feePct',
+  'crashCutPct',
+];
 
 function differs(before, after) {
   if (before === after) return false;

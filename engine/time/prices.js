@@ -3,6 +3,7 @@
 import {
   clampTo,
   isOverBy,
+  kindOf,
   loansOf,
   localDayOf,
   MAX_AMOUNT,
@@ -128,6 +129,11 @@ export function withPriceDays(before, after, today) {
 /** Whole units, unless the amount is so small that its cents matter. */
 const tidy = (value) => (value < 100 ? roundToCents(value) : Math.round(value));
 
+const isSaving = ({ field, item }) =>
+  field === 'amount'
+    ? kindOf(item).needsWork
+    : field === 'monthlyContribution' || field === 'extraMonthlySaving';
+
 /**
  * The amounts that are from an earlier month and still count, each with what it comes to today: `raised`,
  * and for a contribution the day that its saving growth then `growsFrom`.
@@ -154,6 +160,7 @@ export function raisesOf(saved, today) {
 
   return amountsOf(saved)
     .filter(({ value, day }) => value > 0 && monthsBetween(day, today) > 0)
+    .filter((amount) => !saved.profile.stoppedOn || !isSaving(amount))
     .filter(({ field, item }) => field !== 'amount' || !isOverBy(item, timeline, 0))
     .map(raise);
 }

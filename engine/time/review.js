@@ -112,7 +112,7 @@ function folded(events, saved, { today, typed, valueOf }) {
           ...less('annualSpending', isInSpending ? 0 : spentLess),
           ...less('retirementSpending', spentLess),
         ]),
-    ...less('extraMonthlySaving', inContributions - savedMore),
+    ...(saved.profile.stoppedOn ? [] : less('extraMonthlySaving', inContributions - savedMore)),
   ]);
 }
 

@@ -1,7 +1,7 @@
 // From a saved plan, whose balances are of many days, to the plan of one day that is projected.
 import memoizeOne from 'memoize-one';
-import { monthNumberOf, monthsBetween, roundToCents } from '../plan';
-import { arrivedOneOffs } from './arrivals';
+import { monthNumberOf, monthsBetween, roundToCents, unlockMonthOf } from '../plan';
+import { arrivedOneOffs, calendarOf } from './arrivals';
 import { checkInDayOf, isFromBefore, knownUntil, newestDayOf, presentDayOf } from './balances';
 import { carry, NO_ACCOUNT, payOneOff } from './carry';
 import { growthDayOf, priceRise } from './prices';
@@ -50,10 +50,17 @@ export const estimatesOn = memoizeOne((saved, day) => {
 function pooled(accounts) {
   const pools = new Map();
   for (const { id, name, type, balance, monthlyContribution, ...account } of accounts) {
-    const { isCash = false, lockedUntilAge = null } = account;
-    const key = `${isCash} ${lockedUntilAge}`;
-    if (!pools.has(key))
-      pools.set(key, { isCash, lockedUntilAge, balance: 0, monthlyContribution: 0 });
+    const {
+      isCash = false,
+      lockedUntilAge = null,
+      opensYearsAfterStop = null,
+      isPartners = false,
+    } = account;
+    const lock = lockedUntilAge
+      ? { lockedUntilAge, opensYearsAfterStop, isPartners }
+      : { lockedUntilAge };
+    const key = `${isCash} ${Object.values(lock)}`;
+    if (!pools.has(key)) pools.set(key, { isCash, ...lock, balance: 0, monthlyContribution: 0 });
     pools.get(key).balance += balance;
     pools.get(key).monthlyContribution += monthlyContribution;
   }
@@ -92,11 +99,11 @@ const estimatedPools = memoizeOne((accounts, balances, savingGrowthPct, day) => 
 function afterOneOffs(pools, saved, day) {
   const oneOffs = arrivedOneOffs(saved, day);
   if (oneOffs.length === 0) return pools;
-  const birthMonth = monthNumberOf(saved.profile.birthDate);
-  const holdings = pools.map(({ isCash, balance, lockedUntilAge }) => ({
-    isCash,
-    amount: balance,
-    opensIn: birthMonth + Math.round(lockedUntilAge * 12),
+  const calendar = calendarOf(saved.profile);
+  const holdings = pools.map((pool) => ({
+    isCash: pool.isCash,
+    amount: pool.balance,
+    opensIn: unlockMonthOf(pool, calendar),
   }));
   for (const event of oneOffs) payOneOff(holdings, event, saved, monthNumberOf(day));
   return pools.map((pool, at) => ({ ...pool, balance: holdings[at].amount }));
