@@ -204,6 +204,7 @@ export async function createUser(page) {
       for (const key of keys) await page.keyboard.press(key);
     },
     pickBirthDate: (day) => user.type('Birth date', day),
+    pickDay: (label, day) => user.type(label, day),
 
     holdDial: async (from, to) => dragBetween(await arcPoints(), from, to),
     holdSlider: async (label, from, to) => dragBetween(await sliderPoints(label), from, to),

@@ -1,7 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change. It may add `entered`, `moved` and `answers`, for the engine's `applyChange`.
-import { defaultAssumptions, hasPast, LEVERS, withoutEntry } from '@/engine';
+import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>
@@ -45,15 +45,25 @@ export const setAssumptions =
     };
   };
 
-/** A coast age that is still at its default moves with the birth date. */
+/**
+ * A coast age that is still at its default moves with the birth date. Removing the partner turns their ages
+ * into the user's own, so that every date stays.
+ */
 export const setProfile = (fields, assumptions) => (saved) => {
-  const profile = changedProfile(saved, fields);
+  // An optional day that was never set stays absent.
+  const given = Object.entries(fields).filter(
+    ([name, value]) => value !== null || name in saved.profile,
+  );
+  const profile = changedProfile(saved, Object.fromEntries(given));
+  const { partnerBirthDate } = saved.profile;
+  const losesPartner = partnerBirthDate && !profile.partnerBirthDate;
   const [before, after] = [saved.profile, profile].map(
     ({ birthDate }) => defaultAssumptions(birthDate, saved.today).coastAge,
   );
   const follows = saved.assumptions.coastAge === before;
   return {
     profile,
+    ...(losesPartner && inOwnAges(saved, { ...profile, partnerBirthDate })),
     ...setAssumptions({ ...assumptions, ...(follows && { coastAge: after }) })(saved),
   };
 };

@@ -206,9 +206,10 @@ export const user = {
     return text;
   },
   /** `time` is the local time of day that the system's picker happens to attach. */
-  async pickBirthDate(day, time = '00:30') {
+  pickBirthDate: (day, time) => user.pickDay('Birth date', day, time),
+  async pickDay(label, day, time = '00:30') {
     const date = new Date(`${day}T${time}`);
-    await user.tap('Birth date');
+    await user.tap(label);
     if (Platform.OS === 'ios') {
       await fire(screen.getByTestId('day-wheels'), 'valueChange', {}, date);
       await user.tap('Done');

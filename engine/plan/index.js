@@ -6,5 +6,6 @@ export * from './levers';
 export * from './limits';
 export * from './loans';
 export * from './money';
+export * from './partner';
 export * from './text';
 export * from './timeline';

@@ -1,56 +1,35 @@
-// The Profile screen, and Setup's form: birth date, income and spending, and after Setup, extra saving.
+// The Profile screen, and Setup's form: birth date, income and spending, and after Setup, the rest.
 import Target from 'lucide-react-native/icons/target';
 import { useMemo, useState } from 'react';
-import { useController } from 'react-hook-form';
 import { birthDateLimit, completedYears, shiftMonths } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
-import DayPicker from '@/shared/forms/fields/DayPicker';
 import EntryField from '@/shared/forms/fields/EntryField';
-import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
-import { amountRule, birthDateRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import {
+  amountRule,
+  birthDateRule,
+  optionalRule,
+  spendingRule,
+} from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { extraSavingNote, spendingNote } from '@/shared/utils/countedNotes';
 import { setProfile } from '@/store/edits';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan, useToday } from '@/store/selectors';
+import DayField from './DayField';
 
 const STARTING_AGE = 30;
 
-/** The profile form's birth date, with the age that it gives. */
-function BirthDateField({ form, today }) {
-  const { field, fieldState } = useController({ control: form.methods.control, name: 'birthDate' });
-  const { label } = form.rules.birthDate;
-  const { value: day } = form.read('birthDate', field.value);
-  const error = fieldState.error?.message;
-
-  // Someone who has since turned 91 must still find their own date in the picker.
-  const { min, max } = birthDateLimit(today);
-  const limit = { min: day < min ? day : min, max: day > max ? day : max };
-
-  return (
-    <FieldFrame
-      label={label}
-      help={
-        day
-          ? `You are ${completedYears(day, today)}`
-          : 'So you can see how old you will be at each milestone'
-      }
-      error={error}
-    >
-      <DayPicker
-        {...field}
-        label={label}
-        error={error}
-        limit={limit}
-        start={shiftMonths(today, -12 * STARTING_AGE)}
-      />
-    </FieldFrame>
-  );
+function partnerHelp(day, { profile, accounts, events }, today) {
+  if (day) return `They are ${completedYears(day, today)}. Locks and events can go by their age`;
+  const hasTheirs = [...accounts, ...events].some(({ isPartners }) => isPartners);
+  return profile.partnerBirthDate && hasTheirs
+    ? 'When you save, their ages on locks and events become yours, so every date stays'
+    : 'Optional. If you plan together, locks and events can go by their age';
 }
 
 const ownSpendingWords = (willFollow, amount, onPress) =>
@@ -80,7 +59,10 @@ export default function ProfileForm({ intro, onLeave }) {
       birthDate: birthDateRule('Birth date', today),
       annualIncome: amountRule(format, 'Annual take-home income'),
       annualSpending: spendingRule(format, 'Annual spending'),
-      ...(!isSetup && { extraMonthlySaving: amountRule(format, 'Extra monthly saving', 0) }),
+      ...(!isSetup && {
+        extraMonthlySaving: amountRule(format, 'Extra monthly saving', 0),
+        partnerBirthDate: optionalRule(birthDateRule("Partner's birth date", today)),
+      }),
     }),
     [format, isSetup, today],
   );
@@ -101,7 +83,17 @@ export default function ProfileForm({ intro, onLeave }) {
       />
       <FormScroll>
         {intro}
-        <BirthDateField form={form} today={today} />
+        <DayField
+          form={form}
+          name="birthDate"
+          limit={birthDateLimit(today)}
+          start={shiftMonths(today, -12 * STARTING_AGE)}
+          help={(day) =>
+            day
+              ? `You are ${completedYears(day, today)}`
+              : 'So you can see how old you will be at each milestone'
+          }
+        />
         <EntryField
           form={form}
           name="annualIncome"
@@ -138,6 +130,16 @@ export default function ProfileForm({ intro, onLeave }) {
             ]
               .filter(Boolean)
               .join('\n')}
+          />
+        )}
+        {!isSetup && (
+          <DayField
+            form={form}
+            name="partnerBirthDate"
+            limit={birthDateLimit(today)}
+            start={profile.birthDate}
+            clearLabel="Remove partner"
+            help={(day) => partnerHelp(day, plan, today)}
           />
         )}
       </FormScroll>

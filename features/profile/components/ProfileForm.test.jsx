@@ -19,6 +19,7 @@ test('leaving between Start and Save comes back to Setup', async () => {
   await user.tap('Start');
   await user.restart();
   user.sees('About you');
+  user.lacks(/Partner/);
   expect(user.stored()).toMatchObject({
     schemaVersion: 3,
     profile: { birthDate: null, currency: '£' },
@@ -126,4 +127,21 @@ test('it says when the target uses retirement spending, and offers to follow spe
     assumptions: { retirementSpending: null },
   });
   user.holds('Retirement spending', '$40,000');
+});
+
+test('a partner is added after Setup, and removing them keeps the month of their lock', async () => {
+  const lockedUntilAge = 59.5;
+  await user.launch(makeSaved({ account: { lockedUntilAge, isPartners: true } }));
+  await user.open('Profile');
+  await user.pickDay("Partner's birth date", '2000-07-20');
+  user.sees(/^They are 26/);
+  await user.tap('Save');
+  expect(user.stored().profile.partnerBirthDate).toBe('2000-07-20');
+
+  await user.open('Profile');
+  await user.tap('Remove partner');
+  user.sees(/so every date stays$/);
+  await user.tap('Save');
+  expect(user.stored().profile.partnerBirthDate).toBeNull();
+  expect(user.stored().accounts).toEqual(makeSaved({ account: { lockedUntilAge: 63 } }).accounts);
 });

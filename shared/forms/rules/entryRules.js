@@ -172,3 +172,9 @@ export const birthDateRule = (label, today) =>
     if (isDay(day) && day >= min && day <= max) return null;
     return `Age must be ${LIMITS.age.min} to ${LIMITS.age.max}: born from ${shortDay(min)} to ${shortDay(max)}`;
   });
+
+/** A rule whose field may be left empty, and is then null. */
+export const optionalRule = (rule) => ({
+  ...rule,
+  read: (text) => (text === '' ? { value: null } : rule.read(text)),
+});
