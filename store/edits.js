@@ -77,14 +77,17 @@ export function setLever({ mode, value }) {
     : setAssumptions(fields);
 }
 
-/** An account's fields, less the optional ones that have never been set. */
-function withoutUnset({ isCash, lockedUntilAge, ...fields }, old = {}) {
-  const isSet = (value, was) => value !== undefined && Boolean(value || was);
-  return {
-    ...fields,
-    ...(isSet(isCash, old.isCash) && { isCash }),
-    ...(isSet(lockedUntilAge, old.lockedUntilAge) && { lockedUntilAge }),
-  };
+const OPTIONAL_ACCOUNT_FIELDS = ['isCash', 'lockedUntilAge', 'opensYearsAfterStop', 'isPartners'];
+const OPTIONAL_EVENT_FIELDS = ['forYears', 'isPartners'];
+
+/** 0 is set: an account can open 0 years after stopping. */
+const isSet = (value) => Boolean(value) || value === 0;
+
+/** `fields`, less the `optional` ones that are not set, and were not in the `old` record either. */
+function withoutUnset(fields, optional, old = {}) {
+  const isKept = ([name, value]) =>
+    !optional.includes(name) || isSet(value) || (value !== undefined && isSet(old[name]));
+  return Object.fromEntries(Object.entries(fields).filter(isKept));
 }
 
 /** `updatedAt` and `balanceDay` date the balance, so other changes leave them alone. */
@@ -101,14 +104,15 @@ export const putAccount =
     const { accounts, history, today } = saved;
     const { id } = fields;
     const old = accounts.find((one) => one.id === id);
+    const given = withoutUnset(fields, OPTIONAL_ACCOUNT_FIELDS, old);
     if (!old) {
       const joined = !isMoved && hasPast(saved, history, today) && { joinedOn: today };
-      const account = { ...withoutUnset(fields), ...freshly(saved), ...joined };
+      const account = { ...given, ...freshly(saved), ...joined };
       return { accounts: [...accounts, account], entered: [id], moved: isMoved ? [id] : [] };
     }
     const isEntered = confirmsBalance || old.balance !== fields.balance;
     const dates = isEntered ? freshly(saved) : { updatedAt: old.updatedAt };
-    const account = { ...old, ...withoutUnset(fields, old), ...dates };
+    const account = { ...old, ...given, ...dates };
     return {
       accounts: accounts.map((one) => (one === old ? account : one)),
       entered: isEntered ? [id] : [],
@@ -149,8 +153,9 @@ export const putEvent =
   (fields) =>
   ({ events }) => {
     const old = events.find(({ id }) => id === fields.id);
-    if (!old) return { events: [...events, fields] };
-    const event = withFields(old, fields);
+    const given = withoutUnset(fields, OPTIONAL_EVENT_FIELDS, old);
+    if (!old) return { events: [...events, given] };
+    const event = withFields(old, given);
     return { events: event === old ? events : events.map((one) => (one === old ? event : one)) };
   };
 

@@ -127,6 +127,17 @@ export const exactAgeRule = (format, label, limit, whenEmpty) =>
     describe: () => `Enter an age from ${limit.min} to ${limit.max}`,
   });
 
+/** A number of years, which `isWhole` or may have a fraction. With `whenEmpty`, an empty field has that value. */
+export const yearsRule = (format, label, limit, { isWhole, whenEmpty } = {}) =>
+  numberRule(format, {
+    label,
+    kind: isWhole ? 'whole' : 'years',
+    limit,
+    whenEmpty,
+    describe: () =>
+      `Enter ${isWhole ? 'whole years ' : 'years '}from ${format.number(limit.min)} to ${format.number(limit.max)}`,
+  });
+
 /** A field that holds its value as it is, and not as text: a choice or a switch. */
 export const choiceRule = (label) => ({
   label,
