@@ -1,6 +1,6 @@
 // An account's name, type, balance and monthly contribution, and whether it is locked or cash.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf, isStillLocked } from '@/engine';
+import { balanceDayOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -13,6 +13,7 @@ import { shortDay } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { useFormat } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
+import { lockSummary } from '../services/lockWords';
 
 const MIN_WIDTH_FOR_ICON = 280;
 
@@ -21,13 +22,13 @@ export default function AccountCard({ account, isStale, ...button }) {
   const { cardWidth, textScale } = useLook();
   const { label: type, icon } = TYPE_LOOKS[account.type];
   const balance = format.money(account.balance);
-  const monthly = `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
+  const isWorking = usePlanStore(({ plan }) => !plan.profile.stoppedOn);
+  const monthly =
+    isWorking &&
+    `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
   const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
-  const isLocked = usePlanStore(({ plan, today }) => isStillLocked(account, plan.profile, today));
-  const traits = [
-    isLocked && `Locked until ${format.number(account.lockedUntilAge, 2)}`,
-    account.isCash && 'Keeps pace with inflation',
-  ].filter(Boolean);
+  const lock = usePlanStore(({ plan, today }) => lockSummary(account, plan.profile, today, format));
+  const traits = [lock, account.isCash && 'Keeps pace with inflation'].filter(Boolean);
   const label = [account.name, type, balance, monthly, ...traits, age].filter(Boolean).join(', ');
 
   return (
@@ -42,9 +43,11 @@ export default function AccountCard({ account, isStale, ...button }) {
         </WrapRow>
         <WrapRow>
           <Caption style={styles.words}>{type}</Caption>
-          <Figure variant="caption" tone="muted">
-            {monthly}
-          </Figure>
+          {monthly && (
+            <Figure variant="caption" tone="muted">
+              {monthly}
+            </Figure>
+          )}
         </WrapRow>
         {traits.length > 0 && <AppText variant="caption">{traits.join(' · ')}</AppText>}
         <Caption tone="caution">{age}</Caption>

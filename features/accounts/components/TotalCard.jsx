@@ -9,11 +9,17 @@ import { capitalised } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 
-export default function TotalCard() {
-  const { plan, projection, today, format } = useSavedPlan();
-  const isChanged = runningEvents(plan, today).length > 0;
+function savingAndDate({ plan, projection, today, format }) {
   const monthly = `${format.money(monthlySavingOf(plan))} a month`;
   const result = resultPhrase(projection, today);
+  return runningEvents(plan, today).length > 0
+    ? `${monthly} before events\n${capitalised(result)}`
+    : `${monthly} · ${result}`;
+}
+
+export default function TotalCard() {
+  const saved = useSavedPlan();
+  const { plan, projection, format } = saved;
   const parts = totalsByType(plan.accounts).map(({ type, total }) => ({
     type,
     sharePct: (total * 100) / projection.total,
@@ -25,9 +31,7 @@ export default function TotalCard() {
       testID="accounts-total"
       name="Combined total"
       figure={format.money(projection.total)}
-      text={
-        isChanged ? `${monthly} before events\n${capitalised(result)}` : `${monthly} · ${result}`
-      }
+      text={plan.profile.stoppedOn ? null : savingAndDate(saved)}
     >
       {parts.length > 0 && (
         <>

@@ -2,29 +2,24 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ACCOUNT_TYPES, hasPast, isFromBefore, isStillLocked, LIMITS } from '@/engine';
+import { ACCOUNT_TYPES, hasPast, isFromBefore } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
-import {
-  accountAmountRule,
-  choiceRule,
-  exactAgeRule,
-  nameRule,
-} from '@/shared/forms/rules/entryRules';
+import { accountAmountRule, choiceRule, nameRule } from '@/shared/forms/rules/entryRules';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
 import { contributionNote } from '@/shared/utils/countedNotes';
-import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putAccount } from '@/store/edits';
 import { usePlanStore } from '@/store/planStore';
-import { useDraft, usePlan, useSavedPlan, useToday } from '@/store/selectors';
+import { useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
+import LockFields, { lockRules } from '../components/LockFields';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
 
@@ -39,28 +34,13 @@ const SOURCE_OPTIONS = [
   { value: true, label: 'Moved from another account here' },
 ];
 
-/** The age until which an account is locked, with the month that it falls in. */
-function LockField({ form, type }) {
-  const { birthDate } = usePlan().profile;
-  const today = useToday();
-
-  function helpFor(age) {
-    if (!age) {
-      return TYPE_LOOKS[type].isForRetirement
-        ? 'Often 59½ in the US, and 57 in the UK from 2028. Leave it empty if you can draw on it at any age.'
-        : 'Leave it empty if you can draw on it at any age.';
-    }
-    return isStillLocked({ lockedUntilAge: age }, { birthDate }, today)
-      ? `Opens in ${monthAtAgeText(birthDate, age)}. Until then, you would live on your other accounts.`
-      : 'You have reached that age, so this account is open.';
-  }
-
-  return <EntryField form={form} name="lockedUntilAge" placeholder="Not locked" help={helpFor} />;
-}
+const NO_LOCK = { opensYearsAfterStop: null, isPartners: false };
 
 export default function AccountEditScreen({ route }) {
   const { plan, today, format } = useSavedPlan();
-  const { accounts } = plan;
+  const { accounts, profile } = plan;
+  const isWorking = !profile.stoppedOn;
+  const hasPartner = Boolean(profile.partnerBirthDate);
   const { textScale } = useLook();
   const isNew = route.params.id === null;
   // A new account has its id from the start, so that saving twice cannot make two.
@@ -71,19 +51,24 @@ export default function AccountEditScreen({ route }) {
   );
   // Another browser tab may change it, or delete it, while the form is open.
   const stored = (!isNew && accounts.find(({ id }) => id === opened.id)) || opened;
-  const account = useMemo(() => ({ isCash: false, isMoved: false, ...stored }), [stored]);
+  const account = useMemo(
+    () => ({ isCash: false, isMoved: false, isPartners: false, ...stored }),
+    [stored],
+  );
 
   const rules = useMemo(
     () => ({
       name: nameRule('Name'),
       type: choiceRule('Type'),
       balance: accountAmountRule(format, 'Balance'),
-      monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0),
+      ...(isWorking && {
+        monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0),
+      }),
       isMoved: choiceRule('This money is'),
       isCash: choiceRule('Growth'),
-      lockedUntilAge: exactAgeRule(format, 'Locked until age', LIMITS.lockedUntilAge, null),
+      ...lockRules(format, hasPartner),
     }),
-    [format],
+    [format, hasPartner, isWorking],
   );
   const form = useEntryForm(rules, account);
   const [type, isCash, isMoved] = useWatch({
@@ -102,8 +87,22 @@ export default function AccountEditScreen({ route }) {
   }
 
   const draft = useDraft(({ isMoved: _, ...fields }) =>
-    putAccount({ ...fields, id: account.id }, { confirmsBalance, isMoved }),
+    putAccount(
+      {
+        id: account.id,
+        // Someone who has stopped is not asked for it, and keeps what is stored.
+        monthlyContribution: account.monthlyContribution ?? 0,
+        ...fields,
+        ...(!fields.lockedUntilAge && NO_LOCK),
+      },
+      { confirmsBalance, isMoved },
+    ),
   );
+
+  // Most retirement accounts are locked, so one that came with no lock is asked right under its type.
+  const { isForRetirement } = TYPE_LOOKS[type];
+  const asksLockFirst = isForRetirement && !opened.lockedUntilAge;
+  const lock = <LockFields form={form} isForRetirement={isForRetirement} />;
 
   return (
     <Page footer={<SaveFooter form={form} draft={draft} onSaved={leave} />}>
@@ -123,10 +122,11 @@ export default function AccountEditScreen({ route }) {
             onChange={chooseType}
           />
         </FieldFrame>
+        {asksLockFirst && lock}
         <BalanceField
           form={form}
           name="balance"
-          next="monthlyContribution"
+          next={isWorking ? 'monthlyContribution' : undefined}
           help="What it holds today. A debt goes under Events."
           isConfirmed={confirmsBalance}
           onConfirm={!isNew && isFromBefore(today)(account) && setConfirmsBalance}
@@ -143,17 +143,19 @@ export default function AccountEditScreen({ route }) {
             <ChoiceField form={form} name="isMoved" columns={2} options={SOURCE_OPTIONS} />
           </FieldFrame>
         )}
-        <EntryField
-          form={form}
-          name="monthlyContribution"
-          placeholder={format.money(0)}
-          help={[
-            "Include any employer match. It is in today's money, so it rises with inflation.",
-            contributionNote(plan, today, format),
-          ]
-            .filter(Boolean)
-            .join(' ')}
-        />
+        {isWorking && (
+          <EntryField
+            form={form}
+            name="monthlyContribution"
+            placeholder={format.money(0)}
+            help={[
+              "Include any employer match. It is in today's money, so it rises with inflation.",
+              contributionNote(plan, today, format),
+            ]
+              .filter(Boolean)
+              .join(' ')}
+          />
+        )}
         <FieldFrame
           label="Growth"
           help={
@@ -170,7 +172,7 @@ export default function AccountEditScreen({ route }) {
             options={GROWTH_OPTIONS}
           />
         </FieldFrame>
-        <LockField form={form} type={type} />
+        {!asksLockFirst && lock}
       </FormScroll>
     </Page>
   );

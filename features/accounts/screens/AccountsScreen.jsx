@@ -45,7 +45,8 @@ function useIsDateUnseen() {
 }
 
 export default function AccountsScreen({ navigation }) {
-  const { accounts } = usePlan();
+  const { accounts, profile } = usePlan();
+  const isWorking = !profile.stoppedOn;
   const hasTotal = !usePlanStore(selectNeedsAccount);
   const balancesReason = usePlanStore(selectBalancesReason);
   const isStale = staleTest(useToday());
@@ -73,12 +74,14 @@ export default function AccountsScreen({ navigation }) {
     <Stack>
       <TotalCard />
       {balancesReason && <BalancesRequest reason={balancesReason} />}
-      {isDateUnseen && <ActionButton label="See my date" to="Dashboard" />}
+      {isDateUnseen && (
+        <ActionButton label={isWorking ? 'See my date' : 'See what I can spend'} to="Dashboard" />
+      )}
       {accounts.length > 0 && !balancesReason && (
         <ActionButton kind="secondary" label="Update balances" to="Balances" />
       )}
       {accounts.length > 0 && !isDateUnseen && <LinkCard label="See your progress" to="Progress" />}
-      <ExtraSavingRow />
+      {isWorking && <ExtraSavingRow />}
     </Stack>
   );
 
@@ -117,7 +120,7 @@ export default function AccountsScreen({ navigation }) {
         onScroll={() => setScrolled(true)}
         ListHeaderComponent={top || null}
         ListEmptyComponent={empty}
-        ListFooterComponent={hasTotal ? SavingsRateCard : null}
+        ListFooterComponent={hasTotal && isWorking ? SavingsRateCard : null}
       />
     </Page>
   );

@@ -43,16 +43,18 @@ describe('the form', () => {
     isChosen('Invested');
   });
 
-  test.each([{}, { type: 'cash' }, { isCash: true, lockedUntilAge: 57.123456789012 }])(
-    'opening and saving %j changes nothing',
-    async (account) => {
-      await open({ account }, /^Index funds,/);
-      await user.tap('Save');
-      user.sees('Combined total');
-      expect(user.stored()).toEqual(makeSaved({ account }));
-      expect(device.storage.writeCount).toBe(0);
-    },
-  );
+  test.each([
+    {},
+    { type: 'cash' },
+    { isCash: true, lockedUntilAge: 57.123456789012 },
+    { lockedUntilAge: 57, opensYearsAfterStop: 0 },
+  ])('opening and saving %j changes nothing', async (account) => {
+    await open({ account }, /^Index funds,/);
+    await user.tap('Save');
+    user.sees('Combined total');
+    expect(user.stored()).toEqual(makeSaved({ account }));
+    expect(device.storage.writeCount).toBe(0);
+  });
 
   test('a lock shows its month, can be corrected, and goes when it is emptied', async () => {
     await open({}, /^Index funds,/);
@@ -76,6 +78,48 @@ describe('the form', () => {
     await user.tap('Save');
     user.sees(/independent in March 2048/);
     user.lacks(/Locked/);
+  });
+
+  test("early access and a partner's age are asked under a lock, and go with it", async () => {
+    const YEARS = 'Or years after I stop';
+    await open({ profile: { partnerBirthDate: '2000-03-01' } }, /^Index funds,/);
+    user.lacks(YEARS);
+    user.lacks("Partner's");
+    await user.type('Locked until age', '57');
+    await user.tap("Partner's");
+    user.sees(/^Opens in March 2057, when your partner is that age/);
+    user.sees(/Roth ladder.*rule of 55/);
+    await user.type(YEARS, '11');
+    await user.tap('Save');
+    user.sees('Enter whole years from 0 to 10');
+    await user.type(YEARS, '0');
+    await user.tap('Save');
+    user.sees(/independent in March 2048/);
+
+    await user.tap(/Locked until your partner is 57, or when you stop$/);
+    await user.type(YEARS, 'x');
+    await user.type('Locked until age', '');
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([
+      { lockedUntilAge: null, opensYearsAfterStop: null, isPartners: false },
+    ]);
+  });
+
+  test('someone who has stopped sees no saving and no date, and keeps what is stored', async () => {
+    await open({ profile: { stoppedOn: '2026-01-01', extraMonthlySaving: 300 } });
+    user.lacks(/a month|Extra saving|take-home|target|independent/);
+    await user.tap(/^Index funds,/);
+    user.lacks('Monthly contribution');
+    await user.type('Name', 'Funds');
+    await user.tap('Save');
+    await user.tap('Add account');
+    await user.type('Name', 'Pot');
+    await user.type('Balance', '5');
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([
+      { name: 'Funds', monthlyContribution: 2000 },
+      { name: 'Pot', monthlyContribution: 0 },
+    ]);
   });
 
   test('a row does not call an account locked once its age has come', async () => {
