@@ -2,66 +2,60 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { ageInMonths, kindOf } from '@/engine';
+import { monthAtAge, ownerAgeOf, timelineOf } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import Caption from '@/shared/components/text/Caption';
 import { quotedName } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
-import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import OwnerField from '@/shared/forms/fields/OwnerField';
 import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { ask } from '@/shared/services/questions';
-import { monthAtAgeText } from '@/shared/utils/timeFormat';
 import { putEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
 import { useDraft, useFormat, useSavedPlan } from '@/store/selectors';
+import { newEvent } from '../services/eventChoices';
 import { draftNote } from '../services/eventEffect';
 import { eventFrom, eventRules, fieldsOf } from '../services/eventForm';
 import { fixedWorthText } from '../services/eventWords';
+import TimingFields from './TimingFields';
 
-const optionsOf = (labels) => Object.entries(labels).map(([value, label]) => ({ value, label }));
-const PERIODS = optionsOf({ month: 'A month', year: 'A year' });
-const STARTS = optionsOf({ now: 'Now', age: 'At an age', stop: 'When I stop' });
-
-/** A choice of when, and the age if it is at one. */
-function Timing({ form, name, options, ageProps }) {
-  const isAtAge = useWatch({ control: form.methods.control, name }) === 'age';
-  return (
-    <FieldFrame label={form.rules[name].label}>
-      <ChoiceField segmented form={form} name={name} options={options} />
-      {isAtAge && <EntryField {...ageProps} hidesLabel />}
-    </FieldFrame>
-  );
-}
+const PERIODS = [
+  { value: 'month', label: 'A month' },
+  { value: 'year', label: 'A year' },
+];
 
 /** The amount is in today's money if it rises with inflation, and otherwise is what will be paid. */
-function AmountField({ form, choice, ageMonths, editFor }) {
+function AmountField({ form, choice, timeline, editFor }) {
   const state = usePlanStore();
   const format = useFormat();
   const { values, errors } = form.readAll(useWatch({ control: form.methods.control }));
 
-  function startAge() {
-    if (values.starts !== 'stop') return values.starts === 'now' ? ageMonths / 12 : values.fromAge;
-    if (errors.amount || errors.untilAge) return null;
-    return previewOf(state, editFor(values)).projection.fiAge;
+  /** Counted from this month. Null while it is not known. */
+  function startMonth() {
+    const { starts, fromAge } = values;
+    if (starts === 'age') return fromAge ? monthAtAge(fromAge, ownerAgeOf(values, timeline)) : null;
+    if (starts === 'now' || timeline.stoppedIn !== null) return 0;
+    if (errors.amount || errors.untilAge || errors.forYears) return null;
+    const { fiAge } = previewOf(state, editFor(values)).projection;
+    return fiAge && monthAtAge(fiAge, timeline.ageMonths);
   }
 
   function fixedHelp() {
     const { inflationPct } = state.plan.assumptions;
-    const draft = { ...values, startAge: startAge() };
-    const worth = fixedWorthText(draft, { ageMonths, inflationPct }, format);
+    const worth = fixedWorthText(values, startMonth(), inflationPct, format);
     return worth ? `${choice.fixedHelp} ${worth}` : choice.fixedHelp;
   }
 
-  const help = values.risesWithInflation === false ? fixedHelp() : choice.amountHelp;
+  const isFixed = values.risesWithInflation === false && choice.fixedHelp;
   return (
-    <EntryField form={form} name="amount" help={help}>
+    <EntryField form={form} name="amount" help={isFixed ? fixedHelp() : choice.amountHelp}>
       {form.rules.per && <ChoiceField segmented form={form} name="per" options={PERIODS} />}
     </EntryField>
   );
@@ -83,20 +77,18 @@ function RisesField({ form, help }) {
 export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const { plan, projection: saved, today, format } = useSavedPlan();
   const { events, profile } = plan;
-  const { birthDate } = profile;
   const leave = useLeave();
-  const ageMonths = ageInMonths(birthDate, today);
+  const timeline = useMemo(() => timelineOf(profile, today), [profile, today]);
   const event = (!isNew && events.find(({ id }) => id === opened.id)) || opened;
   const rules = useMemo(
-    () => eventRules(format, event, isNew ? null : event, { ageMonths, plan }),
-    [ageMonths, event, format, isNew, plan],
+    () => eventRules(format, event, isNew ? null : event, { timeline, plan }),
+    [event, format, isNew, plan, timeline],
   );
   const form = useEntryForm(
     rules,
     useMemo(() => fieldsOf(event), [event]),
   );
-  const now = +(ageMonths / 12).toFixed(2);
-  const editFor = (values) => putEvent(eventFrom(event, values, now));
+  const editFor = (values) => putEvent(eventFrom(event, values, timeline));
   const draft = useDraft(editFor);
   const noteOn = (preview) => draftNote(event.id, preview, { saved, today, format });
 
@@ -110,14 +102,24 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     if (isConfirmed && (await save(removeEvent(event.id)))) leave();
   }
 
-  const { needsWork } = kindOf(event);
-  const ageField = (name) => ({
-    form,
-    name,
-    placeholder: 'Your age',
-    help: (age) => age && monthAtAgeText(birthDate, age),
-  });
-  const ends = optionsOf({ never: needsWork ? 'When I stop' : 'Never', age: 'At an age' });
+  /** The ages that a new event suggests follow its owner, until they are typed over. */
+  function chooseOwner(isPartners) {
+    const { getValues, setValue } = form.methods;
+    const suggested = (owner) =>
+      fieldsOf(newEvent(event.id, choice, { profile, today, isPartners: owner }));
+    const [before, after] = [getValues('isPartners'), isPartners].map(suggested);
+    for (const name of ['fromAge', 'untilAge']) {
+      if (isNew && rules[name] && getValues(name) === rules[name].write(before[name]))
+        setValue(name, rules[name].write(after[name]));
+    }
+    setValue('isPartners', isPartners);
+  }
+
+  const footnote = [
+    !event.isCounted && 'This event is switched off, so your plan leaves it out.',
+    !rules.isPartners &&
+      "All ages are your own. To use a partner's, add their birth date in Profile.",
+  ];
 
   return (
     <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>
@@ -129,24 +131,11 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
       />
       <FormScroll>
         <EntryField form={form} name="name" next="amount" />
-        <AmountField form={form} choice={choice} ageMonths={ageMonths} editFor={editFor} />
+        {rules.isPartners && <OwnerField form={form} onChange={chooseOwner} />}
+        <AmountField form={form} choice={choice} timeline={timeline} editFor={editFor} />
         {rules.risesWithInflation && <RisesField form={form} help={choice.risesHelp} />}
-        {rules.starts ? (
-          <>
-            <Timing
-              form={form}
-              name="starts"
-              options={needsWork ? STARTS.slice(0, 2) : STARTS}
-              ageProps={ageField('fromAge')}
-            />
-            <Timing form={form} name="ends" options={ends} ageProps={ageField('untilAge')} />
-          </>
-        ) : (
-          <EntryField {...ageField('fromAge')} />
-        )}
-        <Caption>
-          {`${event.isCounted ? '' : 'This event is switched off, so it does not move your date. '}All ages are your own. If this is your partner's, enter how old you will be then.`}
-        </Caption>
+        <TimingFields form={form} event={event} />
+        <Caption>{footnote.filter(Boolean).join(' ')}</Caption>
       </FormScroll>
     </Page>
   );

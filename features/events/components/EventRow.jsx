@@ -21,13 +21,13 @@ const MIN_WIDTH_FOR_ICON = 290;
 function EventRow({ event, onOpen }) {
   const { cardWidth, textScale, isCramped } = useLook();
   const { plan, projection: saved, today, format } = useSavedPlan();
-  const summary = summaryOf(event, format);
+  const summary = summaryOf(event, plan.profile, format);
   const { text, spoken, tone, note, warning, isLong } = useMemo(
-    () => effectOf(event, plan, saved, today),
-    [event, plan, saved, today],
+    () => effectOf(event, plan, saved, today, format),
+    [event, format, plan, saved, today],
   );
   const isBelow = isLong || isCramped;
-  const effect = (
+  const effect = text !== '' && (
     <AppText variant="label" tone={tone}>
       {text}
     </AppText>
@@ -41,7 +41,10 @@ function EventRow({ event, onOpen }) {
         style={styles.opener}
       >
         {cardWidth / textScale >= MIN_WIDTH_FOR_ICON && (
-          <IconDisc icon={choiceOf(event).icon} tone={event.isCounted ? 'accent' : 'muted'} />
+          <IconDisc
+            icon={choiceOf(event, plan.profile).icon}
+            tone={event.isCounted ? 'accent' : 'muted'}
+          />
         )}
         <View style={styles.words}>
           <AppText variant="strong" style={styles.name}>

@@ -1,4 +1,4 @@
-// The date with the events, how it compares with the date without them, and their timeline.
+// The plan with the events and without them, and their timeline.
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { lockDelayOf, shortfallOf } from '@/engine';
@@ -14,16 +14,16 @@ import {
   shortfallSentence,
 } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
-import { compareWithout } from '../services/eventEffect';
+import { compareSpending, compareWithout } from '../services/eventEffect';
 import Timeline from './Timeline';
 
-export default function EventsResult() {
+function DateResult() {
   const { plan, projection: saved, today, format } = useSavedPlan();
   const shortfall = shortfallOf(saved);
   const { without, shift } = useMemo(() => compareWithout(plan.events, plan, today), [plan, today]);
 
   return (
-    <Card tinted testID="events-result" style={styles.card}>
+    <>
       <Caption center>With these events</Caption>
       <Figure testID="events-date" variant="display" role="status" center>
         {resultTitle(saved, today)}
@@ -53,11 +53,38 @@ export default function EventsResult() {
           }
         </Caption>
       )}
-      <Timeline
-        events={plan.events.filter(({ isCounted }) => isCounted)}
-        age={saved.ageMonths / 12}
-        stopAge={saved.fiAge}
-      />
+    </>
+  );
+}
+
+/** Someone who has stopped has no date. */
+function SpendingResult() {
+  const { plan, today, format } = useSavedPlan();
+  const { counted, without } = useMemo(
+    () => compareSpending(plan.events, plan, today),
+    [plan, today],
+  );
+  const yearly = (spending) => `${format.money(spending ?? 0)} a year`;
+
+  return (
+    <>
+      <Caption center>With these events, you can spend</Caption>
+      <Figure testID="events-spending" variant="display" role="status" center>
+        {yearly(counted)}
+      </Figure>
+      <AppText variant="small" tone="muted" center style={styles.comparison}>
+        {counted === without ? 'The same as without them' : `Without them: ${yearly(without)}`}
+      </AppText>
+    </>
+  );
+}
+
+export default function EventsResult() {
+  const { plan, projection } = useSavedPlan();
+  return (
+    <Card tinted testID="events-result" style={styles.card}>
+      {plan.profile.stoppedOn ? <SpendingResult /> : <DateResult />}
+      <Timeline events={plan.events.filter(({ isCounted }) => isCounted)} projection={projection} />
     </Card>
   );
 }

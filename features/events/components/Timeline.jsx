@@ -15,9 +15,13 @@ const BAR = 7;
 const LANE = TYPE.tab.line + BAR + SPACE.xs + 2;
 const STOP_LABEL_REACH = 26;
 
-export default function Timeline({ events, age, stopAge }) {
+export default function Timeline({ events, projection }) {
+  const { ageMonths, partnerAgeMonths, stoppedIn, fiAge } = projection;
+  const stopAge = stoppedIn === null ? fiAge : (ageMonths + stoppedIn) / 12;
+  const showsStop = stoppedIn === null && fiAge !== null;
+  const yearsYounger = (ageMonths - partnerAgeMonths) / 12;
   const { colors, cardWidth: width } = useLook();
-  const layout = layOutTimeline(events, { age, stopAge, width });
+  const layout = layOutTimeline(events, { age: ageMonths / 12, stopAge, width, yearsYounger });
   const { first, last, xOf, laneCount, marks, leftOut } = layout;
   const axis = LABEL + Math.max(1, laneCount) * LANE + SPACE.sm;
   const barTop = (lane) => axis - SPACE.sm - BAR - lane * LANE;
@@ -34,7 +38,7 @@ export default function Timeline({ events, age, stopAge }) {
 
   const names = marks.map(({ name }) => inSentence(name));
   const shown = listed(leftOut > 0 ? [...names, `${leftOut} more`] : names) || 'no events to come';
-  const stop = stopAge === null ? '' : ` You stop at ${Math.floor(stopAge)}.`;
+  const stop = showsStop ? ` You stop at ${Math.floor(stopAge)}.` : '';
   return (
     <View
       testID="timeline"
@@ -56,7 +60,7 @@ export default function Timeline({ events, age, stopAge }) {
             {at}
           </AxisLabel>
         ))}
-        {stopAge !== null && (
+        {showsStop && (
           <>
             <Path
               d={`M${stopX} ${axis}${stopLine}V${LABEL}`}
@@ -91,6 +95,9 @@ export default function Timeline({ events, age, stopAge }) {
           </G>
         ))}
       </Svg>
+      {yearsYounger !== 0 && events.some(({ isPartners }) => isPartners) && (
+        <Caption center>Drawn by your own age</Caption>
+      )}
       {leftOut > 0 && <Caption center>{`${leftOut} more in the list below`}</Caption>}
     </View>
   );

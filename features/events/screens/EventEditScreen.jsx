@@ -2,15 +2,16 @@
 import { randomUUID } from 'expo-crypto';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { useState } from 'react';
-import { completedYears, isStillLocked, MAX_EVENTS, roundToCents, sumAccounts } from '@/engine';
-import NoteCard from '@/shared/components/cards/NoteCard';
+import { MAX_EVENTS } from '@/engine';
 import Prompt from '@/shared/components/cards/Prompt';
 import InnerPage from '@/shared/components/layout/InnerPage';
-import { useSavedPlan } from '@/store/selectors';
+import { usePlan, useToday } from '@/store/selectors';
+import ChoiceGroup from '../components/ChoiceGroup';
 import EventForm from '../components/EventForm';
-import { choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
+import { choiceGroupsFor, choiceOf, EVENT_CHOICES, newEvent } from '../services/eventChoices';
 
 function ChoiceList({ isFull, onChoose }) {
+  const { profile } = usePlan();
   return (
     <InnerPage title="Add an event">
       {isFull ? (
@@ -20,14 +21,8 @@ function ChoiceList({ isFull, onChoose }) {
           text="Combine or delete some to add another."
         />
       ) : (
-        Object.values(EVENT_CHOICES).map((choice) => (
-          <NoteCard
-            key={choice.label}
-            icon={choice.icon}
-            title={choice.label}
-            text={choice.examples}
-            action={{ onPress: () => onChoose(choice) }}
-          />
+        choiceGroupsFor(profile).map((group) => (
+          <ChoiceGroup key={group.title} {...group} onChoose={onChoose} />
         ))
       )}
     </InnerPage>
@@ -35,25 +30,19 @@ function ChoiceList({ isFull, onChoose }) {
 }
 
 export default function EventEditScreen({ route: { params } }) {
-  const { plan, projection, today } = useSavedPlan();
-  const { accounts, events, profile } = plan;
-  const { fiAge } = projection;
-  const age = completedYears(profile.birthDate, today);
-  const open = accounts.filter((one) => !isStillLocked(one, profile, today));
+  const { events, profile } = usePlan();
+  const today = useToday();
   const isFull = events.length >= MAX_EVENTS;
 
   // A new event has its id from the start, so that saving twice cannot make two.
-  function start(choice) {
-    const person = {
-      age,
-      stopAge: Math.ceil(Math.max(age, fiAge)),
-      saving: roundToCents(sumAccounts(open).contributions + profile.extraMonthlySaving),
-    };
-    return { choice, event: newEvent(randomUUID(), choice, person), isNew: true };
-  }
+  const start = (choice) => ({
+    choice,
+    event: newEvent(randomUUID(), choice, { profile, today }),
+    isNew: true,
+  });
   const [opened, setOpened] = useState(() => {
     const event = events.find(({ id }) => id === params.id);
-    if (event) return { choice: choiceOf(event), event, isNew: false };
+    if (event) return { choice: choiceOf(event, profile), event, isNew: false };
     return params.choice && !isFull ? start(EVENT_CHOICES[params.choice]) : null;
   });
 

@@ -12,8 +12,23 @@ import { useHasPreview, usePlan } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
 
+const WORDS = {
+  working: {
+    invitation:
+      "Add money that starts or stops at an age: a pension, a mortgage that ends, children's costs, a career break or a big purchase. You will see what each does to your date.",
+    footnote:
+      'Each figure is how far that event moves your date. Switch one off to try life without it.',
+  },
+  stopped: {
+    invitation:
+      'Add money that starts or stops at an age: a pension, a mortgage that ends, care or a big purchase. You will see what each does to what you can spend.',
+    footnote: 'Switch one off to try life without it.',
+  },
+};
+
 export default function EventsScreen({ navigation }) {
-  const { events } = usePlan();
+  const { events, profile } = usePlan();
+  const words = WORDS[profile.stoppedOn ? 'stopped' : 'working'];
   const open = useCallback(({ id }) => navigation.navigate('EventEdit', { id }), [navigation]);
   const add = { label: 'Add event', to: ['EventEdit', {}] };
   const hasEvents = events.length > 0;
@@ -22,18 +37,14 @@ export default function EventsScreen({ navigation }) {
     <Prompt
       icon={CalendarRange}
       title="What will change along the way?"
-      text="Add money that starts or stops at an age: a pension, a mortgage that ends, children's costs, a career break or a big purchase. You will see what each does to your date."
+      text={words.invitation}
       isCentred
     >
       <ActionButton {...add} />
     </Prompt>
   );
 
-  const footnote = (
-    <Caption center>
-      Each figure is how far that event moves your date. Switch one off to try life without it.
-    </Caption>
-  );
+  const footnote = <Caption center>{words.footnote}</Caption>;
 
   return (
     <Page>

@@ -21,11 +21,16 @@ async function add(choice, parts) {
 
 test.each([
   [/^Pension/, { kind: 'income', per: 'year', fromAge: 67, untilAge: null }],
-  [/^Part-time/, { kind: 'income', per: 'year', fromAge: 'stop', untilAge: 57 }],
-  [/^A mortgage/, { kind: 'paymentEnds', per: 'month', fromAge: 45, untilAge: null }],
+  [/^Part-time/, { kind: 'income', per: 'year', fromAge: 'stop', untilAge: null, forYears: 5 }],
+  [
+    /^A mortgage/,
+    { kind: 'paymentEnds', per: 'month', fromAge: 45, untilAge: null, risesWithInflation: false },
+  ],
   [/^A cost/, { kind: 'cost', per: 'year', fromAge: 31, untilAge: 35 }],
   [/^Saving more/, { kind: 'saveMore', per: 'month', fromAge: 31, untilAge: null }],
-  [/^A career break/, { kind: 'saveLess', per: 'month', fromAge: 31, untilAge: 32 }],
+  [/^Saving less/, { kind: 'saveLess', per: 'month', fromAge: 31, untilAge: 33 }],
+  [/^Spending less/, { kind: 'spendLess', per: 'year', fromAge: 80, untilAge: null }],
+  [/^A career break/, { kind: 'careerBreak', per: 'month', fromAge: 31, untilAge: 32 }],
   [/^A big purchase/, { kind: 'purchase', per: null, fromAge: 35, untilAge: null }],
   [/^A windfall/, { kind: 'windfall', per: null, fromAge: 40, untilAge: null }],
 ])('%s needs only an amount, and is stored with all of its fields', async (choice, fields) => {
@@ -122,6 +127,9 @@ test.each([
   ],
   [/^A mortgage/, 'Ends at age', '29', /^Choose an age that is still to come/],
   [/^A mortgage/, AMOUNT, '3400', /^With this, your loans come to \$40,800 a year/],
+  [/^Part-time/, 'For how many years', '0', 'Enter years from 0.25 to 60'],
+  [/^Spending less/, AMOUNT, '40001', /^That is more than your whole spending of \$40,000 a year/],
+  [/^A career break/, 'Ends at age', '', 'Enter an age from 16 to 100'],
 ])('%s with %s of %s is refused', async (choice, label, text, error) => {
   await add(choice);
   await user.type(AMOUNT, '100');
@@ -155,6 +163,7 @@ test('Back from a new form asks, and returns to the choices', async () => {
 
 test('a double tap on Save makes one event', async () => {
   await add(/^A career break/);
+  await user.type(AMOUNT, '2000');
   const release = device.storage.stall('setItem');
   await user.tap('Save');
   await user.tap('Save');
@@ -272,13 +281,73 @@ test('a break that has begun stays an event, and a contribution says that it is 
   });
 });
 
-test('a career break starts from what goes into open accounts', async () => {
-  const accounts = [
-    makeAccount({ name: 'Locked', lockedUntilAge: 57 }),
-    makeAccount({ monthlyContribution: 500 }),
-  ];
-  await add(/^A career break/, { accounts });
-  user.holds(AMOUNT, '$500');
+test('years wait while the start is an age, and give way to an end at an age', async () => {
+  await add(/^Part-time/);
+  user.lacks("Partner's");
+  await user.type(AMOUNT, '9000');
+  await user.type('For how many years', '2½');
+  await user.choose('Starts', 'At an age');
+  user.lacks('For how many years');
+  await user.choose('Starts', 'When I stop');
+  await user.tap('Save');
+  await user.tap(/^Part-time work, \$9,000 a year for 2\.5 years once you stop/);
+  await user.choose('Ends', 'At an age');
+  await user.type('Ends at age', '60');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ fromAge: 'stop', untilAge: 60, forYears: null }]);
+});
+
+test('a stored loan keeps rising until its switch says otherwise', async () => {
+  await openWith({ events: [loan(45)] });
+  await user.tap(/^Car,/);
+  await user.tap('Save');
+  expect(device.storage.writeCount).toBe(0);
+  await user.tap(/^Car,/);
+  await user.tap('Rises with inflation');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ fromAge: 45, risesWithInflation: false }]);
+});
+
+test("a partner's event goes by their age, in its suggestions, errors and start", async () => {
+  await add(/^A cost/, { profile: { partnerBirthDate: '1987-07-01' } });
+  await user.type(AMOUNT, '100');
+  await user.type('Ends at age', '36');
+  await user.tap("Partner's");
+  user.holds('Starts at age', '40');
+  user.sees('Your partner is that age in July 2027');
+  await user.choose('Starts', 'Now');
+  await user.tap('Save');
+  user.sees('Choose an age that your partner has yet to reach, such as 39.75 for April 2027');
+  await user.type('Ends at age', '46');
+  await user.tap('Save');
+  expect(user.stored().events).toMatchObject([{ isPartners: true, fromAge: 39.5, untilAge: 46 }]);
+  user.sees(/^\$100 a year, partner's age 39\.5 to 46/);
+});
+
+test('someone who has stopped sees what they can spend, and is offered no saving', async () => {
+  const rent = makeEvent({ name: 'Rent', amount: 6000, fromAge: null });
+  const raise = makeEvent({ name: 'Raise', kind: 'saveMore', fromAge: 40 });
+  await openWith({
+    profile: { stoppedOn: '2026-01-01' },
+    account: { balance: 1000000 },
+    events: [rent, raise],
+  });
+  // 4% of 1,000,000, and the rent for life.
+  user.reads('events-result', /spend\$46,000 a yearWithout them: \$40,000 a year/);
+  user.reads('event-Rent', /You can spend \$6,000 a year more$/);
+  user.reads('event-Raise', /It counts only while you work/);
+  user.lacks(/your date/);
+  await user.tap('Add event');
+  user.lacks(/^(Saving|A career break|My partner)/);
+  await user.tap(/^A cost/);
+  await user.type(AMOUNT, '100');
+  await user.choose('Starts', 'When I stopped');
+  await user.choose('Ends', 'After some years');
+  await user.type('For how many years', '1');
+  await user.tap('Save');
+  user.sees(/^That many years have passed since you stopped/);
+  await user.type('For how many years', '3');
+  user.sees('Counted from when you stopped, so until January 2029');
 });
 
 const OLD = { updatedAt: '2025-01-06T18:00:00.000Z' };

@@ -1,4 +1,5 @@
 // The plain choices that an event starts from: each one's words, icon and first values.
+import Armchair from 'lucide-react-native/icons/armchair';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Gift from 'lucide-react-native/icons/gift';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
@@ -6,15 +7,26 @@ import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { FINAL_AGE } from '@/engine';
+import Users from 'lucide-react-native/icons/users';
+import { completedYears, FINAL_AGE } from '@/engine';
+import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
 
 const USUAL_PENSION_AGE = 67;
+const QUIETER_AGE = 80;
+
+/** Pay for some years from stopping. Someone who has stopped already gets it from now. */
+const payFor = (years, { age, hasStopped }) => ({
+  kind: 'income',
+  per: 'year',
+  ...(hasStopped ? { fromAge: null, untilAge: age + years } : { fromAge: 'stop', forYears: years }),
+});
 
 /**
- * `start` gives the first values for someone of `age` who could stop at `stopAge` and saves `saving` a
- * month outside locked accounts. `amountHelp` goes under the amount, and `fixedHelp` takes its place
- * for one that does not rise with inflation.
+ * `start` gives the first values for an owner of `age`, in a plan that `hasStopped` or not.
+ * `amountHelp` goes under the amount, and any `fixedHelp` takes its place for one that does not rise
+ * with inflation. A choice that `isPartners` starts as the partner's, and needs one.
  */
 export const EVENT_CHOICES = {
   pension: {
@@ -40,24 +52,31 @@ export const EVENT_CHOICES = {
     amountHelp: "Your take-home pay, in today's money",
     fixedHelp: 'The take-home pay that you will really get.',
     risesHelp: 'Pay usually does',
-    start: ({ stopAge }) => ({
-      name: 'Part-time work',
-      kind: 'income',
-      per: 'year',
-      fromAge: 'stop',
-      untilAge: stopAge + 5,
-    }),
+    start: (person) => ({ name: 'Part-time work', ...payFor(5, person) }),
+  },
+  partnerWorks: {
+    label: 'My partner works on',
+    examples: 'Their pay, once you have stopped',
+    title: 'Partner works on',
+    icon: Users,
+    isPartners: true,
+    amountHelp: "Their take-home pay, in today's money",
+    fixedHelp: 'The take-home pay that they will really get.',
+    risesHelp: 'Pay usually does',
+    start: (person) => ({ name: "Partner's pay", ...payFor(3, person) }),
   },
   loan: {
     label: 'A mortgage or loan that ends',
-    examples: 'A payment that you make now, and will stop making',
+    examples: 'A payment that you will stop making',
     title: 'Mortgage or loan',
     icon: House,
     amountHelp:
       "Today's spending should include this payment. Once it ends, the plan saves that money instead.",
+    risesHelp: 'Most loans have a fixed payment',
     start: ({ age }) => ({
       name: 'Mortgage',
       kind: 'paymentEnds',
+      risesWithInflation: false,
       per: 'month',
       fromAge: age + 15,
     }),
@@ -78,6 +97,19 @@ export const EVENT_CHOICES = {
       untilAge: age + 5,
     }),
   },
+  spendLess: {
+    label: 'Spending less, from an age',
+    examples: 'A quieter old age, a smaller home',
+    title: 'Spending less',
+    icon: Armchair,
+    amountHelp: "How much less than your usual spending, in today's money",
+    start: ({ age }) => ({
+      name: 'Spending less',
+      kind: 'spendLess',
+      per: 'year',
+      fromAge: Math.max(QUIETER_AGE, age + 1),
+    }),
+  },
   saveMore: {
     label: 'Saving more',
     examples: 'After a raise, or once childcare is over',
@@ -86,17 +118,31 @@ export const EVENT_CHOICES = {
     amountHelp: "On top of what you save now, in today's money, for as long as you work",
     start: ({ age }) => ({ name: 'Saving more', kind: 'saveMore', per: 'month', fromAge: age + 1 }),
   },
+  saveLess: {
+    label: 'Saving less',
+    examples: 'A lean spell, or shorter hours',
+    title: 'Saving less',
+    icon: TrendingDown,
+    amountHelp:
+      "How much less you will save, in today's money. Locked accounts keep their contributions.",
+    start: ({ age }) => ({
+      name: 'Saving less',
+      kind: 'saveLess',
+      per: 'month',
+      fromAge: age + 1,
+      untilAge: age + 3,
+    }),
+  },
   careerBreak: {
     label: 'A career break',
-    examples: 'Time off, or a spell of saving less',
-    title: 'Saving less',
+    examples: 'Time off, with all saving paused',
+    title: 'A career break',
     icon: TreePalm,
     amountHelp:
-      'How much less you will save. If you will live off your savings, add your spending too. Locked accounts keep their contributions.',
-    start: ({ age, saving }) => ({
+      "What you will take from your savings, in today's money. Enter 0 if other money covers it. All your saving pauses, in locked accounts too.",
+    start: ({ age }) => ({
       name: 'Career break',
-      kind: 'saveLess',
-      amount: saving || undefined,
+      kind: 'careerBreak',
       per: 'month',
       fromAge: age + 1,
       untilAge: age + 2,
@@ -120,23 +166,42 @@ export const EVENT_CHOICES = {
   },
 };
 
-const CHOICE_OF_KIND = { income: 'pension', paymentEnds: 'loan', saveLess: 'careerBreak' };
+const GROUPS = [
+  { title: 'Money coming in', names: ['pension', 'partTime', 'partnerWorks', 'windfall'] },
+  { title: 'Spending', names: ['loan', 'cost', 'purchase', 'spendLess'] },
+  { title: 'Saving', names: ['saveMore', 'saveLess', 'careerBreak'], needsWork: true },
+];
+
+/** The choices that suit a profile, as `{ title, choices }`. */
+export const choiceGroupsFor = ({ partnerBirthDate, stoppedOn }) =>
+  GROUPS.filter(({ needsWork }) => !(needsWork && stoppedOn)).map(({ title, names }) => ({
+    title,
+    choices: names
+      .map((name) => EVENT_CHOICES[name])
+      .filter(({ isPartners }) => !isPartners || partnerBirthDate),
+  }));
+
+const CHOICE_OF_KIND = { income: 'pension', paymentEnds: 'loan' };
 
 /** The choice that a stored event reads as. */
-export function choiceOf({ kind, fromAge }) {
-  const isPartTime = kind === 'income' && fromAge === 'stop';
-  return EVENT_CHOICES[isPartTime ? 'partTime' : (CHOICE_OF_KIND[kind] ?? kind)];
+export function choiceOf(event, profile) {
+  const { kind, fromAge } = event;
+  if (kind === 'income' && fromAge === 'stop')
+    return EVENT_CHOICES[goesByPartner(event, profile) ? 'partnerWorks' : 'partTime'];
+  return EVENT_CHOICES[CHOICE_OF_KIND[kind] ?? kind];
 }
 
-/** A new event. Its amount is still to be typed, unless its choice suggests one. */
-export function newEvent(id, choice, person) {
+/** A new event, with ages that suit its owner. Its amount is still to be typed. */
+export function newEvent(id, choice, { profile, today, isPartners = choice.isPartners }) {
+  const age = completedYears(ownerBirthDateOf({ isPartners }, profile), today);
   const event = {
     id,
     untilAge: null,
     risesWithInflation: true,
     isCounted: true,
-    ...choice.start(person),
+    isPartners,
+    ...choice.start({ age, hasStopped: Boolean(profile.stoppedOn) }),
   };
-  const within = (age) => (typeof age === 'number' ? Math.min(FINAL_AGE, age) : age);
+  const within = (one) => (typeof one === 'number' ? Math.min(FINAL_AGE, one) : one);
   return { ...event, fromAge: within(event.fromAge), untilAge: within(event.untilAge) };
 }

@@ -2,6 +2,7 @@
 import memoizeOne from 'memoize-one';
 import {
   arrivedOneOffs,
+  countedEvents,
   covers,
   kindOf,
   lockDelayOf,
@@ -12,6 +13,7 @@ import {
   shortfallOf,
   startsFromEstimates,
   statusOf,
+  supportedSpending,
   timelineOf,
   unlockMonths,
 } from '@/engine';
@@ -34,17 +36,47 @@ export function compareWithout(events, saved, today) {
   return { counted, without, shift: shiftBetween(without, counted) };
 }
 
+const spendingIn = memoizeOne(supportedSpending);
+
+/**
+ * For someone who has stopped: the yearly spending that the plan supports with some events `counted`
+ * and `without` them. Each is null if it supports none.
+ */
+export function compareSpending(events, saved, today) {
+  const { counted, without } = compareWithout(events, saved, today);
+  return { counted: spendingIn(counted), without: supportedSpending(without) };
+}
+
+function effectOnSpending(event, plan, today, { money }) {
+  const { counted, without } = compareSpending([event], plan, today);
+  const change = counted - without;
+  if (counted === null || without === null) return { text: '', isLong: true };
+  if (change === 0) return { text: 'No change in what you can spend', tone: 'muted', isLong: true };
+  const [word, tone] = change > 0 ? ['more', 'good'] : ['less', 'bad'];
+  return { text: `You can spend ${money(Math.abs(change))} a year ${word}`, tone, isLong: true };
+}
+
+/** Whether a career break pauses saving for all the working months between two. */
+const isWithinBreak = (projection, from, until) =>
+  countedEvents(projection.plan).some((other) => {
+    const pause = monthsOf(other, projection);
+    return kindOf(other).pausesSaving && pause.from <= Math.max(0, from) && pause.until >= until;
+  });
+
 /** Why the date is the same with an event as `without` it. */
 function whyDateIsUnmoved(event, projection, without) {
   const { fiMonthIndex: stop, fiNumber } = projection;
-  const { sign, needsWork } = kindOf(event);
+  const { sign, needsWork, pausesSaving } = kindOf(event);
   const { from, until } = monthsOf(event, projection, stop);
-  if (event.amount === 0) return 'Its amount is zero';
+  if (event.amount === 0 && !pausesSaving) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
   if (stop === 0) return 'You have enough to stop with it or without it';
   if (stop === 1 && startsFromEstimates(projection))
     return 'By next month you should have enough with it or without it';
   if (needsWork && from >= stop) return 'You stop working before it starts';
+  if (needsWork && !pausesSaving && isWithinBreak(projection, from, Math.min(until, stop)))
+    return 'It falls in a career break, when all saving pauses';
+  if (from > projection.lastMonthIndex) return 'It comes after you turn 100, where your plan ends';
   if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
 
   const followsUnlock = unlockMonths(projection).some((month) => month >= stop && month <= from);
@@ -58,11 +90,14 @@ function whyDateIsUnmoved(event, projection, without) {
 }
 
 /**
- * The `text` and `tone` of an event's effect on the plan's `projection`. `isLong` ones go under its
- * name, as a `note` and a `warning` do.
+ * The `text` and `tone` of an event's effect on the date of the plan's `projection`, or once work has
+ * stopped, on what can be spent. `isLong` ones go under its name, as a `note` and a `warning` do.
  */
-export function effectOf(event, plan, projection, today) {
+export function effectOf(event, plan, projection, today, format) {
+  const { stoppedOn } = plan.profile;
   if (!event.isCounted) return { text: 'off', tone: 'muted' };
+  if (stoppedOn && kindOf(event).needsWork)
+    return { text: 'past', tone: 'muted', note: 'It counts only while you work' };
   if (arrivedOneOffs(plan, today).includes(event))
     return {
       text: 'due',
@@ -71,6 +106,7 @@ export function effectOf(event, plan, projection, today) {
     };
   if (statusOf(event, timelineOf(plan.profile, today)) === 'past')
     return { text: 'past', tone: 'muted' };
+  if (stoppedOn) return effectOnSpending(event, plan, today, format);
 
   const { counted, without, shift } = compareWithout([event], plan, today);
   const isUnmoved = without.fiMonthIndex === counted.fiMonthIndex;
@@ -96,6 +132,6 @@ export function draftNote(id, { plan, projection }, { saved, today, format }) {
     const text = shortfallSentence({ ...shortfall, unpaid }, format);
     return { text, brief: 'Savings run short', tone: 'caution' };
   }
-  const { note } = effectOf(event, plan, projection, today);
+  const { note } = effectOf(event, plan, projection, today, format);
   return note ? { text: `${note}.`, tone: 'muted' } : null;
 }

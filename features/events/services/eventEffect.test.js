@@ -6,6 +6,8 @@ import { draftNote, effectOf } from './eventEffect';
 const format = createNumberFormat({ decimal: '.', group: ',', symbol: '$' });
 const once = (kind, amount, fromAge, name = kind) =>
   makeEvent({ name, kind, amount, per: null, fromAge });
+const pause = (fromAge, untilAge) =>
+  makeEvent({ name: 'Break', kind: 'careerBreak', amount: 0, fromAge, untilAge });
 
 const LOCKED = [
   makeAccount({ name: 'Locked', balance: 2000000, lockedUntilAge: 57 }),
@@ -16,6 +18,21 @@ const LOCKED = [
 test.each(
   [
     [/^Its amount is zero/, makeEvent({ amount: 0 })],
+    [
+      /by less than a month/,
+      pause(30, 30.08),
+      { account: { balance: 600000, monthlyContribution: 1 } },
+    ],
+    [
+      /^It falls in a career break/,
+      makeEvent({ kind: 'saveMore', fromAge: 31, untilAge: 32 }),
+      { events: [pause(31, 33)] },
+    ],
+    [
+      /after you turn 100/,
+      makeEvent({ fromAge: 95, isPartners: true }),
+      { profile: { partnerBirthDate: '2007-01-06' } },
+    ],
     [/^You stop working before it starts/, makeEvent({ kind: 'saveMore', fromAge: 55 })],
     [/^It ends before you stop/, makeEvent({ fromAge: 'stop', untilAge: 45 })],
     [/by less than a month/, once('windfall', 5, 40)],

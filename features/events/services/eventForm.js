@@ -1,6 +1,22 @@
 // An event as the fields of a form, and back. Each kind has only the fields that it needs.
-import { EVENT_KINDS, FINAL_AGE, LIMITS, loanExcess, monthAtAge } from '@/engine';
-import { amountRule, choiceRule, exactAgeRule, nameRule } from '@/shared/forms/rules/entryRules';
+import {
+  EVENT_KINDS,
+  FINAL_AGE,
+  LIMITS,
+  loanExcess,
+  monthAtAge,
+  ownerAgeOf,
+  statusOf,
+  yearlyAmountOf,
+} from '@/engine';
+import {
+  amountRule,
+  choiceRule,
+  exactAgeRule,
+  nameRule,
+  yearsRule,
+} from '@/shared/forms/rules/entryRules';
+import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
 import { monthAtAgeText } from '@/shared/utils/timeFormat';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
@@ -10,6 +26,7 @@ const AMOUNT_LABELS = {
   income: 'Amount, after tax',
   windfall: 'Amount, after tax',
   paymentEnds: 'Amount you pay',
+  careerBreak: 'Amount you will live on',
 };
 
 /** The roundest age after this month and before the next birthday, or else that birthday: 30.5. */
@@ -27,81 +44,130 @@ function loanError(plan, loan, { money }) {
   return `With this, your loans come to ${money(excess.payments)} a year. That is more than your spending of ${money(excess.spending)}, which should include them.`;
 }
 
-/** `ageMonths` is the user's age this month. An age that was left as `stored` may be in the past. */
-export function eventRules(format, event, stored, { ageMonths, plan }) {
+/** The error for a cut that is more than there is to cut, which would count as income. */
+function cutError({ profile, assumptions }, cut, { money }) {
+  const spending = Math.max(profile.annualSpending, assumptions.retirementSpending ?? 0);
+  if (!(yearlyAmountOf(cut) > spending)) return null;
+  return `That is more than your whole spending of ${money(spending)} a year. Enter how much less you will spend.`;
+}
+
+/**
+ * How an event ends, given its form's choices. Only a start on stopping can end after some years, so
+ * that choice waits, and comes back if the start does.
+ */
+export const endingOf = ({ starts, ends = 'age' }) =>
+  ends === 'years' && starts !== 'stop' ? 'age' : ends;
+
+/** `timeline` is this month's. A time that was left as `stored`, for the same owner, may be in the past. */
+export function eventRules(format, event, stored, { timeline, plan }) {
   const { kind } = event;
-  const example = soonAge(ageMonths);
-  const toCome = `Choose an age that is still to come, such as ${format.number(example)} for ${monthAtAgeText(plan.profile.birthDate, example)}`;
-  const { isOnce, isLoan, needsWork } = EVENT_KINDS[kind];
-  const monthOf = (age) => monthAtAge(age, ageMonths);
-  const ageRule = (name, label, pastError) => ({
+  const { profile } = plan;
+  const { isOnce, isLoan, needsWork, pausesSaving } = EVENT_KINDS[kind];
+  const monthOf = (values, name) => monthAtAge(values[name], ownerAgeOf(values, timeline));
+  const isAsStored = (values, name) =>
+    values[name] === stored?.[name] &&
+    goesByPartner(values, profile) === goesByPartner(stored, profile);
+
+  function toCome(values) {
+    const example = soonAge(ownerAgeOf(values, timeline));
+    const which = goesByPartner(values, profile)
+      ? 'your partner has yet to reach'
+      : 'is still to come';
+    return `Choose an age that ${which}, such as ${format.number(example)} for ${monthAtAgeText(ownerBirthDateOf(values, profile), example)}`;
+  }
+  const comingAge = (name, label, advice = '') => ({
     ...exactAgeRule(format, label, AGES),
     check: (values) =>
-      monthOf(values[name]) <= 0 && values[name] !== stored?.[name] ? pastError : null,
+      monthOf(values, name) <= 0 && !isAsStored(values, name) ? toCome(values) + advice : null,
+  });
+  const amount = amountRule(format, AMOUNT_LABELS[kind] ?? 'Amount');
+  const amountWithin = (errorOf) => ({
+    ...amount,
+    check: (values) => errorOf(plan, { ...event, ...values }, format),
   });
   const common = {
     name: nameRule('Name'),
-    amount: amountRule(format, AMOUNT_LABELS[kind] ?? 'Amount'),
+    ...(profile.partnerBirthDate && { isPartners: choiceRule('Whose is it?') }),
+    amount,
   };
 
   if (isOnce) {
-    const error = `${toCome}. Anything earlier is in your balances already.`;
-    return { ...common, fromAge: ageRule('fromAge', 'At age', error) };
+    const advice = '. Anything earlier is in your balances already.';
+    return { ...common, fromAge: comingAge('fromAge', 'At age', advice) };
   }
   const regular = { ...common, per: choiceRule('How often') };
+  const risesWithInflation = choiceRule('Rises with inflation');
   if (isLoan) {
-    const error = `${toCome}. If it has ended, lower your spending instead.`;
+    const advice = '. If it has ended, lower your spending instead.';
     return {
       ...regular,
-      amount: {
-        ...common.amount,
-        check: (values) => loanError(plan, { ...event, ...values }, format),
-      },
-      fromAge: ageRule('fromAge', 'Ends at age', error),
+      amount: amountWithin(loanError),
+      risesWithInflation,
+      fromAge: comingAge('fromAge', 'Ends at age', advice),
     };
   }
 
-  const end = ageRule('untilAge', 'Ends at age', toCome);
-  return {
+  const isCut = kind === 'spendLess';
+  const end = comingAge('untilAge', 'Ends at age');
+  const spell = {
     ...regular,
-    starts: choiceRule('Starts'),
+    ...(isCut ? { amount: amountWithin(cutError) } : { starts: choiceRule('Starts') }),
     fromAge: {
       ...exactAgeRule(format, 'Starts at age', AGES),
-      isAsked: ({ starts }) => starts === 'age',
+      isAsked: ({ starts = 'age' }) => starts === 'age',
     },
-    ends: choiceRule('Ends'),
+    ...(!pausesSaving && { ends: choiceRule('Ends') }),
     untilAge: {
       ...end,
-      isAsked: ({ ends }) => ends === 'age',
+      isAsked: (texts) => endingOf(texts) === 'age',
       check: (values) =>
-        monthOf(values.untilAge) <= monthOf(values.fromAge)
+        monthOf(values, 'untilAge') <= monthOf(values, 'fromAge')
           ? `It must end after it starts, at ${format.number(values.fromAge)}`
           : end.check(values),
     },
-    ...(!needsWork && { risesWithInflation: choiceRule('Rises with inflation') }),
+  };
+  if (isCut || needsWork) return spell;
+
+  return {
+    ...spell,
+    forYears: {
+      ...yearsRule(format, 'For how many years', LIMITS.forYears),
+      isAsked: (texts) => endingOf(texts) === 'years',
+      check: ({ forYears }) =>
+        statusOf({ kind, fromAge: 'stop', forYears }, timeline) === 'past' &&
+        forYears !== stored?.forYears
+          ? 'That many years have passed since you stopped. Enter more, or end it at an age'
+          : null,
+    },
+    risesWithInflation,
   };
 }
 
 export function fieldsOf(event) {
-  const hasAge = typeof event.fromAge === 'number';
+  const { fromAge, untilAge, forYears, isPartners = false } = event;
+  const hasAge = typeof fromAge === 'number';
+  const ends = untilAge === null ? 'never' : 'age';
   return {
     ...event,
-    starts: hasAge ? 'age' : (event.fromAge ?? 'now'),
-    fromAge: hasAge ? event.fromAge : null,
-    ends: event.untilAge === null ? 'never' : 'age',
+    isPartners,
+    starts: hasAge ? 'age' : (fromAge ?? 'now'),
+    fromAge: hasAge ? fromAge : null,
+    ends: fromAge === 'stop' && forYears ? 'years' : ends,
   };
 }
 
-/** `now` is what a start of "Now" is stored as. */
+/** A start of "Now" is stored as its owner's age in this month's `timeline`. */
 export function eventFrom(
   event,
-  { starts = 'age', ends, fromAge, untilAge = null, ...values },
-  now,
+  { starts = 'age', ends, fromAge, untilAge = null, forYears = null, ...values },
+  timeline,
 ) {
+  const now = +(ownerAgeOf(values, timeline) / 12).toFixed(2);
   return {
     ...event,
     ...values,
     fromAge: { age: fromAge, now, stop: 'stop' }[starts],
     untilAge,
+    forYears,
   };
 }

@@ -1,10 +1,12 @@
+import { timelineOf } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
-import { makeEvent, makePlan } from '@/testing/plans';
+import { makeEvent, makePlan, TODAY } from '@/testing/plans';
 import { eventRules } from './eventForm';
 
 const format = createNumberFormat({ decimal: '.', group: ',', symbol: '$' });
+const timeline = timelineOf(makePlan().profile, TODAY);
 const rulesOf = (kind, ageMonths = 360) =>
-  eventRules(format, { kind }, null, { ageMonths, plan: makePlan() });
+  eventRules(format, { kind }, null, { timeline: { ...timeline, ageMonths }, plan: makePlan() });
 
 test.each([
   ['income', 'Amount, after tax'],
@@ -34,7 +36,7 @@ test.each([
 test('loans that are too much already can be lowered or left, and not raised', () => {
   const loan = (name) => makeEvent({ name, kind: 'paymentEnds', amount: 2000, per: 'month' });
   const plan = makePlan({ events: [loan('Home'), loan('Flat')] });
-  const { check } = eventRules(format, plan.events[1], null, { ageMonths: 360, plan }).amount;
+  const { check } = eventRules(format, plan.events[1], null, { timeline, plan }).amount;
   expect([1900, 2000].map((amount) => check({ amount }))).toEqual([null, null]);
   expect(check({ amount: 2100 })).toMatch(/loans come to \$49,200 a year/);
 });

@@ -1,34 +1,47 @@
 // An event in a line of words.
-import { EVENT_KINDS, fixedWorthIn, monthAtAge } from '@/engine';
+import { fixedWorthIn, isTerm, kindOf } from '@/engine';
+import { goesByPartner } from '@/shared/utils/owners';
 
-function spanOf({ kind, fromAge, untilAge }, number) {
-  if (EVENT_KINDS[kind].isLoan) return ` until ${number(fromAge)}`;
+function spanOf(event, profile, number) {
+  const { fromAge, untilAge, forYears } = event;
+  const { isOnce, isLoan } = kindOf(event);
+  const age = (one) => `${goesByPartner(event, profile) ? "partner's age " : ''}${number(one)}`;
+  if (isOnce) return ` at ${age(fromAge)}`;
+  if (isLoan) return ` until ${age(fromAge)}`;
   if (typeof fromAge === 'number')
-    return untilAge === null
-      ? ` from ${number(fromAge)}`
-      : `, ${number(fromAge)} to ${number(untilAge)}`;
-  const start = fromAge === 'stop' ? 'once you stop' : 'from now';
-  return ` ${start}${untilAge === null ? '' : `, until ${number(untilAge)}`}`;
+    return untilAge === null ? ` from ${age(fromAge)}` : `, ${age(fromAge)} to ${number(untilAge)}`;
+
+  const onStopping = profile.stoppedOn ? 'from when you stopped' : 'once you stop';
+  if (isTerm(event))
+    return ` for ${number(forYears)} year${forYears === 1 ? '' : 's'} ${onStopping}`;
+  const start = fromAge === 'stop' ? onStopping : 'from now';
+  return ` ${start}${untilAge === null ? '' : `, until ${age(untilAge)}`}`;
 }
 
 const PER_WORDS = { month: 'a month', year: 'a year' };
-const SAVING_WORDS = { saveMore: ' more', saveLess: ' less' };
+const CHANGE_WORDS = { saveMore: ' more', saveLess: ' less', spendLess: ' less' };
+
+function amountOf(event, money) {
+  const { kind, amount, per } = event;
+  const { isOnce, pausesSaving } = kindOf(event);
+  if (isOnce) return money(amount);
+  const regular = `${money(amount)}${CHANGE_WORDS[kind] ?? ''} ${PER_WORDS[per]}`;
+  if (!pausesSaving) return regular;
+  return amount > 0 ? `No saving, and ${regular} to live on` : 'No saving';
+}
 
 /** "$20,000 a year from 67". */
-export function summaryOf(event, { money, number }) {
-  const { kind, amount, per, fromAge, risesWithInflation } = event;
-  if (EVENT_KINDS[kind].isOnce) return `${money(amount)} at ${number(fromAge)}`;
-  const fixed = risesWithInflation ? '' : ', not rising';
-  return `${money(amount)}${SAVING_WORDS[kind] ?? ''} ${PER_WORDS[per]}${spanOf(event, number)}${fixed}`;
+export function summaryOf(event, profile, { money, number }) {
+  const fixed = event.risesWithInflation || kindOf(event).isOnce ? '' : ', not rising';
+  return `${amountOf(event, money)}${spanOf(event, profile, number)}${fixed}`;
 }
 
 /**
- * What an amount that does not rise is worth when it starts at `startAge`, for someone who is `ageMonths`
- * old. Null until the amount and the age are known, and with no inflation.
+ * What an amount that does not rise is worth when it starts, `month` months from now. Null until the
+ * amount and the month are known, and with no inflation.
  */
-export function fixedWorthText({ amount, per, startAge }, { ageMonths, inflationPct }, format) {
-  if (!amount || !startAge || inflationPct <= 0) return null;
-  const month = monthAtAge(startAge, ageMonths);
+export function fixedWorthText({ amount, per }, month, inflationPct, format) {
+  if (!amount || month === null || inflationPct <= 0) return null;
   if (month <= 0) return 'It will buy a little less each year.';
   const worth = Math.round(amount * fixedWorthIn({ inflation: 1 + inflationPct / 100 }, month));
   return `When it starts, it will be worth about ${format.money(worth)} ${PER_WORDS[per]} in today's money, and less each year after.`;

@@ -1,5 +1,5 @@
 // Where each counted event, and its name, lie on the timeline of ages.
-import { EVENT_KINDS, FINAL_AGE } from '@/engine';
+import { EVENT_KINDS, FINAL_AGE, isTerm } from '@/engine';
 
 const USUAL_LAST_AGE = 80;
 const MOST_LANES = 6;
@@ -20,10 +20,18 @@ function labelOf(name) {
   return `${letters.join('').trimEnd()}…`;
 }
 
+/** An event in the user's own ages, for a partner who is `yearsYounger`. Years from stopping become an end. */
+function inOwnAges(event, { stopAge, yearsYounger }) {
+  const own = (age) => (typeof age === 'number' && event.isPartners ? age + yearsYounger : age);
+  const untilAge =
+    isTerm(event) && stopAge !== null ? stopAge + event.forYears : own(event.untilAge);
+  return { ...event, fromAge: own(event.fromAge), untilAge };
+}
+
 /** The ages between which money moves, and which way. A loan is drawn while it is being paid. */
 function spanOf({ kind, fromAge, untilAge }, { age, stopAge, last }) {
   const { sign, isOnce, isLoan, needsWork } = EVENT_KINDS[kind];
-  if (isLoan) return { isIn: false, from: age, to: fromAge };
+  if (isLoan) return { isIn: false, from: age, to: Math.min(fromAge, last) };
   const isIn = sign > 0;
   if (isOnce) return { isIn, isOnce, from: fromAge, to: fromAge };
   const start = fromAge === 'stop' ? (stopAge ?? last) : (fromAge ?? age);
@@ -32,13 +40,14 @@ function spanOf({ kind, fromAge, untilAge }, { age, stopAge, last }) {
 }
 
 /**
- * @param {{ age: number, stopAge: number | null, width: number }} frame The user's age now and when they
- *   could stop, and the drawing's width.
+ * @param {{ age: number, stopAge: number | null, width: number, yearsYounger?: number }} frame The
+ *   user's age now and on stopping, the drawing's width, and how much younger a partner is.
  * @returns The `first` and `last` age, `xOf` an age, and the `marks`. Each runs `from` one age `to`
  *   another in its `lane`, counted from the axis up, under a `label` that starts at `labelX`. Marks
  *   in a lane never overlap, and `leftOut` counts the events for which none had room.
  */
-export function layOutTimeline(events, { age, stopAge, width }) {
+export function layOutTimeline(counted, { age, stopAge, width, yearsYounger = 0 }) {
+  const events = counted.map((event) => inOwnAges(event, { stopAge, yearsYounger }));
   const named = events.flatMap(({ fromAge, untilAge }) => [fromAge, untilAge]);
   const oldest = Math.max(age, stopAge, ...named.filter((one) => typeof one === 'number'));
   const last = Math.min(FINAL_AGE, Math.max(USUAL_LAST_AGE, Math.ceil((oldest + 3) / 10) * 10));
@@ -47,7 +56,7 @@ export function layOutTimeline(events, { age, stopAge, width }) {
 
   const spans = events
     .map((event) => ({ id: event.id, name: event.name, ...spanOf(event, { age, stopAge, last }) }))
-    .filter(({ isOnce, from, to }) => (isOnce ? from > age : to > from))
+    .filter(({ isOnce, from, to }) => (isOnce ? from > age && from <= last : to > from))
     .sort((a, b) => a.from - b.from);
 
   const marks = [];

@@ -27,3 +27,15 @@ test('events beyond six lanes are counted, and not drawn', () => {
   const { marks, leftOut } = layOut([...'abcdefgh'].map((name) => makeEvent({ name })));
   expect([marks.length, leftOut]).toEqual([6, 2]);
 });
+
+test("a partner's ages, and years from stopping, are drawn by the user's age", () => {
+  const events = [
+    makeEvent({ name: 'Pay', fromAge: 'stop', forYears: 4, isPartners: true }),
+    makeEvent({ name: 'Pension', fromAge: 67, isPartners: true }),
+  ];
+  const { marks } = layOutTimeline(events, { age: 30, stopAge: 51, width: 324, yearsYounger: 3 });
+  expect(marks).toMatchObject([
+    { from: 51, to: 55 },
+    { from: 70, to: 80 },
+  ]);
+});

@@ -1,0 +1,91 @@
+// When an event starts and ends, in its owner's ages.
+import { useWatch } from 'react-hook-form';
+import { dayOfMonthIndex, kindOf } from '@/engine';
+import ChoiceField from '@/shared/forms/fields/ChoiceField';
+import EntryField from '@/shared/forms/fields/EntryField';
+import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
+import { longMonth, monthAtAgeText } from '@/shared/utils/timeFormat';
+import { usePlan } from '@/store/selectors';
+import { endingOf } from '../services/eventForm';
+
+/** A choice of when, over the field that it calls for. `labels` has each choice's, or false to leave it out. */
+function Timing({ form, name, value, labels, children }) {
+  const options = Object.entries(labels)
+    .filter(([, label]) => label)
+    .map(([one, label]) => ({ value: one, label }));
+  return (
+    <FieldFrame label={form.rules[name].label}>
+      <ChoiceField segmented form={form} name={name} value={value} options={options} />
+      {children}
+    </FieldFrame>
+  );
+}
+
+function yearsHelp(years, { stoppedOn }) {
+  if (!stoppedOn) return 'Counted from your date, so it moves when that does';
+  const end = years && longMonth(dayOfMonthIndex(stoppedOn, Math.round(years * 12)));
+  return `Counted from when you stopped${end ? `, so until ${end}` : ''}`;
+}
+
+export default function TimingFields({ form, event }) {
+  const { profile } = usePlan();
+  const { rules } = form;
+  const texts = useWatch({ control: form.methods.control });
+  const isPartners = goesByPartner(texts, profile);
+  const { needsWork } = kindOf(event);
+  const { starts } = texts;
+  const ends = endingOf(texts);
+
+  function ageHelp(age) {
+    if (!age) return null;
+    const month = monthAtAgeText(ownerBirthDateOf(texts, profile), age);
+    return isPartners ? `Your partner is that age in ${month}` : month;
+  }
+  const ageField = (name, hidesLabel) => (
+    <EntryField
+      form={form}
+      name={name}
+      placeholder={isPartners ? "Your partner's age" : 'Your age'}
+      help={ageHelp}
+      hidesLabel={hidesLabel}
+    />
+  );
+  const onStopping = profile.stoppedOn ? 'When I stopped' : 'When I stop';
+
+  return (
+    <>
+      {rules.starts ? (
+        <Timing
+          form={form}
+          name="starts"
+          value={starts}
+          labels={{ now: 'Now', age: 'At an age', stop: !needsWork && onStopping }}
+        >
+          {starts === 'age' && ageField('fromAge', true)}
+        </Timing>
+      ) : (
+        ageField('fromAge')
+      )}
+      {rules.ends ? (
+        <Timing
+          form={form}
+          name="ends"
+          value={ends}
+          labels={{
+            never: needsWork ? onStopping : 'Never',
+            age: 'At an age',
+            years: starts === 'stop' && 'After some years',
+          }}
+        >
+          {ends === 'age' && ageField('untilAge', true)}
+          {ends === 'years' && (
+            <EntryField form={form} name="forYears" help={(years) => yearsHelp(years, profile)} />
+          )}
+        </Timing>
+      ) : (
+        rules.untilAge && ageField('untilAge')
+      )}
+    </>
+  );
+}
