@@ -4,7 +4,7 @@ import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
-import { answered, inOneEdit, setLever } from './edits';
+import { answered, inOneEdit, setAssumptions } from './edits';
 import { applyEdit, isSetUp } from './plan';
 
 /** Resolves to the edit to save, which an answer may have added to; or to null for none. */
@@ -27,8 +27,8 @@ export async function doubleCheck(state, edit) {
     const { retirementSpending } = typed.assumptions;
     const includesThem = await ask(loanQuestion(doubt, retirementSpending, format));
     if (includesThem === null) return null;
-    const withLoans = { mode: 'spending', value: retirementSpending + doubt.payments };
-    if (!includesThem) amend(inOneEdit(edit, setLever(withLoans)));
+    const withLoans = { retirementSpending: retirementSpending + doubt.payments };
+    if (!includesThem) amend(inOneEdit(edit, setAssumptions(withLoans)));
   }
 
   if (result.review && !result.isAnswered) {

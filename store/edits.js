@@ -1,6 +1,6 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
-// that change. It may add `entered`, `moved` and `answers`, for the engine's `applyChange`.
+// that change. It may add `entered`, `moved`, `answers` and `isNudge`, for the engine's `applyChange`.
 import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
@@ -72,9 +72,12 @@ export const setProfile = (fields, assumptions) => (saved) => {
 export function setLever({ mode, value }) {
   const { part, field } = LEVERS[mode];
   const fields = { [field]: value };
-  return part === 'profile'
-    ? (saved) => ({ profile: changedProfile(saved, fields) })
-    : setAssumptions(fields);
+  return (saved) => ({
+    ...(part === 'profile'
+      ? { profile: changedProfile(saved, fields) }
+      : setAssumptions(fields)(saved)),
+    isNudge: true,
+  });
 }
 
 const OPTIONAL_ACCOUNT_FIELDS = ['isCash', 'lockedUntilAge', 'opensYearsAfterStop', 'isPartners'];
@@ -106,7 +109,9 @@ export const putAccount =
     const old = accounts.find((one) => one.id === id);
     const given = withoutUnset(fields, OPTIONAL_ACCOUNT_FIELDS, old);
     if (!old) {
-      const joined = !isMoved && hasPast(saved, history, today) && { joinedOn: today };
+      const joined = hasPast(saved, history, today) && {
+        [isMoved ? 'movedInOn' : 'joinedOn']: today,
+      };
       const account = { ...given, ...freshly(saved), ...joined };
       return { accounts: [...accounts, account], entered: [id], moved: isMoved ? [id] : [] };
     }

@@ -46,6 +46,7 @@ export function applyEdit(state, edit) {
     entered = [],
     moved,
     answers,
+    isNudge,
     profile,
     accounts,
     assumptions,
@@ -66,7 +67,12 @@ export function applyEdit(state, edit) {
   if (isSamePlan(edited, state.plan)) return { ...rest, plan: state.plan };
   if (!isSetUp(state.plan)) return { ...rest, plan: edited };
 
-  const { plan, review, gap } = applyChange(state.plan, edited, today, { entered, moved, answers });
+  const { plan, review, gap } = applyChange(state.plan, edited, today, {
+    entered,
+    moved,
+    answers,
+    isNudge,
+  });
   const counts = gap !== undefined && hasPast(state.plan, history, today);
   return { ...rest, plan, review, gap: counts ? gap : undefined };
 }

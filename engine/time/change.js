@@ -54,13 +54,19 @@ function forAccounts(estimates, accounts) {
  * left the plan is no gain, and nor is a correction to an account in the month that it joined. Money that
  * `moved` counts, so that it cancels out against the account at the other end.
  */
-function gapOf(before, after, today, { gaps, moved }) {
-  const justJoined = before.accounts.filter(
-    ({ joinedOn }) => joinedOn && monthsBetween(joinedOn, today) === 0,
+function gapOf(before, after, today, { gaps, moved: saidToMove }) {
+  const isThisMonth = (day) => day && monthsBetween(day, today) === 0;
+  const justJoined = new Set(
+    before.accounts
+      .filter(({ joinedOn, balance }) => isThisMonth(joinedOn) && balance > 0)
+      .map(({ id }) => id),
   );
-  const parts = [...gaps]
-    .filter(([id]) => !justJoined.some((account) => account.id === id))
-    .map(([, gap]) => gap);
+  const parts = [...gaps].filter(([id]) => !justJoined.has(id)).map(([, gap]) => gap);
+  // Deleting an account in the month that money moved into it takes that move back.
+  const takenBack = before.accounts.filter(
+    ({ id, movedInOn }) => isThisMonth(movedInOn) && !after.accounts.some((one) => one.id === id),
+  );
+  const moved = new Set([...saidToMove, ...takenBack.map(({ id }) => id)]);
   for (const id of moved) {
     const arrived = after.accounts.find((account) => account.id === id);
     parts.push(arrived ? arrived.balance : -(expectedBalances(before, today).get(id) ?? 0));
@@ -72,17 +78,25 @@ function gapOf(before, after, today, { gaps, moved }) {
  * Brings the rules of time to bear on an edit from one saved plan to another.
  * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
  * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
+ * @param {boolean} [change.isNudge] Whether it is the dial's, and so has no typed amount.
  * @param {import('./review').Answers} [change.answers]
  * @returns {{ plan: object, review: object | null, gap?: number }} The plan to save, what there was to ask
  *   about, and how far this puts it ahead.
  */
-export function applyChange(stored, edited, realToday, { entered = [], moved = [], answers = {} }) {
+export function applyChange(
+  stored,
+  edited,
+  realToday,
+  { entered = [], moved = [], answers = {}, isNudge },
+) {
   const today = presentDayOf(stored, realToday);
   const before = withoutLaterEstimates(stored, today);
-  const typed = withPriceDays(before, edited, today);
+  const typed = withPriceDays(before, edited, today, isNudge);
   if (entered.length === 0 && !bearsOnDate(stored, edited)) return { plan: typed, review: null };
 
-  const review = reviewOf(before, typed, today, entered.length > 0);
+  const review = isNudge
+    ? null
+    : reviewOf(before, typed, today, { hasBalances: entered.length > 0, moved });
   const plan = review ? settled(typed, review, answers, today) : typed;
   let [gaps, estimates] = [new Map(), null];
   if (entered.length > 0) {
@@ -93,11 +107,13 @@ export function applyChange(stored, edited, realToday, { entered = [], moved = [
     const happened = arrivedOneOffs(before, today).filter(
       ({ id }) => !answers.notYet?.includes(id),
     );
-    ({ gaps, estimates } = compareBalances(before, today, balances, happened));
+    ({ gaps, estimates } = compareBalances(before, today, balances, { happened, moved }));
   } else {
     estimates = estimatesOn(before, today);
     if (estimates && edited.accounts.length < before.accounts.length)
       estimates = forAccounts(estimates, edited.accounts);
+    // The amounts are in today's prices now, as the estimates are.
+    if (estimates && review?.prices) estimates = { ...estimates, priceRise: 1 };
   }
   return {
     plan: withEstimates(plan, estimates),

@@ -103,7 +103,7 @@ function placeOneOffs({ shares, min, max }, gaps, { others, month }) {
  *   above what was expected, with `NO_ACCOUNT` for a correction to the others; and the estimates that
  *   are left, if any account is still older.
  */
-export function compareBalances(saved, today, entered, happened) {
+export function compareBalances(saved, today, entered, { happened, moved }) {
   const expected = expectedBalances(saved, today, happened);
   const gaps = new Map();
   for (const [id, balance] of entered)
@@ -117,6 +117,20 @@ export function compareBalances(saved, today, entered, happened) {
   const days = { day: today, checkInDay: today, priceRise: 1 };
   const guess = oneOffSharesOf(saved, today, { happened, expected });
   if (!guess) return { gaps, estimates: estimatesFrom(others, days) };
+
+  // A new account of about the size of a windfall is where the windfall went.
+  const [holder] =
+    [...entered].find(
+      ([id, balance]) =>
+        !expected.has(id) &&
+        !moved.includes(id) &&
+        happened.length > 0 &&
+        Math.abs(balance - guess.max) < guess.max / 10,
+    ) ?? [];
+  if (holder) {
+    guess.shares[holder] = 0;
+    gaps.set(holder, guess.max);
+  }
 
   const { moves, oneOffs } = placeOneOffs(guess, gaps, { others, month });
   gaps.set(NO_ACCOUNT, sumOf([...moves.values()]));

@@ -18,7 +18,7 @@ import { balanceDayOf, newestDayOf } from './balances';
 /**
  * @typedef {object} Amount
  * @property {string} key Names it among all of a plan's amounts.
- * @property {'annualSpending' | 'retirementSpending' | 'extraMonthlySaving' | 'monthlyContribution' | 'amount'} field
+ * @property {'annualIncome' | 'annualSpending' | 'retirementSpending' | 'extraMonthlySaving' | 'monthlyContribution' | 'amount'} field
  * @property {number} value
  * @property {string} day The day whose prices it is in.
  * @property {object} [item] The account or event that it belongs to.
@@ -42,8 +42,8 @@ export const growthDayOf = (account) => account.growsFrom ?? contributionDayOf(a
 export const keyOf = (field, { id }) => `${field} ${id}`;
 
 function profileAmountsOf({ profile, assumptions: { retirementSpending } }) {
-  const { annualSpending, extraMonthlySaving = 0 } = profile;
-  return Object.entries({ annualSpending, retirementSpending, extraMonthlySaving })
+  const { annualIncome, annualSpending, extraMonthlySaving = 0 } = profile;
+  return Object.entries({ annualSpending, retirementSpending, extraMonthlySaving, annualIncome })
     .filter(([, value]) => value !== null)
     .map(([field, value]) => ({
       key: field,
@@ -106,20 +106,41 @@ export function withAmounts(saved, changes) {
   return { ...saved, profile, assumptions, accounts, events: withField(saved.events, 'amount') };
 }
 
+/** Lists the amounts that a change can have touched. Each step of a drag asks, and must not pay for each account. */
+export const amountListerFor = (before, after) =>
+  before.accounts === after.accounts && before.events === after.events && before.accounts.length > 0
+    ? profileAmountsOf
+    : amountsOf;
+
+export const isAYearOld = (day, today) => monthsBetween(day, today) >= 12;
+
+/**
+ * The day of an amount that the dial has moved. The dial works from the figures on the screen, so it stays
+ * in their prices: otherwise one step down, years later, would bring the date forward by years.
+ */
+function nudgedDayOf({ field }, { profile, assumptions }, today) {
+  const isOwn = assumptions.retirementSpending !== null;
+  const day = profileAmountDayOf(profile, isOwn ? 'retirementSpending' : 'annualSpending');
+  return field === 'retirementSpending' || isAYearOld(day, today) ? day : today;
+}
+
 /** The plan after a change, in which each amount that was typed is from today, and no other has moved. */
-export function withPriceDays(before, after, today) {
-  const isProfileAlone =
-    before.accounts === after.accounts &&
-    before.events === after.events &&
-    before.accounts.length > 0;
-  const listOf = isProfileAlone ? profileAmountsOf : amountsOf;
+export function withPriceDays(before, after, today, isNudge) {
+  // Saving growth that is switched on has no years behind it.
+  const startsGrowing =
+    !before.assumptions.savingGrowthPct && after.assumptions.savingGrowthPct > 0;
+  const listOf = startsGrowing ? amountsOf : amountListerFor(before, after);
   const olds = new Map(listOf(before).map((amount) => [amount.key, amount]));
   const changes = new Map();
-  for (const { key, value, day, item } of listOf(after)) {
+  for (const amount of listOf(after)) {
+    const { key, field, value, day, item } = amount;
     const old = olds.get(key);
     const isTyped = old?.value !== value || old.item?.per !== item?.per;
-    const trueDay = isTyped ? today : old.day;
-    const growsFrom = isTyped ? undefined : item?.growsFrom;
+    const newDay = isNudge ? nudgedDayOf(amount, before, today) : today;
+    const trueDay = isTyped ? newDay : old.day;
+    let growsFrom = isTyped ? undefined : item?.growsFrom;
+    if (startsGrowing && field === 'monthlyContribution' && monthsBetween(trueDay, today) > 0)
+      growsFrom = today;
     if (monthsBetween(day, trueDay) !== 0 || growsFrom !== item?.growsFrom)
       changes.set(key, { value, day: trueDay, growsFrom });
   }
@@ -129,10 +150,8 @@ export function withPriceDays(before, after, today) {
 /** Whole units, unless the amount is so small that its cents matter. */
 const tidy = (value) => (value < 100 ? roundToCents(value) : Math.round(value));
 
-const isSaving = ({ field, item }) =>
-  field === 'amount'
-    ? kindOf(item).needsWork
-    : field === 'monthlyContribution' || field === 'extraMonthlySaving';
+const isOfWork = ({ field, item }) =>
+  field === 'amount' ? kindOf(item).needsWork : !field.endsWith('Spending');
 
 /**
  * The amounts that are from an earlier month and still count, each with what it comes to today: `raised`,
@@ -160,7 +179,7 @@ export function raisesOf(saved, today) {
 
   return amountsOf(saved)
     .filter(({ value, day }) => value > 0 && monthsBetween(day, today) > 0)
-    .filter((amount) => !saved.profile.stoppedOn || !isSaving(amount))
+    .filter((amount) => !saved.profile.stoppedOn || !isOfWork(amount))
     .filter(({ field, item }) => field !== 'amount' || !isOverBy(item, timeline, 0))
     .map(raise);
 }

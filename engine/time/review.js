@@ -2,33 +2,30 @@
 import memoizeOne from 'memoize-one';
 import {
   ageInMonths,
-  clampTo,
   FINAL_AGE,
   isWithin,
   kindOf,
   LIMITS,
-  monthNumberOf,
   monthsBetween,
   roundToCents,
-  sumAccounts,
-  yearlyAmountOf,
 } from '../plan';
 import { project } from '../projection';
-import { arrivedOneOffs, calendarMonthsOf, lastingChanges } from './arrivals';
+import { arrivedOneOffs, lastingChanges } from './arrivals';
 import { expectedBalances } from './expected';
-import { amountsOf, keyOf, priceRise, raisesOf, withAmounts, withPriceDays } from './prices';
+import { folded, savingToMove, typedIn } from './fold';
+import { amountsOf, isAYearOld, priceRise, raisesOf, withAmounts, withPriceDays } from './prices';
 import { startingPlanOf, withEstimates } from './standing';
 
 /**
  * @typedef {object} Review
  * @property {object[]} oneOffs Events of which to ask whether they happened.
  * @property {object[]} lasting Events that become part of spending and extra saving, and leave the plan.
+ * @property {number} movedSaving Extra saving that a higher contribution now holds.
  * @property {{ since: string, risePct: number } | null} prices Set if amounts are raised.
  * @property {Figure[]} figures
  *
  * @typedef {import('./prices').Amount & { raised: number, kept: number, isFolded: boolean }} Figure
- *   An amount that changes: to `raised` if the user keeps up with prices, and else to `kept`. Its `day`
- *   is the one whose prices it is in afterwards.
+ *   An amount that changes: to `raised` if the user keeps up with prices, and else to `kept`.
  *
  * @typedef {object} Answers Whatever is left out takes its default.
  * @property {string[]} [notYet] The ids of the one-offs that have not happened.
@@ -50,7 +47,7 @@ const changesOf = (raises, today) =>
 const arePricesDue = memoizeOne((saved, today) => {
   const raises = raisesOf(saved, today).filter(({ value, raised }) => raised !== value);
   if (raises.length === 0) return false;
-  if (raises.some(({ day }) => monthsBetween(day, today) >= 12)) return true;
+  if (raises.some(({ day }) => isAYearOld(day, today))) return true;
 
   const expected = expectedBalances(saved, today);
   const accounts = saved.accounts.map((one) => ({
@@ -67,55 +64,6 @@ const arePricesDue = memoizeOne((saved, today) => {
   return Math.abs(left - raised) >= MOST_DRIFT_MONTHS;
 });
 
-/** What a change typed in itself, which may already allow for a lasting event. */
-function typedIn(before, after) {
-  const spending = after.profile.annualSpending - before.profile.annualSpending;
-  // Every step of a drag comes through here, and must not pay for each account.
-  if (before.accounts === after.accounts) return { spending, saving: 0 };
-  const ids = new Set(before.accounts.map(({ id }) => id));
-  const kept = after.accounts.filter(({ id }) => ids.has(id));
-  const saving = sumAccounts(kept).contributions - sumAccounts(before.accounts).contributions;
-  return { spending, saving: kept.length < ids.size ? 0 : saving };
-}
-
-/**
- * The spending and extra saving that follow once some lasting events are part of them.
- * @param {(key: string) => number | undefined} valueOf Each amount before that.
- */
-function folded(events, saved, { today, typed, valueOf }) {
-  let [spentLess, savedAYear] = [0, 0];
-  for (const event of events) {
-    const { sign, changes } = kindOf(event);
-    const yearly =
-      sign * yearlyAmountOf({ ...event, amount: valueOf(keyOf('amount', event)) ?? event.amount });
-    // A fixed payment has been saved since it ended, and saving rises with prices.
-    const monthsSaved =
-      event.risesWithInflation === false
-        ? monthNumberOf(today) - calendarMonthsOf(event, saved).from
-        : 0;
-    savedAYear += yearly * priceRise(saved, monthsSaved);
-    if (changes === 'spending') spentLess += yearly;
-  }
-  const savedMore = savedAYear / 12;
-  // Whoever types their true figure has allowed for the event already, so it is not counted again.
-  const isInSpending = Math.abs(typed.spending + spentLess) < Math.abs(typed.spending);
-  const inContributions = clampTo(typed.saving, {
-    min: Math.min(0, savedMore),
-    max: Math.max(0, savedMore),
-  });
-  const less = (key, sum) =>
-    valueOf(key) === undefined ? [] : [[key, roundToCents(valueOf(key) - sum)]];
-  return new Map([
-    ...(spentLess === 0
-      ? []
-      : [
-          ...less('annualSpending', isInSpending ? 0 : spentLess),
-          ...less('retirementSpending', spentLess),
-        ]),
-    ...(saved.profile.stoppedOn ? [] : less('extraMonthlySaving', inContributions - savedMore)),
-  ]);
-}
-
 const isStorable = (figures) =>
   [...figures].every(([key, value]) =>
     isWithin(value, key === 'extraMonthlySaving' ? LIMITS.amount : LIMITS.spending),
@@ -123,23 +71,33 @@ const isStorable = (figures) =>
 
 /**
  * What a change from one saved plan to another has to settle; or null for nothing. Saving balances settles
- * everything. Typing spending or a contribution settles the lasting events, which it may repeat.
+ * everything. Typing spending or a contribution settles the lasting events, which it may repeat. And an
+ * amount that is typed beside others a year old raises those, since one plan cannot be in two years' prices.
  * @returns {Review | null}
  */
-export function reviewOf(before, after, today, hasBalances) {
-  const typed = typedIn(before, after);
-  if (!hasBalances && !typed.spending && !typed.saving) return null;
+export function reviewOf(before, after, today, { hasBalances, moved = [] }) {
+  const typed = typedIn(before, after, today, moved);
+  if (!hasBalances && !typed.isAny) return null;
 
   const amounts = amountsOf(after);
   const values = new Map(amounts.map(({ key, value }) => [key, value]));
-  const allRaises = hasBalances ? raisesOf(after, today) : [];
+  const allRaises = raisesOf(after, today).filter(({ value, raised }) => raised !== value);
   const raisedValues = new Map([...values, ...allRaises.map(({ key, raised }) => [key, raised])]);
-  const foldedWith = (events, figures) =>
-    folded(events, after, { today, typed, valueOf: (key) => figures.get(key) });
+  const movedSaving = savingToMove(after, today, typed);
+  function foldedWith(events, figures) {
+    const key = 'extraMonthlySaving';
+    const moves = movedSaving > 0 ? [[key, roundToCents(figures.get(key) - movedSaving)]] : [];
+    const rest = { ...typed, saving: typed.saving - movedSaving };
+    return new Map([
+      ...moves,
+      ...folded(events, after, { today, typed: rest, values: new Map([...figures, ...moves]) }),
+    ]);
+  }
 
   // Money in comes first, since it may be what lets extra saving hold a cost. One that it cannot hold stays.
+  const arrived = hasBalances || typed.isOfBudget ? lastingChanges(after, today) : [];
   const lasting = [];
-  for (const event of lastingChanges(after, today).sort((a, b) => kindOf(b).sign - kindOf(a).sign))
+  for (const event of arrived.sort((a, b) => kindOf(b).sign - kindOf(a).sign))
     if (
       [values, raisedValues].every((figures) =>
         isStorable(foldedWith([...lasting, event], figures)),
@@ -148,21 +106,21 @@ export function reviewOf(before, after, today, hasBalances) {
       lasting.push(event);
 
   // Folding dates spending and extra saving anew, so they must first be brought up to today's prices.
-  const isRaising = hasBalances && (lasting.length > 0 || arePricesDue(before, today));
+  const isDue = hasBalances
+    ? arePricesDue(before, today)
+    : allRaises.some(({ day }) => isAYearOld(day, today));
   const leaving = new Set(lasting);
-  const raises = isRaising
-    ? allRaises.filter(({ item, value, raised }) => !leaving.has(item) && raised !== value)
-    : [];
+  const raises =
+    isDue || lasting.length > 0 || movedSaving > 0
+      ? allRaises.filter(({ item }) => !leaving.has(item))
+      : [];
   const oneOffs = hasBalances ? arrivedOneOffs(before, today) : [];
-  if (oneOffs.length + lasting.length + raises.length === 0) return null;
+  if (oneOffs.length + lasting.length + raises.length + movedSaving === 0) return null;
 
   const [foldedKept, foldedRaised] = [values, raisedValues].map((figures) =>
-    lasting.length > 0 ? foldedWith(lasting, figures) : new Map(),
+    foldedWith(lasting, figures),
   );
   const raiseByKey = new Map(raises.map((raise) => [raise.key, raise]));
-  // Without balances nothing is raised, so a figure stays in its old prices, or takes the event's.
-  const eventDay = amounts.find(({ item }) => leaving.has(item))?.day ?? today;
-  const dayOf = ({ value, day }) => (hasBalances ? today : value > 0 ? day : eventDay);
   const figures = amounts
     .filter(({ key }) => raiseByKey.has(key) || foldedKept.has(key))
     .map((amount) => ({
@@ -171,18 +129,30 @@ export function reviewOf(before, after, today, hasBalances) {
       ...(foldedKept.has(amount.key) && { raised: foldedRaised.get(amount.key) }),
       kept: foldedKept.get(amount.key) ?? amount.value,
       isFolded: foldedKept.has(amount.key),
-      day: dayOf(amount),
     }));
   const since = raises.map(({ day }) => day).sort()[0];
   const prices = since
     ? { since, risePct: (priceRise(after, monthsBetween(since, today)) - 1) * 100 }
     : null;
-  return { oneOffs, lasting, prices, figures };
+  return { oneOffs, lasting, movedSaving, prices, figures };
 }
 
 /** The value that a figure of a review takes under some answers. */
 export const answeredValue = ({ key, raised, kept }, { keepsUp = true, corrected = {} }) =>
   corrected[key] ?? (keepsUp ? raised : kept);
+
+/** Notes how much of the extra saving has just come from events, for `savingToMove`. */
+function withFoldedSaving(plan, figures, today) {
+  const extra = figures.find(({ key, isFolded }) => isFolded && key === 'extraMonthlySaving');
+  if (!extra) return plan;
+  const { foldedSaving: old, ...profile } = plan.profile;
+  const recent = old && !isAYearOld(old.day, today) ? old.amount : 0;
+  const amount = roundToCents(recent + profile.extraMonthlySaving - extra.value);
+  return {
+    ...plan,
+    profile: amount > 0 ? { ...profile, foldedSaving: { amount, day: today } } : profile,
+  };
+}
 
 /** A plan once its review is answered. A one-off that has not happened moves to next month. */
 export function settled(saved, { oneOffs, lasting, figures }, answers, today) {
@@ -190,10 +160,12 @@ export function settled(saved, { oneOffs, lasting, figures }, answers, today) {
   const changes = figures.map((figure) => {
     const value = answeredValue(figure, answers);
     // A figure that the user kept or corrected is a new one, and its saving growth starts afresh.
-    const { day, growsFrom } = value === figure.raised ? figure : { day: today };
-    return [figure.key, { value, day, growsFrom }];
+    return [
+      figure.key,
+      { value, day: today, growsFrom: value === figure.raised ? figure.growsFrom : undefined },
+    ];
   });
-  const plan = withAmounts(saved, new Map(changes));
+  const plan = withFoldedSaving(withAmounts(saved, new Map(changes)), figures, today);
 
   const arrived = new Set([...oneOffs, ...lasting].map(({ id }) => id));
   if (arrived.size === 0) return plan;

@@ -82,6 +82,7 @@ const profileWith = (setupFields) =>
     stoppedOn: optional(nullable(day)),
     spendingUpdatedAt: optional(moment),
     pricedOn: optional(record(string(), day)),
+    foldedSaving: optional(object({ amount: sum, day })),
     estimates: optional(estimates),
   });
 
@@ -101,6 +102,7 @@ const account = object({
   pricedOn: optional(day),
   growsFrom: optional(day),
   joinedOn: optional(day),
+  movedInOn: optional(day),
   isCash: optional(boolean()),
   lockedUntilAge: optional(nullable(between(16, 100))),
   opensYearsAfterStop: optional(nullable(pipe(between(0, 10), integer()))),

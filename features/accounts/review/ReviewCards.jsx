@@ -105,10 +105,10 @@ function FigureRows({ form, review, isFolded }) {
 export function FigureCards({ form, review }) {
   const format = useFormat();
   const { savingGrowthPct } = usePlan().assumptions;
-  const { lasting, prices, keepsUp, setKeepsUp } = review;
+  const { lasting, movedSaving, prices, keepsUp, setKeepsUp } = review;
   return (
     <>
-      {lasting.length > 0 && (
+      {(lasting.length > 0 || movedSaving > 0) && (
         <ReviewCard testID="lasting" {...lastingWords(review)}>
           <FigureRows form={form} review={review} isFolded />
         </ReviewCard>

@@ -5,6 +5,7 @@ import { eventNames } from '@/shared/utils/resultWords';
 import { longMonth, monthAtAgeText } from '@/shared/utils/timeFormat';
 
 const LABELS = {
+  annualIncome: () => 'Take-home income',
   annualSpending: () => 'Annual spending',
   retirementSpending: () => 'Retirement spending',
   extraMonthlySaving: () => 'Extra monthly saving',
@@ -26,6 +27,11 @@ export function oneOffWords(event, birthDate, { money }) {
 
 function lastingOpening(events) {
   const [event] = events;
+  if (!event)
+    return [
+      'Your plan counts this saving already',
+      'It joined your extra saving when an event arrived, and comes off that now, so it is counted once.',
+    ];
   if (events.length > 1)
     return [
       `${eventNames(events)} have arrived`,

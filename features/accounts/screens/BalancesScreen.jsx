@@ -76,7 +76,9 @@ export default function BalancesScreen() {
   const today = presentDayOf(plan, realToday);
   const accounts = useSteadyAccounts(plan);
   const leave = useLeave();
-  const review = useReview(useMemo(() => reviewOf(plan, plan, today, true), [plan, today]));
+  const review = useReview(
+    useMemo(() => reviewOf(plan, plan, today, { hasBalances: true }), [plan, today]),
+  );
   const hasSpendingField = !review.figures.some(({ key }) => key === 'annualSpending');
   const { annualSpending } = plan.profile;
 

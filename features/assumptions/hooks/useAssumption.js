@@ -4,7 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { finishTyping } from '@/shared/forms/typing';
 import { useSavedField } from '@/shared/forms/useSavedField';
 import { useDrag } from '@/shared/live/useLive';
-import { setAssumptions } from '@/store/edits';
+import { setLever } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { formPreview } from '../services/formPreview';
 
@@ -15,7 +15,7 @@ export function useAssumption(form, name, { shown, stored }) {
   const drag = useDrag();
   const { errors } = useFormState({ control: methods.control, name });
   const field = useSavedField(form, name, (value) =>
-    save(setAssumptions({ [name]: isOptional && value === shown ? undefined : value })),
+    save(setLever({ mode, value: isOptional && value === shown ? undefined : value })),
   );
   const { set, revert } = field;
   const typed = read(name, field.text);
