@@ -3,13 +3,16 @@ import memoizeOne from 'memoize-one';
 import {
   ageMonthsOn,
   calendarDifference,
+  countedEvents,
   firstReachedOn,
   isDue,
   MILESTONE_KINDS,
   milestoneOf,
   milestoneStatus,
+  monthsOf,
 } from '@/engine';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
+import { goesByPartner } from '@/shared/utils/owners';
 import { resultTitle } from '@/shared/utils/resultWords';
 import {
   capitalised,
@@ -34,14 +37,26 @@ const CHIPS = {
   never: () => ({ tone: 'muted', text: 'not by 100' }),
 };
 
+/** Whether pay of the user's own starts on their date. Income that never ends may be a pension instead. */
+function isPartTimeNext(projection) {
+  const { plan, fiMonthIndex } = projection;
+  return countedEvents(plan).some((event) => {
+    const { kind, fromAge, amount } = event;
+    if (kind !== 'income' || fromAge !== 'stop' || goesByPartner(event, plan.profile)) return false;
+    const { until } = monthsOf(event, projection, fiMonthIndex);
+    return amount > 0 && until > fiMonthIndex && until < Infinity;
+  });
+}
+
 /** The words that lead into the date. */
 function leadOf(projection, today) {
   const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return 'on this plan, your target is';
-  if (fiMonthIndex === 0) return 'you have enough to stop now';
-  return isDue(projection, fiMonthIndex, today)
-    ? 'your date to stop working'
-    : 'you could stop working in';
+  const isPartTime = isPartTimeNext(projection);
+  if (fiMonthIndex === 0)
+    return isPartTime ? 'you could go part-time now' : 'you have enough to stop now';
+  const step = isPartTime ? 'go part-time' : 'stop working';
+  return isDue(projection, fiMonthIndex, today) ? `your date to ${step}` : `you could ${step} in`;
 }
 
 function countdownOf(projection, today, writeUnit) {
