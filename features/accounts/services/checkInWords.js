@@ -92,6 +92,7 @@ export function checkInSentence({ projection, history, today, hasNewSpending }, 
   const { earlier, own } = aroundMonth(history, today);
   const entry = entryOf(projection, today, own?.gap);
   const total = totalClause(entry, format);
+  if (projection.stoppedIn !== null) return `${total.text}.`;
   const date = dateClause(earlier.at(-1), entry);
   const link = total.sign * date.sign < 0 ? 'but' : 'and';
   return `${total.text}, ${link} ${hasNewSpending ? 'with your new spending ' : ''}${date.text}.`;
