@@ -1,6 +1,7 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
 import {
+  DIAL_MODES,
   dialScale,
   estimateCountOf,
   EVENT_KINDS,
@@ -11,6 +12,7 @@ import {
   staleTest,
 } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
+import { hasStopped } from '@/shared/utils/stoppedWords';
 import { usePlanStore } from './planStore';
 import { dialPreview, previewOf, savedPreview } from './preview';
 
@@ -32,7 +34,14 @@ export const selectSaved = (state) => selectSavedPreview(state).projection;
 export const selectDialPreview = ({ plan, milestones, today, dial }) =>
   previewWith(plan, milestones, today, dial);
 
-export const selectDialScale = ({ plan, dialMode }) => scaleOf(plan, dialMode);
+const STOPPED_DIAL_MODES = ['spending', 'returnPct'];
+
+export const selectDialModes = (state) => (hasStopped(state) ? STOPPED_DIAL_MODES : DIAL_MODES);
+
+export function selectDialScale(state) {
+  const modes = selectDialModes(state);
+  return scaleOf(state.plan, modes.includes(state.dialMode) ? state.dialMode : modes[0]);
+}
 
 export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(state).baseline;
 
@@ -71,6 +80,7 @@ export function useDraft(editFor) {
   const state = usePlanStore();
   return {
     today: state.today,
+    format: selectFormat(state),
     preview: (values) => previewOf(state, editFor(values)),
     save: (values) => state.save(editFor(values)),
   };
@@ -82,6 +92,8 @@ export const usePlan = () => usePlanStore((state) => state.plan);
 
 /** The saved plan as the engine takes it for trying a change, which would count from this month. */
 export const usePlanFromNow = () => usePlanStore(({ plan, today }) => fromNow(plan, today));
+
+export const useHasStopped = () => usePlanStore(hasStopped);
 
 export const useHasSavings = () => usePlanStore(selectHasSavings);
 

@@ -1,6 +1,7 @@
 // A projection's date, what stands in its way, a shift of it and its odds, in words.
 import { isDue, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
+import { hasStopped, lastingWords } from './stoppedWords';
 import {
   capitalised,
   countOf,
@@ -13,9 +14,10 @@ import {
 
 /**
  * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
- * has come to it, "Due March 2048".
+ * has come to it, "Due March 2048". For someone who has stopped working, "Lasts past 100".
  */
 export function resultTitle(projection, today, writeMonth = longMonth) {
+  if (hasStopped(projection)) return capitalised(lastingWords(projection).text);
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return capitalised(NOT_REACHED);
   if (isDue(projection, fiMonthIndex, today)) return `Due ${writeMonth(fiDate)}`;
@@ -24,6 +26,7 @@ export function resultTitle(projection, today, writeMonth = longMonth) {
 
 /** The same, to follow other words: "independent in March 2048". */
 export function resultPhrase(projection, today) {
+  if (hasStopped(projection)) return `your money ${lastingWords(projection).text}`;
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
   if (isDue(projection, fiMonthIndex, today))

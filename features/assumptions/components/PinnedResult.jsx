@@ -1,4 +1,5 @@
-// The date, age and target, which stay in view above the fields.
+// The date, age and target, which stay in view above the fields. For someone who has stopped, how long
+// the money lasts and what they can spend.
 import { StyleSheet, View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
@@ -7,6 +8,7 @@ import { PAGE_COLUMN, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { resultTitle } from '@/shared/utils/resultWords';
+import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
 import { ageAt } from '@/shared/utils/timeFormat';
 import { useHasSavings, useSavedPlan } from '@/store/selectors';
 
@@ -17,15 +19,29 @@ const ageOf = ({ projection }) =>
     ? `Age ${ageAt(projection, projection.fiMonthIndex)}`
     : 'Independence';
 
+const WORKING = {
+  lead: ageOf,
+  empty: 'No date yet',
+  amountName: 'Target',
+  amountOf: ({ fiNumber }) => fiNumber,
+};
+const STOPPED = {
+  lead: () => 'Your money',
+  empty: 'None added yet',
+  amountName: 'You can spend',
+  amountOf: canSpend,
+};
+
 export default function PinnedResult() {
   const { projection: saved, today, format } = useSavedPlan();
   const { cardWidth, isCramped, lineOf } = useLook();
   const hasSavings = useHasSavings();
-  const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection, today) : 'No date yet');
-  const targetOf = ({ projection }) => format.neededMoney(projection.fiNumber);
+  const { lead, empty, amountName, amountOf } = hasStopped(saved) ? STOPPED : WORKING;
+  const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection, today) : empty);
+  const amountText = ({ projection }) => format.neededMoney(amountOf(projection));
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.
-  const isLong = format.wholeMoney(saved.fiNumber).length > LONGEST_TARGET_BESIDE_DATE;
+  const isLong = format.wholeMoney(amountOf(saved)).length > LONGEST_TARGET_BESIDE_DATE;
   const isStacked = isCramped || isLong;
   const live = { width: isStacked ? cardWidth : cardWidth / 2 };
 
@@ -37,17 +53,21 @@ export default function PinnedResult() {
           style={!isStacked && styles.row}
         >
           <View>
-            <LiveFigure variant="caption" tone="muted" text={ageOf} {...live} />
+            <LiveFigure variant="caption" tone="muted" text={lead} {...live} />
             <LiveFigure variant="heading" text={titleOf} {...live} />
           </View>
           {isStacked ? (
-            <LiveFigure variant="tag" text={(preview) => `Target ${targetOf(preview)}`} {...live} />
+            <LiveFigure
+              variant="tag"
+              text={(preview) => `${amountName} ${amountText(preview)}`}
+              {...live}
+            />
           ) : (
             <View style={styles.right}>
               <Figure variant="caption" tone="muted">
-                Target
+                {amountName}
               </Figure>
-              <LiveFigure variant="heading" align="right" text={targetOf} {...live} />
+              <LiveFigure variant="heading" align="right" text={amountText} {...live} />
             </View>
           )}
         </FixedBlock>

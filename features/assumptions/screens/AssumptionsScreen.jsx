@@ -77,7 +77,7 @@ function Cards({ form, defaults, navigation, route }) {
       {!hasSavings && (
         <NoteCard
           icon={Wallet}
-          title="Add an account to see your date"
+          title={`Add an account to see ${plan.profile.stoppedOn ? 'what you can spend' : 'your date'}`}
           text="Then you can watch it move as you change these."
           action={{ label: 'Add account', to: ['AccountEdit', { id: null }] }}
         />
@@ -89,7 +89,7 @@ function Cards({ form, defaults, navigation, route }) {
       <NoteCard
         icon={UserRound}
         title="About you"
-        text="Your birth date, income and current spending."
+        text={`Your birth date${plan.profile.stoppedOn ? '' : ', income'} and current spending.`}
         action={{ label: 'Edit profile', to: 'Profile' }}
       />
     </ScrollView>

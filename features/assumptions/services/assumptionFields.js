@@ -13,6 +13,7 @@ import {
 } from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { hasStopped } from '@/shared/utils/stoppedWords';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
 
@@ -50,17 +51,19 @@ function withdrawalHelp(plan, format) {
       'events',
   ].filter(Boolean);
   const rest = others.length > 0 ? `, adjusted for ${others.join(' and ')}` : '';
+  if (hasStopped({ plan })) return `The share you take out each year\nIt sets what you can spend`;
   return `The share you take out each year\nTarget is ${multiple} × spending${rest}`;
 }
 
 function stockHelp(plan, format) {
   const past = format.percent(marketReturnPct(leverOf(plan, 'stockSharePct')), 1);
-  return `Changes the odds, not the date. This mix grew ${past} a year after inflation`;
+  return `Changes ${hasStopped({ plan }) ? 'only the odds' : 'the odds, not the date'}. This mix grew ${past} a year after inflation`;
 }
 
 const RATE_HELP = {
   returnPct: returnHelp,
-  inflationPct: () => 'How fast prices rise. Your saving and spending rise with them',
+  inflationPct: (plan) =>
+    `How fast prices rise. Your ${hasStopped({ plan }) ? 'spending rises' : 'saving and spending rise'} with them`,
   withdrawalRatePct: withdrawalHelp,
   savingGrowthPct: () => 'How much your contributions rise each year, on top of inflation',
   retirementTaxPct: () => 'The average tax on what you draw from your savings',
@@ -71,9 +74,10 @@ const RATE_HELP = {
  * The fields, by the name that each is stored under. Each is an entry rule with its lever's `mode`,
  * a `scale`, a `unit`, and `help` as a function of the preview. One that `isOptional` sits under
  * "More", and is stored only while it differs from its default. One that `hasOdds` shows the share
- * that lasted.
+ * that lasted. One that `needsWork` is left out for someone who has stopped.
  */
-export function assumptionFields(format, { birthDate, annualSpending }, today, hasSavings) {
+export function assumptionFields(format, profile, today, hasSavings) {
+  const { birthDate, annualSpending, stoppedOn } = profile;
   const rate = (mode, label, step) => ({
     mode,
     ...percentRule(format, label, LEVERS[mode].limit, FOR_MORE[mode]),
@@ -94,10 +98,11 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
       help: ({ plan }) =>
         plan.assumptions.retirementSpending === null
           ? 'Follows your current spending'
-          : `A year, in today's money. You now spend ${format.money(annualSpending)}`,
+          : `A year, in today's money. ${stoppedOn ? 'Your profile says' : 'You now spend'} ${format.money(annualSpending)}`,
     },
     {
       mode: 'coastAge',
+      needsWork: true,
       ...ageRule(format, 'Coast retirement age', ages),
       scale: scaleOver(ages, 1),
       isFixed: completedYears(birthDate, today) >= ages.max,
@@ -106,9 +111,13 @@ export function assumptionFields(format, { birthDate, annualSpending }, today, h
           ? coastHelp(preview, today)
           : 'Coast is when you could stop saving and still get there by this age',
     },
-    { ...rate('savingGrowthPct', 'Saving growth', 0.25), isOptional: true },
+    { ...rate('savingGrowthPct', 'Saving growth', 0.25), isOptional: true, needsWork: true },
     { ...rate('retirementTaxPct', 'Tax in retirement', 1), isOptional: true },
     { ...rate('stockSharePct', 'Stock share', 5), isOptional: true, hasOdds: hasSavings },
   ];
-  return Object.fromEntries(rows.map((row) => [LEVERS[row.mode].field, row]));
+  return Object.fromEntries(
+    rows
+      .filter(({ needsWork }) => !(needsWork && stoppedOn))
+      .map((row) => [LEVERS[row.mode].field, row]),
+  );
 }

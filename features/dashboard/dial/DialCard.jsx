@@ -1,7 +1,6 @@
 // The dial with its modes, step buttons, Reset and Apply.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DIAL_MODES } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
@@ -9,13 +8,12 @@ import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import { useLook } from '@/shared/hooks/useLook';
 import { resetDial, setDialMode, usePlanStore } from '@/store/planStore';
+import { selectDialModes, selectDialScale } from '@/store/selectors';
 import { ARC } from './arc';
 import Dial from './Dial';
 import { applyPreview, stepDial, valueAfter } from './dialMoves';
 import DialNote from './DialNote';
 import { MODE_WORDS } from './dialWords';
-
-const MODE_OPTIONS = DIAL_MODES.map((value) => ({ value, label: MODE_WORDS[value].label }));
 
 function DialStep({ step, ...props }) {
   const isAtEnd = usePlanStore((state) => valueAfter(state, step) === null);
@@ -33,7 +31,8 @@ function Decision() {
 }
 
 function DialCard() {
-  const mode = usePlanStore((state) => state.dialMode);
+  const modes = usePlanStore(selectDialModes);
+  const mode = usePlanStore((state) => selectDialScale(state).mode);
   // On a narrow phone the step buttons move up into the corners that the arc leaves free.
   const hasRoom = useLook().cardWidth >= ARC.width + TOUCH_SIZE + SPACE.lg;
   const top = hasRoom ? TOUCH_SIZE : SPACE.xs;
@@ -43,7 +42,7 @@ function DialCard() {
       <Choices
         segmented
         label="What the dial changes"
-        options={MODE_OPTIONS}
+        options={modes.map((value) => ({ value, label: MODE_WORDS[value].label }))}
         value={mode}
         onChange={setDialMode}
       />

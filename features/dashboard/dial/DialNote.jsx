@@ -6,6 +6,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { describeShift } from '@/shared/utils/resultWords';
+import { hasStopped } from '@/shared/utils/stoppedWords';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { selectSavedPreview, useFormat, usePlanFromNow, useToday } from '@/store/selectors';
@@ -21,11 +22,12 @@ const NOTES = {
     overSavingWords(plan, today, format) ?? 'On top of what goes into your accounts',
   returnPct: ({ plan }) =>
     `Before inflation, on ${hasCash(plan) ? 'what is invested' : 'every account'}`,
-  spending({ plan, shift }, saved) {
+  spending({ plan, shift, baseline }, saved) {
+    if (hasStopped(saved)) return "Everything you spend, in today's money";
     if (!shift) return 'Moves the target only, not what you save';
     const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
     const { text } = describeShift(
-      shiftBetween(saved.projection, withSpendingFromToday(saved.fromNow, after)),
+      shiftBetween(baseline, withSpendingFromToday(saved.fromNow, after)),
     );
     return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${unbroken(text)}`;
   },

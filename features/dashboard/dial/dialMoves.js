@@ -21,7 +21,7 @@ export function stepDial(steps) {
   const state = usePlanStore.getState();
   const value = valueAfter(state, steps);
   if (value === null) return;
-  preview({ mode: state.dialMode, value });
+  preview({ mode: selectDialScale(state).mode, value });
   tick();
 }
 
@@ -58,9 +58,10 @@ export function arcMoves(drag) {
 
     moveTo(stop) {
       const state = usePlanStore.getState();
-      const value = valueAtStop(selectDialScale(state), stop);
+      const scale = selectDialScale(state);
+      const value = valueAtStop(scale, stop);
       if (value === (held?.value ?? selectDialValue(state))) return;
-      const dial = (held = { mode: state.dialMode, value });
+      const dial = (held = { mode: scale.mode, value });
       drag.show(stop, () => dialPreview(state, dial));
       tick();
     },

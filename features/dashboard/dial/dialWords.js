@@ -1,6 +1,7 @@
 // How the dial's modes and readings are worded.
 import { leftForExtraSaving, leverOf } from '@/engine';
 import { describeShift } from '@/shared/utils/resultWords';
+import { hasStopped, lastingWords } from '@/shared/utils/stoppedWords';
 
 export const MODE_WORDS = {
   extraMonthly: {
@@ -20,10 +21,17 @@ export const MODE_WORDS = {
   },
 };
 
+function effectOf({ projection, shift }) {
+  if (!shift) return {};
+  if (!hasStopped(projection)) return describeShift(shift);
+  const words = lastingWords(projection);
+  return { ...words, spoken: `your money ${words.text}` };
+}
+
 /** The dial's `amount` in a preview, and its `value`, `shift` and `tone` as shown. `spoken` is the shift in full. */
-export function dialReading(mode, format, { plan, shift }) {
-  const amount = leverOf(plan, mode);
-  const { text = '', spoken, tone } = shift ? describeShift(shift) : {};
+export function dialReading(mode, format, preview) {
+  const amount = leverOf(preview.plan, mode);
+  const { text = '', spoken, tone } = effectOf(preview);
   return { amount, value: MODE_WORDS[mode].write(format, amount), shift: text, spoken, tone };
 }
 

@@ -8,6 +8,7 @@ import { RADIUS, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { useHasStopped } from '@/store/selectors';
 import { useOdds } from '../odds/OddsScope';
 import { riskWords } from '../odds/oddsWords';
 import { useOutlookWords } from './outlookWords';
@@ -48,12 +49,13 @@ function Lead({ width }) {
 export default function DashboardHeader({ hasDate, isScrolled }) {
   const wordsOf = useOutlookWords();
   const titleProps = useTitleProps();
+  const hasStopped = useHasStopped();
   if (!hasDate) return <PageHeader title="Dashboard" />;
   if (!isScrolled) return <PageHeader title={<Lead width={titleProps.width} />} />;
 
   const title = (
     <LiveFigure
-      testID="fi-date"
+      testID={hasStopped ? undefined : 'fi-date'}
       {...titleProps}
       align="center"
       text={(preview) => wordsOf(preview).title}
@@ -63,7 +65,7 @@ export default function DashboardHeader({ hasDate, isScrolled }) {
   const note = (
     <View style={styles.note}>
       <LiveFigure
-        testID="fi-age"
+        testID={hasStopped ? undefined : 'fi-age'}
         {...NOTE}
         align="right"
         text={(preview) => wordsOf(preview).age}

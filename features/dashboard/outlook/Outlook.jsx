@@ -7,8 +7,9 @@ import HeroCard from '@/shared/components/cards/HeroCard';
 import Stack from '@/shared/components/layout/Stack';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { useHasSavings, useSavedPlan } from '@/store/selectors';
+import { useHasSavings, useHasStopped, useSavedPlan } from '@/store/selectors';
 import PlanChart from '../chart/PlanChart';
+import SpendingOutlook from '../stopped/SpendingOutlook';
 import Headline from './Headline';
 import MilestoneChips from './MilestoneChips';
 import Obstacles, { useObstacles } from './Obstacles';
@@ -59,6 +60,8 @@ const Figures = memo(function Figures() {
 /** It shows the preview of the `LiveScope` around it. `Notice` goes under the date. */
 function Outlook({ isDateInHeader, Notice }) {
   const hasSavings = useHasSavings();
+  const hasStopped = useHasStopped();
+  if (hasStopped) return hasSavings && <SpendingOutlook Notice={Notice} />;
   if (!hasSavings) return <TargetCard />;
 
   return (

@@ -14,6 +14,7 @@ import {
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
 import { goesByPartner } from '@/shared/utils/owners';
 import { resultTitle } from '@/shared/utils/resultWords';
+import { hasStopped } from '@/shared/utils/stoppedWords';
 import {
   capitalised,
   countdownText,
@@ -80,6 +81,8 @@ export const spokenHeadline = ({ lead, title }, projection, today) =>
   `${lead}: ${title}. ${ageOf(projection, today, countOf)}, ${countdownOf(projection, today, countOf)}`;
 
 function wordsFor(projection, isPreview, records, today) {
+  if (hasStopped(projection))
+    return { lead: 'What can I spend?', title: resultTitle(projection, today), age: 'Your money' };
   const lead = leadOf(projection, today);
   const words = {
     lead: isPreview ? `Preview: ${lead}` : capitalised(lead),

@@ -8,7 +8,7 @@ import Stack from '@/shared/components/layout/Stack';
 import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import LiveScope from '@/shared/live/LiveScope';
 import { preview, usePlanStore } from '@/store/planStore';
-import { selectDialPreview, useHasSavings } from '@/store/selectors';
+import { selectDialPreview, useHasSavings, useHasStopped } from '@/store/selectors';
 import DialCard from '../dial/DialCard';
 import { useDialReveal } from '../dial/useDialReveal';
 import Insights from '../insights/Insights';
@@ -16,8 +16,20 @@ import OddsScope from '../odds/OddsScope';
 import BalancesNotice from '../outlook/BalancesNotice';
 import DashboardHeader from '../outlook/DashboardHeader';
 import Outlook from '../outlook/Outlook';
+import SpendingCards from '../stopped/SpendingCards';
 
 const HEADLINE_HIDDEN_AT = 16;
+
+const FIRST_STEP = {
+  working: {
+    title: 'Complete Setup to see your date',
+    text: 'Add an account with what you have saved, and what you put in each month.',
+  },
+  stopped: {
+    title: 'Complete Setup to see what you can spend',
+    text: 'Add an account with what you have saved.',
+  },
+};
 
 // A component of its own, so that a new preview renders only what reads it.
 function DialScope({ children }) {
@@ -30,6 +42,8 @@ function DialScope({ children }) {
 
 export default function DashboardScreen({ navigation, route }) {
   const hasSavings = useHasSavings();
+  const hasStopped = useHasStopped();
+  const Cards = hasStopped ? SpendingCards : Insights;
   const [isScrolled, setScrolled] = useState(false);
   const { scrollerProps, onTopLayout, reveal } = useDialReveal(navigation, route);
 
@@ -59,12 +73,11 @@ export default function DashboardScreen({ navigation, route }) {
             {hasSavings && <DialCard />}
           </Stack>
           {hasSavings ? (
-            <Insights onTry={tryOnDial} />
+            <Cards onTry={tryOnDial} />
           ) : (
             <AddAccountPrompt
               icon={Wallet}
-              title="Complete Setup to see your date"
-              text="Add an account with what you have saved, and what you put in each month."
+              {...(hasStopped ? FIRST_STEP.stopped : FIRST_STEP.working)}
             />
           )}
         </ScrollView>

@@ -1,16 +1,20 @@
 // The Profile screen, and Setup's form: birth date, income and spending, and after Setup, the rest.
 import Target from 'lucide-react-native/icons/target';
 import { useMemo, useState } from 'react';
-import { birthDateLimit, completedYears, shiftMonths } from '@/engine';
+import { useWatch } from 'react-hook-form';
+import { birthDateLimit, completedYears, LIMITS, shiftMonths } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
+import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
 import {
   amountRule,
   birthDateRule,
+  choiceRule,
+  dayRule,
   optionalRule,
   spendingRule,
 } from '@/shared/forms/rules/entryRules';
@@ -24,6 +28,14 @@ import DayField from './DayField';
 
 const STARTING_AGE = 30;
 
+/** Someone who has stopped is not asked about pay or saving. What they entered stays stored. */
+const whileWorking = (rule) => ({ ...rule, isAsked: ({ hasStopped }) => !hasStopped });
+
+const stopLimit = (birthDate, today) => ({
+  min: shiftMonths(birthDate, 12 * LIMITS.age.min),
+  max: today,
+});
+
 function partnerHelp(day, { profile, accounts, events }, today) {
   if (day) return `They are ${completedYears(day, today)}. Locks and events can go by their age`;
   const hasTheirs = [...accounts, ...events].some(({ isPartners }) => isPartners);
@@ -32,15 +44,15 @@ function partnerHelp(day, { profile, accounts, events }, today) {
     : 'Optional. If you plan together, locks and events can go by their age';
 }
 
-const ownSpendingWords = (willFollow, amount, onPress) =>
+const ownSpendingWords = (subject, willFollow, amount, onPress) =>
   willFollow
     ? {
-        title: 'Your target will use the spending above',
+        title: `Your ${subject} will use the spending above`,
         text: 'That starts when you save.',
         action: { label: `Keep ${amount} instead`, onPress },
       }
     : {
-        title: 'Your target uses a different figure',
+        title: `Your ${subject} uses a different figure`,
         text: `It uses retirement spending of ${amount} a year, not the figure above.`,
         action: { label: 'Follow current spending', onPress },
       };
@@ -57,19 +69,37 @@ export default function ProfileForm({ intro, onLeave }) {
   const rules = useMemo(
     () => ({
       birthDate: birthDateRule('Birth date', today),
-      annualIncome: amountRule(format, 'Annual take-home income'),
+      ...(!isSetup && {
+        hasStopped: choiceRule('I have stopped working'),
+        stoppedOn: {
+          ...dayRule('Day you stopped', stopLimit(profile.birthDate, today)),
+          isAsked: ({ hasStopped }) => hasStopped,
+        },
+      }),
+      annualIncome: whileWorking(amountRule(format, 'Annual take-home income')),
       annualSpending: spendingRule(format, 'Annual spending'),
       ...(!isSetup && {
-        extraMonthlySaving: amountRule(format, 'Extra monthly saving', 0),
+        extraMonthlySaving: whileWorking(amountRule(format, 'Extra monthly saving', 0)),
         partnerBirthDate: optionalRule(birthDateRule("Partner's birth date", today)),
       }),
     }),
-    [format, isSetup, today],
+    [format, isSetup, profile.birthDate, today],
   );
-  const form = useEntryForm(rules, profile);
+  const shown = useMemo(
+    () => ({
+      ...profile,
+      hasStopped: Boolean(profile.stoppedOn),
+      stoppedOn: profile.stoppedOn ?? today,
+    }),
+    [profile, today],
+  );
+  const form = useEntryForm(rules, shown);
+  const hasStopped = useWatch({ control: form.methods.control, name: 'hasStopped' });
+  const isSaving = !isSetup && !hasStopped;
   const [willFollow, setWillFollow] = useState(false);
 
-  const editFor = (values) => setProfile(values, willFollow ? { retirementSpending: null } : {});
+  const editFor = ({ hasStopped: _, stoppedOn = null, ...values }) =>
+    setProfile({ ...values, stoppedOn }, willFollow ? { retirementSpending: null } : {});
   const submit = () => form.submit((values) => save(editFor(values)), isSetup ? undefined : leave);
   const withMonthly = (text) => (amount) =>
     amount ? `${text} · ${format.wholeMoney(amount / 12)} a month` : text;
@@ -94,18 +124,38 @@ export default function ProfileForm({ intro, onLeave }) {
               : 'So you can see how old you will be at each milestone'
           }
         />
-        <EntryField
-          form={form}
-          name="annualIncome"
-          next="annualSpending"
-          help={(amount) =>
-            `${withMonthly('After tax')(amount)}\nIt shows how much you could save, and doesn't move your date.`
-          }
-        />
+        {!isSetup && (
+          <SwitchRow
+            title={rules.hasStopped.label}
+            help="See what you can spend, in place of a date. You can switch back with nothing lost"
+            isOn={hasStopped}
+            onChange={(isOn) => form.methods.setValue('hasStopped', isOn)}
+          />
+        )}
+        {hasStopped ? (
+          <DayField
+            form={form}
+            name="stoppedOn"
+            limit={stopLimit(profile.birthDate, today)}
+            start={today}
+            help={() =>
+              'Your plan now draws your spending from your accounts. Add any pension or other income in Events'
+            }
+          />
+        ) : (
+          <EntryField
+            form={form}
+            name="annualIncome"
+            next="annualSpending"
+            help={(amount) =>
+              `${withMonthly('After tax')(amount)}\nIt shows how much you could save, and doesn't move your date.`
+            }
+          />
+        )}
         <EntryField
           form={form}
           name="annualSpending"
-          next={isSetup ? undefined : 'extraMonthlySaving'}
+          next={isSaving ? 'extraMonthlySaving' : undefined}
           help={(amount) =>
             [withMonthly('Everything you spend in a year')(amount), spendingNote(plan, today)]
               .filter(Boolean)
@@ -115,12 +165,15 @@ export default function ProfileForm({ intro, onLeave }) {
         {assumptions.retirementSpending !== null && (
           <NoteCard
             icon={Target}
-            {...ownSpendingWords(willFollow, format.money(assumptions.retirementSpending), () =>
-              setWillFollow(!willFollow),
+            {...ownSpendingWords(
+              hasStopped ? 'plan' : 'target',
+              willFollow,
+              format.money(assumptions.retirementSpending),
+              () => setWillFollow(!willFollow),
             )}
           />
         )}
-        {!isSetup && (
+        {isSaving && (
           <EntryField
             form={form}
             name="extraMonthlySaving"

@@ -14,7 +14,7 @@ import { ask } from '@/shared/services/questions';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { removeEntry } from '@/store/edits';
 import { save } from '@/store/planStore';
-import { useFormat } from '@/store/selectors';
+import { useFormat, useHasStopped } from '@/store/selectors';
 import { dateLine, entryNote, shareText } from '../services/progressWords';
 
 /** `before` is the entry before this one, if there is one. */
@@ -25,6 +25,8 @@ function EntryRow({ entry, before }) {
   const total = entry.hasEstimates ? format.wholeMoney(entry.total) : format.money(entry.total);
   const [share, date] = [shareText(entry, format), dateLine(entry, before)];
   const note = entryNote(entry, format);
+  const hasDate = !useHasStopped();
+  const spokenDate = hasDate ? `, ${share}. ${date.spoken ?? date.text}` : '';
 
   async function askToDelete() {
     const isConfirmed = await ask({
@@ -42,7 +44,7 @@ function EntryRow({ entry, before }) {
         testID={`entry-${entry.day.slice(0, 7)}`}
         accessible
         role="group"
-        aria-label={`${month}: ${total}, ${share}. ${date.spoken ?? date.text}${note && `. ${note}`}`}
+        aria-label={`${month}: ${total}${spokenDate}${note && `. ${note}`}`}
         style={!isCramped && styles.words}
       >
         <WrapRow>
@@ -51,12 +53,14 @@ function EntryRow({ entry, before }) {
             {total}
           </Figure>
         </WrapRow>
-        <WrapRow>
-          <Caption tone={date.tone} style={styles.detail}>
-            {date.text}
-          </Caption>
-          <Caption style={styles.detail}>{share}</Caption>
-        </WrapRow>
+        {hasDate && (
+          <WrapRow>
+            <Caption tone={date.tone} style={styles.detail}>
+              {date.text}
+            </Caption>
+            <Caption style={styles.detail}>{share}</Caption>
+          </WrapRow>
+        )}
         {note !== '' && <Caption>{note}</Caption>}
       </View>
       <IconButton

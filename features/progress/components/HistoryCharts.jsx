@@ -8,6 +8,7 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
+import { hasStopped } from '@/shared/utils/stoppedWords';
 import { longDay } from '@/shared/utils/timeFormat';
 import { useFormat, useSavedPlan } from '@/store/selectors';
 import {
@@ -56,6 +57,7 @@ export function Standing({ entries }) {
 
 function HistoryCharts({ entries }) {
   const { projection, format } = useSavedPlan();
+  const isWorking = !hasStopped(projection);
   const expected = expectedPoints(entries);
   const amounts = [
     ...(expected
@@ -77,7 +79,7 @@ function HistoryCharts({ entries }) {
       <ChartCard
         title="Your total, month by month"
         testID="total-summary"
-        summary={totalSummary(entries, format)}
+        summary={totalSummary(entries, format, { hasTarget: isWorking })}
         note={
           expected
             ? 'The space between the lines is how far ahead or behind you are. Money that joined or left your plan moves both lines.'
@@ -92,21 +94,23 @@ function HistoryCharts({ entries }) {
         />
         <LineKeys lines={amounts} />
       </ChartCard>
-      <ChartCard
-        title="How your date has moved"
-        testID="date-summary"
-        summary={dateSummary(entries[0], now)}
-        note={levels && `A higher line means an earlier date.${breaks}`}
-      >
-        {levels && (
-          <LineChart
-            height={130}
-            across={timeAxis(dated)}
-            levels={levels}
-            lines={[{ ...SOLID, name: 'Your date', testID: 'date-line', points: dates }]}
-          />
-        )}
-      </ChartCard>
+      {isWorking && (
+        <ChartCard
+          title="How your date has moved"
+          testID="date-summary"
+          summary={dateSummary(entries[0], now)}
+          note={levels && `A higher line means an earlier date.${breaks}`}
+        >
+          {levels && (
+            <LineChart
+              height={130}
+              across={timeAxis(dated)}
+              levels={levels}
+              lines={[{ ...SOLID, name: 'Your date', testID: 'date-line', points: dates }]}
+            />
+          )}
+        </ChartCard>
+      )}
     </>
   );
 }

@@ -14,15 +14,14 @@ import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { usePlanStore } from '@/store/planStore';
-import { selectBalancesReason, usePlan, useToday } from '@/store/selectors';
+import { selectBalancesReason, useHasStopped, usePlan, useToday } from '@/store/selectors';
 import EntryRow from '../components/EntryRow';
 import HistoryCharts, { Standing } from '../components/HistoryCharts';
-
-const TO_COME = "you'll see whether you are ahead of your plan, and how your date has moved.";
 
 /** What will appear, for a history of one entry or none. It offers the next step if that is due. */
 function Beginning({ entry }) {
   const hasAccounts = usePlan().accounts.length > 0;
+  const toCome = `you'll see whether you are ahead of your plan${useHasStopped() ? '' : ', and how your date has moved'}.`;
   const isThisMonth = useToday().startsWith(entry?.day.slice(0, 7));
   const [label, ...route] = hasAccounts
     ? ['Update balances', 'Balances']
@@ -34,8 +33,8 @@ function Beginning({ entry }) {
       title={entry ? 'Your first month is in' : 'Your progress will appear here'}
       text={
         entry
-          ? `Update your balances ${isThisMonth ? 'next month' : 'again'}, and ${TO_COME}`
-          : `Save your balances once a month, and ${TO_COME}`
+          ? `Update your balances ${isThisMonth ? 'next month' : 'again'}, and ${toCome}`
+          : `Save your balances once a month, and ${toCome}`
       }
       isCentred
     >

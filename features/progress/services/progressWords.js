@@ -49,11 +49,12 @@ export const entryNote = ({ gap, total, hasEstimates }, format) =>
     .filter(Boolean)
     .join(' · ');
 
-export function totalSummary(entries, format) {
+export function totalSummary(entries, format, { hasTarget }) {
   const [first, last] = [entries[0], entries.at(-1)].map(
     (entry) => `${entryTotal(entry, format)} in ${longMonth(entry.day)}`,
   );
-  return `From ${first} to ${last}, which is ${shareText(entries.at(-1), format)}.`;
+  const share = hasTarget ? `, which is ${shareText(entries.at(-1), format)}` : '';
+  return `From ${first} to ${last}${share}.`;
 }
 
 const standingOf = (entry) =>

@@ -15,6 +15,7 @@ import FormScroll from '@/shared/forms/FormScroll';
 import { dismissProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { erase } from '@/store/planStore';
+import { useHasStopped } from '@/store/selectors';
 import BackupCard from '../components/BackupCard';
 import CurrencyCard from '../components/CurrencyCard';
 import PrivacySheet from '../components/PrivacySheet';
@@ -31,6 +32,7 @@ async function askToErase() {
 }
 
 export default function SettingsScreen() {
+  const hasStopped = useHasStopped();
   const [isExporting, setExporting] = useState(false);
   const [isPolicyOpen, setPolicyOpen] = useState(false);
 
@@ -50,7 +52,7 @@ export default function SettingsScreen() {
           <BackupCard />
           <Card
             title="Snapshot"
-            text="An image of your Dashboard, with your total and target on it."
+            text={`An image of your Dashboard, with your total and ${hasStopped ? 'spending' : 'target'} on it.`}
           >
             <ActionButton
               label="Export snapshot"

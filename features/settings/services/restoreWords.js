@@ -1,5 +1,5 @@
 // What a restore says: its question, and why a file was refused.
-import { project, startingPlanOf, sumAccounts } from '@/engine';
+import { sumAccounts } from '@/engine';
 import { APP_NAME, listed } from '@/shared/constants/wording';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';
@@ -7,6 +7,7 @@ import { capitalised, countOf, longDay } from '@/shared/utils/timeFormat';
 import { MAX_BACKUP_MB } from '@/store/document/backup';
 import { MAX_STORED_MB } from '@/store/document/persistence';
 import { isSetUp, savedFrom } from '@/store/plan';
+import { projectionOf } from '@/store/preview';
 
 const RIGHT_FILE = 'Look for one with “fire-calculator-backup” in its name.';
 const ANOTHER_COPY = 'Try another copy, or an earlier backup.';
@@ -71,7 +72,7 @@ function contentsOf({ plan, history }, region, today) {
     plan.events.length > 0 ? countOf(plan.events.length, 'event') : 'no events',
     history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
   ]);
-  return `${holdings}. ${capitalised(resultPhrase(project(startingPlanOf(plan, today)), today))}.`;
+  return `${holdings}. ${capitalised(resultPhrase(projectionOf(plan, today), today))}.`;
 }
 
 /** What a restore would replace, or null if nothing. */

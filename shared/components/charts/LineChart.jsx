@@ -3,6 +3,7 @@ import Svg, { Circle, G, Line, Path } from 'react-native-svg';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import LivePath from '@/shared/live/LivePath';
 import AxisLabel from './AxisLabel';
 
 const CEILING = SPACE.sm;
@@ -34,6 +35,7 @@ const dotsOf = (places) =>
  * @param {Tick[]} props.levels The grid's lines, from the floor to the top.
  * @param props.lines Each has a `name`, a `tone`, a `strokeWidth` and `points` of `{ month, amount }`,
  *   and may have a `strokeDasharray`, `hasDots` and a `testID`. An amount of null breaks the line.
+ *   One that follows a drag has `livePoints`, a function of the preview, in place of `points`.
  */
 export default function LineChart({ height, across: { from, to, ticks }, levels, lines }) {
   const { colors, cardWidth: width } = useLook();
@@ -61,24 +63,44 @@ export default function LineChart({ height, across: { from, to, ticks }, levels,
           {label}
         </AxisLabel>
       ))}
-      {lines.map(({ name, tone, points, hasDots, testID, strokeWidth, strokeDasharray }) => {
-        const places = points.map(placeOf);
-        return (
-          <G key={name}>
-            <Path
-              d={outlineOf(places)}
-              fill="none"
-              stroke={colors[tone]}
-              strokeLinejoin="round"
-              {...{ testID, strokeWidth, strokeDasharray }}
-            />
-            {hasDots &&
-              dotsOf(places).map(({ x, y }) => (
-                <Circle key={x} cx={x} cy={y} r={DOT} fill={colors[tone]} />
-              ))}
-          </G>
-        );
-      })}
+      {lines.map(
+        ({
+          name,
+          tone,
+          points = [],
+          livePoints,
+          hasDots,
+          testID,
+          strokeWidth,
+          strokeDasharray,
+        }) => {
+          const places = points.map(placeOf);
+          const stroke = {
+            fill: 'none',
+            stroke: colors[tone],
+            strokeLinejoin: 'round',
+            testID,
+            strokeWidth,
+            strokeDasharray,
+          };
+          return (
+            <G key={name}>
+              {livePoints ? (
+                <LivePath
+                  outline={(preview) => outlineOf(livePoints(preview).map(placeOf))}
+                  {...stroke}
+                />
+              ) : (
+                <Path d={outlineOf(places)} {...stroke} />
+              )}
+              {hasDots &&
+                dotsOf(places).map(({ x, y }) => (
+                  <Circle key={x} cx={x} cy={y} r={DOT} fill={colors[tone]} />
+                ))}
+            </G>
+          );
+        },
+      )}
     </Svg>
   );
 }

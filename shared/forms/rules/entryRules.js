@@ -189,3 +189,10 @@ export const optionalRule = (rule) => ({
   ...rule,
   read: (text) => (text === '' ? { value: null } : rule.read(text)),
 });
+
+export const dayRule = (label, { min, max }) =>
+  textRule(label, (day) =>
+    isDay(day) && day >= min && day <= max
+      ? null
+      : `Choose a day from ${shortDay(min)} to ${shortDay(max)}`,
+  );

@@ -1,0 +1,63 @@
+// The money from now to 100. The axes hold still under the finger, and refit on release.
+import { View } from 'react-native';
+import { ageIn, balanceAt } from '@/engine';
+import LineChart from '@/shared/components/charts/LineChart';
+import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
+import { useResting } from '@/shared/live/useLive';
+import { lastingWords, yearsAhead } from '@/shared/utils/stoppedWords';
+import { useSavedPlan } from '@/store/selectors';
+import { within } from '../chart/chartFrame';
+import { outcomeText } from './spendingWords';
+
+const HEIGHT = 150;
+const MONTHS_A_POINT = 3;
+
+function pointsOf(projection, top) {
+  const points = yearsAhead(projection).balances.flatMap((amount, month, all) =>
+    month % MONTHS_A_POINT === 0 || month === all.length - 1 ? { month, amount } : [],
+  );
+  return within(top, points).map(({ month, amount, isAbove }) => ({
+    month,
+    amount: isAbove ? null : amount,
+  }));
+}
+
+/** Today's age, then round ages back from 100 that keep clear of it. */
+function ageTicks(projection, lastMonth) {
+  const step = 12 * ([1, 2, 5, 10].find((years) => years * 12 * 5 >= lastMonth) ?? 20);
+  const ticks = [{ at: 0, label: `age ${ageIn(projection, 0)}`, textAnchor: 'start' }];
+  for (let at = projection.lastMonthIndex; at > lastMonth / 4; at -= step)
+    ticks.push({ at, label: `${ageIn(projection, at)}` });
+  return ticks;
+}
+
+export default function MoneyLeftChart() {
+  const { projection: saved, format } = useSavedPlan();
+  const resting = useResting().projection;
+  const lastMonth = Math.max(1, saved.lastMonthIndex);
+  const amounts = roundAmountsTo(
+    Math.max(...[saved, resting].flatMap((one) => yearsAhead(one).balances)),
+  );
+  const top = amounts.at(-1);
+  const summary = `Chart: your money starts at ${format.wholeMoney(balanceAt(resting, 0))} and ${lastingWords(resting).text}, ${outcomeText(resting, format)}.`;
+
+  return (
+    <View testID="chart" accessible role="img" aria-label={summary}>
+      <LineChart
+        height={HEIGHT}
+        across={{ from: 0, to: lastMonth, ticks: ageTicks(saved, lastMonth) }}
+        levels={amounts.map((at) => ({ at, label: at === 0 ? '0' : format.shortMoney(at) }))}
+        lines={[
+          { name: 'Saved', tone: 'faint', strokeWidth: 1.5, points: pointsOf(saved, top) },
+          {
+            name: 'Preview',
+            testID: 'live-line',
+            tone: 'violet',
+            strokeWidth: 3,
+            livePoints: ({ projection }) => pointsOf(projection, top),
+          },
+        ]}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+// The top of the Dashboard for someone who has stopped working: what they can spend, what they do spend,
+// and how long that lasts. The dial moves all but the first, which goes by the withdrawal rate.
+import { StyleSheet, View } from 'react-native';
+import { leverOf } from '@/engine';
+import Card from '@/shared/components/cards/Card';
+import FixedBlock from '@/shared/components/layout/FixedBlock';
+import Stack from '@/shared/components/layout/Stack';
+import AppText from '@/shared/components/text/AppText';
+import Caption from '@/shared/components/text/Caption';
+import Figure from '@/shared/components/text/Figure';
+import { SPACE } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFigure from '@/shared/live/LiveFigure';
+import { resultTitle } from '@/shared/utils/resultWords';
+import { canSpend, lastingWords } from '@/shared/utils/stoppedWords';
+import { useSavedPlan } from '@/store/selectors';
+import MoneyLeftChart from './MoneyLeftChart';
+import { basisText, marginWords, outcomeText } from './spendingWords';
+
+/** A `name` over a live `figure` and its `note`. */
+function Reading({ name, figure, note, align, width }) {
+  return (
+    <View accessible style={align === 'right' && styles.right}>
+      <Figure variant="caption" tone="muted" width={width}>
+        {name}
+      </Figure>
+      <LiveFigure variant="heading" {...{ align, width }} {...figure} />
+      <LiveFigure variant="caption" tone="muted" {...{ align, width }} {...note} />
+    </View>
+  );
+}
+
+function Readings() {
+  const { projection: saved, today, format } = useSavedPlan();
+  const { cardWidth, isCramped, lineOf } = useLook();
+  const height = lineOf('heading') + 2 * lineOf('caption');
+  const width = isCramped ? cardWidth : (cardWidth - SPACE.sm) / 2;
+  const marginOf = ({ plan }) => marginWords(canSpend(saved) - leverOf(plan, 'spending'), format);
+
+  return (
+    <FixedBlock
+      height={isCramped ? 2 * height + SPACE.sm : height}
+      style={[styles.readings, !isCramped && styles.row]}
+    >
+      <Reading
+        name="You spend"
+        width={width}
+        figure={{ testID: 'spending', text: ({ plan }) => format.money(leverOf(plan, 'spending')) }}
+        note={{
+          testID: 'spending-margin',
+          text: (preview) => marginOf(preview).text,
+          tone: (preview) => marginOf(preview).tone,
+        }}
+      />
+      <Reading
+        name="Your money"
+        width={width}
+        align={isCramped ? 'left' : 'right'}
+        figure={{
+          testID: 'lasting',
+          text: ({ projection }) => resultTitle(projection, today),
+          tone: ({ projection }) => lastingWords(projection).tone,
+        }}
+        note={{ testID: 'outcome', text: ({ projection }) => outcomeText(projection, format) }}
+      />
+    </FixedBlock>
+  );
+}
+
+/** It shows the preview of the `LiveScope` around it. `Notice` goes under the figure. */
+export default function SpendingOutlook({ Notice }) {
+  const { projection: saved, format } = useSavedPlan();
+  const { pageWidth } = useLook();
+
+  return (
+    <Stack>
+      <View accessible role="status">
+        <Figure testID="can-spend" variant="hero" width={pageWidth} center>
+          {format.wholeMoney(canSpend(saved))}
+        </Figure>
+        <AppText testID="can-spend-basis" tone="muted" center>
+          {basisText(saved, format)}
+        </AppText>
+      </View>
+      {Notice && <Notice />}
+      <Card style={styles.card}>
+        <Readings />
+        <MoneyLeftChart />
+        <Caption center>What is left at each age, in today&apos;s money</Caption>
+      </Card>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: SPACE.mid, gap: SPACE.sm },
+  readings: { gap: SPACE.sm },
+  row: { flexDirection: 'row', justifyContent: 'space-between' },
+  right: { alignItems: 'flex-end' },
+});

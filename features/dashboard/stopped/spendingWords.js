@@ -1,0 +1,48 @@
+// The lines around what someone who has stopped working can spend.
+import {
+  balanceAt,
+  countedEvents,
+  dayOfMonthIndex,
+  hasLocks,
+  isOverBy,
+  kindOf,
+  leverOf,
+  startsFromEstimates,
+  yearOf,
+} from '@/engine';
+import { listed } from '@/shared/constants/wording';
+import { yearsAhead } from '@/shared/utils/stoppedWords';
+
+/** Where the figure comes from: "a year, which is 4% of your $1,150,000". */
+export function basisText(projection, { percent, wholeMoney }) {
+  const { plan } = projection;
+  const rate = percent(plan.assumptions.withdrawalRatePct);
+  const amount = wholeMoney(Math.max(0, Math.floor(balanceAt(projection, 0))));
+  const total = `${startsFromEstimates(projection) ? 'an estimated' : 'your'} ${amount}`;
+  const counts = (event) => !kindOf(event).needsWork && !isOverBy(event, projection, 0);
+  const others = [
+    leverOf(plan, 'retirementTaxPct') > 0 && 'tax',
+    countedEvents(plan).some(counts) && 'your events',
+    hasLocks(projection) && 'what is locked',
+  ].filter(Boolean);
+  return others.length > 0
+    ? `a year, from ${total} at ${rate}, allowing for ${listed(others)}`
+    : `a year, which is ${rate} of ${total}`;
+}
+
+/** @param {number} margin What can be spent, less what is. */
+export function marginWords(margin, { wholeMoney }) {
+  const whole = Math.round(margin);
+  if (whole === 0) return { text: 'Right at the limit', tone: 'muted' };
+  return whole > 0
+    ? { text: `${wholeMoney(whole)} to spare`, tone: 'good' }
+    : { text: `${wholeMoney(-whole)} too much`, tone: 'caution' };
+}
+
+/** The line under how long the money lasts. */
+export function outcomeText(projection, { shortMoney }) {
+  const { runsOutMonthIndex, lockedOutMonthIndex, left } = yearsAhead(projection);
+  if (lockedOutMonthIndex !== null) return 'before a lock opens';
+  if (runsOutMonthIndex === null) return `with ${shortMoney(Math.max(0, left))} left`;
+  return `in ${yearOf(dayOfMonthIndex(projection.startDay, runsOutMonthIndex))}`;
+}
