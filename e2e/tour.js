@@ -74,6 +74,8 @@ export async function tourPlan(user, saved, look) {
     await look(tab.toLowerCase());
   }
   await user.open('Will it last?');
+  await look('years');
+  await user.tap('In past markets');
   await look('odds');
   await user.tap(/stocks, .* bonds$/);
   await look('stock-share');
@@ -108,6 +110,8 @@ export async function tourLife(user, saved, look) {
   await user.tap('Back');
   await user.open('Will it last?');
   await user.tap('Stop earlier');
+  await look('life-years');
+  await user.tap('In past markets');
   await look('life-odds');
   await user.tap('Back');
   await user.tap('Accounts');

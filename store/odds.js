@@ -1,17 +1,41 @@
 // A preview tested against market history, worked out once and shared by every card that shows it.
 // It is too slow to run at each step of the dial, and the first call loads the market record.
-import { backtestOf, finish } from '@/engine';
+import memoizeOne from 'memoize-one';
+import { backtestOf, finish, planFromNow, project } from '@/engine';
 
 const backtests = new WeakMap();
 
-/** The backtest of stopping on a preview's own date, or null if it has none. */
-export function backtestOnDate({ projection }) {
-  const { fiMonthIndex } = projection;
-  if (fiMonthIndex === null) return null;
-  if (!backtests.has(projection))
-    backtests.set(projection, finish(backtestOf(projection, fiMonthIndex)));
-  return backtests.get(projection);
+const livedFrom = memoizeOne((plan, today) => ({
+  plan,
+  projection: project(planFromNow(plan, today)),
+  monthIndex: 0,
+}));
+
+/**
+ * What a preview's odds are for: stopping on its date, or living on from today for someone who has stopped.
+ * @returns {{ plan: object, projection: object, monthIndex: number | null }} The month is null with no date.
+ */
+export const testedOnDate = ({ plan, projection }, today) =>
+  projection.stoppedIn === null
+    ? { plan, projection, monthIndex: projection.fiMonthIndex }
+    : livedFrom(plan, today);
+
+/** The engine's `backtestOf`, as work that is done once for each month of a projection. Null for no month. */
+export function* backtestIn({ projection, monthIndex }) {
+  if (monthIndex === null) return null;
+  if (!backtests.has(projection)) backtests.set(projection, new Map());
+  const known = backtests.get(projection);
+  if (!known.has(monthIndex)) known.set(monthIndex, yield* backtestOf(projection, monthIndex));
+  return known.get(monthIndex);
 }
+
+/** The backtest of `testedOnDate` at once, for a drag's step or a snapshot, which cannot wait for it. */
+export const backtestOnDate = (preview, today = preview.projection.startDay) =>
+  finish(backtestIn(testedOnDate(preview, today)));
 
 /** Rounded down, so that 100% means every start. */
 export const lastedPctOf = ({ lasted, starts }) => Math.floor((lasted * 100) / starts);
+
+/** The share that was only short until a lock opened. With `lastedPctOf`, it makes 100 only if none ran out. */
+export const lockedOutPctOf = ({ lasted, lockedOut, starts }) =>
+  lastedPctOf({ lasted: lasted + lockedOut, starts }) - lastedPctOf({ lasted, starts });

@@ -25,7 +25,7 @@ function* sweepAll(course, { mostFailures = Infinity, onNeed } = {}) {
     first < startCount() && findings.failed.length <= mostFailures;
     first += count
   ) {
-    yield;
+    if (first > 0) yield;
     const last = Math.min(first + count, startCount());
     sweep(course, first, last, findings, onNeed?.(first, last));
   }
@@ -37,13 +37,16 @@ function* sweepAll(course, { mostFailures = Infinity, onNeed } = {}) {
  * @returns Of all `starts`, how many `lasted`, and how many of the rest were only `lockedOut`: short until an
  *   account opened, and never out of money. `failed` and `lockedOutStarts` number those starts. `worst` is
  *   `{ start, monthIndex }` for the run that was short soonest; `isWorstLockedOut` if it had money locked then.
+ *   `cashShare` of the total was tested as cash.
  */
 export function* backtestOf(projection, monthIndex) {
-  const { failed, worst, left } = yield* sweepAll(courseOf(projection, monthIndex));
+  const course = courseOf(projection, monthIndex);
+  const { failed, worst, left } = yield* sweepAll(course);
   const hasLocks = projection.run.schedule.locks.length > 0;
   const lockedOutStarts = hasLocks ? failed.filter((start) => left[start] !== RAN_OUT) : [];
   return {
     monthIndex,
+    cashShare: course.cashShare,
     starts: startCount(),
     lasted: startCount() - failed.length,
     lockedOut: lockedOutStarts.length,
@@ -72,6 +75,7 @@ export function* isSafe(projection, monthIndex) {
 export function* mostSafeSpending({ plan, run }, monthIndex) {
   let [safe, unsafe] = [0, MAX_AMOUNT + 1];
   while (unsafe - safe > 1) {
+    yield;
     // The answer is usually far below the largest amount, so it climbs before it halves.
     const value = Math.min(Math.floor((safe + unsafe) / 2), safe * 8 + 65536);
     if (yield* isSafe({ plan: withLever(plan, { mode: 'spending', value }), run }, monthIndex))
@@ -141,5 +145,6 @@ export function* pathsOf(projection, result) {
     paths.typical.push({ month, amount: typical });
     paths.poor.push({ month, amount: poor });
   }
+  yield;
   return { ...paths, worst: result.worst && worstPath(projection, result) };
 }

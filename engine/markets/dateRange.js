@@ -43,13 +43,16 @@ export function* rangeOf({ plan, targets }, bandMonth) {
       if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(total);
   }
 
+  yield;
   const [early, middle, late] = atRanks(dates, 0.1, 0.5, 0.9).map((month) =>
     month === Infinity ? null : month,
   );
-  const band = totals.map((all, year) => {
+  const band = [];
+  for (const [year, all] of totals.entries()) {
+    if (year % 8 === 0) yield;
     const [low, high] = atRanks(all, 0.1, 0.9);
-    return { month: year * 12, low, high };
-  });
+    band.push({ month: year * 12, low, high });
+  }
   return { early, middle, late, band };
 }
 

@@ -23,9 +23,17 @@ export const mixOf = memoizeOne((stockSharePct) => {
 /** What is left of a month's growth after a yearly fee. */
 export const afterFee = (feePct) => (1 - feePct / 100) ** (1 / 12);
 
-/** The mix's yearly return after inflation and any fee, over the whole record. */
-export const marketReturnPct = (stockSharePct, feePct = 0) =>
-  ((mixOf(stockSharePct).mean * afterFee(feePct)) ** 12 - 1) * 100;
+/** The mix's yearly return after inflation and any fee, over the whole record, with a share held in cash. */
+export function marketReturnPct(stockSharePct, feePct = 0, cashShare = 0) {
+  const { months, mean } = mixOf(stockSharePct);
+  const invested = (1 - cashShare) * afterFee(feePct);
+  const monthly =
+    cashShare === 0
+      ? mean * invested
+      : months.reduce((grown, growth) => grown * (cashShare + invested * growth), 1) **
+        (1 / months.length);
+  return (monthly ** 12 - 1) * 100;
+}
 
 /** A run that outlasts the record carries on from its beginning. This many months hold the longest. */
 export const longRecordLength = () => startCount() + FINAL_AGE * 12;

@@ -104,6 +104,7 @@ export function courseOf({ plan, run }, stopMonth, cuts) {
   );
   return {
     total,
+    cashShare,
     needs,
     worth,
     ahead,

@@ -78,10 +78,31 @@ export function describeShift({ kind, months = 0 }) {
 export const shiftPhrase = ({ kind, months }, writeUnit) =>
   SHIFTS[kind].phrase(spanText(months, writeUnit));
 
-/** The line that goes wherever odds do. */
-export function oddsNote(plan, { percent }) {
-  const { nominalReturnPct, inflationPct } = plan.assumptions;
-  const own = (yearlyGrowthOf(nominalReturnPct, inflationPct) - 1) * 100;
-  const past = marketReturnPct(leverOf(plan, 'stockSharePct'));
-  return `This is US history, and no promise. Your mix of stocks and bonds grew ${percent(past, 1)} a year after inflation, and you assume ${percent(own, 1)}.`;
+/** "50% stocks, 17% bonds, 33% cash": what a backtest with that `cashShare` held, in shares that make 100. */
+export function mixWords(plan, { percent }, cashShare = 0) {
+  const cash = Math.round(cashShare * 100);
+  const stockPct = leverOf(plan, 'stockSharePct');
+  const stocks = cash === 0 ? stockPct : Math.round((stockPct * (100 - cash)) / 100);
+  return Object.entries({ stocks, bonds: 100 - cash - stocks, cash })
+    .filter(([, pct]) => pct > 0)
+    .map(([name, pct]) => `${percent(pct, 2)} ${name}`)
+    .join(', ');
+}
+
+/** The plan's own yearly return after inflation, on savings of which a share is cash. */
+export function ownReturnPct({ assumptions: { nominalReturnPct, inflationPct } }, cashShare) {
+  const monthly = yearlyGrowthOf(nominalReturnPct, inflationPct) ** (1 / 12);
+  return ((cashShare + (1 - cashShare) * monthly) ** 12 - 1) * 100;
+}
+
+/** The line that goes wherever odds do. `cashShare` is the backtest's. */
+export function oddsNote(plan, format, cashShare = 0) {
+  const feePct = leverOf(plan, 'feePct');
+  const [past, own] = [
+    marketReturnPct(leverOf(plan, 'stockSharePct'), feePct, cashShare),
+    ownReturnPct(plan, cashShare),
+  ].map((pct) => format.percent(pct, 1));
+  const fees = feePct > 0 ? ' and fees' : '';
+  const assumed = cashShare > 0 ? `at your own return it grows ${own}` : `you assume ${own}`;
+  return `This is US history, and no promise. Your mix (${mixWords(plan, format, cashShare)}) grew ${past} a year after inflation${fees}, and ${assumed}.`;
 }

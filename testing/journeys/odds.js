@@ -5,6 +5,7 @@ import { savedLife } from '../savedLives';
 async function openOdds(user, name) {
   await user.launch(savedLife(lifeNamed(name)));
   await user.open('Will it last?');
+  await user.tap('In past markets');
 }
 
 export const odds = {
@@ -54,7 +55,7 @@ export const odds = {
     await user.reads('lasted', '26%');
     await user.reads(
       'worst',
-      'From the worst start, September 1929, the money you can reach ran out at 53, before a locked account opened.',
+      'From the worst start, September 1929, you fell short at 53 and had to wait for a locked account to open. Later your savings ran out altogether.',
     );
     await user.tap(/^Stop \d.* later: /);
     await user.reads('lasted', /^(9[5-9]|100)%$/);
@@ -87,6 +88,7 @@ export const odds = {
     await user.reads('pinned-result', /March 2048/);
     await user.reads('lasted-stockSharePct', /^[1-8]\d% lasted/);
     await user.open('Will it last?');
+    await user.tap('In past markets');
     await user.sees('20% stocks, 80% bonds');
     expect((await user.stored()).assumptions.stockSharePct).toBe(20);
   },

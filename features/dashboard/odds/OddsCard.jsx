@@ -1,8 +1,6 @@
 // How sure is it? How far luck or another return could move the date, and how often the money lasted.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { returnSpread } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -11,15 +9,32 @@ import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { oddsNote } from '@/shared/utils/resultWords';
-import { lastedPctOf } from '@/store/odds';
+import { lastedPctOf, lockedOutPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 import { useOdds } from './OddsScope';
 import { BAND_WORDS, riskWords, yearsBetween } from './oddsWords';
 
 const TITLE = 'How sure is it?';
 
-function rowsOf({ preview: { projection }, range, backtest }, { percent }) {
-  const spread = returnSpread(projection.plan);
+function lastedRows(backtest, { percent }) {
+  return [
+    {
+      testID: 'odds',
+      text: 'Lasted to 100 in past markets',
+      value: backtest ? percent(lastedPctOf(backtest)) : 'no date yet',
+      tone: riskWords(backtest) ? 'caution' : 'text',
+    },
+    backtest?.lockedOut > 0 && {
+      testID: 'odds-locked',
+      text: 'Only short until a lock opened',
+      value: lockedOutPctOf(backtest) ? percent(lockedOutPctOf(backtest)) : `under ${percent(1)}`,
+    },
+  ].filter(Boolean);
+}
+
+function rowsOf({ preview: { projection }, range, spread, backtest }, format) {
+  if (!range) return lastedRows(backtest, format);
+  const { percent } = format;
   const [more, less] = [spread[0], spread.at(-1)];
   return [
     {
@@ -27,12 +42,7 @@ function rowsOf({ preview: { projection }, range, backtest }, { percent }) {
       text: 'With good or bad luck',
       value: yearsBetween(projection, range.early, range.late, 'to'),
     },
-    {
-      testID: 'odds',
-      text: 'Lasted to 100 in past markets',
-      value: backtest ? `${lastedPctOf(backtest)}%` : 'no date yet',
-      tone: riskWords(backtest) ? 'caution' : 'text',
-    },
+    ...lastedRows(backtest, format),
     {
       testID: 'spread',
       text: `With a return of ${percent(more.dial.value)} or ${percent(less.dial.value)}`,
@@ -50,18 +60,15 @@ export default function OddsCard() {
   const { colors } = useLook();
   const format = useFormat();
   const odds = useOdds();
-  const { preview, range, backtest, isStale } = odds ?? {};
-  const rows = useMemo(
-    () => preview && rowsOf({ preview, range, backtest }, format),
-    [backtest, format, preview, range],
-  );
   if (!odds) return null;
 
-  const note = (odds.band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format);
+  const { preview, backtest, band, isStale } = odds;
+  const rows = rowsOf(odds, format);
+  const note = (band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format, backtest?.cashShare);
   return (
     <Card
       label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}
-      to="Odds"
+      to={['Odds', { view: 'markets' }]}
       style={styles.card}
     >
       <View style={styles.top}>

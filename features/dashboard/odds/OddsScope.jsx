@@ -1,14 +1,12 @@
 // The odds of the resting preview, for all that show them. They are worked out after a frame has shown
 // the preview, and never while a finger is down, so they cost the launch and a drag nothing.
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
-import { finish, horizonOf, rangeOf } from '@/engine';
+import { createContext, useCallback, useContext, useMemo } from 'react';
+import { horizonOf, rangeOf, returnSpread } from '@/engine';
+import { useWork } from '@/shared/hooks/useWork';
 import { useDrag, useResting } from '@/shared/live/useLive';
-import { afterFrame } from '@/shared/utils/afterFrame';
-import { backtestOnDate } from '@/store/odds';
+import { backtestIn, testedOnDate } from '@/store/odds';
 import { useHasSavings, useSavedPlan } from '@/store/selectors';
-
-const WHILE_HELD_MS = 200;
 
 /** As a share of the chart's height, which is a pixel or so. */
 const THINNEST_BAND = 0.01;
@@ -16,8 +14,9 @@ const THINNEST_BAND = 0.01;
 const OddsContext = createContext(null);
 
 /**
- * @returns {{ preview: object, range: object, band: object[] | null, backtest: object | null, isStale:
- *   boolean } | null} Null until the first are known. Stale ones belong to an earlier preview.
+ * @returns {{ preview: object, backtest: object | null, range?: object, band?: object[] | null, spread?:
+ *   object[], isStale: boolean } | null} Null until the first are known. Stale ones belong to an earlier
+ *   preview. Someone who has stopped has no date to move, and so no range, band or spread.
  */
 export const useOdds = () => useContext(OddsContext);
 
@@ -27,38 +26,30 @@ function visibleBand({ band }, { fiNumber }) {
   return band.some(({ low, high }) => high - Math.max(0, low) > top * THINNEST_BAND) ? band : null;
 }
 
-function oddsOf(preview, saved) {
+function* oddsOf(preview, saved, today) {
   const { projection } = preview;
+  const backtest = yield* backtestIn(testedOnDate(preview, today));
+  if (projection.stoppedIn !== null) return { preview, backtest };
+  yield;
   const bandMonth = Math.min(
     projection.lastMonthIndex,
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
-  const range = finish(rangeOf(projection, bandMonth));
-  return {
-    preview,
-    range,
-    band: visibleBand(range, projection),
-    backtest: backtestOnDate(preview),
-  };
+  const range = yield* rangeOf(projection, bandMonth);
+  yield;
+  const spread = returnSpread(projection.plan);
+  return { preview, backtest, range, band: visibleBand(range, projection), spread };
 }
 
 export default function OddsScope({ children }) {
   const preview = useResting();
-  const { projection: saved } = useSavedPlan();
-  const drag = useDrag();
-  const [found, setFound] = useState(null);
-  const isStale = found?.preview !== preview;
+  const { projection: saved, today } = useSavedPlan();
   const hasSavings = useHasSavings();
-  const isWanted = useIsFocused() && hasSavings && isStale;
-
-  useEffect(() => {
-    if (!isWanted) return undefined;
-    return afterFrame(() => {
-      if (drag.isHeld()) return WHILE_HELD_MS;
-      // As an updater, so that a fault in it reaches the screen's boundary.
-      setFound(() => oddsOf(preview, saved));
-    });
-  }, [drag, isWanted, preview, saved]);
+  const isFocused = useIsFocused();
+  const { found, isStale } = useWork(
+    useCallback(() => oddsOf(preview, saved, today), [preview, saved, today]),
+    { isPaused: !isFocused || !hasSavings, mustWait: useDrag().isHeld },
+  );
 
   const odds = useMemo(() => found && { ...found, isStale }, [found, isStale]);
   return <OddsContext value={odds}>{children}</OddsContext>;

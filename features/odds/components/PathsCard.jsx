@@ -1,5 +1,6 @@
 // The paths, what each one is, and how the worst start went.
 import { StyleSheet, View } from 'react-native';
+import { hasLocksUntil } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import AppText from '@/shared/components/text/AppText';
@@ -27,9 +28,7 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
       </View>
       <LineKeys lines={Object.values(others).concat(result.worst ? worst : [])} />
       <Caption>
-        {
-          "What you'd have left, in today's money. Typical means that half of the starts did better."
-        }
+        {`What you'd have left${hasLocksUntil(projection, result.monthIndex + 1) ? ', locked or not' : ''}, in today's money. Typical means that half of the starts did better.`}
       </Caption>
       <AppText testID="worst" variant="small">
         {worstSentence(projection, result, format)}

@@ -1,9 +1,9 @@
 // The savings left at each age, on the typical, the 1-in-10 and the worst path.
 import { memo } from 'react';
-import { FINAL_AGE } from '@/engine';
 import LineChart from '@/shared/components/charts/LineChart';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useFormat } from '@/store/selectors';
+import { ageAxis } from '../services/ageAxis';
 
 export const CHART_HEIGHT = 150;
 
@@ -25,26 +25,14 @@ function amountTicks({ typical, poor, worst }) {
   return roundAmountsTo(Math.max(typicalShown, peakOf(poor), peakOf(worst)) || peakOf(typical));
 }
 
-/** At most six round ages, from `firstAge` or after it to 100. */
-function ageTicks(firstAge) {
-  const span = FINAL_AGE - firstAge;
-  const every = [1, 2, 5, 10, 20].find((years) => span / years < 6);
-  const count = Math.floor(span / every);
-  return Array.from({ length: count + 1 }, (_, index) => FINAL_AGE - (count - index) * every);
-}
-
 function PathsChart({ paths, ageMonths }) {
   const { shortMoney } = useFormat();
   const [from, to] = [paths.typical[0].month, paths.typical.at(-1).month];
-  const ticks = ageTicks((ageMonths + from) / 12).map((age, at, all) => ({
-    at: age * 12 - ageMonths,
-    label: at === 0 && all.length > 1 ? `age ${age}` : `${age}`,
-  }));
 
   return (
     <LineChart
       height={CHART_HEIGHT}
-      across={{ from, to, ticks }}
+      across={ageAxis(ageMonths, from, to)}
       levels={amountTicks(paths).map((at) => ({ at, label: shortMoney(at) }))}
       lines={Object.entries(PATH_LINES)
         .filter(([key]) => paths[key])

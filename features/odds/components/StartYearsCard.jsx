@@ -1,9 +1,11 @@
-// A bar for each start year. One that ran out is red, and taller the more of its months did.
+// A bar for each start year. One that ran out is red, and taller the more of its months did. One that only
+// waited for a lock is amber.
 import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '@/shared/components/cards/Card';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
+import LineKeys from '@/shared/components/charts/LineKeys';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, TYPE } from '@/shared/constants/theme';
@@ -15,6 +17,11 @@ import { startYearsOf } from '../services/startYears';
 const BARS = { lasted: 10, leastFailed: 16, mostFailed: 26 };
 const HEIGHT = BARS.mostFailed + TYPE.tab.line + 2;
 const YEARS_A_LABEL = 40;
+
+const KEYS = [
+  { name: 'Ran out', tone: 'bad', fillOpacity: 1 },
+  { name: 'Waited for a lock', tone: 'cautionLine', fillOpacity: 1 },
+];
 
 const heightOf = (share) =>
   share === 0 ? BARS.lasted : BARS.leastFailed + share * (BARS.mostFailed - BARS.leastFailed);
@@ -30,19 +37,23 @@ function StartYearsCard({ result }) {
     some.length > 0 && (
       <Path
         d={some
-          .map(({ year, share }) => `M${xOf(year)},${BARS.mostFailed}v${-heightOf(share)}`)
+          .map(
+            ({ year, ranOut, lockedOut }) =>
+              `M${xOf(year)},${BARS.mostFailed}v${-heightOf(ranOut || lockedOut)}`,
+          )
           .join('')}
         stroke={stroke}
         strokeWidth={pitch * 0.75}
       />
     );
-  const lasted = years.filter(({ share }) => share === 0);
-  const failed = years.filter(({ share }) => share > 0);
+  const lasted = years.filter(({ ranOut, lockedOut }) => ranOut + lockedOut === 0);
+  const waited = years.filter(({ ranOut, lockedOut }) => ranOut === 0 && lockedOut > 0);
+  const failed = years.filter(({ ranOut }) => ranOut > 0);
 
   return (
     <Card gap={SPACE.sm}>
       <AppText variant="label" role="heading" aria-level={2}>
-        Start years that ran out
+        {result.lockedOut > 0 ? 'Start years that fell short' : 'Start years that ran out'}
       </AppText>
       <View
         accessible
@@ -51,6 +62,7 @@ function StartYearsCard({ result }) {
       >
         <Svg aria-hidden width={width} height={HEIGHT}>
           {barsOf(lasted, colors.progress)}
+          {barsOf(waited, colors.cautionLine)}
           {barsOf(failed, colors.bad)}
           {years
             .filter(({ year }) => year % YEARS_A_LABEL === 0)
@@ -61,6 +73,7 @@ function StartYearsCard({ result }) {
             ))}
         </Svg>
       </View>
+      {waited.length > 0 && <LineKeys lines={KEYS.slice(failed.length > 0 ? 0 : 1)} />}
       <Caption testID="start-years">{sentence}</Caption>
     </Card>
   );

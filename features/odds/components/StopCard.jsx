@@ -1,30 +1,50 @@
-// The share that lasted, between the buttons that step the age of stopping.
+// A view's answer, between the buttons that step the age of stopping. Someone who has stopped has none.
 import { StyleSheet, View } from 'react-native';
+import LinkButton from '@/shared/components/buttons/LinkButton';
 import StepButton from '@/shared/components/buttons/StepButton';
 import Card from '@/shared/components/cards/Card';
 import AppText from '@/shared/components/text/AppText';
 import Figure from '@/shared/components/text/Figure';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, STALE_OPACITY, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLook } from '@/shared/hooks/useLook';
-import { lastedPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
-import { lastedWords, stopWords, totalWords } from '../services/oddsWords';
+import { stopWords, totalWords } from '../services/oddsWords';
 import { monthNow, stopsAround } from '../services/stops';
 
 const NARROW = 300;
 
-export default function StopCard({ stop, onStop }) {
-  const { preview, month, today, result } = stop;
+/**
+ * @param {{ testID: string, variant: string, text: string, spoken: string, caption?: string, detail?: string }} props.answer
+ * @param {(month: number | null) => void} props.onStop Null is the plan's own month.
+ */
+export default function StopCard({ stop, answer, isStale, onStop }) {
+  const { preview, month, today, hasStopped } = stop;
   const { projection } = preview;
   const format = useFormat();
   const { isCramped, cardWidth } = useLook();
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
-  const { earlier, later } = stopsAround(projection, monthNow(projection, today), month);
+  const now = monthNow(projection, today);
+  const { earlier, later } = stopsAround(projection, now, month);
   const when = stopWords(stop);
   const total = totalWords(stop, format);
-  const share = format.percent(lastedPctOf(result));
-  useAnnouncement(`${when.join(' ')}, ${total}, ${share} lasted`);
+  useAnnouncement(isStale ? null : `${when.join(' ')}, ${total}, ${answer.spoken}`);
+
+  const fade = isStale && styles.stale;
+  const line = (text, testID) =>
+    text && (
+      <AppText testID={testID} variant={variant} tone="muted" center style={fade}>
+        {text}
+      </AppText>
+    );
+  const stepTo = (target, label, step) =>
+    !hasStopped && (
+      <StepButton
+        {...{ label, step }}
+        disabled={target === undefined}
+        onPress={() => onStop(target)}
+      />
+    );
 
   // The words above the buttons keep their number of lines, so that a step never moves them.
   return (
@@ -36,30 +56,37 @@ export default function StopCard({ stop, onStop }) {
         {total}
       </Figure>
       <View style={styles.row}>
-        <StepButton
-          label="Stop earlier"
-          step={-1}
-          disabled={earlier === undefined}
-          onPress={() => onStop(earlier)}
-        />
-        <Figure testID="lasted" variant="hero">
-          {share}
+        {stepTo(earlier, 'Stop earlier', -1)}
+        <Figure
+          testID={answer.testID}
+          variant={answer.variant}
+          width={hasStopped ? cardWidth : cardWidth - 2 * TOUCH_SIZE}
+          center
+          style={[styles.answer, fade]}
+        >
+          {answer.text}
         </Figure>
-        <StepButton
-          label="Stop later"
-          step={1}
-          disabled={later === undefined}
-          onPress={() => onStop(later)}
-        />
+        {stepTo(later, 'Stop later', 1)}
       </View>
-      <AppText variant={variant} tone="muted" center>
-        {lastedWords()}
-      </AppText>
+      {line(answer.caption)}
+      {!hasStopped && (
+        <View style={styles.jumps}>
+          <LinkButton repeats title="Now" style={styles.jump} onPress={() => onStop(now)} />
+          {projection.fiMonthIndex !== null && (
+            <LinkButton repeats title="My date" style={styles.jump} onPress={() => onStop(null)} />
+          )}
+        </View>
+      )}
+      {line(answer.detail, 'stop-detail')}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.mid, gap: 2 },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  row: { flexDirection: 'row', alignItems: 'center', minHeight: TOUCH_SIZE },
+  answer: { flex: 1 },
+  jumps: { flexDirection: 'row', justifyContent: 'center', marginVertical: -2 },
+  jump: { paddingHorizontal: SPACE.mid },
+  stale: { opacity: STALE_OPACITY },
 });

@@ -1,5 +1,5 @@
 // The ways to 95%. A lower withdrawal rate changes the plan; stopping later and living on less do not.
-// A stop that is safe already gets its most spending.
+// A stop that is safe already gets its most spending, and so does someone who has stopped.
 import { StyleSheet, View } from 'react-native';
 import { dayOfMonthIndex, SAFE_PCT } from '@/engine';
 import Card from '@/shared/components/cards/Card';
@@ -17,10 +17,11 @@ const NONE = { value: 'not enough', tone: 'muted' };
 const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
 const SPENDING_NOTE =
   'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
+const STOPPED_NOTE = "That is your everyday spending, in today's money. Any events come on top.";
 
 /** Each of `ways` is undefined until it is known, and null where there is none. */
 export default function WaysCard({ stop, ways, onStop, onTryRate }) {
-  const { preview, month, result } = stop;
+  const { preview, month, hasStopped, result } = stop;
   const { projection } = preview;
   const { safeRate, safeMonth, spending } = ways;
   const format = useFormat();
@@ -54,7 +55,8 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   }
 
   function spendingRow() {
-    const text = isSafe ? 'Once stopped, live on up to' : 'Stop as shown, and live on';
+    const whileWorking = isSafe ? 'Once stopped, live on up to' : 'Stop as shown, and live on';
+    const text = hasStopped ? 'Live on up to' : whileWorking;
     if (spending === undefined) return { text, ...WORKING };
     if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };
     return { text, value: `${format.wholeMoney(spending)} a year` };
@@ -67,15 +69,18 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
       <ValueRow {...row} />
     </View>
   );
-  const offersRate = !isSafe && month === projection.fiMonthIndex;
+  const offersLater = !isSafe && !hasStopped;
+  const offersRate = offersLater && month === projection.fiMonthIndex;
   const goal = format.percent(SAFE_PCT);
   return (
     <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} endsInRow>
       {offersRate && way('way-rate', rateRow())}
       {offersRate && safeRate !== null && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
-      {!isSafe && way('way-later', laterRow())}
+      {offersLater && way('way-later', laterRow())}
       {way('way-spending', spendingRow())}
-      {spending !== null && <Caption style={styles.note}>{SPENDING_NOTE}</Caption>}
+      {spending !== null && (
+        <Caption style={styles.note}>{hasStopped ? STOPPED_NOTE : SPENDING_NOTE}</Caption>
+      )}
     </Card>
   );
 }

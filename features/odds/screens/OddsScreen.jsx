@@ -1,23 +1,31 @@
-// Will it last? The Dashboard's plan against market history, for any age of stopping.
+// Will it last? Any age of stopping, at the plan's own return and against market history.
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { FINAL_AGE, leverOf } from '@/engine';
+import { clampTo, FINAL_AGE } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
-import LinkCard from '@/shared/components/cards/LinkCard';
-import InnerPage from '@/shared/components/layout/InnerPage';
+import Page from '@/shared/components/layout/Page';
+import PageHeader from '@/shared/components/layout/PageHeader';
+import { useScrollProps } from '@/shared/components/layout/useScrollProps';
 import AppText from '@/shared/components/text/AppText';
-import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
-import { oddsNote } from '@/shared/utils/resultWords';
+import Choices from '@/shared/forms/fields/Choices';
+import { useFieldReveal } from '@/shared/forms/useFieldReveal';
+import { useLeave } from '@/shared/hooks/useLeave';
 import { useFormat, useHasSavings, useToday } from '@/store/selectors';
-import Findings from '../components/Findings';
-import StopCard from '../components/StopCard';
+import AssumedView from '../components/AssumedView';
+import MarketsView from '../components/MarketsView';
 import { useRateTrial } from '../hooks/useRateTrial';
-import { recordCredit, trialSentence } from '../services/oddsWords';
+import { trialSentence } from '../services/oddsWords';
 import { firstStop, monthNow, stopOf } from '../services/stops';
+
+const VIEWS = [
+  { value: 'assumed', label: 'As you assume' },
+  { value: 'markets', label: 'In past markets' },
+];
 
 /** What a withdrawal rate that is being tried does to the plan, with Reset and Apply. */
 function TrialCard({ trial }) {
@@ -35,70 +43,83 @@ function TrialCard({ trial }) {
   );
 }
 
-function Odds({ trial, scroller }) {
-  const format = useFormat();
+/** The stop that both views show, and how to choose its month. Null is the plan's own month. */
+function useStop(preview) {
   const today = useToday();
-  const { preview } = trial;
-  const { plan, projection } = preview;
+  const { projection } = preview;
+  const { ageMonths, lastMonthIndex, stoppedIn } = projection;
   const now = monthNow(projection, today);
-  const [chosen, setChosen] = useState(null);
-  const month = Math.min(chosen ?? firstStop(projection, now), projection.lastMonthIndex);
-  const stop = useMemo(() => stopOf(preview, month, today), [month, preview, today]);
-  const animated = !useReducedMotion();
-  const stockPct = leverOf(plan, 'stockSharePct');
+  // Kept as an age, since a save can move the month that the projection counts from.
+  const [age, setAge] = useState(null);
+  const chosen = age === null ? firstStop(projection, now) : age - ageMonths;
+  const month = stoppedIn === null ? clampTo(chosen, { min: 0, max: lastMonthIndex }) : now;
+  return [
+    useMemo(() => stopOf(preview, month, today), [month, preview, today]),
+    (next) => setAge(next === null ? null : ageMonths + next),
+  ];
+}
 
-  /** Null is the plan's own month. */
-  function jumpTo(safeMonth) {
-    setChosen(safeMonth);
+function Views({ view, trial, scroller }) {
+  const [stop, onStop] = useStop(trial.preview);
+  const animated = !useReducedMotion();
+  const hasYears = stop.month < stop.preview.projection.lastMonthIndex;
+
+  function onJump(month) {
+    onStop(month);
     scroller.current.scrollTo({ y: 0, animated });
   }
 
-  function tryRate(value) {
+  function onTryRate(value) {
     trial.start(value);
-    jumpTo(null);
+    onJump(null);
   }
 
+  const Shown = view === 'markets' ? MarketsView : AssumedView;
   return (
-    <>
-      <StopCard stop={stop} onStop={setChosen} />
+    <Shown {...{ stop, hasYears, onStop, onJump, onTryRate }}>
       {trial.isOn && <TrialCard trial={trial} />}
-      {month < projection.lastMonthIndex ? (
-        <Findings stop={stop} onStop={jumpTo} onTryRate={tryRate} />
-      ) : (
+      {!hasYears && (
         <Card>
           <AppText variant="small">
             {`The plan ends at ${FINAL_AGE}, so there are no years left for the money to cover.`}
           </AppText>
         </Card>
       )}
-      <LinkCard
-        label={`${format.percent(stockPct)} stocks, ${format.percent(100 - stockPct)} bonds`}
-        accessibilityHint="Changes the stock share"
-        to={['Assumptions', { shows: 'stockSharePct' }]}
-      />
-      <Caption center>{oddsNote(plan, format)}</Caption>
-      <Caption center>{recordCredit()}</Caption>
-    </>
+    </Shown>
   );
 }
 
-export default function OddsScreen() {
+/** The route's `view` is one of `VIEWS`. */
+export default function OddsScreen({ navigation, route }) {
+  const view = route.params?.view ?? 'assumed';
   const hasSavings = useHasSavings();
   const trial = useRateTrial();
-  const scroller = useRef(null);
+  const revealProps = useFieldReveal();
   const note = trial.isOn ? 'Preview, not saved yet' : trial.hasDial && "With the dial's preview";
 
   return (
-    <InnerPage title="Will it last?" note={note} scrollRef={scroller}>
-      {hasSavings ? (
-        <Odds trial={trial} scroller={scroller} />
-      ) : (
-        <AddAccountPrompt
-          icon={Wallet}
-          title="Add an account to find out"
-          text="Then you can see how your savings would have lasted through 150 years of markets."
-        />
-      )}
-    </InnerPage>
+    <Page>
+      <PageHeader title="Will it last?" note={note} onBack={useLeave()} />
+      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })} {...revealProps}>
+        {hasSavings ? (
+          <>
+            <Choices
+              segmented
+              label="View"
+              options={VIEWS}
+              value={view}
+              onChange={(next) => navigation.setParams({ view: next })}
+            />
+            <Views view={view} trial={trial} scroller={revealProps.ref} />
+          </>
+        ) : (
+          <AddAccountPrompt
+            icon={Wallet}
+            title="Add an account to find out"
+            text="Then you can see how long your savings would last, as you assume and through 150 years of markets."
+          />
+        )}
+      </ScrollView>
+    </Page>
   );
 }

@@ -10,10 +10,15 @@ import { savedLife } from '@/testing/savedLives';
 const life = (name) => savedLife(lifeNamed(name));
 const NOTHING = { balance: 0, monthlyContribution: 0 };
 
-async function openWith(saved, dial) {
+async function openAssumed(saved, dial) {
   await user.launch(saved);
   if (dial) await act(async () => preview(dial));
   await user.open('Will it last?');
+}
+
+async function openWith(saved, dial) {
+  await openAssumed(saved, dial);
+  await user.tap('In past markets');
 }
 
 test('it shows a preview, and says so', async () => {
@@ -50,7 +55,8 @@ test('a long search gives way, stops on leaving, and tries no month twice', asyn
   expect(search).toHaveBeenCalledTimes(triedSoFar);
 
   await user.open('Will it last?');
-  await settle(1000);
+  await user.tap('In past markets');
+  await settle(3000);
   user.reads('way-later', 'Stopping laternot enough');
   // The months after turning 65 and before turning 100.
   expect(search).toHaveBeenCalledTimes(419);
@@ -110,7 +116,7 @@ test('at 100 there is nothing left to test', async () => {
 });
 
 test('with no account it asks for one', async () => {
-  await openWith(makeSaved({ accounts: [] }));
+  await openAssumed(makeSaved({ accounts: [] }));
   user.sees('Add an account to find out');
   expect(screen.queryByTestId('lasted')).toBeNull();
 });

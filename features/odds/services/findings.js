@@ -1,6 +1,5 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
 import {
-  finish,
   holdsLoans,
   isSafe,
   LIMITS,
@@ -14,34 +13,29 @@ import {
 import { lastedPctOf } from '@/store/odds';
 import { monthNow, testedIn } from './stops';
 
-const SLICE_MS = 8;
-
 /** For each projection, whether stopping is safe in each month that has been tried. */
 const verdicts = new WeakMap();
 
 export const isSafeResult = (result) => lastedPctOf(result) >= SAFE_PCT;
 
 /** Stopping at 100 is no answer, though it never fails. */
-function isSafeStop({ projection, monthIndex }) {
-  if (monthIndex >= projection.lastMonthIndex) return false;
+function* isSafeStop({ projection, monthIndex }) {
+  if (monthIndex === null || monthIndex >= projection.lastMonthIndex) return false;
   if (!verdicts.has(projection)) verdicts.set(projection, new Map());
   const known = verdicts.get(projection);
-  if (!known.has(monthIndex)) known.set(monthIndex, finish(isSafe(projection, monthIndex)));
+  if (!known.has(monthIndex)) known.set(monthIndex, yield* isSafe(projection, monthIndex));
   return known.get(monthIndex);
 }
 
 /**
  * The first of `count` candidates that passes, or null. It tries each in turn, since neither a later
- * month nor a lower rate is always safer, and yields between slices.
+ * month nor a lower rate is always safer, and `passes` is work.
  */
 function* search(count, candidateAt, passes) {
-  let sliceEnd = performance.now() + SLICE_MS;
   for (let index = 0; index < count; index++) {
     const candidate = candidateAt(index);
-    if (passes(candidate)) return candidate;
-    if (performance.now() < sliceEnd) continue;
+    if (yield* passes(candidate)) return candidate;
     yield;
-    sliceEnd = performance.now() + SLICE_MS;
   }
   return null;
 }
@@ -67,22 +61,22 @@ function searchSafeRate(preview, today) {
       const projection = project(plan);
       return { plan, projection, monthIndex: projection.fiMonthIndex };
     },
-    (tested) => tested.monthIndex !== null && isSafeStop(tested),
+    isSafeStop,
   );
 }
 
 /**
- * Works a slice at a time, and after each yields what it found, if anything: `{ paths }` and
- * `{ spending }`; then, unless the result is safe already, `{ safeRate }` in the plan's own month, and
+ * Work that yields each thing as it finds it: `{ paths }` and
+ * `{ spending }`; then, unless it is safe already or work has stopped, `{ safeRate }` in the plan's own month, and
  * `{ safeMonth }`. Null means that none exists.
- * @param {object} stop From `stopOf`.
+ * @param {object} stop From `withBacktest`.
  */
-export function* findingsFor({ preview, month, today, tested, result }) {
+export function* findingsFor({ preview, month, today, tested, hasStopped, result }) {
   const { plan, projection, monthIndex } = tested;
-  yield { paths: finish(pathsOf(projection, result)) };
-  const spending = finish(mostSafeSpending(projection, monthIndex));
+  yield { paths: yield* pathsOf(projection, result) };
+  const spending = yield* mostSafeSpending(projection, monthIndex);
   yield { spending: holdsLoans(plan, spending) ? spending : null };
-  if (isSafeResult(result)) return;
+  if (hasStopped || isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {
     const found = yield* searchSafeRate(preview, today);
     yield {

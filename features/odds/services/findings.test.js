@@ -1,14 +1,14 @@
-import { backtest, project } from '@/engine';
+import { backtest, finish, project } from '@/engine';
 import { lifeNamed } from '@/testing/lives';
 import { makePlan, TODAY } from '@/testing/plans';
 import { reference } from '@/testing/reference';
 import { findingsFor } from './findings';
-import { stopOf } from './stops';
+import { stopOf, withBacktest } from './stops';
 
 const A_YEAR_ON = '2028-01-06';
 
 const stopFor = (plan, month, today = TODAY) =>
-  stopOf({ plan, projection: project(plan) }, month, today);
+  finish(withBacktest(stopOf({ plan, projection: project(plan) }, month, today)));
 const waysFor = (...stop) => Object.assign({}, ...findingsFor(stopFor(...stop)));
 const dateOf = (plan) => reference(plan).indexes.fiMonthIndex;
 const lasts = (plan, month) => backtest(plan, month).lasted >= 0.95 * 1829;

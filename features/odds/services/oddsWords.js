@@ -1,22 +1,33 @@
 // A backtest in words. `result` is the engine's, for a month of `projection`.
-import { ageIn, balanceAt, covers, dayOfMonthIndex, FINAL_AGE, shownBalanceAt } from '@/engine';
+import {
+  ageIn,
+  balanceAt,
+  covers,
+  dayOfMonthIndex,
+  FINAL_AGE,
+  shownBalanceAt,
+  startsFromEstimates,
+} from '@/engine';
 import { listed } from '@/shared/constants/wording';
-import { longMonth } from '@/shared/utils/timeFormat';
+import { countOf, longMonth } from '@/shared/utils/timeFormat';
+import { lockedOutPctOf } from '@/store/odds';
 import { failedSpans, recordYears } from './startYears';
 import { monthNow } from './stops';
 
 /** In two parts, so that large text can give each a line. */
-export function stopWords({ preview: { projection }, month, today, tested }) {
+export function stopWords({ preview: { projection }, month, today, tested, hasStopped }) {
   const now = monthNow(projection, today);
   const age = `at ${ageIn(tested.projection, tested.monthIndex)}`;
+  if (hasStopped) return ['From now,', age];
   if (month === now) return ['If you stop now,', age];
   const date = longMonth(dayOfMonthIndex(projection.startDay, month));
   return [month < now ? 'If you had stopped' : 'If you stop', `in ${date}, ${age}`];
 }
 
 /** The total that a stop is tested with. */
-export function totalWords({ tested: { projection, monthIndex } }, { wholeMoney }) {
+export function totalWords({ tested: { projection, monthIndex }, hasStopped }, { wholeMoney }) {
   const total = wholeMoney(shownBalanceAt(projection, monthIndex));
+  if (hasStopped && startsFromEstimates(projection)) return `with an estimated ${total}`;
   return monthIndex === 0 ? `with your balances of ${total}` : `with a projected ${total}`;
 }
 
@@ -34,14 +45,23 @@ export function trialSentence({ preview: { plan, projection }, before, hasDial }
 export const lastedWords = () =>
   `of start months since ${recordYears().first} lasted to ${FINAL_AGE}`;
 
-/** Whether no start lasted a month, which leaves nothing to chart. */
+/** The starts that had the money, but locked away; or null if there were none. */
+export function lockedOutSentence(result, { percent }) {
+  if (result.lockedOut === 0) return null;
+  const pct = lockedOutPctOf(result);
+  const another = result.lasted > 0 ? 'another ' : '';
+  const share = pct === 0 ? 'a few' : another + percent(pct);
+  return `In ${share} you were only short until a locked account opened, and never ran out.`;
+}
+
+/** Whether no start lasted a month. */
 export const failsAtOnce = ({ monthIndex, lasted, worst }) =>
   lasted === 0 && worst.monthIndex === monthIndex + 1;
 
 function atOnceSentence(projection, { monthIndex, isWorstLockedOut }, format) {
   const total = balanceAt(projection, monthIndex);
   if (!covers(total, 0))
-    return `You'd be ${format.neededMoney(-total)} in debt when you stop, and no market can make up for that.`;
+    return `You'd be ${format.neededMoney(-total)} in debt, and no market can make up for that.`;
   if (isWorstLockedOut)
     return "You'd have too little to live on until a locked account opens, whatever markets do.";
   return covers(0, total)
@@ -51,20 +71,33 @@ function atOnceSentence(projection, { monthIndex, isWorstLockedOut }, format) {
 
 /** How the worst start went. */
 export function worstSentence(projection, result, format) {
-  const { lasted, worst, worstStart, isWorstLockedOut } = result;
+  const { lasted, worst, worstStart, isWorstLockedOut, lockedOutStarts } = result;
   if (!worst) return 'The money never ran out, even from the worst start on record.';
   if (failsAtOnce(result)) return atOnceSentence(projection, result, format);
 
   const age = ageIn(projection, worst.monthIndex);
-  const [money, lock] = isWorstLockedOut
-    ? ['the money you can reach', ', before a locked account opened']
-    : ['the money', ''];
   // The first start on record is the worst only when all tie, as for an all-cash plan, so name none.
-  if (lasted === 0 && worstStart === 0)
-    return `Whatever markets did, ${money} ran out, as early as age ${age}${lock}.`;
-  const start = longMonth(`${worst.start}-01`);
-  const worstOne = `From the worst start, ${start}, ${money} ran out at ${age}${lock}.`;
-  return lasted === 0 ? `No market was good enough. ${worstOne}` : worstOne;
+  const isTie = lasted === 0 && worstStart === 0;
+  const from = isTie
+    ? 'Whatever markets did'
+    : `From the worst start, ${longMonth(`${worst.start}-01`)}`;
+  const when = isTie ? `, as early as age ${age}` : ` at ${age}`;
+  if (isWorstLockedOut) {
+    const rest = lockedOutStarts.includes(worstStart)
+      ? 'Your savings as a whole never ran out.'
+      : 'Later your savings ran out altogether.';
+    return `${from}, you fell short${when} and had to wait for a locked account to open. ${isTie ? '' : rest}`.trim();
+  }
+  const none = lasted === 0 && !isTie ? 'No market was good enough. ' : '';
+  return `${none}${from}, the money ran out${when}.`;
+}
+
+function worstEnding(projection, worst, format) {
+  if (!worst) return 'None runs out.';
+  const { month, amount } = worst.at(-1);
+  return amount > 0
+    ? `The worst waits for a locked account, and ends with ${format.wholeMoney(amount)}.`
+    : `The worst runs out at ${ageIn(projection, month)}.`;
 }
 
 export function pathsSummary(projection, { typical, poor, worst }, format) {
@@ -73,20 +106,35 @@ export function pathsSummary(projection, { typical, poor, worst }, format) {
   const lines = [
     `Chart of your savings from ${format.wholeMoney(shownBalanceAt(projection, month))} at ${ageIn(projection, month)}.`,
     `At ${FINAL_AGE}, the typical start has ${ending(typical.at(-1))} left, and the 1-in-10 start has ${ending(poor.at(-1))}.`,
-    worst ? `The worst runs out at ${ageIn(projection, worst.at(-1).month)}.` : 'None runs out.',
+    worstEnding(projection, worst, format),
   ];
   return lines.join(' ');
 }
 
-export function startYearsSentence({ starts, lasted }, years, format) {
-  const all = format.number(starts);
-  if (lasted === starts) return `None. All ${all} starts lasted.`;
-  if (lasted === 0) return `Every one. None of the ${all} starts lasted.`;
-  // The word joiner keeps a span on one line.
-  const spans = failedSpans(years).map(({ from, to }) =>
-    from === to ? from : `${from}–\u2060${to}`,
+// The word joiner keeps a span on one line.
+const spansOf = (years, key) =>
+  listed(
+    failedSpans(years, key).map(({ from, to }) => (from === to ? from : `${from}–\u2060${to}`)),
   );
-  return `${format.number(starts - lasted)} of ${all} starts ran out, in ${listed(spans)}.`;
+
+export function startYearsSentence({ starts, lasted, lockedOut }, years, { number }) {
+  const all = number(starts);
+  const ranOut = starts - lasted - lockedOut;
+  if (lasted === starts) return `None. All ${all} starts lasted.`;
+  if (ranOut === starts) return `Every one. None of the ${all} starts lasted.`;
+  const waited = `${lockedOut === 1 ? 'was' : 'were'} only short until a locked account opened`;
+  if (ranOut === 0)
+    return `None ran out. ${number(lockedOut)} of ${all} starts ${waited}, in ${spansOf(years, 'lockedOut')}.`;
+  const others = lockedOut > 0 ? ` Another ${number(lockedOut)} ${waited}.` : '';
+  return `${number(ranOut)} of ${all} starts ran out, in ${spansOf(years, 'ranOut')}.${others}`;
+}
+
+/** What a crash is, and how long the cuts went on. `down` is the engine's `downMonthsIn(months)`. */
+export function crashWords(down, months, hasLoans) {
+  const length = (some) => (some < 24 ? countOf(some, 'month') : `${Math.round(some / 12)} years`);
+  const typically = down.typical === 0 ? 'no' : `${length(down.typical)} of`;
+  const loans = hasLoans ? " Loan payments aren't cut." : '';
+  return `A crash lasts while stocks are over a fifth below their peak. Over these ${length(months)}, that typically meant ${typically} cuts, and ${length(down.most)} at worst.${loans}`;
 }
 
 export function recordCredit() {

@@ -1,17 +1,15 @@
 // A stop is a month in which to stop working. The stepper offers this month, each birthday up to 100
-// and the plan's own date.
+// and the plan's own date. Someone who has stopped has this month alone.
 import memoizeOne from 'memoize-one';
 import {
-  backtestOf,
   clampTo,
   enteredIn,
-  finish,
   monthsBetween,
   project,
   startsFromEstimates,
   USUAL_RETIREMENT_AGE,
 } from '@/engine';
-import { backtestOnDate } from '@/store/odds';
+import { backtestIn, testedOnDate } from '@/store/odds';
 
 /** The real today's month, which is later than month 0 once the balances are old. */
 export const monthNow = (projection, today) =>
@@ -24,10 +22,12 @@ const projectedFrom = memoizeOne((saved, today) => {
 
 /**
  * What is tested for stopping in a month of a preview. Stopping this month uses the balances as they
- * were entered, however long ago, and not what they should have grown to.
+ * were entered, however long ago, and not what they should have grown to. For someone who has stopped it is
+ * what should be left today, since they have been living on those balances.
  * @returns {{ plan: object, projection: object, monthIndex: number }} The month is that projection's.
  */
 export function testedIn({ plan, projection }, month, today) {
+  if (projection.stoppedIn !== null) return testedOnDate({ plan, projection }, today);
   if (
     month !== monthNow(projection, today) ||
     (projection.startDay === today && !startsFromEstimates(projection))
@@ -36,15 +36,18 @@ export function testedIn({ plan, projection }, month, today) {
   return { ...projectedFrom(projection.plan, today), monthIndex: 0 };
 }
 
-/** Stopping in a month of a preview, with what is `tested` for it and the backtest's `result`. */
-export function stopOf(preview, month, today) {
-  const tested = testedIn(preview, month, today);
-  const { projection, monthIndex } = tested;
-  const result =
-    monthIndex === projection.fiMonthIndex
-      ? backtestOnDate(tested)
-      : finish(backtestOf(projection, monthIndex));
-  return { preview, month, today, tested, result };
+/** Stopping in a month of a preview, with what is `tested` for it. */
+export const stopOf = (preview, month, today) => ({
+  preview,
+  month,
+  today,
+  tested: testedIn(preview, month, today),
+  hasStopped: preview.projection.stoppedIn !== null,
+});
+
+/** Work that gives a stop with its backtest's `result`. */
+export function* withBacktest(stop) {
+  return { ...stop, result: yield* backtestIn(stop.tested) };
 }
 
 /** The plan's own month; with none, the usual age for retiring, or now for someone past it. */

@@ -36,6 +36,7 @@ const dotsOf = (places) =>
  * @param props.lines Each has a `name`, a `tone`, a `strokeWidth` and `points` of `{ month, amount }`,
  *   and may have a `strokeDasharray`, `hasDots` and a `testID`. An amount of null breaks the line.
  *   One that follows a drag has `livePoints`, a function of the preview, in place of `points`.
+ *   An unbroken one may have a `fillOpacity`, which shades what is under it.
  */
 export default function LineChart({ height, across: { from, to, ticks }, levels, lines }) {
   const { colors, cardWidth: width } = useLook();
@@ -73,6 +74,7 @@ export default function LineChart({ height, across: { from, to, ticks }, levels,
           testID,
           strokeWidth,
           strokeDasharray,
+          fillOpacity,
         }) => {
           const places = points.map(placeOf);
           const stroke = {
@@ -85,6 +87,13 @@ export default function LineChart({ height, across: { from, to, ticks }, levels,
           };
           return (
             <G key={name}>
+              {fillOpacity > 0 && (
+                <Path
+                  d={`${outlineOf(places)}V${floor}H${places[0].x}Z`}
+                  fill={colors[tone]}
+                  fillOpacity={fillOpacity}
+                />
+              )}
               {livePoints ? (
                 <LivePath
                   outline={(preview) => outlineOf(livePoints(preview).map(placeOf))}
