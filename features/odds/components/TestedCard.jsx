@@ -23,7 +23,7 @@ import { useFormat, usePlan } from '@/store/selectors';
 import { crashWords } from '../services/oddsWords';
 
 const FEES_HELP =
-  "What funds and an adviser take from past markets' returns. Your own return is after fees already.";
+  'What your funds and any adviser charge. It changes these odds only: your own return should be after fees.';
 
 /** A rate that is saved as it is typed, and stored only while it is not 0. */
 function RateField({ form, name, text, unit, help }) {
@@ -35,8 +35,10 @@ function RateField({ form, name, text, unit, help }) {
   return (
     <View style={[styles.field, { borderColor: colors.border }]}>
       <WrapRow>
-        <AppText variant="small">{text}</AppText>
-        <InputBox {...inputProps} unit={unit} compactFor="0.00" />
+        <AppText variant="small" style={styles.text}>
+          {text}
+        </AppText>
+        <InputBox {...inputProps} unit={unit} compactFor="00" />
       </WrapRow>
       <FieldNote help={help} error={error ?? (field.retry ? UNSAVED : undefined)} />
       {field.retry && <LinkButton title="Try again" onPress={field.retry} />}
@@ -92,5 +94,6 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
 }
 
 const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '30%' },
   field: { gap: SPACE.xs, paddingVertical: SPACE.mid, borderTopWidth: 1 },
 });

@@ -25,6 +25,7 @@ const HEADINGS = {
 const OPTIONAL = ['tax', 'income', 'growth'];
 /** Where the columns do not fit, these move to a line under each row, in this order. */
 const MOVABLE = ['growth', 'tax', 'income', 'spending', 'withdrawal'];
+const COLUMN_GAP = 3;
 
 function cellOf(row, name, { wholeMoney }) {
   if (name === 'age') return `${row.age}`;
@@ -37,10 +38,8 @@ function columnsOf(names, rows, format, fontSize, width) {
     const amounts = rows.map((row) => row[name]);
     const ends = [Math.min(...amounts), Math.max(...amounts)];
     const texts = ends.map((amount) => cellOf({ [name]: amount }, name, format));
-    return {
-      name,
-      width: fontSize * Math.max(...[...texts, ...HEADINGS[name].split(' ')].map(emsOf)),
-    };
+    const ems = Math.max(...[...texts, ...HEADINGS[name].split(' ')].map(emsOf));
+    return { name, width: fontSize * ems + (name === 'age' ? 0 : COLUMN_GAP) };
   });
   for (const moved of MOVABLE)
     if (columns.reduce((sum, column) => sum + column.width, 0) > width)
@@ -99,11 +98,10 @@ function Year({ row, names, columns }) {
 function noteOf(names, rows) {
   const tax = names.includes('tax') ? ' and tax' : '';
   const income = names.includes('income') ? ', less your income' : '';
-  const growth = names.includes('growth') ? ', plus growth after inflation' : '';
   const saves = rows.some(({ withdrawal }) => withdrawal < 0)
     ? ' A minus under “From savings” is money that you put back.'
     : '';
-  return `Savings pay for what you spend${tax}${income}. What is left as you turn a year older is the last balance, less that${growth}.${saves}`;
+  return `Savings pay for what you spend${tax}${income}. Each row ends on your next birthday, and growth is after inflation.${saves}`;
 }
 
 function YearsCard({ years }) {

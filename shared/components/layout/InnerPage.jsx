@@ -5,11 +5,11 @@ import Page from './Page';
 import PageHeader from './PageHeader';
 import { useScrollProps } from './useScrollProps';
 
-export default function InnerPage({ scrollRef, children, ...header }) {
+export default function InnerPage({ children, ...header }) {
   return (
     <Page>
       <PageHeader onBack={useLeave()} {...header} />
-      <ScrollView ref={scrollRef} tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
+      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
         {children}
       </ScrollView>
     </Page>
