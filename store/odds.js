@@ -30,8 +30,7 @@ export function* backtestIn({ projection, monthIndex }) {
 }
 
 /** The backtest of `testedOnDate` at once, for a drag's step or a snapshot, which cannot wait for it. */
-export const backtestOnDate = (preview, today = preview.projection.startDay) =>
-  finish(backtestIn(testedOnDate(preview, today)));
+export const backtestOnDate = (preview, today) => finish(backtestIn(testedOnDate(preview, today)));
 
 /** Rounded down, so that 100% means every start. */
 export const lastedPctOf = ({ lasted, starts }) => Math.floor((lasted * 100) / starts);
