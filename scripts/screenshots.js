@@ -12,7 +12,7 @@ const COUPLE = savedLife(lifeNamed('46'));
 const SHOTS = {
   dial: ['light', TYPICAL, async (user) => (await user.holdDial(0, 0.1))()],
   events: ['dark', COUPLE, (user) => user.tap('Events')],
-  odds: ['light', TYPICAL, (user) => user.open('Will it last?')],
+  odds: ['light', COUPLE, (user) => user.open('Will it last?')],
   accounts: ['dark', TYPICAL, (user) => user.tap('Accounts')],
 };
 
