@@ -77,7 +77,7 @@ export async function tourPlan(user, saved, look) {
   await look('years');
   await user.tap('In past markets');
   await look('odds');
-  await user.tap(/stocks, .* bonds$/);
+  await user.tap(/^\d+% stocks, /);
   await look('stock-share');
   await user.open('Settings');
   await look('settings');

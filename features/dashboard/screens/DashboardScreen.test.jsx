@@ -137,6 +137,7 @@ test('every screen has the same total, and the same age a fortnight before a bir
   user.sees(/Each later age is the one you turn in that month/);
   await user.tap('Back');
   await user.open('Will it last?');
+  await user.tap('In past markets');
   user.reads('stop', 'If you stop now, at 29');
   expect(screen.getByTestId('paths')).toHaveAccessibleName(/from \$2,000,000 at 29/);
 });

@@ -17,7 +17,8 @@ const NONE = { value: 'not enough', tone: 'muted' };
 const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
 const SPENDING_NOTE =
   'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
-const STOPPED_NOTE = "That is your everyday spending, in today's money. Any events come on top.";
+const STOPPED_NOTE =
+  "That is in place of your yearly spending, in today's money. Any events are allowed for.";
 
 /** Each of `ways` is undefined until it is known, and null where there is none. */
 export default function WaysCard({ stop, ways, onStop, onTryRate }) {

@@ -152,7 +152,7 @@ test("the Dashboard's card opens past markets, which count a wait for a lock apa
 test('a crash cut and fees change the odds, and a bad one changes nothing', async () => {
   const CUT = "In a crash I'd spend less by";
   await openWith(makeSaved());
-  user.sees(/Over these 49 years, that typically meant \d+ years of cuts, and \d+ years at worst/);
+  user.sees(/Over these 49 years, that typically meant 14 years of cuts, and 22 years at worst/);
   await user.enter(CUT, '10');
   user.reads('lasted', '95%');
   await user.enter(CUT, '51');
