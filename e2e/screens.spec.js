@@ -3,7 +3,15 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { EXTREME, TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
-import { setTextScale, tourCheckIn, tourFirstRun, tourLife, tourPlan, tourProblems } from './tour';
+import {
+  setTextScale,
+  tourCheckIn,
+  tourFirstRun,
+  tourLife,
+  tourPlan,
+  tourProblems,
+  tourStopped,
+} from './tour';
 
 /** Runs in the page: controls smaller than a thumb, and text that spills out of its box or the screen. */
 function findMisfits() {
@@ -49,6 +57,7 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
       'a plan': (user, look) => tourPlan(user, saved, look),
       'a life': (user, look) => tourLife(user, saved, look),
       'a check-in': (user, look) => tourCheckIn(user, saved, look),
+      'after stopping': (user, look) => tourStopped(user, saved, look),
       problems: tourProblems,
     };
     for (const [name, tour] of Object.entries(TOURS)) {

@@ -188,3 +188,17 @@ export const setTextScale = (user, scale) =>
   user.devtools.send('Page.setFontSizes', {
     fontSizes: { standard: 16 * scale, fixed: 13 * scale },
   });
+
+export async function tourStopped(user, saved, look) {
+  const [first, ...others] = saved.accounts;
+  await user.launch({
+    ...saved,
+    profile: { ...saved.profile, stoppedOn: '2026-06-30', partnerBirthDate: '1999-03-04' },
+    accounts: [{ ...first, lockedUntilAge: 59.5 }, ...others],
+  });
+  await look('stopped-dashboard');
+  await user.tap('Assumptions');
+  await look('stopped-assumptions');
+  await user.open('Profile');
+  await look('stopped-profile');
+}

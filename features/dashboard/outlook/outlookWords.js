@@ -82,7 +82,11 @@ export const spokenHeadline = ({ lead, title }, projection, today) =>
 
 function wordsFor(projection, isPreview, records, today) {
   if (hasStopped(projection))
-    return { lead: 'What can I spend?', title: resultTitle(projection, today), age: 'Your money' };
+    return {
+      lead: isPreview ? 'Preview: what can I spend?' : 'What can I spend?',
+      title: resultTitle(projection, today),
+      age: 'Your money',
+    };
   const lead = leadOf(projection, today);
   const words = {
     lead: isPreview ? `Preview: ${lead}` : capitalised(lead),

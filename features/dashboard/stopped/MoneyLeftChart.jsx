@@ -1,7 +1,8 @@
 // The money from now to 100. The axes hold still under the finger, and refit on release.
 import { View } from 'react-native';
-import { ageIn, balanceAt } from '@/engine';
+import { ageIn, balanceAt, hasLocks } from '@/engine';
 import LineChart from '@/shared/components/charts/LineChart';
+import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useResting } from '@/shared/live/useLive';
 import { lastingWords, yearsAhead } from '@/shared/utils/stoppedWords';
@@ -12,8 +13,24 @@ import { outcomeText } from './spendingWords';
 const HEIGHT = 150;
 const MONTHS_A_POINT = 3;
 
-function pointsOf(projection, top) {
-  const points = yearsAhead(projection).balances.flatMap((amount, month, all) =>
+const ALL = {
+  name: 'All your money',
+  part: 'balances',
+  testID: 'live-line',
+  tone: 'violet',
+  strokeWidth: 3,
+};
+const OPEN = {
+  name: 'Not locked',
+  part: 'open',
+  tone: 'good',
+  strokeWidth: 1.5,
+  strokeDasharray: '5,4',
+};
+
+/** @param {'balances' | 'open'} part All the money, or what is not locked. */
+function pointsOf(projection, part, top) {
+  const points = yearsAhead(projection)[part].flatMap((amount, month, all) =>
     month % MONTHS_A_POINT === 0 || month === all.length - 1 ? { month, amount } : [],
   );
   return within(top, points).map(({ month, amount, isAbove }) => ({
@@ -39,6 +56,16 @@ export default function MoneyLeftChart() {
     Math.max(...[saved, resting].flatMap((one) => yearsAhead(one).balances)),
   );
   const top = amounts.at(-1);
+  const savedLine = {
+    name: 'Saved',
+    tone: 'faint',
+    strokeWidth: 1.5,
+    points: pointsOf(saved, 'balances', top),
+  };
+  const liveLines = (hasLocks(saved) ? [OPEN, ALL] : [ALL]).map((line) => ({
+    ...line,
+    livePoints: ({ projection }) => pointsOf(projection, line.part, top),
+  }));
   const summary = `Chart: your money starts at ${format.wholeMoney(balanceAt(resting, 0))} and ${lastingWords(resting).text}, ${outcomeText(resting, format)}.`;
 
   return (
@@ -47,17 +74,9 @@ export default function MoneyLeftChart() {
         height={HEIGHT}
         across={{ from: 0, to: lastMonth, ticks: ageTicks(saved, lastMonth) }}
         levels={amounts.map((at) => ({ at, label: at === 0 ? '0' : format.shortMoney(at) }))}
-        lines={[
-          { name: 'Saved', tone: 'faint', strokeWidth: 1.5, points: pointsOf(saved, top) },
-          {
-            name: 'Preview',
-            testID: 'live-line',
-            tone: 'violet',
-            strokeWidth: 3,
-            livePoints: ({ projection }) => pointsOf(projection, top),
-          },
-        ]}
+        lines={[savedLine, ...liveLines]}
       />
+      {hasLocks(saved) && <LineKeys lines={liveLines} />}
     </View>
   );
 }

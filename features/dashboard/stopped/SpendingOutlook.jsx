@@ -17,13 +17,13 @@ import { useSavedPlan } from '@/store/selectors';
 import MoneyLeftChart from './MoneyLeftChart';
 import { basisText, marginWords, outcomeText } from './spendingWords';
 
-/** A `name` over a live `figure` and its `note`. */
+const LONGEST_SIDE_BY_SIDE = 12;
+
+/** Three live lines: a `name`, a `figure` and its `note`. */
 function Reading({ name, figure, note, align, width }) {
   return (
     <View accessible style={align === 'right' && styles.right}>
-      <Figure variant="caption" tone="muted" width={width}>
-        {name}
-      </Figure>
+      <LiveFigure variant="caption" tone="muted" text={name} {...{ align, width }} />
       <LiveFigure variant="heading" {...{ align, width }} {...figure} />
       <LiveFigure variant="caption" tone="muted" {...{ align, width }} {...note} />
     </View>
@@ -33,17 +33,19 @@ function Reading({ name, figure, note, align, width }) {
 function Readings() {
   const { projection: saved, today, format } = useSavedPlan();
   const { cardWidth, isCramped, lineOf } = useLook();
+  const spending = leverOf(saved.plan, 'spending');
+  const isStacked = isCramped || format.money(spending).length > LONGEST_SIDE_BY_SIDE;
   const height = lineOf('heading') + 2 * lineOf('caption');
-  const width = isCramped ? cardWidth : (cardWidth - SPACE.sm) / 2;
+  const width = isStacked ? cardWidth : (cardWidth - SPACE.sm) / 2;
   const marginOf = ({ plan }) => marginWords(canSpend(saved) - leverOf(plan, 'spending'), format);
 
   return (
     <FixedBlock
-      height={isCramped ? 2 * height + SPACE.sm : height}
-      style={[styles.readings, !isCramped && styles.row]}
+      height={isStacked ? 2 * height + SPACE.sm : height}
+      style={[styles.readings, !isStacked && styles.row]}
     >
       <Reading
-        name="You spend"
+        name={({ plan }) => (leverOf(plan, 'spending') === spending ? 'You spend' : 'If you spend')}
         width={width}
         figure={{ testID: 'spending', text: ({ plan }) => format.money(leverOf(plan, 'spending')) }}
         note={{
@@ -53,9 +55,9 @@ function Readings() {
         }}
       />
       <Reading
-        name="Your money"
+        name={() => 'Your money'}
         width={width}
-        align={isCramped ? 'left' : 'right'}
+        align={isStacked ? 'left' : 'right'}
         figure={{
           testID: 'lasting',
           text: ({ projection }) => resultTitle(projection, today),

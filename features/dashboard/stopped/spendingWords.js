@@ -36,7 +36,7 @@ export function marginWords(margin, { wholeMoney }) {
   if (whole === 0) return { text: 'Right at the limit', tone: 'muted' };
   return whole > 0
     ? { text: `${wholeMoney(whole)} to spare`, tone: 'good' }
-    : { text: `${wholeMoney(-whole)} too much`, tone: 'caution' };
+    : { text: `${wholeMoney(-whole)} over`, tone: 'caution' };
 }
 
 /** The line under how long the money lasts. */

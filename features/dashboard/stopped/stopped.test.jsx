@@ -63,8 +63,9 @@ test('the dial moves spending and return with no commit, and tells how long the 
   for (const fraction of [0.6, 0.8, 1]) await finger.moveTo(onArc(fraction));
   expect(onCommit).not.toHaveBeenCalled();
   // At 1.07 ÷ 1.03 a year, 5,250 a month runs out in month 376.
+  user.sees('If you spend');
   user.reads('spending', '$63,000');
-  user.reads('spending-margin', '$17,000 too much');
+  user.reads('spending-margin', '$17,000 over');
   user.reads('lasting', 'Runs out at 93');
   user.reads('dial-delta', 'runs out at 93');
   expect(outlineOf('live-line')).not.toBe(line);

@@ -1,5 +1,5 @@
 // A day of the profile form.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useController } from 'react-hook-form';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import DayPicker from '@/shared/forms/fields/DayPicker';
@@ -20,17 +20,14 @@ export default function DayField({ form, name, help, limit: { min, max }, start,
   const limit = { min: day && day < min ? day : min, max: day && day > max ? day : max };
 
   return (
-    <FieldFrame label={label} help={help(day)} error={error}>
-      <DayPicker {...field} label={label} error={error} limit={limit} start={start} />
+    <View>
+      <FieldFrame label={label} help={help(day)} error={error}>
+        <DayPicker {...field} label={label} error={error} limit={limit} start={start} />
+      </FieldFrame>
       {clearLabel && field.value !== '' && (
-        <LinkButton
-          title="Remove"
-          label={clearLabel}
-          onPress={() => field.onChange('')}
-          style={styles.clear}
-        />
+        <LinkButton title={clearLabel} onPress={() => field.onChange('')} style={styles.clear} />
       )}
-    </FieldFrame>
+    </View>
   );
 }
 

@@ -127,7 +127,7 @@ export default function ProfileForm({ intro, onLeave }) {
         {!isSetup && (
           <SwitchRow
             title={rules.hasStopped.label}
-            help="See what you can spend, in place of a date. You can switch back with nothing lost"
+            help="See what you can spend. Switching back loses nothing"
             isOn={hasStopped}
             onChange={(isOn) => form.methods.setValue('hasStopped', isOn)}
           />
