@@ -1,6 +1,7 @@
 // The money from now to 100. The axes hold still under the finger, and refit on release.
 import { View } from 'react-native';
-import { ageIn, balanceAt, hasLocks } from '@/engine';
+import { balanceAt, hasLocks } from '@/engine';
+import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
@@ -39,19 +40,9 @@ function pointsOf(projection, part, top) {
   }));
 }
 
-/** Today's age, then round ages back from 100 that keep clear of it. */
-function ageTicks(projection, lastMonth) {
-  const step = 12 * ([1, 2, 5, 10].find((years) => years * 12 * 5 >= lastMonth) ?? 20);
-  const ticks = [{ at: 0, label: `age ${ageIn(projection, 0)}`, textAnchor: 'start' }];
-  for (let at = projection.lastMonthIndex; at > lastMonth / 4; at -= step)
-    ticks.push({ at, label: `${ageIn(projection, at)}` });
-  return ticks;
-}
-
 export default function MoneyLeftChart() {
   const { projection: saved, format } = useSavedPlan();
   const resting = useResting().projection;
-  const lastMonth = Math.max(1, saved.lastMonthIndex);
   const amounts = roundAmountsTo(
     Math.max(...[saved, resting].flatMap((one) => yearsAhead(one).balances)),
   );
@@ -72,7 +63,7 @@ export default function MoneyLeftChart() {
     <View testID="chart" accessible role="img" aria-label={summary}>
       <LineChart
         height={HEIGHT}
-        across={{ from: 0, to: lastMonth, ticks: ageTicks(saved, lastMonth) }}
+        across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.lastMonthIndex))}
         levels={amounts.map((at) => ({ at, label: at === 0 ? '0' : format.shortMoney(at) }))}
         lines={[savedLine, ...liveLines]}
       />

@@ -29,6 +29,8 @@ test('they see what they can spend, and a year later are on plan', async () => {
   user.reads('spending-margin', '$4,000 to spare');
   user.reads('lasting', 'Lasts past 100');
   user.reads('outcome', 'with $1.31M left');
+  await settle(1000);
+  user.reads('odds', /^\d+%$/);
   user.lacks(WORKING_WORDS);
 
   // 1,150,000 × 1.07, less twelve withdrawals of 3,500 that rise with prices, which with their lost

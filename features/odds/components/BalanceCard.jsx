@@ -3,13 +3,13 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ageIn } from '@/engine';
 import Card from '@/shared/components/cards/Card';
+import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useFormat } from '@/store/selectors';
-import { ageAxis } from '../services/ageAxis';
 import { chartNote, chartPoints, hasLockedMoney } from '../services/years';
 
 const HEIGHT = 160;

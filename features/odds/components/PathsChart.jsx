@@ -1,9 +1,9 @@
 // The savings left at each age, on the typical, the 1-in-10 and the worst path.
 import { memo } from 'react';
+import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useFormat } from '@/store/selectors';
-import { ageAxis } from '../services/ageAxis';
 
 export const CHART_HEIGHT = 150;
 
