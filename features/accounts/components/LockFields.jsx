@@ -41,7 +41,7 @@ export default function LockFields({ form, isForRetirement }) {
           form={form}
           name="opensYearsAfterStop"
           placeholder="No early access"
-          help={earlyAccessHelp(values.opensYearsAfterStop, profile)}
+          help={earlyAccessHelp(values, profile)}
         />
       )}
     </>

@@ -1,7 +1,7 @@
 // The savings rate, and any surplus that goes into no account, with a way to try it on the dial.
 import { useNavigation } from '@react-navigation/native';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { budgetOf, dialForSurplus, monthlySurplus, savingsRatePct } from '@/engine';
+import { budgetOf, dialForSurplus, kindOf, monthlySurplus, savingsRatePct } from '@/engine';
 import NoteCard from '@/shared/components/cards/NoteCard';
 import { eventNames } from '@/shared/utils/resultWords';
 import { preview } from '@/store/planStore';
@@ -23,6 +23,8 @@ export default function SavingsRateCard() {
   const surplus = monthlySurplus(plan, today);
   const ratePct = savingsRatePct(budget);
 
+  // On a career break, the take-home pay in Profile is not what comes in.
+  if (budget.events.some((event) => kindOf(event).pausesSaving)) return null;
   if (budget.spending > budget.income) {
     return (
       <NoteCard

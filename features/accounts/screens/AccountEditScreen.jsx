@@ -22,6 +22,7 @@ import BalanceField from '../components/BalanceField';
 import LockFields, { lockRules } from '../components/LockFields';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
+import { ruleOf55Note } from '../services/lockWords';
 
 const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
 const GROWTH_OPTIONS = [
@@ -98,6 +99,7 @@ export default function AccountEditScreen({ route }) {
       { confirmsBalance, isMoved },
     ),
   );
+  const noteOn = (preview) => ruleOf55Note(account.id, preview);
 
   // Most retirement accounts are locked, so one that came with no lock is asked right under its type.
   const { isForRetirement } = TYPE_LOOKS[type];
@@ -105,7 +107,7 @@ export default function AccountEditScreen({ route }) {
   const lock = <LockFields form={form} isForRetirement={isForRetirement} />;
 
   return (
-    <Page footer={<SaveFooter form={form} draft={draft} onSaved={leave} />}>
+    <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>
       <EditHeader
         title={isNew ? 'New account' : 'Edit account'}
         hasEdits={() => confirmsBalance || form.hasEdits()}

@@ -93,6 +93,7 @@ describe('the form', () => {
     await user.tap('Save');
     user.sees('Enter whole years from 0 to 10');
     await user.type(YEARS, '0');
+    user.reads('draft-note', /rule of 55, it doesn't cover stopping before 2055\.$/);
     await user.tap('Save');
     user.sees(/independent in March 2048/);
 
@@ -120,6 +121,13 @@ describe('the form', () => {
       { name: 'Funds', monthlyContribution: 2000 },
       { name: 'Pot', monthlyContribution: 0 },
     ]);
+  });
+
+  test('no savings rate is claimed during a career break', async () => {
+    const events = [makeEvent({ kind: 'careerBreak', amount: 0, fromAge: 30, untilAge: 31 })];
+    await open({ events });
+    user.sees(/before events/);
+    user.lacks(/take-home/);
   });
 
   test('a row does not call an account locked once its age has come', async () => {

@@ -1,10 +1,9 @@
 // An account's lock in words: on its row, and under its fields.
-import { isStillLocked } from '@/engine';
+import { isStillLocked, yearOf } from '@/engine';
 import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
 import { countOf, monthAtAgeText } from '@/shared/utils/timeFormat';
 
-const EARLY_CASES =
-  'In the US, enter 5 for a Roth ladder. For the rule of 55, enter 0, but only if you leave that job in or after the year you turn 55.';
+const RULE_OF_55_AGE = 55;
 
 /** "5 years after you stop" */
 function afterStopping(years, { stoppedOn }) {
@@ -39,10 +38,28 @@ export function lockAgeHelp(lock, profile, today, isForRetirement) {
   return `Opens in ${when}. Until then, you ${profile.stoppedOn ? '' : 'would '}live on your other accounts.`;
 }
 
-export function earlyAccessHelp(years = null, profile) {
+export function earlyAccessHelp(lock, profile) {
+  const { opensYearsAfterStop: years = null } = lock;
   const meaning =
     years === null
       ? 'If you can reach it early.'
       : `Opens ${afterStopping(years, profile)}, if that is sooner.`;
-  return `${meaning} ${EARLY_CASES}`;
+  const leaving = goesByPartner(lock, profile)
+    ? 'your partner leaves that job then, in or after the year they turn 55'
+    : 'you leave that job in or after the year you turn 55';
+  return `${meaning} In the US, enter 5 for a Roth ladder, or 0 for the rule of 55 if ${leaving}.`;
+}
+
+/** The note under an account's form, if it opens on stopping and that is too soon for the rule of 55. */
+export function ruleOf55Note(id, { plan: { accounts, profile }, projection }) {
+  const account = accounts.find((one) => one.id === id);
+  const stopDay = profile.stoppedOn ?? projection.fiDate;
+  if (account?.opensYearsAfterStop !== 0 || !stopDay) return null;
+  const firstYear = yearOf(ownerBirthDateOf(account, profile)) + RULE_OF_55_AGE;
+  if (yearOf(stopDay) >= firstYear) return null;
+  return {
+    text: `If you are counting on the rule of 55, it doesn't cover stopping before ${firstYear}.`,
+    brief: 'Too soon for the rule of 55',
+    tone: 'caution',
+  };
 }

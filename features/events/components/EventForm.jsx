@@ -54,8 +54,9 @@ function AmountField({ form, choice, timeline, editFor }) {
   }
 
   const isFixed = values.risesWithInflation === false && choice.fixedHelp;
+  const usualHelp = (timeline.stoppedIn !== null && choice.stoppedHelp) || choice.amountHelp;
   return (
-    <EntryField form={form} name="amount" help={isFixed ? fixedHelp() : choice.amountHelp}>
+    <EntryField form={form} name="amount" help={isFixed ? fixedHelp() : usualHelp}>
       {form.rules.per && <ChoiceField segmented form={form} name="per" options={PERIODS} />}
     </EntryField>
   );

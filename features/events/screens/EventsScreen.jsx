@@ -22,7 +22,8 @@ const WORDS = {
   stopped: {
     invitation:
       'Add money that starts or stops at an age: a pension, a mortgage that ends, care or a big purchase. You will see what each does to what you can spend.',
-    footnote: 'Switch one off to try life without it.',
+    footnote:
+      'Each figure is how that event changes what you can spend. Switch one off to try life without it.',
   },
 };
 

@@ -334,7 +334,7 @@ test('someone who has stopped sees what they can spend, and is offered no saving
   });
   // 4% of 1,000,000, and the rent for life.
   user.reads('events-result', /spend\$46,000 a yearWithout them: \$40,000 a year/);
-  user.reads('event-Rent', /You can spend \$6,000 a year more$/);
+  user.reads('event-Rent', /\+\$6,000 a year to spend$/);
   user.reads('event-Raise', /It counts only while you work/);
   user.lacks(/your date/);
   await user.tap('Add event');

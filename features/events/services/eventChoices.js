@@ -26,7 +26,8 @@ const payFor = (years, { age, hasStopped }) => ({
 /**
  * `start` gives the first values for an owner of `age`, in a plan that `hasStopped` or not.
  * `amountHelp` goes under the amount, and any `fixedHelp` takes its place for one that does not rise
- * with inflation. A choice that `isPartners` starts as the partner's, and needs one.
+ * with inflation, as any `stoppedHelp` does once work has stopped.
+ * A choice that `isPartners` starts as the partner's, and needs one.
  */
 export const EVENT_CHOICES = {
   pension: {
@@ -49,8 +50,8 @@ export const EVENT_CHOICES = {
     examples: 'Some pay for the first years',
     title: 'Part-time work',
     icon: Briefcase,
-    amountHelp: "Your take-home pay, in today's money",
-    fixedHelp: 'The take-home pay that you will really get.',
+    amountHelp: "Take-home pay, in today's money",
+    fixedHelp: 'The take-home pay that will really come in.',
     risesHelp: 'Pay usually does',
     start: (person) => ({ name: 'Part-time work', ...payFor(5, person) }),
   },
@@ -60,8 +61,8 @@ export const EVENT_CHOICES = {
     title: 'Partner works on',
     icon: Users,
     isPartners: true,
-    amountHelp: "Their take-home pay, in today's money",
-    fixedHelp: 'The take-home pay that they will really get.',
+    amountHelp: "Take-home pay, in today's money",
+    fixedHelp: 'The take-home pay that will really come in.',
     risesHelp: 'Pay usually does',
     start: (person) => ({ name: "Partner's pay", ...payFor(3, person) }),
   },
@@ -72,6 +73,7 @@ export const EVENT_CHOICES = {
     icon: House,
     amountHelp:
       "Today's spending should include this payment. Once it ends, the plan saves that money instead.",
+    stoppedHelp: 'Your spending should include this payment. The plan drops it once it ends.',
     risesHelp: 'Most loans have a fixed payment',
     start: ({ age }) => ({
       name: 'Mortgage',
@@ -139,7 +141,7 @@ export const EVENT_CHOICES = {
     title: 'A career break',
     icon: TreePalm,
     amountHelp:
-      "What you will take from your savings, in today's money. Enter 0 if other money covers it. All your saving pauses, in locked accounts too.",
+      "What you will take from your savings, in today's money. Enter 0 if other money covers it. All the saving in your plan pauses, in locked accounts too.",
     start: ({ age }) => ({
       name: 'Career break',
       kind: 'careerBreak',

@@ -14,8 +14,10 @@ import {
   startsFromEstimates,
   statusOf,
   supportedSpending,
+  targetAt,
   timelineOf,
   unlockMonths,
+  withLever,
 } from '@/engine';
 import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
 
@@ -47,13 +49,24 @@ export function compareSpending(events, saved, today) {
   return { counted: spendingIn(counted), without: supportedSpending(without) };
 }
 
+/** Whether an event has no part at all in what it takes to spend an amount, rather than a tiny one. */
+function isBeyondReach(event, spending, plan, today) {
+  const spent = withLever(plan, { mode: 'spending', value: spending });
+  const { counted, without } = compareWithout([event], spent, today);
+  return Math.abs(targetAt(counted, 0) - targetAt(without, 0)) < FLOAT_NOISE;
+}
+
 function effectOnSpending(event, plan, today, { money }) {
   const { counted, without } = compareSpending([event], plan, today);
-  const change = counted - without;
   if (counted === null || without === null) return { text: '', isLong: true };
-  if (change === 0) return { text: 'No change in what you can spend', tone: 'muted', isLong: true };
-  const [word, tone] = change > 0 ? ['more', 'good'] : ['less', 'bad'];
-  return { text: `You can spend ${money(Math.abs(change))} a year ${word}`, tone, isLong: true };
+  const change = counted - without;
+  if (change !== 0) {
+    const [sign, tone] = change > 0 ? ['+', 'good'] : ['−', 'bad'];
+    return { text: `${sign}${money(Math.abs(change))} a year to spend`, tone, isLong: true };
+  }
+  const isLate = event.amount > 0 && isBeyondReach(event, counted, plan, today);
+  const note = isLate ? 'Earlier years set what you can spend' : null;
+  return { text: 'no change', tone: 'muted', isLong: true, note };
 }
 
 /** Whether a career break pauses saving for all the working months between two. */

@@ -97,3 +97,19 @@ describe('under a form, with no real growth and 220,000 saved by 35', () => {
     expect(noteOn(makeEvent(), [once('purchase', 300000, 35)])).toBeUndefined();
   });
 });
+
+test.each([
+  // 60,000 has to last the 10 years until the lock opens, whatever comes later.
+  ['Earlier years set what you can spend', makeEvent()],
+  [null, once('windfall', 0.01, 31)],
+])('once work has stopped, an event that changes no spending says why: %s', (note, event) => {
+  const plan = makePlan({
+    profile: { stoppedOn: TODAY },
+    accounts: [{ ...LOCKED[0], lockedUntilAge: 40 }, makeAccount({ balance: 60000 })],
+    events: [event],
+  });
+  expect(effectOf(event, plan, project(plan), TODAY, format)).toMatchObject({
+    text: 'no change',
+    note,
+  });
+});
