@@ -348,6 +348,7 @@ test('someone who has stopped sees what they can spend, and is offered no saving
   user.sees(/^That many years have passed since you stopped/);
   await user.type('For how many years', '3');
   user.sees('Counted from when you stopped, so until January 2029');
+  user.lacks(/^Your date/);
 });
 
 const OLD = { updatedAt: '2025-01-06T18:00:00.000Z' };
