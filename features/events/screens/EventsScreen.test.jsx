@@ -366,6 +366,8 @@ test('with old balances, "Now" is this month and not theirs', async () => {
   await user.type(AMOUNT, '500');
   await user.choose('Starts', 'Now');
   await user.tap('Save');
+  // The other amounts are two years old, so a sheet offers to raise them.
+  await user.tap('Save');
   expect(user.stored().events).toMatchObject([{ fromAge: 30 }]);
 });
 
