@@ -92,13 +92,17 @@ export const yearlyMonths = (lastMonth) =>
     Math.min(year * 12, lastMonth),
   );
 
-/** The months in which the balance's line has a corner: the date, and each side of a one-off event. */
+/**
+ * The months in which the balance's or the target's line has a corner: each side of a one-off event and of
+ * a lock's opening. Each side of the date is one too, so that the lines cross there.
+ */
 export function cornerMonths({ run, fiMonthIndex }) {
-  const { stretches } = run.schedule;
-  const jumps = stretches.flatMap(({ to, windfall, purchase }) =>
-    windfall || purchase ? [to - 1, to] : [],
-  );
-  return stretches.length > 1 && fiMonthIndex !== null ? [fiMonthIndex, ...jumps] : jumps;
+  const { stretches, locks, terms } = run.schedule;
+  const months = locks.map(({ month }) => month);
+  for (const { to, windfall, purchase } of stretches) if (windfall || purchase) months.push(to);
+  if (fiMonthIndex !== null && (stretches.length > 1 || locks.length > 0 || terms.length > 0))
+    months.push(fiMonthIndex);
+  return months.flatMap((month) => [month - 1, month]);
 }
 
 /**

@@ -52,11 +52,11 @@ const AgeAxis = memo(function AgeAxis({ frame, projection }) {
 });
 
 function targetPhrase(projection, end, { neededMoney }) {
-  const target = neededMoney(projection.fiNumber);
-  if (!hasMovingTarget(projection)) return `a target of ${target}`;
-  const [from, to] = [0, end].map((month) => neededMoney(targetAt(projection, month)));
-  const atDate = projection.fiMonthIndex > 0 ? `, and is ${target} at your date` : '';
-  return `a target that goes from ${from} to ${to}${atDate}`;
+  const { fiNumber, fiMonthIndex } = projection;
+  if (!hasMovingTarget(projection)) return `a target of ${neededMoney(fiNumber)}`;
+  const neededIn = (month) => neededMoney(targetAt(projection, month));
+  const atDate = fiMonthIndex > 0 ? `, and is ${neededIn(fiMonthIndex)} at your date` : '';
+  return `a target that goes from ${neededIn(0)} to ${neededIn(end)}${atDate}`;
 }
 
 function summaryOf(projection, today, format) {
