@@ -124,6 +124,13 @@ export const putAccount =
     };
   };
 
+/** @param {Map<string, object>} changes Fields other than the balance, by account id. */
+export const amendAccounts =
+  (changes) =>
+  ({ accounts }) => ({
+    accounts: accounts.map((account) => withFields(account, changes.get(account.id) ?? {})),
+  });
+
 /** `isMoved` means that its money went to another account here. */
 export const removeAccount =
   (id, { isMoved } = {}) =>

@@ -1,16 +1,8 @@
 // A projection's date, what stands in its way, a shift of it and its odds, in words.
-import { isDue, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
+import { dayOfMonthIndex, isDue, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { hasStopped, lastingWords } from './stoppedWords';
-import {
-  capitalised,
-  countOf,
-  dayPhrase,
-  longMonth,
-  shortDay,
-  shortMonth,
-  spanText,
-} from './timeFormat';
+import { capitalised, countOf, dayPhrase, longMonth, shortMonth, spanText } from './timeFormat';
 
 /**
  * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
@@ -35,9 +27,10 @@ export function resultPhrase(projection, today) {
 }
 
 /** A result of the engine's `lockDelayOf`, as a sentence. */
-export function lockSentence({ monthIndex, date, missing }, today, format) {
-  const when = monthIndex === 0 ? dayPhrase(date, today, shortDay) : `in ${shortMonth(date)}`;
-  return `Locked accounts hold you back. Your total is enough ${when}, but you'd be ${format.neededMoney(missing)} short outside them.`;
+export function lockSentence({ monthIndex, date, missing, opensIn }, today, format) {
+  const when = monthIndex === 0 ? dayPhrase(date, today) : `in ${longMonth(date)}`;
+  const opens = longMonth(dayOfMonthIndex(date, opensIn - monthIndex));
+  return `Your total is enough ${when}, but you'd need ${format.neededMoney(missing)} more outside locked accounts, to live on until ${opens}.`;
 }
 
 /** The total of a history entry. One that is partly estimated has no cents to show. */

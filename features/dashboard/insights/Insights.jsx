@@ -6,7 +6,9 @@ import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
 import OddsCard from '../odds/OddsCard';
 import GoalAgeCard from './GoalAgeCard';
+import LockCard from './LockCard';
 import MoversCard from './MoversCard';
+import RunOutCard from './RunOutCard';
 
 const BREAKDOWN = "Year by year, and how it's worked out";
 
@@ -15,6 +17,8 @@ function Insights({ onTry }) {
 
   return (
     <>
+      <RunOutCard />
+      <LockCard />
       <OddsCard />
       <MoversCard onTry={onTry} />
       <GoalAgeCard onTry={onTry} />

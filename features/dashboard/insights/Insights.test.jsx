@@ -115,7 +115,7 @@ test('when a lock sets the date, both cards say where the saving must go', async
     makeAccount({ balance: 0, monthlyContribution: 300 }),
   ];
   await user.launch(makeSaved({ accounts }));
-  user.reads('lock-line', /^Locked accounts hold you back/);
+  user.reads('lock-cost', /^Locked accounts cost you/);
   user.reads('movers', /Save \$100 more a month, outside locked accounts/);
   user.reads('goal', /Save extra each month, outside locked accounts/);
 });

@@ -1,74 +1,30 @@
-// The lines that tell of a lock that holds the date back, and of a shortfall. A plan has a line if
-// any setting of the dial could call for it, so that none ever appears or vanishes under a finger.
+// The lines that tell of a shortfall before the date, and of money that runs out after it. The saved
+// plan decides which there are, so that none ever appears or vanishes under a finger.
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasLocks, highestTarget, lockDelayOf, shortfallOf, worstShortfall } from '@/engine';
+import { shortfallOf, worstShortfall } from '@/engine';
+import Touchable from '@/shared/components/buttons/Touchable';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
+import { RADIUS, SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { useLook } from '@/shared/hooks/useLook';
+import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
-import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
+import { useResting } from '@/shared/live/useLive';
+import { shortfallSentence } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
+import { LASTING_SENTENCES, lastingOf } from '../insights/lasting';
 
-const LOCKS_NO_DELAY =
-  "Locked accounts don't hold you back. You'll have enough outside them until they open.";
-const TOTAL_TOO_SMALL =
-  "Locked accounts aren't what holds you back. The total itself is too small to stop on.";
 const NO_SHORTFALL = 'Your savings cover every cost on the way.';
 
 // A line keeps room for its longest sentence, and of all months "May" is the widest when drawn.
 const WIDEST_DAY = '2000-05-20';
 
-function lockLine(saved, worst, today, format) {
-  // More than any setting of the dial could leave missing.
-  const most = { date: WIDEST_DAY, missing: 2 * highestTarget(saved) + (worst?.missing ?? 0) };
-  return {
-    testID: 'lock-line',
-    longest: [
-      lockSentence({ ...most, monthIndex: saved.startDay === today ? 1 : 0 }, today, format),
-    ],
-    isInTheWay: ({ enoughMonthIndex, fiMonthIndex }) => enoughMonthIndex !== fiMonthIndex,
-    write({ projection }) {
-      const delay = lockDelayOf(projection);
-      if (delay) return lockSentence(delay, today, format);
-      return projection.fiMonthIndex === null ? TOTAL_TOO_SMALL : LOCKS_NO_DELAY;
-    },
-  };
-}
-
-function shortfallLine({ missing, unpaid }, format) {
-  // The sentence can name any unpaid event, and only the layout knows which name takes most room.
-  const naming = (event) =>
-    shortfallSentence(
-      { date: WIDEST_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
-      format,
-    );
-  return {
-    testID: 'shortfall-line',
-    longest: [NO_SHORTFALL, ...new Set(unpaid.map(naming))],
-    isInTheWay: ({ shortMonthIndex }) => shortMonthIndex !== null,
-    write({ projection }) {
-      const shortfall = shortfallOf(projection);
-      return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
-    },
-  };
-}
-
-/** The lines that the saved plan has. */
-export function useObstacles() {
-  const { plan, projection: saved, today, format } = useSavedPlan();
-  return useMemo(() => {
-    const worst = plan.events.length > 0 ? worstShortfall(saved.plan) : null;
-    return [
-      worst && shortfallLine(worst, format),
-      hasLocks(saved) && lockLine(saved, worst, today, format),
-    ].filter(Boolean);
-  }, [plan, saved, today, format]);
-}
-
-/** A line's height is set by an invisible copy of its `longest` sentences, with each digit a wide 4. */
-export default function Obstacles({ obstacles }) {
-  return obstacles.map(({ testID, longest, isInTheWay, write }) => (
-    <View key={testID}>
+/** Its height is set by an invisible copy of its `longest` sentences, with each digit a wide 4. */
+function SteadyLine({ longest, style, children }) {
+  return (
+    <View style={style}>
       <View aria-hidden style={styles.unseen}>
         {longest.map((sentence) => (
           <AppText key={sentence} variant="caption" style={styles.overlaid}>
@@ -76,24 +32,95 @@ export default function Obstacles({ obstacles }) {
           </AppText>
         ))}
       </View>
-      <View style={StyleSheet.absoluteFill}>
-        <FixedBlock height="100%">
-          <LiveFigure
-            testID={testID}
-            wraps
-            variant="caption"
-            align="center"
-            text={write}
-            tone={({ projection }) => (isInTheWay(projection) ? 'caution' : 'muted')}
-          />
-        </FixedBlock>
-      </View>
+      <View style={StyleSheet.absoluteFill}>{children}</View>
     </View>
-  ));
+  );
+}
+
+/** `worst` is the most that any setting of the dial could leave missing and unpaid. */
+function ShortfallLine({ worst: { missing, unpaid } }) {
+  const { format } = useSavedPlan();
+  // The sentence can name any unpaid event, and only the layout knows which name takes most room.
+  const naming = (event) =>
+    shortfallSentence(
+      { date: WIDEST_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
+      format,
+    );
+  function write({ projection }) {
+    const shortfall = shortfallOf(projection);
+    return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
+  }
+
+  return (
+    <SteadyLine longest={[NO_SHORTFALL, ...new Set(unpaid.map(naming))]}>
+      <FixedBlock height="100%">
+        <LiveFigure
+          testID="shortfall-line"
+          wraps
+          variant="caption"
+          align="center"
+          text={write}
+          tone={({ projection }) => (projection.shortMonthIndex === null ? 'muted' : 'caution')}
+        />
+      </FixedBlock>
+    </SteadyLine>
+  );
+}
+
+/** It follows the dial on release, and is dimmed until then, so a step has no years after the date to live. */
+function RunOutLine() {
+  const { colors } = useLook();
+  const { runsOut, sentence } = lastingOf(useResting().projection);
+  const tone = runsOut ? 'caution' : 'muted';
+  return (
+    <LiveFade opacity={(_, isHeld) => (isHeld ? STALE_OPACITY : 1)}>
+      <Touchable
+        label={`${sentence} Will it last?`}
+        to={['Odds', { view: 'assumed' }]}
+        style={[styles.link, { backgroundColor: runsOut ? colors.cautionTint : colors.inset }]}
+      >
+        <SteadyLine longest={LASTING_SENTENCES} style={styles.words}>
+          <View style={styles.middle}>
+            <AppText testID="runs-out" variant="caption" tone={tone}>
+              {sentence}
+            </AppText>
+          </View>
+        </SteadyLine>
+        <ChevronRight size={16} color={colors[tone]} />
+      </Touchable>
+    </LiveFade>
+  );
+}
+
+/** The lines that the saved plan has. Someone who has stopped has no date for them to be about. */
+export function useObstacles() {
+  const { projection: saved } = useSavedPlan();
+  return useMemo(() => {
+    if (saved.stoppedIn !== null) return [];
+    const worst = saved.plan.events.length > 0 && worstShortfall(saved.plan);
+    return [
+      worst && <ShortfallLine key="shortfall" worst={worst} />,
+      lastingOf(saved).runsOut && <RunOutLine key="runs-out" />,
+    ].filter(Boolean);
+  }, [saved]);
+}
+
+export default function Obstacles({ obstacles }) {
+  return obstacles;
 }
 
 const styles = StyleSheet.create({
   unseen: { flexDirection: 'row', opacity: 0, visibility: 'hidden' },
   // The negative margin gives the width back, so all the sentences lie on top of each other.
   overlaid: { width: '100%', marginEnd: '-100%', flexShrink: 0 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  words: { flex: 1 },
+  middle: { flex: 1, justifyContent: 'center' },
 });

@@ -1,0 +1,118 @@
+// What would help when a lock sets the date. Each remedy is an edit, with the preview of that very edit.
+import {
+  firstPassing,
+  leverOf,
+  MAX_AMOUNT,
+  moneyScaleOf,
+  roundToCents,
+  sumAccounts,
+  unlockMonthOf,
+} from '@/engine';
+import { amendAccounts, inOneEdit, setLever } from '@/store/edits';
+import { previewOf } from '@/store/preview';
+
+/** The wait of a Roth conversion ladder, which is the commonest way in. */
+export const EARLY_ACCESS_YEARS = 5;
+
+const MOVING_STEP = 100;
+
+/** Retirement accounts are no place for the money, even if the user has not locked them. */
+const OUTSIDE_TYPES = ['brokerage', 'other'];
+
+const byContribution = (a, b) => b.monthlyContribution - a.monthlyContribution;
+const dateOf = ({ preview }) => preview.projection.fiMonthIndex ?? Infinity;
+const helps = ({ preview }) => ['earlier', 'gained'].includes(preview.shift?.kind);
+
+/** Of the remedies of size 1 to `most`, the smallest that does as much as the largest. */
+function smallestOf(most, remedyOf) {
+  const best = remedyOf(most);
+  if (!helps(best)) return best;
+  return remedyOf(firstPassing(1, most, (size) => dateOf(remedyOf(size)) <= dateOf(best)));
+}
+
+/**
+ * Moves an amount a month out of `sources`, emptying each in turn. With no account to take it, it becomes
+ * extra saving, which is never locked.
+ */
+function move(state, sources, outside, amount) {
+  const changes = [];
+  let left = amount;
+  for (const account of sources) {
+    const was = account.monthlyContribution;
+    const taken = Math.min(left, was);
+    if (taken > 0) changes.push({ account, was, value: roundToCents(was - taken) });
+    left = roundToCents(left - taken);
+  }
+  const was = outside?.monthlyContribution ?? leverOf(state.plan, 'extraMonthly');
+  const into = { account: outside, was, value: roundToCents(was + amount) };
+  const amend = amendAccounts(
+    new Map(
+      (outside ? [...changes, into] : changes).map(({ account, value }) => [
+        account.id,
+        { monthlyContribution: value },
+      ]),
+    ),
+  );
+  const edit = outside
+    ? amend
+    : inOneEdit(amend, setLever({ mode: 'extraMonthly', value: into.value }));
+  return { kind: 'move', amount, from: changes, into, edit, preview: previewOf(state, edit) };
+}
+
+/** The least that gains the most; and before it half of that, if it takes most of the locked saving. */
+function moves(state, projection, locked, holdsBack) {
+  const { plan } = state;
+  // Only invested money moves, and stays invested, so that no gain comes from taking more risk.
+  const sources = locked
+    .filter(({ isCash }) => !isCash)
+    .sort((a, b) => holdsBack(b) - holdsBack(a) || byContribution(a, b));
+  const [outside] = plan.accounts
+    .filter((account) => OUTSIDE_TYPES.includes(account.type) && !account.isCash)
+    .filter((account) => unlockMonthOf(account, projection) <= 0)
+    .sort(byContribution);
+  const room = MAX_AMOUNT - (outside?.monthlyContribution ?? leverOf(plan, 'extraMonthly'));
+  const most = Math.min(room, sumAccounts(sources).contributions);
+  if (most === 0) return [];
+
+  const step = MOVING_STEP * moneyScaleOf(plan);
+  const moveOf = (steps) => move(state, sources, outside, Math.min(most, steps * step));
+  const best = smallestOf(Math.ceil(most / step), moveOf);
+  const half = Math.floor(best.amount / step / 2);
+  return best.amount > most / 2 && half > 0 ? [moveOf(half), best] : [best];
+}
+
+/** Early access, for as few accounts as it takes. A health savings account has no such way in. */
+function earlyAccess(state, projection, locked) {
+  const candidates = locked
+    .filter(({ type }) => type !== 'hsa')
+    .filter(({ opensYearsAfterStop }) => (opensYearsAfterStop ?? Infinity) > EARLY_ACCESS_YEARS)
+    .sort(
+      (a, b) =>
+        unlockMonthOf(a, projection) - unlockMonthOf(b, projection) || b.balance - a.balance,
+    );
+  if (candidates.length === 0) return [];
+  return [
+    smallestOf(candidates.length, (count) => {
+      const accounts = candidates.slice(0, count);
+      const fields = { opensYearsAfterStop: EARLY_ACCESS_YEARS };
+      const edit = amendAccounts(new Map(accounts.map(({ id }) => [id, fields])));
+      return { kind: 'earlyAccess', accounts, edit, preview: previewOf(state, edit) };
+    }),
+  ];
+}
+
+/**
+ * @param {{ plan: object, today: string }} state
+ * @param delay The engine's `lockDelayOf`, for the saved `projection`.
+ * @returns {{ kind: 'move' | 'earlyAccess', edit: Function, preview: object }[]} Those that bring the date
+ *   forward. A move has its `amount`, and `{ account, was, value }` for each that it is `from` and the one
+ *   that it goes `into`. Early access has its `accounts`.
+ */
+export function lockRemedies(state, projection, { monthIndex, opensIn }) {
+  const openingOf = (account) => unlockMonthOf(account, projection, monthIndex);
+  const locked = state.plan.accounts.filter((account) => openingOf(account) > monthIndex);
+  return [
+    ...moves(state, projection, locked, (account) => openingOf(account) >= opensIn),
+    ...earlyAccess(state, projection, locked),
+  ].filter(helps);
+}
