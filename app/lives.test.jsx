@@ -49,9 +49,9 @@ function checkDashboard({ input, expected }) {
   user.reads('progress', `${fiMonthIndex === 0 ? 100 : share}%`);
   expect(user.has('saving more would help')).toBe(fiMonthIndex === null);
 
-  const heldBack = user.has(/^Locked accounts hold you back/);
+  const heldBack = user.has(/^Locked accounts (cost|leave) you/);
   expect(heldBack).toBe(enoughMonthIndex !== fiMonthIndex);
-  if (heldBack) expect(textIn('lock-line')).toContain(titleOf(enoughMonthIndex, 'short'));
+  if (heldBack) expect(textIn('lock-cost')).toContain(titleOf(enoughMonthIndex));
   expect(user.has(/ short in /)).toBe(shortMonthIndex !== null);
   if (shortMonthIndex)
     expect(textIn('shortfall-line')).toContain(titleOf(shortMonthIndex, 'short'));
@@ -77,14 +77,15 @@ function checkDashboard({ input, expected }) {
 }
 
 function checkBreakdown({ input, expected }) {
-  const { fiNumber, enoughMonthIndex, coastNumber } = expected;
+  const { fiNumber, fiMonthIndex, coastNumber } = expected;
   const rows = screen.getAllByTestId(/^year-/).map(({ props }) => props['aria-label']);
   const cell = (row, name) => amountsIn(row.match(`${name} [+−]?\\$[\\d,]+`)?.[0] ?? '$0')[0];
   rows.slice(1).forEach((row, last) => {
     const flows = ['Put in', 'Events', 'Growth'].map((name) => cell(row, name));
     expect(cell(rows[last], 'Balance') + sum(flows)).toBe(cell(row, 'Balance'));
   });
-  if (input.events.length === 0) expect(rows.join()).not.toMatch(/Events|Target/);
+  if (input.events.length === 0) expect(rows.join()).not.toMatch(/Events/);
+  if (fiMonthIndex > 0) expect(rows.at(-1)).toContain(`Up to ${titleOf(fiMonthIndex, 'short')}`);
   const [first, last] = [0, -1].map((at) => money(expected.seriesSample.at(at).target));
   if (first !== last) expect(rows[0]).toContain(`Target ${first}`);
 
@@ -97,9 +98,9 @@ function checkBreakdown({ input, expected }) {
       expect.stringContaining('4% = $1,000,000'),
     ]);
   expect(workings).toContain(`${money(coastNumber)} today`);
-  if (enoughMonthIndex > 0)
+  if (fiMonthIndex > 0)
     expect(workings).toMatch(
-      new RegExp(`first meets the target [^.]*${titleOf(enoughMonthIndex)}`),
+      new RegExp(`first (meets the target|enough)[^.]*${titleOf(fiMonthIndex)}`),
     );
 }
 
@@ -144,7 +145,7 @@ test('a pension, and the dial at 500 extra', async () => {
 
 test('with everything locked, the 70 months until it opens are what is missing', async () => {
   await user.launch(savedLife(lifeNamed('all locked')));
-  user.reads('lock-line', /enough in Mar 2048, but you'd be \$233,334 short outside them/);
+  user.reads('lock-cost', /in March 2048, but you'd need \$233,334 more .* until January 2054/);
 });
 
 test('the parts of 100 events are folded until asked for, and add up either way', async () => {

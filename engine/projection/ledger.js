@@ -2,7 +2,7 @@
 import { clampTo, dayOfMonthIndex, kindOf } from '../plan';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
 import { targetAt } from './project';
-import { ageIn, eventStarts, horizonOf, shownBalanceAt, yearlyMonths } from './readings';
+import { ageIn, eventStarts, shownBalanceAt, yearlyMonths } from './readings';
 import { eventsIn, savingIn } from './schedule';
 import { investedIn, lockedIn, stateAt } from './simulation';
 
@@ -25,15 +25,15 @@ function flowsBetween(projection, from, to) {
 }
 
 /**
- * A row for month 0, then one for each period of up to 12 months, dated by its end. Amounts are whole
- * units. Growth is what investments earned, give or take the rounding of the other figures, so that
- * each balance is the last plus `putIn`, `events` and `growth`. `milestones` lists those in the period,
- * and `starts` the events that are first paid in it, for someone who keeps working.
+ * A row for month 0, then one for each period of up to 12 months, dated by its end. The last is the
+ * date, or 100 if there is none. Amounts are whole units. Growth is what investments earned, give or
+ * take the rounding of the other figures, so that each balance is the last plus `putIn`, `events` and
+ * `growth`. `milestones` lists those in the period, and `starts` the events that are first paid in it.
  */
 export function yearByYear(projection) {
-  const { startDay, plan } = projection;
+  const { startDay, plan, fiMonthIndex, lastMonthIndex } = projection;
   const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
-  const months = yearlyMonths(horizonOf(projection));
+  const months = yearlyMonths(fiMonthIndex ?? lastMonthIndex);
   const firstSteps = eventStarts(plan.events, projection, null)
     .filter(({ monthIndex }) => monthIndex > 0)
     .map(({ event, monthIndex }) => ({
@@ -58,7 +58,7 @@ export function yearByYear(projection) {
       balance: balances[row],
       target: targetAt(projection, monthIndex),
       starts: firstSteps
-        .filter(({ step }) => Math.ceil(step / 12) === row)
+        .filter(({ step }) => step > months[previous] && step <= monthIndex)
         .map(({ event }) => event),
       milestones: milestones.filter(
         (milestone) =>

@@ -19,8 +19,10 @@ test('the known scenario', () => {
   expect(marked).toEqual([
     ['coast', '2034-12-01', '2035-01-01'],
     ['halfway', '2038-07-01', '2039-01-01'],
-    ['full', '2048-03-01', '2049-01-01'],
+    ['full', '2048-03-01', '2048-03-01'],
   ]);
+  // Work ends on the date, two months into that year.
+  expect(rows.at(-1)).toMatchObject({ date: '2048-03-01', putIn: 4000 });
 });
 
 test('rows add up, and the headline month is in the row whose period holds it', () => {

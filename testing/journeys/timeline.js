@@ -90,7 +90,7 @@ export const timeline = {
     await user.launch(makeSaved());
     await user.tap(/^Year by year/);
     await user.reads('year-Jan 2028', /31.*\$24,000.*\$4,308.*\$128,308/);
-    await user.reads('year-Jan 2049', /Full: March 2048/);
+    await user.reads('year-Mar 2048', /Full: March 2048/);
     await user.sees('$40,000 a year ÷ 4% = $1,000,000');
     // 1,000,000 × 1.03^(254 ÷ 12)
     await user.sees(/would read \$1,869,482/);
@@ -106,13 +106,20 @@ export const timeline = {
       makeSaved({ profile: { birthDate: '1969-01-06' }, account: { balance: 900000 }, events }),
     );
     await user.tap(/^Year by year/);
-    await user.reads('year-Jan 2028', /\+\$3,000.*Rent starts/);
-    await user.reads('year-Jan 2029', /−\$24,000.*Roof/);
     // The pension covers 192 of the 300 months that are weighed, and the rent 30.
     await user.reads(
       'target-parts',
       '25 × spending of $40,000$1,000,000Less State pension−$320,000Plus Roof+$30,000Less Rent−$15,000Your target$695,000',
     );
+
+    // The table ends on the date, so it takes a plan with some years of work ahead.
+    await user.tap('Back');
+    await user.tap('Assumptions');
+    await user.enter('Retirement spending', '80000');
+    await user.tap('Dashboard');
+    await user.tap(/^Year by year/);
+    await user.reads('year-Jan 2028', /\+\$3,000.*Rent starts/);
+    await user.reads('year-Jan 2029', /−\$24,000.*Roof/);
   },
 
   async 'a date that arrives with no new balance is due, until balances confirm it'(user) {

@@ -1,11 +1,11 @@
 // The target as the sum of its parts; or as one formula, where spending is its only part.
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { hasMovingTarget, leverOf, targetParts } from '@/engine';
+import { leverOf, targetParts } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import { inSentence } from '@/shared/constants/wording';
-import { dayPhrase, longMonth } from '@/shared/utils/timeFormat';
+import { targetLead } from '../services/passages';
 import Passage from './Passage';
 
 const EVENTS_AT_FIRST = 8;
@@ -13,6 +13,7 @@ const EVENTS_AT_FIRST = 8;
 const NAMES = {
   tax: 'tax on what you draw',
   unused: 'income that comes too late, or is more than you need',
+  locked: 'extra that is locked away',
 };
 
 /** The same parts, with the smaller events as one. */
@@ -37,11 +38,7 @@ export default function TargetSum({ plan, projection, today, format }) {
   const isLong = events.length > EVENTS_AT_FIRST;
   // "25 × spending" suits 4%. At 3.5% the multiple is 28.571…, so the row shows the division instead.
   const multiple = 100 / withdrawalRatePct;
-  const when =
-    projection.fiMonthIndex > 0
-      ? `in ${longMonth(projection.fiDate)}`
-      : dayPhrase(projection.startDay, today);
-  const lead = `What you need to stop${hasMovingTarget(projection) ? ` ${when}` : ''}.`;
+  const lead = targetLead({ projection, today });
 
   return (
     <>

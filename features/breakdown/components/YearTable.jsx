@@ -1,4 +1,5 @@
-// What is put in, what events bring or take, the growth, the balance and the target, a year at a time.
+// What is put in, what events bring or take, the growth, the balance and the target, a year at a time,
+// up to the date.
 import { StyleSheet, View } from 'react-native';
 import { ageIn, hasMovingTarget, isDue, yearByYear } from '@/engine';
 import Card from '@/shared/components/cards/Card';
@@ -150,10 +151,18 @@ export default function YearTable() {
         ))}
       </View>
       <Caption style={styles.year}>
-        In today&apos;s money, if you keep saving and draw nothing
-        {has.events && ' but what your events take'}. Growth is what is left after inflation.
-        {has.target && ' Each target is what you would need to stop in that month.'}
-        {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
+        {projection.fiMonthIndex === 0 ? (
+          'You have enough to stop, so there are no years of saving left to show.'
+        ) : (
+          <>
+            In today&apos;s money, if you keep saving and draw nothing
+            {has.events && ' but what your events take'}, until{' '}
+            {projection.fiMonthIndex === null ? '100' : 'your date'}. Growth is what is left after
+            inflation.
+            {has.target && ' Each target is what you would need to stop in that month.'}
+            {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
+          </>
+        )}
       </Caption>
     </Card>
   );

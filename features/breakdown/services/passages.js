@@ -1,9 +1,11 @@
 // The workings and what they leave out, each as `[name, text]`, in words that are true of the plan.
 import {
   covers,
+  dayOfMonthIndex,
   eventStarts,
   hasCash,
   hasLocks,
+  hasLocksUntil,
   hasMovingTarget,
   inflatedTarget,
   isDue,
@@ -14,8 +16,11 @@ import {
   shortfallOf,
   shownBalanceAt,
   startsFromEstimates,
+  supportedSpending,
+  targetAt,
   targetBasisOf,
   unlockedTargetAt,
+  wholeToCover,
   yearlyGrowthOf,
   yearOf,
 } from '@/engine';
@@ -27,25 +32,62 @@ const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const hasEvents = (plan, projection) => eventStarts(plan.events, projection).length > 0;
 
-function weighting({ projection, format: { number, percent } }) {
-  const { fullMonths, yearlyDropPct } = targetBasisOf(projection);
-  return `The first ${number(fullMonths / 12, 1)} years after you stop count in full, and each later year counts about ${percent(yearlyDropPct, 0)} less, because savings have time to grow. Later money never pays for earlier years. So the target depends on when you stop.`;
+const hasStopped = ({ stoppedIn }) => stoppedIn !== null;
+
+const monthOf = ({ startDay }, monthIndex) => longMonth(dayOfMonthIndex(startDay, monthIndex));
+
+/** "in March 2048", or for month 0 its day. */
+const whenIs = (monthIndex, { projection, today }) =>
+  monthIndex > 0 ? `in ${monthOf(projection, monthIndex)}` : dayPhrase(projection.startDay, today);
+
+/** What the target is for, above its parts. */
+export function targetLead(facts) {
+  const { projection } = facts;
+  const { monthIndex } = targetBasisOf(projection);
+  const when = whenIs(monthIndex, facts);
+  if (hasStopped(projection)) return `What it takes ${when} to keep up your spending.`;
+  if (!hasMovingTarget(projection)) return 'What you need to stop.';
+  return monthIndex === (projection.fiMonthIndex ?? 0)
+    ? `What you need to stop ${when}.`
+    : `What you would need to stop ${when}, if nothing were locked. Waiting for a lock does not lower your target.`;
 }
 
-function outcome({ projection, today }) {
-  const { enoughMonthIndex, fiMonthIndex, fiDate } = projection;
-  if (enoughMonthIndex === null) return `The target is ${NOT_REACHED}.`;
-  const delay = lockDelayOf(projection);
+function weighting({ projection, format: { number, percent } }) {
+  const { weighting: counted, fullMonths, yearlyDropPct } = targetBasisOf(projection);
+  const start = hasStopped(projection) ? 'from now' : 'after you stop';
+  const less = `counts about ${percent(yearlyDropPct, 0)} less than the one before`;
   return sentences(
-    enoughMonthIndex === 0
-      ? `It meets the target ${dayPhrase(projection.startDay, today)}.`
-      : `It first meets the target after ${spanText(enoughMonthIndex)}, in ${longMonth(delay?.date ?? fiDate)}.`,
-    delay &&
-      (fiDate
-        ? `Locked accounts make you wait until ${longMonth(fiDate)}.`
-        : 'Locked accounts leave you with no date.'),
+    'There are two ways to add up the years ahead, and your target takes the more careful.',
+    counted === 'early'
+      ? `For you, the first ${number(fullMonths / 12, 1)} years ${start} count in full, and each later year ${less}. That way you don't lean on money that is a long way off.`
+      : `For you, each year ${start} ${less}, as if savings grew at your withdrawal rate. That way you don't lean on income that ends, or make light of a late cost.`,
+    'Later money never pays for earlier years.',
+  );
+}
+
+function outcome(facts) {
+  const { projection, today } = facts;
+  const { fiMonthIndex } = projection;
+  const delay = lockDelayOf(projection);
+  if (fiMonthIndex === null)
+    return delay ? 'Locked accounts leave you with no date.' : `The target is ${NOT_REACHED}.`;
+  if (fiMonthIndex === 0) return `It meets the target ${whenIs(0, facts)}.`;
+  const when = `after ${spanText(fiMonthIndex)}, ${whenIs(fiMonthIndex, facts)}`;
+  return sentences(
+    // A total can pass the target of the date years before it, while too much of it is locked.
+    delay
+      ? `Allowing for locked accounts, it is first enough ${when}.`
+      : `It first meets the target ${when}.`,
     isDue(projection, fiMonthIndex, today) && `That date has arrived, so ${BALANCES_REQUEST}.`,
   );
+}
+
+function spendable({ projection, format: { wholeMoney } }) {
+  const most = supportedSpending(projection);
+  const total = `${startsFromEstimates(projection) ? 'an estimated ' : ''}${wholeMoney(shownBalanceAt(projection, 0))}`;
+  return most === null
+    ? `By the same sum, ${total} leaves nothing for everyday spending.`
+    : `By the same sum, ${total} is enough for up to ${wholeMoney(most)} a year.`;
 }
 
 function eachMonth(facts) {
@@ -71,35 +113,54 @@ function eachMonth(facts) {
   );
 }
 
-function locks({ projection, today, format }) {
-  const delay = lockDelayOf(projection);
+function locks(facts) {
+  const { projection, today, format } = facts;
+  const { monthIndex, lock } = targetBasisOf(projection);
+  const delay = !hasStopped(projection) && lockDelayOf(projection);
+  const rule =
+    'They count towards the target, but until one opens you need enough outside it to live on.';
+  if (!lock) return sentences(rule, delay && lockSentence(delay, today, format));
+
+  const bridge = wholeToCover(lock.bridge);
+  const locked = wholeToCover(projection.fiNumber) - bridge;
+  const occasion = hasStopped(projection) ? 'You' : `To stop ${whenIs(monthIndex, facts)}, you`;
   return sentences(
-    'They count towards the target. To stop before one opens, you also need enough outside it to last until then.',
-    delay && lockSentence(delay, today, format),
+    rule,
+    `${occasion} need ${format.wholeMoney(bridge)} to last until ${monthOf(projection, lock.month)}, on top of the ${format.wholeMoney(locked)} that is still locked. Together they make your target.`,
   );
 }
 
 function coast({ plan, projection, today, format: { neededMoney } }) {
-  const { coastNumber, fiNumber, ageMonths, growth } = projection;
+  const { coastNumber, fiNumber, ageMonths, growth, startDay } = projection;
   const { coastAge } = plan.assumptions;
+  const needed = `${neededMoney(coastNumber)} ${dayPhrase(startDay, today)}`;
+  const isMoving = hasMovingTarget(projection);
   const target = neededMoney(fiNumber);
   if (isPastCoastAge(plan, today))
-    return `Your coast age is behind you, so Coast now needs the whole ${target}.`;
+    return isMoving
+      ? `Your coast age is behind you, so Coast now needs all that it takes to stop: ${neededMoney(targetAt(projection, 0))} ${dayPhrase(startDay, today)}.`
+      : `Your coast age is behind you, so Coast now needs the whole ${target}.`;
 
   const months = coastAge * 12 - ageMonths;
-  const needed = `${neededMoney(coastNumber)} ${dayPhrase(projection.startDay, today)}`;
+  const isAllItTakes = covers(coastNumber, targetAt(projection, 0));
   const withEvents = hasEvents(plan, projection);
-  if (withEvents || hasMovingTarget(projection) || hasCash(plan))
-    return sentences(
-      `To stop at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}. To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
-      growth <= 1 && 'There is no real growth to help.',
-      hasCash(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
-      withEvents &&
-        'Until then it counts windfalls, purchases, and costs that are more than you save.',
-    );
-  return coastNumber < fiNumber
-    ? `${needed} would grow to ${target} in the ${spanText(months)} until you are ${coastAge}, with nothing more put in.`
-    : `With no real growth to come before ${coastAge}, Coast needs the whole ${target}.`;
+  if (!withEvents && !isMoving && !hasCash(plan))
+    return isAllItTakes
+      ? `With no real growth to come before ${coastAge}, Coast needs the whole ${target}.`
+      : `${needed} would grow to ${target} in the ${spanText(months)} until you are ${coastAge}, with nothing more put in.`;
+
+  const aside = hasLocksUntil(projection, months + 1) ? ', if nothing were still locked' : '';
+  const atCoastAge = `To stop at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}${aside}.`;
+  if (isAllItTakes)
+    return `${atCoastAge} Getting there with nothing more put in takes at least as much as stopping altogether, so Coast needs just that: ${needed}.`;
+  return sentences(
+    atCoastAge,
+    `To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
+    growth <= 1 && 'There is no real growth to help.',
+    hasCash(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
+    withEvents &&
+      'Until then it counts windfalls, purchases, and costs that are more than you save.',
+  );
 }
 
 /** Those that follow the target. `facts` is `{ plan, projection, today, format }`. */
@@ -110,15 +171,17 @@ export function workingsOf(facts) {
   const { fiNumber, fiMonthIndex, fiDate, growth } = projection;
   const yearly = yearlyGrowthOf(nominalReturnPct, inflationPct);
   const factor = (ratePct) => number(1 + ratePct / 100);
-  const shortfall = shortfallOf(projection);
+  const isWorking = !hasStopped(projection);
+  const shortfall = isWorking && shortfallOf(projection);
 
   return [
+    !isWorking && ['What you can spend', spendable(facts)],
     hasMovingTarget(projection) && ['How later years count', weighting(facts)],
     [
       'Return after inflation',
       `${factor(nominalReturnPct)} ÷ ${factor(inflationPct)} − 1 = ${percent((yearly - 1) * 100, 2)} a year, or ${percent((growth - 1) * 100, 3)} a month`,
     ],
-    ['Each month', eachMonth(facts)],
+    isWorking && ['Each month', eachMonth(facts)],
     shortfall && [
       'Shortfall',
       sentences(
@@ -128,7 +191,7 @@ export function workingsOf(facts) {
       ),
     ],
     hasLocks(projection) && ['Locked accounts', locks(facts)],
-    ['Coast', coast(facts)],
+    isWorking && ['Coast', coast(facts)],
     fiMonthIndex > 0 &&
       !covers(0, fiNumber) && [
         `In the money of ${yearOf(fiDate)}`,
@@ -143,13 +206,13 @@ export function leftOutOf({ plan, projection, format }) {
     [
       'Tax',
       taxPct > 0
-        ? `One average rate of ${format.percent(taxPct)} is taken from what you draw after you stop. Tax bands, allowances and tax on growth are left out.`
+        ? `One average rate of ${format.percent(taxPct)} is taken from what you draw in retirement. Tax bands, allowances and tax on growth are left out.`
         : 'None is taken from growth or withdrawals. You can set a rate for tax in retirement under More, in Assumptions.',
     ],
     [
       'Early-withdrawal rules',
       hasLocks(projection)
-        ? 'A locked account pays nothing until its age. Ways to draw on it sooner, and their penalties, are left out.'
+        ? 'A locked account pays nothing until it opens, at the age or the years after stopping that you gave it. Whether its rules allow that, and any penalties, are left out.'
         : 'Every account can be drawn on at any time, with no penalty, unless you lock it until an age.',
     ],
     [
