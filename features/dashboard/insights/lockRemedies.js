@@ -25,9 +25,11 @@ const helps = ({ preview }) => ['earlier', 'gained'].includes(preview.shift?.kin
 
 /** Of the remedies of size 1 to `most`, the smallest that does as much as the largest. */
 function smallestOf(most, remedyOf) {
-  const best = remedyOf(most);
+  const tried = [];
+  const remedyAt = (size) => (tried[size] ??= remedyOf(size));
+  const best = remedyAt(most);
   if (!helps(best)) return best;
-  return remedyOf(firstPassing(1, most, (size) => dateOf(remedyOf(size)) <= dateOf(best)));
+  return remedyAt(firstPassing(1, most, (size) => dateOf(remedyAt(size)) <= dateOf(best)));
 }
 
 /**

@@ -8,7 +8,7 @@ import { launchStore } from '@/testing/stores';
 import { lockRemedies } from './lockRemedies';
 
 const work = (fields) =>
-  makeAccount({ name: 'Work', type: 'pretax', lockedUntilAge: 60, ...fields });
+  makeAccount({ name: 'Work', type: 'pretax', lockedUntilAge: 59.5, ...fields });
 const mostlyLocked = (fields) =>
   makeSaved({
     accounts: [
@@ -26,17 +26,15 @@ async function launch(saved) {
   return { state, remedies: lockRemedies(state(), projection, lockDelayOf(projection)) };
 }
 
-test('with 90% locked, the least move that gains all the years comes first', async () => {
+test('with 90% locked, 600 a month is the least that gains all five years', async () => {
   const { state, remedies } = await launch(mostlyLocked());
   const [{ amount, edit }] = remedies;
-  // Five years after their date they are over 60, so early access would gain nothing.
+  // Five years after their date the lock has opened anyway, so early access would gain nothing.
   expect(remedies.map(({ kind }) => kind)).toEqual(['move']);
+  expect(amount).toBe(600);
   await state().save(edit);
   const { plan } = state();
-  expect(plan.accounts.map((one) => one.monthlyContribution)).toEqual([
-    1800 - amount,
-    200 + amount,
-  ]);
+  expect(plan.accounts.map((one) => one.monthlyContribution)).toEqual([1200, 800]);
   // The known scenario's own date.
   expect(modelDateOf(plan)).toBe(254);
   const accounts = plan.accounts.map((one, at) => ({
