@@ -56,19 +56,21 @@ function checkDashboard({ input, expected }) {
   if (shortMonthIndex)
     expect(textIn('shortfall-line')).toContain(titleOf(shortMonthIndex, 'short'));
 
-  const atNine = dateWith(input, { nominalReturnPct: 9 });
-  const sooner = atNine === 0 ? 'now|already' : 2027 + Math.floor(atNine / 12);
-  expect(textIn('spread')).toMatch(new RegExp(`^(${atNine === null ? 'not by 100' : sooner})`));
-  const atEight = dateWith(input, { nominalReturnPct: 8 });
+  const { nominalReturnPct } = input.assumptions;
+  const atTwoMore = dateWith(input, { nominalReturnPct: nominalReturnPct + 2 });
+  const sooner = atTwoMore === 0 ? 'now|already' : 2027 + Math.floor(atTwoMore / 12);
+  expect(textIn('spread')).toMatch(new RegExp(`^(${atTwoMore === null ? 'not by 100' : sooner})`));
+  const atOneMore = dateWith(input, { nominalReturnPct: nominalReturnPct + 1 });
   const [, years = 0, months = 0] = `${textIn('movers')} point higher`.match(
     /point higher(?:−(?:(\d+) y ?)?(?:(\d+) m)?)?/,
   );
-  expect(years * 12 + +months).toBe(fiMonthIndex - atEight);
+  expect(years * 12 + +months).toBe(fiMonthIndex - atOneMore);
 
   const [spending] =
     textIn('goal').match(/(?<=(?:spending to|rise to|spend in retirement)\$)[\d,]+/) ?? [];
   if (!spending) return user.reads('goal', /no cut is enough/);
-  const monthsToGoal = (textIn('goal-age') - (2027 - input.profile.birthDate.slice(0, 4))) * 12;
+  const [birthYear, birthMonth] = input.profile.birthDate.split('-');
+  const monthsToGoal = (textIn('goal-age') - (2027 - birthYear)) * 12 + (birthMonth - 1);
   const isInTime = (retirementSpending) =>
     (dateWith(input, { retirementSpending }) ?? Infinity) <=
     (fiMonthIndex === 0 ? 0 : monthsToGoal);
@@ -151,7 +153,7 @@ test('with everything locked, the 70 months until it opens are what is missing',
 test('the parts of 100 events are folded until asked for, and add up either way', async () => {
   await user.launch(makeSaved(busyLife(100, 10)));
   await user.tap(/^Year by year/);
-  expect(expectPartsToAddUp()).toHaveLength(10);
+  expect(expectPartsToAddUp()).toHaveLength(11);
   await user.tap(/^Show all/);
   expect(expectPartsToAddUp().length).toBeGreaterThan(40);
 });

@@ -7,6 +7,8 @@ const NAMES = {
   paymentEnds: 'Mortgage',
   saveMore: 'Raise',
   saveLess: 'Career break',
+  careerBreak: 'Year off',
+  spendLess: 'Quieter years',
   windfall: 'Inheritance',
   purchase: 'Deposit',
 };
