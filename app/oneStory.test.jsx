@@ -33,7 +33,7 @@ test('an inheritance at 60 is not leant on early, and the table ends on the date
   await user.tap(/^Year by year/);
   expect(screen.getAllByTestId(/^year-/).at(-1)).toHaveProp('testID', 'year-Jan 2044');
   await user.tap('The years after you stop');
-  user.sees('Will it last?');
+  user.reads('lasts-until', /past 100/);
 });
 
 test('a lock raises the target, says what it costs, and its remedy keeps its promise', async () => {
@@ -69,7 +69,7 @@ test('a return that runs out is told of, with no work under the finger', async (
   user.reads('runs-out', /lasts past 100/);
   await user.tap('Reset');
   await user.tap(/runs out at 89\. Will it last\?$/);
-  user.sees('Will it last?');
+  user.reads('lasts-until', /89/);
 });
 
 test('a plan that lasts says nothing of it, until a preview does not', async () => {

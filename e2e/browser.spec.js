@@ -191,7 +191,7 @@ test.describe('on a short phone', () => {
       await user.reads('shortfall-line', /cover every cost/);
       expect(await dialPlace()).toBe(place);
       await lift();
-      await user.reads('runs-out', /lasts past 100/);
+      await user.reads('runs-out', /the money runs out at 7\d/);
       expect(await dialPlace()).toBe(place);
     });
   }

@@ -19,8 +19,8 @@ export const canSpend = oncePerProjection((projection) => supportedSpending(proj
 export const yearsAhead = oncePerProjection((projection) => drawdownOf(projection, 0));
 
 /** The `text` follows "your money". It runs short, and not out, while locked accounts still hold some. */
-export function lastingWords(projection) {
-  const { runsOutMonthIndex, lockedOutMonthIndex } = yearsAhead(projection);
+export function lastingWords(projection, drawdown = yearsAhead(projection)) {
+  const { runsOutMonthIndex, lockedOutMonthIndex } = drawdown;
   const month = lockedOutMonthIndex ?? runsOutMonthIndex;
   if (month === null) return { text: `lasts past ${FINAL_AGE}`, tone: 'good' };
   const how = lockedOutMonthIndex === null ? 'out' : 'short';

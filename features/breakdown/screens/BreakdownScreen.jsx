@@ -1,10 +1,8 @@
 // Year by year, and how it's worked out.
-import { useMemo } from 'react';
-import { planFromNow, project } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import InnerPage from '@/shared/components/layout/InnerPage';
-import { useHasPreview, useSavedPlan } from '@/store/selectors';
+import { useHasPreview, useHasStopped, useSavedPlan } from '@/store/selectors';
 import Passage from '../components/Passage';
 import TargetSum from '../components/TargetSum';
 import YearTable from '../components/YearTable';
@@ -13,7 +11,8 @@ import { leftOutOf, workingsOf } from '../services/passages';
 const toPassage = ([name, text]) => <Passage key={name} name={name} text={text} />;
 
 /** The formulas with the user's own figures in them, and what the model leaves out. */
-function Workings({ facts }) {
+function Workings() {
+  const facts = useSavedPlan();
   return (
     <>
       <Card testID="workings" title="How it's worked out" endsInRow>
@@ -28,24 +27,19 @@ function Workings({ facts }) {
 }
 
 export default function BreakdownScreen() {
-  const { plan, projection: saved, today, format } = useSavedPlan();
-  const hasStopped = saved.stoppedIn !== null;
-  // Someone who has stopped has been drawing on their balances since they entered them.
-  const projection = useMemo(
-    () => (hasStopped ? project(planFromNow(plan, today)) : saved),
-    [hasStopped, plan, saved, today],
-  );
+  const { projection } = useSavedPlan();
+  const hasStopped = useHasStopped();
 
   return (
     <InnerPage title="Year by year" omitsPreview={useHasPreview()}>
       {!hasStopped && <YearTable />}
-      {(hasStopped || saved.fiMonthIndex !== null) && (
+      {(hasStopped || projection.fiMonthIndex !== null) && (
         <LinkCard
           label={hasStopped ? 'The years ahead, up to 100' : 'The years after you stop'}
           to={['Odds', { view: 'assumed' }]}
         />
       )}
-      <Workings facts={{ plan, projection, today, format }} />
+      <Workings />
     </InnerPage>
   );
 }

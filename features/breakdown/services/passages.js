@@ -16,7 +16,6 @@ import {
   shortfallOf,
   shownBalanceAt,
   startsFromEstimates,
-  supportedSpending,
   targetAt,
   targetBasisOf,
   unlockedTargetAt,
@@ -26,13 +25,12 @@ import {
 } from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
+import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
 import { dayPhrase, longMonth, spanText } from '@/shared/utils/timeFormat';
 
 const sentences = (...parts) => parts.filter(Boolean).join(' ');
 
 const hasEvents = (plan, projection) => eventStarts(plan.events, projection).length > 0;
-
-const hasStopped = ({ stoppedIn }) => stoppedIn !== null;
 
 const monthOf = ({ startDay }, monthIndex) => longMonth(dayOfMonthIndex(startDay, monthIndex));
 
@@ -83,9 +81,9 @@ function outcome(facts) {
 }
 
 function spendable({ projection, format: { wholeMoney } }) {
-  const most = supportedSpending(projection);
+  const most = canSpend(projection);
   const total = `${startsFromEstimates(projection) ? 'an estimated ' : ''}${wholeMoney(shownBalanceAt(projection, 0))}`;
-  return most === null
+  return most === 0
     ? `By the same sum, ${total} leaves nothing for everyday spending.`
     : `By the same sum, ${total} is enough for up to ${wholeMoney(most)} a year.`;
 }

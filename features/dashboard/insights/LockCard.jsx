@@ -76,7 +76,7 @@ function RemedyRow({ remedy, format }) {
 export default function LockCard() {
   const { plan, projection, today, format } = useSavedPlan();
   const { delay, remedies } = useMemo(() => {
-    const found = projection.stoppedIn === null && lockDelayOf(projection);
+    const found = lockDelayOf(projection);
     return { delay: found, remedies: found && lockRemedies({ plan, today }, projection, found) };
   }, [plan, projection, today]);
   if (!delay) return null;

@@ -11,7 +11,7 @@ import { lastingOf } from './lasting';
 export default function RunOutCard() {
   const { projection: saved } = useSavedPlan();
   const { projection } = useResting();
-  if (projection === saved || saved.stoppedIn !== null) return null;
+  if (projection === saved) return null;
   const { runsOut, sentence } = lastingOf(projection);
   if (!runsOut || lastingOf(saved).runsOut) return null;
 

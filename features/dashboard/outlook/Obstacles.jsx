@@ -14,7 +14,7 @@ import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
 import { shortfallSentence } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
-import { LASTING_SENTENCES, lastingOf } from '../insights/lasting';
+import { lastingOf, LONGEST_SENTENCES } from '../insights/lasting';
 
 const NO_SHORTFALL = 'Your savings cover every cost on the way.';
 
@@ -79,7 +79,7 @@ function RunOutLine() {
         to={['Odds', { view: 'assumed' }]}
         style={[styles.link, { backgroundColor: runsOut ? colors.cautionTint : colors.inset }]}
       >
-        <SteadyLine longest={LASTING_SENTENCES} style={styles.words}>
+        <SteadyLine longest={LONGEST_SENTENCES} style={styles.words}>
           <View style={styles.middle}>
             <AppText testID="runs-out" variant="caption" tone={tone}>
               {sentence}
@@ -92,11 +92,10 @@ function RunOutLine() {
   );
 }
 
-/** The lines that the saved plan has. Someone who has stopped has no date for them to be about. */
+/** The lines that the saved plan has. */
 export function useObstacles() {
   const { projection: saved } = useSavedPlan();
   return useMemo(() => {
-    if (saved.stoppedIn !== null) return [];
     const worst = saved.plan.events.length > 0 && worstShortfall(saved.plan);
     return [
       worst && <ShortfallLine key="shortfall" worst={worst} />,
