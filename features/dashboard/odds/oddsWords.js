@@ -17,9 +17,15 @@ export function yearsBetween({ startDay }, sooner, later, joiner) {
   return [...new Set([sooner, later].map(yearIn))].join(` ${joiner} `);
 }
 
-/** A warning for the headline, or null if the plan lasted often enough or has no date. */
-export function riskWords(backtest) {
+/**
+ * A warning for the headline, or null if the plan lasted often enough or has no date. For someone who has
+ * stopped it names their spending, or it would seem to be about the figure that they can spend.
+ */
+export function riskWords(backtest, hasStopped) {
   if (!backtest || lastedPctOf(backtest) >= RISKY_BELOW_PCT) return null;
   const pct = lastedPctOf(backtest);
-  return `Risky: lasted in ${pct === 0 ? 'under 1' : pct}% of past markets`;
+  const share = `${pct === 0 ? 'under 1' : pct}%`;
+  return hasStopped
+    ? `Your spending is risky: ${share} lasted`
+    : `Risky: lasted in ${share} of past markets`;
 }

@@ -19,7 +19,7 @@ const NOTE = { variant: 'tab', tone: 'accent' };
 function Lead({ width }) {
   const wordsOf = useOutlookWords();
   const { backtest, isStale } = useOdds() ?? {};
-  const risk = riskWords(backtest);
+  const risk = riskWords(backtest, useHasStopped());
   const { colors } = useLook();
   return (
     <FixedBlock height={TOUCH_SIZE} style={styles.lead}>

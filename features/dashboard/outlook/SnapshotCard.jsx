@@ -10,7 +10,7 @@ import LiveScope from '@/shared/live/LiveScope';
 import { longDay } from '@/shared/utils/timeFormat';
 import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
-import { selectSavedPreview, useHasSavings, useToday } from '@/store/selectors';
+import { selectSavedPreview, useHasSavings, useHasStopped, useToday } from '@/store/selectors';
 import { riskWords } from '../odds/oddsWords';
 import Outlook from './Outlook';
 import { useOutlookWords } from './outlookWords';
@@ -22,7 +22,7 @@ export default function SnapshotCard() {
   const balanceDay = newestDayOf(saved.plan.accounts) ?? today;
   const hasDate = useHasSavings();
   const wordsOf = useOutlookWords();
-  const risk = riskWords(backtestOnDate(saved, today));
+  const risk = riskWords(backtestOnDate(saved, today), useHasStopped());
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
       <AppText variant="tag" tone="muted" center>

@@ -72,6 +72,8 @@ test('the dial moves spending and return with no commit, and tells how long the 
   user.reads('dial-delta', 'runs out at 93');
   expect(outlineOf('live-line')).not.toBe(line);
   await finger.lift();
+  await settle(1000);
+  user.reads('risk', /^Your spending is risky: \d+% lasted$/);
 
   await user.tap('Return');
   const lift = await user.holdDial(28 / 48, 0);
