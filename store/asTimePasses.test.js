@@ -214,6 +214,27 @@ describe('amounts keep up with prices', () => {
   });
 });
 
+describe('saying a year late that work has stopped', () => {
+  const stop = (stoppedOn) => setProfile({ stoppedOn });
+  const AT_62 = makeSaved({ profile: { birthDate: '1965-01-06' }, account: { balance: 1150000 } });
+
+  test('expects the withdrawals of that year', async () => {
+    const user = await backOn('2028-01-06', AT_62);
+    await user.save(stop('2028-01-06'));
+    await user.save(stop('2027-01-06'));
+    // 1,150,000 × 1.07, less twelve of 3,333 that rise with prices, and the growth that they miss: 41,928.
+    await user.save(checkInEdit({ 'id-first': 1188572 }));
+    expect(user.ahead()).toBeCloseTo(0, -1);
+  });
+
+  test('can be taken back with nothing lost', async () => {
+    const user = await backOn('2028-01-06');
+    await user.save(stop('2027-01-06'));
+    await user.save(stop(null));
+    expect(user.date()).toBe('2048-03-01');
+  });
+});
+
 describe('a change after years away', () => {
   // 1.03⁶ is 1.194052, and 1.03⁸ is 1.266770.
   test.each([

@@ -101,6 +101,9 @@ function amountIn(event, saved, month) {
   return sign * yearlyAmountOf(event) * priceRise(saved, month - since);
 }
 
+const hasStoppedBefore = ({ profile: { stoppedOn } }, month) =>
+  Boolean(stoppedOn) && monthNumberOf(stoppedOn) < month;
+
 /** The recurring events that are paid in the step that ends in a month, for someone who works. */
 const paidIn = (saved, month) =>
   countedEvents(saved).filter((event) => {
@@ -147,7 +150,7 @@ export function payOneOff(holdings, event, saved, month) {
   const cashGrowth = priceRise(saved, month - from);
   const growth = (1 + saved.assumptions.nominalReturnPct / 100) ** ((month - from) / 12);
   const amount = amountIn(event, saved, from) * cashGrowth;
-  const sum = saved.profile.stoppedOn ? -withTax(-amount, livingOf(saved)) : amount;
+  const sum = hasStoppedBefore(saved, from) ? -withTax(-amount, livingOf(saved)) : amount;
   const cash = heldBy(holdings.filter(({ isCash, opensIn }) => isCash && opensIn <= month));
   const fromCash = Math.min(cash, Math.max(0, -sum));
   allot(holdings, ((sum + fromCash) * growth) / cashGrowth - fromCash, {
@@ -160,7 +163,7 @@ function step(holdings, saved, month) {
   const { nominalReturnPct, savingGrowthPct = 0 } = saved.assumptions;
   const growth = (1 + nominalReturnPct / 100) ** (1 / 12);
   const prices = priceRise(saved, 1);
-  const hasStopped = Boolean(saved.profile.stoppedOn);
+  const hasStopped = hasStoppedBefore(saved, month);
   const events = hasStopped ? [] : paidIn(saved, month);
   const isOnBreak = events.some((event) => kindOf(event).pausesSaving);
   for (const holding of holdings) {

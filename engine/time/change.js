@@ -1,5 +1,5 @@
 // The one way in which a saved plan changes, for forms, previews and the check-in alike.
-import { monthsBetween } from '../plan';
+import { localDayOf, monthsBetween } from '../plan';
 import { arrivedOneOffs } from './arrivals';
 import { isFromBefore, presentDayOf } from './balances';
 import { NO_ACCOUNT } from './carry';
@@ -75,6 +75,23 @@ function gapOf(before, after, today, { gaps, moved: saidToMove }) {
 }
 
 /**
+ * The plan as it was lived up to today. Unlike other changes, a day of stopping can be in the past, and
+ * estimates that ran beyond it are then worked out again. Taking it back in the same month undoes that.
+ */
+function withStopOf(edited, before, today) {
+  const { stoppedOn: was = null, estimates, updatedAt } = before.profile;
+  const { stoppedOn = null } = edited.profile;
+  const isBackAtWork = !stoppedOn && monthsBetween(localDayOf(new Date(updatedAt)), today) > 0;
+  if (stoppedOn === was || isBackAtWork) return before;
+  const isOutrun =
+    estimates && [was, stoppedOn].some((day) => day && monthsBetween(day, estimates.day) > 0);
+  return withEstimates(
+    { ...before, profile: { ...before.profile, stoppedOn } },
+    isOutrun ? undefined : estimates,
+  );
+}
+
+/**
  * Brings the rules of time to bear on an edit from one saved plan to another.
  * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
  * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
@@ -109,7 +126,7 @@ export function applyChange(
     );
     ({ gaps, estimates } = compareBalances(before, today, balances, { happened, moved }));
   } else {
-    estimates = estimatesOn(before, today);
+    estimates = estimatesOn(withStopOf(edited, before, today), today);
     if (estimates && edited.accounts.length < before.accounts.length)
       estimates = forAccounts(estimates, edited.accounts);
     // The amounts are in today's prices now, as the estimates are.

@@ -60,7 +60,11 @@ export function aroundMonth(history, day) {
  */
 export function historyAfter(history, { before, after, hasBalances, gap }, today) {
   const { earlier, own, later } = aroundMonth(history, today);
-  const entryFor = (saved, day, sum) => entryOf(project(startingPlanOf(saved, today)), day, sum);
+  // An entry keeps the date that working would give, in case the user says later that they have not stopped.
+  const entryFor = (saved, day, sum) => {
+    const plan = startingPlanOf(saved, today);
+    return entryOf(project({ ...plan, profile: { ...plan.profile, stoppedOn: null } }), day, sum);
+  };
   const isNews = hasBalances || gap !== undefined;
   if (!own && !isNews) return history;
   if (own && later.length > 0 && own.total !== entryFor(before, today).total) return history;
