@@ -2,13 +2,13 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { localDayOf } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
+import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
 import { dismissProblem, tellProblem, tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
+import { readPickedFile } from '@/shared/services/readPickedFile';
 import { readRegion } from '@/shared/services/region';
 import { readBackup } from '@/store/document/backup';
 import { restore, usePlanStore } from '@/store/planStore';
-import { useOneAtATime } from '../hooks/useOneAtATime';
-import { readPickedFile } from '../services/readPickedFile';
 import { refusalWords, restoreQuestion } from '../services/restoreWords';
 
 async function restoreBackup() {

@@ -1,2 +1,2 @@
 // iOS's share sheet has Save to Files, and a browser downloads, so there sharing is saving.
-export { shareBackup as keepBackup } from './shareBackup';
+export { shareFile as keepFile } from './shareFile';

@@ -1,4 +1,4 @@
-// Writes a backup into a folder that the user picks. Android's share sheet only sends a file to
+// Writes a file into a folder that the user picks. Android's share sheet only sends a file to
 // another app, and often offers no way to keep it on the phone.
 import { Directory } from 'expo-file-system';
 import { tellNews } from '@/shared/services/messages';
@@ -6,20 +6,20 @@ import { tellNews } from '@/shared/services/messages';
 // The library rejects for a cancel too, with a code made from its PickerCancelledException.
 const CANCELLED = 'ERR_PICKER_CANCELLED';
 
-export async function keepBackup(text, name) {
+export async function keepFile(text, name, { mimeType, noun }) {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
     if (error.code !== CANCELLED) throw error;
   });
   if (!folder) return;
 
   // This is always a new file: Android numbers it if the name is taken.
-  const file = folder.createFile(name, 'application/json');
+  const file = folder.createFile(name, mimeType);
   try {
     file.write(text);
   } catch (error) {
-    // Part of a backup would pass for a whole one until the day it is needed.
+    // Part of a file would pass for a whole one until the day it is needed.
     file.delete();
     throw error;
   }
-  tellNews('Your backup is saved', 'It is in the folder that you chose.');
+  tellNews(`Your ${noun} is saved`, 'It is in the folder that you chose.');
 }
