@@ -1,7 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
 // that change. It may add `entered`, `moved`, `answers` and `isNudge`, for the engine's `applyChange`.
-import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry } from '@/engine';
+import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry, withTotals } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>
@@ -155,6 +155,11 @@ export const answered = (edit, answers) => inOneEdit(edit, () => ({ answers }));
 export const removeEntry =
   (day) =>
   ({ history }) => ({ history: withoutEntry(history, day) });
+
+/** Months with a total only. One that the history has already is left alone, unless this `replaces`. */
+export const putTotals =
+  (totals, { replaces }) =>
+  ({ history, today }) => ({ history: withTotals(history, totals, { replaces, today }) });
 
 export const clearMilestone =
   (kind) =>

@@ -1,7 +1,16 @@
 // Which saves make an entry in the history, and what dates the spending.
+import { hasPast } from '@/engine';
 import { makeAccount, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
-import { checkInEdit } from '@/testing/stores';
-import { answered, putAccount, removeAccount, setLever, setProfile } from './edits';
+import { checkInEdit, launchStore } from '@/testing/stores';
+import {
+  answered,
+  putAccount,
+  putTotals,
+  removeAccount,
+  removeEntry,
+  setLever,
+  setProfile,
+} from './edits';
 import { applyEdit, applyToSave, savedFrom } from './plan';
 import { previewOf } from './preview';
 
@@ -84,4 +93,62 @@ test('a preview of new balances shifts the date by the calendar', () => {
     previewOf(stateOf({ account: { balance, updatedAt: DECEMBER } }), checkIn(next)).shift;
   expect(shiftOf(100000, 100000)).toEqual({ kind: 'later', months: 1 });
   expect(shiftOf(2e6, 2e6)).toEqual({ kind: 'kept' });
+});
+
+describe('months with a total only', () => {
+  const month = (day, total) => ({ day, total });
+  const importing = (list, replaces = false) => putTotals(list, { replaces });
+
+  test('replace only what they are told to, and never an equal total or the present check-in', () => {
+    const history = [entry('2026-10-06', 1), entry('2026-11-06', 2), entry('2027-01-02', 3)];
+    const file = [
+      month('2026-09-30', 9),
+      month('2026-10-31', 1),
+      month('2026-11-30', 9),
+      month('2027-01-05', 9),
+    ];
+    expect(saving({ history }, importing(file)).history).toEqual([file[0], ...history]);
+    expect(saving({ history }, importing(file, true)).history).toEqual([
+      file[0],
+      history[0],
+      file[2],
+      history[2],
+    ]);
+  });
+
+  test('never take on a gap', () => {
+    const history = [
+      { ...entry('2026-09-06'), gap: 100 },
+      month('2026-10-01', 5),
+      { ...entry('2026-11-06'), gap: 20 },
+    ];
+    const heir = { ...history[2], gap: 120 };
+    expect(saving({ history }, removeEntry('2026-09-06')).history).toEqual([history[1], heir]);
+    const corrected = month('2026-09-06', 7);
+    expect(saving({ history }, importing([corrected], true)).history).toEqual([
+      corrected,
+      history[1],
+      heir,
+    ]);
+  });
+
+  test('give a new plan no past to be ahead of', () => {
+    const history = [month('2026-12-01', 5)];
+    const state = saving({ history, account: { updatedAt: NOW } }, checkIn(120000));
+    expect(hasPast(state.plan, state.history, TODAY)).toBe(false);
+    expect(state.history.map(({ gap }) => gap)).toEqual([undefined, undefined]);
+  });
+
+  test('stay for this month through a change of the plan, until a check-in', () => {
+    const history = [month('2027-01-01', 5)];
+    expect(saving({ history }, setLever({ mode: 'returnPct', value: 5 })).history).toEqual(history);
+    expect(totals(saving({ history }, checkIn(100000)))).toEqual([[TODAY, 100000]]);
+  });
+
+  test('open with no account, but a check-in without its target does not', async () => {
+    const { accounts: _, ...saved } = makeSaved({ history: [month('2026-12-01', 5)] });
+    expect((await launchStore(saved)).state().status).toBe('ready');
+    const history = [{ ...month('2026-12-01', 5), fiDate: null }];
+    expect((await launchStore(makeSaved({ history }))).state().status).toBe('unreadable');
+  });
 });

@@ -75,6 +75,14 @@ export const ROUTES = {
     screen: () => require('@/features/accounts/screens/BalancesScreen').default,
     isInner: true,
   },
+  MonthEdit: {
+    screen: () => require('@/features/progress/past/MonthEditScreen').default,
+    isInner: true,
+  },
+  Import: {
+    screen: () => require('@/features/progress/past/ImportScreen').default,
+    isInner: true,
+  },
   Breakdown: {
     screen: () => require('@/features/breakdown/screens/BreakdownScreen').default,
     isInner: true,

@@ -4,6 +4,7 @@ import { arrivedOneOffs } from './arrivals';
 import { isFromBefore, presentDayOf } from './balances';
 import { NO_ACCOUNT } from './carry';
 import { compareBalances, expectedBalances } from './expected';
+import { isCheckIn } from './history';
 import { withPriceDays } from './prices';
 import { reviewOf, settled } from './review';
 import { estimatesOn, withEstimates, withoutLaterEstimates } from './standing';
@@ -37,7 +38,9 @@ const bearsOnDate = (before, after) =>
 /** Whether a plan goes back before this month, so that there is something to be ahead of or behind. */
 export const hasPast = ({ accounts }, history, today) =>
   accounts.some(isFromBefore(today)) ||
-  history.some(({ day, gap }) => gap !== undefined || monthsBetween(day, today) > 0);
+  history
+    .filter(isCheckIn)
+    .some(({ day, gap }) => gap !== undefined || monthsBetween(day, today) > 0);
 
 /** The estimates without those of accounts that are gone; or undefined if that leaves none. */
 function forAccounts(estimates, accounts) {

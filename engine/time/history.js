@@ -5,16 +5,20 @@ import { isFromBefore } from './balances';
 import { startingPlanOf } from './standing';
 
 /**
- * @typedef {object} Entry The plan as it stood on a day, in the money of that day.
+ * @typedef {object} Entry The plan as it stood on a day, in the money of that day. A month that
+ *   was imported or typed in later has only its `day` and `total`.
  * @property {string} day
  * @property {number} total
- * @property {number} fiNumber
- * @property {string | null} fiDate
+ * @property {number} [fiNumber]
+ * @property {string | null} [fiDate]
  * @property {number} [gap] How far the month's balances were above what the plan expected.
  * @property {true} [hasEstimates] Whether some of the total is estimated.
  */
 
-const MAX_ENTRIES = 1200;
+export const MAX_ENTRIES = 1200;
+
+/** Whether an entry came from saved balances, and so has a target and a date. */
+export const isCheckIn = (entry) => entry.fiNumber !== undefined;
 
 const monthStartOf = (day) => `${day.slice(0, 7)}-01`;
 
@@ -59,7 +63,9 @@ export function aroundMonth(history, day) {
  * @param {{ before: object, after: object, hasBalances: boolean, gap?: number }} change Two saved plans.
  */
 export function historyAfter(history, { before, after, hasBalances, gap }, today) {
-  const { earlier, own, later } = aroundMonth(history, today);
+  const { earlier, own: found, later } = aroundMonth(history, today);
+  // An imported total for this month stays as it is, until a check-in takes its place.
+  const own = found && isCheckIn(found) ? found : undefined;
   // An entry keeps the date that working would give, in case the user says later that they have not stopped.
   const entryFor = (saved, day, sum) => {
     const plan = startingPlanOf(saved, today);
@@ -76,13 +82,41 @@ export function historyAfter(history, { before, after, hasBalances, gap }, today
   return earlier.concat(entry ?? [], later).slice(-MAX_ENTRIES);
 }
 
-/** The history without one entry. Its gap is still in the balances, so the nearest entry takes it on. */
+/** The history without one entry. Its gap is still in the balances, so the nearest check-in takes it on. */
 export function withoutEntry(history, day) {
   const { earlier, own, later } = aroundMonth(history, day);
-  const heir = own?.gap === undefined ? null : (later[0] ?? earlier.at(-1));
+  const heir =
+    own?.gap === undefined ? null : (later.find(isCheckIn) ?? earlier.findLast(isCheckIn));
   return [...earlier, ...later].map((entry) =>
     entry === heir ? { ...entry, gap: addGaps(entry.gap, own.gap) } : entry,
   );
+}
+
+/**
+ * Sorts months' totals by what the history has for each: nothing (`added`), the `same` total, or another.
+ * Those are `different`, and have it as `was`; but a check-in of `today`'s month follows the accounts, so
+ * a total for that month is `overtaken`.
+ * @param {{ day: string, total: number }[]} totals
+ */
+export function compareTotals(history, totals, today) {
+  const byMonth = new Map(history.map((entry) => [monthStartOf(entry.day), entry]));
+  const groups = { added: [], same: [], different: [], overtaken: [] };
+  for (const one of totals) {
+    const was = byMonth.get(monthStartOf(one.day));
+    if (!was) groups.added.push(one);
+    else if (roundToCents(was.total) === one.total) groups.same.push(one);
+    else if (isCheckIn(was) && monthsBetween(was.day, today) <= 0) groups.overtaken.push(one);
+    else groups.different.push({ ...one, was });
+  }
+  return groups;
+}
+
+/** The history with totals for the months that it lacks and, if it `replaces`, for those that differ. */
+export function withTotals(history, totals, { replaces, today }) {
+  const { added, different } = compareTotals(history, totals, today);
+  const replaced = replaces ? different : [];
+  const kept = replaced.reduce((rest, { day }) => withoutEntry(rest, day), history);
+  return inOrder([...kept, ...[...added, ...replaced].map(({ day, total }) => ({ day, total }))]);
 }
 
 /** For each of some entries in order, the gaps up to it added up; or null while there has been none. */

@@ -39,3 +39,12 @@ export const inSentence = (name) => (RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${n
 
 /** The same, in quotation marks. */
 export const quotedName = (name) => `“${inSentence(name)}”`;
+
+const LONGEST_QUOTE = 16;
+
+/** The start of a user's text, in quotation marks. */
+export function quoted(text) {
+  const characters = [...text.replace(/\t/g, ' ')];
+  const cut = characters.length > LONGEST_QUOTE ? '…' : '';
+  return `“${characters.slice(0, LONGEST_QUOTE).join('')}${cut}”`;
+}

@@ -1,4 +1,5 @@
 // The one pure path from saved data to a document in today's format: decode, migrate, validate.
+import { isCheckIn } from '@/engine';
 import { MIGRATIONS } from './migrations';
 import { DOCUMENT_KEYS, SCHEMA_VERSION } from './schema';
 import { DocumentError, validate } from './validate';
@@ -61,8 +62,8 @@ export function openDocument(stored) {
   if (!isRecord(stored)) throw new DocumentError('unreadable', '', 'Not a document');
   const document = migrate(stored);
   validate(document);
-  // Only saved balances make history, and deleting the last account leaves an empty list.
-  if (document.history?.length > 0 && !document.accounts)
+  // Only saved balances make check-ins, and deleting the last account leaves an empty list.
+  if (document.history?.some(isCheckIn) && !document.accounts)
     throw new DocumentError('unreadable', 'accounts', 'Missing');
   return document;
 }

@@ -9,6 +9,7 @@ import {
   check,
   checkItems,
   finite,
+  forward,
   integer,
   literal,
   maxLength,
@@ -162,14 +163,29 @@ const event = variant('kind', [
   eventOf(['windfall', 'purchase'], { per: null_(), fromAge: age, untilAge: null_() }),
 ]);
 
-const historyEntry = object({
-  day,
-  total: sum,
-  fiNumber: sum,
-  fiDate: nullable(day),
-  gap: optional(signedSum),
-  hasEstimates: optional(literal(true)),
-});
+/** A check-in has a target and a date. A month that was added later has a total and nothing more. */
+const historyEntry = pipe(
+  object({
+    day,
+    total: sum,
+    fiNumber: optional(sum),
+    fiDate: optional(nullable(day)),
+    gap: optional(signedSum),
+    hasEstimates: optional(literal(true)),
+  }),
+  forward(
+    check(
+      ({ fiNumber, fiDate, gap }) =>
+        fiNumber !== undefined || (fiDate === undefined && gap === undefined),
+      'Missing',
+    ),
+    ['fiNumber'],
+  ),
+  forward(
+    check(({ fiNumber, fiDate }) => fiNumber === undefined || fiDate !== undefined, 'Missing'),
+    ['fiDate'],
+  ),
+);
 
 /** The schema of each key of the document. Any key may be absent. */
 export const SCHEMAS = {

@@ -5,6 +5,7 @@ import {
   balanceAt,
   balanceDayOf,
   entryOf,
+  isCheckIn,
   isReached,
   monthsBetween,
   moveBetween,
@@ -87,13 +88,13 @@ function dateClause(last, entry) {
   };
 }
 
-/** This month's entry against what the plan expected, and its date against the last earlier entry's. */
+/** This month's entry against what the plan expected, and its date against the last earlier check-in's. */
 export function checkInSentence({ projection, history, today, hasNewSpending }, format) {
   const { earlier, own } = aroundMonth(history, today);
   const entry = entryOf(projection, today, own?.gap);
   const total = totalClause(entry, format);
   if (projection.stoppedIn !== null) return `${total.text}.`;
-  const date = dateClause(earlier.at(-1), entry);
+  const date = dateClause(earlier.findLast(isCheckIn), entry);
   const link = total.sign * date.sign < 0 ? 'but' : 'and';
   return `${total.text}, ${link} ${hasNewSpending ? 'with your new spending ' : ''}${date.text}.`;
 }

@@ -1,7 +1,9 @@
 // One month of the history, which can be deleted after a question.
+import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { isCheckIn } from '@/engine';
 import IconButton from '@/shared/components/buttons/IconButton';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -17,21 +19,24 @@ import { save } from '@/store/planStore';
 import { useFormat, useHasStopped } from '@/store/selectors';
 import { dateLine, entryNote, shareText } from '../services/progressWords';
 
-/** `before` is the entry before this one, if there is one. */
+/** `before` is the check-in before this one, if there is one. A month with a total only can be corrected. */
 function EntryRow({ entry, before }) {
   const format = useFormat();
   const { cardWidth, isCramped } = useLook();
   const month = longMonth(entry.day);
   const total = entry.hasEstimates ? format.wholeMoney(entry.total) : format.money(entry.total);
-  const [share, date] = [shareText(entry, format), dateLine(entry, before)];
   const note = entryNote(entry, format);
-  const hasDate = !useHasStopped();
+  const isTotalOnly = !isCheckIn(entry);
+  const hasDate = !useHasStopped() && !isTotalOnly;
+  const [share, date] = hasDate ? [shareText(entry, format), dateLine(entry, before)] : [];
   const spokenDate = hasDate ? `, ${share}. ${date.spoken ?? date.text}` : '';
+  // Beside two buttons, a month and its total would fit one line in some rows and not in others.
+  const Top = isTotalOnly ? View : WrapRow;
 
   async function askToDelete() {
     const isConfirmed = await ask({
       icon: Trash,
-      title: 'Delete this check-in?',
+      title: isTotalOnly ? 'Delete this month?' : 'Delete this check-in?',
       text: `The ${total} of ${month} leaves your history. Your accounts stay as they are. This cannot be undone.`,
       confirmLabel: 'Delete',
     });
@@ -47,12 +52,15 @@ function EntryRow({ entry, before }) {
         aria-label={`${month}: ${total}${spokenDate}${note && `. ${note}`}`}
         style={!isCramped && styles.words}
       >
-        <WrapRow>
-          <AppText variant="label">{month}</AppText>
-          <Figure variant="label" width={cardWidth - (isCramped ? 0 : TOUCH_SIZE)}>
+        <Top>
+          <AppText variant={isTotalOnly ? 'small' : 'label'}>{month}</AppText>
+          <Figure
+            variant="label"
+            width={cardWidth - (isCramped ? 0 : TOUCH_SIZE * (isTotalOnly ? 2 : 1))}
+          >
             {total}
           </Figure>
-        </WrapRow>
+        </Top>
         {hasDate && (
           <WrapRow>
             <Caption tone={date.tone} style={styles.detail}>
@@ -63,13 +71,24 @@ function EntryRow({ entry, before }) {
         )}
         {note !== '' && <Caption>{note}</Caption>}
       </View>
-      <IconButton
-        label={`Delete ${month}`}
-        icon={Trash}
-        tone="muted"
-        onPress={askToDelete}
-        style={styles.delete}
-      />
+      <View style={styles.buttons}>
+        {isTotalOnly && (
+          <IconButton
+            label={`Correct ${month}`}
+            icon={Pencil}
+            tone="muted"
+            to={['MonthEdit', { day: entry.day }]}
+            style={styles.button}
+          />
+        )}
+        <IconButton
+          label={`Delete ${month}`}
+          icon={Trash}
+          tone="muted"
+          onPress={askToDelete}
+          style={styles.button}
+        />
+      </View>
     </Card>
   );
 }
@@ -81,5 +100,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
   words: { flex: 1, gap: 2 },
   detail: { maxWidth: '100%' },
-  delete: { borderWidth: 0, marginLeft: 'auto' },
+  buttons: { flexDirection: 'row', marginLeft: 'auto' },
+  button: { borderWidth: 0 },
 });

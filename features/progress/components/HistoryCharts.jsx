@@ -1,6 +1,6 @@
 // Where the history stands against the plan, and its charts of the total and the date.
 import { memo } from 'react';
-import { entryOf, monthsBetween } from '@/engine';
+import { entryOf, isCheckIn, monthsBetween } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import LineChart from '@/shared/components/charts/LineChart';
@@ -55,10 +55,11 @@ export function Standing({ entries }) {
   );
 }
 
-function HistoryCharts({ entries }) {
+/** `checkIns` are those of the `entries` that have more than a total. */
+function HistoryCharts({ entries, checkIns }) {
   const { projection, format } = useSavedPlan();
   const isWorking = !hasStopped(projection);
-  const expected = expectedPoints(entries);
+  const expected = expectedPoints(checkIns);
   const amounts = [
     ...(expected
       ? [{ ...DASHED, name: 'What your plan expected', testID: 'expected-line', points: expected }]
@@ -67,7 +68,9 @@ function HistoryCharts({ entries }) {
   ];
   // The plan can have changed since the last check-in, and this must agree with the Dashboard.
   const now = entryOf(projection, projection.startDay);
-  const dated = monthsBetween(entries.at(-1).day, now.day) > 0 ? [...entries, now] : entries;
+  const dated = checkIns.every(({ day }) => monthsBetween(day, now.day) > 0)
+    ? [...checkIns, now]
+    : checkIns;
   const dates = datePoints(dated);
   const levels = dateLevels(dates);
   const breaks = dates.some(({ amount }) => amount === null)
@@ -79,7 +82,9 @@ function HistoryCharts({ entries }) {
       <ChartCard
         title="Your total, month by month"
         testID="total-summary"
-        summary={totalSummary(entries, format, { hasTarget: isWorking })}
+        summary={totalSummary(entries, format, {
+          hasTarget: isWorking && isCheckIn(entries.at(-1)),
+        })}
         note={
           expected
             ? 'The space between the lines is how far ahead or behind you are. Money that joined or left your plan moves both lines.'
@@ -94,11 +99,11 @@ function HistoryCharts({ entries }) {
         />
         <LineKeys lines={amounts} />
       </ChartCard>
-      {isWorking && (
+      {isWorking && checkIns.length > 1 && (
         <ChartCard
           title="How your date has moved"
           testID="date-summary"
-          summary={dateSummary(entries[0], now)}
+          summary={dateSummary(checkIns[0], now)}
           note={levels && `A higher line means an earlier date.${breaks}`}
         >
           {levels && (

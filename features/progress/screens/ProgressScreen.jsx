@@ -2,7 +2,7 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { inOrder } from '@/engine';
+import { inOrder, isCheckIn } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Prompt from '@/shared/components/cards/Prompt';
@@ -17,20 +17,25 @@ import { usePlanStore } from '@/store/planStore';
 import { selectBalancesReason, useHasStopped, usePlan, useToday } from '@/store/selectors';
 import EntryRow from '../components/EntryRow';
 import HistoryCharts, { Standing } from '../components/HistoryCharts';
+import PastCard from '../past/PastCard';
 
-/** What will appear, for a history of one entry or none. It offers the next step if that is due. */
-function Beginning({ entry }) {
+/** What will appear, for one check-in or none. It offers the next step if that is due. */
+function Beginning({ entry, hasTotals }) {
   const hasAccounts = usePlan().accounts.length > 0;
   const toCome = `you'll see whether you are ahead of your plan${useHasStopped() ? '' : ', and how your date has moved'}.`;
   const isThisMonth = useToday().startsWith(entry?.day.slice(0, 7));
   const [label, ...route] = hasAccounts
     ? ['Update balances', 'Balances']
     : ['Add account', 'AccountEdit', { id: null }];
+  const [first, none] = hasTotals
+    ? ['Your first check-in is saved', 'Your earlier months are in']
+    : ['Your first month is in', 'Your progress will appear here'];
+  const title = entry ? first : none;
 
   return (
     <Prompt
       icon={TrendingUp}
-      title={entry ? 'Your first month is in' : 'Your progress will appear here'}
+      title={title}
       text={
         entry
           ? `Update your balances ${isThisMonth ? 'next month' : 'again'}, and ${toCome}`
@@ -46,19 +51,28 @@ function Beginning({ entry }) {
 export default function ProgressScreen() {
   const history = usePlanStore((state) => state.history);
   const entries = useMemo(() => inOrder(history), [history]);
+  const checkIns = useMemo(() => entries.filter(isCheckIn), [entries]);
   const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);
   const reason = usePlanStore(selectBalancesReason);
-  const hasStanding = entries.length > 1 || entries[0]?.gap !== undefined;
+  const hasStanding = checkIns.length > 1 || checkIns[0]?.gap !== undefined;
+  const hasTotals = checkIns.length < entries.length;
 
-  const top = entries.length > 0 && (
+  const top = (
     <Stack>
-      {hasStanding ? <Standing entries={entries} /> : <Beginning entry={entries[0]} />}
+      {hasStanding ? (
+        <Standing entries={checkIns} />
+      ) : (
+        <Beginning entry={checkIns[0]} hasTotals={hasTotals} />
+      )}
       {hasStanding && reason && <BalancesRequest reason={reason} />}
-      {entries.length > 1 && <HistoryCharts entries={entries} />}
-      <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
-        Your check-ins
-      </AppText>
+      {entries.length > 1 && <HistoryCharts entries={entries} checkIns={checkIns} />}
+      <PastCard hasHistory={entries.length > 0} />
+      {entries.length > 0 && (
+        <AppText variant="heading" role="heading" aria-level={2} style={styles.heading}>
+          {hasTotals ? 'Your months' : 'Your check-ins'}
+        </AppText>
+      )}
     </Stack>
   );
 
@@ -70,13 +84,14 @@ export default function ProgressScreen() {
         {...useScrollProps({ reachesFoot: true })}
         data={newestFirst}
         keyExtractor={({ day }) => day}
-        renderItem={({ item, index }) => <EntryRow entry={item} before={newestFirst[index + 1]} />}
+        renderItem={({ item }) => (
+          <EntryRow entry={item} before={checkIns[checkIns.indexOf(item) - 1]} />
+        )}
         // Few rows are drawn until the list moves, so that a long history opens as fast as a short one.
         initialNumToRender={6}
         windowSize={hasScrolled ? 21 : 2}
         onScroll={() => setScrolled(true)}
-        ListHeaderComponent={top || null}
-        ListEmptyComponent={<Beginning />}
+        ListHeaderComponent={top}
       />
     </Page>
   );

@@ -10,6 +10,7 @@ import {
   nameProblem,
   symbolProblem,
 } from '@/engine';
+import { quoted } from '@/shared/constants/wording';
 import { shortDay } from '@/shared/utils/timeFormat';
 
 /**
@@ -25,13 +26,6 @@ import { shortDay } from '@/shared/utils/timeFormat';
 
 // The iOS decimal pad has no minus key.
 const SIGNED_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
-const LONGEST_QUOTE = 16;
-
-function quoted(text) {
-  const characters = [...text.replace(/\t/g, ' ')];
-  const cut = characters.length > LONGEST_QUOTE ? '…' : '';
-  return `“${characters.slice(0, LONGEST_QUOTE).join('')}${cut}”`;
-}
 
 const orEmpty = (write) => (value) => (value === null || value === undefined ? '' : write(value));
 

@@ -1,0 +1,45 @@
+// Earlier months through the browser's own file chooser and download.
+import { readFile, writeFile } from 'node:fs/promises';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import { makeSaved } from '../testing/plans';
+import { test } from './browserUser';
+
+async function pick(user, path) {
+  const chooser = user.page.waitForEvent('filechooser');
+  await user.tap('Import history');
+  await (await chooser).setFiles(path);
+}
+
+test("a spreadsheet's file is imported, and its export reads back the same", async ({
+  user,
+  page,
+}, testInfo) => {
+  const path = testInfo.outputPath('Vermögen.csv');
+  await writeFile(
+    path,
+    '\ufeffMein Vermögen;;\r\n;;\r\nMonat;Konto;Summe\r\nOkt 2025;500;80.000,50 €\r\nDez 2026;600;98.000,00 €\r\n',
+  );
+  const december = { day: '2026-12-06', total: 99000, fiNumber: 1000000, fiDate: '2048-03-01' };
+  await user.launch(makeSaved({ history: [december] }));
+  await user.open('Progress');
+  await pick(user, path);
+  await user.choose('Which column has your totals?', 'Summe');
+  await user.tap("Use the file's");
+  await user.reads('import-outcome', 'Adds 1 month, and replaces 1.');
+  await user.settle();
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await user.tap('Import');
+  await user.reads('total-summary', 'From $80,000.50 in October 2025 to $98,000 in December 2026.');
+
+  const downloading = page.waitForEvent('download');
+  await user.tap('Export history');
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe('fire-calculator-history-2027-01-06.csv');
+  expect(await readFile(await download.path(), 'utf8')).toBe(
+    'Date,Total\r\n2025-10-01,80000.50\r\n2026-12-01,98000.00\r\n',
+  );
+  await pick(user, await download.path());
+  await user.reads('import-summary', /already has the same total for 2 months\.$/);
+  await user.reads('import-outcome', 'Adds 0 months, and replaces none.');
+});
