@@ -108,3 +108,21 @@ test('a drop on the same day keeps the record, and so does a change after it', a
   const steps = [withBalance(505000), withBalance(470000), withRate(3.9)];
   expect((await daysAfter(makeSaved(), ...steps)).halfway).toBe(TODAY);
 });
+
+describe('for someone who has stopped', () => {
+  const [stop, resume] = [TODAY, null].map((stoppedOn) => setProfile({ stoppedOn }));
+
+  test('no launch, balance or assumption makes a record', async () => {
+    const saved = makeSaved({ profile: { stoppedOn: '2026-06-01' }, account: { balance: 600000 } });
+    expect(await daysAfter(saved, LATER, withBalance(2000000), withRate(5))).toEqual({});
+  });
+
+  test.each([
+    ['a firm record of today', [withBalance(510000)], [withRate(3)], ['coast', 'halfway']],
+    ['a tentative record', [withReturn(11)], [LATER, withReturn(7)], ['coast']],
+  ])('%s outlasts stopping, a change, and going back to work', async (_, first, then, kinds) => {
+    expect(await daysAfter(makeSaved(), ...first, stop, ...then, resume)).toEqual(
+      Object.fromEntries(kinds.map((kind) => [kind, TODAY])),
+    );
+  });
+});

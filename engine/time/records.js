@@ -34,10 +34,14 @@ function kindsUndone({ before, after, today, hasNewBalances }) {
  */
 export function reviseRecords(records, change) {
   const { before, after, today, hasNewBalances } = change;
+  // Milestones lead up to stopping. The records wait as they are, in case work starts again.
+  if (after.profile.stoppedOn) return records;
   // A clock that is behind the balances is wrong, and so is the age that Coast would go by.
   if (newestDayOf(after.accounts) > today) return records;
   const met = kindsMetBy(startingPlanOf(after, today));
-  const isUndone = (kind) => !met.includes(kind) && kindsUndone(change).includes(kind);
+  // Going back to work undoes nothing, though a stopped plan can meet what a working one does not.
+  const isUndone = (kind) =>
+    !before.profile.stoppedOn && !met.includes(kind) && kindsUndone(change).includes(kind);
 
   function revised(kind, record) {
     const firm = (firstReachedAt) => ({ kind, firstReachedAt });
