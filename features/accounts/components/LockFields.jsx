@@ -21,7 +21,7 @@ export const lockRules = (format, hasPartner) => ({
   },
 });
 
-export default function LockFields({ form, isForRetirement }) {
+export default function LockFields({ form, isForRetirement, isAsked }) {
   const { profile } = usePlan();
   const today = useToday();
   const texts = useWatch({ control: form.methods.control });
@@ -33,7 +33,7 @@ export default function LockFields({ form, isForRetirement }) {
         form={form}
         name="lockedUntilAge"
         placeholder="Not locked"
-        help={lockAgeHelp(values, profile, today, isForRetirement)}
+        help={lockAgeHelp(values, profile, today, { isForRetirement, isAsked })}
       />
       {hasLock(texts) && form.rules.isPartners && <OwnerField form={form} />}
       {hasLock(texts) && (

@@ -77,12 +77,14 @@ export default function AccountEditScreen({ route }) {
     name: ['type', 'isCash', 'isMoved'],
   });
   const [confirmsBalance, setConfirmsBalance] = useState(false);
+  const [hasChosenType, setHasChosenType] = useState(false);
   const history = usePlanStore((state) => state.history);
   const [asksSource] = useState(isNew && accounts.length > 0 && hasPast(plan, history, today));
   const leave = useLeave();
 
   /** Choosing the type Cash selects "Keeps pace with inflation", and leaving it selects "Invested". */
   function chooseType(next) {
+    setHasChosenType(true);
     form.methods.setValue('type', next);
     if ((next === 'cash') !== (type === 'cash')) form.methods.setValue('isCash', next === 'cash');
   }
@@ -101,10 +103,11 @@ export default function AccountEditScreen({ route }) {
   );
   const noteOn = (preview) => ruleOf55Note(account.id, preview);
 
-  // Most retirement accounts are locked, so one that came with no lock is asked right under its type.
+  // Most retirement accounts are locked, so choosing such a type asks about it there and then. The type
+  // that the form opens with is no choice, and leaves the lock at its foot.
   const { isForRetirement } = TYPE_LOOKS[type];
-  const asksLockFirst = isForRetirement && !opened.lockedUntilAge;
-  const lock = <LockFields form={form} isForRetirement={isForRetirement} />;
+  const asksLockFirst = hasChosenType && isForRetirement && !opened.lockedUntilAge;
+  const lock = <LockFields form={form} isForRetirement={isForRetirement} isAsked={asksLockFirst} />;
 
   return (
     <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>

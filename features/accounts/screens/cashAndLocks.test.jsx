@@ -1,4 +1,5 @@
 // Cash, locks and debts, through the screens. The dates are those of `testing/cases/lives.json`.
+import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
 import { user } from '@/testing/phoneUser';
 import { makeEvent, makeSaved } from '@/testing/plans';
@@ -54,6 +55,18 @@ describe('the form', () => {
     user.sees('Combined total');
     expect(user.stored()).toEqual(makeSaved({ account }));
     expect(device.storage.writeCount).toBe(0);
+  });
+
+  test('the lock comes up under the type only once a retirement type is chosen', async () => {
+    const firstField = () => screen.getAllByLabelText(/^(Balance|Locked until age)$/)[0];
+    await open({ accounts: [] }, 'Add account');
+    expect(firstField()).toHaveAccessibleName('Balance');
+    user.lacks(/Is it locked/);
+    await user.tap('Retirement pre-tax');
+    expect(firstField()).toHaveAccessibleName('Locked until age');
+    user.sees(/^Is it locked until an age\?/);
+    await user.tap('Brokerage');
+    expect(firstField()).toHaveAccessibleName('Balance');
   });
 
   test('a lock shows its month, can be corrected, and goes when it is emptied', async () => {

@@ -4,6 +4,8 @@ import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
 import { countOf, monthAtAgeText } from '@/shared/utils/timeFormat';
 
 const RULE_OF_55_AGE = 55;
+const USUAL_AGES = 'Often 59½ in the US, and 57 in the UK from 2028.';
+const IF_OPEN = 'Leave it empty if you can draw on it at any age.';
 
 /** "5 years after you stop" */
 function afterStopping(years, { stoppedOn }) {
@@ -20,13 +22,12 @@ export function lockSummary(account, profile, today, { number }) {
   return `Locked until ${whose}${number(lockedUntilAge, 2)}${early}`;
 }
 
-/** For a `lock` as it is being typed. */
-export function lockAgeHelp(lock, profile, today, isForRetirement) {
+/** For a `lock` as it is being typed. It `isAsked` about just after a retirement type is chosen. */
+export function lockAgeHelp(lock, profile, today, { isForRetirement, isAsked }) {
   const { lockedUntilAge, opensYearsAfterStop: years = null } = lock;
   if (!lockedUntilAge) {
-    return isForRetirement
-      ? 'Is it locked until an age? Often 59½ in the US, and 57 in the UK from 2028. If not, leave this empty.'
-      : 'Leave it empty if you can draw on it at any age.';
+    if (isAsked) return `Is it locked until an age? ${USUAL_AGES} If not, leave this empty.`;
+    return isForRetirement ? `${USUAL_AGES} ${IF_OPEN}` : IF_OPEN;
   }
   const isPartners = goesByPartner(lock, profile);
   if (!isStillLocked({ lockedUntilAge, isPartners }, profile, today))
