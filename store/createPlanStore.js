@@ -1,4 +1,4 @@
-// The app's state. A change reaches it only after storage has taken it.
+// The app's state. A change to the plan reaches it only after storage has taken it.
 import { create } from 'zustand';
 import { DIAL_MODES, localDayOf } from '@/engine';
 import { failureWords } from '@/shared/utils/storageWords';
@@ -87,6 +87,7 @@ export function createPlanStore(outside) {
     function open(found) {
       const { status, plan, region, restoreCount } = get();
       if (status === 'ready' && persistence.isOpen(found)) return;
+      const hidesAmounts = found.hidesAmounts !== null;
       try {
         const opened = stateFrom(persistence.open(found));
         // Another tab can have erased this plan and begun a new one, all while this one slept.
@@ -94,12 +95,13 @@ export function createPlanStore(outside) {
         const isAnotherPlan = oldStart && newStart && oldStart !== newStart;
         set({
           ...opened,
+          hidesAmounts,
           region: region ?? readRegion(),
           restoreCount: restoreCount + (isAnotherPlan ? 1 : 0),
         });
       } catch (error) {
         if (error.kind === 'newer') set({ status: 'newer' });
-        else set({ status: 'unreadable', salvaged: salvage(found) });
+        else set({ status: 'unreadable', salvaged: salvage(found), hidesAmounts });
       }
     }
 
@@ -197,6 +199,8 @@ export function createPlanStore(outside) {
       history: [],
       /** Read once, so that text in an open form never changes its meaning. */
       region: null,
+      /** Read along with the plan, so that no frame is drawn without it. */
+      hidesAmounts: false,
       ...previewState(set, get),
 
       load: () =>
@@ -229,6 +233,18 @@ export function createPlanStore(outside) {
       restore: (document) => attempt('restore', () => restoreInTurn(document)),
 
       erase: () => attempt('erase', eraseInTurn),
+
+      /** Unlike a save, it takes effect at once, and even if storage then fails. */
+      setHidesAmounts(hidesAmounts) {
+        set({ hidesAmounts });
+        return inTurn(() =>
+          persistence
+            .writeHidesAmounts(hidesAmounts)
+            .catch(() =>
+              tellProblem("Couldn't remember that", 'It holds only until you close the app.'),
+            ),
+        );
+      },
 
       refreshToday: () => get().plan && set({ today: readToday() }),
     };

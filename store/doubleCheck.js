@@ -2,16 +2,16 @@
 import { loansInDoubt, newLoanExcess, slipsBetween } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
 import { answered, inOneEdit, setAssumptions } from './edits';
+import { selectFormat } from './format';
 import { applyEdit, isSetUp } from './plan';
 
 /** Resolves to the edit to save, which an answer may have added to; or to null for none. */
 export async function doubleCheck(state, edit) {
-  const { plan: before, region, today } = state;
+  const { plan: before, today } = state;
   if (!isSetUp(before)) return edit;
-  const format = createNumberFormat({ ...region, symbol: before.profile.currency });
+  const format = selectFormat(state);
   let checked = edit;
   let result = applyEdit(state, edit);
   function amend(next) {

@@ -37,4 +37,4 @@ Object.assign(usePlanStore, planStore);
 
 export const { load, follow, followRestore, save, whenSaved, restore, erase, refreshToday } =
   planStore.getState();
-export const { setDialMode, preview, resetDial } = planStore.getState();
+export const { setDialMode, preview, resetDial, setHidesAmounts } = planStore.getState();

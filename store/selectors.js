@@ -11,8 +11,8 @@ import {
   planFromNow,
   staleTest,
 } from '@/engine';
-import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { hasStopped } from '@/shared/utils/stoppedWords';
+import { selectFormat } from './format';
 import { usePlanStore } from './planStore';
 import { dialPreview, previewOf, savedPreview } from './preview';
 
@@ -23,7 +23,6 @@ const scaleOf = memoizeOne(dialScale);
 const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
 const countEstimates = memoizeOne(estimateCountOf);
 const fromNow = memoizeOne(planFromNow);
-const formatWith = memoizeOne((region, symbol) => createNumberFormat({ ...region, symbol }));
 
 export const selectSavedPreview = ({ plan, today }) => savedPreview(plan, today);
 
@@ -97,8 +96,7 @@ export const useHasStopped = () => usePlanStore(hasStopped);
 
 export const useHasSavings = () => usePlanStore(selectHasSavings);
 
-/** The number formatter and parser for the region and the user's symbol. */
-export const selectFormat = ({ region, plan }) => formatWith(region, plan.profile.currency);
+export { selectFormat };
 
 export const useFormat = () => usePlanStore(selectFormat);
 

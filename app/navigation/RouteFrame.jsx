@@ -19,7 +19,11 @@ import { ROUTES } from './routes';
 function useStoreWhileShown(isShown) {
   const [copy] = useState(() => createStore(planStore.getState));
   useLayoutEffect(() => {
-    if (!isShown) return undefined;
+    // "Hide amounts" cannot wait, or the hidden screen would still hold its sums.
+    if (!isShown)
+      return planStore.subscribe(({ hidesAmounts }) => {
+        if (hidesAmounts !== copy.getState().hidesAmounts) copy.setState({ hidesAmounts });
+      });
     const catchUp = () => copy.setState(planStore.getState(), true);
     catchUp();
     return planStore.subscribe(catchUp);

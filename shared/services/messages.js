@@ -31,6 +31,8 @@ export const tellProblem = teller('danger', () => 5000);
 
 export const tellNotSaved = (label, error) => tellProblem('Not saved', `${label}: ${error}`);
 
+export const dismissMessage = () => hideMessage();
+
 /** A problem that has since been put right should not stay on screen. */
 export function dismissProblem() {
   if (lastType === 'danger') hideMessage();

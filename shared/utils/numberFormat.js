@@ -6,6 +6,8 @@ const THOUSANDS = /\B(?=(\d{3})+$)/g;
 const LAKHS = /\B(?=(\d{2})*\d{3}$)/g;
 const SHORT_UNITS = { Q: 1e15, T: 1e12, B: 1e9, M: 1e6, k: 1e3, '': 0 };
 const SHORT_LAKH_UNITS = { Cr: 1e7, L: 1e5, k: 1e3, '': 0 };
+/** The same for every sum, so that its length says nothing. */
+const MASK = '•••';
 
 /** The text that goes before and after an amount's digits. */
 function marksOf({ symbol, isSymbolAfter }) {
@@ -17,9 +19,12 @@ function marksOf({ symbol, isSymbolAfter }) {
   return [mark(isWord ? `${symbol}\u00a0` : symbol), ''];
 }
 
-/** @param {{ decimal, group, usesLakhs, symbol, isSymbolAfter }} style The region's, with the user's symbol. */
+/**
+ * @param {{ decimal, group, usesLakhs, isSymbolAfter, symbol, hidesAmounts }} style The region's, with
+ *   the user's symbol and their choice of "Hide amounts".
+ */
 export function createNumberFormat(style) {
-  const { decimal, group, usesLakhs } = style;
+  const { decimal, group, usesLakhs, hidesAmounts = false } = style;
   const [prefix, suffix] = marksOf(style);
   const shortUnits = Object.entries(usesLakhs ? SHORT_LAKH_UNITS : SHORT_UNITS);
 
@@ -34,14 +39,16 @@ export function createNumberFormat(style) {
 
   const number = (value, places = 10) => write(value, places, '', /0+$/);
 
-  return {
+  const format = {
+    decimal,
     group,
+    hidesAmounts,
     /** Without trailing zeros. */
     number,
     percent: (value, places) => `${number(value, places)}%`,
     /** With cents where there are any: for amounts that the user entered, and their sums. */
     money: (value) => write(value, 2, prefix, /^00$/) + suffix,
-    /** The same, without the symbol. */
+    /** The same, without the symbol, and never hidden: it is the text that a field edits. */
     amount: (value) => write(value, 2, '', /^00$/),
     /** For amounts that the app worked out. */
     wholeMoney: (value) => write(value, 0, prefix, '') + suffix,
@@ -52,6 +59,13 @@ export function createNumberFormat(style) {
       const [unit, size] = shortUnits.find(([, least]) => Math.abs(value) >= least);
       return `${write(value / (size || 1), 2, prefix, /0+$/)}${unit}${suffix}`;
     },
+    /** For a sum that is still text, as someone typed it or as a file has it. */
+    rawMoney: (text) => (hidesAmounts ? MASK : text),
     parse: (text, kind) => parseNumber(text, kind, style),
   };
+  if (!hidesAmounts) return format;
+
+  // The sign stays, since a sentence can turn on it.
+  const masked = (value) => `${value <= -0.005 ? '−' : ''}${prefix}${MASK}${suffix}`;
+  return { ...format, money: masked, wholeMoney: masked, neededMoney: masked, shortMoney: masked };
 }

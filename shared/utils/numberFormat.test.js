@@ -56,3 +56,12 @@ test('where digits are grouped in lakhs, so are axis labels', () => {
     '₹2,000Cr',
   ]);
 });
+
+test('hidden sums all look alike, while other numbers and the text to edit stay', () => {
+  const hidden = createNumberFormat({ ...US, hidesAmounts: true });
+  const writers = [hidden.money, hidden.wholeMoney, hidden.neededMoney, hidden.shortMoney];
+  const texts = writers.flatMap((write) => [0, 0.5, 1500, 1e10].map(write));
+  expect(new Set(texts)).toEqual(new Set(['$•••']));
+  expect([hidden.money(-12), hidden.rawMoney('1.5M')]).toEqual(['−$•••', '•••']);
+  expect([hidden.percent(3.5), hidden.amount(1500.5)]).toEqual(['3.5%', '1,500.50']);
+});

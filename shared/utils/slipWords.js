@@ -22,23 +22,36 @@ function reasonOf({ field, amount, usual }, { money, wholeMoney }) {
 
 const FIELD_NAMES = { annualSpending: 'Spending', retirementSpending: 'Retirement spending' };
 
-function listOf(slips, { money, wholeMoney }) {
+/** While amounts are hidden, "about 10 times" still shows a slip for what it is. */
+function comparisonOf({ amount, usual }, { hidesAmounts, money, wholeMoney, number, percent }) {
+  if (!hidesAmounts) return `${money(amount)} (about ${wholeMoney(usual)} was expected)`;
+  const times = amount / usual;
+  if (times > 1) return `about ${number(times, 0)} times what was expected`;
+  return `${times < 0.01 ? 'under 1%' : `about ${percent(times * 100, 0)}`} of what was expected`;
+}
+
+function listOf(slips, format) {
   const lines = slips
     .slice(0, MOST_LISTED)
     .map(
-      ({ field, name, amount, usual }) =>
-        `${FIELD_NAMES[field] ?? quotedName(name)}: ${money(amount)} (about ${wholeMoney(usual)} was expected)`,
+      (slip) =>
+        `${FIELD_NAMES[slip.field] ?? quotedName(slip.name)}: ${comparisonOf(slip, format)}`,
     );
   if (slips.length > MOST_LISTED) lines.push(`and ${slips.length - MOST_LISTED} more`);
   return `${lines.join('\n')}\n\nCheck for a missing or an extra digit.`;
 }
 
-export const slipQuestion = (slips, format) => ({
-  ...LOOK,
-  title: slips.length > 1 ? 'Are these figures right?' : titleOf(slips[0], format),
-  text: slips.length > 1 ? listOf(slips, format) : reasonOf(slips[0], format),
-  confirmLabel: 'Yes, save it',
-});
+export function slipQuestion(slips, format) {
+  const [slip, ...others] = slips;
+  const words =
+    others.length > 0 || format.hidesAmounts
+      ? {
+          title: others.length > 0 ? 'Are these figures right?' : 'Is this figure right?',
+          text: listOf(slips, format),
+        }
+      : { title: titleOf(slip, format), text: reasonOf(slip, format) };
+  return { ...LOOK, ...words, confirmLabel: 'Yes, save it' };
+}
 
 export const loanQuestion = ({ loans, payments }, retirementSpending, { money }) => ({
   ...LOOK,

@@ -3,14 +3,15 @@ import { decode, openDocument } from './open';
 import { DOCUMENT_KEYS } from './schema';
 import { DocumentError, validate } from './validate';
 
-const KEYS = [...DOCUMENT_KEYS, 'pending'];
+/** `hidesAmounts` belongs to the device, so no backup holds it and no restore changes it. */
+const KEYS = [...DOCUMENT_KEYS, 'pending', 'hidesAmounts'];
 
 /**
  * What a cut-short Erase leaves must still open, so history goes before the accounts that it needs.
  * Until `pending` goes, it hides values that are out of date. `schemaVersion` keeps what is left from
  * being migrated again, and `profile` keeps the Erase from looking finished.
  */
-const ERASED_LAST = ['accounts', 'pending', 'schemaVersion', 'profile'];
+const ERASED_LAST = ['accounts', 'pending', 'hidesAmounts', 'schemaVersion', 'profile'];
 const ERASE_ORDER = [...KEYS.filter((key) => !ERASED_LAST.includes(key)), ...ERASED_LAST];
 
 /** Android stores a value of over 2 MB, and then fails to read it. `pending` can hold every key. */
@@ -162,6 +163,8 @@ export function createPersistence(storage) {
       }
       await commit(encode(document));
     },
+
+    writeHidesAmounts: (isOn) => put('hidesAmounts', isOn ? 'true' : null),
 
     /** By key: on iOS, `clear()` would also drop the setting that keeps the data out of iCloud. */
     async erase() {

@@ -152,7 +152,7 @@ export default function AccountEditScreen({ route }) {
           <EntryField
             form={form}
             name="monthlyContribution"
-            placeholder={format.money(0)}
+            placeholder={format.hidesAmounts ? 'None' : format.money(0)}
             help={[
               "Include any employer match. It is in today's money, so it rises with inflation.",
               contributionNote(plan, today, format),

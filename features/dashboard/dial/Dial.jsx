@@ -72,7 +72,11 @@ function EndLabels({ scale }) {
 
 export default function Dial() {
   const scale = usePlanStore(selectDialScale);
-  const { amount, value, spoken } = dialReading(scale.mode, useFormat(), useResting());
+  const format = useFormat();
+  const { amount, value, spoken } = dialReading(scale.mode, format, useResting());
+  // The count of stops follows from spending, so it is hidden along with the amounts.
+  const max = format.hidesAmounts ? 100 : scale.lastStop;
+  const position = (positionOf(scale, amount) * max) / (scale.lastStop || 1);
   const { label, unit } = MODE_WORDS[scale.mode];
 
   return (
@@ -81,11 +85,8 @@ export default function Dial() {
       {...adjustable(`${label} dial`, `${value} ${unit}${spoken ? `, ${spoken}` : ''}`, stepDial)}
       tabIndex={0}
       aria-valuemin={0}
-      aria-valuemax={scale.lastStop}
-      aria-valuenow={clampTo(Math.round(positionOf(scale, amount)), {
-        min: 0,
-        max: scale.lastStop,
-      })}
+      aria-valuemax={max}
+      aria-valuenow={clampTo(Math.round(position), { min: 0, max })}
       onKeyDown={onDialKey}
       style={styles.dial}
     >

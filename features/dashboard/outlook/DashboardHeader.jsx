@@ -1,5 +1,7 @@
 // The header leads into the date. Once that has scrolled away it takes over the date and age, so that
 // on a short phone they are still in view while the dial is dragged.
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { StyleSheet, View } from 'react-native';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import PageHeader, { useTitleProps } from '@/shared/components/layout/PageHeader';
@@ -8,6 +10,8 @@ import { RADIUS, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { dismissMessage } from '@/shared/services/messages';
+import { setHidesAmounts, usePlanStore } from '@/store/planStore';
 import { useHasStopped } from '@/store/selectors';
 import { useOdds } from '../odds/OddsScope';
 import { riskWords } from '../odds/oddsWords';
@@ -46,12 +50,31 @@ function Lead({ width }) {
   );
 }
 
+/** The "Hide amounts" switch, as the header's action. */
+function useHideAmounts() {
+  const isOn = usePlanStore((state) => state.hidesAmounts);
+  return {
+    label: 'Hide amounts',
+    role: 'switch',
+    'aria-checked': isOn,
+    repeats: true,
+    icon: isOn ? EyeOff : Eye,
+    filled: isOn,
+    onPress() {
+      // A message that is still up was worded with its sums.
+      dismissMessage();
+      setHidesAmounts(!isOn);
+    },
+  };
+}
+
 export default function DashboardHeader({ hasDate, isScrolled }) {
   const wordsOf = useOutlookWords();
   const titleProps = useTitleProps();
   const hasStopped = useHasStopped();
-  if (!hasDate) return <PageHeader title="Dashboard" />;
-  if (!isScrolled) return <PageHeader title={<Lead width={titleProps.width} />} />;
+  const action = useHideAmounts();
+  if (!hasDate) return <PageHeader title="Dashboard" action={action} />;
+  if (!isScrolled) return <PageHeader title={<Lead width={titleProps.width} />} action={action} />;
 
   const title = (
     <LiveFigure
@@ -73,7 +96,7 @@ export default function DashboardHeader({ hasDate, isScrolled }) {
       <LiveFigure {...NOTE} pushes text={({ shift }) => (shift ? ' · preview only' : '')} />
     </View>
   );
-  return <PageHeader title={title} note={note} />;
+  return <PageHeader title={title} note={note} action={action} />;
 }
 
 const styles = StyleSheet.create({

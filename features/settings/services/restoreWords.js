@@ -1,11 +1,11 @@
 // What a restore says: its question, and why a file was refused.
 import { sumAccounts } from '@/engine';
 import { APP_NAME, listed } from '@/shared/constants/wording';
-import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, countOf, longDay } from '@/shared/utils/timeFormat';
 import { MAX_BACKUP_MB } from '@/store/document/backup';
 import { MAX_STORED_MB } from '@/store/document/persistence';
+import { selectFormat } from '@/store/format';
 import { isSetUp, savedFrom } from '@/store/plan';
 import { projectionOf } from '@/store/preview';
 
@@ -56,9 +56,8 @@ export function refusalWords(error) {
 }
 
 /** "4 accounts with $100,000 in all", in the plan's own symbol. */
-function accountWords({ profile, accounts }, region) {
+function accountWords({ accounts }, { money }) {
   if (accounts.length === 0) return 'no accounts';
-  const { money } = createNumberFormat({ ...region, symbol: profile.currency });
   const total = money(sumAccounts(accounts).total);
   return accounts.length === 1
     ? `1 account with ${total}`
@@ -66,9 +65,10 @@ function accountWords({ profile, accounts }, region) {
 }
 
 /** All that a plan holds, and its date, so that whatever a file lacks is plain to see. */
-function contentsOf({ plan, history }, region, today) {
+function contentsOf(state) {
+  const { plan, history, today } = state;
   const holdings = listed([
-    accountWords(plan, region),
+    accountWords(plan, selectFormat(state)),
     plan.events.length > 0 ? countOf(plan.events.length, 'event') : 'no events',
     history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
   ]);
@@ -79,18 +79,18 @@ function contentsOf({ plan, history }, region, today) {
 function lossOf(state) {
   if (state.status !== 'ready') return "the data on this device that couldn't be read.";
   if (!isSetUp(state.plan)) return null;
-  return `your whole plan here, which has ${contentsOf(state, state.region, state.today)}`;
+  return `your whole plan here, which has ${contentsOf(state)}`;
 }
 
 /** `state` is the store's, with its `region` and `today`. */
 export function restoreQuestion({ savedOn, document }, state) {
-  const { region, today } = state;
+  const backedUp = { ...state, ...savedFrom(document, state.today) };
   const loss = lossOf(state);
   return {
     tone: loss ? 'bad' : 'accent',
     title: 'Restore this backup?',
     text: [
-      `It was saved on ${longDay(savedOn)}, and has ${contentsOf(savedFrom(document, today), region, today)}`,
+      `It was saved on ${longDay(savedOn)}, and has ${contentsOf(backedUp)}`,
       loss
         ? `It will replace ${loss} This cannot be undone.`
         : 'There is no plan on this device yet, so nothing is replaced.',

@@ -15,7 +15,9 @@ export function useEntryField(form, name, { next, onTyped, onLeft } = {}) {
   const rule = form.rules[name];
   const { value } = form.read(name, field.value);
   const error = fieldState.error?.message;
-  const isAsTyped = isEditing || field.value === '' || value === undefined;
+  const isAsTyped = isEditing || field.value === '';
+  const textAtRest = () =>
+    value === undefined ? (rule.showRefused?.(field.value) ?? field.value) : rule.show(value);
 
   return {
     value,
@@ -24,7 +26,7 @@ export function useEntryField(form, name, { next, onTyped, onLeft } = {}) {
       ...rule.input,
       ref: field.ref,
       label: rule.label,
-      value: isAsTyped ? field.value : rule.show(value),
+      value: isAsTyped ? field.value : textAtRest(),
       error,
       onFocus: () => setEditing(true),
       onChangeText(text) {

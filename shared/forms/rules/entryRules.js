@@ -19,6 +19,7 @@ import { shortDay } from '@/shared/utils/timeFormat';
  * @property {(text: string) => { value: * } | { error: string }} read
  * @property {(value: *) => string} write The text to edit: "40000".
  * @property {(value: *) => string} show The text at rest: "$40,000".
+ * @property {(text: string) => string} [showRefused] The same for text that has an error.
  * @property {(texts: object) => boolean} [isAsked] False leaves the field out, given the others.
  * @property {(values: object) => string | null} [check] An error that depends on other fields.
  * @property {object} [input] Props for the text input.
@@ -32,18 +33,20 @@ const orEmpty = (write) => (value) => (value === null || value === undefined ? '
 /** `describe` gives the advice for a kind of problem. */
 function numberRule(format, { label, kind, limit, show = format.number, describe, whenEmpty }) {
   const ungrouped = (text) => text.split(format.group).join('');
+  // An error outlasts the editing, so it must not repeat a hidden sum.
+  const mayQuote = kind !== 'money' || !format.hidesAmounts;
 
   function read(text) {
     const { value, error, readings, part } = format.parse(text, kind);
     if (error === 'required' && whenEmpty !== undefined) return { value: whenEmpty };
-    if (error === 'ambiguous') {
+    if (error === 'ambiguous' && mayQuote) {
       const written = readings.map((reading) => format.number(reading, 2));
       const [shown, plain] = [written, written.map(ungrouped)].map((list) => list.join(' or '));
       return { error: `That could mean ${shown}. Type ${plain}` };
     }
     if (isWithin(value, limit)) return { value };
     const advice = describe(error ?? (value < limit.min ? 'low' : 'high'));
-    return { error: part ? `Couldn't read ${quoted(part)}. ${advice}` : advice };
+    return { error: part && mayQuote ? `Couldn't read ${quoted(part)}. ${advice}` : advice };
   }
 
   const write = (value) =>
@@ -72,8 +75,18 @@ function moneyRule(
     'under a cent': `That is less than ${format.money(0.01)}, the smallest amount`,
     'not a number': `Enter one number, such as ${format.number(1500)}`,
   };
-  const describe = (problem) => messages[problem];
-  return numberRule(format, { ...rule, kind: 'money', show: format.money, describe });
+  const withoutSums = {
+    ...messages,
+    high: `That is more than the app can take. ${forMore}`,
+    'under a cent': 'That is less than the smallest amount',
+    'not a number': 'Enter one number',
+    ambiguous: `That could mean two amounts. Type digits only, with at most two after a “${format.decimal}”`,
+  };
+  const describe = (problem) => (format.hidesAmounts ? withoutSums : messages)[problem];
+  return {
+    ...numberRule(format, { ...rule, kind: 'money', show: format.money, describe }),
+    showRefused: format.rawMoney,
+  };
 }
 
 /** An amount of zero or more. With `whenEmpty`, an empty field has that value. */

@@ -1,0 +1,109 @@
+// With "Hide amounts" on, no sum enters the page at any moment: at launch, in a drag or on any screen.
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
+import { backupFile } from '../testing/backups';
+import { TYPICAL } from '../testing/plans';
+import { SUM } from '../testing/sums';
+import { test as base } from './browserUser';
+import { tourCheckIn, tourLife, tourPlan, tourStopped } from './tour';
+
+const HIDDEN = { ...TYPICAL, hidesAmounts: true };
+
+/** Runs in the page, before the app. It reports each sum that is written, drawn or given as a label. */
+function watchForSums(source) {
+  const sum = new RegExp(source);
+  const check = (text) => sum.test(text) && window.reportSum(text);
+  const WORDED = /^(aria-(label|value\w+|description)|placeholder|title|alt)$/;
+
+  function read(node) {
+    if (['SCRIPT', 'STYLE'].includes(node.nodeName)) return;
+    if (node.nodeType === Node.TEXT_NODE && node.parentNode?.nodeName !== 'STYLE') check(node.data);
+    for (const { name, value } of node.attributes ?? []) if (WORDED.test(name)) check(value);
+    node.childNodes.forEach(read);
+  }
+  new MutationObserver((changes) =>
+    changes.forEach(({ type, target, addedNodes, attributeName }) => {
+      if (type === 'childList') addedNodes.forEach(read);
+      else if (type === 'characterData') read(target);
+      else if (WORDED.test(attributeName)) check(target.getAttribute(attributeName));
+    }),
+  ).observe(document, { subtree: true, childList: true, characterData: true, attributes: true });
+
+  (function readFields() {
+    for (const input of document.querySelectorAll('input:not(:focus, [type=file])'))
+      check(input.value);
+    requestAnimationFrame(readFields);
+  })();
+
+  const { fillText } = CanvasRenderingContext2D.prototype;
+  CanvasRenderingContext2D.prototype.fillText = function drawText(text, ...place) {
+    check(text);
+    fillText.call(this, text, ...place);
+  };
+}
+
+const test = base.extend({
+  sums: async ({ page }, run) => {
+    const sums = new Set();
+    await page.exposeFunction('reportSum', (text) => void sums.add(text));
+    await page.addInitScript(watchForSums, SUM.source);
+    await run(async (user) => {
+      await user.settle();
+      return [...sums];
+    });
+  },
+});
+
+async function pick(user, button, text) {
+  const chooser = user.page.waitForEvent('filechooser');
+  await user.tap(button);
+  await (
+    await chooser
+  ).setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+}
+
+async function download(user, button) {
+  const file = user.page.waitForEvent('download');
+  await user.tap(button);
+  return readFile(await (await file).path(), 'utf8');
+}
+
+test('the watch finds the sums while they are shown', async ({ user, sums }) => {
+  await user.launch(TYPICAL);
+  expect(await sums(user)).toEqual(expect.arrayContaining(['$100,000', '$1M']));
+});
+
+for (const tour of [tourPlan, tourLife, tourCheckIn, tourStopped]) {
+  test(`no sum in ${tour.name}`, async ({ user, sums }) => {
+    await tour(user, HIDDEN, async (screen) => expect(await sums(user), screen).toEqual([]));
+  });
+}
+
+test('no sum in a drag, or in what it saves', async ({ user, sums }) => {
+  await user.launch(HIDDEN);
+  for (const mode of ['Extra saving', 'Spending']) {
+    await user.tap(mode);
+    const lift = await user.holdDial(0.5, 0.9);
+    await user.reads('dial-value', /^\+?\$•••$/);
+    await lift();
+    await expect(user.page.getByTestId('dial')).toHaveAttribute('aria-valuemax', '100');
+    await user.tap('Apply');
+  }
+  await user.tap('Assumptions');
+  const lift = await user.holdSlider('Retirement spending', 0.4, 0.6);
+  await user.holds('Retirement spending', '$•••');
+  await lift();
+  expect(await sums(user)).toEqual([]);
+});
+
+test('no sum in the snapshot or a restore, and a backup keeps them all', async ({ user, sums }) => {
+  await user.launchOn('Settings', HIDDEN);
+  await user.exportSnapshot();
+  const backup = JSON.parse(await download(user, 'Save a backup'));
+  expect(backup).toMatchObject(TYPICAL);
+  expect(backup).not.toHaveProperty('hidesAmounts');
+  await pick(user, 'Restore a backup', backupFile());
+  await user.tap('Restore');
+  await user.reads('total', '€•••');
+  expect(await sums(user)).toEqual([]);
+});
