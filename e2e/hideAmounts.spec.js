@@ -107,3 +107,24 @@ test('no sum in the snapshot or a restore, and a backup keeps them all', async (
   await user.reads('total', '€•••');
   expect(await sums(user)).toEqual([]);
 });
+
+test('no sum in an import, which can still be answered; an export keeps them', async ({
+  user,
+  sums,
+}) => {
+  await user.launch(HIDDEN);
+  await user.open('Progress');
+  const rows = ['Date;Saved;Total', '2026-09-30;1.500;45.000', '2026-10-31;1.600;47.000'];
+  const bad = ['2026-11-30;1.700;about 48000', '49000;1.800;49.000'];
+  await pick(user, 'Import history', [...rows, ...bad].join('\n'));
+  await user.tap(/^Total /);
+  await user.sees('What does the point in your totals mark?');
+  await user.tap('Thousands');
+  await user.sees("Row 4: couldn't read its total as an amount.");
+  await user.tap('Import');
+  await user.tap('Correct October 2026');
+  await user.holds('Total', '$•••');
+  await user.tap('Back');
+  expect(await download(user, 'Export history')).toContain('2026-10-31,47000.00');
+  expect(await sums(user)).toEqual([]);
+});

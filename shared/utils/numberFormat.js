@@ -40,7 +40,6 @@ export function createNumberFormat(style) {
   const number = (value, places = 10) => write(value, places, '', /0+$/);
 
   const format = {
-    decimal,
     group,
     hidesAmounts,
     /** Without trailing zeros. */

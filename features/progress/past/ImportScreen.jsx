@@ -155,7 +155,7 @@ export default function ImportScreen({ route }) {
             <Some items={badRows} what="rows that are left out">
               {(bad) => (
                 <AppText key={bad.row} variant="small" tone="bad">
-                  {badRowText(bad)}
+                  {badRowText(bad, format)}
                 </AppText>
               )}
             </Some>

@@ -42,16 +42,29 @@ const columnName = ({ value, title, cell }) =>
   `${title || `Column ${value + 1}`} (${quoted(cell)})`;
 const ORDER_NAMES = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
 
+/** Two hidden amounts would look alike, so the question is then about the mark, which is the last option. */
+function decimalWords({ options, cell }, { hidesAmounts, money }) {
+  if (!hidesAmounts) return [`How much is ${quoted(cell)}?`, ({ total }) => money(total)];
+  const mark = options.at(-1).value;
+  return [
+    `What does the ${mark === '.' ? 'point' : 'comma'} in your totals mark?`,
+    ({ value }) => (value === mark ? 'Decimals' : 'Thousands'),
+  ];
+}
+
 /** One of `readMonths`' questions, as the `label` and `options` of `Choices`. */
 export function questionWords({ name, options, cell }, format) {
   const [label, labelOf] = {
     dateColumn: () => ['Which column has the dates?', columnName],
-    amountColumn: () => ['Which column has your totals?', columnName],
+    amountColumn: () => [
+      'Which column has your totals?',
+      (column) => columnName({ ...column, cell: format.rawMoney(column.cell) }),
+    ],
     order: () => [
       `Which date is ${quoted(cell)}?`,
       ({ value, day }) => `${ORDER_NAMES[value]}${day ? `: ${shortDay(day)}` : ''}`,
     ],
-    decimal: () => [`How much is ${quoted(cell)}?`, ({ total }) => format.money(total)],
+    decimal: () => decimalWords({ options, cell }, format),
   }[name]();
   return {
     label,
@@ -61,14 +74,17 @@ export function questionWords({ name, options, cell }, format) {
 
 const FAULTS = {
   noDate: () => 'it has no date',
-  badDate: ({ cell }) => `couldn't read ${quoted(cell)} as a date`,
+  // A row that has slid sideways has a sum here.
+  badDate: ({ cell }, { hidesAmounts }) =>
+    hidesAmounts ? "couldn't read its date" : `couldn't read ${quoted(cell)} as a date`,
   future: ({ cell }) => `${quoted(cell)} is still to come`,
   noTotal: () => 'it has no total',
-  badTotal: ({ cell }) => `couldn't read ${quoted(cell)} as an amount`,
+  badTotal: ({ cell }, { hidesAmounts }) =>
+    `couldn't read ${hidesAmounts ? 'its total' : quoted(cell)} as an amount`,
   negative: () => 'its total is below zero',
   tooLarge: () => 'its total is too large',
   split: () => 'it has an extra cell, so a comma may have split its total',
   clash: ({ day }) => `another row has a different total for ${longMonth(day)}`,
 };
 
-export const badRowText = (bad) => `Row ${bad.row}: ${FAULTS[bad.kind](bad)}.`;
+export const badRowText = (bad, format) => `Row ${bad.row}: ${FAULTS[bad.kind](bad, format)}.`;

@@ -130,7 +130,7 @@ test('each bad row is named by its number in the spreadsheet', async () => {
   ];
   const { totals, badRows } = await read(rows.join('\n'));
   expect(totals).toEqual([DAYS[0]]);
-  expect(badRows.map(badRowText)).toEqual([
+  expect(badRows.map((bad) => badRowText(bad, format))).toEqual([
     "Row 2: couldn't read “2025-02-30” as a date.",
     "Row 4: couldn't read “#REF!” as an amount.",
     'Row 5: it has no total.',

@@ -80,7 +80,7 @@ function moneyRule(
     high: `That is more than the app can take. ${forMore}`,
     'under a cent': 'That is less than the smallest amount',
     'not a number': 'Enter one number',
-    ambiguous: `That could mean two amounts. Type digits only, with at most two after a “${format.decimal}”`,
+    ambiguous: 'That could mean two amounts. Type it with no grouping, and two decimals at most',
   };
   const describe = (problem) => (format.hidesAmounts ? withoutSums : messages)[problem];
   return {
