@@ -197,6 +197,8 @@ export function createPlanStore(outside) {
       milestones: [],
       /** One entry for each month in which balances were saved. */
       history: [],
+      /** The kept plans of Compare plans. */
+      plans: [],
       /** Read once, so that text in an open form never changes its meaning. */
       region: null,
       /** Read along with the plan, so that no frame is drawn without it. */

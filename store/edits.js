@@ -1,6 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
-// (`{ profile, accounts, assumptions, events, milestones, history, today, now }`) to the parts
-// that change. It may add `entered`, `moved`, `answers` and `isNudge`, for the engine's `applyChange`.
+// (`{ profile, accounts, assumptions, events, milestones, history, plans, today, now }`) to the parts
+// that change. It may add `entered`, `moved`, `answers`, `isNudge` and `priceDays`, for the engine's
+// `applyChange`.
 import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry, withTotals } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */

@@ -10,22 +10,29 @@ import {
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
-/** The plan, milestone records and history of a stored document, with defaults for absent keys. */
+/** The plan, milestone records, history and kept plans of a stored document, with defaults for absent keys. */
 export function savedFrom(document, today) {
-  const { profile, accounts = [], events = [], milestones = [], history = [] } = document;
+  const {
+    profile,
+    accounts = [],
+    events = [],
+    milestones = [],
+    history = [],
+    plans = [],
+  } = document;
   const plan = {
     profile: profile ? { extraMonthlySaving: 0, ...profile } : null,
     accounts,
     assumptions: document.assumptions ?? defaultAssumptions(profile?.birthDate, today),
     events,
   };
-  return { plan, milestones, history };
+  return { plan, milestones, history, plans };
 }
 
 /** The reverse: the value of each stored key. */
-export function partsOf({ plan, milestones, history }) {
+export function partsOf({ plan, milestones, history, plans }) {
   const { profile, accounts, assumptions, events } = plan;
-  return { profile, accounts, assumptions, events, milestones, history };
+  return { profile, accounts, assumptions, events, milestones, history, plans };
 }
 
 const PLAN_KEYS = ['profile', 'accounts', 'assumptions', 'events'];
@@ -43,10 +50,12 @@ export function applyEdit(state, edit) {
   const {
     milestones,
     history,
+    plans,
     entered = [],
     moved,
     answers,
     isNudge,
+    priceDays,
     profile,
     accounts,
     assumptions,
@@ -60,6 +69,7 @@ export function applyEdit(state, edit) {
     edited,
     milestones,
     history,
+    plans,
     today,
     isAnswered: Boolean(answers),
     hasBalances: entered.length > 0,
@@ -67,25 +77,28 @@ export function applyEdit(state, edit) {
   if (isSamePlan(edited, state.plan)) return { ...rest, plan: state.plan };
   if (!isSetUp(state.plan)) return { ...rest, plan: edited };
 
-  const { plan, review, gap } = applyChange(state.plan, edited, today, {
+  const { gap, ...changed } = applyChange(state.plan, edited, today, {
     entered,
     moved,
     answers,
     isNudge,
+    priceDays,
+    plans,
   });
   const counts = gap !== undefined && hasPast(state.plan, history, today);
-  return { ...rest, plan, review, gap: counts ? gap : undefined };
+  return { ...rest, ...changed, gap: counts ? gap : undefined };
 }
 
 /** What saving an edit leaves: its plan, with the milestone records and the history brought into step. */
 export function applyToSave(state, edit) {
-  const { plan, milestones, history, today, hasBalances, gap } = applyEdit(state, edit);
-  if (!isSetUp(plan)) return { plan, milestones, history };
+  const { plan, milestones, history, plans, today, hasBalances, gap } = applyEdit(state, edit);
+  if (!isSetUp(plan)) return { plan, milestones, history, plans };
 
   const before = isSetUp(state.plan) ? state.plan : plan;
   const hasNewBalances = hasBalances || plan.accounts.length < before.accounts.length;
   return {
     plan,
+    plans,
     milestones: reviseRecords(milestones, { before, after: plan, today, hasNewBalances }),
     history:
       before === plan

@@ -2,14 +2,14 @@
 import * as fc from 'fast-check';
 import { holds, savedPlans } from '@/testing/arbitraries';
 import { BACKED_UP } from '@/testing/backups';
-import { makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
+import { makeEvent, makeKept, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
 import { launchStore } from '@/testing/stores';
 import { backupText, readBackup } from './document/backup';
 import { setAssumptions } from './edits';
 import { partsOf } from './plan';
 
 const tellProblem = jest.fn();
-const OLD = makeSaved({ events: [makeEvent()], history: manyEntries(3) });
+const OLD = makeSaved({ events: [makeEvent()], history: manyEntries(3), plans: [makeKept()] });
 
 const launch = (saved, options) => launchStore(saved, { tellProblem, ...options });
 
@@ -76,7 +76,13 @@ describe.each([{}, ...DAMAGE])('over %j', (damage) => {
     const { storage, state } = await launch({ ...OLD, ...damage });
     await state().restore({ schemaVersion: 3, profile: BACKED_UP.profile });
     expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
-    const empty = { accounts: [], events: [], history: [], assumptions: { inflationPct: 4 } };
+    const empty = {
+      accounts: [],
+      events: [],
+      history: [],
+      plans: [],
+      assumptions: { inflationPct: 4 },
+    };
     expect(storage.values()).toEqual(makeSaved({ profile: { currency: '€' }, ...empty }));
   });
 

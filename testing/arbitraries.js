@@ -1,6 +1,6 @@
 // Seeded fast-check generators that cover the whole valid range.
 import * as fc from 'fast-check';
-import { makeAccount, makePlan, makeSaved } from './plans';
+import { makeAccount, makePlan, makeKept, makeSaved } from './plans';
 
 export const holds = (property, numRuns = 300) => fc.assert(property, { seed: 20270106, numRuns });
 
@@ -173,7 +173,7 @@ const names = fc
   .filter((name) => name.trim() !== '');
 const pastDays = days('1990-01-01', '2027-01-01');
 
-/** What storage can hold, by key: a life with any names, and with milestones and history. */
+/** What storage can hold, by key: a life with any names, and with milestones, history and a kept plan. */
 export const savedPlans = fc
   .record({
     life: lives,
@@ -205,6 +205,7 @@ export const savedPlans = fc
       accounts: life.accounts.map((one, index) => makeAccount({ ...one, id: `${index}`, name })),
       events: life.events.map((event) => ({ ...event, name })),
       milestones,
+      plans: [makeKept({ name, assumptions: life.assumptions })],
       history: [...history].sort((a, b) => a.day.localeCompare(b.day)),
     }),
   );

@@ -10,6 +10,7 @@ export const BACKED_UP = makeSaved({
   ],
   events: [],
   history: [{ day: '2026-11-20', total: 95000, fiNumber: 1000000, fiDate: '2048-03-01' }],
+  plans: [],
 });
 
 export const backupFile = (changes) =>

@@ -38,6 +38,17 @@ export const makeEvent = (fields = {}) => ({
   ...fields,
 });
 
+/** The known scenario as a kept plan. `assumptions` changes some of its own. */
+export const makeKept = ({ name = 'Careful', assumptions, ...fields } = {}) => ({
+  id: `plan-${name}`,
+  name,
+  assumptions: makeSaved({ assumptions }).assumptions,
+  extraMonthlySaving: 0,
+  eventIds: [],
+  pricedOn: { retirementSpending: TODAY, extraMonthlySaving: TODAY },
+  ...fields,
+});
+
 /** `count` monthly history entries, oldest first, that end in the month before `TODAY`. */
 export const manyEntries = (count) =>
   Array.from({ length: count }, (_, index) => ({
@@ -49,7 +60,7 @@ export const manyEntries = (count) =>
 
 /**
  * What storage holds, by key. `account` changes the one account; `accounts` replaces the list.
- * `events` and `history` are absent unless given.
+ * `events`, `history` and `plans` are absent unless given.
  */
 export const makeSaved = ({
   profile,
@@ -59,6 +70,7 @@ export const makeSaved = ({
   milestones = [],
   events,
   history,
+  plans,
 } = {}) => ({
   schemaVersion: 3,
   profile: {
@@ -83,6 +95,7 @@ export const makeSaved = ({
   milestones,
   ...(events && { events }),
   ...(history && { history }),
+  ...(plans && { plans }),
 });
 
 export const makePlan = ({ today = TODAY, ...parts } = {}) => ({

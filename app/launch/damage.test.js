@@ -1,5 +1,5 @@
 // Stored data with one damaged part: what is named, what is kept, and that nothing goes unasked.
-import { makeAccount, makeEvent, makeSaved, manyEntries, NOW } from '@/testing/plans';
+import { makeAccount, makeEvent, makeKept, makeSaved, manyEntries, NOW } from '@/testing/plans';
 import { launchStore } from '@/testing/stores';
 import { lossWords } from './lossWords';
 
@@ -9,6 +9,7 @@ const WHOLE = makeSaved({
   events: [makeEvent()],
   history: [october, december],
   milestones: [coast],
+  plans: [makeKept()],
 });
 const { accounts, ...withoutAccounts } = WHOLE;
 const CAREFUL = { ...WHOLE.assumptions, withdrawalRatePct: 3 };
@@ -28,6 +29,8 @@ test.each([
   ['one milestone record', withBad('milestones', 7)],
   ['the account “ISA”', withBad('accounts', makeAccount({ name: 'ISA', balance: '5' }))],
   ['the event “Boat”', withBad('events', makeEvent({ name: 'Boat', kind: 'boat' }))],
+  ['the kept plan “Bold”', withBad('plans', makeKept({ name: 'Bold', extraMonthlySaving: -1 }))],
+  ['your kept plans', { ...WHOLE, plans: '[{' }, { plans: [] }],
   ['your history', { ...WHOLE, history: '[{' }, { history: [] }],
   ['your list of accounts', withoutAccounts, { accounts: [] }],
   [

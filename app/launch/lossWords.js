@@ -27,6 +27,12 @@ const PARTS = {
     several: 'months of your history',
     named: ({ day }) => isDay(day) && `${longMonth(day)} in your history`,
   },
+  plans: {
+    whole: 'your kept plans',
+    one: 'one kept plan',
+    several: 'kept plans',
+    named: (item) => nameOf(item) && `the kept plan ${nameOf(item)}`,
+  },
   milestones: {
     whole: 'your milestone records',
     one: 'one milestone record',

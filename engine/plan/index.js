@@ -2,6 +2,7 @@
 export * from './budget';
 export * from './calendar';
 export * from './events';
+export * from './keptPlans';
 export * from './levers';
 export * from './limits';
 export * from './loans';

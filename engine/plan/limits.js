@@ -5,6 +5,7 @@ import { completedYears, localDayOf, localNoonOf, shiftMonths } from './calendar
 export const MAX_AMOUNT = 1e10;
 export const MAX_ACCOUNTS = 500;
 export const MAX_EVENTS = 100;
+export const MAX_KEPT_PLANS = 3;
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SYMBOL_LENGTH = 6;
 export const FINAL_AGE = 100;

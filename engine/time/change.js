@@ -4,7 +4,9 @@ import { arrivedOneOffs } from './arrivals';
 import { isFromBefore, presentDayOf } from './balances';
 import { NO_ACCOUNT } from './carry';
 import { compareBalances, expectedBalances } from './expected';
+import { typedIn } from './fold';
 import { isCheckIn } from './history';
+import { keptPlansAfter } from './keptPlans';
 import { withPriceDays } from './prices';
 import { reviewOf, settled } from './review';
 import { estimatesOn, withEstimates, withoutLaterEstimates } from './standing';
@@ -98,25 +100,28 @@ function withStopOf(edited, before, today) {
  * Brings the rules of time to bear on an edit from one saved plan to another.
  * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
  * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
- * @param {boolean} [change.isNudge] Whether it is the dial's, and so has no typed amount.
+ * @param {boolean} [change.isNudge] Whether it is the dial's or a kept plan's, and so has no typed amount.
+ * @param {Record<string, string>} [change.priceDays] A kept plan's `pricedOn`.
+ * @param {object[]} [change.plans] The kept plans.
  * @param {import('./review').Answers} [change.answers]
- * @returns {{ plan: object, review: object | null, gap?: number }} The plan to save, what there was to ask
- *   about, and how far this puts it ahead.
+ * @returns {{ plan: object, plans: object[], review: object | null, gap?: number }} The plan and the kept
+ *   plans to save, what there was to ask about, and how far this puts it ahead.
  */
 export function applyChange(
   stored,
   edited,
   realToday,
-  { entered = [], moved = [], answers = {}, isNudge },
+  { entered = [], moved = [], answers = {}, isNudge, priceDays, plans = [] },
 ) {
   const today = presentDayOf(stored, realToday);
   const before = withoutLaterEstimates(stored, today);
-  const typed = withPriceDays(before, edited, today, isNudge);
-  if (entered.length === 0 && !bearsOnDate(stored, edited)) return { plan: typed, review: null };
+  const typed = withPriceDays(before, edited, today, { isNudge, priceDays });
+  if (entered.length === 0 && !bearsOnDate(stored, edited))
+    return { plan: typed, plans, review: null };
 
   const review = isNudge
     ? null
-    : reviewOf(before, typed, today, { hasBalances: entered.length > 0, moved });
+    : reviewOf(before, typed, today, { hasBalances: entered.length > 0, moved, plans });
   const plan = review ? settled(typed, review, answers, today) : typed;
   let [gaps, estimates] = [new Map(), null];
   if (entered.length > 0) {
@@ -135,8 +140,19 @@ export function applyChange(
     // The amounts are in today's prices now, as the estimates are.
     if (estimates && review?.prices) estimates = { ...estimates, priceRise: 1 };
   }
+  const keptFollow = plans.length > 0 && (review || entered.length > 0);
   return {
     plan: withEstimates(plan, estimates),
+    plans: keptFollow
+      ? keptPlansAfter(plans, {
+          edited: typed,
+          settled: plan,
+          review,
+          typed: typedIn(before, typed, today, moved),
+          keepsUp: answers.keepsUp ?? true,
+          today,
+        })
+      : plans,
     review,
     gap: gapOf(before, edited, today, { gaps, moved }),
   };

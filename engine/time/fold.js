@@ -12,6 +12,9 @@ import { amountListerFor, isAYearOld, keyOf, priceRise, raisesOf } from './price
  * @property {number} saving A month, in contributions.
  */
 
+/** @type {Typed} */
+export const NOTHING_TYPED = { isAny: false, isOfBudget: false, spending: 0, saving: 0 };
+
 /** A contribution that holds this share of a change in saving is taken to hold all of it. */
 const NEARLY_ALL = 0.85;
 

@@ -5,6 +5,7 @@ export * from './balances';
 export * from './change';
 export * from './expected';
 export * from './history';
+export * from './keptPlans';
 export * from './records';
 export * from './review';
 export * from './slips';

@@ -124,8 +124,11 @@ function nudgedDayOf({ field }, { profile, assumptions }, today) {
   return field === 'retirementSpending' || isAYearOld(day, today) ? day : today;
 }
 
-/** The plan after a change, in which each amount that was typed is from today, and no other has moved. */
-export function withPriceDays(before, after, today, isNudge) {
+/**
+ * The plan after a change, in which each amount that was typed is from today, and no other has moved.
+ * @param {Record<string, string>} [change.priceDays] By key, for amounts that bring their own day.
+ */
+export function withPriceDays(before, after, today, { isNudge, priceDays } = {}) {
   // Saving growth that is switched on has no years behind it.
   const startsGrowing =
     !before.assumptions.savingGrowthPct && after.assumptions.savingGrowthPct > 0;
@@ -136,7 +139,7 @@ export function withPriceDays(before, after, today, isNudge) {
     const { key, field, value, day, item } = amount;
     const old = olds.get(key);
     const isTyped = old?.value !== value || old.item?.per !== item?.per;
-    const newDay = isNudge ? nudgedDayOf(amount, before, today) : today;
+    const newDay = priceDays?.[key] ?? (isNudge ? nudgedDayOf(amount, before, today) : today);
     const trueDay = isTyped ? newDay : old.day;
     let growsFrom = isTyped ? undefined : item?.growsFrom;
     if (startsGrowing && field === 'monthlyContribution' && monthsBetween(trueDay, today) > 0)

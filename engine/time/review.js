@@ -13,6 +13,7 @@ import { project } from '../projection';
 import { arrivedOneOffs, lastingChanges } from './arrivals';
 import { expectedBalances } from './expected';
 import { folded, savingToMove, typedIn } from './fold';
+import { keptFigures, pricedPlanOf } from './keptPlans';
 import { amountsOf, isAYearOld, priceRise, raisesOf, withAmounts, withPriceDays } from './prices';
 import { startingPlanOf, withEstimates } from './standing';
 
@@ -40,11 +41,13 @@ const changesOf = (raises, today) =>
     raises.map(({ key, raised, growsFrom }) => [key, { value: raised, day: today, growsFrom }]),
   );
 
+const NO_PLANS = [];
+
 /**
  * Whether amounts are a year old, or leaving them would move the date. It goes by the expected balances,
  * so that the answer does not change while someone is typing.
  */
-const arePricesDue = memoizeOne((saved, today) => {
+function arePricesDueIn(saved, today) {
   const raises = raisesOf(saved, today).filter(({ value, raised }) => raised !== value);
   if (raises.length === 0) return false;
   if (raises.some(({ day }) => isAYearOld(day, today))) return true;
@@ -62,7 +65,14 @@ const arePricesDue = memoizeOne((saved, today) => {
   // Old prices must never be what makes a target look reached, or within reach.
   if (!left || !raised) return left !== raised;
   return Math.abs(left - raised) >= MOST_DRIFT_MONTHS;
-});
+}
+
+/** A kept plan's date can be further off, and so drift sooner. */
+const arePricesDue = memoizeOne(
+  (saved, plans, today) =>
+    arePricesDueIn(saved, today) ||
+    plans.some((kept) => arePricesDueIn(pricedPlanOf(kept, saved), today)),
+);
 
 const isStorable = (figures) =>
   [...figures].every(([key, value]) =>
@@ -75,7 +85,7 @@ const isStorable = (figures) =>
  * amount that is typed beside others a year old raises those, since one plan cannot be in two years' prices.
  * @returns {Review | null}
  */
-export function reviewOf(before, after, today, { hasBalances, moved = [] }) {
+export function reviewOf(before, after, today, { hasBalances, moved = [], plans = NO_PLANS }) {
   const typed = typedIn(before, after, today, moved);
   if (!hasBalances && !typed.isAny) return null;
 
@@ -94,20 +104,24 @@ export function reviewOf(before, after, today, { hasBalances, moved = [] }) {
     ]);
   }
 
-  // Money in comes first, since it may be what lets extra saving hold a cost. One that it cannot hold stays.
+  const canAllHold = (lasting) =>
+    [values, raisedValues].every((figures) => isStorable(foldedWith(lasting, figures))) &&
+    plans.every((kept) =>
+      [false, true].every((keepsUp) =>
+        isStorable(keptFigures(kept, after, { today, lasting, typed, movedSaving, keepsUp })),
+      ),
+    );
+
+  // Money in comes first, since it may be what lets extra saving hold a cost. One that it cannot hold, here
+  // or in a kept plan, stays an event.
   const arrived = hasBalances || typed.isOfBudget ? lastingChanges(after, today) : [];
   const lasting = [];
   for (const event of arrived.sort((a, b) => kindOf(b).sign - kindOf(a).sign))
-    if (
-      [values, raisedValues].every((figures) =>
-        isStorable(foldedWith([...lasting, event], figures)),
-      )
-    )
-      lasting.push(event);
+    if (canAllHold([...lasting, event])) lasting.push(event);
 
   // Folding dates spending and extra saving anew, so they must first be brought up to today's prices.
   const isDue = hasBalances
-    ? arePricesDue(before, today)
+    ? arePricesDue(before, plans, today)
     : allRaises.some(({ day }) => isAYearOld(day, today));
   const leaving = new Set(lasting);
   const raises =

@@ -187,6 +187,15 @@ const historyEntry = pipe(
   ),
 );
 
+const keptPlan = object({
+  id,
+  name: text,
+  assumptions,
+  extraMonthlySaving: amount,
+  eventIds: pipe(array(id), maxLength(100)),
+  pricedOn: optional(record(string(), day)),
+});
+
 /** The schema of each key of the document. Any key may be absent. */
 export const SCHEMAS = {
   schemaVersion: literal(SCHEMA_VERSION),
@@ -196,6 +205,7 @@ export const SCHEMAS = {
   milestones: recordsWith({ isTentative: optional(literal(true)), withdrawnOn: optional(day) }),
   events: listOf(event, 100, (one) => one.id),
   history: listOf(historyEntry, 1200, (one) => one.day.slice(0, 7)),
+  plans: listOf(keptPlan, 3, (one) => one.id),
 };
 
 /** What the step to format 3 relies on. */

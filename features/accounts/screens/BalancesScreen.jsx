@@ -75,9 +75,10 @@ export default function BalancesScreen() {
   const { plan, today: realToday, format } = useSavedPlan();
   const today = presentDayOf(plan, realToday);
   const accounts = useSteadyAccounts(plan);
+  const plans = usePlanStore((state) => state.plans);
   const leave = useLeave();
   const review = useReview(
-    useMemo(() => reviewOf(plan, plan, today, { hasBalances: true }), [plan, today]),
+    useMemo(() => reviewOf(plan, plan, today, { hasBalances: true, plans }), [plan, plans, today]),
   );
   const hasSpendingField = !review.figures.some(({ key }) => key === 'annualSpending');
   const { annualSpending } = plan.profile;

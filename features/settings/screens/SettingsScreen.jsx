@@ -25,7 +25,7 @@ async function askToErase() {
   const isConfirmed = await ask({
     icon: Trash,
     title: 'Erase all data?',
-    text: 'Your whole plan and its history leave this device. You can only get them back from a backup that you have saved.',
+    text: 'Your whole plan, its history and any plans that you have kept leave this device. You can only get them back from a backup that you have saved.',
     confirmLabel: 'Erase',
   });
   if (isConfirmed) erase();

@@ -8,7 +8,7 @@ import { BACKED_UP, backupFile } from '@/testing/backups';
 import { device } from '@/testing/device';
 import { completeSetup } from '@/testing/journeys/steps';
 import { settle, user } from '@/testing/phoneUser';
-import { makeEvent, makeSaved, manyEntries } from '@/testing/plans';
+import { makeEvent, makeKept, makeSaved, manyEntries } from '@/testing/plans';
 
 const CACHED = 'file:///cache/exports/fire-calculator-backup-2027-01-06.json';
 const QUESTION = 'Restore this backup?';
@@ -23,6 +23,7 @@ const OLD = makeSaved({
   account: { balance: 5000 },
   events: [makeEvent()],
   history: manyEntries(2),
+  plans: [makeKept()],
 });
 
 async function openSettings() {
@@ -89,7 +90,7 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
 
   await pick(text);
   user.sees(
-    /6 January 2027, and has 1 account with Ksh 5,000, 1 event and 2 months of history\. .* There is no plan on this device/,
+    /6 January 2027, and has 1 account with Ksh 5,000, 1 event, 2 months of history and 1 kept plan\. .* There is no plan on this device/,
   );
   await user.tap('Restore');
   user.reads('total', 'Ksh 5,000');

@@ -66,11 +66,12 @@ function accountWords({ accounts }, { money }) {
 
 /** All that a plan holds, and its date, so that whatever a file lacks is plain to see. */
 function contentsOf(state) {
-  const { plan, history, today } = state;
+  const { plan, history, plans, today } = state;
   const holdings = listed([
     accountWords(plan, selectFormat(state)),
     plan.events.length > 0 ? countOf(plan.events.length, 'event') : 'no events',
     history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
+    ...(plans.length > 0 ? [countOf(plans.length, 'kept plan')] : []),
   ]);
   return `${holdings}. ${capitalised(resultPhrase(projectionOf(plan, today), today))}.`;
 }

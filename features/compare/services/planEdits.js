@@ -1,0 +1,39 @@
+// The edits of kept plans, in the form of `store/edits.js`.
+import { choicesOf, isInUse, withKept } from '@/engine';
+
+/** Keeps the present plan under a name: last, or in the place of the one with that id. */
+export const keepPlan = (id, name) => (saved) => {
+  const kept = { id, name, ...choicesOf(saved) };
+  const isThere = saved.plans.some((one) => one.id === id);
+  return {
+    plans: isThere
+      ? saved.plans.map((one) => (one.id === id ? kept : one))
+      : [...saved.plans, kept],
+  };
+};
+
+const changePlan = (id, fieldsOf) => (saved) => ({
+  plans: saved.plans.map((kept) => (kept.id === id ? { ...kept, ...fieldsOf(kept, saved) } : kept)),
+});
+
+export const renamePlan = (id, name) => changePlan(id, () => ({ name }));
+
+/** It also drops the ids of events that are gone. */
+export const setCountedIn = (id, eventId, isCounted) =>
+  changePlan(id, ({ eventIds }, { events }) => ({
+    eventIds: events
+      .map((event) => event.id)
+      .filter((one) => (one === eventId ? isCounted : eventIds.includes(one))),
+  }));
+
+export const removePlan =
+  (id) =>
+  ({ plans }) => ({ plans: plans.filter((kept) => kept.id !== id) });
+
+/** Makes a kept plan the present one. Its amounts are not newly typed, so they bring up no review. */
+export const adoptPlan = (id) => (saved) => {
+  const kept = saved.plans.find((one) => one.id === id);
+  if (!kept || isInUse(kept, saved)) return {};
+  const { profile, assumptions, events } = withKept(saved, kept);
+  return { profile, assumptions, events, isNudge: true, priceDays: kept.pricedOn };
+};
