@@ -6,6 +6,7 @@ import { test } from './browserUser';
 import {
   setTextScale,
   tourCheckIn,
+  tourCompare,
   tourFirstRun,
   tourLife,
   tourPlan,
@@ -58,6 +59,7 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
       'a life': (user, look) => tourLife(user, saved, look),
       'a check-in': (user, look) => tourCheckIn(user, saved, look),
       'after stopping': (user, look) => tourStopped(user, saved, look),
+      'kept plans': (user, look) => tourCompare(user, saved, look),
       problems: tourProblems,
     };
     for (const [name, tour] of Object.entries(TOURS)) {

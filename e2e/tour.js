@@ -1,6 +1,6 @@
 // Walks through every screen and sheet, and calls `look` with a name at each.
 import { busyLife } from '../testing/lives';
-import { makeAccount, makeEvent, makeSaved, manyEntries } from '../testing/plans';
+import { makeAccount, makeEvent, makeKept, makeSaved, manyEntries } from '../testing/plans';
 
 export async function tourFirstRun(user, look) {
   await user.launch();
@@ -201,4 +201,31 @@ export async function tourStopped(user, saved, look) {
   await look('stopped-assumptions');
   await user.open('Profile');
   await look('stopped-profile');
+}
+
+/** Compare plans with none kept, and with three beside a present plan that is none of them. */
+export async function tourCompare(user, saved, look) {
+  const pension = makeEvent();
+  const plans = [
+    makeKept({ name: saved.accounts[0].name, eventIds: [pension.id], extraMonthlySaving: 500 }),
+    makeKept({ name: 'Careful', assumptions: { nominalReturnPct: -5 } }),
+    makeKept({ name: 'Part-time' }),
+  ];
+  await user.launch(saved);
+  await user.open('Compare plans');
+  await look('compare-empty');
+  await user.page.evaluate((keys) => Object.assign(localStorage, keys), {
+    events: JSON.stringify([pension]),
+    plans: JSON.stringify(plans),
+  });
+  await user.restart();
+  await user.open('Compare plans');
+  await look('compare');
+  await user.tap('Rename or delete Careful');
+  await look('compare-rename');
+  await user.tap('Cancel');
+  await user.tap('Use Careful');
+  await look('compare-question');
+  await user.tap('Keep it');
+  await look('compare-replace');
 }

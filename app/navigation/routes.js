@@ -1,5 +1,6 @@
 // Every route. One with an `icon` is in the drawer, under its `title` or else its name.
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Columns3 from 'lucide-react-native/icons/columns-3';
 import Flag from 'lucide-react-native/icons/flag';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
@@ -52,6 +53,12 @@ export const ROUTES = {
     screen: () => require('@/features/odds/screens/OddsScreen').default,
     title: 'Will it last?',
     icon: Hourglass,
+    isInner: true,
+  },
+  Compare: {
+    screen: () => require('@/features/compare/screens/CompareScreen').default,
+    title: 'Compare plans',
+    icon: Columns3,
     isInner: true,
   },
   Profile: {

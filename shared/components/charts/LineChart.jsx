@@ -8,6 +8,7 @@ import AxisLabel from './AxisLabel';
 
 const CEILING = SPACE.sm;
 const DOT = 3.5;
+const RING = 4.5;
 
 const widthOf = (label) => emsOf(label) * TYPE.tab.size;
 
@@ -37,8 +38,15 @@ const dotsOf = (places) =>
  *   and may have a `strokeDasharray`, `hasDots` and a `testID`. An amount of null breaks the line.
  *   One that follows a drag has `livePoints`, a function of the preview, in place of `points`.
  *   An unbroken one may have a `fillOpacity`, which shades what is under it.
+ * @param {{ month: number, amount: number, tone: string }[]} [props.rings] Points to mark, over all lines.
  */
-export default function LineChart({ height, across: { from, to, ticks }, levels, lines }) {
+export default function LineChart({
+  height,
+  across: { from, to, ticks },
+  levels,
+  lines,
+  rings = [],
+}) {
   const { colors, cardWidth: width } = useLook();
   const labelWidth = Math.max(...levels.map(({ label }) => widthOf(label)));
   const [left, right] = [labelWidth + SPACE.sm, width - SPACE.mid];
@@ -110,6 +118,17 @@ export default function LineChart({ height, across: { from, to, ticks }, levels,
           );
         },
       )}
+      {rings.map(({ month, amount, tone }) => (
+        <Circle
+          key={tone}
+          cx={xOf(month)}
+          cy={yOf(amount)}
+          r={RING}
+          fill={colors.card}
+          stroke={colors[tone]}
+          strokeWidth={2}
+        />
+      ))}
     </Svg>
   );
 }

@@ -37,5 +37,5 @@ export default function LineKeys({ lines }) {
 const styles = StyleSheet.create({
   keys: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.mid },
   key: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -5,11 +5,11 @@ import Page from './Page';
 import PageHeader from './PageHeader';
 import { useScrollProps } from './useScrollProps';
 
-export default function InnerPage({ children, ...header }) {
+export default function InnerPage({ footer, children, ...header }) {
   return (
-    <Page>
+    <Page footer={footer}>
       <PageHeader onBack={useLeave()} {...header} />
-      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: true })}>
+      <ScrollView tabIndex={0} {...useScrollProps({ reachesFoot: !footer })}>
         {children}
       </ScrollView>
     </Page>
