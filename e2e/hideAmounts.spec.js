@@ -5,7 +5,7 @@ import { backupFile } from '../testing/backups';
 import { TYPICAL } from '../testing/plans';
 import { SUM } from '../testing/sums';
 import { test as base } from './browserUser';
-import { tourCheckIn, tourLife, tourPlan, tourStopped } from './tour';
+import { tourCheckIn, tourCompare, tourLife, tourPlan, tourStopped } from './tour';
 
 const HIDDEN = { ...TYPICAL, hidesAmounts: true };
 
@@ -73,7 +73,7 @@ test('the watch finds the sums while they are shown', async ({ user, sums }) => 
   expect(await sums(user)).toEqual(expect.arrayContaining(['$100,000', '$1M']));
 });
 
-for (const tour of [tourPlan, tourLife, tourCheckIn, tourStopped]) {
+for (const tour of [tourPlan, tourLife, tourCheckIn, tourStopped, tourCompare]) {
   test(`no sum in ${tour.name}`, async ({ user, sums }) => {
     await tour(user, HIDDEN, async (screen) => expect(await sums(user), screen).toEqual([]));
   });
