@@ -198,6 +198,7 @@ test.describe('on a short phone', () => {
 
   test('a row, and the surplus on Accounts, scroll to the dial', async ({ user, page }) => {
     await user.launch(TYPICAL);
+    await user.tap('Get there by an age');
     await user.tap(/^Earn a yearly return/);
     await expect(page.getByTestId('dial')).toBeInViewport(WHOLLY);
     await user.reads('fi-age', 'Age 49 y');

@@ -1,11 +1,18 @@
-// Small changes to the saved plan, and the projection that each gives.
-import { clampTo, holdsLoans, leverOf, LEVERS, roundToCents, withLever } from '../plan';
+// Changes to the saved plan that are worth trying, and how far advice may go.
+import {
+  clampTo,
+  holdsLoans,
+  leftForExtraSaving,
+  leverOf,
+  LEVERS,
+  roundToCents,
+  withLever,
+} from '../plan';
 import { dialScale, moneyScaleOf } from './dial';
 import { project } from './project';
 
 const NUDGE = 0.05;
 const ROUND_SAVINGS = [5000, 2000, 1000, 500, 200, 100, 50];
-const RETURN_SPREAD = 2;
 
 // Ten places undo float noise (8.2 − 1 is 7.199999999999999) and keep every typed digit.
 const tidy = (number) => +number.toFixed(10);
@@ -14,7 +21,7 @@ function whatIf(plan, mode, change) {
   const baseline = leverOf(plan, mode);
   const round = mode.endsWith('Pct') ? tidy : roundToCents;
   const dial = { mode, value: clampTo(round(baseline + change), LEVERS[mode].limit) };
-  return { dial, change: round(dial.value - baseline), projection: project({ ...plan, dial }) };
+  return { dial, change: round(dial.value - baseline) };
 }
 
 /** About a twentieth of what is saved. A plan that saves little is sized by its spending instead. */
@@ -32,9 +39,26 @@ function spendingNudge(plan) {
 }
 
 /**
+ * Whether a person could live with a setting of the dial. None may ask them to live on less than half of
+ * what they do, before stopping or after, or count on a return beyond the dial's end. A setting that is no
+ * harder than the saved one always passes.
+ */
+export function isLivable(plan, { mode, value }) {
+  const { annualIncome, annualSpending } = plan.profile;
+  const saved = leverOf(plan, mode);
+  if (mode === 'extraMonthly') {
+    const cutBack = Math.min(annualIncome, annualSpending) / 2 / 12;
+    return value <= Math.max(saved, leftForExtraSaving(plan, plan.startDay) + cutBack);
+  }
+  if (mode === 'spending')
+    return value >= Math.min(saved, annualSpending) / 2 && holdsLoans(plan, value);
+  return mode !== 'returnPct' || value <= Math.max(saved, dialScale(plan, mode).max);
+}
+
+/**
  * Saving a little more, a point more and less return, spending 5% less, and withdrawing half a point
- * less. A change is cut short at its limit, and left out if that leaves nothing.
- * @returns {{ dial: { mode: string, value: number }, change: number, projection: object }[]}
+ * less. A change is cut short at its limit, and left out if that leaves nothing or it is not livable.
+ * @returns {{ dial: { mode: string, value: number }, change: number }[]}
  */
 export const dateMovers = (plan, projection) =>
   [
@@ -43,16 +67,7 @@ export const dateMovers = (plan, projection) =>
     whatIf(plan, 'returnPct', -1),
     whatIf(plan, 'spending', -spendingNudge(plan)),
     whatIf(plan, 'withdrawalRatePct', -0.5),
-  ].filter(
-    ({ dial, change }) =>
-      change !== 0 && (dial.mode !== 'spending' || holdsLoans(plan, dial.value)),
-  );
-
-/** Two points more, the saved return and two points less, within the limits and without repeats. */
-export const returnSpread = (plan) =>
-  [RETURN_SPREAD, 0, -RETURN_SPREAD]
-    .map((change) => whatIf(plan, 'returnPct', change))
-    .filter(({ change }, index) => change !== 0 || index === 1);
+  ].filter(({ dial, change }) => change !== 0 && isLivable(plan, dial));
 
 /** The projection with a new spending that starts today, so that the difference is saved, or is not. */
 export function withSpendingFromToday(plan, value) {

@@ -1,15 +1,15 @@
 import { makePlan } from '../../testing/plans';
 import { reference } from '../../testing/reference';
 import { project } from './project';
-import { dateMovers, returnSpread } from './whatIfs';
+import { dateMovers, isLivable } from './whatIfs';
 
 const moversOf = (parts) => dateMovers(makePlan(parts), project(makePlan(parts)));
 const changesOf = (parts) => moversOf(parts).map(({ change }) => change);
 
 test('the known scenario moves by −8, −23, +28, −10 and +26 months', () => {
-  const rows = moversOf().map(({ dial, projection }) => [
+  const rows = moversOf().map(({ dial }) => [
     dial.value,
-    projection.fiMonthIndex - 254,
+    project({ ...makePlan(), dial }).fiMonthIndex - 254,
   ]);
   expect(rows).toEqual([
     [100, -8],
@@ -31,25 +31,35 @@ test.each([
 ])(
   'saving %d and spending %d get round amounts',
   (monthlyContribution, annualSpending, changes) => {
-    expect(changesOf({ account: { monthlyContribution }, profile: { annualSpending } })).toEqual(
-      changes,
-    );
+    expect(
+      changesOf({
+        account: { monthlyContribution },
+        profile: { annualSpending, annualIncome: 1e10 },
+      }),
+    ).toEqual(changes);
   },
 );
 
-test('return stays within its limits', () => {
-  expect(changesOf({ assumptions: { nominalReturnPct: 14.6 } })).toEqual([
-    100, 0.4, -1, -2000, -0.5,
-  ]);
+test('return stays within its limits, and is not raised past the end of the dial', () => {
+  expect(changesOf({ assumptions: { nominalReturnPct: 11.5 } })).toEqual([100, -1, -2000, -0.5]);
   expect(changesOf({ assumptions: { nominalReturnPct: -5 } })).toEqual([100, 1, -2000, -0.5]);
 });
 
+test('someone with no income is not told to save', () => {
+  expect(changesOf({ profile: { annualIncome: 0 } })).toEqual([1, -1, -2000, -0.5]);
+});
+
 test.each([
-  [8.2, [10.2, 8.2, 6.2]],
-  [14, [15, 14, 12]],
-  [15, [15, 13]],
-  [-5, [-3, -5]],
-])('the spread around %d', (nominalReturnPct, returns) => {
-  const spread = returnSpread(makePlan({ assumptions: { nominalReturnPct } }));
-  expect(spread.map(({ dial }) => dial.value)).toEqual(returns);
+  // The income leaves 500 a month, and half of the spending is 1,666.67.
+  ['extraMonthly', 2166, 2167, {}],
+  // Half of an income of 24,000.
+  ['extraMonthly', 1000, 1001, { profile: { annualIncome: 24000 } }],
+  ['extraMonthly', 9000, 9001, { profile: { extraMonthlySaving: 9000 } }],
+  ['spending', 20000, 19999, {}],
+  ['spending', 20000, 19999, { assumptions: { retirementSpending: 90000 } }],
+  ['returnPct', 12, 12.01, {}],
+  ['returnPct', 14, 14.01, { assumptions: { nominalReturnPct: 14 } }],
+])('%s is livable at %d and not at %d, with %j', (mode, last, beyond, parts) => {
+  const isLivableAt = (value) => isLivable(makePlan(parts), { mode, value });
+  expect([last, beyond].map(isLivableAt)).toEqual([true, false]);
 });

@@ -66,7 +66,7 @@ export const timeline = {
       'movers',
       /\$100 more a month−8 m.*−1 y 11 m.*\+2 y 4 m.*\$2,000 less in retirement−10 m/,
     );
-    await user.reads('spread', '2044 or 2053');
+    await user.tap('Get there by an age');
     await user.reads('goal-age', '49');
     for (let year = 0; year < 4; year++) await user.tap('A year younger');
     await user.reads('goal', /45Any one.*\$1,395.*\$26,477.*11\.32%/);
@@ -75,7 +75,7 @@ export const timeline = {
     await user.reads('dial-value', '11.32%');
     await user.reads('fi-age', 'Age 45 y');
     for (let year = 0; year < 10; year++) await user.tap('A year older');
-    await user.reads('goal', /55You have room to spare.*needednone.*\$50,422.*5\.48%/);
+    await user.reads('goal', /55You have room to spare.*\$50,422.*5\.48%/);
 
     await user.tap(/^Retirement spending could rise/);
     await user.tap('Apply');
@@ -148,7 +148,7 @@ export const timeline = {
     await user.launch(makeSaved());
     await user.lacks(note);
     await user.tap('Step up');
-    for (const card of ['movers', 'goal']) await user.reads(card, new RegExp(note));
+    await user.reads('movers', new RegExp(note));
     for (const screen of [/^Year by year/, 'Milestones', 'Accounts']) {
       await user.tap(screen);
       await user.sees(note);

@@ -5,9 +5,8 @@ import Caption from '@/shared/components/text/Caption';
 import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
 import OddsCard from '../odds/OddsCard';
-import GoalAgeCard from './GoalAgeCard';
+import ChangesCard from './ChangesCard';
 import LockCard from './LockCard';
-import MoversCard from './MoversCard';
 import RunOutCard from './RunOutCard';
 
 const BREAKDOWN = "Year by year, and how it's worked out";
@@ -19,9 +18,8 @@ function Insights({ onTry }) {
     <>
       <RunOutCard />
       <LockCard />
+      <ChangesCard onTry={onTry} />
       <OddsCard />
-      <MoversCard onTry={onTry} />
-      <GoalAgeCard onTry={onTry} />
       <LinkCard label={BREAKDOWN} to="Breakdown" />
       <Caption center>{SHORT_DISCLAIMER}</Caption>
     </>

@@ -1,12 +1,12 @@
 // What a lock that sets the date costs, and what would win that time back.
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { lockDelayOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import Caption from '@/shared/components/text/Caption';
-import { SPACE } from '@/shared/constants/theme';
+import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { listed, quotedName } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
@@ -16,6 +16,7 @@ import { save } from '@/store/planStore';
 import { useSavedPlan } from '@/store/selectors';
 import { EARLY_ACCESS_YEARS, lockRemedies } from './lockRemedies';
 import SavedPlanNote from './SavedPlanNote';
+import { useSavedWork } from './useSavedWork';
 
 const WAIT = `${EARLY_ACCESS_YEARS} years after you stop`;
 
@@ -42,7 +43,7 @@ const WORDS = {
   }),
 };
 
-function RemedyRow({ remedy, format }) {
+function RemedyRow({ remedy, format, isStale }) {
   const { kind, edit, preview } = remedy;
   const { row, title, change, caveat } = WORDS[kind](remedy, format);
   const { text: value, spoken, tone } = describeShift(preview.shift);
@@ -68,17 +69,31 @@ function RemedyRow({ remedy, format }) {
       tone={tone}
       label={`${row}: ${spoken}`}
       hint="Shows what would change, and asks first"
-      onPress={take}
+      onPress={!isStale && take}
     />
   );
 }
 
+function Remedies({ format }) {
+  const { found, isStale } = useSavedWork(lockRemedies);
+  const remedies = found?.remedies ?? [];
+  return (
+    <View style={isStale && styles.stale}>
+      {remedies.map((remedy, place) => (
+        <RemedyRow key={place} {...{ remedy, format, isStale }} />
+      ))}
+      {remedies.some(({ kind }) => kind === 'earlyAccess') && (
+        <Caption style={styles.note}>
+          Drawing early only works if your account&apos;s rules allow it.
+        </Caption>
+      )}
+    </View>
+  );
+}
+
 export default function LockCard() {
-  const { plan, projection, today, format } = useSavedPlan();
-  const { delay, remedies } = useMemo(() => {
-    const found = lockDelayOf(projection);
-    return { delay: found, remedies: found && lockRemedies({ plan, today }, projection, found) };
-  }, [plan, projection, today]);
+  const { projection, today, format } = useSavedPlan();
+  const delay = useMemo(() => lockDelayOf(projection), [projection]);
   if (!delay) return null;
 
   const { fiMonthIndex } = projection;
@@ -89,16 +104,12 @@ export default function LockCard() {
   return (
     <Card testID="lock-cost" title={title} text={lockSentence(delay, today, format)} endsInRow>
       <SavedPlanNote />
-      {remedies.map((remedy) => (
-        <RemedyRow key={remedy.amount ?? remedy.kind} remedy={remedy} format={format} />
-      ))}
-      {remedies.some(({ kind }) => kind === 'earlyAccess') && (
-        <Caption style={styles.note}>
-          Drawing early only works if your account&apos;s rules allow it.
-        </Caption>
-      )}
+      <Remedies format={format} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ note: { marginBottom: SPACE.mid } });
+const styles = StyleSheet.create({
+  stale: { opacity: STALE_OPACITY },
+  note: { marginBottom: SPACE.mid },
+});

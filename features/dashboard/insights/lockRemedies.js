@@ -1,7 +1,8 @@
 // What would help when a lock sets the date. Each remedy is an edit, with the preview of that very edit.
+// A preview of a large plan takes milliseconds, so the search is a generator that yields before each.
 import {
-  firstPassing,
   leverOf,
+  lockDelayOf,
   MAX_AMOUNT,
   moneyScaleOf,
   roundToCents,
@@ -9,7 +10,7 @@ import {
   unlockMonthOf,
 } from '@/engine';
 import { amendAccounts, inOneEdit, setLever } from '@/store/edits';
-import { previewOf } from '@/store/preview';
+import { previewOf, savedPreview } from '@/store/preview';
 
 /** The wait of a Roth conversion ladder, which is the commonest way in. */
 export const EARLY_ACCESS_YEARS = 5;
@@ -24,12 +25,20 @@ const dateOf = ({ preview }) => preview.projection.fiMonthIndex ?? Infinity;
 const helps = ({ preview }) => ['earlier', 'gained'].includes(preview.shift?.kind);
 
 /** Of the remedies of size 1 to `most`, the smallest that does as much as the largest. */
-function smallestOf(most, remedyOf) {
-  const tried = [];
-  const remedyAt = (size) => (tried[size] ??= remedyOf(size));
-  const best = remedyAt(most);
+function* smallestOf(most, remedyOf) {
+  yield;
+  let best = remedyOf(most);
   if (!helps(best)) return best;
-  return remedyAt(firstPassing(1, most, (size) => dateOf(remedyAt(size)) <= dateOf(best)));
+  const date = dateOf(best);
+  let [tooSmall, enough] = [0, most];
+  while (enough - tooSmall > 1) {
+    yield;
+    const size = Math.floor((tooSmall + enough) / 2);
+    const remedy = remedyOf(size);
+    if (dateOf(remedy) <= date) [best, enough] = [remedy, size];
+    else tooSmall = size;
+  }
+  return best;
 }
 
 /**
@@ -62,7 +71,7 @@ function move(state, sources, outside, amount) {
 }
 
 /** The least that gains the most; and before it half of that, if it takes most of the locked saving. */
-function moves(state, projection, locked, holdsBack) {
+function* moves(state, projection, locked, holdsBack) {
   const { plan } = state;
   // Only invested money moves, and stays invested, so that no gain comes from taking more risk.
   const sources = locked
@@ -78,13 +87,14 @@ function moves(state, projection, locked, holdsBack) {
 
   const step = MOVING_STEP * moneyScaleOf(plan);
   const moveOf = (steps) => move(state, sources, outside, Math.min(most, steps * step));
-  const best = smallestOf(Math.ceil(most / step), moveOf);
+  const best = yield* smallestOf(Math.ceil(most / step), moveOf);
   const half = Math.floor(best.amount / step / 2);
+  yield;
   return best.amount > most / 2 && half > 0 ? [moveOf(half), best] : [best];
 }
 
 /** Early access, for as few accounts as it takes. A health savings account has no such way in. */
-function earlyAccess(state, projection, locked) {
+function* earlyAccess(state, projection, locked) {
   const candidates = locked
     .filter(({ type }) => type !== 'hsa')
     .filter(({ opensYearsAfterStop }) => (opensYearsAfterStop ?? Infinity) > EARLY_ACCESS_YEARS)
@@ -94,7 +104,7 @@ function earlyAccess(state, projection, locked) {
     );
   if (candidates.length === 0) return [];
   return [
-    smallestOf(candidates.length, (count) => {
+    yield* smallestOf(candidates.length, (count) => {
       const accounts = candidates.slice(0, count);
       const fields = { opensYearsAfterStop: EARLY_ACCESS_YEARS };
       const edit = amendAccounts(new Map(accounts.map(({ id }) => [id, fields])));
@@ -105,16 +115,19 @@ function earlyAccess(state, projection, locked) {
 
 /**
  * @param {{ plan: object, today: string }} state
- * @param delay The engine's `lockDelayOf`, for the saved `projection`.
- * @returns {{ kind: 'move' | 'earlyAccess', edit: Function, preview: object }[]} Those that bring the date
- *   forward. A move has its `amount`, and `{ account, was, value }` for each that it is `from` and the one
- *   that it goes `into`. Early access has its `accounts`.
+ * @returns {{ remedies: { kind: 'move' | 'earlyAccess', edit: Function, preview: object }[] }} Those that
+ *   bring the date forward. A move has its `amount`, and `{ account, was, value }` for each that it is
+ *   `from` and the one that it goes `into`. Early access has its `accounts`.
  */
-export function lockRemedies(state, projection, { monthIndex, opensIn }) {
-  const openingOf = (account) => unlockMonthOf(account, projection, monthIndex);
-  const locked = state.plan.accounts.filter((account) => openingOf(account) > monthIndex);
-  return [
-    ...moves(state, projection, locked, (account) => openingOf(account) >= opensIn),
-    ...earlyAccess(state, projection, locked),
-  ].filter(helps);
+export function* lockRemedies(state) {
+  const { projection } = savedPreview(state.plan, state.today);
+  const delay = lockDelayOf(projection);
+  if (!delay) return { remedies: [] };
+  const openingOf = (account) => unlockMonthOf(account, projection, delay.monthIndex);
+  const locked = state.plan.accounts.filter((account) => openingOf(account) > delay.monthIndex);
+  const remedies = [
+    ...(yield* moves(state, projection, locked, (account) => openingOf(account) >= delay.opensIn)),
+    ...(yield* earlyAccess(state, projection, locked)),
+  ];
+  return { remedies: remedies.filter(helps) };
 }

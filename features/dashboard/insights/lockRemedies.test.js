@@ -1,5 +1,5 @@
-import { lockDelayOf } from '@/engine';
-import { savedPreview } from '@/store/preview';
+import { finish } from '@/engine/markets/work';
+import * as previews from '@/store/preview';
 import { lifeNamed } from '@/testing/lives';
 import { makeAccount, makeSaved, TODAY } from '@/testing/plans';
 import { reference } from '@/testing/reference';
@@ -17,13 +17,12 @@ const mostlyLocked = (fields) =>
     ],
   });
 
-const projectionOf = ({ plan, today }) => savedPreview(plan, today).projection;
+const projectionOf = ({ plan, today }) => previews.savedPreview(plan, today).projection;
 const modelDateOf = (plan) => reference({ ...plan, today: TODAY }).indexes.fiMonthIndex;
 
 async function launch(saved) {
   const { state } = await launchStore(saved);
-  const projection = projectionOf(state());
-  return { state, remedies: lockRemedies(state(), projection, lockDelayOf(projection)) };
+  return { state, ...finish(lockRemedies(state())) };
 }
 
 test('with 90% locked, 600 a month is the least that gains all five years', async () => {
@@ -80,4 +79,16 @@ test.each([
     expect(projectionOf(state()).fiDate).toBe(preview.projection.fiDate);
     expect(preview.projection.fiDate < before).toBe(true);
   }
+});
+
+test('no piece of the search previews more than one edit', async () => {
+  const { state } = await launchStore(savedLife(lifeNamed('34, the same')));
+  const previewOf = jest.spyOn(previews, 'previewOf');
+  const work = lockRemedies(state());
+  const counts = [];
+  for (let isDone = false; !isDone; previewOf.mockClear()) {
+    isDone = work.next().done;
+    counts.push(previewOf.mock.calls.length);
+  }
+  expect(Math.max(...counts)).toBe(1);
 });

@@ -1,4 +1,4 @@
-// How sure is it? How far luck or another return could move the date, and how often the money lasted.
+// How sure is it? How far luck could move the date, and how often the money lasted.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
@@ -32,27 +32,15 @@ function lastedRows(backtest, { percent }) {
   ].filter(Boolean);
 }
 
-function rowsOf({ preview: { projection }, range, spread, backtest }, format) {
+function rowsOf({ preview: { projection }, range, backtest }, format) {
   if (!range) return lastedRows(backtest, format);
-  const { percent } = format;
-  const [more, less] = [spread[0], spread.at(-1)];
   return [
     {
       testID: 'date-range',
       text: 'With good or bad luck',
-      value: yearsBetween(projection, range.early, range.late, 'to'),
+      value: yearsBetween(projection, range.early, range.late),
     },
     ...lastedRows(backtest, format),
-    {
-      testID: 'spread',
-      text: `With a return of ${percent(more.dial.value)} or ${percent(less.dial.value)}`,
-      value: yearsBetween(
-        projection,
-        more.projection.fiMonthIndex,
-        less.projection.fiMonthIndex,
-        'or',
-      ),
-    },
   ];
 }
 

@@ -2,7 +2,7 @@
 // the preview, and never while a finger is down, so they cost the launch and a drag nothing.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useMemo } from 'react';
-import { horizonOf, rangeOf, returnSpread } from '@/engine';
+import { horizonOf, rangeOf } from '@/engine';
 import { useWork } from '@/shared/hooks/useWork';
 import { useDrag, useResting } from '@/shared/live/useLive';
 import { backtestIn, testedOnDate } from '@/store/odds';
@@ -14,9 +14,9 @@ const THINNEST_BAND = 0.01;
 const OddsContext = createContext(null);
 
 /**
- * @returns {{ preview: object, backtest: object | null, range?: object, band?: object[] | null, spread?:
- *   object[], isStale: boolean } | null} Null until the first are known. Stale ones belong to an earlier
- *   preview. Someone who has stopped has no date to move, and so no range, band or spread.
+ * @returns {{ preview: object, backtest: object | null, range?: object, band?: object[] | null,
+ *   isStale: boolean } | null} Null until the first are known. Stale ones belong to an earlier
+ *   preview. Someone who has stopped has no date to move, and so no range or band.
  */
 export const useOdds = () => useContext(OddsContext);
 
@@ -36,9 +36,7 @@ function* oddsOf(preview, saved, today) {
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
   const range = yield* rangeOf(projection, bandMonth);
-  yield;
-  const spread = returnSpread(projection.plan);
-  return { preview, backtest, range, band: visibleBand(range, projection), spread };
+  return { preview, backtest, range, band: visibleBand(range, projection) };
 }
 
 export default function OddsScope({ children }) {

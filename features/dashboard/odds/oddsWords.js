@@ -9,12 +9,12 @@ export const BAND_WORDS =
   "The chart's band adds the ups and downs of past markets to your own return. In any one year, 8 in 10 outcomes fall inside it.";
 
 /** "2041 to 2053", for a sooner and a later month of a projection, either of which may be never. */
-export function yearsBetween({ startDay }, sooner, later, joiner) {
+export function yearsBetween({ startDay }, sooner, later) {
   if (sooner === null) return 'not by 100';
   if (later === 0) return 'already there';
   const yearIn = (month) => (month === 0 ? 'now' : `${yearOf(dayOfMonthIndex(startDay, month))}`);
   if (later === null) return `${yearIn(sooner)}, or not by 100`;
-  return [...new Set([sooner, later].map(yearIn))].join(` ${joiner} `);
+  return [...new Set([sooner, later].map(yearIn))].join(' to ');
 }
 
 /**

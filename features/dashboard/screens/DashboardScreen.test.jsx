@@ -45,6 +45,7 @@ test('a reached plan counts down 0 long after, and aims from the real next birth
   await launchOn('2030-02-01', { balance: 2000000 });
   user.reads('countdown', '0 days to go');
   user.reads('fi-age', 'Age 33 y 1 m');
+  await user.tap('Get there by an age');
   user.reads('goal-age', '34');
 });
 

@@ -12,11 +12,14 @@ function editFor(dial, value) {
   return dial ? inOneEdit(setLever(dial), rate) : rate;
 }
 
-/** `preview` is what the screen shows, and `before` is that without the rate. Any save ends a trial. */
-export function useRateTrial() {
+/**
+ * `preview` is what the screen shows, and `before` is that without the rate. Any save ends a trial.
+ * @param {number} [firstRate] One to try from the start.
+ */
+export function useRateTrial(firstRate) {
   const before = usePlanStore(selectDialPreview);
   const dial = usePlanStore((state) => state.dial);
-  const [tried, setTried] = useState(null);
+  const [tried, setTried] = useState(firstRate ? { before, value: firstRate } : null);
   const edit = useMemo(
     () => (tried?.before === before ? editFor(dial, tried.value) : null),
     [before, dial, tried],

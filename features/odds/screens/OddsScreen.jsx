@@ -1,6 +1,6 @@
 // Will it last? Any age of stopping, at the plan's own return and against market history.
 import Wallet from 'lucide-react-native/icons/wallet';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { clampTo, FINAL_AGE } from '@/engine';
@@ -89,11 +89,16 @@ function Views({ view, trial, scroller }) {
   );
 }
 
-/** The route's `view` is one of `VIEWS`. */
+/** The route's `view` is one of `VIEWS`, and its `rate` a withdrawal rate to try. */
 export default function OddsScreen({ navigation, route }) {
   const view = route.params?.view ?? 'assumed';
   const hasSavings = useHasSavings();
-  const trial = useRateTrial();
+  const rate = route.params?.rate;
+  const trial = useRateTrial(rate);
+  // A route keeps its parameters, so coming back here would try the rate again.
+  useEffect(() => {
+    if (rate) navigation.setParams({ rate: undefined });
+  }, [navigation, rate]);
   const revealProps = useFieldReveal();
   const note = trial.isOn ? 'Preview, not saved yet' : trial.hasDial && "With the dial's preview";
 

@@ -65,6 +65,7 @@ test('Erase leaves no image, and no state in any screen', async () => {
   await user.launch(makeSaved({ assumptions: { inflationPct: 1 } }));
   await user.tap('Return');
   await user.tap('Step up');
+  await user.tap('Get there by an age');
   await user.tap('A year older');
   await user.open('Settings');
   await user.exportSnapshot();
@@ -77,6 +78,7 @@ test('Erase leaves no image, and no state in any screen', async () => {
   await user.tap('Dashboard');
   user.reads('fi-date', 'March 2048');
   user.reads('dial-value', '+$0');
+  await user.tap('Get there by an age');
   user.reads('goal-age', '49');
 });
 

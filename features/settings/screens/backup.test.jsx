@@ -194,6 +194,7 @@ test('a restore says what it replaces, and leaves nothing of that on any screen'
   await user.launch(OLD);
   await user.tap('Return');
   await user.tap('Step up');
+  await user.tap('Get there by an age');
   await user.tap('A year older');
   await user.open('Settings');
   await pick(`\ufeff${backupFile({ events: undefined })}`);
@@ -204,6 +205,7 @@ test('a restore says what it replaces, and leaves nothing of that on any screen'
   user.sees('Your backup is restored');
   user.reads('fi-date', 'March 2048');
   user.reads('dial-value', '+€0');
+  await user.tap('Get there by an age');
   user.reads('goal-age', '49');
   expect(user.stored()).toEqual(BACKED_UP);
   await user.tap('Accounts');

@@ -1,19 +1,17 @@
-// Get there by age: what each lever alone would have to be.
-import { useMemo, useState } from 'react';
+// Get there by an age: what each lever alone would have to be.
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clampTo, goalAgeLimit, USUAL_RETIREMENT_AGE } from '@/engine';
 import StepButton from '@/shared/components/buttons/StepButton';
-import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
-import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
 import { goalWords, TRY_HINT } from './goalWords';
-import SavedPlanNote from './SavedPlanNote';
 
 /** Two years before the projected age; with none, a round age that is some way off. */
 function suggestedAge({ fiAge, ageMonths }) {
@@ -21,10 +19,10 @@ function suggestedAge({ fiAge, ageMonths }) {
   return Math.max(USUAL_RETIREMENT_AGE, Math.ceil(ageMonths / 60 + 1) * 5);
 }
 
-export default function GoalAgeCard({ onTry }) {
+/** `chosen` is the user's own age, or null until they have one. */
+export default function GoalAgeView({ chosen, onChoose, onTry }) {
   const { projection: saved, today, format } = useSavedPlan();
   const plan = usePlanFromNow();
-  const [chosen, setChosen] = useState(null);
 
   const { min, max } = goalAgeLimit(plan.profile, today);
   // A later age changes nothing for a plan that has reached its target.
@@ -35,27 +33,27 @@ export default function GoalAgeCard({ onTry }) {
     [plan, saved, age, format],
   );
   useAnnouncement(
-    chosen && `By ${age}. ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
+    chosen && `By ${age}. ${lead} ${rows.map(({ text, value }) => `${text}: ${value}`).join('. ')}`,
   );
 
   // Trying a row fixes the age. Otherwise Apply would move the date, and the suggested age with it.
   function tryRow(dial) {
-    setChosen(age);
+    onChoose(age);
     onTry(dial);
   }
 
   return (
-    <Card testID="goal" style={styles.card}>
+    <>
       <WrapRow>
-        <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
-          Get there by age
+        <AppText variant="strong" style={styles.title}>
+          Stop working by age
         </AppText>
         <View style={styles.stepper}>
           <StepButton
             label="A year younger"
             step={-1}
             disabled={age <= limit.min}
-            onPress={() => setChosen(age - 1)}
+            onPress={() => onChoose(age - 1)}
           />
           <Figure testID="goal-age" role="status" variant="heading" center style={styles.age}>
             {`${age}`}
@@ -64,30 +62,23 @@ export default function GoalAgeCard({ onTry }) {
             label="A year older"
             step={1}
             disabled={age >= limit.max}
-            onPress={() => setChosen(age + 1)}
+            onPress={() => onChoose(age + 1)}
           />
         </View>
       </WrapRow>
-      <Caption style={styles.lead}>{lead}</Caption>
-      <SavedPlanNote />
+      <HelpText style={styles.lead}>{lead}</HelpText>
       <View role="status">
         {rows.map(({ dial, ...row }) => (
-          <ValueRow
-            key={dial.mode}
-            {...row}
-            hint={TRY_HINT}
-            onPress={dial.value !== null && (() => tryRow(dial))}
-          />
+          <ValueRow key={dial.mode} {...row} hint={TRY_HINT} onPress={() => tryRow(dial)} />
         ))}
       </View>
-    </Card>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACE.mid, paddingBottom: SPACE.xs },
   title: { flexShrink: 1 },
   stepper: { flexDirection: 'row', alignItems: 'center' },
   age: { minWidth: TOUCH_SIZE },
-  lead: { marginTop: SPACE.xs, marginBottom: SPACE.sm },
+  lead: { marginTop: SPACE.xs, marginBottom: SPACE.mid },
 });

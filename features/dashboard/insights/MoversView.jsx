@@ -1,0 +1,86 @@
+// What moves my date: a few small changes, and the shift that each gives.
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { dateMovers, DIAL_MODES, planFromNow } from '@/engine';
+import ValueRow from '@/shared/components/cards/ValueRow';
+import HelpText from '@/shared/components/text/HelpText';
+import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { describeShift } from '@/shared/utils/resultWords';
+import { resetDial } from '@/store/planStore';
+import { dialPreview, savedPreview } from '@/store/preview';
+import { useFormat } from '@/store/selectors';
+import { TRY_HINT, whereToSave } from './goalWords';
+import { useSavedWork } from './useSavedWork';
+
+const CHANGES = {
+  extraMonthly: (format, { change, projection }) =>
+    `Save ${format.money(change)} more a month${whereToSave(projection, projection.fiMonthIndex)}`,
+  returnPct(format, { change }) {
+    const points = Math.abs(change);
+    return `Get a return ${format.number(points)} ${points === 1 ? 'point' : 'points'} ${change > 0 ? 'higher' : 'lower'}`;
+  },
+  spending: (format, { change }) => `Spend ${format.money(-change)} less in retirement`,
+  withdrawalRatePct: (format, { dial }) => `Withdraw a safer ${format.percent(dial.value)} a year`,
+};
+
+// Rows that change nothing say little one by one, so three or more of them become a sentence.
+const FEWEST_FOLDED = 3;
+const UNMOVED = {
+  same: (which) => `${which} small changes leave your date where it is.`,
+  kept: (which) => `${which} small changes leave you with enough to stop.`,
+  never: (which) => `${which} small changes aren't enough on their own to give you a date.`,
+};
+
+/** Each is measured by the very preview that trying it shows. */
+function* moversOf(state) {
+  const { plan, today } = state;
+  const movers = [];
+  for (const mover of dateMovers(planFromNow(plan, today), savedPreview(plan, today).projection)) {
+    yield;
+    const { projection, shift } = dialPreview(state, mover.dial);
+    movers.push({ ...mover, projection, shift });
+  }
+  return { movers };
+}
+
+export default function MoversView({ onTry }) {
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { found, isStale } = useSavedWork(moversOf);
+  const movers = found?.movers ?? [];
+  const unmoved = movers.filter(({ shift }) => shift.kind in UNMOVED);
+  const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
+
+  // The dial has no withdrawal rate. "Will it last?" tries one, but on top of any preview on the dial.
+  function tryRate({ value }) {
+    resetDial();
+    navigation.navigate('Odds', { view: 'markets', rate: value });
+  }
+
+  return (
+    <View style={isStale && styles.stale}>
+      {movers
+        .filter((mover) => !folded.includes(mover))
+        .map((mover, place) => {
+          const { dial, shift } = mover;
+          const { text: value, spoken, tone } = describeShift(shift);
+          const text = CHANGES[dial.mode](format, mover);
+          const [hint, take] = DIAL_MODES.includes(dial.mode)
+            ? [TRY_HINT, onTry]
+            : ['Tries it in past markets', tryRate];
+          const row = { text, value, tone, hint, label: `${text}: ${spoken}` };
+          return <ValueRow key={place} {...row} onPress={!isStale && (() => take(dial))} />;
+        })}
+      {folded.length > 0 && (
+        <HelpText style={styles.rest}>
+          {UNMOVED[folded[0].shift.kind](folded.length < movers.length ? 'Other' : 'For now,')}
+        </HelpText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stale: { opacity: STALE_OPACITY },
+  rest: { marginTop: SPACE.xs, marginBottom: SPACE.mid },
+});
