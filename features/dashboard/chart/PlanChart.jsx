@@ -74,7 +74,7 @@ function bandSummaryOf(odds, { wholeMoney }) {
   return ` ${BAND_WORDS} In ${when} it runs from ${wholeMoney(low)} to ${wholeMoney(high)}.`;
 }
 
-export default function PlanChart() {
+export default function PlanChart({ mostHeight = Infinity }) {
   const { cardWidth } = useLook();
   const { projection: saved, today, format } = useSavedPlan();
   const odds = useOdds();
@@ -87,9 +87,9 @@ export default function PlanChart() {
     const labelWidth = Math.ceil(widest * AXIS_FONT_SIZE);
     return placeAxes(
       { lastMonth, top },
-      { width, height: Math.max(150, Math.round(width * 0.42)), labelWidth },
+      { width, height: Math.min(mostHeight, Math.max(150, Math.round(width * 0.42))), labelWidth },
     );
-  }, [cardWidth, format, lastMonth, top]);
+  }, [cardWidth, format, lastMonth, mostHeight, top]);
 
   return (
     <View

@@ -1,6 +1,7 @@
 // Whether the money lasts at the plan's own return, for someone who stops on their date.
 import { drawdownOf, FINAL_AGE } from '@/engine';
 import { lastingWords } from '@/shared/utils/stoppedWords';
+import { capitalised } from '@/shared/utils/timeFormat';
 
 const NO_DATE = 'With no date, there are no years after it to test.';
 const sentenceOf = (text) => `On your assumptions, the money ${text}.`;
@@ -8,10 +9,10 @@ const sentenceOf = (text) => `On your assumptions, the money ${text}.`;
 /** For keeping room on a screen. */
 export const LONGEST_SENTENCES = [NO_DATE, sentenceOf(`runs short at ${FINAL_AGE}`)];
 
-/** @returns {{ runsOut: boolean, sentence: string }} */
+/** @returns {{ runsOut: boolean, sentence: string, brief: string }} */
 export function lastingOf(projection) {
   const { fiMonthIndex } = projection;
-  if (fiMonthIndex === null) return { runsOut: false, sentence: NO_DATE };
+  if (fiMonthIndex === null) return { runsOut: false, sentence: NO_DATE, brief: 'No date to test' };
   const { text, tone } = lastingWords(projection, drawdownOf(projection, fiMonthIndex));
-  return { runsOut: tone === 'caution', sentence: sentenceOf(text) };
+  return { runsOut: tone === 'caution', sentence: sentenceOf(text), brief: capitalised(text) };
 }

@@ -16,24 +16,26 @@ import { useOutlookWords } from './outlookWords';
 const GAP = SPACE.sm;
 const CHIP_PADDING = SPACE.sm;
 
+export function useChipsHeight() {
+  const { lineOf } = useLook();
+  const lines = usePlanStore((state) =>
+    selectRecords(state).some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
+  );
+  return lineOf('label') + lines * lineOf('caption') + CHIP_PADDING;
+}
+
 export default function MilestoneChips() {
   const wordsOf = useOutlookWords();
-  const { pageWidth, lineOf } = useLook();
+  const { pageWidth } = useLook();
   // In the order of the resting dates, so that no chip changes place under a finger.
   const { projection } = useResting();
   const monthOf = (kind) =>
     milestoneOf(projection, kind).monthIndex ?? projection.lastMonthIndex + 1;
   const kinds = [...MILESTONE_KINDS].sort((a, b) => monthOf(a) - monthOf(b));
   const width = (pageWidth - 2 * GAP) / 3 - SPACE.sm;
-  const lines = usePlanStore((state) =>
-    selectRecords(state).some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
-  );
 
   return (
-    <FixedBlock
-      height={lineOf('label') + lines * lineOf('caption') + CHIP_PADDING}
-      style={styles.chips}
-    >
+    <FixedBlock height={useChipsHeight()} style={styles.chips}>
       {kinds.map((kind) => (
         <Card key={kind} testID={`chip-${kind}`} accessible style={styles.chip}>
           <Figure variant="label" width={width} center>

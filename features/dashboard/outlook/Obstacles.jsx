@@ -1,9 +1,9 @@
 // The lines that tell of a shortfall before the date, and of money that runs out after it. The saved
 // plan decides which there are, so that none ever appears or vanishes under a finger.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useMemo } from 'react';
+import memoizeOne from 'memoize-one';
 import { StyleSheet, View } from 'react-native';
-import { shortfallOf, worstShortfall } from '@/engine';
+import { dayOfMonthIndex, shortfallOf, worstShortfall } from '@/engine';
 import Touchable from '@/shared/components/buttons/Touchable';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
@@ -13,10 +13,14 @@ import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
 import { shortfallSentence } from '@/shared/utils/resultWords';
+import { shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import { lastingOf, LONGEST_SENTENCES } from '../insights/lasting';
+import NoticeTile from './NoticeTile';
 
 const NO_SHORTFALL = 'Your savings cover every cost on the way.';
+
+const WILL_IT_LAST = { action: 'Will it last?', to: ['Odds', { view: 'assumed' }] };
 
 // A line keeps room for its longest sentence, and of all months "May" is the widest when drawn.
 const WIDEST_DAY = '2000-05-20';
@@ -37,6 +41,11 @@ function SteadyLine({ longest, style, children }) {
   );
 }
 
+function shortfallWords(projection, format) {
+  const shortfall = shortfallOf(projection);
+  return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
+}
+
 /** `worst` is the most that any setting of the dial could leave missing and unpaid. */
 function ShortfallLine({ worst: { missing, unpaid } }) {
   const { format } = useSavedPlan();
@@ -46,10 +55,6 @@ function ShortfallLine({ worst: { missing, unpaid } }) {
       { date: WIDEST_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
       format,
     );
-  function write({ projection }) {
-    const shortfall = shortfallOf(projection);
-    return shortfall ? shortfallSentence(shortfall, format) : NO_SHORTFALL;
-  }
 
   return (
     <SteadyLine longest={[NO_SHORTFALL, ...new Set(unpaid.map(naming))]}>
@@ -59,7 +64,7 @@ function ShortfallLine({ worst: { missing, unpaid } }) {
           wraps
           variant="caption"
           align="center"
-          text={write}
+          text={({ projection }) => shortfallWords(projection, format)}
           tone={({ projection }) => (projection.shortMonthIndex === null ? 'muted' : 'caution')}
         />
       </FixedBlock>
@@ -67,16 +72,48 @@ function ShortfallLine({ worst: { missing, unpaid } }) {
   );
 }
 
-/** It follows the dial on release, and is dimmed until then, so a step has no years after the date to live. */
+export function ShortfallTile({ width }) {
+  const { format } = useSavedPlan();
+  const read = ({ projection: { shortMonthIndex: month, startDay } }) => ({
+    text:
+      month === null ? 'Costs covered' : `Short ${shortMonth(dayOfMonthIndex(startDay, month))}`,
+    isWarning: month !== null,
+  });
+  const label = shortfallWords(useResting().projection, format);
+  return (
+    <NoticeTile
+      testID="shortfall-line"
+      action="See events"
+      to="Events"
+      {...{ label, read, width }}
+    />
+  );
+}
+
+/** What follows the dial on release is dimmed until then, so a step has no years after the date to live. */
+function AfterRelease({ children }) {
+  return <LiveFade opacity={(_, isHeld) => (isHeld ? STALE_OPACITY : 1)}>{children}</LiveFade>;
+}
+
+export function RunOutTile({ width }) {
+  const { runsOut, sentence, brief } = lastingOf(useResting().projection);
+  const read = () => ({ text: brief, isWarning: runsOut });
+  return (
+    <AfterRelease>
+      <NoticeTile testID="runs-out" label={sentence} {...WILL_IT_LAST} {...{ read, width }} />
+    </AfterRelease>
+  );
+}
+
 function RunOutLine() {
   const { colors } = useLook();
   const { runsOut, sentence } = lastingOf(useResting().projection);
   const tone = runsOut ? 'caution' : 'muted';
   return (
-    <LiveFade opacity={(_, isHeld) => (isHeld ? STALE_OPACITY : 1)}>
+    <AfterRelease>
       <Touchable
-        label={`${sentence} Will it last?`}
-        to={['Odds', { view: 'assumed' }]}
+        label={`${sentence} ${WILL_IT_LAST.action}`}
+        to={WILL_IT_LAST.to}
         style={[styles.link, { backgroundColor: runsOut ? colors.cautionTint : colors.inset }]}
       >
         <SteadyLine longest={LONGEST_SENTENCES} style={styles.words}>
@@ -88,24 +125,35 @@ function RunOutLine() {
         </SteadyLine>
         <ChevronRight size={16} color={colors[tone]} />
       </Touchable>
-    </LiveFade>
+    </AfterRelease>
   );
 }
 
-/** The lines that the saved plan has. */
-export function useObstacles() {
-  const { projection: saved } = useSavedPlan();
-  return useMemo(() => {
-    const worst = saved.plan.events.length > 0 && worstShortfall(saved.plan);
-    return [
-      worst && <ShortfallLine key="shortfall" worst={worst} />,
-      lastingOf(saved).runsOut && <RunOutLine key="runs-out" />,
-    ].filter(Boolean);
-  }, [saved]);
+/** Nothing in a picture can be tapped, so there it is a sentence like any other. */
+function RunOutSentence() {
+  return (
+    <AppText variant="caption" tone="caution" center>
+      {lastingOf(useResting().projection).sentence}
+    </AppText>
+  );
 }
 
-export default function Obstacles({ obstacles }) {
-  return obstacles;
+const obstaclesOf = memoizeOne((saved) => ({
+  worst: saved.plan.events.length > 0 ? worstShortfall(saved.plan) : null,
+  runsOut: lastingOf(saved).runsOut,
+}));
+
+/** What the saved plan has: the `worst` shortfall that the dial could give, and whether it `runsOut`. */
+export const useObstacles = () => obstaclesOf(useSavedPlan().projection);
+
+export default function Obstacles({ isPicture }) {
+  const { worst, runsOut } = useObstacles();
+  return (
+    <>
+      {worst && <ShortfallLine worst={worst} />}
+      {runsOut && (isPicture ? <RunOutSentence /> : <RunOutLine />)}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({

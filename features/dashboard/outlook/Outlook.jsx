@@ -1,6 +1,6 @@
 // The date, the figures, the chart and the chips; or the target alone while there are no savings.
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { leverOf, targetParts } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
@@ -10,10 +10,12 @@ import { useLook } from '@/shared/hooks/useLook';
 import { useHasSavings, useHasStopped, useSavedPlan } from '@/store/selectors';
 import PlanChart from '../chart/PlanChart';
 import SpendingOutlook from '../stopped/SpendingOutlook';
+import BalancesNotice, { BalancesTile, useBalancesRequest } from './BalancesNotice';
 import Headline from './Headline';
 import MilestoneChips from './MilestoneChips';
-import Obstacles, { useObstacles } from './Obstacles';
+import Obstacles, { RunOutTile, ShortfallTile, useObstacles } from './Obstacles';
 import ProgressMeter from './ProgressMeter';
+import { UNFITTED, useFit } from './useFit';
 
 /** The target, which is known before there is any account. */
 function TargetCard() {
@@ -37,42 +39,68 @@ function TargetCard() {
   );
 }
 
+function FoldedNotices() {
+  const { worst, runsOut } = useObstacles();
+  const tiles = [
+    useBalancesRequest() && BalancesTile,
+    worst && ShortfallTile,
+    runsOut && RunOutTile,
+  ];
+  const count = tiles.filter(Boolean).length;
+  const width = (useLook().pageWidth - (count - 1) * SPACE.xs) / count;
+  return (
+    <View style={styles.tiles}>
+      {tiles.map((Tile, place) => Tile && <Tile key={place} width={width} />)}
+    </View>
+  );
+}
+
 // Memoised, so that it does not render again when a scroll moves the date into the header.
-const Figures = memo(function Figures() {
-  const obstacles = useObstacles();
+const Figures = memo(function Figures({ isPicture }) {
+  const fit = useFit();
+  const { chartRoom, hasLowChips, isFolded } = isPicture ? UNFITTED : fit;
+  const { worst, runsOut } = useObstacles();
   // One short line goes under the chart, near the dial. More text would be cut off there, so goes above.
-  const isLong = useLook().isCramped || obstacles.length > 1;
-  const lines = <Obstacles obstacles={obstacles} />;
+  const isLong = useLook().isCramped || Boolean(worst && runsOut);
+  const lines = !isFolded && <Obstacles isPicture={isPicture} />;
 
   return (
     <>
+      {!isPicture && (isFolded ? <FoldedNotices /> : <BalancesNotice />)}
       {isLong && lines}
       <Card style={styles.card}>
         <ProgressMeter />
-        <PlanChart />
+        <PlanChart mostHeight={chartRoom} />
       </Card>
       {!isLong && lines}
-      <MilestoneChips />
+      {!hasLowChips && <MilestoneChips />}
     </>
   );
 });
 
-/** It shows the preview of the `LiveScope` around it. `Notice` goes under the date. */
-function Outlook({ isDateInHeader, Notice }) {
+/** The milestone chips, for below the dial, if there is no room for them above it. */
+export const LowChips = memo(function LowChips() {
+  return useFit().hasLowChips && <MilestoneChips />;
+});
+
+/** It shows the preview of the `LiveScope` around it. What `isPicture` has nothing to tap. */
+function Outlook({ isDateInHeader, isPicture }) {
   const hasSavings = useHasSavings();
   const hasStopped = useHasStopped();
-  if (hasStopped) return hasSavings && <SpendingOutlook Notice={Notice} />;
+  if (hasStopped) return hasSavings && <SpendingOutlook Notice={!isPicture && BalancesNotice} />;
   if (!hasSavings) return <TargetCard />;
 
   return (
     <Stack>
       <Headline isDateInHeader={isDateInHeader} />
-      {Notice && <Notice />}
-      <Figures />
+      <Figures isPicture={isPicture} />
     </Stack>
   );
 }
 
 export default memo(Outlook);
 
-const styles = StyleSheet.create({ card: { paddingTop: SPACE.mid, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: SPACE.xs },
+  card: { paddingTop: SPACE.mid, paddingBottom: 0 },
+});

@@ -32,7 +32,7 @@ function Bar() {
   );
 }
 
-export default function ProgressMeter() {
+export function useMeterLayout() {
   const { projection: saved, format } = useSavedPlan();
   const { cardWidth, textScale, lineOf } = useLook();
   const total = format.wholeMoney(shownTotal(saved));
@@ -40,6 +40,13 @@ export default function ProgressMeter() {
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
   const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} target 100%`;
   const isStacked = emsOf(longest) * TYPE.label.size * textScale > cardWidth * 1.08;
+  return { total, isStacked, height: lineOf('label') * (isStacked ? 2 : 1) + BAR_GAP + BAR_HEIGHT };
+}
+
+export default function ProgressMeter() {
+  const { format } = useSavedPlan();
+  const { cardWidth } = useLook();
+  const { total, isStacked, height } = useMeterLayout();
   const width = cardWidth * (isStacked ? 0.62 : 1);
   const target = (
     <View style={styles.words}>
@@ -60,7 +67,7 @@ export default function ProgressMeter() {
   );
 
   return (
-    <FixedBlock accessible height={lineOf('label') * (isStacked ? 2 : 1) + BAR_GAP + BAR_HEIGHT}>
+    <FixedBlock accessible height={height}>
       <View style={styles.words}>
         <Figure testID="total" variant="label" width={width}>
           {total}

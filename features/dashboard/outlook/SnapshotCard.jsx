@@ -40,7 +40,7 @@ export default function SnapshotCard() {
         </AppText>
       )}
       <LiveScope resting={saved}>
-        <Outlook />
+        <Outlook isPicture />
       </LiveScope>
       <Caption center>{SHORT_DISCLAIMER}</Caption>
     </View>

@@ -13,9 +13,8 @@ import DialCard from '../dial/DialCard';
 import { useDialReveal } from '../dial/useDialReveal';
 import Insights from '../insights/Insights';
 import OddsScope from '../odds/OddsScope';
-import BalancesNotice from '../outlook/BalancesNotice';
 import DashboardHeader from '../outlook/DashboardHeader';
-import Outlook from '../outlook/Outlook';
+import Outlook, { LowChips } from '../outlook/Outlook';
 import SpendingCards from '../stopped/SpendingCards';
 
 const HEADLINE_HIDDEN_AT = 16;
@@ -69,9 +68,10 @@ export default function DashboardScreen({ navigation, route }) {
           scrollEventThrottle={32}
         >
           <Stack onLayout={onTopLayout}>
-            <Outlook isDateInHeader={isScrolled} Notice={BalancesNotice} />
+            <Outlook isDateInHeader={isScrolled} />
             {hasSavings && <DialCard />}
           </Stack>
+          {hasSavings && !hasStopped && <LowChips />}
           {hasSavings ? (
             <Cards onTry={tryOnDial} />
           ) : (

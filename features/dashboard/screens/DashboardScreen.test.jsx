@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { user } from '@/testing/phoneUser';
 import { makeEvent, makeSaved } from '@/testing/plans';
@@ -92,6 +92,13 @@ test('the snapshot of a plan with no date does not point to a dial', async () =>
   const snapshot = await openSnapshot();
   expect(snapshot).toHaveTextContent(/No date yet/);
   expect(snapshot).not.toHaveTextContent(/dial/);
+});
+
+test('the snapshot says that the money runs out, with nothing to tap', async () => {
+  await user.launchOn('Accounts', makeSaved({ assumptions: { nominalReturnPct: 4 } }));
+  const snapshot = await openSnapshot();
+  expect(snapshot).toHaveTextContent(/the money runs out at 89\./);
+  expect(within(snapshot).queryAllByRole('button', { includeHiddenElements: true })).toEqual([]);
 });
 
 test.each([
