@@ -71,9 +71,10 @@ async function checkDashboard({ input, expected }) {
   const isInTime = (retirementSpending) =>
     (dateWith(input, { retirementSpending }) ?? Infinity) <=
     (fiMonthIndex === 0 ? 0 : monthsToGoal);
-  // There is no row if even half of today's spending is too much.
-  if (!spending) return expect(isInTime(input.profile.annualSpending / 2)).toBe(false);
-  const most = +spending.replaceAll(',', '');
+  // There is no row if even half of today's spending is too much, or if all of it is just the most.
+  const { annualSpending } = input.profile;
+  if (!spending && !isInTime(annualSpending / 2)) return user.lacks(/^Cut retirement/);
+  const most = spending ? +spending.replaceAll(',', '') : annualSpending;
   return expect([isInTime(most), isInTime(most + 1)]).toEqual([true, false]);
 }
 
