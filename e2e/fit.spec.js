@@ -30,6 +30,15 @@ const PLANS = {
   ],
 };
 
+async function expectAboveBar(user, parts) {
+  await user.settle();
+  const bar = await user.page.getByRole('tablist').boundingBox();
+  for (const part of parts) {
+    const { y, height } = await part.boundingBox();
+    expect(y + height, `${part}`).toBeLessThanOrEqual(bar.y);
+  }
+}
+
 for (const [width, height] of [
   [390, 844],
   // What an iPhone's status bar and home bar leave of that.
@@ -39,20 +48,27 @@ for (const [width, height] of [
   test.describe(`at ${width}×${height}`, () => {
     test.use({ viewport: { width, height } });
 
+    const stopped = (account) =>
+      makeSaved({ profile: { birthDate: '1965-01-06', stoppedOn: '2026-01-01' }, account });
+
+    test('Apply fits for someone who has stopped', async ({ user }) => {
+      await user.launch(stopped({ balance: 1100000 }));
+      await expectAboveBar(user, [await user.control('Apply')]);
+    });
+
+    test('their dial fits with old balances', async ({ user, page }) => {
+      await user.launch(stopped({ balance: 1100000, updatedAt: LAST_MARCH }));
+      await expectAboveBar(user, [page.getByTestId('dial')]);
+    });
+
     for (const [name, [parts, ...notices]] of Object.entries(PLANS)) {
       test(`the date, chart, dial and Apply fit with ${name}`, async ({ user, page }) => {
         await user.launch(makeSaved(parts));
-        await user.settle();
-        const bar = await page.getByRole('tablist').boundingBox();
-        const shown = [
+        await expectAboveBar(user, [
           ...['fi-date', 'chart', 'dial'].map((id) => page.getByTestId(id)),
           ...notices.map((words) => page.getByText(words).filter({ visible: true }).first()),
           await user.control('Apply'),
-        ];
-        for (const part of shown) {
-          const box = await part.boundingBox();
-          expect(box.y + box.height, `${part}`).toBeLessThanOrEqual(bar.y);
-        }
+        ]);
         await expect(page.getByTestId('chip-full')).toHaveCount(1);
 
         const dial = () => page.getByTestId('dial').boundingBox();

@@ -87,7 +87,7 @@ export const LowChips = memo(function LowChips() {
 function Outlook({ isDateInHeader, isPicture }) {
   const hasSavings = useHasSavings();
   const hasStopped = useHasStopped();
-  if (hasStopped) return hasSavings && <SpendingOutlook Notice={!isPicture && BalancesNotice} />;
+  if (hasStopped) return hasSavings && <SpendingOutlook isPicture={isPicture} />;
   if (!hasSavings) return <TargetCard />;
 
   return (

@@ -13,8 +13,11 @@ import { useMeterLayout } from './ProgressMeter';
 
 const GAP = SPACE.sm;
 
-/** The header, the chart's card less its meter and its plot, and the dial's card to just below Apply. */
-const FIXED_HEIGHT = 60 + GAP + 22 + GAP + 277;
+/** The page's header, and the dial's card to just below Apply, with the gap above it. */
+const HEADER_AND_DIAL = 60 + GAP + 277;
+
+/** What the chart's card takes besides its figures and its chart, with the gap above it. */
+const CARD_EDGES = { working: GAP + 22, stopped: GAP + 42 };
 
 /** The chart shrinks to `small` before anything else gives way, and to `least` after all else has. */
 const CHART = { small: 120, least: 108 };
@@ -24,19 +27,37 @@ const HOPELESS = 40;
 
 export const UNFITTED = { chartRoom: Infinity, hasLowChips: false, isFolded: false };
 
+/** The height that is left for the chart's card and the notices, and that of a `row` of notices. */
+function useRoom() {
+  const { lineOf } = useLook();
+  const bars = useSafeAreaInsets().top + useBarLift() + BOTTOM_BAR_HEIGHT;
+  const headline = lineOf('hero') + lineOf('body');
+  return {
+    left: useWindowDimensions().height - bars - HEADER_AND_DIAL - headline,
+    row: Math.max(TOUCH_SIZE, 2 * lineOf('caption') + SPACE.sm) + GAP,
+  };
+}
+
+/** For someone who has stopped, only the chart can give way. */
+export function useStoppedChartRoom() {
+  const { isCramped, lineOf } = useLook();
+  const { left, row } = useRoom();
+  const figures = lineOf('heading') + 3 * lineOf('caption');
+  const room = left - CARD_EDGES.stopped - figures - (useBalancesRequest() ? row : 0);
+  return isCramped || room < HOPELESS ? Infinity : Math.max(CHART.least, room);
+}
+
 /**
  * @returns {{ chartRoom: number, hasLowChips: boolean, isFolded: boolean }} First the milestone chips go
  *   below the dial, and then the notices fold into one row.
  */
 export function useFit() {
-  const { isCramped, lineOf } = useLook();
-  const bars = useSafeAreaInsets().top + useBarLift() + BOTTOM_BAR_HEIGHT;
-  const figures = lineOf('hero') + lineOf('body') + useMeterLayout().height;
-  const room = useWindowDimensions().height - bars - FIXED_HEIGHT - figures;
+  const { isCramped } = useLook();
+  const { left, row } = useRoom();
+  const room = left - CARD_EDGES.working - useMeterLayout().height;
   const chips = useChipsHeight() + GAP;
 
   const { worst, runsOut } = useObstacles();
-  const row = Math.max(TOUCH_SIZE, 2 * lineOf('caption') + SPACE.sm) + GAP;
   const notices = row * [useBalancesRequest(), worst, runsOut].filter(Boolean).length;
   const folded = Math.min(notices, row);
 

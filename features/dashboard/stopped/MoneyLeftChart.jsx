@@ -40,7 +40,7 @@ function pointsOf(projection, part, top) {
   }));
 }
 
-export default function MoneyLeftChart() {
+export default function MoneyLeftChart({ mostHeight }) {
   const { projection: saved, format } = useSavedPlan();
   const resting = useResting().projection;
   const amounts = roundAmountsTo(
@@ -62,7 +62,7 @@ export default function MoneyLeftChart() {
   return (
     <View testID="chart" accessible role="img" aria-label={summary}>
       <LineChart
-        height={HEIGHT}
+        height={Math.min(HEIGHT, mostHeight)}
         across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.lastMonthIndex))}
         levels={amounts.map((at) => ({ at, label: at === 0 ? '0' : format.shortMoney(at) }))}
         lines={[savedLine, ...liveLines]}

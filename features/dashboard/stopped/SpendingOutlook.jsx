@@ -14,6 +14,8 @@ import LiveFigure from '@/shared/live/LiveFigure';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, lastingWords } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
+import BalancesNotice from '../outlook/BalancesNotice';
+import { useStoppedChartRoom } from '../outlook/useFit';
 import MoneyLeftChart from './MoneyLeftChart';
 import { basisText, marginWords, outcomeText } from './spendingWords';
 
@@ -69,10 +71,11 @@ function Readings() {
   );
 }
 
-/** It shows the preview of the `LiveScope` around it. `Notice` goes under the figure. */
-export default function SpendingOutlook({ Notice }) {
+/** It shows the preview of the `LiveScope` around it. What `isPicture` has nothing to tap. */
+export default function SpendingOutlook({ isPicture }) {
   const { projection: saved, format } = useSavedPlan();
   const { pageWidth } = useLook();
+  const chartRoom = useStoppedChartRoom();
 
   return (
     <Stack>
@@ -84,10 +87,10 @@ export default function SpendingOutlook({ Notice }) {
           {basisText(saved, format)}
         </AppText>
       </View>
-      {Notice && <Notice />}
+      {!isPicture && <BalancesNotice />}
       <Card style={styles.card}>
         <Readings />
-        <MoneyLeftChart />
+        <MoneyLeftChart mostHeight={isPicture ? Infinity : chartRoom} />
         <Caption center>What is left at each age, in today&apos;s money</Caption>
       </Card>
     </Stack>
