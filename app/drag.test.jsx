@@ -123,6 +123,7 @@ test.each([
 
 test.each([
   ['Annual return', 56, 'lasted-withdrawalRatePct'],
+  ['Withdrawal rate', 30, 'lasted-withdrawalRatePct'],
   ['Stock share', 0, 'lasted-stockSharePct'],
 ])('the odds hold, faded, until the %s slider is released', async (label, last, testID) => {
   await launch();

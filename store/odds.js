@@ -29,7 +29,7 @@ export function* backtestIn({ projection, monthIndex }) {
   return known.get(monthIndex);
 }
 
-/** The backtest of `testedOnDate` at once, for a drag's step or a snapshot, which cannot wait for it. */
+/** The backtest of `testedOnDate` at once, for a snapshot, which cannot wait for it. */
 export const backtestOnDate = (preview, today) => finish(backtestIn(testedOnDate(preview, today)));
 
 /** Rounded down, so that 100% means every start. */

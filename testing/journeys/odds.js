@@ -77,8 +77,8 @@ export const odds = {
     await user.reads('lasted-withdrawalRatePct', /^97% lasted/);
     await user.enter('Withdrawal rate', '8');
     const lift = await user.holdSlider('Withdrawal rate', 0.75, 0.25);
-    await user.reads('lasted-withdrawalRatePct', /^91% lasted/);
     await lift();
+    await user.reads('lasted-withdrawalRatePct', /^91% lasted/);
   },
 
   async 'the stock share changes the odds, and not the date'(user, expect) {

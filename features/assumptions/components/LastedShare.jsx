@@ -4,18 +4,15 @@ import { StyleSheet } from 'react-native';
 import { FINAL_AGE } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Caption from '@/shared/components/text/Caption';
+import Figure from '@/shared/components/text/Figure';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
 import LiveFade from '@/shared/live/LiveFade';
-import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
 import { oddsNote } from '@/shared/utils/resultWords';
-import { backtestIn, backtestOnDate, lastedPctOf, testedOnDate } from '@/store/odds';
+import { backtestIn, lastedPctOf, testedOnDate } from '@/store/odds';
 import { useFormat, useToday } from '@/store/selectors';
-
-/** A backtest is slow, so only the withdrawal rate's slider reruns it. Under others it fades until release. */
-const isOutOfDate = ({ heldMode }) => heldMode !== undefined && heldMode !== 'withdrawalRatePct';
 
 function* oddsOf(preview, today) {
   return { result: yield* backtestIn(testedOnDate(preview, today)) };
@@ -31,10 +28,9 @@ export default function LastedShare({ testID }) {
     { startsAtOnce: true },
   );
 
-  function shareOf(preview) {
-    const isRerun = preview.heldMode === 'withdrawalRatePct';
-    if (!isRerun && !found) return 'Working…';
-    const result = isRerun ? backtestOnDate(preview, today) : found.result;
+  function shareText() {
+    if (!found) return 'Working…';
+    const { result } = found;
     const parts = result
       ? [`${format.percent(lastedPctOf(result))} lasted to ${FINAL_AGE}`, 'in past markets']
       : ['No date yet to test', 'against past markets'];
@@ -44,11 +40,12 @@ export default function LastedShare({ testID }) {
   return (
     <LiveFade
       testID={testID}
-      opacity={(preview) => (isStale || isOutOfDate(preview) ? STALE_OPACITY : 1)}
+      // A backtest is too slow for a step, so the share fades until the slider is released.
+      opacity={(_, isHeld) => (isStale || isHeld ? STALE_OPACITY : 1)}
       style={[styles.odds, { borderColor: colors.border }]}
     >
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
-        <LiveFigure variant="label" text={shareOf} />
+        <Figure variant="label">{shareText()}</Figure>
       </FixedBlock>
       <Caption>{oddsNote(resting.plan, format, found?.result?.cashShare)}</Caption>
     </LiveFade>

@@ -7,14 +7,12 @@ const setLevers = (settings) => inOneEdit(...settings.map(setLever));
 
 /**
  * For a field with an error, it uses the saved value.
- * @param {{ mode: string, value: * }} [dragged] What releasing a held slider would store. The
- *   preview names its mode as `heldMode`.
+ * @param {{ mode: string, value: * }} [dragged] What releasing a held slider would store.
  */
 export function formPreview(state, { readAll, rules }, texts, dragged) {
   const typed = Object.entries(readAll(texts).values)
     .map(([name, value]) => ({ mode: rules[name].mode, value }))
     // Showing current spending in the field is not the same as setting it.
     .filter(({ mode, value }) => value !== leverOf(state.plan, mode));
-  if (!dragged) return previewOf(state, setLevers(typed));
-  return { ...previewOf(state, setLevers([...typed, dragged])), heldMode: dragged.mode };
+  return previewOf(state, setLevers(dragged ? [...typed, dragged] : typed));
 }
