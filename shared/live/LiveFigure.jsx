@@ -12,6 +12,7 @@ import { useLeaf } from './useLive';
  * @param {boolean} [props.wraps] For a sentence, which wraps and does not shrink.
  * @param {'left' | 'center' | 'right'} [props.align] The side that holds still as its length changes.
  * @param {boolean} [props.pushes] Whether words follow it in a row, and must make way for it.
+ * @param {boolean} [props.staysText] Whether a browser keeps it as real text all through a drag.
  */
 export default function LiveFigure({
   text,
@@ -38,5 +39,5 @@ export default function LiveFigure({
     };
   });
 
-  return <LiveText {...{ leaf, variant, align, room, fullSize }} {...props} />;
+  return <LiveText {...{ leaf, variant, align, room, fullSize, pushes }} {...props} />;
 }

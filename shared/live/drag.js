@@ -1,9 +1,14 @@
 // A drag's readout: what each live leaf shows under the finger, in one shared value. It bypasses
 // React, because each React commit pauses Reanimated's own, which would make the thumb stutter.
 import { makeMutable } from 'react-native-reanimated';
-import { shallow } from 'zustand/shallow';
 
-const MOST_STOPS_KEPT = 256;
+/** For strings, numbers and flat objects. zustand's `shallow` builds two Maps, for each leaf at each step. */
+function isSame(one, other) {
+  if (one === other) return true;
+  if (typeof one !== 'object' || typeof other !== 'object') return false;
+  const keys = Object.keys(one);
+  return keys.length === Object.keys(other).length && keys.every((key) => one[key] === other[key]);
+}
 
 /**
  * @param {() => void} react.onRelease Must call `clear` once React has drawn the release.
@@ -17,11 +22,9 @@ export function createDrag({ onRelease, onFault }) {
   const leaves = new Map();
   /** A function that makes the preview under the finger, or null while no finger is down. */
   let held = null;
-  /** The readings of this drag's stops. A finger goes back and forth over the same few. */
-  const byStop = new Map();
 
   function publish(next) {
-    if (shallow(next, readings)) return;
+    if (isSame(next, readings)) return;
     readings = next;
     readout.set(next);
   }
@@ -31,7 +34,7 @@ export function createDrag({ onRelease, onFault }) {
     const next = {};
     for (const [id, { read, resting }] of leaves) {
       const reading = read(preview, true);
-      if (!shallow(reading, resting)) next[id] = reading;
+      if (!isSame(reading, resting)) next[id] = reading;
     }
     return next;
   }
@@ -41,13 +44,11 @@ export function createDrag({ onRelease, onFault }) {
     isHeld: () => held !== null,
     readingOf: (id) => readings[id],
 
-    /** One step, to a `stop` of the control. A fault in it goes to the screen's boundary. */
-    show(stop, makePreview) {
+    /** One step, to a stop of the control. A fault in it goes to the screen's boundary. */
+    show(makePreview) {
       try {
         held = makePreview;
-        if (byStop.size === MOST_STOPS_KEPT) byStop.clear();
-        if (!byStop.has(stop)) byStop.set(stop, readAll());
-        publish(byStop.get(stop));
+        publish(readAll());
       } catch (error) {
         held = null;
         onFault(error);
@@ -58,7 +59,6 @@ export function createDrag({ onRelease, onFault }) {
     release() {
       if (held === null) return;
       held = null;
-      byStop.clear();
       onRelease();
     },
 
@@ -69,7 +69,6 @@ export function createDrag({ onRelease, onFault }) {
     /** @returns A function that removes the leaf. */
     addLeaf(id, read, resting) {
       leaves.set(id, { read, resting });
-      byStop.clear();
       if (held !== null) publish(readAll());
       return () => void leaves.delete(id);
     },

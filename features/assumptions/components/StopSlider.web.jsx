@@ -1,16 +1,18 @@
 // The slider on the web is the browser's own: the library's has no keys and no value to announce.
 import { memo, useEffect, useLayoutEffect, useRef } from 'react';
+import { clampTo } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { useStopMoveEvents } from '@/shared/hooks/useStopMoveEvents';
+import { listenToMoves } from '@/shared/live/listenToMoves';
 
 const TRACK =
   'height: 6px; border-radius: 3px; background: linear-gradient(to right, var(--done) var(--at), var(--rest) 0);';
-const THUMB =
-  'appearance: none; width: 22px; height: 22px; margin-top: -8px; border: 0; border-radius: 50%; background: var(--thumb);';
+const THUMB_SIZE = 22;
+const THUMB = `appearance: none; width: ${THUMB_SIZE}px; height: ${THUMB_SIZE}px; margin-top: -8px; border: 0; border-radius: 50%; background: var(--thumb);`;
 const CSS = `
   .stop-slider { appearance: none; width: 100%; height: 100%; margin: 0; background: none; cursor: pointer; touch-action: pan-y; }
+  .stop-slider::-webkit-slider-container { pointer-events: none; }
   .stop-slider::-webkit-slider-runnable-track { ${TRACK} }
   .stop-slider::-moz-range-track { ${TRACK} }
   .stop-slider::-webkit-slider-thumb { ${THUMB} }
@@ -24,17 +26,23 @@ function moveThumb(input, index) {
   input.style.setProperty('--at', `${(index * 100) / input.max}%`);
 }
 
+const stopAt = (x, { left, width }, lastIndex) =>
+  clampTo(Math.round(((x - left - THUMB_SIZE / 2) * lastIndex) / (width - THUMB_SIZE)), {
+    min: 0,
+    max: lastIndex,
+  });
+
 function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCancel }) {
   const { colors } = useLook();
-  const ref = useStopMoveEvents();
+  const ref = useRef(null);
   const index = scale.indexOf(value);
-  /** While a pointer is down: `{ x, y, isDragging, isScrolling, stop }`. */
+  /** While a pointer is down: `{ x, y, box, isDragging, isScrolling, stop }`. */
   const hold = useRef(null);
 
-  useLayoutEffect(() => moveThumb(ref.current, index), [index, ref]);
+  useLayoutEffect(() => moveThumb(ref.current, index), [index]);
 
-  // The browser moves the thumb to a finger at once, even one that goes on to scroll the page. So a
-  // touch counts only once it has moved sideways, or has lifted as a tap.
+  // A finger is followed here, since the browser's own slider lays the page out again at each move. It may
+  // go on to scroll the page, so it counts only once it has moved sideways, or has lifted as a tap.
   useEffect(() => {
     const input = ref.current;
     const listening = new AbortController();
@@ -52,15 +60,24 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
       else onCommit(scale.valueAt(stop));
     }
 
-    on('pointerdown', ({ clientX: x, clientY: y, pointerType }) => {
-      hold.current = { x, y, isDragging: pointerType !== 'touch', stop: index };
-    });
-    on('pointermove', ({ clientX, clientY }) => {
+    function follow({ clientX, clientY }) {
       const held = hold.current;
-      if (!held || held.isDragging) return;
-      held.isDragging = Math.abs(clientX - held.x) > Math.max(SLOP, Math.abs(clientY - held.y));
+      if (!held?.box) return;
+      const stop = stopAt(clientX, held.box, scale.lastIndex);
+      if (held.isDragging && stop === held.stop) return;
+      held.stop = stop;
+      held.isDragging ||= Math.abs(clientX - held.x) > Math.max(SLOP, Math.abs(clientY - held.y));
       show();
+    }
+
+    on('pointerdown', ({ clientX: x, clientY: y, pointerType }) => {
+      const box = input.getBoundingClientRect();
+      hold.current =
+        pointerType === 'touch'
+          ? { x, y, box, stop: stopAt(x, box, scale.lastIndex) }
+          : { isDragging: true, stop: index };
     });
+    listenToMoves(input, follow, listening.signal);
     on('input', (event) => {
       event.stopPropagation();
       if (!hold.current) return settleAt(input.valueAsNumber);
@@ -79,7 +96,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
       });
     }
     return () => listening.abort();
-  }, [index, onCancel, onCommit, onPreview, ref, scale]);
+  }, [index, onCancel, onCommit, onPreview, scale]);
 
   return (
     <FixedBlock height={TOUCH_SIZE}>

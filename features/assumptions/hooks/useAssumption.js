@@ -29,9 +29,7 @@ export function useAssumption(form, name, { shown, stored }) {
       if (isInvalid) revert();
       finishTyping();
       const dragged = { mode, value: asStored(value) };
-      drag.show(`${mode} ${value}`, () =>
-        formPreview(usePlanStore.getState(), form, methods.getValues(), dragged),
-      );
+      drag.show(() => formPreview(usePlanStore.getState(), form, methods.getValues(), dragged));
     },
     [asStored, drag, form, isInvalid, methods, mode, revert],
   );

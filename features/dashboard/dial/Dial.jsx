@@ -36,7 +36,7 @@ function DialReadout({ mode }) {
   return (
     <View style={[styles.readout, isInside && styles.inside]}>
       <FixedBlock height={lineOf('display') + lineOf('caption') + lineOf('heading')}>
-        <LiveFigure testID="dial-value" variant="display" {...live('value')} />
+        <LiveFigure testID="dial-value" variant="display" staysText {...live('value')} />
         <Figure variant="caption" tone="muted" center>
           {MODE_WORDS[mode].unit}
         </Figure>

@@ -1,23 +1,40 @@
 // A browser decides whether a touch scrolls before any script runs, so here the area that takes the
-// dial's gesture is clipped to the ring.
+// dial's touch is clipped to the ring. It reads the pointer itself, which costs a step less than a gesture.
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import { useStopMoveEvents } from '@/shared/hooks/useStopMoveEvents';
+import { listenToMoves } from '@/shared/live/listenToMoves';
 import { ARC, arcTo, pathPoint } from './arc';
 
 const [OUTER, INNER] = [ARC.radius + ARC.reach, ARC.radius - ARC.reach];
 const RING = `M${pathPoint(0, OUTER)}${arcTo(1, OUTER, 1)}V${ARC.height}h${INNER - OUTER}V${ARC.centre}${arcTo(0, INNER, 0)}V${ARC.height}H0z`;
 
-export default function DialTouchArea({ gesture }) {
-  return (
-    <GestureDetector gesture={gesture}>
-      <View
-        ref={useStopMoveEvents()}
-        testID="dial-arc"
-        style={[StyleSheet.absoluteFill, styles.ring]}
-      />
-    </GestureDetector>
-  );
+export default function DialTouchArea({ touch: { isEnabled, begin, move, end } }) {
+  const ref = useRef(null);
+
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const area = ref.current;
+    const listening = new AbortController();
+    const on = (name, handle) =>
+      area.addEventListener(name, (event) => event.isPrimary && handle(event), {
+        signal: listening.signal,
+      });
+    const pointOf = ({ offsetX: x, offsetY: y }) => ({ x, y });
+
+    on('pointerdown', (event) => {
+      if (event.button !== 0) return;
+      area.setPointerCapture(event.pointerId);
+      begin(pointOf(event));
+    });
+    listenToMoves(area, (event) => move(pointOf(event)), listening.signal);
+    on('pointerup', end);
+    on('pointercancel', end);
+    return () => listening.abort();
+  }, [begin, end, isEnabled, move]);
+
+  return <View ref={ref} testID="dial-arc" style={[StyleSheet.absoluteFill, styles.ring]} />;
 }
 
-const styles = StyleSheet.create({ ring: { clipPath: `path("${RING}")`, cursor: 'grab' } });
+const styles = StyleSheet.create({
+  ring: { clipPath: `path("${RING}")`, cursor: 'grab', touchAction: 'none', userSelect: 'none' },
+});

@@ -6,6 +6,9 @@ const REACH = 22;
 export const ARC = {
   radius: RADIUS,
   reach: REACH,
+  stroke: 14,
+  thumb: 30,
+  thumbRim: 4,
   centre: RADIUS + REACH,
   width: 2 * (RADIUS + REACH),
   height: RADIUS + 2 * REACH,

@@ -54,7 +54,7 @@ export function arcMoves(drag) {
   }
 
   return {
-    grab: () => drag.show('rest', () => selectDialPreview(usePlanStore.getState())),
+    grab: () => drag.show(() => selectDialPreview(usePlanStore.getState())),
 
     moveTo(stop) {
       const state = usePlanStore.getState();
@@ -62,7 +62,7 @@ export function arcMoves(drag) {
       const value = valueAtStop(scale, stop);
       if (value === (held?.value ?? selectDialValue(state))) return;
       const dial = (held = { mode: scale.mode, value });
-      drag.show(stop, () => dialPreview(state, dial));
+      drag.show(() => dialPreview(state, dial));
       tick();
     },
 

@@ -1,6 +1,5 @@
-// The dial's gesture. The thumb moves on the UI thread, and JavaScript hears only of a new stop.
+// What a finger does to the dial. The thumb moves on the UI thread, and JavaScript hears only of a new stop.
 import { useEffect, useMemo } from 'react';
-import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { positionOf } from '@/engine';
@@ -34,7 +33,7 @@ export function useDialDrag() {
   const resting = usePlanStore(selectRestingFraction);
   useEffect(() => springToRest(fraction), [fraction, resting]);
 
-  const gesture = useMemo(() => {
+  const touch = useMemo(() => {
     const { grab, moveTo } = moves;
     function release() {
       moves.release();
@@ -50,40 +49,36 @@ export function useDialDrag() {
       if (nextStop !== stop) scheduleOnRN(moveTo, nextStop);
     }
 
-    return (
-      Gesture.Pan()
-        .withTestId('dial')
-        .enabled(lastStop > 0)
-        .maxPointers(1)
-        // At 0, Android would take the touch from the scroll view before `onTouchesDown` can refuse it.
-        .minDistance(1)
-        .onTouchesDown(({ allTouches: [{ x, y }] }, manager) => {
-          if (!isOnArc(x, y)) manager.fail();
-        })
-        .onBegin(({ x, y }) => {
-          if (!isOnArc(x, y)) return;
-          scheduleOnRN(grab);
-          const turn = fractionAt(x, y);
-          const thumb = pointAt(fraction.get(), ARC.radius);
-          // A thumb that is picked up off centre does not jump. Elsewhere, it comes to the finger.
-          const isOnThumb = Math.hypot(x - thumb.x, y - thumb.y) <= ARC.reach;
-          follow(
-            isOnThumb
-              ? { turn, offset: fraction.get() - turn, stop: Math.round(fraction.get() * lastStop) }
-              : { turn, offset: 0, stop: null },
-          );
-        })
-        .onUpdate(({ x, y }) => {
-          const held = hold.get();
-          if (held) follow({ ...held, turn: turnTo(held.turn, x, y) });
-        })
-        .onFinalize(() => {
-          if (!hold.get()) return;
-          hold.set(null);
-          scheduleOnRN(release);
-        })
-    );
+    function begin({ x, y }) {
+      'worklet';
+      if (!isOnArc(x, y)) return;
+      scheduleOnRN(grab);
+      const turn = fractionAt(x, y);
+      const thumb = pointAt(fraction.get(), ARC.radius);
+      // A thumb that is picked up off centre does not jump. Elsewhere, it comes to the finger.
+      const isOnThumb = Math.hypot(x - thumb.x, y - thumb.y) <= ARC.reach;
+      follow(
+        isOnThumb
+          ? { turn, offset: fraction.get() - turn, stop: Math.round(fraction.get() * lastStop) }
+          : { turn, offset: 0, stop: null },
+      );
+    }
+
+    function move({ x, y }) {
+      'worklet';
+      const held = hold.get();
+      if (held) follow({ ...held, turn: turnTo(held.turn, x, y) });
+    }
+
+    function end() {
+      'worklet';
+      if (!hold.get()) return;
+      hold.set(null);
+      scheduleOnRN(release);
+    }
+
+    return { isEnabled: lastStop > 0, begin, move, end };
   }, [fraction, hold, lastStop, moves]);
 
-  return { gesture, fraction };
+  return { touch, fraction };
 }
