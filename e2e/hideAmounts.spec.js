@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { backupFile } from '../testing/backups';
-import { TYPICAL } from '../testing/plans';
+import { makeAccount, makeEvent, TYPICAL } from '../testing/plans';
 import { SUM } from '../testing/sums';
 import { test as base } from './browserUser';
 import { tourCheckIn, tourCompare, tourLife, tourPlan, tourStopped } from './tour';
@@ -94,6 +94,32 @@ test('no sum in a drag, or in what it saves', async ({ user, sums }) => {
   await user.holds('Retirement spending', '$•••');
   await lift();
   expect(await sums(user)).toEqual([]);
+});
+
+test('no sum in a lock, a shortfall, or a question about loans or a slip', async ({
+  user,
+  sums,
+}) => {
+  const accounts = [
+    makeAccount({ name: 'Work plan', lockedUntilAge: 60, monthlyContribution: 1700 }),
+    makeAccount({ balance: 0, monthlyContribution: 300 }),
+  ];
+  const events = [
+    makeEvent({ name: 'Mortgage', kind: 'paymentEnds', amount: 12000, fromAge: 55 }),
+    makeEvent({ name: 'Roof', kind: 'purchase', amount: 9000, per: null, fromAge: 31 }),
+  ];
+  await user.launch({ ...HIDDEN, accounts, events });
+  await user.tap(/^Put \$••• a month/);
+  await user.tap('Change it');
+  await user.tap('Assumptions');
+  await user.enter('Retirement spending', '20000');
+  await user.tap('No, add it back');
+  await user.settle();
+  await user.enter('Retirement spending', '320000');
+  await user.sees(/about 10 times what was expected/);
+  await user.tap('Yes, save it');
+  expect(await sums(user)).toEqual([]);
+  expect((await user.stored()).assumptions.retirementSpending).toBe(320000);
 });
 
 test('no sum in the snapshot or a restore, and a backup keeps them all', async ({ user, sums }) => {

@@ -1,4 +1,12 @@
 // How a test knows a sum of money in a text.
 
-/** "$5", "1,500", "1.5M", "400,00", or four digits and more that are neither a year nor a fraction. */
-export const SUM = /[$€]\s?\d|\d,\d\d|\d[kMB]\b|(?<![\d.])(?!(18|19|20|21)\d\d\b)\d{4,}/;
+const KINDS = [
+  /[$€]\s?\d/,
+  /\d[kMB]\b/,
+  // Grouped digits, unless they count past markets: "1,408 of 1,829 starts".
+  /\d,\d\d(?!\d( of [\d,]+)? start)/,
+  // Four digits or more that are no fraction and no year. "May 4444" is unseen, and keeps room for a date.
+  /(?<![\d.]|May )(?!(18|19|20|21)\d\d\b)\d{4,}/,
+];
+
+export const SUM = new RegExp(KINDS.map(({ source }) => source).join('|'));
