@@ -38,19 +38,47 @@ test('it agrees with the model, and its rows add up both ways', () => {
   );
 });
 
-test('at default assumptions and with no cash, a plan that stops on its date never runs out', () => {
-  holds(
-    fc.property(lives, (life) => {
-      const accounts = life.accounts.map((account) => ({ ...account, isCash: false }));
-      const plan = { ...life, accounts, assumptions: makePlan().assumptions };
-      const { fiMonthIndex } = project(plan);
-      fc.pre(fiMonthIndex !== null);
-      expect(drawdown(plan, fiMonthIndex)).toMatchObject({
-        runsOutMonthIndex: null,
-        lockedOutMonthIndex: null,
-      });
-    }),
-  );
+describe('with no cash, a plan that stops on its date', () => {
+  const neverRunsOut = (assumptions, isIncluded) =>
+    holds(
+      fc.property(lives.filter(isIncluded), (life) => {
+        const accounts = life.accounts.map((account) => ({ ...account, isCash: false }));
+        const plan = { ...life, accounts, assumptions: makePlan({ assumptions }).assumptions };
+        const { fiMonthIndex } = project(plan);
+        fc.pre(fiMonthIndex !== null);
+        expect(drawdown(plan, fiMonthIndex)).toMatchObject({
+          runsOutMonthIndex: null,
+          lockedOutMonthIndex: null,
+        });
+      }),
+    );
+
+  // Withdrawing 4% a month at a time takes 4.07% a year. After inflation, 7.2% is 4.08%, and 7% is 3.88%.
+  test('never runs out if its return keeps up with its withdrawal rate', () => {
+    neverRunsOut({ nominalReturnPct: 7.2 }, () => true);
+  });
+
+  test('never runs out at the default return, if no purchase or lock comes after 70', () => {
+    neverRunsOut(
+      {},
+      ({ accounts, events }) =>
+        accounts.every(({ lockedUntilAge }) => lockedUntilAge <= 70) &&
+        events.every(({ kind, fromAge }) => kind !== 'purchase' || fromAge <= 70),
+    );
+  });
+
+  test('can at the default return, if its target is all for one far-off cost', () => {
+    // The target is 500,000 discounted at 4.07% for 30 years, which at 3.88% grows back to 473,000.
+    const plan = makePlan({
+      profile: { birthDate: '1967-01-06' },
+      account: { balance: 151000 },
+      events: [
+        makeEvent({ amount: 40000, fromAge: null }),
+        makeEvent({ name: 'Home', kind: 'purchase', amount: 500000, per: null, fromAge: 90 }),
+      ],
+    });
+    expect([project(plan).fiMonthIndex, drawdown(plan, 0).runsOutMonthIndex]).toEqual([0, 360]);
+  });
 });
 
 test('a year of spending, income, tax and withdrawal, with no growth', () => {

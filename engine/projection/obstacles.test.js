@@ -16,6 +16,7 @@ test('of two locks, the larger gap is what is missing', () => {
     monthIndex: 0,
     date: '2027-01-06',
     missing: expect.closeTo(340000, 4),
+    opensIn: 120,
   });
 });
 

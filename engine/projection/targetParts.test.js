@@ -58,7 +58,7 @@ test('pay that ends is weighed at the withdrawal rate', () => {
 });
 
 test('a lock that raises the target is a part of it', () => {
-  const projection = project(lifeNamed('34, five').input);
+  const projection = project(lifeNamed('34, the same').input);
   const { bridge, locked, month } = targetBasisOf(projection).lock;
   // Born in June 1992, so 59 and a half in December 2051.
   expect([Math.ceil(bridge + locked), month]).toEqual([1781252, 299]);
