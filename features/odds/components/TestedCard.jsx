@@ -38,7 +38,7 @@ function RateField({ form, name, text, unit, help }) {
         <AppText variant="small" style={styles.text}>
           {text}
         </AppText>
-        <InputBox {...inputProps} unit={unit} compactFor="00" />
+        <InputBox {...inputProps} unit={unit} compactFor="00.00" />
       </WrapRow>
       <FieldNote help={help} error={error ?? (field.retry ? UNSAVED : undefined)} />
       {field.retry && <LinkButton title="Try again" onPress={field.retry} />}
