@@ -17,6 +17,7 @@
       }
       /* The theme's page colours, so that nothing flashes before the script runs. */
       body {
+        margin: 0;
         overflow: hidden;
         background: light-dark(#fdfbfd, #0f071a);
       }

@@ -21,6 +21,10 @@ const STAGES = {
   newer: () => require('./UnreadableScreen'),
 };
 
+// Begun at once, so that the files arrive while React starts. Without them the app still works, in the
+// system's font.
+const fontsSettled = Promise.allSettled([loadFonts()]);
+
 function selectStage({ status, plan }) {
   if (status !== 'ready') return status;
   if (!plan.profile) return 'welcome';
@@ -62,8 +66,7 @@ export default function LaunchGate() {
   useFreshToday();
   useEffect(() => {
     load();
-    // Without its fonts the app still works, in the system's.
-    Promise.allSettled([loadFonts()]).then(() => setFontsLoading(false));
+    fontsSettled.then(() => setFontsLoading(false));
     // A file that cannot be deleted is tried again at the next launch, and on Erase, which reports it.
     deleteExports().catch(() => {});
     return watchStorage(follow, followRestore);
