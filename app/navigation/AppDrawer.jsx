@@ -23,7 +23,6 @@ const Drawer = createDrawerNavigator();
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
 
 const renderMenu = (props) => <DrawerMenu {...props} />;
-const renderFrame = ({ route, children }) => <RouteFrame name={route.name}>{children}</RouteFrame>;
 
 /** Has a phone's screen reader say the date whenever a save or the dial has moved it. */
 function ResultAnnouncer() {
@@ -48,7 +47,11 @@ export default function AppDrawer({ firstRoute }) {
         initialRouteName={firstRoute}
         backBehavior="history"
         drawerContent={renderMenu}
-        screenLayout={renderFrame}
+        screenLayout={({ route, children }) => (
+          <RouteFrame name={route.name} isFirst={route.name === firstRoute}>
+            {children}
+          </RouteFrame>
+        )}
         screenOptions={({ route }) => ({
           headerShown: false,
           drawerType: 'front',

@@ -1,9 +1,10 @@
 // What surrounds each screen: its copy of the store, its fault boundary, and the bottom bar or the swipe back.
 import { useDrawerStatus } from '@react-navigation/drawer';
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, useState } from 'react';
+import { Fragment, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
+import AfterFirstFrame from '@/shared/components/layout/AfterFirstFrame';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import SwipeBackView from '@/shared/components/layout/SwipeBackView';
 import { APP_NAME } from '@/shared/constants/wording';
@@ -31,7 +32,8 @@ function useStoreWhileShown(isShown) {
   return copy;
 }
 
-export default function RouteFrame({ name, children }) {
+/** `isFirst` marks the screen that the app opens on. Any other has its bar at once, or it would blink. */
+export default function RouteFrame({ name, isFirst, children }) {
   const { stays, isInner } = ROUTES[name];
   const isFocused = useIsFocused();
   const isCovered = useDrawerStatus() === 'open';
@@ -40,12 +42,13 @@ export default function RouteFrame({ name, children }) {
 
   // Android and browsers keep the screen's edge for a Back of their own.
   const Frame = isInner && Platform.OS === 'ios' ? SwipeBackView : View;
+  const BarTiming = isFirst ? AfterFirstFrame : Fragment;
   return (
     <Frame style={styles.frame} inert={isCovered}>
       <StoreContext value={stays ? copy : planStore}>
         <FaultBoundary header={<PageHeader title={APP_NAME} />}>{children}</FaultBoundary>
       </StoreContext>
-      {!isInner && <BottomBar current={name} />}
+      <BarTiming>{!isInner && <BottomBar current={name} />}</BarTiming>
     </Frame>
   );
 }

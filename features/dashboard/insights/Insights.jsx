@@ -3,7 +3,6 @@ import { memo } from 'react';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import Caption from '@/shared/components/text/Caption';
 import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
-import { useFirstFrameDone } from '@/shared/hooks/useFirstFrameDone';
 import OddsCard from '../odds/OddsCard';
 import ChangesCard from './ChangesCard';
 import LockCard from './LockCard';
@@ -12,8 +11,6 @@ import RunOutCard from './RunOutCard';
 const BREAKDOWN = "Year by year, and how it's worked out";
 
 function Insights({ onTry }) {
-  if (!useFirstFrameDone()) return null;
-
   return (
     <>
       <RunOutCard />

@@ -11,11 +11,9 @@ import { preview, usePlanStore } from '@/store/planStore';
 import { selectDialPreview, useHasSavings, useHasStopped } from '@/store/selectors';
 import DialCard from '../dial/DialCard';
 import { useDialReveal } from '../dial/useDialReveal';
-import Insights from '../insights/Insights';
-import OddsScope from '../odds/OddsScope';
+import OddsScope, { useOdds } from '../odds/OddsScope';
 import DashboardHeader from '../outlook/DashboardHeader';
 import Outlook, { LowChips } from '../outlook/Outlook';
-import SpendingCards from '../stopped/SpendingCards';
 
 const HEADLINE_HIDDEN_AT = 16;
 
@@ -39,10 +37,22 @@ function DialScope({ children }) {
   );
 }
 
+/**
+ * The cards below the dial, whose code first runs when they are drawn. They all wait for the odds,
+ * which come after the first frame: a card drawn sooner would be pushed down by the odds' own.
+ */
+function Cards(props) {
+  const hasStopped = useHasStopped();
+  if (!useOdds()) return null;
+  const { default: Shown } = hasStopped
+    ? require('../stopped/SpendingCards')
+    : require('../insights/Insights');
+  return <Shown {...props} />;
+}
+
 export default function DashboardScreen({ navigation, route }) {
   const hasSavings = useHasSavings();
   const hasStopped = useHasStopped();
-  const Cards = hasStopped ? SpendingCards : Insights;
   const [isScrolled, setScrolled] = useState(false);
   const { scrollerProps, onTopLayout, reveal } = useDialReveal(navigation, route);
 
