@@ -43,9 +43,9 @@ test.each([
 });
 
 test('a fault in the app is not blamed on storage', async () => {
-  await user.launchOn('Assumptions', makeSaved());
-  jest.spyOn(edits, 'setAssumptions').mockReturnValueOnce(({ missing }) => missing.field);
-  await user.enter('Inflation', '2');
+  await user.launchOn('Settings', makeSaved());
+  jest.spyOn(edits, 'setProfile').mockReturnValueOnce(({ missing }) => missing.field);
+  await user.enter('Your own symbol', 'kr');
   user.sees(/^Something went wrong in the app/);
 });
 
