@@ -60,6 +60,7 @@ function forAccounts(estimates, accounts) {
  * `moved` counts, so that it cancels out against the account at the other end.
  */
 function gapOf(before, after, today, { gaps, moved: saidToMove }) {
+  if (gaps.size === 0 && before.accounts === after.accounts) return undefined;
   const isThisMonth = (day) => day && monthsBetween(day, today) === 0;
   const justJoined = new Set(
     before.accounts
