@@ -32,6 +32,8 @@ test('the arc holds its place through every state, and the inside of it scrolls 
 }) => {
   await user.launch(makeSaved({ milestones: [{ kind: 'coast', firstReachedAt: '2026-01-01' }] }));
   await user.tap('Return');
+  // A thumb that is caught on its way keeps its distance from the finger, and stops short of the ends.
+  await user.settle();
   const place = await page.getByTestId('dial').boundingBox();
   for (const [from, to] of [
     [0.58, 1],
