@@ -1,24 +1,18 @@
 // A preview tested against market history, worked out once and shared by every card that shows it.
 // It is too slow to run at each step of the dial, and the first call loads the market record.
-import memoizeOne from 'memoize-one';
-import { backtestOf, finish, planFromNow, project } from '@/engine';
+import { backtestOf, finish } from '@/engine';
 
 const backtests = new WeakMap();
-
-const livedFrom = memoizeOne((plan, today) => ({
-  plan,
-  projection: project(planFromNow(plan, today)),
-  monthIndex: 0,
-}));
 
 /**
  * What a preview's odds are for: stopping on its date, or living on from today for someone who has stopped.
  * @returns {{ plan: object, projection: object, monthIndex: number | null }} The month is null with no date.
  */
-export const testedOnDate = ({ plan, projection }, today) =>
-  projection.stoppedIn === null
-    ? { plan, projection, monthIndex: projection.fiMonthIndex }
-    : livedFrom(plan, today);
+export const testedOnDate = ({ plan, projection }) => ({
+  plan,
+  projection,
+  monthIndex: projection.stoppedIn === null ? projection.fiMonthIndex : 0,
+});
 
 /** The engine's `backtestOf`, as work that is done once for each month of a projection. Null for no month. */
 export function* backtestIn({ projection, monthIndex }) {
@@ -30,7 +24,7 @@ export function* backtestIn({ projection, monthIndex }) {
 }
 
 /** The backtest of `testedOnDate` at once, for a snapshot, which cannot wait for it. */
-export const backtestOnDate = (preview, today) => finish(backtestIn(testedOnDate(preview, today)));
+export const backtestOnDate = (preview) => finish(backtestIn(testedOnDate(preview)));
 
 /** Rounded down, so that 100% means every start. */
 export const lastedPctOf = ({ lasted, starts }) => Math.floor((lasted * 100) / starts);

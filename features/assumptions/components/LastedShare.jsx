@@ -12,19 +12,18 @@ import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
 import { oddsNote } from '@/shared/utils/resultWords';
 import { backtestIn, lastedPctOf, testedOnDate } from '@/store/odds';
-import { useFormat, useToday } from '@/store/selectors';
+import { useFormat } from '@/store/selectors';
 
-function* oddsOf(preview, today) {
-  return { result: yield* backtestIn(testedOnDate(preview, today)) };
+function* oddsOf(preview) {
+  return { result: yield* backtestIn(testedOnDate(preview)) };
 }
 
 export default function LastedShare({ testID }) {
   const format = useFormat();
   const { colors, isCramped, lineOf } = useLook();
   const resting = useResting();
-  const today = useToday();
   const { found, isStale } = useWork(
-    useCallback(() => oddsOf(resting, today), [resting, today]),
+    useCallback(() => oddsOf(resting), [resting]),
     { startsAtOnce: true },
   );
 

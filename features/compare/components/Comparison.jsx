@@ -14,18 +14,16 @@ import PlansTable, { tableFit } from './PlansTable';
 const ODDS_NOTE =
   '“Lasted” is how often the money lasted to 100 in US markets since 1871. That is history, and no promise.';
 
-function* backtestsOf(columns, today) {
+function* backtestsOf(columns) {
   for (const [at, { preview }] of columns.entries())
-    yield { [at]: yield* backtestIn(testedOnDate(preview, today)) };
+    yield { [at]: yield* backtestIn(testedOnDate(preview)) };
 }
 
 export default function Comparison({ columns, switchedIds, actions }) {
   const today = useToday();
   const format = useFormat();
   const look = useLook();
-  const { found, isStale } = useWork(
-    useCallback(() => backtestsOf(columns, today), [columns, today]),
-  );
+  const { found, isStale } = useWork(useCallback(() => backtestsOf(columns), [columns]));
   const results = resultRows(columns, (!isStale && found) || {}, today, format);
   const differences = differenceRows(columns, switchedIds, format);
   const fit = tableFit([...results, ...differences], look);

@@ -26,9 +26,9 @@ function visibleBand({ band }, { fiNumber }) {
   return band.some(({ low, high }) => high - Math.max(0, low) > top * THINNEST_BAND) ? band : null;
 }
 
-function* oddsOf(preview, saved, today) {
+function* oddsOf(preview, saved) {
   const { projection } = preview;
-  const backtest = yield* backtestIn(testedOnDate(preview, today));
+  const backtest = yield* backtestIn(testedOnDate(preview));
   if (projection.stoppedIn !== null) return { preview, backtest };
   yield;
   const bandMonth = Math.min(
@@ -41,11 +41,11 @@ function* oddsOf(preview, saved, today) {
 
 export default function OddsScope({ children }) {
   const preview = useResting();
-  const { projection: saved, today } = useSavedPlan();
+  const { projection: saved } = useSavedPlan();
   const hasSavings = useHasSavings();
   const isFocused = useIsFocused();
   const { found, isStale } = useWork(
-    useCallback(() => oddsOf(preview, saved, today), [preview, saved, today]),
+    useCallback(() => oddsOf(preview, saved), [preview, saved]),
     { isPaused: !isFocused || !hasSavings, mustWait: useDrag().isHeld },
   );
 

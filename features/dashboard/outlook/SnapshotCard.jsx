@@ -22,7 +22,7 @@ export default function SnapshotCard() {
   const balanceDay = newestDayOf(saved.plan.accounts) ?? today;
   const hasDate = useHasSavings();
   const wordsOf = useOutlookWords();
-  const risk = riskWords(backtestOnDate(saved, today), useHasStopped());
+  const risk = riskWords(backtestOnDate(saved), useHasStopped());
   return (
     <View style={[styles.card, { width: pageWidth + 2 * SPACE.md }]}>
       <AppText variant="tag" tone="muted" center>

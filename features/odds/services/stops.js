@@ -27,7 +27,7 @@ const projectedFrom = memoizeOne((saved, today) => {
  * @returns {{ plan: object, projection: object, monthIndex: number }} The month is that projection's.
  */
 export function testedIn({ plan, projection }, month, today) {
-  if (projection.stoppedIn !== null) return testedOnDate({ plan, projection }, today);
+  if (projection.stoppedIn !== null) return testedOnDate({ plan, projection });
   if (
     month !== monthNow(projection, today) ||
     (projection.startDay === today && !startsFromEstimates(projection))
