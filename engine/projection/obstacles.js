@@ -28,30 +28,35 @@ export function lockDelayOf(projection) {
   return { monthIndex, date: dayOfMonthIndex(startDay, monthIndex), missing, opensIn: lock.month };
 }
 
-/** A run keeps every month of a shortfall, so the lowest is among its states. */
-const lowestOpen = (run, lastMonth) =>
-  statesTo(run, lastMonth).reduce((low, state) =>
-    state.month <= lastMonth && !covers(state.open, low.open) ? state : low,
-  );
+/** A run's states as far as a month. A shortfall is at its deepest in one of them. */
+const statesUntil = (run, lastMonth) => [
+  ...statesTo(run, lastMonth).filter(({ month }) => month < lastMonth),
+  stateAt(run, lastMonth),
+];
+
+const lowestOpen = (states) =>
+  states.reduce((low, state) => (covers(state.open, low.open) ? low : state));
 
 /**
  * The events that take out money which is not there, soonest first and then largest: a purchase that
  * leaves the savings below zero, and whatever is running in a month whose flows push them further down.
  */
-function unpaidEvents({ states, schedule }, lastMonth, events) {
+function unpaidEvents(states, timeline, events) {
   const shortMonths = [];
   const sinkingMonths = [];
   states.forEach(({ month, open, stretch }, index) => {
-    if (month > lastMonth || covers(open, 0)) return;
+    if (covers(open, 0)) return;
     shortMonths.push(month);
+    // Estimates can start a plan below zero.
+    if (month === 0) return;
     const beforePurchases = open + (month === stretch.to ? stretch.purchase : 0);
     if (!covers(beforePurchases, Math.min(0, states[index - 1].open))) sinkingMonths.push(month);
   });
 
   function firstUnpaidMonth(event) {
-    const { from, until } = monthsOf(event, schedule.timeline);
+    const { from, until } = monthsOf(event, timeline);
     return kindOf(event).isOnce
-      ? shortMonths.find((month) => month === from)
+      ? shortMonths.find((month) => month === Math.max(0, from))
       : sinkingMonths.find((month) => month > from && month <= until);
   }
 
@@ -73,13 +78,13 @@ function unpaidEvents({ states, schedule }, lastMonth, events) {
 export function shortfallOf(projection) {
   const { shortMonthIndex, fiMonthIndex, lastMonthIndex, run, startDay, plan } = projection;
   if (shortMonthIndex === null) return null;
-  const lastWorked = fiMonthIndex ?? lastMonthIndex;
-  const { month, open } = lowestOpen(run, lastWorked);
+  const states = statesUntil(run, fiMonthIndex ?? lastMonthIndex);
+  const { month, open } = lowestOpen(states);
   return {
     date: dayOfMonthIndex(startDay, shortMonthIndex),
     missing: -open,
     deepens: month > shortMonthIndex,
-    unpaid: unpaidEvents(run, lastWorked, plan.events),
+    unpaid: unpaidEvents(states, run.schedule.timeline, plan.events),
   };
 }
 
@@ -92,7 +97,8 @@ export function worstShortfall(plan) {
     ...withLever(plan, { mode: 'extraMonthly', value: 0 }),
     dial: { mode: 'returnPct', value: LIMITS.nominalReturnPct.min },
   });
-  const { open } = lowestOpen(run, lastMonthIndex);
+  const states = statesUntil(run, lastMonthIndex);
+  const { open } = lowestOpen(states);
   if (covers(open, 0)) return null;
-  return { missing: -open, unpaid: unpaidEvents(run, lastMonthIndex, plan.events) };
+  return { missing: -open, unpaid: unpaidEvents(states, run.schedule.timeline, plan.events) };
 }

@@ -70,3 +70,14 @@ test('a shortfall agrees with the model worked month by month, and is never abov
     60,
   );
 });
+
+test('a shortfall that deepens for years is deepest in the month before a windfall', () => {
+  const plan = makePlan({
+    account: { balance: 0 },
+    events: [
+      makeEvent({ kind: 'cost', amount: 30000, fromAge: null, untilAge: 40 }),
+      makeEvent({ kind: 'windfall', amount: 900000, per: null, fromAge: 35 }),
+    ],
+  });
+  expect(shortfallOf(project(plan)).missing).toBeCloseTo(59 * 500, 4);
+});

@@ -80,7 +80,8 @@ function coverShortfall(state) {
 
 /**
  * The state some `months` on, within one stretch and one year. If open investments could run out on the
- * way, it moves one month only, since a shortfall does not grow and draws on cash.
+ * way, it moves one month only, since a shortfall does not grow and draws on cash. One that deepens by the
+ * same sum each month can be crossed at once, short of a stretch's end, where a windfall could hide its depth.
  */
 function move(run, state, stretch, months) {
   const { schedule } = run;
@@ -94,20 +95,26 @@ function move(run, state, stretch, months) {
   // The balance and the flows are each taken back to the start of the year, where they simply add up.
   const perMonth = deposits[last] - deposits[first];
   const balance = state.open / grown[first];
-  const rising =
-    (stretch.open.contribution * raise + schedule.extraSaving * saves + stretch.working) * perMonth;
+  const monthly =
+    stretch.open.contribution * raise + schedule.extraSaving * saves + stretch.working;
+  const rising = monthly * perMonth;
   const fixed =
     stretch.workingFixed &&
     (stretch.workingFixed / schedule.inflation ** year) *
       (fixedDeposits[last] - fixedDeposits[first]);
   const paidOut = (rising < 0 ? rising : 0) + (fixed < 0 ? fixed : 0);
-  if (balance + paidOut < 0 && months > 1) return move(run, state, stretch, 1);
-
-  const flows = (rising + fixed) * grown[last];
-  const open = (balance < 0 ? state.open : balance * grown[last]) + flows;
-  const cash = state.cash + stretch.open.cashContribution * raise * months;
-  const openCeiling = cash + (months > 1 ? peak * (balance + rising + fixed - paidOut) : open);
   const month = state.month + months;
+  const monthlyCash = stretch.open.cashContribution * raise;
+  const sinks =
+    state.open < -MARGIN && !fixed && monthly + monthlyCash < -MARGIN && month < stretch.to;
+  if (balance + paidOut < 0 && months > 1 && !sinks) return move(run, state, stretch, 1);
+
+  const flows = sinks ? monthly * months : (rising + fixed) * grown[last];
+  const open = (balance < 0 ? state.open : balance * grown[last]) + flows;
+  const cash = state.cash + monthlyCash * months;
+  const openCeiling = sinks
+    ? state.open
+    : cash + (months > 1 ? peak * (balance + rising + fixed - paidOut) : open);
   const next = {
     month,
     total: open + cash,
@@ -161,6 +168,9 @@ export function statesTo(run, month) {
 /** The state in any month of a run. */
 export function stateAt(run, month) {
   const states = statesTo(run, month);
+  // Until something happens, there is one state for each year.
+  const yearly = states[Math.floor(month / 12)];
+  if (yearly?.month === month) return yearly;
   const index = firstPassing(0, states.length - 1, (at) => states[at].month >= month);
   if (states[index].month === month) return states[index];
   const before = states[index - 1];

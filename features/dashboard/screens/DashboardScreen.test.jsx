@@ -162,3 +162,26 @@ test('the chips run in date order', async () => {
   const chips = screen.getAllByTestId(/^chip-/).map(({ props }) => props.testID);
   expect(chips).toEqual(['chip-halfway', 'chip-coast', 'chip-full']);
 });
+
+test('a purchase that came while the user was away, and was beyond the savings, is named on every screen', async () => {
+  const house = makeEvent({
+    name: 'House',
+    kind: 'purchase',
+    amount: 500000,
+    per: null,
+    fromAge: 31,
+  });
+  await user.launch(
+    makeSaved({ assumptions: { nominalReturnPct: 0, inflationPct: 0 }, events: [house] }),
+  );
+  await user.comeBackAt('2029-01-06T18:00:00.000Z');
+  await user.tap('Step up');
+  await user.tap('Apply');
+  // With no growth, 100,000 and 24 months of 2,000 leave 352,000 missing.
+  const sentence = /House” leaves your savings short in Jan 2029, by \$352,000\./;
+  user.reads('shortfall-line', sentence);
+  await user.tap('Events');
+  user.reads('events-result', sentence);
+  await user.open('Will it last?');
+  user.sees('As you assume');
+});
