@@ -1,6 +1,5 @@
 // Days are 'YYYY-MM-DD' strings in the device's own calendar, and never pass through UTC.
 import { addMonths } from 'date-fns/addMonths';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 const twoDigits = (number) => (number < 10 ? `0${number}` : number);
 
@@ -28,7 +27,9 @@ export const localNoonOf = (day) =>
 export const localDayOf = (date) =>
   `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 
-const daysIn = (monthNumber) => getDaysInMonth(localNoonOf(firstDayOf(monthNumber)));
+/** Day 0 of the next month. A month's length is the same everywhere, and Hermes is slow with local times. */
+const daysIn = (monthNumber) =>
+  new Date(Date.UTC(Math.floor(monthNumber / 12), (monthNumber % 12) + 1, 0)).getUTCDate();
 
 export const isDay = (text) =>
   typeof text === 'string' &&

@@ -4,7 +4,7 @@ export * from './drawdown';
 export * from './ledger';
 export * from './milestones';
 export * from './obstacles';
-export * from './project';
+export { enteredIn, project, runOf, targetAt } from './project';
 export * from './readings';
 export * from './search';
 export * from './shift';

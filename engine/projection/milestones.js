@@ -5,16 +5,19 @@ export const MILESTONE_KINDS = ['coast', 'halfway', 'full'];
 
 /** @returns {{ monthIndex: number | null, date: string | null, amount: number }} */
 export function milestoneOf(projection, kind) {
-  const { fiNumber, coastNumber } = projection;
-  const [prefix, amount] = {
-    coast: ['coast', coastNumber],
-    halfway: ['halfway', fiNumber / 2],
-    full: ['fi', fiNumber],
-  }[kind];
+  const { fiNumber } = projection;
+  if (kind === 'full')
+    return { monthIndex: projection.fiMonthIndex, date: projection.fiDate, amount: fiNumber };
+  if (kind === 'halfway')
+    return {
+      monthIndex: projection.halfwayMonthIndex,
+      date: projection.halfwayDate,
+      amount: fiNumber / 2,
+    };
   return {
-    monthIndex: projection[`${prefix}MonthIndex`],
-    date: projection[`${prefix}Date`],
-    amount,
+    monthIndex: projection.coastMonthIndex,
+    date: projection.coastDate,
+    amount: projection.coastNumber,
   };
 }
 

@@ -5,11 +5,12 @@ import {
   leftForExtraSaving,
   leverOf,
   LEVERS,
+  planOf,
   roundToCents,
   withLever,
 } from '../plan';
 import { dialScale, moneyScaleOf } from './dial';
-import { project } from './project';
+import { searchFor } from './project';
 
 const NUDGE = 0.05;
 const ROUND_SAVINGS = [5000, 2000, 1000, 500, 200, 100, 50];
@@ -69,11 +70,12 @@ export const dateMovers = (plan, projection) =>
     whatIf(plan, 'withdrawalRatePct', -0.5),
   ].filter(({ dial, change }) => change !== 0 && isLivable(plan, dial));
 
-/** The projection with a new spending that starts today, so that the difference is saved, or is not. */
+/** The date, for `shiftBetween`, with a new spending that starts today, so that the difference is saved, or is not. */
 export function withSpendingFromToday(plan, value) {
   const extra = leverOf(plan, 'extraMonthly') + (leverOf(plan, 'spending') - value) / 12;
-  return project({
+  const changed = planOf({
     ...withLever(plan, { mode: 'spending', value }),
     dial: { mode: 'extraMonthly', value: extra },
   });
+  return { fiMonthIndex: searchFor(changed).fiMonthIndex, startDay: changed.startDay };
 }

@@ -1,5 +1,6 @@
 // Amounts keep up with prices. Each one that rises with inflation is in the money of the month in which
 // it was typed or confirmed, and remembers that month.
+import memoizeOne from 'memoize-one';
 import {
   clampTo,
   isOverBy,
@@ -27,9 +28,11 @@ import { balanceDayOf, newestDayOf } from './balances';
 export const priceRise = ({ assumptions }, months) =>
   (1 + assumptions.inflationPct / 100) ** (months / 12);
 
+// Hermes is slow to find a local time, and a step of the dial asks for this one nine times.
+const dayAt = memoizeOne((moment) => localDayOf(new Date(moment)));
+
 // A day is stored only once it differs from the one that the record implies, as these give it.
-const profileDayOf = (profile) =>
-  localDayOf(new Date(profile.spendingUpdatedAt ?? profile.updatedAt));
+const profileDayOf = (profile) => dayAt(profile.spendingUpdatedAt ?? profile.updatedAt);
 export const contributionDayOf = (account) => account.pricedOn ?? balanceDayOf(account);
 export const eventDayOf = (event, saved) =>
   event.pricedOn ?? newestDayOf(saved.accounts) ?? profileDayOf(saved.profile);

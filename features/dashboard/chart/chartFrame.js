@@ -85,14 +85,19 @@ export function placeAxes(axes, { width, height, labelWidth }) {
 export function within(top, points) {
   const clipped = [];
   let last = points[0];
+  const range = { min: 0, max: top };
+  function addCrossing({ month, amount }, edge) {
+    const share = (edge - last.amount) / (amount - last.amount);
+    if (share > 0 && share < 1)
+      clipped.push({ month: last.month + (month - last.month) * share, amount: edge });
+  }
+
   for (const point of points) {
     const { month, amount } = point;
-    for (const edge of amount > last.amount ? [0, top] : [top, 0]) {
-      const share = (edge - last.amount) / (amount - last.amount);
-      if (share > 0 && share < 1)
-        clipped.push({ month: last.month + (month - last.month) * share, amount: edge });
-    }
-    clipped.push({ month, amount: clampTo(amount, { min: 0, max: top }), isAbove: amount > top });
+    const isRising = amount > last.amount;
+    addCrossing(point, isRising ? 0 : top);
+    addCrossing(point, isRising ? top : 0);
+    clipped.push({ month, amount: clampTo(amount, range), isAbove: amount > top });
     last = point;
   }
   return clipped;

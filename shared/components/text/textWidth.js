@@ -3,13 +3,20 @@ const NARROW = " .,'’iljtfr\u00a0\u202f";
 const WIDE = '%mMW';
 const FIRST_IDEOGRAPH = '\u2e80';
 
+const EMS = { narrow: 0.36, usual: 0.66, wide: 1.01 };
+
+// By character, since a step of the dial measures a dozen figures.
+const KNOWN_EMS = Object.fromEntries([
+  ...[...NARROW].map((character) => [character, EMS.narrow]),
+  ...[...WIDE].map((character) => [character, EMS.wide]),
+]);
+
 /** An upper estimate of a text's width in bold Inter, in ems. */
 export function emsOf(text) {
   let ems = 0;
   for (let index = 0; index < text.length; index++) {
     const character = text[index];
-    if (NARROW.includes(character)) ems += 0.36;
-    else ems += character >= FIRST_IDEOGRAPH || WIDE.includes(character) ? 1.01 : 0.66;
+    ems += KNOWN_EMS[character] ?? (character >= FIRST_IDEOGRAPH ? EMS.wide : EMS.usual);
   }
   return ems;
 }
