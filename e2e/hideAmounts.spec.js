@@ -35,10 +35,10 @@ function watchForSums(source) {
     requestAnimationFrame(readFields);
   })();
 
-  const { fillText } = CanvasRenderingContext2D.prototype;
-  CanvasRenderingContext2D.prototype.fillText = function drawText(text, ...place) {
-    check(text);
-    fillText.call(this, text, ...place);
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function sendToPainter(message, ...rest) {
+    message.changes?.forEach((reading) => reading?.text && check(reading.text));
+    postMessage.call(this, message, ...rest);
   };
 }
 

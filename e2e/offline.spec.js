@@ -53,7 +53,9 @@ const keptBundles = (page) =>
   page.evaluate(async () => {
     const all = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
     const requests = (await Promise.all(all.map((cache) => cache.keys()))).flat();
-    return requests.map(({ url }) => new URL(url).pathname).filter((name) => name.endsWith('.js'));
+    return requests
+      .map(({ url }) => new URL(url).pathname)
+      .filter((name) => name.includes('/index-'));
   });
 
 async function cutNetwork(page, site) {

@@ -17,7 +17,7 @@ async function writeWorker(folder) {
     sourcemap: false,
     navigateFallback: 'index.html',
     // A new release takes over without waiting for every tab to close. An open page has loaded all
-    // of its code, so it carries on undisturbed, and the next launch has the new one.
+    // the code that it needs, so it carries on undisturbed, and the next launch has the new one.
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,

@@ -1,5 +1,5 @@
 // Loads the bundled fonts.
 import { loadAsync } from 'expo-font';
-import { FONT_FILES } from './fontFiles';
+import { FONT_FILES } from '@/shared/constants/fontFiles';
 
 export const loadFonts = () => loadAsync(FONT_FILES);

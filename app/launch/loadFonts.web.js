@@ -1,6 +1,6 @@
 // Loads the site's own font files into memory. Export copies the page's styles into a frame, which the
 // service worker does not serve. It would ask the server for them again, and so would fail offline.
-import { FONT_FILES } from './fontFiles';
+import { FONT_FILES } from '@/shared/constants/fontFiles';
 
 // expo-font would find out that a font is ready by laying out sample text, again and again.
 async function loadFont([name, url]) {

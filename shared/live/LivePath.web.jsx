@@ -9,27 +9,21 @@ function brushFor(
   path,
   { fill, stroke, strokeWidth = 1, strokeDasharray, strokeLinecap, strokeLinejoin },
 ) {
-  const box = path.ownerSVGElement.getBoundingClientRect();
-  const dashes = strokeDasharray?.split(/[ ,]+/).map(Number) ?? [];
-  function paint(pen, outline) {
-    const shape = new Path2D(outline);
-    pen.beginPath();
-    pen.rect(0, 0, box.width, box.height);
-    pen.clip();
-    if (fill !== 'none') Object.assign(pen, { fillStyle: fill }).fill(shape);
-    pen.strokeStyle = stroke;
-    pen.lineWidth = strokeWidth;
-    pen.lineCap = strokeLinecap ?? 'butt';
-    pen.lineJoin = strokeLinejoin ?? 'miter';
-    pen.setLineDash(dashes);
-    pen.stroke(shape);
-  }
-  return { box, paint };
+  const { x, y } = path.ownerSVGElement.getBoundingClientRect();
+  const dashes = strokeDasharray?.split(/[ ,]+/).map(Number);
+  const style = {
+    ...(fill !== 'none' && { fillStyle: fill }),
+    strokeStyle: stroke,
+    lineWidth: strokeWidth,
+    lineCap: strokeLinecap ?? 'butt',
+    lineJoin: strokeLinejoin ?? 'miter',
+  };
+  return { x, y, style, dashes };
 }
 
 export default function LivePath({ outline, testID, ...props }) {
   const ref = useRef(null);
   const leaf = useLeaf(outline);
-  useLiveNode(ref, leaf, write, (path) => brushFor(path, props));
+  useLiveNode(ref, leaf, write, { brushFor: (path) => brushFor(path, props) });
   return <path ref={ref} data-testid={testID} d={leaf.resting} {...props} />;
 }

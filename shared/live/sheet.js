@@ -1,106 +1,146 @@
-// For web twins: one canvas over a page's scrolling content, on which everything that moves is painted.
-// Changing the page's own text and shapes costs a browser a layout and a repaint, and it then skips steps.
+// For web twins: one canvas over a page, on which a worker paints everything that moves. Changing the page's
+// own text and shapes costs the main thread a layout and a repaint, and it then skips steps.
 
-/** Once nothing has moved for this long, the page's own text and shapes take over again. */
-const STILL_MS = 200;
+/** Once nothing has moved between two looks this far apart, the page's own text and shapes take over again. */
+const STILL_MS = 150;
 
 /**
  * @typedef {object} Drawing Something on the page that can be painted in its place.
  * @property {Element} node It is hidden while it is painted.
- * @property {() => Brush} measure
  * @property {() => void} write Brings the node up to date.
- *
- * @typedef {object} Brush
- * @property {{ left: number, top: number, width: number, height: number }} box All that it may paint, in the window.
- * @property {(pen: CanvasRenderingContext2D) => void} paint Measures from the box's corner.
+ * @property {boolean} [staysWritten] Whether that goes on while it is painted. Its size must not depend
+ *   on its content, which is then not laid out.
+ * @property {() => { brush: import('./painter').Brush, read: () => * }[]} measure Gives the parts to
+ *   paint. `read` gives what a part's brush paints now.
  */
 
-const inPageOrder = ([one], [other]) =>
+let painter;
+let canvasCount = 0;
+
+const inPageOrder = (one, other) =>
   one.node.compareDocumentPosition(other.node) & Node.DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
 
-function createSheet(content) {
-  const canvas = Object.assign(document.createElement('canvas'), { ariaHidden: 'true' });
-  const pen = canvas.getContext('2d');
-  const drawings = new Set();
-  /** The brush of each drawing while they are being painted; else null. */
-  let brushes = null;
-  let [corner, frame, timer] = [];
+/** The top and foot of the part of the window in which a node can be seen. */
+function viewOf(node, page) {
+  let view = node.parentElement;
+  while (view !== page && getComputedStyle(view).overflowY !== 'auto') view = view.parentElement;
+  const { top, bottom } = view.getBoundingClientRect();
+  return { top, bottom };
+}
 
-  function open() {
-    brushes = new Map([...drawings].map((one) => [one, one.measure()]).sort(inPageOrder));
-    const boxes = [...brushes.values()].map(({ box }) => box);
-    const page = content.getBoundingClientRect();
-    // Its edges are on whole pixels of the screen, or the browser would blur it.
-    const snap = (length) => Math.round(length * devicePixelRatio) / devicePixelRatio;
-    const left = snap(Math.max(page.left, Math.min(...boxes.map((box) => box.left))));
-    const top = snap(Math.min(...boxes.map((box) => box.top)));
-    const right = Math.min(page.right, Math.max(...boxes.map((box) => box.left + box.width)));
-    const bottom = Math.max(...boxes.map((box) => box.top + box.height));
-    const [width, height] = [snap(right - left), snap(bottom - top)];
-    corner = { left, top };
-    canvas.width = Math.round(width * devicePixelRatio);
-    canvas.height = Math.round(height * devicePixelRatio);
-    // A pen has no setting for tabular digits, and takes them from its canvas.
-    canvas.style.cssText = `position: absolute; pointer-events: none; font-variant-numeric: tabular-nums;
-      left: ${left - page.left}px; top: ${top - page.top}px; width: ${width}px; height: ${height}px`;
-    content.append(canvas);
-    pen.fontKerning = 'none';
-    for (const { node } of brushes.keys()) node.style.opacity = 0;
+function addCanvas(page, { width, height }) {
+  const canvas = Object.assign(document.createElement('canvas'), {
+    ariaHidden: 'true',
+    width: Math.round(width * devicePixelRatio),
+    height: Math.round(height * devicePixelRatio),
+  });
+  canvas.style.cssText = `position: absolute; top: 0; left: 0; width: ${width}px; height: ${height}px;
+    pointer-events: none; opacity: 0`;
+  return page.appendChild(canvas);
+}
+
+/** Lays a canvas over a page. Until the worker has painted it, the drawings are still written. */
+function cover(page, drawings) {
+  const ordered = [...drawings].sort(inPageOrder);
+  const parts = ordered.flatMap(({ node, measure }) =>
+    measure().map(({ brush, read }) => ({ brush: { ...brush, view: viewOf(node, page) }, read })),
+  );
+  const box = page.getBoundingClientRect();
+  const canvas = addCanvas(page, box);
+  const surface = canvas.transferControlToOffscreen();
+  const brushes = parts.map(({ brush }) => brush);
+  const id = ++canvasCount;
+
+  // After a new release its file may be gone. It then never answers, and the page draws the whole drag.
+  painter ??= new Worker(new URL('./painter', window.location.href));
+  painter.postMessage({ id, sheet: { surface, brushes, box, ratio: devicePixelRatio } }, [surface]);
+
+  let isShown = false;
+  function show({ data: paintedId }) {
+    if (paintedId !== id) return;
+    isShown = true;
+    canvas.style.opacity = '';
+    for (const { node, staysWritten } of ordered)
+      Object.assign(node.style, { opacity: 0, contentVisibility: staysWritten ? 'hidden' : '' });
   }
+  painter.addEventListener('message', show);
+
+  let sent = [];
+  return {
+    paint() {
+      const readings = parts.map(({ read }) => read());
+      const changes = readings.map((reading, at) => (reading === sent[at] ? null : reading));
+      sent = readings;
+      painter.postMessage({ id, changes });
+      for (const { write, staysWritten } of ordered) if (staysWritten || !isShown) write();
+    },
+    remove() {
+      painter.removeEventListener('message', show);
+      painter.postMessage({ id });
+      canvas.remove();
+      for (const { node } of ordered)
+        Object.assign(node.style, { opacity: '', contentVisibility: '' });
+    },
+  };
+}
+
+function createSheet(page) {
+  const drawings = new Set();
+  /** While something moves. */
+  let covering = null;
+  let [frame, timer, hasMoved] = [];
 
   function paint() {
-    frame = undefined;
-    clearTimeout(timer);
-    timer = setTimeout(close, STILL_MS);
-    if (!brushes) open();
-    pen.resetTransform();
-    pen.clearRect(0, 0, canvas.width, canvas.height);
-    pen.scale(devicePixelRatio, devicePixelRatio);
-    for (const brush of brushes.values()) {
-      pen.save();
-      pen.translate(brush.box.left - corner.left, brush.box.top - corner.top);
-      brush.paint(pen);
-      pen.restore();
+    [frame, hasMoved] = [undefined, true];
+    if (!covering) {
+      covering = cover(page, drawings);
+      timer = setInterval(() => (hasMoved ? (hasMoved = false) : rest()), STILL_MS);
     }
+    covering.paint();
   }
 
-  function close() {
+  /** Hands everything back to the page, if it is being painted. */
+  function rest() {
+    if (!covering && frame === undefined) return;
     cancelAnimationFrame(frame);
-    clearTimeout(timer);
-    for (const { node } of brushes?.keys() ?? []) node.style.opacity = '';
-    [brushes, frame] = [null, undefined];
-    canvas.remove();
-    for (const drawing of drawings) drawing.write();
+    clearInterval(timer);
+    covering?.remove();
+    [covering, frame] = [null, undefined];
+    for (const { write } of drawings) write();
   }
+  // The drawings were measured where they lay before the scroll.
+  page.addEventListener('scroll', rest, true);
 
-  return {
-    /** Paints every drawing in the next frame. */
-    move() {
-      frame ??= requestAnimationFrame(paint);
-    },
-
-    /** Hands everything back to the page, if it is being painted. */
-    rest() {
-      if (brushes || frame !== undefined) close();
-    },
-
-    /** @returns A function that removes the drawing. */
-    add(drawing) {
-      this.rest();
-      drawings.add(drawing);
-      return () => {
+  /** @returns {{ update: (isMoving: boolean) => void, remove: () => void }} */
+  return function add(drawing) {
+    rest();
+    drawings.add(drawing);
+    return {
+      update(isMoving) {
+        if (isMoving) frame ??= requestAnimationFrame(paint);
+        else {
+          rest();
+          drawing.write();
+        }
+      },
+      remove() {
         drawings.delete(drawing);
-        this.rest();
-      };
-    },
+        rest();
+      },
+    };
   };
 }
 
 const sheets = new WeakMap();
 
-/** The sheet of the ScrollView around a node, which asks for one with `dataSet={{ liveSheet: true }}`; or null. */
-export function sheetOf(node) {
-  const content = node.closest('[data-live-sheet] > *');
-  if (content && !sheets.has(content)) sheets.set(content, createSheet(content));
-  return sheets.get(content) ?? null;
+/**
+ * Puts a drawing on the sheet of the `Page` around it. Call the result's `update` when it has changed:
+ * it is painted if `isMoving`, and else written.
+ * @param {Drawing} drawing
+ */
+export function addToSheet(drawing) {
+  // The snapshot is drawn outside any page, and nothing moves in it.
+  const page = drawing.node.closest('main') ?? document.body;
+  if (!sheets.has(page)) sheets.set(page, createSheet(page));
+  return sheets.get(page)(drawing);
 }

@@ -1,14 +1,15 @@
 // For web twins: shows a leaf's readings without React, which owns the leaf's DOM node at rest.
 import { useLayoutEffect, useRef } from 'react';
-import { sheetOf } from './sheet';
+import { addToSheet } from './sheet';
 import { useDrag } from './useLive';
 
 /**
  * @param {(node: Element, reading: *, last: *) => void} write `last` is unset after a render.
- * @param {(node: Element) => { box: object, paint: (pen: object, reading: *) => void }} [brushFor]
- *   With it, the leaf is painted on its page's sheet while the finger moves, and written when it pauses.
+ * @param {(node: Element) => import('./painter').Brush} [painting.brushFor] With it, the leaf is
+ *   painted on its page's sheet while the finger moves, and written when it pauses.
+ * @param {boolean} [painting.staysWritten] Whether it is written at every step all the same.
  */
-export function useLiveNode(ref, { readout, id, resting }, write, brushFor) {
+export function useLiveNode(ref, { readout, id, resting }, write, { brushFor, staysWritten } = {}) {
   const drag = useDrag();
   const isWrittenOver = useRef(false);
 
@@ -24,23 +25,14 @@ export function useLiveNode(ref, { readout, id, resting }, write, brushFor) {
       if (reading !== last) write(node, reading, last);
       last = reading;
     }
-    function measure() {
-      const { box, paint } = brushFor(node);
-      return { box, paint: (pen) => paint(pen, liveReading() ?? resting) };
-    }
+    const measure = () => [{ brush: brushFor(node), read: () => liveReading() ?? resting }];
 
-    const sheet = brushFor && sheetOf(node);
-    const remove = sheet?.add({ node, measure, write: show });
-    function onReadings() {
-      if (sheet && drag.isHeld()) return sheet.move();
-      sheet?.rest();
-      return show();
-    }
+    const painted = brushFor && addToSheet({ node, write: show, measure, staysWritten });
     show();
-    readout.addListener(id, onReadings);
+    readout.addListener(id, painted ? () => painted.update(drag.isHeld()) : show);
     return () => {
       readout.removeListener(id);
-      remove?.();
+      painted?.remove();
     };
   });
 }

@@ -5,9 +5,11 @@ import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { listenToMoves } from '@/shared/live/listenToMoves';
+import { addToSheet } from '@/shared/live/sheet';
+import { circleOutline } from '@/shared/utils/circleOutline';
 
-const TRACK =
-  'height: 6px; border-radius: 3px; background: linear-gradient(to right, var(--done) var(--at), var(--rest) 0);';
+const TRACK_HEIGHT = 6;
+const TRACK = `height: ${TRACK_HEIGHT}px; border-radius: 3px; background: linear-gradient(to right, var(--done) var(--at), var(--rest) 0);`;
 const THUMB_SIZE = 22;
 const THUMB = `appearance: none; width: ${THUMB_SIZE}px; height: ${THUMB_SIZE}px; margin-top: -8px; border: 0; border-radius: 50%; background: var(--thumb);`;
 const CSS = `
@@ -21,9 +23,47 @@ const CSS = `
 /** How far sideways a finger moves before it is dragging, and not starting to scroll. */
 const SLOP = 6;
 
-function moveThumb(input, index) {
-  input.value = index;
-  input.style.setProperty('--at', `${(index * 100) / input.max}%`);
+/** The parts that paint a slider in its input's place. `shareOf` gives how far along its thumb is. */
+function partsOf(input, colors, shareOf) {
+  const { x, top, width, height } = input.getBoundingClientRect();
+  const part = (style, read) => ({ brush: { x, y: top + height / 2, style }, read });
+  const track = (strokeStyle, endOf) =>
+    part(
+      { strokeStyle, lineWidth: TRACK_HEIGHT, lineCap: 'round' },
+      () => `M${TRACK_HEIGHT / 2},0H${endOf()}`,
+    );
+  const centre = () => THUMB_SIZE / 2 + shareOf() * (width - THUMB_SIZE);
+  const disc = circleOutline(THUMB_SIZE / 2);
+  return [
+    track(colors.track, () => width - TRACK_HEIGHT / 2),
+    track(colors.violet, centre),
+    part({ fillStyle: colors.accent }, () => `M${centre()},0${disc}`),
+  ];
+}
+
+/** @returns A ref to `moveThumb(stop, isMoving)`. The thumb also goes to each new resting `index`. */
+function useThumb(ref, index, lastIndex) {
+  const { colors } = useLook();
+  const moveThumb = useRef(null);
+  useLayoutEffect(() => {
+    const node = ref.current;
+    let at = index;
+    const painted = addToSheet({
+      node,
+      measure: () => partsOf(node, colors, () => at / lastIndex),
+      write() {
+        node.value = at;
+        node.style.setProperty('--at', `${(at * 100) / lastIndex}%`);
+      },
+    });
+    moveThumb.current = (stop, isMoving) => {
+      at = stop;
+      painted.update(isMoving);
+    };
+    moveThumb.current(index, false);
+    return painted.remove;
+  }, [colors, index, lastIndex, ref]);
+  return moveThumb;
 }
 
 const stopAt = (x, { left, width }, lastIndex) =>
@@ -39,7 +79,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
   /** While a pointer is down: `{ x, y, box, isDragging, isScrolling, stop }`. */
   const hold = useRef(null);
 
-  useLayoutEffect(() => moveThumb(ref.current, index), [index]);
+  const moveThumb = useThumb(ref, index, scale.lastIndex);
 
   // A finger is followed here, since the browser's own slider lays the page out again at each move. It may
   // go on to scroll the page, so it counts only once it has moved sideways, or has lifted as a tap.
@@ -51,11 +91,11 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
 
     function show() {
       const { isDragging, stop } = hold.current;
-      moveThumb(input, isDragging ? stop : index);
+      moveThumb.current(isDragging ? stop : index, isDragging);
       if (isDragging) onPreview(scale.valueAt(stop));
     }
     function settleAt(stop) {
-      moveThumb(input, stop);
+      moveThumb.current(stop, false);
       if (stop === index) onCancel();
       else onCommit(scale.valueAt(stop));
     }
@@ -96,7 +136,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
       });
     }
     return () => listening.abort();
-  }, [index, onCancel, onCommit, onPreview, scale]);
+  }, [index, moveThumb, onCancel, onCommit, onPreview, scale]);
 
   return (
     <FixedBlock height={TOUCH_SIZE}>

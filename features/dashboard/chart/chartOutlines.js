@@ -1,12 +1,11 @@
 // SVG outlines of a projection on the chart's frame.
 import { balanceAt } from '@/engine';
+import { circleOutline } from '@/shared/utils/circleOutline';
 import { balancePoints, targetPoints, within } from './chartFrame';
 
 export const NOTHING = 'M0,0';
 
 const ARROWS = { right: 'm-4,-7l11,7l-11,7z', top: 'm-7,4l7,-11l7,11z' };
-const circle = (radius) =>
-  `m${-radius},0${[2, -2].map((side) => `a${radius},${radius} 0 1 0 ${side * radius},0`).join('')}z`;
 const tenths = (length) => Math.round(length * 10) / 10;
 const pointOn = (frame, month, amount) =>
   `${tenths(frame.xOf(month))},${tenths(frame.yOf(amount))}`;
@@ -21,11 +20,11 @@ export function markerOutline(frame, projection, radius) {
     (fiMonthIndex > frame.lastMonth && ARROWS.right) || (amount > frame.top && ARROWS.top);
   return arrow
     ? { crossing: NOTHING, edge: start + arrow }
-    : { crossing: start + circle(radius), edge: NOTHING };
+    : { crossing: start + circleOutline(radius), edge: NOTHING };
 }
 
 const DOT_ROOM = 8;
-const EVENT_DOT = circle(3.5);
+const EVENT_DOT = circleOutline(3.5);
 
 /** A dot on the floor for each of `eventStarts` within the axes. Those close together share one. */
 export function eventDots(frame, starts) {

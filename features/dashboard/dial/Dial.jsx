@@ -36,7 +36,10 @@ function DialReadout({ mode }) {
   return (
     <View style={[styles.readout, isInside && styles.inside]}>
       <FixedBlock height={lineOf('display') + lineOf('caption') + lineOf('heading')}>
-        <LiveFigure testID="dial-value" variant="display" staysText {...live('value')} />
+        {/* A block of its own, so that a browser lays out nothing else at each step. */}
+        <FixedBlock height={lineOf('display')}>
+          <LiveFigure testID="dial-value" variant="display" staysText {...live('value')} />
+        </FixedBlock>
         <Figure variant="caption" tone="muted" center>
           {MODE_WORDS[mode].unit}
         </Figure>

@@ -1,47 +1,18 @@
 // The thumb and the filled part of the arc in a browser: an SVG, painted in its place while a finger moves.
 import { useId, useLayoutEffect, useRef } from 'react';
 import { useLook } from '@/shared/hooks/useLook';
-import { sheetOf } from '@/shared/live/sheet';
+import { addToSheet } from '@/shared/live/sheet';
 import { useDrag } from '@/shared/live/useLive';
-import { ARC, arcTo, pathPoint, pointAt } from './arc';
+import { circleOutline } from '@/shared/utils/circleOutline';
+import { ARC, arcTo, pathPoint } from './arc';
 
-const RIM_RADIUS = (ARC.thumb - ARC.thumbRim) / 2;
-
-// The thumb's shadow is a gradient, which is far quicker to paint than a blur.
-const GLOW = { radius: 32, drop: 4, opacities: [0.15, 0.12, 0.06, 0.02, 0] };
-const glowStops = (color) =>
-  GLOW.opacities.map((opacity, at, all) => [
-    at / (all.length - 1),
-    color +
-      Math.round(opacity * 255)
-        .toString(16)
-        .padStart(2, '0'),
-  ]);
+const RIM = circleOutline((ARC.thumb - ARC.thumbRim) / 2);
+const SHADOW = { shadowOffsetY: 4, shadowBlur: 16, shadowColor: 'rgba(139, 92, 246, 0.18)' };
+// A filter takes half of the figure that a pen does, for the same blur.
+const FILTER = `drop-shadow(0 ${SHADOW.shadowOffsetY}px ${SHADOW.shadowBlur / 2}px ${SHADOW.shadowColor})`;
 
 const filledTo = (fraction) => `M${pathPoint(0, ARC.radius)}${arcTo(fraction, ARC.radius, 1)}`;
-
-function paint(pen, fraction, colors) {
-  const { x, y } = pointAt(fraction, ARC.radius);
-  const disc = (down, radius) => {
-    pen.beginPath();
-    pen.arc(x, y + down, radius, 0, 2 * Math.PI);
-    pen.fill();
-  };
-  pen.translate(GLOW.radius, GLOW.radius);
-  Object.assign(pen, { strokeStyle: colors.violet, lineWidth: ARC.stroke });
-  pen.stroke(new Path2D(filledTo(fraction)));
-  const glow = pen.createRadialGradient(x, y + GLOW.drop, 0, x, y + GLOW.drop, GLOW.radius);
-  for (const stop of glowStops(colors.violet)) glow.addColorStop(...stop);
-  pen.fillStyle = glow;
-  disc(GLOW.drop, GLOW.radius);
-  Object.assign(pen, {
-    fillStyle: colors.onFill,
-    strokeStyle: colors.fill,
-    lineWidth: ARC.thumbRim,
-  });
-  disc(0, RIM_RADIUS);
-  pen.stroke();
-}
+const thumbAt = (fraction) => `M${pathPoint(fraction, ARC.radius)}${RIM}`;
 
 export default function DialThumb({ fraction }) {
   const { colors } = useLook();
@@ -51,56 +22,43 @@ export default function DialThumb({ fraction }) {
 
   useLayoutEffect(() => {
     const node = ref.current;
-    const [, filled, thumb] = node.children;
+    const [filled, thumb] = node.children;
     function write() {
       filled.setAttribute('d', filledTo(fraction.get()));
-      thumb.setAttribute('transform', `translate(${pathPoint(fraction.get(), ARC.radius)})`);
+      thumb.setAttribute('d', thumbAt(fraction.get()));
     }
     function measure() {
-      const { left, top, width, height } = node.getBoundingClientRect();
-      const spill = GLOW.radius;
-      return {
-        box: {
-          left: left - spill,
-          top: top - spill,
-          width: width + 2 * spill,
-          height: height + 2 * spill,
-        },
-        paint: (pen) => paint(pen, fraction.get(), colors),
-      };
+      const { x, y } = node.getBoundingClientRect();
+      const rim = { fillStyle: colors.onFill, strokeStyle: colors.fill, lineWidth: ARC.thumbRim };
+      const parts = [
+        [filledTo, { strokeStyle: colors.violet, lineWidth: ARC.stroke }],
+        [thumbAt, { ...SHADOW, fillStyle: colors.onFill }],
+        [thumbAt, rim],
+      ];
+      return parts.map(([outlineAt, style]) => ({
+        brush: { x, y, style },
+        read: () => outlineAt(fraction.get()),
+      }));
     }
 
-    const sheet = sheetOf(node);
-    const remove = sheet.add({ node, measure, write });
+    const painted = addToSheet({ node, measure, write });
     write();
-    fraction.addListener(id, () => {
-      if (drag.isHeld()) return sheet.move();
-      sheet.rest();
-      return write();
-    });
+    fraction.addListener(id, () => painted.update(drag.isHeld()));
     return () => {
       fraction.removeListener(id);
-      remove();
+      painted.remove();
     };
   }, [colors, drag, fraction, id]);
 
   return (
     <svg ref={ref} aria-hidden width={ARC.width} height={ARC.height} style={OVER_TRACK}>
-      <radialGradient id={id}>
-        {glowStops(colors.violet).map(([offset, color]) => (
-          <stop key={offset} offset={offset} stopColor={color} />
-        ))}
-      </radialGradient>
       <path fill="none" stroke={colors.violet} strokeWidth={ARC.stroke} />
-      <g>
-        <circle cy={GLOW.drop} r={GLOW.radius} fill={`url(#${id})`} />
-        <circle
-          r={RIM_RADIUS}
-          fill={colors.onFill}
-          stroke={colors.fill}
-          strokeWidth={ARC.thumbRim}
-        />
-      </g>
+      <path
+        fill={colors.onFill}
+        stroke={colors.fill}
+        strokeWidth={ARC.thumbRim}
+        style={{ filter: FILTER }}
+      />
     </svg>
   );
 }

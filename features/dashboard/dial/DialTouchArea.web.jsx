@@ -19,11 +19,14 @@ export default function DialTouchArea({ touch: { isEnabled, begin, move, end } }
       area.addEventListener(name, (event) => event.isPrimary && handle(event), {
         signal: listening.signal,
       });
-    const pointOf = ({ offsetX: x, offsetY: y }) => ({ x, y });
+    // Measured once for each touch, since an event's own `offsetX` has the page's layout checked.
+    let corner = { x: 0, y: 0 };
+    const pointOf = ({ clientX, clientY }) => ({ x: clientX - corner.x, y: clientY - corner.y });
 
     on('pointerdown', (event) => {
       if (event.button !== 0) return;
       area.setPointerCapture(event.pointerId);
+      corner = area.getBoundingClientRect();
       begin(pointOf(event));
     });
     listenToMoves(area, (event) => move(pointOf(event)), listening.signal);

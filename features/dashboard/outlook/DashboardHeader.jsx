@@ -91,6 +91,8 @@ export default function DashboardHeader({ hasDate, isScrolled }) {
         testID={hasStopped ? undefined : 'fi-age'}
         {...NOTE}
         align="right"
+        // The words after it come and go, and so move it.
+        staysText
         text={(preview) => wordsOf(preview).age}
       />
       <LiveFigure {...NOTE} pushes text={({ shift }) => (shift ? ' · preview only' : '')} />

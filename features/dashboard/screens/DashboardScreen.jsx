@@ -70,7 +70,6 @@ export default function DashboardScreen({ navigation, route }) {
         <DashboardHeader hasDate={hasSavings} isScrolled={isScrolled} />
         <ScrollView
           testID="dashboard"
-          dataSet={{ liveSheet: true }}
           {...useScrollProps({ hasBar: true })}
           {...scrollerProps}
           onScroll={({ nativeEvent }) =>

@@ -1,5 +1,5 @@
 // The three weights of Inter that the theme uses.
-import { FONTS } from '@/shared/constants/theme';
+import { FONTS } from './theme';
 
 export const FONT_FILES = {
   [FONTS.regular]: require('@/assets/fonts/Inter-Regular.ttf'),
