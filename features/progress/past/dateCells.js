@@ -5,6 +5,10 @@ import { isDay, yearOf } from '@/engine';
 /** The orders in which a date of three short numbers can give its day, month and year. */
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'];
 
+/** The day of the year that a year alone can stand for. */
+const YEAR_DAYS = { yearEnd: '12-31', yearStart: '01-01' };
+export const YEAR_ORDERS = Object.keys(YEAR_DAYS);
+
 const FIRST_YEAR = 1900;
 /** `undefined` is the device's own. The first language that knows a word decides its month. */
 const LANGUAGES = ['en', undefined, 'de', 'fr', 'es', 'it', 'pt', 'nl'];
@@ -74,6 +78,7 @@ function fullYear(digits, today) {
 
 /** The day that a text means, or null. A month alone is dated its 1st. */
 export function readDay(cell, order, today) {
+  if (order in YEAR_DAYS) return /^(19|20)\d\d$/.test(cell) ? `${cell}-${YEAR_DAYS[order]}` : null;
   const text = plain(cell).replace(TIME, '');
   const numbers = text.match(/\d+/g);
   const words = (text.match(WORDS) ?? []).filter((word) => !FILLER.test(word));
@@ -90,13 +95,13 @@ export function readDay(cell, order, today) {
 }
 
 /**
- * The orders that some cells leave open, each with the `days` that it gives. An order is ruled out by
+ * Those of some orders that the cells leave open, each with the `days` that it gives. An order is ruled out by
  * another that reads every cell that it does, and either reads more or gives the same days.
  */
-export function possibleOrders(cells, today) {
+export function possibleOrders(cells, today, orders = DATE_ORDERS) {
   // A long file repeats its dates, as with one row for each account.
   const distinct = [...new Set(cells)];
-  const readings = DATE_ORDERS.map((order) => {
+  const readings = orders.map((order) => {
     const dayOf = new Map(distinct.map((cell) => [cell, readDay(cell, order, today)]));
     return { order, days: cells.map((cell) => dayOf.get(cell)) };
   });

@@ -1,7 +1,7 @@
 // The history as a CSV file: writing one, and finding the table in one that a person saved.
 import { inOrder, MAX_ENTRIES } from '@/engine';
 import { isAmount } from './amountCells';
-import { DATE_ORDERS, readDay } from './dateCells';
+import { DATE_ORDERS, readDay, YEAR_ORDERS } from './dateCells';
 
 export const MAX_FILE_MB = 5;
 const MAX_BYTES = MAX_FILE_MB * 1024 * 1024;
@@ -47,14 +47,14 @@ function widthOf(header, rows) {
  * @property {string[]} header Empty if the file has none.
  * @property {{ number: number, cells: string[] }[]} rows Those below the header and any title.
  * @property {number} width A cell beyond it belongs to no column.
+ * @property {string[]} orders The ways in which its dates may be written.
  * @property {number[]} dateColumns
  * @property {number[]} amountColumns
  */
 
-/** @returns {Table} */
-function tableOf(text, { today, symbol }) {
-  const dayOf = (cell) =>
-    DATE_ORDERS.reduce((day, order) => day ?? readDay(cell, order, today), null);
+/** @returns {Table | null} Null if no column holds dates in one of some `orders`, or none holds totals. */
+function tableOf(text, orders, { today, symbol }) {
+  const dayOf = (cell) => orders.reduce((day, order) => day ?? readDay(cell, order, today), null);
   const isSum = (cell) => isAmount(cell, symbol) && !dayOf(cell);
   const isData = ({ cells }) => cells.some(dayOf) && cells.some(isSum);
 
@@ -66,7 +66,7 @@ function tableOf(text, { today, symbol }) {
     next.sample.length > best.sample.length ? next : best,
   );
   const [dateColumns, amountColumns] = [dayOf, isSum].map((test) => columnsWhere(sample, test));
-  if (dateColumns.length === 0 || amountColumns.length === 0) throw refusal('noTable');
+  if (dateColumns.length === 0 || amountColumns.length === 0) return null;
 
   const { data, errors } = papa().parse(text, { delimiter });
   // An open quotation mark swallows the rows after it.
@@ -96,9 +96,28 @@ function tableOf(text, { today, symbol }) {
     header,
     rows,
     width,
+    orders,
     dateColumns,
     amountColumns: amountColumns.filter((at) => at < width),
   };
+}
+
+/** Excel's "Unicode text" is UTF-16, with a mark that tells its byte order. Phones decode only UTF-8. */
+function textOf(bytes) {
+  const view = new DataView(bytes.buffer);
+  const isLittleEndian = { 0xfffe: true, 0xfeff: false }[bytes.length > 1 && view.getUint16(0)];
+  if (isLittleEndian === undefined) return new TextDecoder().decode(bytes);
+  let text = '';
+  for (let at = 2; at + 1 < bytes.length; at += 2)
+    text += String.fromCharCode(view.getUint16(at, isLittleEndian));
+  return text;
+}
+
+/** Only if no year comes twice: beside a column of months, years alone would misdate every row. */
+function yearlyTableOf(text, context) {
+  const table = tableOf(text, YEAR_ORDERS, context);
+  const years = table?.rows.map(({ cells }) => cells[table.dateColumns[0]]).filter(Boolean);
+  return table && new Set(years).size === years.length ? table : null;
 }
 
 /**
@@ -111,8 +130,11 @@ export async function readTable(file, context) {
   const bytes = new Uint8Array(await file.arrayBuffer());
   // On Android, a provider that does not know a file's size reports 0.
   if (bytes.length > MAX_BYTES) throw refusal('oversized');
-  if (bytes.includes(0)) throw refusal('notText');
-  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+  const text = textOf(bytes).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) throw refusal('notText');
   if (text.trim() === '') throw refusal('empty');
-  return tableOf(text, context);
+  // Years alone come second, since "2019" could be a total.
+  const table = tableOf(text, DATE_ORDERS, context) ?? yearlyTableOf(text, context);
+  if (!table) throw refusal('noTable');
+  return table;
 }

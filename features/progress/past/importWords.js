@@ -40,7 +40,13 @@ export const refusalWords = (error, format) =>
 
 const columnName = ({ value, title, cell }) =>
   `${title || `Column ${value + 1}`} (${quoted(cell)})`;
-const ORDER_NAMES = { dmy: 'Day first', mdy: 'Month first', ymd: 'Year first' };
+const ORDER_NAMES = {
+  dmy: 'Day first',
+  mdy: 'Month first',
+  ymd: 'Year first',
+  yearEnd: 'Its end',
+  yearStart: 'Its start',
+};
 
 /** Two hidden amounts would look alike, so the question is then about the mark, which is the last option. */
 function decimalWords({ options, cell }, { hidesAmounts, money }) {

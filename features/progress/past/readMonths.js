@@ -67,7 +67,7 @@ export function readMonths(table, answers, { today, symbol, region }) {
   if (!dateColumn || !amountColumn) return { questions };
   const [dateCells, totalCells] = [dateColumn, amountColumn].map(({ value }) => cellsOf(value));
 
-  const orders = possibleOrders(dateCells, today);
+  const orders = possibleOrders(dateCells, today, table.orders);
   const differs = (at) => new Set(orders.map(({ days }) => days[at])).size > 1;
   const example = dateCells.findIndex((_, at) => differs(at));
   const order = settle(

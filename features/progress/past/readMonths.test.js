@@ -172,3 +172,39 @@ test('a file over 5 MB is refused unread', async () => {
     kind: 'oversized',
   });
 });
+
+test.each([
+  ['little', (bytes) => bytes],
+  ['big', (bytes) => bytes.swap16()],
+])("Excel's Unicode text reads as UTF-8 does, %s end first", async (_, inOrder) => {
+  const text = '\ufeffDatum\tVermögen\r\n31.10.2025\t95.000 €\r\n30.11.2025\t101.234,50 €\r\n';
+  const bytes = inOrder(Buffer.from(text, 'utf16le'));
+  expect(await read(bytes)).toMatchObject({ totals: DAYS, badRows: [] });
+});
+
+describe('years alone', () => {
+  const YEARLY = 'Year,Net worth\n2024,95000\n2025,101234.5\n';
+
+  test('are asked about', async () => {
+    expect(asked(await read(YEARLY))).toEqual([
+      ['Which date is “2024”?', 'Its end: 31 Dec 2024', 'Its start: 1 Jan 2024'],
+    ]);
+  });
+
+  test.each([
+    ['yearEnd', months('2024-12-31', '2025-12-31')],
+    ['yearStart', months('2024-01-01', '2025-01-01')],
+  ])('are dated by the answer %s', async (order, totals) => {
+    expect(await read(YEARLY, { answers: { order } })).toMatchObject({ totals, badRows: [] });
+  });
+
+  test('are totals beside real dates', async () => {
+    expect((await read('2025-10-31,2019')).totals).toEqual([{ day: '2025-10-31', total: 2019 }]);
+  });
+
+  test('do not date rows whose months are in another column', async () => {
+    await expect(tableOf('2025,10,95000\n2025,11,96000')).rejects.toMatchObject({
+      kind: 'noTable',
+    });
+  });
+});
