@@ -12,10 +12,7 @@ async function openChooser(user) {
   return chooser;
 }
 
-async function pick(user, text) {
-  const file = { name: 'attachment.txt', mimeType: 'text/plain', buffer: Buffer.from(text) };
-  await (await openChooser(user)).setFiles(file);
-}
+const pick = (user, text) => user.pickFile('Restore a backup', text);
 
 test('a downloaded backup restores from Welcome after Erase', async ({ user, page }) => {
   await user.launch(BACKED_UP);

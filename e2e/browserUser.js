@@ -213,6 +213,12 @@ export async function createUser(page) {
       const lift = await drag((share) => ({ x: x + width - 30 - 160 * share, y: y + height / 2 }));
       await lift();
     },
+    async pickFile(button, text) {
+      const choosing = page.waitForEvent('filechooser');
+      await user.tap(button);
+      const chooser = await choosing;
+      await chooser.setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+    },
     async exportSnapshot() {
       const download = page.waitForEvent('download');
       await user.tap('Export snapshot');

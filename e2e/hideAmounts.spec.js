@@ -54,14 +54,6 @@ const test = base.extend({
   },
 });
 
-async function pick(user, button, text) {
-  const chooser = user.page.waitForEvent('filechooser');
-  await user.tap(button);
-  await (
-    await chooser
-  ).setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
-}
-
 async function download(user, button) {
   const file = user.page.waitForEvent('download');
   await user.tap(button);
@@ -128,7 +120,7 @@ test('no sum in the snapshot or a restore, and a backup keeps them all', async (
   const backup = JSON.parse(await download(user, 'Save a backup'));
   expect(backup).toMatchObject(TYPICAL);
   expect(backup).not.toHaveProperty('hidesAmounts');
-  await pick(user, 'Restore a backup', backupFile());
+  await user.pickFile('Restore a backup', backupFile());
   await user.tap('Restore');
   await user.reads('total', '€•••');
   expect(await sums(user)).toEqual([]);
@@ -142,7 +134,7 @@ test('no sum in an import, which can still be answered; an export keeps them', a
   await user.open('Progress');
   const rows = ['Date;Saved;Total', '2026-09-30;1.500;45.000', '2026-10-31;1.600;47.000'];
   const bad = ['2026-11-30;1.700;about 48000', '49000;1.800;49.000'];
-  await pick(user, 'Import history', [...rows, ...bad].join('\n'));
+  await user.pickFile('Import history', [...rows, ...bad].join('\n'));
   await user.tap(/^Total /);
   await user.sees('What does the point in your totals mark?');
   await user.tap('Thousands');

@@ -21,11 +21,7 @@ async function openAccount(user) {
 test('a form closes when another tab restores an older copy of the same plan', async ({ user }) => {
   await openAccount(user);
   const other = await openSettingsInAnotherTab(user);
-  const chooser = other.page.waitForEvent('filechooser');
-  await other.tap('Restore a backup');
-  await (
-    await chooser
-  ).setFiles({ name: 'b.json', mimeType: 'text/plain', buffer: Buffer.from(backupFile()) });
+  await other.pickFile('Restore a backup', backupFile());
   await other.tap('Restore');
 
   await user.lacks('Edit account');

@@ -175,6 +175,24 @@ export async function tourCheckIn(user, saved, look) {
   await look('progress-empty');
 }
 
+/** A month typed in, and a file with questions, a bad row and a month that differs. */
+export async function tourPast(user, saved, look) {
+  await user.launch({ ...saved, history: manyEntries(2) });
+  await user.open('Progress');
+  await user.tap('Add or correct a month');
+  await user.tap('Save');
+  await look('month-errors');
+  await user.tap('Back');
+
+  const rows = ['Date,Saved,Total', '1/10/2026,5,9999999999', '1/11/2026,5,7', '1/12/2026,5,?'];
+  await user.pickFile('Import history', rows.join('\n'));
+  await user.tap(/^Total /);
+  await look('import-questions');
+  await user.tap(/^Day first/);
+  await user.sees(/^You have another total/);
+  await look('import');
+}
+
 export async function tourProblems(user, look) {
   await user.launch({ ...makeSaved(), accounts: '{' });
   await look('unreadable');
