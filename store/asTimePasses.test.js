@@ -14,6 +14,7 @@ import {
   setAssumptions,
   setLever,
   setProfile,
+  withEarly,
 } from './edits';
 import { previewOf } from './preview';
 
@@ -307,6 +308,21 @@ describe('an event that has arrived is settled by name', () => {
     expect(user.plan().events).toEqual([]);
     expectDateOf(WITH_DEPOSIT, user.date());
   });
+
+  test.each([
+    ['every balance', { 'id-first': 57767, 'id-New': 1017 }],
+    ['only the account that paid', { 'id-first': 57767 }],
+  ])(
+    'a deposit that is paid three months early is on plan, with %s entered',
+    async (_, balances) => {
+      const user = await backOn('2027-04-06', WITH_DEPOSIT);
+      // Three months on, 100,000 and its contributions have become 107,767.
+      await user.save(withEarly(checkInEdit(balances), DEPOSIT));
+      expect(user.plan().events).toEqual([]);
+      expect(Math.abs(user.ahead())).toBeLessThan(500);
+      expectDateOf(WITH_DEPOSIT, user.date());
+    },
+  );
 
   test.each([
     ['name', { name: 'Other' }, undefined],

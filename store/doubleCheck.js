@@ -2,8 +2,8 @@
 import { loansInDoubt, newLoanExcess, slipsBetween } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
-import { answered, inOneEdit, setAssumptions } from './edits';
+import { earlyQuestion, loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
+import { answered, inOneEdit, setAssumptions, withEarly } from './edits';
 import { selectFormat } from './format';
 import { applyEdit, isSetUp } from './plan';
 
@@ -22,7 +22,8 @@ export async function doubleCheck(state, edit) {
   // Before the review has raised or folded anything: those changes are the app's own.
   const typed = result.edited;
 
-  const doubt = loansInDoubt(before, typed);
+  // A kept plan must give the date in its column, and its spending was asked about when it was typed.
+  const doubt = !result.isKeptPlan && loansInDoubt(before, typed);
   if (doubt) {
     const { retirementSpending } = typed.assumptions;
     const includesThem = await ask(loanQuestion(doubt, retirementSpending, format));
@@ -37,12 +38,19 @@ export async function doubleCheck(state, edit) {
     amend(answered(checked, answers));
   }
 
+  const { mayHaveCome } = result;
+  const hasCome = mayHaveCome && (await ask(earlyQuestion(mayHaveCome, before.profile, format)));
+  if (hasCome === null) return null;
+  if (hasCome) amend(withEarly(checked, mayHaveCome));
+
   const excess = newLoanExcess(before, result.plan);
   if (excess) {
     tellProblem(...loanRefusal(excess, format));
     return null;
   }
 
-  const slips = slipsBetween(before, result.plan, today);
+  const slips = slipsBetween(before, result.plan, today).filter(
+    ({ field }) => !(hasCome && field === 'balance'),
+  );
   return slips.length === 0 || (await ask(slipQuestion(slips, format))) ? checked : null;
 }

@@ -1,11 +1,12 @@
 // Slips and loans, through the one gate that every save passes.
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { makeAccount, makeEvent, makeSaved, NOW } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
 import { checkInEdit, launchStore } from '@/testing/stores';
 import { doubleCheck } from './doubleCheck';
 import {
   answered,
+  inOneEdit,
   putAccount,
   putEvent,
   setAssumptions,
@@ -165,3 +166,55 @@ test.each([retireOn(40000), setAssumptions({ retirementSpending: 40000 })])(
     expect(stored.assumptions.retirementSpending).toBeNull();
   },
 );
+
+test('a kept plan’s spending is not asked about loans again', async () => {
+  const parts = { events: [loan('Mortgage', 1000)] };
+  const asKept = inOneEdit(retireOn(28000), () => ({ priceDays: { retirementSpending: TODAY } }));
+  expect((await storedAfter(parts, false, asKept)).assumptions.retirementSpending).toBe(28000);
+  expect(ask).not.toHaveBeenCalled();
+  await storedAfter(parts, true, retireOn(28000));
+  expect(ask).toHaveBeenCalledTimes(1);
+});
+
+describe('a one-off that may have come before its month', () => {
+  // The user turns 30 this month.
+  const planned = (kind, monthsOff, amount = 50000) => ({
+    events: [makeEvent({ name: 'It', kind, amount, per: null, fromAge: 30 + monthsOff / 12 })],
+  });
+  const QUESTION = ['Has “It” happened already?'];
+
+  test.each([
+    ['a purchase for next month, in part', planned('purchase', 1), hold(70000)],
+    ['a purchase a year off', planned('purchase', 12), hold(52000)],
+    ['one that empties an account', planned('purchase', 3, 90000), hold(10000)],
+    ['a windfall', planned('windfall', 6), hold(150000)],
+    [
+      'a windfall in a new account',
+      planned('windfall', 6),
+      putAccount(makeAccount({ name: 'New', balance: 50000 })),
+    ],
+  ])('%s is asked about once, and a yes takes it out of the plan', async (_, parts, edit) => {
+    const { events, accounts } = await storedAfter(parts, true, edit);
+    expect(titles()).toEqual(QUESTION);
+    expect(events).toEqual([]);
+    expect(accounts).not.toEqual(makeSaved().accounts);
+  });
+
+  test('"Not yet" saves the balance and keeps it, and closing the question saves nothing', async () => {
+    const parts = planned('purchase', 1);
+    expect(await storedAfter(parts, false, hold(50000))).toMatchObject({
+      ...parts,
+      accounts: [{ balance: 50000 }],
+    });
+    expect(await storedAfter(parts, null, hold(50000))).toEqual(makeSaved(parts));
+  });
+
+  test.each([
+    ['a swing of the markets', planned('purchase', 2), hold(70000)],
+    ['a rise before a purchase', planned('purchase', 1), hold(150000)],
+    ['one over a year off', planned('purchase', 13), hold(50000)],
+  ])('%s raises no question', async (_, parts, edit) => {
+    expect((await storedAfter(parts, true, edit)).events).toEqual(parts.events);
+    expect(ask).not.toHaveBeenCalled();
+  });
+});

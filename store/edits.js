@@ -1,6 +1,6 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, plans, today, now }`) to the parts
-// that change. It may add `entered`, `moved`, `answers`, `isNudge` and `priceDays`, for the engine's
+// that change. It may add `entered`, `moved`, `answers`, `early`, `isNudge` and `priceDays`, for the engine's
 // `applyChange`.
 import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry, withTotals } from '@/engine';
 
@@ -152,6 +152,9 @@ export const setBalances = (balances) => (saved) => ({
 
 /** An edit, with the user's answers to the review that it calls for. */
 export const answered = (edit, answers) => inOneEdit(edit, () => ({ answers }));
+
+/** An edit of balances, in which a one-off has happened before its month. */
+export const withEarly = (edit, early) => inOneEdit(edit, () => ({ early }));
 
 export const removeEntry =
   (day) =>

@@ -54,6 +54,7 @@ export function applyEdit(state, edit) {
     entered = [],
     moved,
     answers,
+    early,
     isNudge,
     priceDays,
     profile,
@@ -71,6 +72,7 @@ export function applyEdit(state, edit) {
     history,
     plans,
     today,
+    isKeptPlan: Boolean(priceDays),
     isAnswered: Boolean(answers),
     hasBalances: entered.length > 0,
   };
@@ -81,6 +83,7 @@ export function applyEdit(state, edit) {
     entered,
     moved,
     answers,
+    early,
     isNudge,
     priceDays,
     plans,

@@ -28,6 +28,22 @@ export function arrivedOneOffs(saved, day) {
 }
 
 /**
+ * The one-off of the coming year that would explain why balances are off by a `surprise`; or undefined. One
+ * for next month, as after "Not yet", may be paid in parts. Any later one must match closely, or the
+ * markets' ordinary swings would keep raising the question.
+ */
+export function oneOffBehind(saved, today, surprise) {
+  const missOf = (event) => Math.abs(surprise / (kindOf(event).sign * event.amount) - 1);
+  const fits = (event) => {
+    const monthsOff = calendarMonthsOf(event, saved).from - monthNumberOf(today);
+    return monthsOff > 0 && monthsOff <= 12 && missOf(event) <= (monthsOff === 1 ? 0.5 : 0.1);
+  };
+  return countedEvents(saved)
+    .filter((event) => kindOf(event).isOnce && fits(event))
+    .sort((a, b) => missOf(a) - missOf(b))[0];
+}
+
+/**
  * The changes in spending or saving that have begun and have no end, and so can become part of the plan's
  * own figures. One that was entered this month as starting now is still being thought about.
  */

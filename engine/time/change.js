@@ -1,6 +1,6 @@
 // The one way in which a saved plan changes, for forms, previews and the check-in alike.
-import { localDayOf, monthsBetween } from '../plan';
-import { arrivedOneOffs } from './arrivals';
+import { ageInMonths, localDayOf, monthsBetween } from '../plan';
+import { arrivedOneOffs, oneOffBehind } from './arrivals';
 import { isFromBefore, presentDayOf } from './balances';
 import { NO_ACCOUNT } from './carry';
 import { compareBalances, expectedBalances } from './expected';
@@ -98,21 +98,43 @@ function withStopOf(edited, before, today) {
 }
 
 /**
+ * `compareBalances` for an edit's entered balances, with the one-off that they suggest `mayHaveCome` early.
+ * @param {object} [change.early] A one-off that the user says has.
+ */
+function checkIn(before, edited, today, { entered, moved, answers, early }) {
+  const ids = new Set(entered);
+  const balances = new Map(
+    edited.accounts.filter(({ id }) => ids.has(id)).map(({ id, balance }) => [id, balance]),
+  );
+  const happened = arrivedOneOffs(before, today).filter(({ id }) => !answers.notYet?.includes(id));
+  if (early)
+    happened.push({ ...early, fromAge: ageInMonths(before.profile.birthDate, today) / 12 });
+  const { gaps, estimates } = compareBalances(before, today, balances, { happened, moved });
+
+  const joining = [...balances].filter(([id]) => !gaps.has(id) && !moved.includes(id));
+  const surprise = [...gaps, ...joining].reduce((sum, [, amount]) => sum + amount, 0);
+  const mayHaveCome =
+    before.accounts.length > 0 ? oneOffBehind(before, today, surprise) : undefined;
+  return { gaps, estimates, mayHaveCome };
+}
+
+/**
  * Brings the rules of time to bear on an edit from one saved plan to another.
  * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
  * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
+ * @param {object} [change.early] A one-off that has happened before its month, and so leaves the plan.
  * @param {boolean} [change.isNudge] Whether it is the dial's or a kept plan's, and so has no typed amount.
  * @param {Record<string, string>} [change.priceDays] A kept plan's `pricedOn`.
  * @param {object[]} [change.plans] The kept plans.
  * @param {import('./review').Answers} [change.answers]
- * @returns {{ plan: object, plans: object[], review: object | null, gap?: number }} The plan and the kept
- *   plans to save, what there was to ask about, and how far this puts it ahead.
+ * @returns {{ plan: object, plans: object[], review: object | null, gap?: number, mayHaveCome?: object }}
+ *   The plan and the kept plans to save, what there is to ask about, and how far this puts it ahead.
  */
 export function applyChange(
   stored,
   edited,
   realToday,
-  { entered = [], moved = [], answers = {}, isNudge, priceDays, plans = [] },
+  { entered = [], moved = [], answers = {}, early, isNudge, priceDays, plans = [] },
 ) {
   const today = presentDayOf(stored, realToday);
   const before = withoutLaterEstimates(stored, today);
@@ -123,17 +145,16 @@ export function applyChange(
   const review = isNudge
     ? null
     : reviewOf(before, typed, today, { hasBalances: entered.length > 0, moved, plans });
-  const plan = review ? settled(typed, review, answers, today) : typed;
-  let [gaps, estimates] = [new Map(), null];
+  let plan = review ? settled(typed, review, answers, today) : typed;
+  if (early) plan = { ...plan, events: plan.events.filter(({ id }) => id !== early.id) };
+  let [gaps, estimates, mayHaveCome] = [new Map(), null];
   if (entered.length > 0) {
-    const ids = new Set(entered);
-    const balances = new Map(
-      edited.accounts.filter(({ id }) => ids.has(id)).map(({ id, balance }) => [id, balance]),
-    );
-    const happened = arrivedOneOffs(before, today).filter(
-      ({ id }) => !answers.notYet?.includes(id),
-    );
-    ({ gaps, estimates } = compareBalances(before, today, balances, { happened, moved }));
+    ({ gaps, estimates, mayHaveCome } = checkIn(before, edited, today, {
+      entered,
+      moved,
+      answers,
+      early,
+    }));
   } else {
     estimates = estimatesOn(withStopOf(edited, before, today), today);
     if (estimates && edited.accounts.length < before.accounts.length)
@@ -155,6 +176,7 @@ export function applyChange(
         })
       : plans,
     review,
+    mayHaveCome,
     gap: gapOf(before, edited, today, { gaps, moved }),
   };
 }

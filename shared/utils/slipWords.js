@@ -1,7 +1,9 @@
-// What the app says before it saves a figure that looks like a slip. `engine/time/slips.js` finds them.
+// What the app says before it saves a figure that looks like a slip, or that would count something twice.
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import { kindOf } from '@/engine';
 import { quotedName } from '@/shared/constants/wording';
 import { eventNames } from './resultWords';
+import { monthAtAgeText } from './timeFormat';
 
 const MOST_LISTED = 3;
 const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
@@ -52,6 +54,14 @@ export function slipQuestion(slips, format) {
       : { title: titleOf(slip, format), text: reasonOf(slip, format) };
   return { ...LOOK, ...words, confirmLabel: 'Yes, save it' };
 }
+
+export const earlyQuestion = (event, { birthDate }, { money }) => ({
+  ...LOOK,
+  title: `Has ${quotedName(event.name)} happened already?`,
+  text: `You planned this ${money(event.amount)} for ${monthAtAgeText(birthDate, event.fromAge)}, and your balances are ${kindOf(event).sign > 0 ? 'higher' : 'lower'} than expected. If it has happened, it leaves your events, so that it is counted once.`,
+  cancelLabel: 'Not yet',
+  confirmLabel: 'It happened',
+});
 
 export const loanQuestion = ({ loans, payments }, retirementSpending, { money }) => ({
   ...LOOK,

@@ -140,6 +140,27 @@ test('an account’s form asks about a one-off too: Cancel saves nothing, and "N
   expect(user.stored().history[0].gap).toBeCloseTo(0, 0);
 });
 
+test('a purchase that is put off, and then paid in the same month, counts once', async () => {
+  const roof = { name: 'Roof', kind: 'purchase', amount: 12000, per: null, fromAge: 30.08 };
+  await openAt(FEBRUARY, { events: [makeEvent(roof)] });
+  await user.tap('Not yet');
+  await user.type('Index funds', '102,570');
+  await user.tap('Save');
+
+  await user.tap(/Update balances$/);
+  await user.type('Index funds', '90,570');
+  await user.tap('Save');
+  user.sees('Has “Roof” happened already?');
+  user.sees(
+    /^You planned this \$12,000 for March 2027, and your balances are lower than expected\./,
+  );
+  await user.tap('It happened');
+  expect(user.stored()).toMatchObject({ events: [], accounts: [{ balance: 90570 }] });
+  user.sees(/on plan|where your plan expected/);
+  // The purchase has had a month's inflation: 12,000 × 1.03 ^ (1 / 12) is 12,029.59.
+  expect(user.stored().history[0].gap).toBeCloseTo(29.59 - 0.35, 0);
+});
+
 test('a check-in that is open as time moves on takes in the new review, and keeps its answers', async () => {
   const oneOff = (name, fromAge) =>
     makeEvent({ id: `${name}.[0]`, name, kind: 'windfall', amount: 1000, per: null, fromAge });
