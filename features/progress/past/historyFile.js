@@ -102,17 +102,6 @@ function tableOf(text, orders, { today, symbol }) {
   };
 }
 
-/** Excel's "Unicode text" is UTF-16, with a mark that tells its byte order. Phones decode only UTF-8. */
-function textOf(bytes) {
-  const view = new DataView(bytes.buffer);
-  const isLittleEndian = { 0xfffe: true, 0xfeff: false }[bytes.length > 1 && view.getUint16(0)];
-  if (isLittleEndian === undefined) return new TextDecoder().decode(bytes);
-  let text = '';
-  for (let at = 2; at + 1 < bytes.length; at += 2)
-    text += String.fromCharCode(view.getUint16(at, isLittleEndian));
-  return text;
-}
-
 /** Only if no year comes twice: beside a column of months, years alone would misdate every row. */
 function yearlyTableOf(text, context) {
   const table = tableOf(text, YEAR_ORDERS, context);
@@ -130,8 +119,8 @@ export async function readTable(file, context) {
   const bytes = new Uint8Array(await file.arrayBuffer());
   // On Android, a provider that does not know a file's size reports 0.
   if (bytes.length > MAX_BYTES) throw refusal('oversized');
-  const text = textOf(bytes).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) throw refusal('notText');
+  if (bytes.includes(0)) throw refusal('notText');
+  const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
   if (text.trim() === '') throw refusal('empty');
   // Years alone come second, since "2019" could be a total.
   const table = tableOf(text, DATE_ORDERS, context) ?? yearlyTableOf(text, context);
