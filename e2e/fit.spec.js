@@ -30,6 +30,16 @@ const PLANS = {
   ],
 };
 
+const STOPPED = {
+  'fresh balances': {},
+  'old balances': { account: { updatedAt: LAST_MARCH } },
+  'old balances, tax and a pension': {
+    account: { updatedAt: LAST_MARCH },
+    assumptions: { retirementTaxPct: 15 },
+    events: [makeEvent()],
+  },
+};
+
 async function expectAboveBar(user, parts) {
   await user.settle();
   const bar = await user.page.getByRole('tablist').boundingBox();
@@ -48,18 +58,15 @@ for (const [width, height] of [
   test.describe(`at ${width}×${height}`, () => {
     test.use({ viewport: { width, height } });
 
-    const stopped = (account) =>
-      makeSaved({ profile: { birthDate: '1965-01-06', stoppedOn: '2026-01-01' }, account });
-
-    test('Apply fits for someone who has stopped', async ({ user }) => {
-      await user.launch(stopped({ balance: 1100000 }));
-      await expectAboveBar(user, [await user.control('Apply')]);
-    });
-
-    test('their dial fits with old balances', async ({ user, page }) => {
-      await user.launch(stopped({ balance: 1100000, updatedAt: LAST_MARCH }));
-      await expectAboveBar(user, [page.getByTestId('dial')]);
-    });
+    for (const [name, { account, ...parts }] of Object.entries(STOPPED)) {
+      test(`Apply fits for someone who has stopped, with ${name}`, async ({ user }) => {
+        const profile = { birthDate: '1965-01-06', stoppedOn: '2026-01-01' };
+        await user.launch(
+          makeSaved({ profile, account: { balance: 1100000, ...account }, ...parts }),
+        );
+        await expectAboveBar(user, [await user.control('Apply')]);
+      });
+    }
 
     for (const [name, [parts, ...notices]] of Object.entries(PLANS)) {
       test(`the date, chart, dial and Apply fit with ${name}`, async ({ user, page }) => {

@@ -4,7 +4,8 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBarLift } from '@/shared/components/layout/useScrollProps';
-import { BOTTOM_BAR_HEIGHT, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
+import { emsOf } from '@/shared/components/text/textWidth';
+import { BOTTOM_BAR_HEIGHT, SPACE, TOUCH_SIZE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useBalancesRequest } from './BalancesNotice';
 import { useChipsHeight } from './MilestoneChips';
@@ -17,10 +18,13 @@ const GAP = SPACE.sm;
 const HEADER_AND_DIAL = 60 + GAP + 277;
 
 /** What the chart's card takes besides its figures and its chart, with the gap above it. */
-const CARD_EDGES = { working: GAP + 22, stopped: GAP + 42 };
+const CARD_EDGES = { working: GAP + 22, stopped: GAP + 34 };
 
-/** The chart shrinks to `small` before anything else gives way, and to `least` after all else has. */
-const CHART = { small: 120, least: 108 };
+/**
+ * The chart shrinks to `small` before anything else gives way, and to `least` after all else has.
+ * That of someone who has stopped has one row of labels fewer.
+ */
+const CHART = { small: 120, least: 108, plainLeast: 84 };
 
 /** With less room than this for the chart, not even the dial would come into view. */
 const HOPELESS = 40;
@@ -38,13 +42,27 @@ function useRoom() {
   };
 }
 
-/** For someone who has stopped, only the chart can give way. */
-export function useStoppedChartRoom() {
-  const { isCramped, lineOf } = useLook();
+/** Words are fitted as if they were bold digits. A sentence in regular type takes this much of that. */
+const SENTENCE_SHARE = 0.85;
+
+/**
+ * For someone who has stopped, the chart gives way first. If it still `isTight`, the sentence under the
+ * headline is set smaller, and the chart loses its caption.
+ */
+export function useStoppedFit(sentence) {
+  const { isCramped, pageWidth, scaleOf, lineOf } = useLook();
   const { left, row } = useRoom();
-  const figures = lineOf('heading') + 3 * lineOf('caption');
+  const figures = lineOf('heading') + 2 * lineOf('caption');
   const room = left - CARD_EDGES.stopped - figures - (useBalancesRequest() ? row : 0);
-  return isCramped || room < HOPELESS ? Infinity : Math.max(CHART.least, room);
+  function roomWith(variant) {
+    const length = emsOf(sentence) * SENTENCE_SHARE * TYPE[variant].size * scaleOf(variant);
+    return room + lineOf('body') - Math.ceil(length / pageWidth) * lineOf(variant);
+  }
+
+  const atEase = roomWith('body') - lineOf('caption') - GAP;
+  if (isCramped || roomWith('caption') < HOPELESS) return UNFITTED;
+  if (atEase >= CHART.least) return { chartRoom: atEase };
+  return { chartRoom: Math.max(CHART.plainLeast, roomWith('caption')), isTight: true };
 }
 
 /**

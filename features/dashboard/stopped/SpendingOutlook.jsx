@@ -15,7 +15,7 @@ import { resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, lastingWords } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
 import BalancesNotice from '../outlook/BalancesNotice';
-import { useStoppedChartRoom } from '../outlook/useFit';
+import { UNFITTED, useStoppedFit } from '../outlook/useFit';
 import MoneyLeftChart from './MoneyLeftChart';
 import { basisText, marginWords, outcomeText } from './spendingWords';
 
@@ -75,7 +75,9 @@ function Readings() {
 export default function SpendingOutlook({ isPicture }) {
   const { projection: saved, format } = useSavedPlan();
   const { pageWidth } = useLook();
-  const chartRoom = useStoppedChartRoom();
+  const basis = basisText(saved, format);
+  const fit = useStoppedFit(basis);
+  const { chartRoom, isTight } = isPicture ? UNFITTED : fit;
 
   return (
     <Stack>
@@ -83,15 +85,20 @@ export default function SpendingOutlook({ isPicture }) {
         <Figure testID="can-spend" variant="hero" width={pageWidth} center>
           {format.wholeMoney(canSpend(saved))}
         </Figure>
-        <AppText testID="can-spend-basis" tone="muted" center>
-          {basisText(saved, format)}
+        <AppText
+          testID="can-spend-basis"
+          variant={isTight ? 'caption' : 'body'}
+          tone="muted"
+          center
+        >
+          {basis}
         </AppText>
       </View>
       {!isPicture && <BalancesNotice />}
       <Card style={styles.card}>
         <Readings />
-        <MoneyLeftChart mostHeight={isPicture ? Infinity : chartRoom} />
-        <Caption center>What is left at each age, in today&apos;s money</Caption>
+        <MoneyLeftChart mostHeight={chartRoom} />
+        {!isTight && <Caption center>What is left at each age, in today&apos;s money</Caption>}
       </Card>
     </Stack>
   );
