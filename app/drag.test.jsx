@@ -88,6 +88,23 @@ test('nor does a change of tone, size or target', async () => {
   expect(opacityOf(screen.getByTestId('target-label', HIDDEN_TOO))).toBe(0);
 });
 
+test('nor does the target’s name, as it steps out of the line’s way', async () => {
+  const account = { balance: 800000, monthlyContribution: 0 };
+  await user.launch(makeSaved({ account, assumptions: { nominalReturnPct: 3.6 } }));
+  const opacity = () => opacityOf(screen.getByTestId('target-label', HIDDEN_TOO));
+  let finger = await sweepDial([0, 0.01]);
+  expect(opacity()).toBe(1);
+  await finger.lift();
+
+  // At 5,000 a month the line meets the target in about three years, of the chart's forty.
+  await expectQuiet(async () => {
+    finger = await sweepDial(range(1, 100).map((stop) => stop / 100));
+  });
+  expect(opacity()).toBe(0);
+  await finger.lift();
+  expect(opacity()).toBe(1);
+});
+
 test('nor does a plan with events and locks', async () => {
   const { accounts, events } = busyLife(20, 10);
   const partTime = makeEvent({ name: 'Part-time', amount: 5000, fromAge: 'stop', untilAge: 60 });

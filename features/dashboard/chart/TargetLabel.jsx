@@ -14,13 +14,16 @@ const SAMPLES = 12;
 
 const firstTarget = ({ projection }) => targetAt(projection, 0);
 
+/** The month at which the label ends. */
+function reachOf(frame, { lastMonthIndex }, text) {
+  const share = (INSET + emsOf(text) * TYPE.tab.size) / (frame.right - frame.left);
+  return Math.min(lastMonthIndex, Math.round(frame.lastMonth * share));
+}
+
 /** Just above the target line; or below it, or above both, where the balance is in the way. */
-function topOf(frame, projection, text) {
-  const { size, line } = TYPE.tab;
-  const reach = (frame.lastMonth * (INSET + emsOf(text) * size)) / (frame.right - frame.left);
-  const months = Array.from({ length: SAMPLES + 1 }, (_, at) =>
-    Math.min(projection.lastMonthIndex, Math.round((reach * at) / SAMPLES)),
-  );
+function topOf(frame, projection, reach) {
+  const { line } = TYPE.tab;
+  const months = Array.from({ length: SAMPLES + 1 }, (_, at) => Math.round((reach * at) / SAMPLES));
   const [target, balance] = [targetAt, balanceAt].map((amountAt) => {
     const ys = months.map((month) => frame.yOf(amountAt(projection, month)));
     return { top: Math.min(...ys), bottom: Math.max(...ys) };
@@ -38,16 +41,24 @@ export default function TargetLabel({ frame }) {
   const { colors } = useLook();
   const resting = useResting();
   const text = hasMovingTarget(resting.projection) ? 'Needed to stop' : 'Target';
+  const reach = reachOf(frame, resting.projection, text);
+  const top = topOf(frame, resting.projection, reach);
 
-  // It steps aside while a drag moves the target, and returns on release.
+  // It steps aside while a drag moves the target or brings the balance across it, and returns on release.
+  function sideOf({ projection }) {
+    const y = frame.yOf(balanceAt(projection, reach));
+    if (y < top) return 'above';
+    return y > top + TYPE.tab.line ? 'below' : 'across';
+  }
+  const [restingTarget, restingSide] = [firstTarget(resting), sideOf(resting)];
+  const stays = (preview) =>
+    firstTarget(preview) === restingTarget && sideOf(preview) === restingSide;
+
   return (
     <LiveFade
       testID="target-label"
-      opacity={(preview) => (firstTarget(preview) === firstTarget(resting) ? 1 : 0)}
-      style={[
-        styles.label,
-        { top: topOf(frame, resting.projection, text), left: frame.left + INSET },
-      ]}
+      opacity={(preview) => (stays(preview) ? 1 : 0)}
+      style={[styles.label, { top, left: frame.left + INSET }]}
     >
       <AppText variant="tab" tone="good" style={{ backgroundColor: colors.card }}>
         {text}
