@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { finishTyping } from '@/shared/forms/typing';
 import { useSavedField } from '@/shared/forms/useSavedField';
 import { useDrag } from '@/shared/live/useLive';
+import { dismissProblem } from '@/shared/services/messages';
 import { setLever } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { formPreview } from '../services/formPreview';
@@ -26,7 +27,10 @@ export function useAssumption(form, name, { shown, stored }) {
 
   const onPreview = useCallback(
     (value) => {
-      if (isInvalid) revert();
+      if (isInvalid) {
+        revert();
+        dismissProblem();
+      }
       finishTyping();
       const dragged = { mode, value: asStored(value) };
       drag.show(() => formPreview(usePlanStore.getState(), form, methods.getValues(), dragged));

@@ -124,6 +124,15 @@ test('Try again saves what the field shows now', async () => {
   expect(saved().inflationPct).toBe(2.5);
 });
 
+test('a drag takes the place of a refused value, and of the message about it', async () => {
+  await openWith();
+  await user.enter('Annual return', '99');
+  expect(screen.getByText('Not saved')).toBeOnTheScreen();
+  await user.holdSlider('Annual return', 0.6, 0.7);
+  await settle(100);
+  expect(screen.queryByText('Not saved')).toBeNull();
+});
+
 test('a scroll that starts on a slider saves nothing', async () => {
   await openWith();
   const lift = await user.holdSlider('Inflation', 0.2, 0.7);
