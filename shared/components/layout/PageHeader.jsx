@@ -31,9 +31,12 @@ export const useTitleProps = () => ({
 export default function PageHeader({ title, omitsPreview, onBack, action, ...props }) {
   const note = omitsPreview ? SAVED_PLAN_NOTE : props.note;
   const titleProps = useTitleProps();
+  const { lineOf } = useLook();
+  // An enlarged title pushes the note down. Its room is always kept, so that nothing moves when it comes.
+  const paddingBottom = Math.max(SPACE.sm, lineOf('tab') + (lineOf('title') - TOUCH_SIZE) / 2);
   useSwipeBack(onBack);
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, { paddingBottom }]}>
       {onBack ? <IconButton label="Back" icon={ArrowLeft} onPress={onBack} /> : <MenuButton />}
       <View style={styles.middle}>
         {typeof title !== 'string' ? (
