@@ -24,6 +24,45 @@ test('a drag writes the tone and the line, and Reset takes them back', async ({ 
   await expect(line).toHaveAttribute('d', saved);
 });
 
+test('a figure that was shrunk to fit has its full size under a still finger', async ({
+  user,
+  page,
+}) => {
+  await user.launch(makeSaved({ assumptions: { nominalReturnPct: 0 } }));
+  await user.tap('Return');
+  await expect(page.getByTestId('fi-date')).not.toHaveCSS('font-size', '40px');
+  await user.holdDial(0, 7 / 12);
+  await user.reads('fi-date', 'March 2048');
+  await expect(page.getByTestId('fi-date')).toHaveCSS('font-size', '40px');
+});
+
+test('a second finger on another slider saves nothing', async ({ user }) => {
+  await user.launchOn('Assumptions', makeSaved());
+  const stray = { ...(await user.sliderPoints('Inflation'))(0.8), id: 1 };
+  const held = { ...(await user.sliderPoints('Annual return'))(0.7), id: 0 };
+  const lift = await user.holdSlider('Annual return', 0.6, 0.7);
+  const send = (type, touchPoints) =>
+    user.devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await send('touchStart', [held, stray]);
+  await send('touchEnd', [stray]);
+  await lift();
+  await user.holds('Annual return', '9');
+  await user.holds('Inflation', '3');
+});
+
+/** Runs in the page. The painter hears nothing until `wakePainter`, as when it is slow to start. */
+function delayPainter() {
+  const { postMessage } = Worker.prototype;
+  const waiting = [];
+  Worker.prototype.postMessage = function (...message) {
+    waiting.push(() => this.postMessage(...message));
+  };
+  window.wakePainter = () => {
+    Worker.prototype.postMessage = postMessage;
+    waiting.forEach((send) => send());
+  };
+}
+
 /** Runs in the page. While `isMoving` is set, the sheet's timer never finds the finger still. */
 function holdSheet() {
   const { setInterval } = window;
@@ -66,18 +105,37 @@ test.describe('on a sharp screen, what is painted in a drag is what a pause leav
   test.beforeEach(({ page }) => page.addInitScript(holdSheet));
 
   test('for the dial, whose value is real text throughout, offline too', async ({ user, page }) => {
+    await page.addInitScript(delayPainter);
     await user.launch(makeSaved());
     await user.goOffline();
     await user.restart();
     await user.settle();
     async function hold() {
-      const lift = await user.holdDial(0, 0.1);
+      const lift = await user.holdDial(0, 0.2);
+      await user.reads('dial-value', '+$1,000');
+      // The age's row stays where the painter found it, so it takes over at an age as long as the last.
+      await page.evaluate(() => window.wakePainter());
+      await expect(page.getByTestId('fi-date')).toHaveCSS('opacity', '0');
+      await user.touch('touchMove', (await user.arcPoints())(0.1));
       await user.reads('dial-value', '+$500');
       await expect(page.getByTestId('dial-value')).toHaveCSS('opacity', '1');
       return lift;
     }
     await expectPaintedAsWritten(user, hold, 'fi-date');
     await user.reads('fi-date', 'June 2045');
+  });
+
+  test('for figures that moved while the painter was starting', async ({ user, page }) => {
+    await page.addInitScript(delayPainter);
+    await user.launch(makeSaved({ assumptions: { nominalReturnPct: 0 } }));
+    await user.tap('Return');
+    await user.settle();
+    async function hold() {
+      await user.holdDial(0, 7 / 12);
+      await user.reads('fi-date', 'March 2048');
+      await page.evaluate(() => window.wakePainter());
+    }
+    await expectPaintedAsWritten(user, hold, 'fi-date');
   });
 
   test('for a sentence that wraps, on a page scrolled under its header', async ({ user, page }) => {
@@ -87,7 +145,7 @@ test.describe('on a sharp screen, what is painted in a drag is what a pause leav
     await user.tap('Spending');
     await user.arcPoints();
     await user.settle();
-    await expectPaintedAsWritten(user, () => user.holdDial(0.5, 0.8), 'fi-date');
+    await expectPaintedAsWritten(user, () => user.holdDial(0.5, 0.8), 'dial-delta');
   });
 
   test('for a slider, whose field holds each value', async ({ user }) => {

@@ -22,9 +22,9 @@ export default function LiveText({
     if (!node.firstChild) node.append(text);
     else if (text !== last?.text) node.firstChild.nodeValue = text;
     if (color !== last?.color) node.style.color = color;
-    // At full size, the style sheet's `rem` length applies.
-    if (fontSize !== last?.fontSize)
-      node.style.fontSize = fontSize < fullSize ? `${fontSize}px` : '';
+    // At full size, the style sheet's `rem` length applies. Text that rests shrunk is not given that rule.
+    const isFull = Math.min(fontSize, leaf.resting.fontSize) === fullSize;
+    if (fontSize !== last?.fontSize) node.style.fontSize = isFull ? '' : `${fontSize}px`;
   }
   // Only the browser can move the words after a figure.
   const isPainted = !(pushes || staysText);

@@ -87,14 +87,16 @@ async function paintSoon(id, sheet) {
   sheet.isPainted = true;
 }
 
-// A message brings a new `sheet`, or the `changes` to its readings, or with neither says that it is gone.
-self.onmessage = ({ data: { id, sheet, changes } }) => {
+// A message brings a new `sheet`, or the `changes` to its readings and any new `brushes`. With neither, the
+// sheet is gone.
+self.onmessage = ({ data: { id, sheet, changes, brushes } }) => {
   if (sheet) {
     sheets.set(id, { ...sheet, readings: [] });
     return;
   }
   const known = sheets.get(id);
   if (changes) {
+    if (brushes) known.brushes = brushes;
     known.readings = changes.map((reading, at) => reading ?? known.readings[at]);
     if (!known.isDue) paintSoon(id, known);
   } else {

@@ -42,9 +42,11 @@ function addCanvas(page, { width, height }) {
 /** Lays a canvas over a page. Until the worker has painted it, the drawings are still written. */
 function cover(page, drawings) {
   const ordered = [...drawings].sort(inPageOrder);
-  const parts = ordered.flatMap(({ node, measure }) =>
-    measure().map(({ brush, read }) => ({ brush: { ...brush, view: viewOf(node, page) }, read })),
-  );
+  const measureAll = () =>
+    ordered.flatMap(({ node, measure }) =>
+      measure().map(({ brush, read }) => ({ brush: { ...brush, view: viewOf(node, page) }, read })),
+    );
+  const parts = measureAll();
   const box = page.getBoundingClientRect();
   const canvas = addCanvas(page, box);
   const surface = canvas.transferControlToOffscreen();
@@ -55,17 +57,19 @@ function cover(page, drawings) {
   painter ??= new Worker(new URL('./painter', window.location.href));
   painter.postMessage({ id, sheet: { surface, brushes, box, ratio: devicePixelRatio } }, [surface]);
 
+  let sent = [];
   let isShown = false;
   function show({ data: paintedId }) {
     if (paintedId !== id) return;
     isShown = true;
+    // What was written meanwhile may have moved its neighbours.
+    painter.postMessage({ id, brushes: measureAll().map(({ brush }) => brush), changes: sent });
     canvas.style.opacity = '';
     for (const { node, staysWritten } of ordered)
       Object.assign(node.style, { opacity: 0, contentVisibility: staysWritten ? 'hidden' : '' });
   }
   painter.addEventListener('message', show);
 
-  let sent = [];
   return {
     paint() {
       const readings = parts.map(({ read }) => read());

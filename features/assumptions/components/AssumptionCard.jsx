@@ -40,11 +40,11 @@ function AssumptionNote({ help, error }) {
   const { textScale, lineOf } = useLook();
   const line = <LiveFigure wraps variant="caption" tone="muted" text={help} />;
 
-  // Enlarged text, and errors, take as many lines as they need.
+  // Enlarged text, and errors, take as many lines as they need. The help has one to spare for a drag.
   return (
     <View style={styles.note}>
       <FieldNote error={error} />
-      {!error && textScale > 1 && line}
+      {!error && textScale > 1 && <View style={{ paddingBottom: lineOf('caption') }}>{line}</View>}
       {!error && textScale <= 1 && (
         <FixedBlock height={MOST_LINES * lineOf('caption')} style={styles.middle}>
           {line}

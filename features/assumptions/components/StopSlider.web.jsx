@@ -66,6 +66,9 @@ function useThumb(ref, index, lastIndex) {
   return moveThumb;
 }
 
+const isSecondFinger = ({ isPrimary, targetTouches }) =>
+  isPrimary === false || targetTouches?.length > 0;
+
 const stopAt = (x, { left, width }, lastIndex) =>
   clampTo(Math.round(((x - left - THUMB_SIZE / 2) * lastIndex) / (width - THUMB_SIZE)), {
     min: 0,
@@ -86,8 +89,11 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
   useEffect(() => {
     const input = ref.current;
     const listening = new AbortController();
-    const on = (event, handle) =>
-      input.addEventListener(event, handle, { signal: listening.signal, passive: true });
+    const on = (name, handle) =>
+      input.addEventListener(name, (event) => isSecondFinger(event) || handle(event), {
+        signal: listening.signal,
+        passive: true,
+      });
 
     function show() {
       const { isDragging, stop } = hold.current;

@@ -81,6 +81,8 @@ export default function DashboardHeader({ hasDate, isScrolled }) {
       testID={hasStopped ? undefined : 'fi-date'}
       {...titleProps}
       align="center"
+      // Painted, it would be a frame behind the age below it.
+      staysText
       text={(preview) => wordsOf(preview).title}
     />
   );
