@@ -310,6 +310,29 @@ describe('an event that has arrived is settled by name', () => {
   });
 
   test.each([
+    ['younger', '2002-01-06', 25.5],
+    ['older', '1987-07-20', 40],
+  ])(
+    'a deposit by the age of a partner who is %s can be early or late',
+    async (_, partnerBirthDate, fromAge) => {
+      const theirs = { ...DEPOSIT, fromAge, isPartners: true };
+      const profile = { ...WITH_DEPOSIT.profile, partnerBirthDate };
+      const saved = { ...WITH_DEPOSIT, profile, events: [theirs] };
+
+      const early = await backOn('2027-04-06', saved);
+      await early.save(withEarly(checkInEdit({ 'id-first': 57767 }), theirs));
+      expect(Math.abs(early.ahead())).toBeLessThan(500);
+
+      jest.setSystemTime(new Date(NOW));
+      const late = await backOn('2027-07-02', saved);
+      const unpaid = checkInEdit({ 'id-first': 115717, 'id-New': 1034 });
+      await late.save(answered(unpaid, { notYet: [theirs.id] }));
+      await late.comeBackOn('2027-08-02');
+      expect((await late.save(unpaid))?.oneOffs).toMatchObject([{ name: 'Deposit' }]);
+    },
+  );
+
+  test.each([
     ['every balance', { 'id-first': 57767, 'id-New': 1017 }],
     ['only the account that paid', { 'id-first': 57767 }],
   ])(

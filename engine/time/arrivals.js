@@ -1,5 +1,5 @@
 // Events that time has reached, and that are still to be settled.
-import { countedEvents, kindOf, monthNumberOf, monthsBetween, monthsOf } from '../plan';
+import { countedEvents, kindOf, monthNumberOf, monthsBetween, monthsOf, ownerAgeOf } from '../plan';
 import { checkInDayOf } from './balances';
 import { eventDayOf } from './prices';
 
@@ -15,6 +15,12 @@ export function calendarMonthsOf(event, { profile }) {
   const { from, until } = monthsOf(event, calendarOf(profile));
   return { from: event.fromAge === null ? -Infinity : from, until };
 }
+
+/** A one-off moved to a month, as `monthNumberOf` gives one. It still goes by its owner's age. */
+export const movedTo = (event, { profile }, month) => ({
+  ...event,
+  fromAge: +((month + ownerAgeOf(event, calendarOf(profile))) / 12).toFixed(2),
+});
 
 /** The one-offs whose month has come since balances were last saved, soonest first. */
 export function arrivedOneOffs(saved, day) {

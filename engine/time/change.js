@@ -1,6 +1,6 @@
 // The one way in which a saved plan changes, for forms, previews and the check-in alike.
-import { ageInMonths, localDayOf, monthsBetween } from '../plan';
-import { arrivedOneOffs, oneOffBehind } from './arrivals';
+import { localDayOf, monthNumberOf, monthsBetween } from '../plan';
+import { arrivedOneOffs, movedTo, oneOffBehind } from './arrivals';
 import { isFromBefore, presentDayOf } from './balances';
 import { NO_ACCOUNT } from './carry';
 import { compareBalances, expectedBalances } from './expected';
@@ -107,8 +107,7 @@ function checkIn(before, edited, today, { entered, moved, answers, early }) {
     edited.accounts.filter(({ id }) => ids.has(id)).map(({ id, balance }) => [id, balance]),
   );
   const happened = arrivedOneOffs(before, today).filter(({ id }) => !answers.notYet?.includes(id));
-  if (early)
-    happened.push({ ...early, fromAge: ageInMonths(before.profile.birthDate, today) / 12 });
+  if (early) happened.push(movedTo(early, before, monthNumberOf(today)));
   const { gaps, estimates } = compareBalances(before, today, balances, { happened, moved });
 
   const joining = [...balances].filter(([id]) => !gaps.has(id) && !moved.includes(id));

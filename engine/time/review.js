@@ -1,16 +1,16 @@
 // What a save must settle with the user: events that have arrived, and amounts that prices have passed.
 import memoizeOne from 'memoize-one';
 import {
-  ageInMonths,
   FINAL_AGE,
   isWithin,
   kindOf,
   LIMITS,
+  monthNumberOf,
   monthsBetween,
   roundToCents,
 } from '../plan';
 import { project } from '../projection';
-import { arrivedOneOffs, lastingChanges } from './arrivals';
+import { arrivedOneOffs, lastingChanges, movedTo } from './arrivals';
 import { expectedBalances } from './expected';
 import { folded, savingToMove, typedIn } from './fold';
 import { keptFigures, pricedPlanOf } from './keptPlans';
@@ -183,12 +183,10 @@ export function settled(saved, { oneOffs, lasting, figures }, answers, today) {
 
   const arrived = new Set([...oneOffs, ...lasting].map(({ id }) => id));
   if (arrived.size === 0) return plan;
-  const nextMonthAge = +((ageInMonths(saved.profile.birthDate, today) + 1) / 12).toFixed(2);
   const events = plan.events.flatMap((event) => {
     if (!arrived.has(event.id)) return event;
-    return notYet.includes(event.id) && nextMonthAge <= FINAL_AGE
-      ? { ...event, fromAge: nextMonthAge }
-      : [];
+    const putOff = movedTo(event, saved, monthNumberOf(today) + 1);
+    return notYet.includes(event.id) && putOff.fromAge <= FINAL_AGE ? putOff : [];
   });
   return { ...plan, events };
 }

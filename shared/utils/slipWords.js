@@ -2,8 +2,8 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { kindOf } from '@/engine';
 import { quotedName } from '@/shared/constants/wording';
+import { ownerMonthText } from './owners';
 import { eventNames } from './resultWords';
-import { monthAtAgeText } from './timeFormat';
 
 const MOST_LISTED = 3;
 const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
@@ -55,10 +55,10 @@ export function slipQuestion(slips, format) {
   return { ...LOOK, ...words, confirmLabel: 'Yes, save it' };
 }
 
-export const earlyQuestion = (event, { birthDate }, { money }) => ({
+export const earlyQuestion = (event, profile, { money }) => ({
   ...LOOK,
   title: `Has ${quotedName(event.name)} happened already?`,
-  text: `You planned this ${money(event.amount)} for ${monthAtAgeText(birthDate, event.fromAge)}, and your balances are ${kindOf(event).sign > 0 ? 'higher' : 'lower'} than expected. If it has happened, it leaves your events, so that it is counted once.`,
+  text: `You planned this ${money(event.amount)} for ${ownerMonthText(event, profile, event.fromAge)}, and your balances are ${kindOf(event).sign > 0 ? 'higher' : 'lower'} than expected. If it has happened, it leaves your events, so that it is counted once.`,
   cancelLabel: 'Not yet',
   confirmLabel: 'It happened',
 });

@@ -1,5 +1,5 @@
 // Dates, ages and spans of time, in words.
-import { dayOfMonth, dayOfMonthIndex, monthNumberOf, yearOf } from '@/engine';
+import { dayOfMonth, monthNumberOf, yearOf } from '@/engine';
 
 // date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
 const MONTHS =
@@ -12,10 +12,6 @@ export const longMonth = (day) => `${monthName(day)} ${yearOf(day)}`;
 export const shortMonth = (day) => `${monthName(day).slice(0, 3)} ${yearOf(day)}`;
 export const longDay = (day) => `${dayOfMonth(day)} ${longMonth(day)}`;
 export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
-
-/** "January 2064": the month in which someone reaches an age. */
-export const monthAtAgeText = (birthDate, age) =>
-  longMonth(dayOfMonthIndex(birthDate, Math.round(age * 12)));
 
 /** "today", or "on 31 January 2027". */
 export const dayPhrase = (day, today, writeDay = longDay) =>

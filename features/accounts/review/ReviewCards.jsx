@@ -44,7 +44,7 @@ function OneOffCard({ form, event }) {
   const { errors } = useFormState({ control, name });
   const isPutOff = useWatch({ control, name }) === false;
   return (
-    <ReviewCard {...oneOffWords(event, usePlan().profile.birthDate, useFormat())}>
+    <ReviewCard {...oneOffWords(event, usePlan().profile, useFormat())}>
       <View style={styles.answer}>
         <ChoiceField form={form} name={name} columns={2} options={HAPPENED_OPTIONS} />
         <FieldNote

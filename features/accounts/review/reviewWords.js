@@ -1,8 +1,9 @@
 // What a review says about the events that have arrived, and the amounts that change.
 import { kindOf } from '@/engine';
 import { inSentence, quotedName } from '@/shared/constants/wording';
+import { ownerMonthText } from '@/shared/utils/owners';
 import { eventNames } from '@/shared/utils/resultWords';
-import { longMonth, monthAtAgeText } from '@/shared/utils/timeFormat';
+import { longMonth } from '@/shared/utils/timeFormat';
 
 const LABELS = {
   annualIncome: () => 'Take-home income',
@@ -15,8 +16,8 @@ const LABELS = {
 
 export const figureLabel = ({ field, item }) => LABELS[field](item);
 
-export function oneOffWords(event, birthDate, { money }) {
-  const when = `You planned this for ${monthAtAgeText(birthDate, event.fromAge)}.`;
+export function oneOffWords(event, profile, { money }) {
+  const when = `You planned this for ${ownerMonthText(event, profile, event.fromAge)}.`;
   const question =
     kindOf(event).sign > 0 ? 'Is the money in your accounts?' : 'Has the money left your accounts?';
   return {

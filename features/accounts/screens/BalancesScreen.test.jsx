@@ -140,12 +140,18 @@ test('an account’s form asks about a one-off too: Cancel saves nothing, and "N
   expect(user.stored().history[0].gap).toBeCloseTo(0, 0);
 });
 
-test('a purchase that is put off, and then paid in the same month, counts once', async () => {
-  const roof = { name: 'Roof', kind: 'purchase', amount: 12000, per: null, fromAge: 30.08 };
-  await openAt(FEBRUARY, { events: [makeEvent(roof)] });
+test.each([
+  ['a purchase', { fromAge: 30.08 }, 30.17],
+  ['a younger partner’s purchase', { fromAge: 25.08, isPartners: true }, 25.17],
+])('%s that is put off, and then paid in the same month, counts once', async (_, when, inMarch) => {
+  const roof = { name: 'Roof', kind: 'purchase', amount: 12000, per: null, ...when };
+  const profile = { partnerBirthDate: '2002-01-06' };
+  await openAt(FEBRUARY, { profile, events: [makeEvent(roof)] });
+  user.sees(/^You planned this for February 2027\./);
   await user.tap('Not yet');
   await user.type('Index funds', '102,570');
   await user.tap('Save');
+  expect(user.stored().events[0].fromAge).toBe(inMarch);
 
   await user.tap(/Update balances$/);
   await user.type('Index funds', '90,570');

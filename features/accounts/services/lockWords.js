@@ -1,7 +1,7 @@
 // An account's lock in words: on its row, and under its fields.
 import { isStillLocked, yearOf } from '@/engine';
-import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
-import { countOf, monthAtAgeText } from '@/shared/utils/timeFormat';
+import { goesByPartner, ownerBirthDateOf, ownerMonthText } from '@/shared/utils/owners';
+import { countOf } from '@/shared/utils/timeFormat';
 
 const RULE_OF_55_AGE = 55;
 const USUAL_AGES = 'Often 59½ in the US, and 57 in the UK from 2028.';
@@ -33,7 +33,7 @@ export function lockAgeHelp(lock, profile, today, { isForRetirement, isAsked }) 
   if (!isStillLocked({ lockedUntilAge, isPartners }, profile, today))
     return `${isPartners ? 'Your partner has' : 'You have'} reached that age, so this account is open.`;
 
-  const month = monthAtAgeText(ownerBirthDateOf(lock, profile), lockedUntilAge);
+  const month = ownerMonthText(lock, profile, lockedUntilAge);
   const when = isPartners ? `${month}, when your partner is that age` : month;
   if (years !== null) return `Opens by ${when}.`;
   return `Opens in ${when}. Until then, you ${profile.stoppedOn ? '' : 'would '}live on your other accounts.`;

@@ -4,8 +4,8 @@ import { dayOfMonthIndex, kindOf } from '@/engine';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
-import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
-import { longMonth, monthAtAgeText } from '@/shared/utils/timeFormat';
+import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
+import { longMonth } from '@/shared/utils/timeFormat';
 import { usePlan } from '@/store/selectors';
 import { endingOf } from '../services/eventForm';
 
@@ -39,7 +39,7 @@ export default function TimingFields({ form, event }) {
 
   function ageHelp(age) {
     if (!age) return null;
-    const month = monthAtAgeText(ownerBirthDateOf(texts, profile), age);
+    const month = ownerMonthText(texts, profile, age);
     return isPartners ? `Your partner is that age in ${month}` : month;
   }
   const ageField = (name, hidesLabel) => (

@@ -16,8 +16,7 @@ import {
   nameRule,
   yearsRule,
 } from '@/shared/forms/rules/entryRules';
-import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
-import { monthAtAgeText } from '@/shared/utils/timeFormat';
+import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
 
@@ -73,7 +72,7 @@ export function eventRules(format, event, stored, { timeline, plan }) {
     const which = goesByPartner(values, profile)
       ? 'your partner has yet to reach'
       : 'is still to come';
-    return `Choose an age that ${which}, such as ${format.number(example)} for ${monthAtAgeText(ownerBirthDateOf(values, profile), example)}`;
+    return `Choose an age that ${which}, such as ${format.number(example)} for ${ownerMonthText(values, profile, example)}`;
   }
   const comingAge = (name, label, advice = '') => ({
     ...exactAgeRule(format, label, AGES),
