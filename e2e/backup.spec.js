@@ -6,12 +6,7 @@ import { BACKED_UP, backupFile } from '../testing/backups';
 import { TYPICAL } from '../testing/plans';
 import { test } from './browserUser';
 
-async function openChooser(user) {
-  const chooser = user.page.waitForEvent('filechooser');
-  await user.tap('Restore a backup');
-  return chooser;
-}
-
+const openChooser = (user) => user.openChooser('Restore a backup');
 const pick = (user, text) => user.pickFile('Restore a backup', text);
 
 test('a downloaded backup restores from Welcome after Erase', async ({ user, page }) => {

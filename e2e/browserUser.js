@@ -213,10 +213,13 @@ export async function createUser(page) {
       const lift = await drag((share) => ({ x: x + width - 30 - 160 * share, y: y + height / 2 }));
       await lift();
     },
-    async pickFile(button, text) {
-      const choosing = page.waitForEvent('filechooser');
+    async openChooser(button) {
+      const chooser = page.waitForEvent('filechooser');
       await user.tap(button);
-      const chooser = await choosing;
+      return chooser;
+    },
+    async pickFile(button, text) {
+      const chooser = await user.openChooser(button);
       await chooser.setFiles({ name: 'a.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
     },
     async exportSnapshot() {

@@ -6,9 +6,8 @@ import { makeSaved } from '../testing/plans';
 import { test } from './browserUser';
 
 async function pick(user, path) {
-  const chooser = user.page.waitForEvent('filechooser');
-  await user.tap('Import history');
-  await (await chooser).setFiles(path);
+  const chooser = await user.openChooser('Import history');
+  await chooser.setFiles(path);
 }
 
 test("a spreadsheet's file is imported, and its export reads back the same", async ({
