@@ -1,11 +1,23 @@
 // Every save passes here first, whichever control it came from, so that no slip is stored in silence.
-import { loansInDoubt, newLoanExcess, slipsBetween } from '@/engine';
+import { floorBreach, loansInDoubt, slipsBetween, withKept } from '@/engine';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { earlyQuestion, loanQuestion, loanRefusal, slipQuestion } from '@/shared/utils/slipWords';
+import { earlyQuestion, floorRefusal, loanQuestion, slipQuestion } from '@/shared/utils/slipWords';
 import { answered, inOneEdit, setAssumptions, withEarly } from './edits';
 import { selectFormat } from './format';
 import { applyEdit, isSetUp } from './plan';
+
+/** A switch in Compare plans changes a kept plan alone. */
+function breachIn(state, { plan, plans }) {
+  const switched = plans.flatMap((kept) => {
+    const old = state.plans.find(({ id }) => id === kept.id);
+    const isSwitched = old && old.eventIds !== kept.eventIds;
+    return isSwitched ? [[withKept(state.plan, old), withKept(plan, kept)]] : [];
+  });
+  return [[state.plan, plan], ...switched]
+    .map(([before, after]) => floorBreach(before, after, state.today))
+    .find(Boolean);
+}
 
 /** Resolves to the edit to save, which an answer may have added to; or to null for none. */
 export async function doubleCheck(state, edit) {
@@ -43,14 +55,18 @@ export async function doubleCheck(state, edit) {
   if (hasCome === null) return null;
   if (hasCome) amend(withEarly(checked, mayHaveCome));
 
-  const excess = newLoanExcess(before, result.plan);
-  if (excess) {
-    tellProblem(...loanRefusal(excess, format));
+  const breach = breachIn(state, result);
+  if (breach) {
+    tellProblem('Not saved', floorRefusal(breach, format));
     return null;
   }
 
+  // The dial has no digits to slip on.
   const slips = slipsBetween(before, result.plan, today).filter(
-    ({ field }) => !(hasCome && field === 'balance'),
+    ({ field }) =>
+      !(hasCome && field === 'balance') &&
+      !(result.isNudge && field === 'extraMonthlySaving') &&
+      !(result.isKeptPlan && field === 'rate'),
   );
   return slips.length === 0 || (await ask(slipQuestion(slips, format))) ? checked : null;
 }

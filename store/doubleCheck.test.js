@@ -1,7 +1,7 @@
 // Slips and loans, through the one gate that every save passes.
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makeKept, makeSaved, NOW, TODAY } from '@/testing/plans';
 import { checkInEdit, launchStore } from '@/testing/stores';
 import { doubleCheck } from './doubleCheck';
 import {
@@ -95,7 +95,9 @@ describe('loans never come to more than spending', () => {
   ])('through %s', async (_, edit, payments, spending) => {
     expect(await storedAfter({ events }, true, edit)).toEqual(makeSaved({ events }));
     const [[, text]] = tellProblem.mock.calls;
-    expect(text).toContain(`${payments} a year, which is more than ${spending}`);
+    expect(text).toContain(
+      `${payments} a year. Your plan takes that off your ${spending.replace(' of', ', which is only')}`,
+    );
   });
 
   test('but a stored plan in which they do can still be changed, and mended in steps', async () => {
@@ -216,5 +218,66 @@ describe('a one-off that may have come before its month', () => {
   ])('%s raises no question', async (_, parts, edit) => {
     expect((await storedAfter(parts, true, edit)).events).toEqual(parts.events);
     expect(ask).not.toHaveBeenCalled();
+  });
+});
+
+const contribute = (monthlyContribution) => putAccount(makeAccount({ monthlyContribution }));
+const gift = (amount) => putEvent(makeEvent({ name: 'Gift', kind: 'windfall', per: null, amount }));
+
+test.each([
+  ['Put $22,000 a month into “Index funds”?', contribute(22000)],
+  ['Is “State pension” $20,000 a month?', putEvent(makeEvent({ per: 'month' }))],
+  ['Is Extra saving $10,000 a month?', setProfile({ extraMonthlySaving: 10000 })],
+  ['Is “Gift” $2,000,000?', gift(2000000)],
+  ['Is the rate 0.07%?', setLever({ mode: 'returnPct', value: 0.07 })],
+  ['Is the rate 0.03%?', setLever({ mode: 'inflationPct', value: 0.03 })],
+  ['Is the rate 0.15%?', setLever({ mode: 'retirementTaxPct', value: 0.15 })],
+])('“%s” is asked, and a no saves nothing', async (title, edit) => {
+  expect(await storedAfter({}, false, edit)).toEqual(makeSaved());
+  expect(titles()).toEqual([title]);
+});
+
+test('a contribution that is corrected in a review is asked about too', async () => {
+  const corrected = { 'monthlyContribution id-first': 22000 };
+  await storedAfter(THREE_YEARS_OLD, false, answered(hold(90000), { corrected }));
+  expect(titles()).toEqual(['Put $22,000 a month into “Index funds”?']);
+});
+
+test('likely flows and rates are not asked about, nor is one that was vouched for', async () => {
+  const fee = setLever({ mode: 'feePct', value: 0.03 });
+  await storedAfter({}, true, contribute(5000), gift(300000), fee);
+  await storedAfter({ account: { monthlyContribution: 22000 } }, true, contribute(23000));
+  expect(ask).not.toHaveBeenCalled();
+});
+
+describe('loans and cuts together', () => {
+  const mortgage = loan('Mortgage', 2000, { fromAge: 50 });
+  const cut = (fields) => makeEvent({ name: 'Less', kind: 'spendLess', fromAge: 60, ...fields });
+  const refusal = (spending) => [
+    'Not saved',
+    `“Mortgage” and “Less” come to $44,000 a year. Your plan takes that off your ${spending}, which is only $40,000.`,
+  ];
+  const both = { events: [mortgage, cut()], profile: { annualSpending: 50000 } };
+  const oneOff = { events: [mortgage, cut({ isCounted: false })] };
+  const countInKept = ({ plans }) => ({
+    plans: [{ ...plans[0], eventIds: [mortgage.id, cut().id] }],
+  });
+
+  test.each([
+    ['adding the cut', { events: [mortgage] }, putEvent(cut()), 'spending'],
+    ['adding the loan', { events: [cut()] }, putEvent(mortgage), 'spending'],
+    ['switching one on', oneOff, setEventCounted(cut().id, true), 'spending'],
+    ['a kept plan’s switch', { ...oneOff, plans: [makeKept()] }, countInKept, 'spending'],
+    ['lower spending', both, spend(40000), 'spending'],
+    ['lower retirement spending', both, retireOn(40000), 'retirement spending'],
+  ])('cannot pass spending by %s', async (_, parts, edit, spending) => {
+    const { milestones, ...plan } = makeSaved(parts);
+    expect(await storedAfter(parts, true, edit)).toMatchObject(plan);
+    expect(tellProblem.mock.calls).toEqual([refusal(spending)]);
+  });
+
+  test('cuts that follow one another do not add up', async () => {
+    const first = cut({ name: 'First', amount: 30000, fromAge: 50, untilAge: 60 });
+    expect((await storedAfter({ events: [first] }, true, putEvent(cut()))).events).toHaveLength(2);
   });
 });

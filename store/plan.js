@@ -52,6 +52,7 @@ export function applyEdit(state, edit) {
     history,
     plans,
     entered = [],
+    settlesAll,
     moved,
     answers,
     early,
@@ -72,6 +73,7 @@ export function applyEdit(state, edit) {
     history,
     plans,
     today,
+    isNudge,
     isKeptPlan: Boolean(priceDays),
     isAnswered: Boolean(answers),
     hasBalances: entered.length > 0,
@@ -81,6 +83,7 @@ export function applyEdit(state, edit) {
 
   const { gap, ...changed } = applyChange(state.plan, edited, today, {
     entered,
+    settlesAll,
     moved,
     answers,
     early,

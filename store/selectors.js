@@ -39,7 +39,11 @@ export const selectDialModes = (state) => (hasStopped(state) ? STOPPED_DIAL_MODE
 
 export function selectDialScale(state) {
   const modes = selectDialModes(state);
-  return scaleOf(state.plan, modes.includes(state.dialMode) ? state.dialMode : modes[0]);
+  return scaleOf(
+    state.plan,
+    modes.includes(state.dialMode) ? state.dialMode : modes[0],
+    state.today,
+  );
 }
 
 export const selectDialValue = (state) => state.dial?.value ?? selectDialScale(state).baseline;

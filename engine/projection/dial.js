@@ -1,14 +1,5 @@
 // The dial's stops. Spending can have millions of them, so they are computed and never listed.
-import {
-  clampTo,
-  isWithin,
-  leverOf,
-  LEVERS,
-  LIMITS,
-  loansOf,
-  paymentsOf,
-  roundToCents,
-} from '../plan';
+import { clampTo, isWithin, leverOf, LEVERS, LIMITS, roundToCents, spendingFloorOf } from '../plan';
 
 export const DIAL_MODES = ['extraMonthly', 'returnPct', 'spending'];
 
@@ -28,11 +19,11 @@ export function moneyScaleOf({ profile }) {
 const GRIDS = {
   extraMonthly: (_, scale) => ({ origin: 0, step: 50 * scale, min: 0, max: 5000 * scale }),
   returnPct: () => ({ origin: 0, step: 0.25, min: 0, max: 12 }),
-  // Loans are part of spending, so it cannot go below them.
-  spending: (baseline, scale, plan) => ({
+  // Loans and cuts are part of spending, so it cannot go below them.
+  spending: (baseline, scale, plan, day) => ({
     origin: baseline,
     step: 500 * scale,
-    min: clampTo(paymentsOf(loansOf(plan)), { min: baseline * 0.5, max: baseline }),
+    min: clampTo(spendingFloorOf(plan, day).amount, { min: baseline * 0.5, max: baseline }),
     max: clampTo(baseline * 1.5, LIMITS.spending),
   }),
 };
@@ -41,9 +32,9 @@ const GRIDS = {
  * A mode's range (`min`, `max`), its saved value (`baseline`), and its stops, which are numbered
  * from 0 to `lastStop`.
  */
-export function dialScale(plan, mode) {
+export function dialScale(plan, mode, day = plan.startDay) {
   const baseline = leverOf(plan, mode);
-  const grid = GRIDS[mode](baseline, moneyScaleOf(plan), plan);
+  const grid = GRIDS[mode](baseline, moneyScaleOf(plan), plan, day);
   const originStop = Math.floor((grid.origin - grid.min) / grid.step);
   const lastStop = originStop + Math.floor((grid.max - grid.origin) / grid.step);
   return { ...grid, mode, baseline, originStop, lastStop };

@@ -1,7 +1,7 @@
 // Changes to the saved plan that are worth trying, and how far advice may go.
 import {
   clampTo,
-  holdsLoans,
+  isAboveFloor,
   leftForExtraSaving,
   leverOf,
   LEVERS,
@@ -52,7 +52,7 @@ export function isLivable(plan, { mode, value }) {
     return value <= Math.max(saved, leftForExtraSaving(plan, plan.startDay) + cutBack);
   }
   if (mode === 'spending')
-    return value >= Math.min(saved, annualSpending) / 2 && holdsLoans(plan, value);
+    return value >= Math.min(saved, annualSpending) / 2 && isAboveFloor(plan, value);
   return mode !== 'returnPct' || value <= Math.max(saved, dialScale(plan, mode).max);
 }
 

@@ -1,5 +1,15 @@
 // Changes that are more likely a slip than a fact, found by comparing a plan before and after one.
-import { leverOf, loanExcess, loansOf, paymentsOf, sumAccounts } from '../plan';
+import {
+  isWithin,
+  kindOf,
+  leverOf,
+  LEVERS,
+  loansOf,
+  paymentsOf,
+  spendingFloorOf,
+  sumAccounts,
+  yearlyAmountOf,
+} from '../plan';
 import { expectedBalances } from './expected';
 
 /** One digit too many or too few is a factor of ten. Real changes are rarely a factor of four. */
@@ -32,14 +42,64 @@ function balanceSlips(before, after, today) {
   });
 }
 
+/** What a household lives by in a year. Someone who has stopped may have entered no income. */
+const meansOf = ({ profile }) => Math.max(profile.annualIncome, profile.annualSpending);
+
+/** A house or an inheritance can be this many years' income, on top of all that is saved. */
+const ONE_OFF_YEARS = 10;
+
+/** Each contribution, extra saving and event, with its `share` of the most that would raise no eyebrow. */
+function flowsOf(plan) {
+  const means = meansOf(plan);
+  const mostAtOnce = ONE_OFF_YEARS * means + sumAccounts(plan.accounts).total;
+  const flow = (field, { id, name }, amount, per) => ({
+    key: `${field} ${id}`,
+    field,
+    name,
+    amount,
+    per,
+    share: per ? yearlyAmountOf({ amount, per }) / means : amount / mostAtOnce,
+  });
+  return [
+    flow('extraMonthlySaving', {}, leverOf(plan, 'extraMonthly'), 'month'),
+    ...plan.accounts.map((one) => flow('contribution', one, one.monthlyContribution, 'month')),
+    ...plan.events.map((one) =>
+      flow('event', one, one.amount, kindOf(one).isOnce ? null : one.per),
+    ),
+  ];
+}
+
+/** A flow that the user has vouched for is asked about again only if it more than doubles. */
+function flowSlips(before, after) {
+  const olds = new Map(flowsOf(before).map((flow) => [flow.key, flow]));
+  return flowsOf(after)
+    .filter(({ key, amount, per, share }) => {
+      const old = olds.get(key);
+      const isTyped = amount !== old?.amount || per !== old.per;
+      return isTyped && share > Math.max(1, 2 * (old?.share ?? 0));
+    })
+    .map((flow) => ({ ...flow, usual: meansOf(after) }));
+}
+
+/** A fee really can be 0.03%. */
+const RATES = Object.keys(LEVERS).filter((mode) => mode.endsWith('Pct') && mode !== 'feePct');
+
+/** A spreadsheet writes 7% as 0.07. */
+const rateSlips = (before, after) =>
+  RATES.map((mode) => ({ field: 'rate', mode, amount: leverOf(after, mode) }))
+    .filter(({ mode, amount }) => amount !== 0 && amount !== leverOf(before, mode))
+    .filter(({ mode, amount }) => isWithin(amount * 100, LEVERS[mode].limit));
+
 /**
- * Each new `amount` that is under a quarter of the `usual` one, or over four times it.
- * @returns {{ field: 'balance' | 'annualSpending' | 'retirementSpending', amount: number,
- *   usual: number, name?: string }[]}
+ * Each new `amount` that is far from the `usual` one, out of all proportion to income, or a rate that looks
+ * like a fraction.
+ * @returns {{ field: string, amount: number, usual?: number, name?: string, per?: string | null }[]}
  */
 export const slipsBetween = (before, after, today) => [
   ...balanceSlips(before, after, today),
   ...spendingSlips(before, after),
+  ...flowSlips(before, after),
+  ...rateSlips(before, after),
 ];
 
 /**
@@ -69,18 +129,19 @@ export function loansInDoubt(before, after) {
 }
 
 /**
- * A `loanExcess` that a change makes or widens, with the `field` of the spending that is too low; or
- * null. A stored plan that has one already can still be changed in every other way.
+ * The `spendingFloorOf` a plan, if a change takes a `spending` below it, with that spending's `field`; or
+ * null. A stored plan that is below it already can still be changed in every other way.
  */
-export function newLoanExcess(before, after) {
-  const gapOf = (excess) => (excess ? excess.payments - excess.spending : 0);
+export function floorBreach(before, after, today) {
+  const [was, is] = [before, after].map((plan) => spendingFloorOf(plan, today));
   const spendings = {
     annualSpending: (plan) => plan.profile.annualSpending,
     retirementSpending: (plan) => leverOf(plan, 'spending'),
   };
   for (const [field, spendingOf] of Object.entries(spendings)) {
-    const [was, is] = [before, after].map((plan) => loanExcess(plan, spendingOf(plan)));
-    if (gapOf(is) > gapOf(was)) return { ...is, field };
+    const spending = spendingOf(after);
+    if (is.amount - spending > Math.max(0, was.amount - spendingOf(before)))
+      return { ...is, spending, field };
   }
   return null;
 }

@@ -8,24 +8,52 @@ import { eventNames } from './resultWords';
 const MOST_LISTED = 3;
 const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
 
-function titleOf({ field, name, amount }, { money }) {
-  return field === 'balance'
-    ? `Does ${quotedName(name)} hold ${money(amount)}?`
-    : `Spend ${money(amount)} a year?`;
-}
+const FIELD_NAMES = {
+  annualSpending: 'Spending',
+  retirementSpending: 'Retirement spending',
+  extraMonthlySaving: 'Extra saving',
+};
+const nameOf = ({ field, name }) => FIELD_NAMES[field] ?? quotedName(name);
 
-function reasonOf({ field, amount, usual }, { money, wholeMoney }) {
+const isFlow = (slip) => 'per' in slip;
+const flowText = ({ amount, per }, { money }) => money(amount) + (per ? ` a ${per}` : '');
+
+/** The `title` and `text` for one slip. */
+function wordsOf(slip, format) {
+  const { field, amount, usual, per } = slip;
+  const { money, wholeMoney, number, percent } = format;
+  if (field === 'rate')
+    return {
+      title: `Is the rate ${percent(amount)}?`,
+      text: `For ${percent(amount * 100)}, type ${number(amount * 100)}.`,
+    };
+  if (isFlow(slip))
+    return {
+      title:
+        field === 'contribution'
+          ? `Put ${flowText(slip, format)} into ${nameOf(slip)}?`
+          : `Is ${nameOf(slip)} ${flowText(slip, format)}?`,
+      text: `That is ${comparisonOf(slip)}. Check for an extra digit${per === 'month' ? ', and that it is for one month' : ''}.`,
+    };
   if (field === 'balance')
-    return `Your plan expected about ${wholeMoney(usual)}. Check for a missing or an extra digit.`;
-  return amount < usual
-    ? `That is less than a quarter of your ${money(usual)}. Check that no digit is missing, and that it is for a whole year.`
-    : `That is more than four times your ${money(usual)}. Check for an extra digit.`;
+    return {
+      title: `Does ${nameOf(slip)} hold ${money(amount)}?`,
+      text: `Your plan expected about ${wholeMoney(usual)}. Check for a missing or an extra digit.`,
+    };
+  return {
+    title: `Spend ${money(amount)} a year?`,
+    text:
+      amount < usual
+        ? `That is less than a quarter of your ${money(usual)}. Check that no digit is missing, and that it is for a whole year.`
+        : `That is more than four times your ${money(usual)}. Check for an extra digit.`,
+  };
 }
-
-const FIELD_NAMES = { annualSpending: 'Spending', retirementSpending: 'Retirement spending' };
 
 /** While amounts are hidden, "about 10 times" still shows a slip for what it is. */
-function comparisonOf({ amount, usual }, { hidesAmounts, money, wholeMoney, number, percent }) {
+function comparisonOf(slip, format) {
+  if (isFlow(slip)) return slip.per ? 'more than you take home' : 'over ten years of your income';
+  const { amount, usual } = slip;
+  const { hidesAmounts, money, wholeMoney, number, percent } = format;
   if (!hidesAmounts) return `${money(amount)} (about ${wholeMoney(usual)} was expected)`;
   const times = amount / usual;
   if (times > 1) return `about ${number(times, 0)} times what was expected`;
@@ -35,10 +63,7 @@ function comparisonOf({ amount, usual }, { hidesAmounts, money, wholeMoney, numb
 function listOf(slips, format) {
   const lines = slips
     .slice(0, MOST_LISTED)
-    .map(
-      (slip) =>
-        `${FIELD_NAMES[slip.field] ?? quotedName(slip.name)}: ${comparisonOf(slip, format)}`,
-    );
+    .map((slip) => `${nameOf(slip)}: ${comparisonOf(slip, format)}`);
   if (slips.length > MOST_LISTED) lines.push(`and ${slips.length - MOST_LISTED} more`);
   return `${lines.join('\n')}\n\nCheck for a missing or an extra digit.`;
 }
@@ -46,12 +71,12 @@ function listOf(slips, format) {
 export function slipQuestion(slips, format) {
   const [slip, ...others] = slips;
   const words =
-    others.length > 0 || format.hidesAmounts
+    others.length > 0 || (format.hidesAmounts && slip.field !== 'rate')
       ? {
           title: others.length > 0 ? 'Are these figures right?' : 'Is this figure right?',
           text: listOf(slips, format),
         }
-      : { title: titleOf(slip, format), text: reasonOf(slip, format) };
+      : wordsOf(slip, format);
   return { ...LOOK, ...words, confirmLabel: 'Yes, save it' };
 }
 
@@ -71,9 +96,9 @@ export const loanQuestion = ({ loans, payments }, retirementSpending, { money })
   confirmLabel: 'Yes, save it',
 });
 
-export const loanRefusal = ({ field, payments, spending }, { money }) => [
-  'Not saved',
-  field === 'retirementSpending'
-    ? `Your loans come to ${money(payments)} a year, which is more than retirement spending of ${money(spending)}. Count them in it: your plan drops each one when it ends.`
-    : `Your loans come to ${money(payments)} a year, which is more than spending of ${money(spending)}. Your spending should include them.`,
-];
+/** A result of the engine's `floorBreach`. */
+export function floorRefusal({ field, amount, events, spending }, { money }) {
+  const come = events.length > 1 ? 'come' : 'comes';
+  const which = field === 'retirementSpending' ? 'retirement spending' : 'spending';
+  return `${eventNames(events)} ${come} to ${money(amount)} a year. Your plan takes that off your ${which}, which is only ${money(spending)}.`;
+}

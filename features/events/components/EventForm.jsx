@@ -82,8 +82,8 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const timeline = useMemo(() => timelineOf(profile, today), [profile, today]);
   const event = (!isNew && events.find(({ id }) => id === opened.id)) || opened;
   const rules = useMemo(
-    () => eventRules(format, event, isNew ? null : event, { timeline, plan }),
-    [event, format, isNew, plan, timeline],
+    () => eventRules(format, event, isNew ? null : event, { timeline, plan, today }),
+    [event, format, isNew, plan, timeline, today],
   );
   const form = useEntryForm(
     rules,

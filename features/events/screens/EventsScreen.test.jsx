@@ -126,9 +126,14 @@ test.each([
     /^Choose an age that is still to come, such as 30\.5 for July 2027\./,
   ],
   [/^A mortgage/, 'Ends at age', '29', /^Choose an age that is still to come/],
-  [/^A mortgage/, AMOUNT, '3400', /^With this, your loans come to \$40,800 a year/],
+  [/^A mortgage/, AMOUNT, '3400', /^“Mortgage” comes to \$40,800 a year/],
   [/^Part-time/, 'For how many years', '0', 'Enter years from 0.25 to 60'],
-  [/^Spending less/, AMOUNT, '40001', /^That is more than your whole spending of \$40,000 a year/],
+  [
+    /^Spending less/,
+    AMOUNT,
+    '40001',
+    /^“Spending less” comes to \$40,001 a year\. .* only \$40,000/,
+  ],
   [/^A career break/, 'Ends at age', '', 'Enter an age from 16 to 100'],
 ])('%s with %s of %s is refused', async (choice, label, text, error) => {
   await add(choice);
@@ -144,7 +149,7 @@ test('a second loan is refused at its amount if the two come to more than spendi
   await user.type('Amount you pay', '2000');
   await user.tap('Save');
   user.sees(
-    'With this, your loans come to $48,000 a year. That is more than your spending of $40,000, which should include them.',
+    /” and “Mortgage” come to \$48,000 a year\. .* your spending, which is only \$40,000\.$/,
   );
   expect(device.storage.writeCount).toBe(0);
   await user.choose('How often', 'A year');
@@ -375,5 +380,5 @@ test('a spending below the payments that it includes is refused', async () => {
   await user.launchOn('Assumptions', makeSaved({ events: [{ ...loan(40), amount: 1000 }] }));
   await user.enter('Retirement spending', '10000');
   await user.tap('Yes, save it');
-  user.sees(/^Your loans come to \$12,000 a year, which is more than retirement spending/);
+  user.sees(/comes to \$12,000 a year\. Your plan takes that off your retirement spending/);
 });

@@ -2,12 +2,11 @@
 import {
   EVENT_KINDS,
   FINAL_AGE,
+  floorBreach,
   LIMITS,
-  loanExcess,
   monthAtAge,
   ownerAgeOf,
   statusOf,
-  yearlyAmountOf,
 } from '@/engine';
 import {
   amountRule,
@@ -17,6 +16,7 @@ import {
   yearsRule,
 } from '@/shared/forms/rules/entryRules';
 import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
+import { floorRefusal } from '@/shared/utils/slipWords';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
 
@@ -35,21 +35,6 @@ function soonAge(ageMonths) {
   return +(soon / 12).toFixed(2);
 }
 
-/** The error for a loan that takes all the loans past the spending. Lowering an excess is allowed. */
-function loanError(plan, loan, { money }) {
-  const others = plan.events.filter(({ id }) => id !== loan.id);
-  const excess = loanExcess({ ...plan, events: [...others, loan] });
-  if (!excess || excess.payments <= loanExcess(plan)?.payments) return null;
-  return `With this, your loans come to ${money(excess.payments)} a year. That is more than your spending of ${money(excess.spending)}, which should include them.`;
-}
-
-/** The error for a cut that is more than there is to cut, which would count as income. */
-function cutError({ profile, assumptions }, cut, { money }) {
-  const spending = Math.max(profile.annualSpending, assumptions.retirementSpending ?? 0);
-  if (!(yearlyAmountOf(cut) > spending)) return null;
-  return `That is more than your whole spending of ${money(spending)} a year. Enter how much less you will spend.`;
-}
-
 /**
  * How an event ends, given its form's choices. Only a start on stopping can end after some years, so
  * that choice waits, and comes back if the start does.
@@ -58,7 +43,7 @@ export const endingOf = ({ starts, ends = 'age' }) =>
   ends === 'years' && starts !== 'stop' ? 'age' : ends;
 
 /** `timeline` is this month's. A time that was left as `stored`, for the same owner, may be in the past. */
-export function eventRules(format, event, stored, { timeline, plan }) {
+export function eventRules(format, event, stored, { timeline, plan, today }) {
   const { kind } = event;
   const { profile } = plan;
   const { isOnce, isLoan, needsWork, pausesSaving } = EVENT_KINDS[kind];
@@ -80,10 +65,17 @@ export function eventRules(format, event, stored, { timeline, plan }) {
       monthOf(values, name) <= 0 && !isAsStored(values, name) ? toCome(values) + advice : null,
   });
   const amount = amountRule(format, AMOUNT_LABELS[kind] ?? 'Amount');
-  const amountWithin = (errorOf) => ({
+  const withinSpending = {
     ...amount,
-    check: (values) => errorOf(plan, { ...event, ...values }, format),
-  });
+    check(values) {
+      const others = plan.events.filter(({ id }) => id !== event.id);
+      const events = [...others, eventFrom(event, values, timeline)];
+      const breach = floorBreach(plan, { ...plan, events }, today);
+      // A retirement spending may leave a new loan out, and Save asks about that first.
+      const mustWait = isLoan && breach?.field === 'retirementSpending';
+      return breach && !mustWait ? floorRefusal(breach, format) : null;
+    },
+  };
   const common = {
     name: nameRule('Name'),
     ...(profile.partnerBirthDate && { isPartners: choiceRule('Whose is it?') }),
@@ -100,7 +92,7 @@ export function eventRules(format, event, stored, { timeline, plan }) {
     const advice = '. If it has ended, lower your spending instead.';
     return {
       ...regular,
-      amount: amountWithin(loanError),
+      amount: withinSpending,
       risesWithInflation,
       fromAge: comingAge('fromAge', 'Ends at age', advice),
     };
@@ -110,7 +102,7 @@ export function eventRules(format, event, stored, { timeline, plan }) {
   const end = comingAge('untilAge', 'Ends at age');
   const spell = {
     ...regular,
-    ...(isCut ? { amount: amountWithin(cutError) } : { starts: choiceRule('Starts') }),
+    ...(isCut ? { amount: withinSpending } : { starts: choiceRule('Starts') }),
     fromAge: {
       ...exactAgeRule(format, 'Starts at age', AGES),
       isAsked: ({ starts = 'age' }) => starts === 'age',

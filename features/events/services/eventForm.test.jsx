@@ -38,5 +38,5 @@ test('loans that are too much already can be lowered or left, and not raised', (
   const plan = makePlan({ events: [loan('Home'), loan('Flat')] });
   const { check } = eventRules(format, plan.events[1], null, { timeline, plan }).amount;
   expect([1900, 2000].map((amount) => check({ amount }))).toEqual([null, null]);
-  expect(check({ amount: 2100 })).toMatch(/loans come to \$49,200 a year/);
+  expect(check({ amount: 2100 })).toMatch(/“Home” and “Flat” come to \$49,200 a year/);
 });

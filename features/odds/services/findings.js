@@ -1,6 +1,6 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
 import {
-  holdsLoans,
+  isAboveFloor,
   isSafe,
   LIMITS,
   mostSafeSpending,
@@ -72,10 +72,10 @@ function searchSafeRate(preview, today) {
  * @param {object} stop From `withBacktest`.
  */
 export function* findingsFor({ preview, month, today, tested, hasStopped, result }) {
-  const { plan, projection, monthIndex } = tested;
+  const { projection, monthIndex } = tested;
   yield { paths: yield* pathsOf(projection, result) };
   const spending = yield* mostSafeSpending(projection, monthIndex);
-  yield { spending: holdsLoans(plan, spending) ? spending : null };
+  yield { spending: isAboveFloor(projection.plan, spending) ? spending : null };
   if (hasStopped || isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {
     const found = yield* searchSafeRate(preview, today);
