@@ -1,7 +1,7 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, plans, today, now }`) to the parts
-// that change. It may add `entered`, `moved`, `answers`, `early`, `isNudge` and `priceDays`, for the engine's
-// `applyChange`.
+// that change. It may add `entered`, `settlesAll`, `moved`, `answers`, `early`, `isNudge` and `priceDays`,
+// for the engine's `applyChange`.
 import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry, withTotals } from '@/engine';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
@@ -148,6 +148,7 @@ export const setBalances = (balances) => (saved) => ({
       : account,
   ),
   entered: saved.accounts.map(({ id }) => id).filter((id) => balances.has(id)),
+  settlesAll: true,
 });
 
 /** An edit, with the user's answers to the review that it calls for. */

@@ -144,6 +144,11 @@ function drawnIn(saved, month) {
   return withTax(yearly / 12, living);
 }
 
+/** Someone who has stopped has no later pay to make up a shortfall from: the money is simply gone. */
+function stopAtZero(holdings) {
+  for (const holding of holdings) holding.amount = Math.max(0, holding.amount);
+}
+
 /** Pays a one-off in a month that may be after its own, with the growth that it has missed since. */
 export function payOneOff(holdings, event, saved, month) {
   const { from } = calendarMonthsOf(event, saved);
@@ -157,6 +162,7 @@ export function payOneOff(holdings, event, saved, month) {
     month,
     takesCashFirst: true,
   });
+  if (hasStoppedBefore(saved, month)) stopAtZero(holdings);
 }
 
 function step(holdings, saved, month) {
@@ -182,6 +188,7 @@ function step(holdings, saved, month) {
       ({ id, amount, opensIn }) => opensIn <= month && (id !== NO_ACCOUNT || amount !== 0),
     );
     share(open.length > 0 ? open : holdings.slice(-1), -drawnIn(saved, month));
+    stopAtZero(holdings);
     return;
   }
   const sum = savedIn(saved, month, events, isOnBreak);

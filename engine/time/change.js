@@ -120,6 +120,8 @@ function checkIn(before, edited, today, { entered, moved, answers, early }) {
 /**
  * Brings the rules of time to bear on an edit from one saved plan to another.
  * @param {string[]} [change.entered] The ids of the accounts whose balances were entered or confirmed.
+ * @param {boolean} [change.settlesAll] Whether the user has seen all that time has brought, as they have
+ *   with any balance, and in Update balances even with none.
  * @param {string[]} [change.moved] Those added or deleted whose money came from, or went to, another here.
  * @param {object} [change.early] A one-off that has happened before its month, and so leaves the plan.
  * @param {boolean} [change.isNudge] Whether it is the dial's or a kept plan's, and so has no typed amount.
@@ -133,21 +135,31 @@ export function applyChange(
   stored,
   edited,
   realToday,
-  { entered = [], moved = [], answers = {}, early, isNudge, priceDays, plans = [] },
+  {
+    entered = [],
+    settlesAll = entered.length > 0,
+    moved = [],
+    answers = {},
+    early,
+    isNudge,
+    priceDays,
+    plans = [],
+  },
 ) {
   const today = presentDayOf(stored, realToday);
   const before = withoutLaterEstimates(stored, today);
   const typed = withPriceDays(before, edited, today, { isNudge, priceDays });
-  if (entered.length === 0 && !bearsOnDate(stored, edited))
-    return { plan: typed, plans, review: null };
+  const isIdle = entered.length === 0 && !bearsOnDate(stored, edited);
+  const review =
+    isNudge || (isIdle && !settlesAll)
+      ? null
+      : reviewOf(before, typed, today, { hasBalances: settlesAll, moved, plans });
+  if (isIdle && !review) return { plan: typed, plans, review };
 
-  const review = isNudge
-    ? null
-    : reviewOf(before, typed, today, { hasBalances: entered.length > 0, moved, plans });
   let plan = review ? settled(typed, review, answers, today) : typed;
   if (early) plan = { ...plan, events: plan.events.filter(({ id }) => id !== early.id) };
   let [gaps, estimates, mayHaveCome] = [new Map(), null];
-  if (entered.length > 0) {
+  if (entered.length > 0 || review?.oneOffs.length > 0) {
     ({ gaps, estimates, mayHaveCome } = checkIn(before, edited, today, {
       entered,
       moved,
@@ -176,6 +188,6 @@ export function applyChange(
       : plans,
     review,
     mayHaveCome,
-    gap: gapOf(before, edited, today, { gaps, moved }),
+    gap: gapOf(before, edited, today, { gaps: entered.length > 0 ? gaps : new Map(), moved }),
   };
 }

@@ -48,9 +48,11 @@ function daysWorth(saved, today) {
 export function expectedBalances(stored, today, happened = arrivedOneOffs(stored, today)) {
   if (stored.accounts.length === 0) return new Map();
   const saved = withoutLaterEstimates(stored, today);
+  // Only someone who works can have a shortfall, which their later saving makes up.
+  const least = saved.profile.stoppedOn ? 0 : -Infinity;
   const days = daysWorth(saved, today);
   const holdings = carried(saved, monthNumberOf(today), happened);
-  return new Map(holdings.map(({ id, amount }, at) => [id, amount + days[at]]));
+  return new Map(holdings.map(({ id, amount }, at) => [id, Math.max(least, amount + days[at])]));
 }
 
 /**

@@ -162,8 +162,9 @@ const isOfWork = ({ field, item }) =>
 /**
  * The amounts that are from an earlier month and still count, each with what it comes to today: `raised`,
  * and for a contribution the day that its saving growth then `growsFrom`.
+ * @param {object[]} [unsettled] One-offs whose month has come. They still count, since they may be put off.
  */
-export function raisesOf(saved, today) {
+export function raisesOf(saved, today, unsettled = []) {
   const timeline = timelineOf(saved.profile, today);
   const growth = 1 + (saved.assumptions.savingGrowthPct ?? 0) / 100;
   // A fixed loan's payment is part of spending, but does not rise with the rest.
@@ -183,9 +184,11 @@ export function raisesOf(saved, today) {
     };
   }
 
+  const isOver = (event) =>
+    isOverBy(event, timeline, 0) && !unsettled.some(({ id }) => id === event.id);
   return amountsOf(saved)
     .filter(({ value, day }) => value > 0 && monthsBetween(day, today) > 0)
     .filter((amount) => !saved.profile.stoppedOn || !isOfWork(amount))
-    .filter(({ field, item }) => field !== 'amount' || !isOverBy(item, timeline, 0))
+    .filter(({ field, item }) => field !== 'amount' || !isOver(item))
     .map(raise);
 }

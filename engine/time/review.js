@@ -48,7 +48,9 @@ const NO_PLANS = [];
  * so that the answer does not change while someone is typing.
  */
 function arePricesDueIn(saved, today) {
-  const raises = raisesOf(saved, today).filter(({ value, raised }) => raised !== value);
+  const raises = raisesOf(saved, today, arrivedOneOffs(saved, today)).filter(
+    ({ value, raised }) => raised !== value,
+  );
   if (raises.length === 0) return false;
   if (raises.some(({ day }) => isAYearOld(day, today))) return true;
 
@@ -89,9 +91,10 @@ export function reviewOf(before, after, today, { hasBalances, moved = [], plans 
   const typed = typedIn(before, after, today, moved);
   if (!hasBalances && !typed.isAny) return null;
 
+  const oneOffs = hasBalances ? arrivedOneOffs(before, today) : [];
   const amounts = amountsOf(after);
   const values = new Map(amounts.map(({ key, value }) => [key, value]));
-  const allRaises = raisesOf(after, today).filter(({ value, raised }) => raised !== value);
+  const allRaises = raisesOf(after, today, oneOffs).filter(({ value, raised }) => raised !== value);
   const raisedValues = new Map([...values, ...allRaises.map(({ key, raised }) => [key, raised])]);
   const movedSaving = savingToMove(after, today, typed);
   function foldedWith(events, figures) {
@@ -128,7 +131,6 @@ export function reviewOf(before, after, today, { hasBalances, moved = [], plans 
     isDue || lasting.length > 0 || movedSaving > 0
       ? allRaises.filter(({ item }) => !leaving.has(item))
       : [];
-  const oneOffs = hasBalances ? arrivedOneOffs(before, today) : [];
   if (oneOffs.length + lasting.length + raises.length + movedSaving === 0) return null;
 
   const [foldedKept, foldedRaised] = [values, raisedValues].map((figures) =>

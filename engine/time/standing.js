@@ -141,7 +141,7 @@ export function startingPlanOf(stored, today) {
     profile,
     accounts: afterOneOffs(pools, saved, startDay).map((pool) => ({
       ...pool,
-      balance: pool.balance / rise,
+      balance: (profile.stoppedOn ? Math.max(0, pool.balance) : pool.balance) / rise,
     })),
     assumptions,
     events,

@@ -10,14 +10,12 @@ import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import { askToDiscard } from '@/shared/services/questions';
 import { useFormat } from '@/store/selectors';
 
-/** With `onConfirm`, the user can say that the stored balance is still right. Typing it again says so too. */
+/** With `onConfirm`, the user can say that the stored balance is still right. */
 export default function BalanceField({ form, name, isConfirmed, onConfirm, ...props }) {
   const navigation = useNavigation();
   const text = useWatch({ control: form.methods.control, name });
   const { value, readings } = useFormat().parse(text, 'money');
   const isDebt = (value ?? readings?.[0]) < 0;
-
-  const isAsStored = () => form.methods.getValues(name) === form.written[name];
 
   async function askToLeave() {
     const isLeaving = await askToDiscard({
@@ -34,13 +32,8 @@ export default function BalanceField({ form, name, isConfirmed, onConfirm, ...pr
 
   return (
     <Stack>
-      <EntryField
-        form={form}
-        name={name}
-        onTyped={() => onConfirm && isAsStored() && onConfirm(true)}
-        {...props}
-      />
-      {onConfirm && isAsStored() && (
+      <EntryField form={form} name={name} {...props} />
+      {onConfirm && text === form.written[name] && (
         <SwitchRow
           title="It hasn't changed"
           label={`No change in ${form.rules[name].label}`}

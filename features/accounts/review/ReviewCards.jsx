@@ -88,7 +88,16 @@ function FigureRow({ form, figure }) {
 
 function FigureRows({ form, review, isFolded }) {
   const [showsAll, setShowsAll] = useState(false);
-  const rows = review.figures.filter((figure) => figure.isFolded === isFolded);
+  // A one-off that has happened leaves the plan, and so has no price to raise.
+  const answers = useWatch({
+    control: form.methods.control,
+    name: review.oneOffs.map(oneOffField),
+  });
+  const hasHappened = ({ item }) =>
+    review.oneOffs.some(({ id }, at) => id === item?.id && answers[at]);
+  const rows = review.figures.filter(
+    (figure) => figure.isFolded === isFolded && !hasHappened(figure),
+  );
   const shown = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
   return (
     <>

@@ -104,13 +104,12 @@ export default function BalancesScreen() {
   const confirm = (id, isOn) =>
     setConfirmed((ids) => (isOn ? [...ids, id] : ids.filter((one) => one !== id)));
 
-  // Someone who enters some balances has not vouched for the rest. Someone who touches none confirms them all.
   function editFor(values) {
     const all = accounts.map(({ id }, index) => [id, values[fieldName(index)]]);
     const touched = all.filter(
       ([id, value], index) => value !== accounts[index].balance || confirmed.includes(id),
     );
-    const balances = setBalances(new Map(touched.length > 0 ? touched : all));
+    const balances = setBalances(new Map(touched));
     const edit = hasSpendingField
       ? inOneEdit(balances, setProfile({ annualSpending: values.annualSpending }))
       : balances;
@@ -131,7 +130,9 @@ export default function BalancesScreen() {
       today,
       hasNewSpending,
     };
-    if (accounts.length > 0) tellNews('Balances saved', checkInSentence(checkIn, format), position);
+    if (hasEntered()) tellNews('Balances saved', checkInSentence(checkIn, format), position);
+    else if (accounts.some(isOld))
+      tellNews('Saved, with no new balance', 'Your plan goes on estimating them.', position);
     leave();
   }
 
@@ -149,7 +150,7 @@ export default function BalancesScreen() {
         <SaveFooter
           form={form}
           draft={useDraft(editFor)}
-          noteOn={(preview) => gapNote(preview, hasEntered(), format)}
+          noteOn={(preview) => gapNote(preview, format)}
           onSaved={tellAndLeave}
           onRefused={scrollToField}
         />
@@ -179,7 +180,7 @@ export default function BalancesScreen() {
             next={index + 1 < accounts.length ? fieldName(index + 1) : lastField}
             help={balanceHelp(item, isOld(item) && expected, format)}
             isConfirmed={confirmed.includes(item.id)}
-            onConfirm={isOld(item) && accounts.length > 1 && ((isOn) => confirm(item.id, isOn))}
+            onConfirm={isOld(item) && ((isOn) => confirm(item.id, isOn))}
           />
         )}
         ListFooterComponent={

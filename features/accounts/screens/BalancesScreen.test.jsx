@@ -1,7 +1,7 @@
 import { device } from '@/testing/device';
 import { addAccount } from '@/testing/journeys/steps';
 import { settle, user } from '@/testing/phoneUser';
-import { makeAccount, makeEvent, makeSaved, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
 
 const FEBRUARY = '2027-02-06T18:00:00.000Z';
 const TWO_YEARS_ON = '2029-01-06T18:00:00.000Z';
@@ -22,7 +22,7 @@ async function saveBalance(balance) {
 // A month on, 100,000 × 1.07 ^ (1 / 12) + 2,000 × 1.03 ^ (1 / 12) is 102,570.
 test('a typo is put right in the same month, and the sentence stays to be read', async () => {
   await openAt(FEBRUARY, { history: january('2048-03-01') });
-  user.reads('draft-note', 'If nothing has changed: about $2,570 behind your plan');
+  user.lacks(/behind|ahead/);
   await saveBalance('1,023,170');
   user.sees("You're $920,600 ahead of your plan, and you've reached your target.");
   await user.tap('Update balances');
@@ -115,7 +115,7 @@ test('a raise that is left unsaved comes back, and one that is declined does not
   await user.tap(/Update balances$/);
   await user.tap('Keep up with prices');
   await user.tap('Save');
-  await user.tap('Update balances');
+  await user.tap(/Update balances$/);
   user.lacks('Keep up with prices');
   user.holds('Annual spending', '$40,000');
 });
@@ -189,4 +189,68 @@ test('a check-in that cannot be stored says so, and makes no entry', async () =>
   await saveBalance('5');
   user.sees("Couldn't save");
   expect(user.stored()).toEqual(makeSaved());
+});
+
+describe('a balance that is left alone stays an estimate', () => {
+  const OCTOBER = '2027-10-06T18:00:00.000Z';
+  const untouched = makeSaved().accounts;
+
+  test('if only spending is changed', async () => {
+    await openAt(OCTOBER);
+    await user.type('Annual spending', '40,010');
+    await user.tap('Save');
+    expect(user.stored().accounts).toEqual(untouched);
+    user.sees(/independent in March 2048$/);
+  });
+
+  test('if a digit is typed and deleted, until its switch says that it is right', async () => {
+    await openAt(OCTOBER);
+    await user.edit('Index funds', 6, ['1', 'Backspace']);
+    user.lacks(/behind|ahead/);
+    await user.tap('Save');
+    expect(user.stored()).toEqual(makeSaved());
+    await user.tap(/Update balances$/);
+    await user.tap('No change in Index funds');
+    await user.tap('Save');
+    expect(user.stored().accounts).toMatchObject([{ balance: 100000, balanceDay: '2027-10-06' }]);
+  });
+
+  test('and holds an inheritance that has happened', async () => {
+    const gift = { name: 'Gift', kind: 'windfall', amount: 200000, per: null, fromAge: 30.5 };
+    const parts = { events: [makeEvent(gift)] };
+    await openAt(OCTOBER, parts);
+    await user.tap('It happened');
+    await user.tap('Save');
+    expect(user.stored()).toMatchObject({
+      accounts: [{ balance: 100000, updatedAt: NOW }],
+      events: [],
+    });
+    expect(user.stored().history).toBeUndefined();
+    // The spec's loop, with 200,000 more in month 6, passes 1,000,000 in month 179.
+    user.sees(/independent in December 2041$/);
+  });
+});
+
+test('a purchase that is put off rises with prices, and the date holds', async () => {
+  const house = { name: 'House', kind: 'purchase', amount: 150000, per: null, fromAge: 35 };
+  await openAt('2032-01-06T18:00:00.000Z', { events: [makeEvent(house)] });
+  await user.tap('It happened');
+  user.lacks('$173,891');
+  await user.tap('Not yet');
+  // Five years of the spec's loop, at the prices of 2032.
+  await user.type('Index funds', '293,258');
+  user.reads('draft-result', /^Your date with this: \w+ \d{4}( \(−1 m\))?$/);
+  await user.tap('Save');
+  // 150,000 × 1.03 ^ 5
+  expect(user.stored().events).toMatchObject([{ amount: 173891, fromAge: 35.08 }]);
+});
+
+test('savings that have been spent are estimated at 0, and never below', async () => {
+  const then = '2019-01-06T18:00:00.000Z';
+  const profile = { birthDate: '1957-01-06', stoppedOn: '2019-01-06', updatedAt: then };
+  await user.launch(makeSaved({ profile, account: { updatedAt: then } }));
+  user.reads('can-spend-basis', 'a year, which is 4% of an estimated $0');
+  await user.tap(/Update balances$/);
+  await user.type('Index funds', '5,000');
+  user.reads('draft-note', 'About $5,000 ahead of your plan');
 });

@@ -35,11 +35,8 @@ export function balanceHelp(account, expected, { money, wholeMoney }) {
   return `Your plan expected about ${amount}${expected.balances.size === 1 ? after(expected) : ''}.\n${last}`;
 }
 
-/**
- * The line above Save: how the balances compare with the plan. Until one `isEntered`, they are the old
- * ones, which Save would confirm.
- */
-export function gapNote({ gap, projection }, isEntered, { wholeMoney }) {
+/** The line above Save: how the balances that are entered compare with the plan. */
+export function gapNote({ gap, projection }, { wholeMoney }) {
   if (gap === undefined) return null;
   const ahead = aheadBy(gap, balanceAt(projection, 0));
   const sum = wholeMoney(Math.abs(ahead));
@@ -49,9 +46,7 @@ export function gapNote({ gap, projection }, isEntered, { wholeMoney }) {
       : ahead > 0
         ? [`about ${sum} ahead of your plan`, `${sum} ahead`, 'good']
         : [`about ${sum} behind your plan`, `${sum} behind`, 'caution'];
-  return isEntered
-    ? { text: capitalised(text), brief, tone }
-    : { text: `If nothing has changed: ${text}`, tone: 'muted' };
+  return { text: capitalised(text), brief, tone };
 }
 
 /** Each clause has a `sign`: 1 for good news, −1 for bad, and 0 for neither. */
