@@ -102,7 +102,7 @@ export function cornerMonths({ run, fiMonthIndex }) {
   for (const { to, windfall, purchase } of stretches) if (windfall || purchase) months.push(to);
   if (fiMonthIndex !== null && (stretches.length > 1 || locks.length > 0 || terms.length > 0))
     months.push(fiMonthIndex);
-  return months.flatMap((month) => [month - 1, month]);
+  return months.flatMap((month) => [month - 1, month]).filter((month) => month >= 0);
 }
 
 /**
