@@ -42,6 +42,7 @@ function stateFrom(document) {
  * @param {object} outside
  * @param outside.storage Has AsyncStorage's `getItem`, `setItem` and `removeItem`.
  * @param {boolean} [outside.isStorageShared] Whether something else can write to it, as a tab can.
+ * @param {(job: Function) => Promise} [outside.withLock] Runs a job while nothing else can write.
  * @param {() => object} outside.readRegion
  * @param {() => Promise<void>} outside.deleteExports
  * @param {() => void} [outside.announceRestore] Tells whatever shares the storage of a restore.
@@ -50,7 +51,13 @@ function stateFrom(document) {
  * @param {() => void} [outside.dismissProblem]
  */
 export function createPlanStore(outside) {
-  const { storage, isStorageShared, readRegion, deleteExports } = outside;
+  const {
+    storage,
+    isStorageShared,
+    readRegion,
+    deleteExports,
+    withLock = (job) => job(),
+  } = outside;
   const { doubleCheck, announceRestore, tellProblem, dismissProblem } = outside;
   const persistence = createPersistence(storage);
 
@@ -64,8 +71,6 @@ export function createPlanStore(outside) {
     tellProblem(...failureWords(action, cause));
     return false;
   }
-  /** Runs a job in its turn. If it takes too long, the user is told, and this resolves to false. */
-  const attempt = (action, job) => unlessSlow(inTurn(job), () => failWith(action, 'slow'));
 
   function succeed() {
     dismissProblem?.();
@@ -105,6 +110,20 @@ export function createPlanStore(outside) {
       }
     }
 
+    /** Runs a job that writes, on what storage holds now, with every other tab kept waiting. */
+    const alone = (job) =>
+      withLock(async () => {
+        if (isStorageShared) await read();
+        return job();
+      });
+
+    /** Runs such a job in its turn. If it fails or is slow, the user is told, and this resolves to false. */
+    const attempt = (action, job) =>
+      unlessSlow(
+        inTurn(() => alone(job).catch((error) => failWith(action, causeOf(error)))),
+        () => failWith(action, 'slow'),
+      );
+
     async function write(edit) {
       const before = get();
       const after = applyToSave({ ...before, today: readToday() }, edit);
@@ -125,17 +144,12 @@ export function createPlanStore(outside) {
     const catchUp = () => write(() => ({})).catch(() => {});
 
     async function saveInTurn(edit, restoresSeen) {
-      try {
-        if (isStorageShared) await read();
-        // A save that waited behind Erase or a restore was meant for a plan that is gone.
-        const { status, plan, restoreCount } = get();
-        if (status !== 'ready' || restoreCount !== restoresSeen) return false;
-        if (!plan.profile && !edit.startsAfresh) return false;
-        await write(edit);
-        return succeed();
-      } catch (error) {
-        return failWith('save', causeOf(error));
-      }
+      // A save that waited behind Erase or a restore was meant for a plan that is gone.
+      const { status, plan, restoreCount } = get();
+      if (status !== 'ready' || restoreCount !== restoresSeen) return false;
+      if (!plan.profile && !edit.startsAfresh) return false;
+      await write(edit);
+      return succeed();
     }
 
     async function checkAndSave(edit) {
@@ -150,7 +164,6 @@ export function createPlanStore(outside) {
 
     async function restoreInTurn(document) {
       try {
-        if (isStorageShared) await read();
         latest = null;
         // Every key is given, so that one which the file lacks is emptied.
         const parts = partsOf(stateFrom(document));
@@ -167,12 +180,11 @@ export function createPlanStore(outside) {
         return succeed();
       } catch (error) {
         if (error?.kind === 'newer') set({ status: 'newer' });
-        return failWith('restore', causeOf(error));
+        throw error;
       }
     }
 
     async function eraseInTurn() {
-      if (isStorageShared) await read();
       latest = null;
       set({ isPartlyErased: true });
       const outcomes = await Promise.allSettled([persistence.erase(), deleteExports()]);
@@ -209,7 +221,7 @@ export function createPlanStore(outside) {
         inTurn(async () => {
           await read();
           if (get().status !== 'ready') return false;
-          await catchUp();
+          await alone(() => get().status === 'ready' && catchUp()).catch(() => {});
           return succeed();
         }),
 
@@ -240,11 +252,9 @@ export function createPlanStore(outside) {
       setHidesAmounts(hidesAmounts) {
         set({ hidesAmounts });
         return inTurn(() =>
-          persistence
-            .writeHidesAmounts(hidesAmounts)
-            .catch(() =>
-              tellProblem("Couldn't remember that", 'It holds only until you close the app.'),
-            ),
+          withLock(() => persistence.writeHidesAmounts(hidesAmounts)).catch(() =>
+            tellProblem("Couldn't remember that", 'It holds only until you close the app.'),
+          ),
         );
       },
 

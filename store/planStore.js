@@ -8,11 +8,12 @@ import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
 import { createPlanStore } from './createPlanStore';
 import { doubleCheck } from './doubleCheck';
-import { announceRestore, isStorageShared } from './otherTabs';
+import { announceRestore, isStorageShared, withLock } from './otherTabs';
 
 export const planStore = createPlanStore({
   storage: AsyncStorage,
   isStorageShared,
+  withLock,
   readRegion,
   deleteExports,
   announceRestore,

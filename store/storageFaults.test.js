@@ -309,3 +309,23 @@ describe('random edits, failed writes and restarts', () => {
       150,
     ));
 });
+
+test('two tabs that save at the same instant keep both edits', async () => {
+  let holder = Promise.resolve();
+  const tab = { isStorageShared: true, withLock: (job) => (holder = holder.then(job)) };
+  const [one, other] = [await startWith(makeSaved(), tab), await start(tab)];
+  await Promise.all([
+    one().save(setAssumptions({ inflationPct: 4 })),
+    other().save(setAssumptions({ coastAge: 60 })),
+  ]);
+  expect(storage.values().assumptions).toMatchObject({ inflationPct: 4, coastAge: 60 });
+});
+
+test('a lock that the browser refuses fails one save, and not those after it', async () => {
+  const withLock = jest.fn((job) => job());
+  const state = await startWith(makeSaved(), { isStorageShared: true, withLock });
+  withLock.mockRejectedValueOnce(new Error('The document is not active'));
+  expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(false);
+  expect(tellProblem).toHaveBeenCalledWith("Couldn't save", expect.any(String));
+  expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
+});
