@@ -2,7 +2,7 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
-import { makeSaved } from '../testing/plans';
+import { makeSaved, manyEntries } from '../testing/plans';
 import { test } from './browserUser';
 
 async function pick(user, path) {
@@ -41,4 +41,35 @@ test("a spreadsheet's file is imported, and its export reads back the same", asy
   await pick(user, await download.path());
   await user.reads('import-summary', /already has the same total for 2 months\.$/);
   await user.reads('import-outcome', 'Adds 0 months, and replaces none.');
+});
+
+const STALE = { updatedAt: '2026-03-06T18:00:00.000Z' };
+
+test('1,200 months under cards that fill two screens draw few rows', async ({ user, page }) => {
+  await user.launch(makeSaved({ history: manyEntries(1200), account: STALE }));
+  await user.open('Progress');
+  await user.sees('December 2026');
+  await user.settle();
+  expect(await page.getByTestId(/^entry-/).count()).toBeLessThan(15);
+});
+
+test('a far month is still in view after it is corrected', async ({ user, page }) => {
+  const history = manyEntries(1200).map(({ day, total }) => ({ day, total }));
+  await user.launch(makeSaved({ history, account: STALE }));
+  await user.open('Progress');
+  const row = page.getByTestId('entry-2007-03');
+  while ((await row.count()) === 0) {
+    await page.getByTestId('entries').evaluate((list) => (list.scrollTop += 1000));
+    await user.settle();
+  }
+  await row.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await user.settle();
+  const before = await row.boundingBox();
+  await user.tap('Correct March 2007');
+  await user.type('Total', '81234');
+  await user.tap('Save');
+  await user.sees('$81,234');
+  await user.settle();
+  expect(await row.boundingBox()).toEqual(before);
+  expect(await page.getByTestId(/^entry-/).count()).toBeLessThan(80);
 });

@@ -1,6 +1,6 @@
 // What surrounds each screen: its copy of the store, its fault boundary, and the bottom bar or the swipe back.
 import { useDrawerStatus } from '@react-navigation/drawer';
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
 import { Fragment, useLayoutEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { createStore } from 'zustand';
@@ -38,7 +38,11 @@ export default function RouteFrame({ name, isFirst, children }) {
   const isFocused = useIsFocused();
   const isCovered = useDrawerStatus() === 'open';
   const copy = useStoreWhileShown(stays && isFocused);
-  if (!isFocused && !stays) return null;
+  const { key } = useRoute();
+  const isLeft = useNavigationState(
+    ({ history }) => isInner && !history.some((step) => step.key === key),
+  );
+  if (!isFocused && (!stays || isLeft)) return null;
 
   // Android and browsers keep the screen's edge for a Back of their own.
   const Frame = isInner && Platform.OS === 'ios' ? SwipeBackView : View;

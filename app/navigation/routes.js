@@ -13,7 +13,8 @@ import Wallet from 'lucide-react-native/icons/wallet';
 /**
  * `screen` is a function, so that a screen's code first runs when it is opened. A route that `stays`
  * remains mounted while hidden and keeps its scroll position; the others start afresh each time.
- * `isInner` routes have a Back button, and neither the menu nor the bottom bar.
+ * `isInner` routes have a Back button, and neither the menu nor the bottom bar. One of those stays
+ * only while Back leads to it.
  */
 export const ROUTES = {
   Dashboard: {
@@ -48,6 +49,7 @@ export const ROUTES = {
     screen: () => require('@/features/progress/screens/ProgressScreen').default,
     icon: TrendingUp,
     isInner: true,
+    stays: true,
   },
   Odds: {
     screen: () => require('@/features/odds/screens/OddsScreen').default,

@@ -1,7 +1,7 @@
 // The history: ahead of the plan or behind it, how the date has moved, and each month's entry.
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { inOrder, isCheckIn } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
@@ -18,6 +18,12 @@ import { selectBalancesReason, useHasStopped, usePlan, useToday } from '@/store/
 import EntryRow from '../components/EntryRow';
 import HistoryCharts, { Standing } from '../components/HistoryCharts';
 import PastCard from '../past/PastCard';
+
+/**
+ * The cards above the months are the list's first row, and each row holds the space below it. On the
+ * web, a FlatList whose window ends in its header, or in a gap, finds no row there and draws them all.
+ */
+const TOP = { day: 'top' };
 
 /** What will appear, for one check-in or none. It offers the next step if that is due. */
 function Beginning({ entry, hasTotals }) {
@@ -52,7 +58,7 @@ export default function ProgressScreen() {
   const history = usePlanStore((state) => state.history);
   const entries = useMemo(() => inOrder(history), [history]);
   const checkIns = useMemo(() => entries.filter(isCheckIn), [entries]);
-  const newestFirst = useMemo(() => [...entries].reverse(), [entries]);
+  const rows = useMemo(() => [...entries, TOP].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);
   const reason = usePlanStore(selectBalancesReason);
   const hasStanding = checkIns.length > 1 || checkIns[0]?.gap !== undefined;
@@ -81,20 +87,28 @@ export default function ProgressScreen() {
       <PageHeader title="Progress" onBack={useLeave()} />
       <FlatList
         testID="entries"
-        {...useScrollProps({ reachesFoot: true })}
-        data={newestFirst}
+        {...useScrollProps({ reachesFoot: true, gap: 0 })}
+        data={rows}
         keyExtractor={({ day }) => day}
         renderItem={({ item }) => (
-          <EntryRow entry={item} before={checkIns[checkIns.indexOf(item) - 1]} />
+          <View style={styles.row}>
+            {item === TOP ? (
+              top
+            ) : (
+              <EntryRow entry={item} before={checkIns[checkIns.indexOf(item) - 1]} />
+            )}
+          </View>
         )}
         // Few rows are drawn until the list moves, so that a long history opens as fast as a short one.
-        initialNumToRender={6}
-        windowSize={hasScrolled ? 21 : 2}
+        initialNumToRender={7}
+        windowSize={hasScrolled ? 5 : 2}
         onScroll={() => setScrolled(true)}
-        ListHeaderComponent={top}
       />
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ heading: { marginTop: SPACE.sm, marginLeft: SPACE.md } });
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACE.sm },
+  heading: { marginTop: SPACE.sm, marginLeft: SPACE.md },
+});

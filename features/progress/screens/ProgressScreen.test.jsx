@@ -85,3 +85,16 @@ test('600 entries draw only the newest rows', async () => {
   user.sees('December 2026');
   expect(screen.getAllByTestId(/^entry-/).length).toBeLessThan(30);
 });
+
+test('the list outlasts the correction of a month, and starts afresh once it is left', async () => {
+  const list = () => screen.queryByTestId('entries', { includeHiddenElements: true });
+  await openWith([{ day: '2026-10-01', total: 90000 }]);
+  const opened = list();
+  await user.tap('Correct October 2026');
+  await user.type('Total', '91000');
+  await user.tap('Save');
+  user.reads('entry-2026-10', 'October 2026$91,000');
+  expect(list() === opened).toBe(true);
+  await user.tap('Back');
+  expect(list() === null).toBe(true);
+});
