@@ -6,6 +6,10 @@ import { tellNews } from '@/shared/services/messages';
 // The library rejects for a cancel too, with a code made from its PickerCancelledException.
 const CANCELLED = 'ERR_PICKER_CANCELLED';
 
+/** From Android 11, the picker refuses these two without saying what would work. */
+export const FOLDER_ADVICE =
+  'To keep the file on this phone, choose a folder such as Documents, or make a new one. Android may refuse Download and the top folder.';
+
 export async function keepFile(text, name, { mimeType, noun }) {
   const folder = await Directory.pickDirectoryAsync().catch((error) => {
     if (error.code !== CANCELLED) throw error;

@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Card from '@/shared/components/cards/Card';
 import Stack from '@/shared/components/layout/Stack';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
-import { keepFile } from '@/shared/services/keepFile';
+import { FOLDER_ADVICE, keepFile } from '@/shared/services/keepFile';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { readPickedFile } from '@/shared/services/readPickedFile';
+import { shareFile } from '@/shared/services/shareFile';
 import { usePlanStore } from '@/store/planStore';
 import { selectFormat } from '@/store/selectors';
 import { historyText, readTable } from './historyFile';
@@ -26,10 +28,10 @@ async function importHistory(navigation) {
   if (table && navigation.isFocused()) navigation.navigate('Import', { table });
 }
 
-async function exportHistory() {
+async function exportHistory(deliver) {
   dismissProblem();
   const { history, today } = usePlanStore.getState();
-  await keepFile(historyText(history), `fire-calculator-history-${today}.csv`, CSV).catch(() =>
+  await deliver(historyText(history), `fire-calculator-history-${today}.csv`, CSV).catch(() =>
     tellProblem("Couldn't export your history", 'Please try again.'),
   );
 }
@@ -37,7 +39,8 @@ async function exportHistory() {
 export default function PastCard({ hasHistory }) {
   const navigation = useNavigation();
   const onImport = useOneAtATime(() => importHistory(navigation));
-  const onExport = useOneAtATime(exportHistory);
+  const onExport = useOneAtATime(() => exportHistory(keepFile));
+  const onShare = useOneAtATime(() => exportHistory(shareFile));
   return (
     <Card
       title="Earlier months"
@@ -51,6 +54,12 @@ export default function PastCard({ hasHistory }) {
         />
         <ActionButton label="Import history" kind="secondary" onPress={onImport} />
         {hasHistory && <ActionButton label="Export history" kind="secondary" onPress={onExport} />}
+        {hasHistory && FOLDER_ADVICE && (
+          <>
+            <Caption>{FOLDER_ADVICE}</Caption>
+            <ActionButton label="Share history" kind="secondary" onPress={onShare} />
+          </>
+        )}
       </Stack>
     </Card>
   );

@@ -9,6 +9,9 @@ export const monthsText = (count, format) =>
 
 export const limitText = (format) => `Your history can hold ${monthsText(MAX_ENTRIES, format)}.`;
 
+/** A picked Google Sheet comes as a link, as an empty file, or as one that cannot be read. */
+const SHEET_ADVICE = 'If it is a Google Sheet, save it as CSV first.';
+
 /** A title and a line of text, for whatever `readTable` throws. */
 export const refusalWords = (error, format) =>
   ({
@@ -20,14 +23,17 @@ export const refusalWords = (error, format) =>
       'That file has too many months',
       `${limitText(format)} Check its years, or leave out the oldest.`,
     ],
-    empty: ['That file is empty', 'Choose one with a date and a total on each row.'],
+    empty: [
+      'That file is empty',
+      `Choose one with a date and a total on each row. ${SHEET_ADVICE}`,
+    ],
     notText: [
       "That file isn't a CSV that the app can read",
       'In your spreadsheet, save it as “CSV UTF-8”.',
     ],
     noTable: [
       'No dates with totals were found',
-      'Each row needs a date, such as 2025-10-31 or Oct 2025, and a total beside it.',
+      `Each row needs a date, such as 2025-10-31 or Oct 2025, and a total beside it. ${SHEET_ADVICE}`,
     ],
     quotes: [
       `Row ${error?.row} has a stray quotation mark`,
@@ -35,7 +41,7 @@ export const refusalWords = (error, format) =>
     ],
   })[error?.kind] ?? [
     "Couldn't open that file",
-    'If it is kept online, download it to this device and try again.',
+    `If it is kept online, download it to this device and try again. ${SHEET_ADVICE}`,
   ];
 
 const columnName = ({ value, title, cell }) =>

@@ -46,3 +46,14 @@ test('months are imported after a preview, corrected, and never replaced in sile
   user.sees('Your earlier months are in');
   user.reads('total-summary', 'From $91,000 in October 2026 to $98,000 in December 2026.');
 });
+
+test('a Google Sheet, which comes as a link or cannot be read, is to be saved as CSV', async () => {
+  await user.launchOn('Progress', makeSaved());
+  await pick('{"doc_id":"1aBc","resource_key":""}');
+  user.sees(/Google Sheet.* as CSV/);
+
+  jest.spyOn(File.prototype, 'arrayBuffer').mockRejectedValueOnce(new Error('File is virtual'));
+  await pick('');
+  user.sees("Couldn't open that file");
+  user.sees(/Google Sheet.* as CSV/);
+});

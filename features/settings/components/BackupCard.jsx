@@ -1,11 +1,11 @@
 // The buttons for the backup file.
-import { Platform } from 'react-native';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Card from '@/shared/components/cards/Card';
 import Stack from '@/shared/components/layout/Stack';
+import Caption from '@/shared/components/text/Caption';
 import { finishTyping } from '@/shared/forms/typing';
 import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
-import { keepFile } from '@/shared/services/keepFile';
+import { FOLDER_ADVICE, keepFile } from '@/shared/services/keepFile';
 import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { shareFile } from '@/shared/services/shareFile';
 import { backupText } from '@/store/document/backup';
@@ -41,8 +41,11 @@ export default function BackupCard() {
     <Card title="Backup" text={EXPLANATION}>
       <Stack>
         <ActionButton label="Save a backup" onPress={onSave} />
-        {Platform.OS === 'android' && (
-          <ActionButton label="Share a backup" kind="secondary" onPress={onShare} />
+        {FOLDER_ADVICE && (
+          <>
+            <Caption>{FOLDER_ADVICE}</Caption>
+            <ActionButton label="Share a backup" kind="secondary" onPress={onShare} />
+          </>
         )}
         <RestoreButton />
       </Stack>
