@@ -1,7 +1,7 @@
 // Runs slow work for a component, a slice at a time once the frame is drawn, so that touches get their turn.
 import { useEffect, useMemo, useState } from 'react';
 import { afterFrame } from '@/shared/utils/afterFrame';
-import { doSlice } from '@/shared/utils/slices';
+import { doSlice, SHORT_SLICE_MS } from '@/shared/utils/slices';
 
 const WAIT_MS = 200;
 
@@ -15,7 +15,7 @@ const WAIT_MS = 200;
 export function useWork(start, { startsAtOnce = false, isPaused = false, mustWait } = {}) {
   const job = useMemo(() => {
     const work = start();
-    return { work, ...(startsAtOnce && doSlice(work)) };
+    return { work, ...(startsAtOnce && doSlice(work, SHORT_SLICE_MS)) };
   }, [start, startsAtOnce]);
   const [last, setLast] = useState({ job: null, found: null });
   if (last.fault) throw last.fault;

@@ -21,7 +21,7 @@ function watch(start) {
 let clock;
 beforeEach(() => {
   let now = 0;
-  clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 5));
+  clock = jest.spyOn(performance, 'now').mockImplementation(() => (now += 20));
 });
 afterEach(() => clock.mockRestore());
 

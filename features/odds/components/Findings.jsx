@@ -10,11 +10,15 @@ import PathsCard from './PathsCard';
 import StartYearsCard from './StartYearsCard';
 import WaysCard from './WaysCard';
 
-export default function Findings({ stop, onStop, onTryRate }) {
+/** It `isPaused` while the share of a newer stop is worked out, which would otherwise get half of the time. */
+export default function Findings({ stop, isPaused, onStop, onTryRate }) {
   const format = useFormat();
   const { tested, result } = stop;
   const { projection } = tested;
-  const { found, isStale } = useWork(useCallback(() => findingsFor(stop), [stop]));
+  const { found, isStale } = useWork(
+    useCallback(() => findingsFor(stop), [stop]),
+    { isPaused },
+  );
   const { paths, ...ways } = isStale ? {} : found;
 
   return (

@@ -39,7 +39,7 @@ export default function MarketsView({ stop, hasYears, onStop, onJump, onTryRate,
       {found && hasYears && (
         <>
           <Stack gap={SPACE.sm} style={isStale && styles.stale}>
-            <Findings stop={found} onStop={onJump} onTryRate={onTryRate} />
+            <Findings stop={found} isPaused={isStale} onStop={onJump} onTryRate={onTryRate} />
           </Stack>
           <TestedCard stop={found} isStale={isStale} />
           <Caption center>{oddsNote(found.preview.plan, format, result.cashShare)}</Caption>

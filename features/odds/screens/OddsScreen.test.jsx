@@ -44,7 +44,7 @@ test('a step shows its share at once, and nothing of the last age as current', a
 
 test('a long search gives way, stops on leaving, and tries no month twice', async () => {
   let clock = 0;
-  const now = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 5));
+  const now = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 20));
   const search = jest.spyOn(market, 'isSafe');
   await openWith(makeSaved({ account: NOTHING }));
   user.reads('way-later', /working…$/);
@@ -65,6 +65,21 @@ test('a long search gives way, stops on leaving, and tries no month twice', asyn
   await settle(1000);
   expect(search).toHaveBeenCalledTimes(419 + 12);
   [now, search].forEach((spy) => spy.mockRestore());
+});
+
+test("the last age's search waits while the next age's share is worked out", async () => {
+  let clock = 0;
+  const now = jest.spyOn(performance, 'now').mockImplementation(() => (clock += 20));
+  const search = jest.spyOn(market, 'isSafe');
+  await openWith(makeSaved({ account: NOTHING }));
+  expect(search).toHaveBeenCalled();
+  const endless = jest.spyOn(market, 'backtestOf').mockImplementation(function* () {
+    for (;;) yield;
+  });
+  search.mockClear();
+  await user.tap('Stop earlier');
+  expect(search).toHaveBeenCalledTimes(0);
+  [now, search, endless].forEach((spy) => spy.mockRestore());
 });
 
 test('with old balances it opens on the month that has passed, and now is the next stop', async () => {
