@@ -10,6 +10,15 @@ const BORROWED = {
   settings: ['./dashboard/outlook/SnapshotCard.jsx'],
 };
 const TESTS = ['**/*.test.{js,jsx}', 'testing/**'];
+// Node and browsers have these, so no test would notice them.
+const NOT_IN_HERMES = [
+  'toSorted',
+  'toReversed',
+  'toSpliced',
+  'groupBy',
+  'fromAsync',
+  'formatToParts',
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./${layer}`,
@@ -67,6 +76,16 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { patterns: [{ group: ['@/engine/*'], message: 'Import from @/engine.' }] },
+      ],
+    },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**`),
+    ignores: [...TESTS, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((property) => ({ property, message: 'Not every Hermes has it.' })),
       ],
     },
   },
