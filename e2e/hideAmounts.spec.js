@@ -54,6 +54,20 @@ const test = base.extend({
   },
 });
 
+/** The lines of the accessibility tree in which a screen reader would meet the dots. */
+async function spokenDots({ page }) {
+  const tree = await page.locator('body').ariaSnapshot();
+  const values = await page
+    .locator('[aria-valuetext]')
+    .evaluateAll((nodes) => nodes.map((node) => node.ariaValueText));
+  return [...tree.split('\n'), ...values].filter((line) => line.includes('•••'));
+}
+
+async function expectCovered(user, label) {
+  await user.holds(label, '');
+  await expect(user.field(label)).toHaveAttribute('placeholder', 'hidden');
+}
+
 async function download(user, button) {
   const file = user.page.waitForEvent('download');
   await user.tap(button);
@@ -66,24 +80,49 @@ test('the watch finds the sums while they are shown', async ({ user, sums }) => 
 });
 
 for (const tour of [tourPlan, tourLife, tourCheckIn, tourStopped, tourCompare]) {
-  test(`no sum in ${tour.name}`, async ({ user, sums }) => {
-    await tour(user, HIDDEN, async (screen) => expect(await sums(user), screen).toEqual([]));
+  test(`no sum, and no dots for a screen reader, in ${tour.name}`, async ({ user, sums }) => {
+    await tour(user, HIDDEN, async (screen) => {
+      expect(await sums(user), screen).toEqual([]);
+      expect.soft(await spokenDots(user), screen).toEqual([]);
+    });
   });
 }
+
+test('Next and Tab uncover nothing, and a tap selects the sum whole', async ({ user, page }) => {
+  const accounts = ['First', 'Second', 'Third'].map((name) =>
+    makeAccount({ name, balance: 50000 }),
+  );
+  await user.launchOn('Accounts', { ...HIDDEN, accounts });
+  await user.tap('Update balances');
+  await user.field('First').tap();
+  await user.holds('First', '50000');
+  await page.keyboard.press('Enter');
+  await expect(user.field('Second')).toBeFocused();
+  await expectCovered(user, 'Second');
+  await page.keyboard.type('51000');
+  await user.holds('Second', '51000');
+  await expect(async () => {
+    await page.keyboard.press('Tab');
+    expect(await user.field('Third').evaluate((node) => node.matches(':focus'))).toBe(true);
+  }).toPass();
+  await expectCovered(user, 'Third');
+  await user.edit('Third', null, [...'52000']);
+  await user.holds('Third', '52000');
+});
 
 test('no sum in a drag, or in what it saves', async ({ user, sums }) => {
   await user.launch(HIDDEN);
   for (const mode of ['Extra saving', 'Spending']) {
     await user.tap(mode);
     const lift = await user.holdDial(0.5, 0.9);
-    await user.reads('dial-value', /^\+?\$•••$/);
+    await user.reads('dial-value', /^\+?\$•••\+?hidden$/);
     await lift();
     await expect(user.page.getByTestId('dial')).toHaveAttribute('aria-valuemax', '100');
     await user.tap('Apply');
   }
   await user.tap('Assumptions');
   const lift = await user.holdSlider('Retirement spending', 0.4, 0.6);
-  await user.holds('Retirement spending', '$•••');
+  await expectCovered(user, 'Retirement spending');
   await lift();
   expect(await sums(user)).toEqual([]);
 });
@@ -101,7 +140,7 @@ test('no sum in a lock, a shortfall, or a question about loans or a slip', async
     makeEvent({ name: 'Roof', kind: 'purchase', amount: 9000, per: null, fromAge: 31 }),
   ];
   await user.launch({ ...HIDDEN, accounts, events });
-  await user.tap(/^Put \$••• a month/);
+  await user.tap(/^Put hidden a month/);
   await user.tap('Change it');
   await user.tap('Assumptions');
   await user.enter('Retirement spending', '20000');
@@ -122,7 +161,7 @@ test('no sum in the snapshot or a restore, and a backup keeps them all', async (
   expect(backup).not.toHaveProperty('hidesAmounts');
   await user.pickFile('Restore a backup', backupFile());
   await user.tap('Restore');
-  await user.reads('total', '€•••');
+  await user.reads('total', /^€•••/);
   expect(await sums(user)).toEqual([]);
 });
 
@@ -141,7 +180,7 @@ test('no sum in an import, which can still be answered; an export keeps them', a
   await user.sees("Row 4: couldn't read its total as an amount.");
   await user.tap('Import');
   await user.tap('Correct October 2026');
-  await user.holds('Total', '$•••');
+  await expectCovered(user, 'Total');
   await user.tap('Back');
   expect(await download(user, 'Export history')).toContain('2026-10-31,47000.00');
   expect(await sums(user)).toEqual([]);

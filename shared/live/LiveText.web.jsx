@@ -19,8 +19,10 @@ export default function LiveText({
 }) {
   const ref = useRef(null);
   function write(node, { text, color, fontSize }, last) {
-    if (!node.firstChild) node.append(text);
-    else if (text !== last?.text) node.firstChild.nodeValue = text;
+    // Text with a hidden sum has two spans, and the first is the one that is seen.
+    const seen = node.firstElementChild ?? node;
+    if (!seen.firstChild) seen.append(text);
+    else if (text !== last?.text) seen.firstChild.nodeValue = text;
     if (color !== last?.color) node.style.color = color;
     // At full size, the style sheet's `rem` length applies. Text that rests shrunk is not given that rule.
     const isFull = Math.min(fontSize, leaf.resting.fontSize) === fullSize;

@@ -1,6 +1,7 @@
 // Short messages at the top of the screen. flash-message tells screen readers nothing by itself.
 import { AccessibilityInfo } from 'react-native';
 import { hideMessage, showMessage } from 'react-native-flash-message';
+import { aloud } from '@/shared/utils/numberFormat';
 
 let lastType = null;
 let shownAt = 0;
@@ -10,13 +11,17 @@ const GLANCE_MS = 1800;
 
 const readingTime = (text) => 3000 + text.length * MS_PER_LETTER;
 
+/** Queued, or it would cut VoiceOver short. The web has no such call: there, roles on the text speak. */
+export const announce = (text) =>
+  AccessibilityInfo.announceForAccessibilityWithOptions?.(aloud(text), { queue: true });
+
 const teller =
   (type, durationOf) =>
   (message, description, position = 'top') => {
     lastType = type;
     shownAt = Date.now();
     showMessage({ message, description, type, position, duration: durationOf(description) });
-    AccessibilityInfo.announceForAccessibility([message, description].filter(Boolean).join('. '));
+    announce([message, description].filter(Boolean).join('. '));
   };
 
 export const tellSuccess = teller('success', () => GLANCE_MS);

@@ -8,6 +8,13 @@ const SHORT_UNITS = { Q: 1e15, T: 1e12, B: 1e9, M: 1e6, k: 1e3, '': 0 };
 const SHORT_LAKH_UNITS = { Cr: 1e7, L: 1e5, k: 1e3, '': 0 };
 /** The same for every sum, so that its length says nothing. */
 const MASK = '•••';
+/** The mask with any of the marks that `marksOf` puts before or after it. */
+const MASKED_SUM = /[^ \n(“+−–•]*•••(\u200e.+?\u200e|\u00a0[^\s,.:;?)]+)?/g;
+
+export const hasHiddenSum = (text) => typeof text === 'string' && text.includes(MASK);
+
+/** Text for a screen reader, which would spell a hidden sum out as "dollar, bullet, bullet, bullet". */
+export const aloud = (text) => (hasHiddenSum(text) ? text.replace(MASKED_SUM, 'hidden') : text);
 
 /** The text that goes before and after an amount's digits. */
 function marksOf({ symbol, isSymbolAfter }) {

@@ -1,4 +1,4 @@
-import { createNumberFormat } from './numberFormat';
+import { aloud, createNumberFormat } from './numberFormat';
 
 const US = { decimal: '.', group: ',', symbol: '$' };
 const us = createNumberFormat(US);
@@ -64,4 +64,13 @@ test('hidden sums all look alike, while other numbers and the text to edit stay'
   expect(new Set(texts)).toEqual(new Set(['$•••']));
   expect([hidden.money(-12), hidden.rawMoney('1.5M')]).toEqual(['−$•••', '•••']);
   expect([hidden.percent(3.5), hidden.amount(1500.5)]).toEqual(['3.5%', '1,500.50']);
+});
+
+test.each(['$', 'R$', 'CHF', 'zł', 'ر.س'])('a hidden sum in %s is said as one word', (symbol) => {
+  for (const isSymbolAfter of [false, true]) {
+    const { money, rawMoney } = createNumberFormat({ symbol, isSymbolAfter, hidesAmounts: true });
+    expect(aloud(`From ${money(1)}, +${money(2)} a month (${money(-3)}): ${rawMoney('4')}.`)).toBe(
+      'From hidden, +hidden a month (−hidden): hidden.',
+    );
+  }
 });

@@ -7,6 +7,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { listenToMoves } from '@/shared/live/listenToMoves';
 import { addToSheet } from '@/shared/live/sheet';
 import { circleOutline } from '@/shared/utils/circleOutline';
+import { aloud } from '@/shared/utils/numberFormat';
 
 const TRACK_HEIGHT = 6;
 const TRACK = `height: ${TRACK_HEIGHT}px; border-radius: 3px; background: linear-gradient(to right, var(--done) var(--at), var(--rest) 0);`;
@@ -156,7 +157,7 @@ function StopSlider({ label, scale, value, valueText, onPreview, onCommit, onCan
         max={scale.lastIndex}
         aria-label={`${label} slider`}
         aria-valuenow={index}
-        aria-valuetext={valueText}
+        aria-valuetext={aloud(valueText)}
         style={{ '--done': colors.violet, '--rest': colors.track, '--thumb': colors.accent }}
       />
     </FixedBlock>

@@ -11,6 +11,7 @@ import { emsOf } from '@/shared/components/text/textWidth';
 import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud } from '@/shared/utils/numberFormat';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 
@@ -134,9 +135,11 @@ export default function YearTable() {
             testID={`year-${cells.date}`}
             role="listitem"
             accessible
-            aria-label={[...names.map((name) => `${HEADINGS[name]} ${cells[name]}`), starts, marks]
-              .filter(Boolean)
-              .join(', ')}
+            aria-label={aloud(
+              [...names.map((name) => `${HEADINGS[name]} ${cells[name]}`), starts, marks]
+                .filter(Boolean)
+                .join(', '),
+            )}
             style={[styles.year, marks !== '' && { backgroundColor: colors.tint }]}
           >
             {columns ? <Columns cells={cells} columns={columns} /> : <Stacked cells={cells} />}

@@ -6,6 +6,7 @@ import HelpText from '@/shared/components/text/HelpText';
 import { sizeToFit } from '@/shared/components/text/textWidth';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud } from '@/shared/utils/numberFormat';
 import { PlanName, PlanUse, PlanValue } from './cells';
 
 const LABEL_WIDTH = 80;
@@ -55,7 +56,7 @@ function Line({ columns, fit, label, isHead, cellAt, wordsAt }) {
             key={column.id}
             role={isHead ? 'columnheader' : 'cell'}
             accessible={Boolean(wordsAt)}
-            aria-label={wordsAt?.(column, at)}
+            aria-label={aloud(wordsAt?.(column, at))}
             style={[
               styles.cell,
               isHead && styles.head,

@@ -15,6 +15,7 @@ import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useResting } from '@/shared/live/useLive';
+import { aloud } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
@@ -96,7 +97,7 @@ export default function PlanChart({ mostHeight = Infinity }) {
       testID="chart"
       accessible
       role="img"
-      aria-label={summaryOf(resting, today, format) + bandSummaryOf(odds, format)}
+      aria-label={aloud(summaryOf(resting, today, format) + bandSummaryOf(odds, format))}
       style={styles.chart}
     >
       <View aria-hidden style={styles.drawing}>

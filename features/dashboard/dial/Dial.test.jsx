@@ -131,8 +131,9 @@ test('a screen reader adjusts it, and hears the value and the date', async () =>
     now: 2,
     text: '+$100 a month, −8 months',
   });
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Independent in July 2047',
+    { queue: true },
   );
 });
 

@@ -63,8 +63,9 @@ test('a date that has arrived is exported as due, and no preview is dated in the
   user.reads('movers', /^(?!.*\+\d+ m).*leave your date where it is/);
   const lift = await user.holdDial(0, 1);
   await lift();
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
     'Independent in April 2027',
+    { queue: true },
   );
   expect(await openSnapshot()).toHaveTextContent(
     /1 March 2027\sBalances from 31 January 2027Your date to stop workingDue March 2027/,

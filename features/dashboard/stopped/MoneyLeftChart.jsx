@@ -6,6 +6,7 @@ import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useResting } from '@/shared/live/useLive';
+import { aloud } from '@/shared/utils/numberFormat';
 import { lastingWords, yearsAhead } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
 import { within } from '../chart/chartFrame';
@@ -60,7 +61,7 @@ export default function MoneyLeftChart({ mostHeight }) {
   const summary = `Chart: your money starts at ${format.wholeMoney(balanceAt(resting, 0))} and ${lastingWords(resting).text}, ${outcomeText(resting, format)}.`;
 
   return (
-    <View testID="chart" accessible role="img" aria-label={summary}>
+    <View testID="chart" accessible role="img" aria-label={aloud(summary)}>
       <LineChart
         height={Math.min(HEIGHT, mostHeight)}
         across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.lastMonthIndex))}

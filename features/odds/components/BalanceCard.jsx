@@ -9,6 +9,7 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
+import { aloud } from '@/shared/utils/numberFormat';
 import { useFormat } from '@/store/selectors';
 import { chartNote, chartPoints, hasLockedMoney } from '../services/years';
 
@@ -35,7 +36,9 @@ function BalanceCard({ years }) {
         testID="balance-chart"
         accessible
         role="img"
-        aria-label={`Chart of your savings, from ${point(total[0])} to ${point(total.at(-1))}.${reach}`}
+        aria-label={aloud(
+          `Chart of your savings, from ${point(total[0])} to ${point(total.at(-1))}.${reach}`,
+        )}
       >
         <LineChart
           height={HEIGHT}

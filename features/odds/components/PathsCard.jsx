@@ -6,6 +6,7 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { aloud } from '@/shared/utils/numberFormat';
 import { useFormat } from '@/store/selectors';
 import { pathsSummary, worstSentence } from '../services/oddsWords';
 import PathsChart, { CHART_HEIGHT, PATH_LINES } from './PathsChart';
@@ -21,7 +22,7 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
         testID="paths"
         accessible
         role="img"
-        aria-label={paths ? pathsSummary(projection, paths, format) : 'Drawing the chart'}
+        aria-label={aloud(paths ? pathsSummary(projection, paths, format) : 'Drawing the chart')}
         style={[styles.chart, !paths && styles.faded]}
       >
         {lastPaths && <PathsChart paths={lastPaths} ageMonths={projection.ageMonths} />}

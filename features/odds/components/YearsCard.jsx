@@ -8,6 +8,7 @@ import { DIGITS } from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud } from '@/shared/utils/numberFormat';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { yearRows } from '../services/years';
@@ -78,7 +79,7 @@ function Year({ row, names, columns }) {
       testID={`age-${row.age}`}
       role="listitem"
       accessible
-      aria-label={[...filled.map(labelled), note, warning].filter(Boolean).join(', ')}
+      aria-label={aloud([...filled.map(labelled), note, warning].filter(Boolean).join(', '))}
       style={[styles.year, { borderColor: colors.border }]}
     >
       <Cells {...{ columns, textOf }} />

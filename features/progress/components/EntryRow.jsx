@@ -13,6 +13,7 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { ask } from '@/shared/services/questions';
+import { aloud } from '@/shared/utils/numberFormat';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { removeEntry } from '@/store/edits';
 import { save } from '@/store/planStore';
@@ -49,7 +50,7 @@ function EntryRow({ entry, before }) {
         testID={`entry-${entry.day.slice(0, 7)}`}
         accessible
         role="group"
-        aria-label={`${month}: ${total}${spokenDate}${note && `. ${note}`}`}
+        aria-label={aloud(`${month}: ${total}${spokenDate}${note && `. ${note}`}`)}
         style={!isCramped && styles.words}
       >
         <Top>

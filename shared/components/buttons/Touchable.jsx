@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { shieldSpotOf } from '@/shared/components/layout/TapShield';
 import { SPRING, TOUCH_SIZE } from '@/shared/constants/theme';
 import { finishTyping } from '@/shared/forms/typing';
+import { aloud } from '@/shared/utils/numberFormat';
 
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -24,7 +25,7 @@ export default function Touchable({ label, to, repeats, style, onPress, ...props
   return (
     <SpringyPressable
       role="button"
-      aria-label={label}
+      aria-label={aloud(label)}
       onPress={(event) => {
         if (!repeats) shieldSpotOf(event);
         press(event);
@@ -40,6 +41,7 @@ export default function Touchable({ label, to, repeats, style, onPress, ...props
       onPressOut={() => scale.set(withSpring(1, SPRING))}
       style={[styles.target, props.disabled && styles.disabled, style, shrink]}
       {...props}
+      accessibilityHint={aloud(props.accessibilityHint)}
     />
   );
 }

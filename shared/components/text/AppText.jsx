@@ -2,8 +2,16 @@
 import { StyleSheet, Text } from 'react-native';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud, hasHiddenSum } from '@/shared/utils/numberFormat';
+import { hiddenSumProps } from './hiddenSumProps';
 import { sizeToFit } from './textWidth';
 import { fontStyle, scaledStyle } from './typography';
+
+function wordsOf(node) {
+  if (Array.isArray(node)) return node.map(wordsOf).join('');
+  if (node?.props) return wordsOf(node.props.children);
+  return node === false ? '' : node;
+}
 
 /** `maxSize` is a font size that the text must not exceed, whatever the user's text size. */
 export default function AppText({
@@ -28,6 +36,7 @@ export default function AppText({
   const mustShrink = fontSize < size * scale;
   // A fitted figure keeps its line's height, so that nothing around it moves.
   const lineScale = maxSize === undefined ? fontSize / size : scale;
+  const words = wordsOf(props.children);
 
   return (
     <Text
@@ -42,6 +51,7 @@ export default function AppText({
         style,
       ]}
       {...props}
+      {...(hasHiddenSum(words) && hiddenSumProps(aloud(words), props.children))}
     />
   );
 }

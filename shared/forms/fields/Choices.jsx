@@ -4,6 +4,7 @@ import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
 import { RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud } from '@/shared/utils/numberFormat';
 
 /** @param {{ value: string, label: string }[]} props.options */
 export default function Choices({ label, options, value, onChange, segmented, columns }) {
@@ -24,7 +25,7 @@ export default function Choices({ label, options, value, onChange, segmented, co
   return (
     <View
       role="radiogroup"
-      aria-label={label}
+      aria-label={aloud(label)}
       style={[
         styles.group,
         segmented ? [styles.joined, { backgroundColor: colors.inset }] : styles.apart,

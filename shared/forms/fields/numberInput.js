@@ -6,6 +6,8 @@
  */
 export const selectAll = (input, text) => input.setSelection(0, text.length);
 
+export const TAP_EVENT = 'onPress';
+
 /** A phone places a tap's caret as it gives the focus, before the app selects. */
 export const TAP_PROPS = {};
 

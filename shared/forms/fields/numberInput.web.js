@@ -1,6 +1,8 @@
 // What a number's input needs from a browser beyond the props that every platform shares.
 export const selectAll = (input) => input.select();
 
+export const TAP_EVENT = 'onClick';
+
 export const TAP_PROPS = {
   onMouseDown(event) {
     const input = event.target;
