@@ -61,8 +61,9 @@ export default function NameSheet({ plans, kept, nextId, onSave, onSaved, onDele
   return (
     <Sheet
       label={title}
+      onClose={onClose}
       // A tap outside is also how people put the keyboard away, so it must not lose a typed name.
-      onClose={() => (form.hasEdits() ? Keyboard.dismiss() : onClose())}
+      onTapOutside={() => (form.hasEdits() ? Keyboard.dismiss() : onClose())}
       footer={
         <ButtonPair
           first={{ label: 'Cancel', onPress: onClose }}

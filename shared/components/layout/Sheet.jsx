@@ -1,5 +1,5 @@
 // A sheet that rises from the foot of the screen. Render it only while it is open.
-import { useEffect } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -12,15 +12,26 @@ import {
 import Animated, { useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_PAGE_WIDTH, RADIUS, SPACE, FIRM_SPRING } from '@/shared/constants/theme';
+import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLook } from '@/shared/hooks/useLook';
+import { aloud } from '@/shared/utils/numberFormat';
 import TapShield from './TapShield';
 
 const RISE = 120;
 
-/** A `footer` stays in view while the rest scrolls. */
-export default function Sheet({ label, onClose, footer, scrollRef, children }) {
+/** A `footer` stays in view while the rest scrolls. `onTapOutside` is for a sheet that such a tap must not close. */
+export default function Sheet({
+  label,
+  onClose,
+  onTapOutside = onClose,
+  footer,
+  scrollRef,
+  children,
+}) {
   const { colors } = useLook();
   const foot = { paddingBottom: useSafeAreaInsets().bottom + SPACE.lg };
+  const revealProps = useFieldReveal();
+  useImperativeHandle(scrollRef, () => revealProps.ref.current);
   const translateY = useSharedValue(RISE);
   useEffect(() => {
     Keyboard.dismiss();
@@ -32,7 +43,7 @@ export default function Sheet({ label, onClose, footer, scrollRef, children }) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={label}
+      aria-label={aloud(label)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -45,7 +56,7 @@ export default function Sheet({ label, onClose, footer, scrollRef, children }) {
           style={[styles.sheet, { backgroundColor: colors.card, transform: [{ translateY }] }]}
         >
           <ScrollView
-            ref={scrollRef}
+            {...revealProps}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, footer ? styles.aboveFooter : foot]}
@@ -54,7 +65,7 @@ export default function Sheet({ label, onClose, footer, scrollRef, children }) {
           </ScrollView>
           {footer && <View style={[styles.content, foot]}>{footer}</View>}
         </Animated.View>
-        <Pressable role="button" aria-label="Close" style={styles.outside} onPress={onClose} />
+        <Pressable role="button" aria-label="Close" style={styles.outside} onPress={onTapOutside} />
         <TapShield />
       </KeyboardAvoidingView>
     </Modal>
