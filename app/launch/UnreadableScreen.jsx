@@ -3,13 +3,13 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Trash from 'lucide-react-native/icons/trash';
 import RestoreButton from '@/features/settings/components/RestoreButton';
+import { lossWords } from '@/features/settings/services/lossWords';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { erase, load, restore, usePlanStore } from '@/store/planStore';
 import ProblemPage from '../ProblemPage';
-import { lossWords } from './lossWords';
 
 async function tryAgain() {
   if (!(await load())) tellProblem("It still couldn't be read");

@@ -1,7 +1,7 @@
 // Stored data with one damaged part: what is named, what is kept, and that nothing goes unasked.
+import { lossWords } from '@/features/settings/services/lossWords';
 import { makeAccount, makeEvent, makeKept, makeSaved, manyEntries, NOW } from '@/testing/plans';
 import { launchStore } from '@/testing/stores';
-import { lossWords } from './lossWords';
 
 const [october, november, december] = manyEntries(3);
 const coast = { kind: 'coast', firstReachedAt: '2026-03-01' };
@@ -13,6 +13,7 @@ const WHOLE = makeSaved({
 });
 const { accounts, ...withoutAccounts } = WHOLE;
 const CAREFUL = { ...WHOLE.assumptions, withdrawalRatePct: 3 };
+const keptPlans = (...names) => names.map((name) => makeKept({ name }));
 const withBad = (key, ...items) => ({ ...WHOLE, [key]: [...WHOLE[key], ...items] });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
@@ -21,6 +22,12 @@ test.each([
   ['November 2026 in your history', withBad('history', { ...november, total: -1 })],
   ['December 2026 in your history', withBad('history', december)],
   ['1200 months of your history', withBad('history', ...Array(1200).fill(null))],
+  ['100000 accounts', withBad('accounts', ...Array(100000).fill({}))],
+  [
+    'the kept plan “D”',
+    withBad('plans', ...keptPlans('B', 'C', 'D')),
+    { plans: keptPlans('Careful', 'B', 'C') },
+  ],
   ['your Full record', withBad('milestones', { kind: 'full', firstReachedAt: '2026-02-30' })],
   [
     'your Full record',
@@ -64,3 +71,27 @@ test.each([{ profile: '{' }, { profile: {} }, { schemaVersion: 0 }])(
     });
   },
 );
+
+test.each(['accounts', 'assumptions', 'events', 'history', 'milestones', 'plans'])(
+  '%s with no profile is damage, and not a first launch',
+  async (key) => {
+    const { state, storage } = await launchStore({ accounts: [], [key]: WHOLE[key] });
+    expect(state()).toMatchObject({ status: 'unreadable', salvaged: null });
+    expect(storage.writeCount).toBe(0);
+  },
+);
+
+test.each([{ hidesAmounts: true }, { schemaVersion: 3 }, { accounts: [], events: [] }])(
+  '%j alone holds nothing to lose, so it is a first launch',
+  async (left) => {
+    const { state } = await launchStore(left);
+    expect(state()).toMatchObject({ status: 'ready', plan: { profile: null } });
+  },
+);
+
+test('an Erase that is cut short at any step is not taken for damage', async () => {
+  const { state, storage } = await launchStore({ ...WHOLE, hidesAmounts: true });
+  const moments = storage.record();
+  await state().erase();
+  for (const texts of moments) expect((await launchStore(texts)).state().status).toBe('ready');
+});

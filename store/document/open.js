@@ -1,10 +1,8 @@
 // The one pure path from saved data to a document in today's format: decode, migrate, validate.
 import { isCheckIn } from '@/engine';
 import { MIGRATIONS } from './migrations';
-import { DOCUMENT_KEYS, SCHEMA_VERSION } from './schema';
+import { DOCUMENT_KEYS, isRecord, SCHEMA_VERSION } from './schema';
 import { DocumentError, validate } from './validate';
-
-const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value);
 
 function parse(key, text) {
   try {
@@ -62,6 +60,9 @@ export function openDocument(stored) {
   if (!isRecord(stored)) throw new DocumentError('unreadable', '', 'Not a document');
   const document = migrate(stored);
   validate(document);
+  // The profile is saved first and erased last, so nothing that holds data is ever without it.
+  if (!document.profile && Object.values(document).some((part) => Object.keys(part).length > 0))
+    throw new DocumentError('unreadable', 'profile', 'Missing');
   // Only saved balances make check-ins, and deleting the last account leaves an empty list.
   if (document.history?.some(isCheckIn) && !document.accounts)
     throw new DocumentError('unreadable', 'accounts', 'Missing');

@@ -8,10 +8,12 @@ import {
   boolean,
   check,
   checkItems,
+  custom,
   finite,
   forward,
   integer,
   literal,
+  maxEntries,
   maxLength,
   maxValue,
   minValue,
@@ -32,8 +34,15 @@ import { isDay } from '@/engine';
 
 export const SCHEMA_VERSION = 3;
 
+export const isRecord = (value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
 const between = (min, max) => pipe(number(), minValue(min), maxValue(max));
 const stringThat = (test, message) => pipe(string(), check(test, message));
+
+// The length is checked before any item, since a small file can hold millions of bad ones.
+const upTo = (most, item) => pipe(custom(Array.isArray), maxLength(most), array(item));
+const recordOf = (value) => pipe(custom(isRecord), maxEntries(1000), record(string(), value));
 
 /** A list of at most `most` items, no two of which share what `identify` returns. */
 function listOf(item, most, identify) {
@@ -41,8 +50,7 @@ function listOf(item, most, identify) {
     (items) => new Map(items.map((one, at) => [identify(one), at]).reverse()),
   );
   return pipe(
-    array(item),
-    maxLength(most),
+    upTo(most, item),
     checkItems((one, at, items) => firstPlaces(items).get(identify(one)) === at, 'It is repeated'),
   );
 }
@@ -66,10 +74,8 @@ const estimates = object({
   day,
   checkInDay: day,
   priceRise: pipe(number(), finite(), minValue(1)),
-  balances: record(string(), signedSum),
-  oneOffs: optional(
-    object({ shares: record(string(), signedSum), min: signedSum, max: signedSum }),
-  ),
+  balances: recordOf(signedSum),
+  oneOffs: optional(object({ shares: recordOf(signedSum), min: signedSum, max: signedSum })),
 });
 
 const profileWith = (setupFields) =>
@@ -82,7 +88,7 @@ const profileWith = (setupFields) =>
     partnerBirthDate: optional(nullable(day)),
     stoppedOn: optional(nullable(day)),
     spendingUpdatedAt: optional(moment),
-    pricedOn: optional(record(string(), day)),
+    pricedOn: optional(recordOf(day)),
     foldedSaving: optional(object({ amount: sum, day })),
     estimates: optional(estimates),
   });
@@ -192,8 +198,8 @@ const keptPlan = object({
   name: text,
   assumptions,
   extraMonthlySaving: amount,
-  eventIds: pipe(array(id), maxLength(100)),
-  pricedOn: optional(record(string(), day)),
+  eventIds: upTo(100, id),
+  pricedOn: optional(recordOf(day)),
 });
 
 /** The schema of each key of the document. Any key may be absent. */

@@ -6,11 +6,12 @@ export class DocumentError extends Error {
   /**
    * @param {string} kind `newer` or `unreadable`, or one of `backup.js`'s reasons to refuse a file.
    * @param {string} path Where the first fault is, as in `accounts.3.balance`; empty for the whole.
-   * @param {number[]} [badItems] If that key is a list, the place of each item that has a fault.
+   * @param {number[]} [more.badItems] If that key is a list, the place of each item that has a fault.
+   * @param {number} [more.limit] If the fault is too many entries, the most that there can be.
    */
-  constructor(kind, path, reason, badItems = []) {
+  constructor(kind, path, reason, more) {
     super(path ? `${path}: ${reason}` : reason);
-    Object.assign(this, { kind, path, badItems });
+    Object.assign(this, { kind, path, badItems: [] }, more);
   }
 }
 
@@ -20,8 +21,13 @@ export function validate(parts, schemas = SCHEMAS) {
     // valibot's own output is not used, because it drops the fields that a schema does not name.
     const { issues } = safeParse(schemas[key], parts[key]);
     if (!issues) continue;
-    const path = [key, getDotPath(issues[0])].filter(Boolean).join('.');
-    const places = issues.map((issue) => issue.path?.[0].key).filter(Number.isInteger);
-    throw new DocumentError('unreadable', path, issues[0].message, [...new Set(places)]);
+    const tooMany = issues.find(({ type }) => type === 'max_length' || type === 'max_entries');
+    const issue = tooMany ?? issues[0];
+    const path = [key, getDotPath(issue)].filter(Boolean).join('.');
+    const places = issues.map((one) => one.path?.[0].key).filter(Number.isInteger);
+    throw new DocumentError('unreadable', path, issue.message, {
+      badItems: [...new Set(places)],
+      limit: tooMany?.requirement,
+    });
   }
 }

@@ -139,6 +139,7 @@ if (!isIos)
 
     test('opens one picker, says so, and leaves a file that outlives Erase and restores', async () => {
       await openSettings();
+      user.sees(/choose a folder such as Documents/);
       await tapTwice('Save a backup', Directory.pickDirectoryAsync, new Directory(FOLDER));
       await settle();
       user.sees(SAVED);
@@ -150,6 +151,17 @@ if (!isIos)
       await pick(device.contents.get(FILE));
       await user.tap('Restore');
       expect(user.stored()).toEqual(OLD);
+    });
+
+    test('the history says which folders work, and can be shared instead', async () => {
+      await user.launchOn('Progress', OLD);
+      user.sees(/choose a folder such as Documents/);
+      await user.tap('Share history');
+      const [[uri, { mimeType }]] = shareAsync.mock.calls;
+      expect(mimeType).toBe('text/csv');
+      expect(device.contents.get(uri).toString()).toBe(
+        'Date,Total\r\n2026-11-06,50000.00\r\n2026-12-06,100000.00\r\n',
+      );
     });
 
     test('a cancel says nothing, and a failure leaves only the earlier backup', async () => {
@@ -252,8 +264,13 @@ test('a file that cannot be restored is told why, and changes nothing', async ()
     ['', 'That file is empty'],
     [backupFile().slice(0, 300), 'That file is cut short or damaged'],
     [backupFile({ schemaVersion: 99 }), 'That backup needs a newer app'],
-    [backupFile({ profile: undefined }), 'That backup has no plan in it'],
-    [backupFile().replace('60000', '-1'), /with “balance” in entry 1 of “accounts”\./],
+    ['{"app":"Fire Calculator"}', 'That backup has no plan in it'],
+    [backupFile().replace('70000', '-1'), /with “annualIncome” in “profile”\./],
+    [backupFile({ accounts: Array(501).fill({}) }), /limit for “accounts” is 500 entries\./],
+    [
+      backupFile({ note: 0 }).replace('"note": 0', `"note":${'['.repeat(2000)}${']'.repeat(2000)}`),
+      /over 16 levels deep/,
+    ],
     [Buffer.alloc(6e6), /5 MB at most/],
   ]) {
     await pick(contents);
@@ -274,4 +291,19 @@ test('a restore that storage refuses keeps the old plan', async () => {
   await user.tap('Restore');
   user.sees("Couldn't restore the backup");
   expect(user.stored()).toEqual(OLD);
+});
+
+test('a damaged backup names what would be lost, and restores the rest on request', async () => {
+  await openSettings();
+  await pick(backupFile({ assumptions: undefined }));
+  user.sees(/damaged or missing: your assumptions, which would go back to the defaults\./);
+  await user.tap('Cancel');
+  expect(device.storage.writeCount).toBe(0);
+
+  const [whole, damaged] = BACKED_UP.accounts;
+  await pick(backupFile({ accounts: [whole, { ...damaged, balance: -1 }] }));
+  user.sees('Restore without the damaged part?');
+  user.sees(/damaged or missing: the account “Épargne”\..* has 1 account with €60,000/);
+  await user.tap('Restore');
+  expect(user.stored()).toEqual({ ...BACKED_UP, accounts: [whole] });
 });

@@ -3,11 +3,12 @@ import { sumAccounts } from '@/engine';
 import { APP_NAME, listed } from '@/shared/constants/wording';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised, countOf, longDay } from '@/shared/utils/timeFormat';
-import { MAX_BACKUP_MB } from '@/store/document/backup';
+import { MAX_BACKUP_MB, MAX_DEPTH } from '@/store/document/backup';
 import { MAX_STORED_MB } from '@/store/document/persistence';
 import { selectFormat } from '@/store/format';
 import { isSetUp, savedFrom } from '@/store/plan';
 import { projectionOf } from '@/store/preview';
+import { lossWords } from './lossWords';
 
 const RIGHT_FILE = 'Look for one with “fire-calculator-backup” in its name.';
 const ANOTHER_COPY = 'Try another copy, or an earlier backup.';
@@ -24,6 +25,10 @@ const REFUSALS = {
     `It holds over ${MAX_STORED_MB} MB, which is more than a phone can store and read back.`,
   ],
   oversized: ['That file is too large', `A backup is ${MAX_BACKUP_MB} MB at most. ${RIGHT_FILE}`],
+  tooDeep: [
+    'That backup is nested too deeply',
+    `It has data over ${MAX_DEPTH} levels deep. ${ANOTHER_COPY}`,
+  ],
   empty: ['That file is empty', ANOTHER_COPY],
   cutShort: ['That file is cut short or damaged', ANOTHER_COPY],
   noPlan: ['That backup has no plan in it', ANOTHER_COPY],
@@ -42,6 +47,11 @@ const placeWords = (path) =>
 
 /** A title and a line of text, for whatever `readBackup` throws. */
 export function refusalWords(error) {
+  if (error?.limit)
+    return [
+      'That backup holds too much',
+      `The limit for ${placeWords(error.path)} is ${error.limit} entries. ${ANOTHER_COPY}`,
+    ];
   if (error?.kind === 'unreadable')
     return [
       'That backup is damaged',
@@ -84,18 +94,22 @@ function lossOf(state) {
 }
 
 /** `state` is the store's, with its `region` and `today`. */
-export function restoreQuestion({ savedOn, document }, state) {
+export function restoreQuestion({ savedOn, document, losses }, state) {
   const backedUp = { ...state, ...savedFrom(document, state.today) };
   const loss = lossOf(state);
+  const damage = losses.length > 0 && lossWords(losses);
   return {
-    tone: loss ? 'bad' : 'accent',
-    title: 'Restore this backup?',
+    tone: loss || damage ? 'bad' : 'accent',
+    title: damage ? 'Restore without the damaged part?' : 'Restore this backup?',
     text: [
-      `It was saved on ${longDay(savedOn)}, and has ${contentsOf(backedUp)}`,
+      damage && `Part of this backup is damaged or missing: ${damage}.`,
+      `${damage ? 'The rest' : 'It'} was saved on ${longDay(savedOn)}, and has ${contentsOf(backedUp)}`,
       loss
         ? `It will replace ${loss} This cannot be undone.`
         : 'There is no plan on this device yet, so nothing is replaced.',
-    ].join('\n\n'),
+    ]
+      .filter(Boolean)
+      .join('\n\n'),
     confirmLabel: 'Restore',
   };
 }

@@ -52,10 +52,11 @@ const PARTS = {
 export function lossWords(losses) {
   const names = Object.entries(PARTS).flatMap(([key, { whole, one, several, named }]) => {
     const own = losses.filter((loss) => loss.key === key);
-    if (own.some((loss) => !('item' in loss))) return whole;
-    const found = own.map(({ item }) => named(item ?? {}));
-    if (own.length <= MOST_NAMED && found.every(Boolean)) return found;
-    return own.length === 1 ? one : `${own.length} ${several}`;
+    if (own.some((loss) => !loss.items)) return whole;
+    const items = [].concat(...own.map((loss) => loss.items));
+    const found = items.slice(0, MOST_NAMED).map((item) => named(item ?? {}));
+    if (items.length <= MOST_NAMED && found.every(Boolean)) return found;
+    return items.length === 1 ? one : `${items.length} ${several}`;
   });
   return listed(names);
 }
