@@ -173,6 +173,7 @@ export const checkIns = {
 
     await user.launchOn('Accounts', plan);
     await user.tap('Update balances');
+    await user.tap(`No change in ${plan.accounts[0].name}`);
     await user.tap('Save');
     await user.sees(
       `Your total this month is $320,000, and your date is ${nameOf(months[0].date)}.`,

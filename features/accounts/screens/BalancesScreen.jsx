@@ -2,7 +2,14 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { expectedBalances, isFromBefore, presentDayOf, reviewOf } from '@/engine';
+import {
+  aroundMonth,
+  expectedBalances,
+  isCheckIn,
+  isFromBefore,
+  presentDayOf,
+  reviewOf,
+} from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
 import HelpText from '@/shared/components/text/HelpText';
@@ -76,6 +83,9 @@ export default function BalancesScreen() {
   const today = presentDayOf(plan, realToday);
   const accounts = useSteadyAccounts(plan);
   const plans = usePlanStore((state) => state.plans);
+  const hasCheckedIn = usePlanStore(({ history }) =>
+    isCheckIn(aroundMonth(history, today).own ?? {}),
+  );
   const leave = useLeave();
   const review = useReview(
     useMemo(() => reviewOf(plan, plan, today, { hasBalances: true, plans }), [plan, plans, today]),
@@ -180,7 +190,7 @@ export default function BalancesScreen() {
             next={index + 1 < accounts.length ? fieldName(index + 1) : lastField}
             help={balanceHelp(item, isOld(item) && expected, format)}
             isConfirmed={confirmed.includes(item.id)}
-            onConfirm={isOld(item) && ((isOn) => confirm(item.id, isOn))}
+            onConfirm={(isOld(item) || !hasCheckedIn) && ((isOn) => confirm(item.id, isOn))}
           />
         )}
         ListFooterComponent={

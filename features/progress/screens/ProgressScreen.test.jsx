@@ -13,6 +13,7 @@ test('with no entry it leads to a check-in, and then says what comes next', asyn
   await openWith([]);
   user.sees('Your progress will appear here');
   await user.tap('Update balances');
+  await user.tap('No change in Index funds');
   await user.tap('Save');
   user.sees(/^Update your balances next month, and you'll see/);
   user.reads('entry-2027-01', 'January 2027$100,000Date: Mar 204810% of $1,000,000');
