@@ -81,7 +81,15 @@ export function setLever({ mode, value }) {
   });
 }
 
-const OPTIONAL_ACCOUNT_FIELDS = ['isCash', 'lockedUntilAge', 'opensYearsAfterStop', 'isPartners'];
+const OPTIONAL_ACCOUNT_FIELDS = [
+  'isCash',
+  'returnPct',
+  'keepUpTo',
+  'paidIn',
+  'lockedUntilAge',
+  'opensYearsAfterStop',
+  'isPartners',
+];
 const OPTIONAL_EVENT_FIELDS = ['forYears', 'isPartners'];
 
 /** 0 is set: an account can open 0 years after stopping. */

@@ -2,7 +2,8 @@
 import * as fc from 'fast-check';
 import { makeAccount, makePlan, makeKept, makeSaved } from './plans';
 
-export const holds = (property, numRuns = 300) => fc.assert(property, { seed: 20270106, numRuns });
+export const holds = (property, numRuns = 300) =>
+  fc.assert(property, { seed: 20270106, numRuns, endOnFailure: true });
 
 const hundredths = (min, max) => fc.integer({ min: min * 100, max: max * 100 }).map((n) => n / 100);
 
@@ -42,6 +43,8 @@ export const plans = fc
     }),
   })
   .map(makePlan);
+
+const seldom = (arbitrary) => fc.oneof(fc.constant(null), fc.constant(null), arbitrary);
 
 const ages = fc.oneof(fc.integer({ min: 16, max: 100 }), hundredths(16, 100));
 
@@ -120,7 +123,7 @@ const mixedBlessings = fc
     }),
     recurring(['careerBreak'], { fromAge: ages }).map((event) => ({
       ...event,
-      untilAge: Math.min(100, event.fromAge + 1.5),
+      untilAge: event.untilAge && Math.min(100, event.fromAge + 1.5),
     })),
   )
   .map(asEvent);
@@ -141,6 +144,10 @@ export const lives = fc
         balance: hundredths(0, 400000),
         monthlyContribution: fc.oneof(fc.constant(0), hundredths(0, 2000)),
         isCash: fc.constantFrom(false, false, true),
+        returnPct: seldom(hundredths(-5, 15)),
+        keepUpTo: seldom(hundredths(0, 300000)),
+        paidIn: seldom(hundredths(0, 300000)),
+        taxedPct: fc.constantFrom(100, 100, 50, 0),
         lockedUntilAge: fc.option(ages, { freq: 2 }),
         opensYearsAfterStop: fc.option(fc.integer({ min: 0, max: 10 }), { freq: 2 }),
         isPartners: fc.boolean(),

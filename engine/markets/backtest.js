@@ -37,16 +37,16 @@ function* sweepAll(course, { mostFailures = Infinity, onNeed } = {}) {
  * @returns Of all `starts`, how many `lasted`, and how many of the rest were only `lockedOut`: short until an
  *   account opened, and never out of money. `failed` and `lockedOutStarts` number those starts. `worst` is
  *   `{ start, monthIndex }` for the run that was short soonest; `isWorstLockedOut` if it had money locked then.
- *   `cashShare` of the total was tested as cash.
+ *   `steady` is the part of the total that markets did not move.
  */
 export function* backtestOf(projection, monthIndex) {
   const course = courseOf(projection, monthIndex);
   const { failed, worst, left } = yield* sweepAll(course);
-  const hasLocks = projection.run.schedule.locks.length > 0;
+  const hasLocks = course.needs.some(({ locked }) => locked > 0);
   const lockedOutStarts = hasLocks ? failed.filter((start) => left[start] !== RAN_OUT) : [];
   return {
     monthIndex,
-    cashShare: course.cashShare,
+    steady: course.steady,
     starts: startCount(),
     lasted: startCount() - failed.length,
     lockedOut: lockedOutStarts.length,
@@ -112,7 +112,7 @@ function spacedMonths(first, last, gap) {
 /** The worst run ends where its whole balance does. One that only waited for a lock carries on. */
 function worstPath(projection, { monthIndex, worst, worstStart, isWorstLockedOut }) {
   const later = isWorstLockedOut
-    ? spacedMonths(worst.monthIndex, projection.lastMonthIndex, 12).slice(1)
+    ? spacedMonths(worst.monthIndex, projection.endMonthIndex, 12).slice(1)
     : [];
   const months = [...spacedMonths(monthIndex, worst.monthIndex, 6), ...later];
   const course = courseOf(projection, monthIndex, months);
@@ -131,7 +131,7 @@ const POINTS_A_PATH = 12;
  */
 export function* pathsOf(projection, result) {
   const { monthIndex } = result;
-  const lastMonth = projection.lastMonthIndex;
+  const lastMonth = projection.endMonthIndex;
   const gap = Math.max(1, Math.ceil((lastMonth - monthIndex) / POINTS_A_PATH));
   const months = spacedMonths(monthIndex, lastMonth, gap);
   const course = courseOf(projection, monthIndex, months);

@@ -1,46 +1,47 @@
 // How far could luck move the date? History's swings around the user's own average return.
-import memoizeOne from 'memoize-one';
-import { leverOf, monthlyGrowthOf } from '../plan';
-import { firstMonthOf, growthYear, project, simulate, statesTo, stopGoal } from '../projection';
+import { covers, leverOf, poolsOf } from '../plan';
+import { MARGIN, openLedger, project, requiredIn, targetIn, workMonth } from '../projection';
 import { atRanks, mixOf, startCount } from './record';
 import { finish } from './work';
 
 const januaryCount = () => Math.ceil(startCount() / 12);
 
-/** The record a year at a time, going round for as long as the last run can need. */
-const yearsOf = memoizeOne((stockSharePct, returnPct, inflationPct, lastMonth) => {
-  const { months, mean } = mixOf(stockSharePct);
-  const scale = monthlyGrowthOf(returnPct, inflationPct) / mean;
-  return Array.from({ length: januaryCount() + Math.ceil(lastMonth / 12) }, (_, year) =>
-    growthYear((month) => months[(year * 12 + month) % months.length] * scale, inflationPct),
-  );
-});
-
 /**
  * As `dateRange`, for a projection, as work. `band` has the `low` and `high`
  * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`, if given.
  */
-export function* rangeOf({ plan, targets }, bandMonth) {
-  const { schedule } = targets;
-  const { nominalReturnPct, inflationPct } = plan.assumptions;
-  const years = yearsOf(
-    leverOf(plan, 'stockSharePct'),
-    nominalReturnPct,
-    inflationPct,
-    schedule.lastMonth,
-  );
-  const goal = stopGoal(targets);
-  const dates = [];
-  const hasBand = bandMonth !== undefined;
-  const totals = Array.from({ length: hasBand ? Math.floor(bandMonth / 12) + 1 : 0 }, () => []);
+export function* rangeOf({ plan, targets, fiMonthIndex }, bandMonth = -1) {
+  const { run, schedule, knownTargets } = targets;
+  const { lastMonth } = schedule;
+  const { months, mean } = mixOf(leverOf(plan, 'stockSharePct'));
+  const scale = run.growth / mean;
+  const pools = poolsOf(plan.accounts);
+  const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
 
-  for (let january = 0; january < januaryCount(); january++) {
-    if (january % 8 === 0) yield;
-    const run = simulate(schedule, years.slice(january));
-    dates.push(firstMonthOf(run, goal, schedule.lastMonth) ?? Infinity);
-    if (!hasBand) continue;
-    for (const { month, total } of statesTo(run, bandMonth))
+  /** The date for a start in a month of the record, or Infinity. It adds to `totals` on the way. */
+  function dateFrom(start) {
+    const ledger = openLedger(pools, plan, schedule);
+    let date = Infinity;
+    for (let month = 0; month <= lastMonth && (month <= date || month <= bandMonth); month++) {
+      const { total } = ledger;
       if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(total);
+      const isNear =
+        month < date && total + MARGIN >= (knownTargets[month] ?? targetIn(targets, month));
+      if (isNear && covers(total, requiredIn(targets, month, ledger.rows))) date = month;
+      workMonth(ledger, months[(start + month) % months.length] * scale);
+    }
+    return date;
+  }
+
+  // Otherwise the first start would have to weigh all these months in one piece.
+  for (let month = 0; month <= (fiMonthIndex ?? lastMonth); month++) {
+    if (month % 12 === 0) yield;
+    targetIn(targets, month);
+  }
+  const dates = [];
+  for (let january = 0; january < januaryCount(); january++) {
+    yield;
+    dates.push(dateFrom(january * 12));
   }
 
   yield;

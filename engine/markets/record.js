@@ -1,6 +1,7 @@
 // The market record: real monthly growth since 1871. `assets/markets/README.md` has its source.
 import memoizeOne from 'memoize-one';
 import { dayOfMonthIndex, FINAL_AGE } from '../plan';
+import { ALL_INVESTED, blendedGrowth } from '../projection';
 // By name, since Metro loads a default import at launch, and a named one on first use.
 import { bonds, firstMonth, prices, stocks } from './factors.json';
 
@@ -23,14 +24,14 @@ export const mixOf = memoizeOne((stockSharePct) => {
 /** What is left of a month's growth after a yearly fee. */
 export const afterFee = (feePct) => (1 - feePct / 100) ** (1 / 12);
 
-/** The mix's yearly return after inflation and any fee, over the whole record, with a share held in cash. */
-export function marketReturnPct(stockSharePct, feePct = 0, cashShare = 0) {
+/** The mix's yearly return after inflation and any fee, over the whole record, beside any `steady` money. */
+export function marketReturnPct(stockSharePct, feePct = 0, steady = ALL_INVESTED) {
   const { months, mean } = mixOf(stockSharePct);
-  const invested = (1 - cashShare) * afterFee(feePct);
+  const kept = afterFee(feePct);
   const monthly =
-    cashShare === 0
-      ? mean * invested
-      : months.reduce((grown, growth) => grown * (cashShare + invested * growth), 1) **
+    steady.share === 0
+      ? mean * kept
+      : months.reduce((grown, growth) => grown * blendedGrowth(steady, kept * growth), 1) **
         (1 / months.length);
   return (monthly ** 12 - 1) * 100;
 }

@@ -5,7 +5,14 @@
 // add up, and tables of them give the cost of a whole run of like needs in one subtraction.
 import memoizeOne from 'memoize-one';
 import { covers, leverOf, loansOf, paymentsOf } from '../plan';
-import { firstPassing, fixedWorthIn, livingOf, oneOffNeedOf, retirementOf } from '../projection';
+import {
+  blendedGrowth,
+  firstPassing,
+  fixedWorthIn,
+  oneOffNeedOf,
+  retirementOf,
+  withTax,
+} from '../projection';
 import { afterFee, downRecord, longRecordLength, mixOf, priceRecord, startCount } from './record';
 
 /**
@@ -29,16 +36,16 @@ function sumsAhead(amounts) {
 }
 
 /**
- * `worth[month]` is the 1871 sum that grows to 1 by that month, if `cashShare` of it does not grow. `ahead`
+ * `worth[month]` is the 1871 sum that grows to 1 by that month, with some `share` of it steady. `ahead`
  * adds those up; `downAhead` only where stocks were down, and `fixedAhead` for 1 that does not rise.
  */
-const tablesOf = memoizeOne((stockSharePct, feePct, cashShare) => {
+const tablesOf = memoizeOne((stockSharePct, feePct, share, growth) => {
   const { months } = mixOf(stockSharePct);
-  const invested = (1 - cashShare) * afterFee(feePct);
+  const [steady, kept] = [{ share, growth }, afterFee(feePct)];
   const worth = new Float64Array(longRecordLength());
   for (let month = 0, value = 1; month < worth.length; month++) {
     worth[month] = value;
-    value /= cashShare + invested * months[month % months.length];
+    value /= blendedGrowth(steady, kept * months[month % months.length]);
   }
   // A step is paid at its end, but goes by the stocks and the prices of its start.
   const byStep = (record, combine) =>
@@ -62,23 +69,22 @@ const mostFixedWorth = memoizeOne(() => {
  * @param {number[]} [cuts] Months in which a need must end.
  */
 export function courseOf({ plan, run }, stopMonth, cuts) {
-  const { total, cashShare, stretches } = retirementOf(run, stopMonth, cuts);
-  const living = livingOf(plan);
+  const { total, steady, tax, stretches } = retirementOf(run, stopMonth, cuts);
+  const spending = leverOf(plan, 'spending');
   // A loan cannot be paid any less in a crash, and one that has ended is no longer there to cut.
   const cut =
-    (Math.max(0, living.spending - paymentsOf(loansOf(plan))) / 12) *
-    (leverOf(plan, 'crashCutPct') / 100);
+    (Math.max(0, spending - paymentsOf(loansOf(plan))) / 12) * (leverOf(plan, 'crashCutPct') / 100);
   const fixedWorth = fixedWorthIn(run.schedule, stopMonth);
 
   const needs = [];
   for (const stretch of stretches) {
     const { from, to, locked } = stretch;
-    const rising = living.spending / 12 - stretch.stopped;
+    const rising = spending / 12 - stretch.stopped;
     const fixed = -stretch.stoppedFixed * fixedWorth;
     const mostFixed = fixed && fixed * mostFixedWorth();
     const alwaysAdds = rising + Math.max(0, mostFixed) <= 0;
     const isMixed = !alwaysAdds && rising - cut + Math.min(0, mostFixed) < 0;
-    const taxFactor = alwaysAdds ? 1 : 1 / living.leftAfterTax;
+    const taxFactor = alwaysAdds ? 1 : withTax(1, tax);
     const add = (start, end, once) =>
       start < end &&
       needs.push({
@@ -92,7 +98,7 @@ export function courseOf({ plan, run }, stopMonth, cuts) {
         isMixed,
         taxFactor,
       });
-    const once = oneOffNeedOf(stretch, living);
+    const once = oneOffNeedOf(stretch, tax);
     add(from, once ? to - 1 : to, 0);
     if (once) add(to - 1, to, once);
   }
@@ -100,11 +106,12 @@ export function courseOf({ plan, run }, stopMonth, cuts) {
   const { worth, ahead, ...tables } = tablesOf(
     leverOf(plan, 'stockSharePct'),
     leverOf(plan, 'feePct'),
-    cashShare,
+    steady.share,
+    steady.growth,
   );
   return {
     total,
-    cashShare,
+    steady,
     needs,
     worth,
     ahead,

@@ -1,6 +1,6 @@
 // Life events: what each kind does to the plan, and when.
 import { FINAL_AGE } from './limits';
-import { lastMonthOf, monthAtAge, ownerAgeOf, timelineOf } from './timeline';
+import { endMonthOf, monthAtAge, ownerAgeOf, timelineOf } from './timeline';
 
 /**
  * All that the engine knows of a kind. `sign` is 1 for money in, and `changes` is the part of a budget
@@ -37,7 +37,7 @@ export function monthsOf(event, timeline, stopMonth = timeline.stoppedIn) {
   const start = fromAge === 'stop' ? (stopMonth ?? 0) : 0;
   const from = typeof fromAge === 'number' ? monthAtAge(fromAge, ownerAge) : start;
   if (isTerm(event) && stopMonth !== null)
-    return { from, until: Math.min(from + Math.round(forYears * 12), lastMonthOf(timeline)) };
+    return { from, until: Math.min(from + Math.round(forYears * 12), endMonthOf(timeline)) };
   const isForLife = Math.round((untilAge ?? FINAL_AGE) * 12) >= FINAL_AGE * 12;
   return { from, until: isForLife ? Infinity : monthAtAge(untilAge, ownerAge) };
 }

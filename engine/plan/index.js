@@ -1,4 +1,5 @@
 // What a person enters: its limits, its calendar, and what it says without any projecting.
+export * from './accounts';
 export * from './budget';
 export * from './calendar';
 export * from './events';

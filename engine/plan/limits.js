@@ -4,6 +4,8 @@ import { completedYears, localDayOf, localNoonOf, shiftMonths } from './calendar
 
 export const MAX_AMOUNT = 1e10;
 export const MAX_ACCOUNTS = 500;
+/** The ledger's time grows with the number of accounts that behave differently. */
+export const MAX_POOLS = 40;
 export const MAX_EVENTS = 100;
 export const MAX_KEPT_PLANS = 3;
 export const MAX_NAME_LENGTH = 40;

@@ -19,8 +19,6 @@ export const monthlyGrowthOf = (returnPct, inflationPct) =>
 export const isPastCoastAge = ({ profile, assumptions }, today) =>
   ageInMonths(profile.birthDate, today) >= assumptions.coastAge * 12;
 
-export const hasCash = ({ accounts }) => accounts.some(({ isCash }) => isCash);
-
 /** Summed in cents, so that the order and number of accounts add no error. */
 export function sumAccounts(accounts) {
   let balanceCents = 0;

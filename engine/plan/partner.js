@@ -2,13 +2,13 @@
 import { monthsBetween } from './calendar';
 import { kindOf } from './events';
 import { clampTo, FINAL_AGE, LIMITS } from './limits';
+import { ageOfMonths } from './timeline';
 
 const EVENT_AGES = { min: 0, max: FINAL_AGE };
 
 const isFinal = (age) => Math.round(age * 12) >= FINAL_AGE * 12;
 
-/** Two decimals are enough to tell the month: 59.58 is 59 years and 7 months. */
-const agePlus = (age, months) => Math.round(((Math.round(age * 12) + months) * 100) / 12) / 100;
+const agePlus = (age, months) => ageOfMonths(Math.round(age * 12) + months);
 
 function ownAccount({ isPartners, ...account }, monthsOlder) {
   if (!account.lockedUntilAge) return account;

@@ -22,12 +22,19 @@ export const timelineOf = ({ birthDate, partnerBirthDate, stoppedOn }, day) => {
 /** The month index in which an age falls, for someone who is `ageMonths` old in month 0. */
 export const monthAtAge = (age, ageMonths) => Math.round(age * 12) - ageMonths;
 
+/** An age in months as it is stored. Two decimals tell the month: 59.58 is 59 years and 7 months. */
+export const ageOfMonths = (months) => Math.round((months * 100) / 12) / 100;
+
 /** The age in month 0 of whoever an account or event belongs to. */
 export const ownerAgeOf = ({ isPartners }, timeline) =>
   isPartners ? timeline.partnerAgeMonths : timeline.ageMonths;
 
 /** The month in which the user turns 100. */
 export const lastMonthOf = ({ ageMonths }) => FINAL_AGE * 12 - ageMonths;
+
+/** The month to which the money must last: the one in which the younger of a couple turns 100. */
+export const endMonthOf = ({ ageMonths, partnerAgeMonths }) =>
+  FINAL_AGE * 12 - Math.min(ageMonths, partnerAgeMonths);
 
 /**
  * The month in which an account opens: 0 or earlier if it is open now. Without a month of stopping, that
@@ -39,7 +46,7 @@ export function unlockMonthOf(account, timeline, stopMonth = timeline.stoppedIn)
   const byAge = monthAtAge(lockedUntilAge, ownerAgeOf(account, timeline));
   const opensEarly = stopMonth !== null && opensYearsAfterStop !== null;
   const early = opensEarly ? stopMonth + 12 * opensYearsAfterStop : Infinity;
-  return Math.min(byAge, early, lastMonthOf(timeline));
+  return Math.min(byAge, early, endMonthOf(timeline));
 }
 
 export const isStillLocked = (account, profile, day) =>

@@ -1,62 +1,88 @@
 // Coast: the total from which growth alone, with no more saving, meets the target at the coast age.
-import { covers, monthAtAge } from '../plan';
-import { eventsIn, savingIn } from './schedule';
-import { allCashOf, MARGIN } from './simulation';
-import { requiredIn, targetIn } from './target';
+import { covers, kindOf, monthAtAge, monthsOf } from '../plan';
+import { rowsAt, stateAt } from './run';
+import { scheduleOf } from './schedule';
+import { firstMonth } from './search';
+import { requiredIn, targetIn, targetsOf } from './target';
+
+/** Coast promises that no one works after its age, so this leaves out pay for some years from stopping. */
+function targetWithoutPay(plan, targets, month) {
+  const isPay = (event) =>
+    kindOf(event).changes === 'income' &&
+    event.fromAge === 'stop' &&
+    monthsOf(event, targets.schedule.timeline, month).until < Infinity;
+  if (!plan.events.some(isPay)) return targetIn(targets, month);
+  const schedule = scheduleOf({ ...plan, events: plan.events.filter((event) => !isPay(event)) });
+  return targetIn(
+    targetsOf({ ...targets.run, schedule }, targets.spending, plan.assumptions),
+    month,
+  );
+}
 
 /**
  * For each month up to the coast age: what savings must grow to by that age. It is the target then, plus
  * whatever the plan still takes out on the way and less its windfalls, each with the growth that it misses.
  */
-function wantedByMonth(schedule, coastMonth, target, growth) {
-  const wanted = new Float64Array(coastMonth + 1).fill(target);
+function wantedByMonth(run, coastMonth, target, growth) {
+  const wanted = new Float64Array(coastMonth);
   let amount = target;
-  for (let index = schedule.stretches.length - 1; index >= 0; index--) {
-    const stretch = schedule.stretches[index];
+  for (const stretch of run.schedule.stretches.filter(({ from }) => from < coastMonth).reverse()) {
     const { from, to, working, workingFixed, windfall, purchase } = stretch;
-    if (from >= coastMonth) continue;
     if (to <= coastMonth) amount += (purchase - windfall) * growth ** (coastMonth - to);
-
-    // Coasting drops the saving, and keeps only what the plan takes out.
     const last = Math.min(to, coastMonth);
     wanted.fill(amount, from, last);
-    if (savingIn(schedule, stretch, from) + working + Math.min(0, workingFixed) >= 0) continue;
-    for (let month = last - 1; month >= from; month--) {
-      const flow = savingIn(schedule, stretch, month) + eventsIn(schedule, stretch, month);
-      if (flow < 0) amount -= flow * growth ** (coastMonth - month - 1);
-      wanted[month] = amount;
+    if (working + Math.min(0, workingFixed) >= 0) continue;
+
+    // Coasting drops the saving, and keeps only what the plan takes out.
+    for (let month = last; month > from; month--) {
+      const { putIn, events } = stateAt(run, month);
+      if (putIn + events < 0) amount -= (putIn + events) * growth ** (coastMonth - month);
+      wanted[month - 1] = amount;
     }
   }
   return wanted;
 }
 
 /**
- * @returns A goal for the simulation that holds up to `lastMonth`, the last before the coast age,
- *   with `numberOf`, the coast number of a state, which is never more than it takes to stop.
+ * @returns The coast `number` of month 0, which is never more than it takes to stop; and the first
+ *   `monthIndex` before the coast age, and up to `lastMonth`, that meets its own number, or null.
  */
-export function coastGoal(schedule, targets, coastAge, monthlyGrowth) {
-  const coastMonth = Math.max(0, monthAtAge(coastAge, schedule.timeline.ageMonths));
-  const growth = Math.max(1, monthlyGrowth);
-  const wanted = wantedByMonth(schedule, coastMonth, targetIn(targets, coastMonth), growth);
+export function coastOf(plan, targets, lastMonth) {
+  const { run, schedule } = targets;
+  const coastMonth = monthAtAge(plan.assumptions.coastAge, schedule.timeline.ageMonths);
+  if (coastMonth <= 0) return { number: requiredIn(targets, 0), monthIndex: null };
+  const growth = Math.max(1, run.growth);
+  const wanted = wantedByMonth(
+    run,
+    coastMonth,
+    targetWithoutPay(plan, targets, coastMonth),
+    growth,
+  );
+  const hasSteady = run.rows.some(({ ownGrowth }) => ownGrowth !== null);
 
-  const { open, locked } = schedule.first;
-  const hasCash = open.cash + open.cashContribution + locked.cash + locked.cashContribution > 0;
-
-  // Cash counts as it is, and the rest has time to grow.
-  const numberFor = (amount, cash, month) =>
-    amount <= cash ? Math.max(0, amount) : cash + (amount - cash) / growth ** (coastMonth - month);
-  const numberOf = (state) => numberFor(wanted[state.month], allCashOf(state), state.month);
+  // Steady money grows at its own rates, and whatever else is wanted is taken to be invested.
+  function numberIn(month) {
+    const amount = wanted[month];
+    if (amount <= 0) return 0;
+    const months = coastMonth - month;
+    let steady = 0;
+    let grown = 0;
+    const rows = hasSteady ? rowsAt(run, month) : [];
+    for (let at = 0; at < rows.length; at++) {
+      const { balance, ownGrowth } = rows[at];
+      if (ownGrowth === null) continue;
+      steady += balance;
+      grown += ownGrowth > 1 ? balance * ownGrowth ** months : balance;
+    }
+    return amount <= grown
+      ? (steady * amount) / grown
+      : steady + (amount - grown) / growth ** months;
+  }
 
   return {
-    lastMonth: coastMonth - 1,
-    numberOf: (state) =>
-      Math.min(state.month < coastMonth ? numberOf(state) : Infinity, requiredIn(targets, state)),
-    isMet: (state) => state.month < coastMonth && covers(state.total, numberOf(state)),
-    mayBeMet(before, after) {
-      const last = after.month < coastMonth ? after.month : coastMonth;
-      const amount = wanted[last] < wanted[last - 1] ? wanted[last] : wanted[last - 1];
-      const cash = hasCash ? Math.min(allCashOf(before), allCashOf(after)) : 0;
-      return after.ceiling + MARGIN >= numberFor(amount, cash, before.month + 1);
-    },
+    number: Math.min(numberIn(0), requiredIn(targets, 0)),
+    monthIndex: firstMonth(0, Math.min(coastMonth - 1, lastMonth), (month) =>
+      covers(stateAt(run, month).total, numberIn(month)),
+    ),
   };
 }

@@ -3,27 +3,25 @@ import {
   countedEvents,
   covers,
   kindOf,
-  monthlyGrowthOf,
+  leverOf,
   monthsOf,
   planOf,
   stoppedFlowsOf,
   unlockMonthOf,
 } from '../plan';
-import { livingOf, oneOffNeedOf, withTax } from './needs';
-import { runOf } from './project';
-import { retirementOf } from './retirement';
+import { needIn } from './needs';
+import { blendedGrowth, retirementOf } from './retirement';
+import { runOf } from './run';
 import { fixedWorthIn, worthAtStart } from './schedule';
 
 /**
- * Lives on savings from a month until they run out, or to 100. The lists are by the steps gone: the whole
+ * Lives on savings from a month until they run out, or to the plan's end. The lists are by the steps gone: the whole
  * balance, the part that can be reached, and in `gaps` and `needs` what each step took before and after tax.
  */
 function liveOn(plan, run, stopMonth) {
-  const { total, cashShare, stretches } = retirementOf(run, stopMonth);
-  const { nominalReturnPct, inflationPct } = plan.assumptions;
-  const growth = cashShare + (1 - cashShare) * monthlyGrowthOf(nominalReturnPct, inflationPct);
-  const living = livingOf(plan);
-  const leftAfterAMonth = fixedWorthIn(run.schedule, 1);
+  const { total, steady, tax, stretches } = retirementOf(run, stopMonth);
+  const growth = blendedGrowth(steady, run.growth);
+  const spending = leverOf(plan, 'spending');
   const life = {
     balances: [total],
     open: [total - (stretches[0]?.locked ?? 0)],
@@ -31,20 +29,17 @@ function liveOn(plan, run, stopMonth) {
     needs: [0],
   };
 
-  let [balance, grown, fixedWorth] = [total, 1, fixedWorthIn(run.schedule, stopMonth)];
+  let [balance, grown, gap, need] = [total, 1, 0, 0];
   for (const stretch of stretches) {
-    const { from, to, stopped, stoppedFixed, locked } = stretch;
-    const rising = living.spending / 12 - stopped;
-    for (let month = from + 1; month <= to; month++) {
-      let gap = rising - stoppedFixed * fixedWorth;
-      let need = withTax(gap, living);
-      if (month === to) {
-        gap += stretch.purchase - stretch.windfall;
-        need += oneOffNeedOf(stretch, living);
+    const { from, to, stoppedFixed, locked } = stretch;
+    for (let month = from; month < to; month++) {
+      // Within a stretch, only a fixed amount or the one-offs at its end can change the need.
+      if (month === from || month === to - 1 || stoppedFixed) {
+        gap = needIn(run.schedule, stretch, month, spending, 0);
+        need = needIn(run.schedule, stretch, month, spending, tax);
       }
       balance = balance * growth - need;
       grown *= growth;
-      fixedWorth *= leftAfterAMonth;
       life.balances.push(balance);
       life.open.push(balance - locked * grown);
       life.gaps.push(gap);
@@ -141,7 +136,7 @@ export function drawdownOf({ plan, run }, monthIndex) {
   const stepsLasted = balances.length - (hasRunOut ? 2 : 1);
   const isLockedOut = (amount, step) =>
     amount < 0 && step > 0 && step <= stepsLasted && !covers(amount, 0);
-  const lockedOutStep = run.schedule.locks.length > 0 ? open.findIndex(isLockedOut) : -1;
+  const lockedOutStep = open[0] < balances[0] ? open.findIndex(isLockedOut) : -1;
   let rows;
   return {
     monthIndex,
@@ -174,7 +169,7 @@ export function changesAfter(saved, projection, monthIndex) {
   const changes = [];
   const add = (kind, item, month) =>
     month >= monthIndex &&
-    month < projection.lastMonthIndex &&
+    month < projection.endMonthIndex &&
     changes.push({ kind, item, monthIndex: month });
   for (const event of countedEvents(saved)) {
     const { isOnce, isLoan, needsWork } = kindOf(event);

@@ -42,7 +42,11 @@ describe('with no cash, a plan that stops on its date', () => {
   const neverRunsOut = (assumptions, isIncluded) =>
     holds(
       fc.property(lives.filter(isIncluded), (life) => {
-        const accounts = life.accounts.map((account) => ({ ...account, isCash: false }));
+        const accounts = life.accounts.map((account) => ({
+          ...account,
+          isCash: false,
+          returnPct: null,
+        }));
         const plan = { ...life, accounts, assumptions: makePlan({ assumptions }).assumptions };
         const { fiMonthIndex } = project(plan);
         fc.pre(fiMonthIndex !== null);

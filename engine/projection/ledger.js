@@ -1,73 +1,189 @@
-// The projection as a table that adds up, and the target in the money of its own day.
-import { clampTo, dayOfMonthIndex, kindOf } from '../plan';
-import { MILESTONE_KINDS, milestoneOf } from './milestones';
-import { targetAt } from './project';
-import { ageIn, eventStarts, shownBalanceAt, yearlyMonths } from './readings';
-import { eventsIn, savingIn } from './schedule';
-import { investedIn, lockedIn, stateAt } from './simulation';
+// The ledger: every account's balance, a month at a time. It follows "The ledger" in docs/model.md, whose
+// steps are numbered here. The projection, the range of dates and the carrying of old balances all use it.
+//
+// The range of dates takes it through some 90,000 months, so its loops are plain and allocate nothing.
+import { isSteady, monthlyGrowthOf, roundToCents, unlockMonthOf } from '../plan';
+import { fixedWorthIn } from './schedule';
 
-/** What was saved, what events brought or took, and what investments earned, between two months. */
-function flowsBetween(projection, from, to) {
-  const { schedule } = projection.run;
-  const flows = { putIn: 0, events: 0, growth: 0 };
-  for (let month = from, before = stateAt(projection.run, from); month < to; month++) {
-    const after = stateAt(projection.run, month + 1);
-    const { stretch } = after;
-    flows.putIn += savingIn(schedule, stretch, month);
-    flows.events += eventsIn(schedule, stretch, month);
-    if (after.month === stretch.to) flows.events += stretch.windfall - stretch.purchase;
-    flows.growth +=
-      (Math.max(0, before.open) + investedIn(lockedIn(before), before.units)) *
-      (projection.growth - 1);
-    before = after;
-  }
-  return flows;
+/** Takes the loose money of a plan that has no open invested account. It is none of the user's own. */
+export const OTHER_SAVINGS = { monthlyContribution: 0, taxedPct: 50 };
+
+/** An account, or a pool of `count` accounts that behave alike. */
+function rowOf(account, { inflationPct }, timeline) {
+  const steady = isSteady(account);
+  return {
+    balance: account.balance,
+    contribution: account.monthlyContribution,
+    count: account.count ?? 1,
+    /** Null for an invested account, which grows as the markets do. */
+    ownGrowth: steady ? monthlyGrowthOf(account.returnPct ?? inflationPct, inflationPct) : null,
+    keepUpTo: steady ? (account.keepUpTo ?? null) : null,
+    taxedShare: (account.taxedPct ?? 100) / 100,
+    paidIn: account.paidIn ?? null,
+    opensIn: unlockMonthOf(account, timeline),
+    /** It opens this many months after stopping, if that is sooner. */
+    wait: 12 * (account.opensYearsAfterStop ?? Infinity),
+  };
+}
+
+/** Sorts out the rows that are open in a month. */
+function openRows(ledger, month) {
+  const open = ledger.rows.filter(({ opensIn }) => opensIn <= month);
+  ledger.open = open;
+  ledger.invested = open.filter(({ ownGrowth }) => ownGrowth === null);
+  ledger.steady = open.filter(({ ownGrowth }) => ownGrowth !== null);
+  ledger.nextOpening = Math.min(
+    ...ledger.rows.map(({ opensIn }) => (opensIn > month ? opensIn : Infinity)),
+  );
 }
 
 /**
- * A row for month 0, then one for each period of up to 12 months, dated by its end. The last is the
- * date, or 100 if there is none. Amounts are whole units. Growth is what investments earned, give or
- * take the rounding of the other figures, so that each balance is the last plus `putIn`, `events` and
- * `growth`. `milestones` lists those in the period, and `starts` the events that are first paid in it.
+ * Adds an amount to some rows in proportion to their balances, or takes a negative one from them.
+ * @returns What they could not give, as a negative amount; or 0.
  */
-export function yearByYear(projection) {
-  const { startDay, plan, fiMonthIndex, lastMonthIndex } = projection;
-  const milestones = MILESTONE_KINDS.map((kind) => ({ kind, ...milestoneOf(projection, kind) }));
-  const months = yearlyMonths(fiMonthIndex ?? lastMonthIndex);
-  const firstSteps = eventStarts(plan.events, projection, null)
-    .filter(({ monthIndex }) => monthIndex > 0)
-    .map(({ event, monthIndex }) => ({
-      event,
-      step: kindOf(event).isOnce ? monthIndex : monthIndex + 1,
-    }));
-  const balances = months.map((month) => shownBalanceAt(projection, month));
-
-  return months.map((monthIndex, row) => {
-    const previous = Math.max(0, row - 1);
-    const flows = flowsBetween(projection, months[previous], monthIndex);
-    const [putIn, events, growth] = [flows.putIn, flows.events, flows.growth].map(Math.round);
-    const rounding = balances[row] - balances[previous] - putIn - events - growth;
-    const most = 3 + Math.floor(Math.abs(balances[row]) * 1e-13);
-    return {
-      monthIndex,
-      date: dayOfMonthIndex(startDay, monthIndex),
-      age: ageIn(projection, monthIndex),
-      putIn,
-      events,
-      growth: growth + clampTo(rounding, { min: -most, max: most }),
-      balance: balances[row],
-      target: targetAt(projection, monthIndex),
-      starts: firstSteps
-        .filter(({ step }) => step > months[previous] && step <= monthIndex)
-        .map(({ event }) => event),
-      milestones: milestones.filter(
-        (milestone) =>
-          milestone.monthIndex !== null && Math.ceil(milestone.monthIndex / 12) === row,
-      ),
-    };
-  });
+export function share(rows, amount) {
+  if (rows.length === 1) {
+    const row = rows[0];
+    const balance = row.balance + amount;
+    row.balance = balance > 0 ? balance : 0;
+    return balance > 0 ? 0 : balance;
+  }
+  let held = 0;
+  let count = 0;
+  for (let at = 0; at < rows.length; at++) {
+    if (rows[at].balance > 0) held += rows[at].balance;
+    count += rows[at].count;
+  }
+  const moved = amount < -held ? -held : amount;
+  for (let at = 0; at < rows.length; at++) {
+    const row = rows[at];
+    // With nothing to go by, the user's own accounts take equal parts.
+    if (held === 0) row.balance += (moved * row.count) / count;
+    else if (row.balance > 0) row.balance *= 1 + moved / held;
+  }
+  return amount - moved;
 }
 
-/** The target after inflation up to the month in which it is reached, or null if it never is. */
-export const inflatedTarget = ({ fiNumber, fiMonthIndex }, inflationPct) =>
-  fiMonthIndex === null ? null : fiNumber * (1 + inflationPct / 100) ** (fiMonthIndex / 12);
+/** Step 5: puts loose money into the open accounts, or takes it from them. It returns the shortfall. */
+function place(ledger, loose) {
+  const missing = share(ledger.invested, loose);
+  return missing < 0 ? 0 - share(ledger.steady, missing) : 0;
+}
+
+/**
+ * The ledger in month 0.
+ * @param {object[]} accounts Each gets a row, in this order. Other savings follow, if they can ever hold anything.
+ * @param {number} [plan.otherSavings] What they hold already. Below 0, it is a shortfall.
+ */
+export function openLedger(accounts, { assumptions, otherSavings = 0 }, schedule) {
+  const rows = accounts.map((account) => rowOf(account, assumptions, schedule.timeline));
+  const total = roundToCents(rows.reduce((sum, { balance }) => sum + balance, otherSavings));
+  if (otherSavings > 0 || !rows.some((row) => row.ownGrowth === null && row.opensIn <= 0)) {
+    const other = { ...OTHER_SAVINGS, balance: Math.max(0, otherSavings), count: 0 };
+    rows.push(rowOf(other, assumptions, schedule.timeline));
+  }
+  const ledger = {
+    schedule,
+    stretch: schedule.first,
+    month: 0,
+    rows,
+    total,
+    shortfall: 0,
+    /** In the last step: contributions with extra saving, and recurring events. */
+    putIn: 0,
+    events: 0,
+    /** All that has come or gone so far with no account of its own. */
+    unplaced: 0,
+  };
+  openRows(ledger, 0);
+  if (otherSavings < 0) ledger.shortfall = place(ledger, otherSavings);
+  return ledger;
+}
+
+/** Moves a ledger on by a month of work, in which invested money is multiplied by `growth`. */
+export function workMonth(ledger, growth) {
+  const { schedule, rows } = ledger;
+  const last = ledger.month;
+  const month = (ledger.month = last + 1);
+  if (last === ledger.stretch.to) ledger.stretch = ledger.stretch.next;
+  if (month === ledger.nextOpening) openRows(ledger, month);
+  const { stretch } = ledger;
+  const { saves, workingFixed } = stretch;
+  const raise =
+    schedule.savingGrowth === 1
+      ? saves
+      : saves * schedule.savingGrowth ** Math.floor((last + schedule.monthsSinceRaise) / 12);
+
+  // Steps 1 and 2: growth, and contributions.
+  let held = 0;
+  let contributed = 0;
+  let overflow = 0;
+  for (let at = rows.length - 1; at >= 0; at--) {
+    const row = rows[at];
+    const contribution = row.contribution * raise;
+    let balance = row.balance * (row.ownGrowth || growth) + contribution;
+    if (row.paidIn !== null) row.paidIn = row.paidIn * fixedWorthIn(schedule, 1) + contribution;
+    if (row.keepUpTo !== null && balance > row.keepUpTo && row.opensIn <= month) {
+      overflow += balance - row.keepUpTo;
+      balance = row.keepUpTo;
+    }
+    held += row.balance = balance;
+    contributed += contribution;
+  }
+
+  // Step 3: loose money.
+  const extra = schedule.extraSaving * saves;
+  const events = stretch.working + (workingFixed && workingFixed * fixedWorthIn(schedule, last));
+  let loose = extra + events + overflow;
+  ledger.unplaced += loose < 0 ? -loose : loose;
+  loose -= ledger.shortfall;
+  ledger.total = held + loose;
+  ledger.putIn = contributed + extra;
+  ledger.events = events;
+
+  // Step 4: one-offs. A purchase takes steady money first.
+  if (month === stretch.to) {
+    const { windfall, purchase } = stretch;
+    loose += windfall + share(ledger.steady, -purchase);
+    ledger.total += windfall - purchase;
+    ledger.unplaced += windfall + purchase;
+  }
+
+  ledger.shortfall = loose === 0 ? 0 : place(ledger, loose);
+}
+
+/**
+ * The same once work has stopped. Nothing is saved, and the open accounts pay the month's `need` as far as
+ * they can: there is no later pay to make up a shortfall from.
+ */
+export function drawMonth(ledger, growth, need) {
+  if (++ledger.month === ledger.nextOpening) openRows(ledger, ledger.month);
+  for (const row of ledger.rows) {
+    row.balance *= row.ownGrowth ?? growth;
+    if (row.paidIn !== null) row.paidIn *= fixedWorthIn(ledger.schedule, 1);
+  }
+  ledger.unplaced += Math.abs(need);
+  let missing = -share(ledger.open, -need);
+  // What was paid into a locked account can be taken out early.
+  for (const row of ledger.rows) {
+    const taken = Math.max(0, Math.min(missing, row.paidIn ?? 0, row.balance));
+    if (taken === 0) continue;
+    row.balance -= taken;
+    row.paidIn -= taken;
+    missing -= taken;
+  }
+}
+
+/** The part of a locked row that cannot be taken out early. */
+export const lockedPartOf = ({ balance, paidIn }) => (balance > paidIn ? balance - paidIn : 0);
+
+/** The share of what some rows hold that is taxed when it is drawn: all of it, if they hold nothing. */
+export function taxedShareOf(rows) {
+  let held = 0;
+  let taxed = 0;
+  for (let at = 0; at < rows.length; at++) {
+    held += rows[at].balance;
+    taxed += rows[at].balance * rows[at].taxedShare;
+  }
+  return held > 0 ? taxed / held : 1;
+}

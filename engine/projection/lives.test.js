@@ -4,7 +4,7 @@ import { events, holds, lives, moneyIn, moneyOut } from '../../testing/arbitrari
 import cases from '../../testing/cases/lives.json';
 import { makeEvent, makePlan } from '../../testing/plans';
 import { reference } from '../../testing/reference';
-import { yearByYear } from './ledger';
+import { yearByYear } from './yearTable';
 import { MILESTONE_KINDS, milestoneOf } from './milestones';
 import { project, targetAt } from './project';
 import { balanceAt, shownProgress } from './readings';
@@ -99,7 +99,12 @@ test('splitting an account or an event in two changes nothing', () => {
   };
   holds(
     fc.property(lives, (plan) => {
-      const accounts = plan.accounts.flatMap(split(['balance', 'monthlyContribution']));
+      // A limit or a paid-in sum belongs to one balance.
+      const accounts = plan.accounts.flatMap((one) =>
+        (one.keepUpTo ?? one.paidIn) === null
+          ? split(['balance', 'monthlyContribution'])(one)
+          : one,
+      );
       const halves = plan.events.flatMap(split(['amount']));
       const [whole, parts] = [plan, { ...plan, accounts, events: halves }].map(project);
       for (const name of ['fiDate', 'halfwayDate', 'coastDate', 'shortMonthIndex'])
@@ -126,9 +131,11 @@ test('a lock raises the target by what it takes to live until it opens', () => {
 });
 
 test('with no shortfall, adding a lock never lowers the target', () => {
+  // All alike, since a lock also sends loose money to the other accounts, with their rates and their tax.
+  const alike = { isCash: false, returnPct: null, taxedPct: 100 };
   const withLocks = (plan, ageOf) => ({
     ...plan,
-    accounts: plan.accounts.map((one, at) => ({ ...one, lockedUntilAge: ageOf(at) })),
+    accounts: plan.accounts.map((one, at) => ({ ...one, ...alike, lockedUntilAge: ageOf(at) })),
   });
   holds(
     fc.property(lives, fc.integer({ min: 30, max: 80 }), (plan, age) => {
@@ -191,4 +198,12 @@ test('with a target of 0, progress is 0% until the date, and Halfway is the date
 test('a clock from before the birth date gives a plan from age 0', () => {
   const plan = { ...makePlan(), today: '1970-01-01' };
   expect(project(plan)).toMatchObject({ ageMonths: 0, lastMonthIndex: 1200, fiMonthIndex: 254 });
+});
+
+test('a purchase that only a locked account could pay delays the date by months, and not years', () => {
+  const plan = makePlan({
+    account: { lockedUntilAge: 58, opensYearsAfterStop: 0 },
+    events: [makeEvent({ kind: 'purchase', amount: 30000, per: null, fromAge: 35 })],
+  });
+  expect(project(plan).fiDate).toBe('2048-09-01');
 });

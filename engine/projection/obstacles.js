@@ -9,8 +9,7 @@ import {
   withLever,
   yearlyAmountOf,
 } from '../plan';
-import { project } from './project';
-import { stateAt, statesTo } from './simulation';
+import { runOf, stateAt } from './run';
 import { tightestLock } from './target';
 
 /**
@@ -20,38 +19,34 @@ import { tightestLock } from './target';
 export function lockDelayOf(projection) {
   const { enoughMonthIndex: monthIndex, fiMonthIndex, run, targets, startDay } = projection;
   if (monthIndex === fiMonthIndex) return null;
-  const state = stateAt(run, monthIndex);
-  const lock = tightestLock(targets, state);
-  const missing = lock ? lock.bridge + lock.locked - state.total : 0;
-  // Estimates alone can hold a date back too, by a month.
-  if (covers(0, missing)) return null;
+  const lock = tightestLock(targets, monthIndex);
+  const missing = lock.bridge + lock.locked - stateAt(run, monthIndex).total;
   return { monthIndex, date: dayOfMonthIndex(startDay, monthIndex), missing, opensIn: lock.month };
 }
 
-/** A run's states as far as a month. A shortfall is at its deepest in one of them. */
-const statesUntil = (run, lastMonth) => [
-  ...statesTo(run, lastMonth).filter(({ month }) => month < lastMonth),
-  stateAt(run, lastMonth),
-];
-
-const lowestOpen = (states) =>
-  states.reduce((low, state) => (covers(state.open, low.open) ? low : state));
+/** The shortfall in each month of a run, as far as `lastMonth`. */
+function shortfallsUntil(run, lastMonth) {
+  const shortfalls = [];
+  stateAt(run, lastMonth);
+  for (let month = 0; month <= lastMonth; month++) shortfalls[month] = run.states[month].shortfall;
+  return shortfalls;
+}
 
 /**
  * The events that take out money which is not there, soonest first and then largest: a purchase that
  * leaves the savings below zero, and whatever is running in a month whose flows push them further down.
  */
-function unpaidEvents(states, timeline, events) {
+function unpaidEvents(shortfalls, { timeline, first }, events) {
   const shortMonths = [];
   const sinkingMonths = [];
-  states.forEach(({ month, open, stretch }, index) => {
-    if (covers(open, 0)) return;
+  for (let month = 0, stretch = first; month < shortfalls.length; month++) {
+    if (month > stretch.to) stretch = stretch.next;
+    if (shortfalls[month] === 0 || covers(0, shortfalls[month])) continue;
     shortMonths.push(month);
+    const beforePurchases = shortfalls[month] - (month === stretch.to ? stretch.purchase : 0);
     // Estimates can start a plan below zero.
-    if (month === 0) return;
-    const beforePurchases = open + (month === stretch.to ? stretch.purchase : 0);
-    if (!covers(beforePurchases, Math.min(0, states[index - 1].open))) sinkingMonths.push(month);
-  });
+    if (month > 0 && !covers(shortfalls[month - 1], beforePurchases)) sinkingMonths.push(month);
+  }
 
   function firstUnpaidMonth(event) {
     const { from, until } = monthsOf(event, timeline);
@@ -78,13 +73,13 @@ function unpaidEvents(states, timeline, events) {
 export function shortfallOf(projection) {
   const { shortMonthIndex, fiMonthIndex, lastMonthIndex, run, startDay, plan } = projection;
   if (shortMonthIndex === null) return null;
-  const states = statesUntil(run, fiMonthIndex ?? lastMonthIndex);
-  const { month, open } = lowestOpen(states);
+  const shortfalls = shortfallsUntil(run, fiMonthIndex ?? lastMonthIndex);
+  const missing = Math.max(...shortfalls);
   return {
     date: dayOfMonthIndex(startDay, shortMonthIndex),
-    missing: -open,
-    deepens: month > shortMonthIndex,
-    unpaid: unpaidEvents(states, run.schedule.timeline, plan.events),
+    missing,
+    deepens: !covers(shortfalls[shortMonthIndex], missing),
+    unpaid: unpaidEvents(shortfalls, run.schedule, plan.events),
   };
 }
 
@@ -93,12 +88,10 @@ export function shortfallOf(projection) {
  * and the lowest return, for someone who works to 100. Null for a plan that cannot run short.
  */
 export function worstShortfall(plan) {
-  const { run, lastMonthIndex } = project({
-    ...withLever(plan, { mode: 'extraMonthly', value: 0 }),
-    dial: { mode: 'returnPct', value: LIMITS.nominalReturnPct.min },
-  });
-  const states = statesUntil(run, lastMonthIndex);
-  const { open } = lowestOpen(states);
-  if (covers(open, 0)) return null;
-  return { missing: -open, unpaid: unpaidEvents(states, run.schedule.timeline, plan.events) };
+  const unsaving = withLever(plan, { mode: 'extraMonthly', value: 0 });
+  const run = runOf(withLever(unsaving, { mode: 'returnPct', value: LIMITS.nominalReturnPct.min }));
+  const shortfalls = shortfallsUntil(run, run.schedule.lastMonth);
+  const missing = Math.max(...shortfalls);
+  if (covers(0, missing)) return null;
+  return { missing, unpaid: unpaidEvents(shortfalls, run.schedule, plan.events) };
 }

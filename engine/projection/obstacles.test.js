@@ -62,7 +62,7 @@ test('a shortfall agrees with the model worked month by month, and is never abov
       const worked = months.slice(0, (indexes.fiMonthIndex ?? Infinity) + 1);
       const { missing = 0, unpaid = [] } = shortfallOf(project(plan), plan.events) ?? {};
       const worst = worstShortfall(plan);
-      expect(missing).toBeCloseTo(-Math.min(0, ...worked.map(({ open }) => open)), 1);
+      expect(missing).toBeCloseTo(Math.max(...worked.map(({ shortfall }) => shortfall)), 1);
       expect(worst?.missing ?? 0).toBeGreaterThanOrEqual(missing - 0.01);
       expect(unpaid.length > 0).toBe(missing > 0);
       expect(worst?.unpaid ?? []).toEqual(expect.arrayContaining(unpaid));

@@ -8,9 +8,9 @@ import {
   monthsOf,
   wholeToCover,
 } from '../plan';
-import { locksOnStopping } from './pools';
+import { lockedPartOf } from './ledger';
 import { targetAt } from './project';
-import { stateAt } from './simulation';
+import { rowsAt, stateAt, taxIn } from './run';
 import { targetIn } from './target';
 
 /** The user's age in whole years. Month 0 is a day; a later month has the age that is turned in it. */
@@ -54,19 +54,36 @@ export const highestTarget = ({ series }) => Math.max(...series.map(({ target })
 export function hasMovingTarget(projection) {
   const { targets, fiNumber } = projection;
   if (targets.steadyFrom > 0) return true;
-  const isRaised = (target) => !covers(targets.steadyTarget, target);
+  const first = targetIn(targets, 0);
+  const differs = (target) => !covers(first, target) || !covers(target, first);
   return (
-    hasLocks(projection) &&
-    (isRaised(fiNumber) || projection.series.some(({ target }) => isRaised(target)))
+    (hasLocks(projection) || targets.run.taxRate > 0) &&
+    (differs(fiNumber) || projection.series.some(({ target }) => differs(target)))
   );
 }
 
+/** Whether the years after stopping differ in what they need, so that it matters how they are weighed. */
+export const hasUnevenNeeds = ({ targets }) => targets.steadyFrom > 0;
+
+/** The average tax on all that is drawn after stopping in a month: the plan's rate × the taxed share then. */
+export const taxPctAt = ({ run }, monthIndex) => taxIn(run, monthIndex) * 100;
+
+/** What can be taken early, on stopping in a month, from accounts that stay locked: it was paid into them. */
+export const paidInAt = ({ run }, monthIndex) =>
+  rowsAt(run, monthIndex)
+    .filter(({ opensIn, wait }) => opensIn > monthIndex && wait > 0)
+    .reduce((sum, row) => sum + row.balance - lockedPartOf(row), 0);
+
+const lockedRowsOf = (run) => run.rows.filter(({ opensIn }) => opensIn > 0);
+
 /** Each month in which an account opens, for stopping on the date. */
 export const unlockMonths = ({ run, fiMonthIndex }) =>
-  locksOnStopping(run.schedule.locks, fiMonthIndex ?? Infinity).map(({ month }) => month);
+  lockedRowsOf(run).map(({ opensIn, wait }) =>
+    Math.min(opensIn, (fiMonthIndex ?? Infinity) + wait),
+  );
 
 /** Whether any account is still locked. */
-export const hasLocks = ({ run }) => run.schedule.locks.length > 0;
+export const hasLocks = ({ targets }) => targets.lastOpening > 0;
 
 /** Whether any account stays locked until a month or later. A month of null, for never, counts as 0. */
 export const hasLocksUntil = (projection, monthIndex) =>
@@ -97,10 +114,10 @@ export const yearlyMonths = (lastMonth) =>
  * a lock's opening. Each side of the date is one too, so that the lines cross there.
  */
 export function cornerMonths({ run, fiMonthIndex }) {
-  const { stretches, locks, terms } = run.schedule;
-  const months = locks.map(({ month }) => month);
+  const { stretches, terms } = run.schedule;
+  const months = lockedRowsOf(run).map(({ opensIn }) => opensIn);
   for (const { to, windfall, purchase } of stretches) if (windfall || purchase) months.push(to);
-  if (fiMonthIndex !== null && (stretches.length > 1 || locks.length > 0 || terms.length > 0))
+  if (fiMonthIndex !== null && (stretches.length > 1 || months.length > 0 || terms.length > 0))
     months.push(fiMonthIndex);
   return months.flatMap((month) => [month - 1, month]).filter((month) => month >= 0);
 }

@@ -1,6 +1,7 @@
 // A plan as money flows over time, cut into stretches in which nothing changes.
 import {
   countedEvents,
+  endMonthOf,
   isTerm,
   kindOf,
   lastMonthOf,
@@ -10,12 +11,9 @@ import {
   timelineOf,
   yearlyAmountOf,
 } from '../plan';
-import { cents, combined, NO_ACCOUNTS, poolsOf } from './pools';
 
 /**
  * @typedef {object} Stretch The steps that lead from month `from` to month `to`.
- * @property {import('./pools').Pool} open The accounts that are not locked during it.
- * @property {import('./pools').Pool} locked Those that are, and in `lockedAfter` those that still are in month `to`.
  * @property {0 | 1} saves 0 during a career break, when contributions and extra saving pause.
  * @property {number} working Recurring events a month while working, signed; `stopped` once not.
  * @property {number} workingFixed The same for events that do not rise with inflation, in the money
@@ -29,6 +27,9 @@ import { cents, combined, NO_ACCOUNTS, poolsOf } from './pools';
 
 /** A plan can start months after the day whose money it is in. A fixed amount has lost its `priceRise`. */
 export const worthAtStart = (isFixed, { priceRise = 1 }) => (isFixed ? 1 / priceRise : 1);
+
+/** Events are summed in cents, so that one which ends leaves nothing behind. */
+const cents = (amount) => Math.round(amount * 100);
 
 const blankChange = () => ({
   breaks: 0,
@@ -44,13 +45,13 @@ const blankChange = () => ({
 const NO_CHANGE = blankChange();
 
 /** The `terms`, and what the other events change in each month: cents a year from then on, and cents paid once. */
-function changesOf(plan, timeline, lastMonth, inflation) {
+function changesOf(plan, timeline, endMonth, inflation) {
   const events = countedEvents(plan);
   const changes = new Map();
   const terms = [];
 
   function change(month, field, amount) {
-    if (month > lastMonth) return;
+    if (month > endMonth) return;
     if (!changes.has(month)) changes.set(month, blankChange());
     changes.get(month)[field] += amount;
   }
@@ -83,10 +84,13 @@ function changesOf(plan, timeline, lastMonth, inflation) {
     }
 
     if (pausesSaving) during(from, until, 'breaks', 1);
-    if (needsWork) during(from, until, pausesSaving ? 'working' : 'saving', yearly);
+    // A career break pauses all saving, and with it what a loan's end or a cut would free.
+    const isSaving =
+      !pausesSaving && (needsWork || (sign > 0 && kindOf(event).changes === 'spending'));
     // A fixed payment is saved once it ends, at what it is worth by then, and saving rises with prices.
-    else if (isLoan && isFixed)
-      during(from, until, 'working', Math.min(cents(amount), yearly * inflation ** (-from / 12)));
+    if (isLoan && isFixed)
+      during(from, until, 'saving', Math.min(cents(amount), yearly * inflation ** (-from / 12)));
+    else if (isSaving) during(from, until, 'saving', yearly);
     else if (event.fromAge !== 'stop')
       during(from, until, isFixed ? 'workingFixed' : 'working', yearly);
 
@@ -102,25 +106,19 @@ function changesOf(plan, timeline, lastMonth, inflation) {
 }
 
 /**
- * @returns The plan's `stretches`, which end with `lastMonth`, the month of turning 100; `after`, the
- *   stretch that would follow them; and its `locks` and `terms`.
+ * @returns The plan's `stretches`, which end with `endMonth`, to which the money must last; `after`, the
+ *   stretch that would follow them; its `terms`; and `lastMonth`, the last in which work could stop.
  */
 export function scheduleOf(plan) {
   const timeline = timelineOf(plan.profile, plan.startDay);
-  const lastMonth = Math.max(0, lastMonthOf(timeline));
+  const endMonth = Math.max(0, endMonthOf(timeline));
   const inflation = 1 + plan.assumptions.inflationPct / 100;
-  const { open: openAtFirst, locks } = poolsOf(plan.accounts, timeline);
-  const { changes, terms } = changesOf(plan, timeline, lastMonth, inflation);
-  const months = [
-    ...new Set([0, ...locks.map(({ month }) => month), ...changes.keys(), lastMonth]),
-  ];
-  months.sort((a, b) => a - b);
+  const { changes, terms } = changesOf(plan, timeline, endMonth, inflation);
+  const months = [...new Set([0, ...changes.keys(), endMonth])].sort((a, b) => a - b);
 
-  let open = openAtFirst;
-  let locked = locks.reduce((all, { pool }) => combined(all, pool, 1), NO_ACCOUNTS);
   const stretches = [];
   let [breaks, saving, working, workingFixed, stopped, stoppedFixed] = [0, 0, 0, 0, 0, 0];
-  for (let index = 0, nextLock = 0; index < months.length; index++) {
+  for (let index = 0; index < months.length; index++) {
     const from = months[index];
     const to = months[index + 1] ?? Infinity;
     const change = changes.get(from) ?? NO_CHANGE;
@@ -129,9 +127,6 @@ export function scheduleOf(plan) {
     const stretch = {
       from,
       to,
-      open,
-      locked,
-      lockedAfter: locked,
       saves,
       working: ((working += change.working) + (saving += change.saving) * saves) / 1200,
       workingFixed: (workingFixed += change.workingFixed) / 1200,
@@ -141,12 +136,6 @@ export function scheduleOf(plan) {
       purchase: purchase / 100,
       next: null,
     };
-    while (locks[nextLock]?.month === to) {
-      const { pool } = locks[nextLock++];
-      open = combined(open, pool, 1);
-      stretch.lockedAfter = locked =
-        nextLock < locks.length ? combined(locked, pool, -1) : NO_ACCOUNTS;
-    }
     if (index > 0) stretches[index - 1].next = stretch;
     stretches.push(stretch);
   }
@@ -154,30 +143,18 @@ export function scheduleOf(plan) {
   const [first] = stretches;
   return {
     timeline,
-    lastMonth,
+    lastMonth: Math.max(0, lastMonthOf(timeline)),
+    endMonth,
     first,
     after: stretches.pop(),
     stretches,
-    locks,
     terms,
-    /** Whether what follows stopping depends on its month, beyond leaving out the steps before it. */
-    followsStop: terms.length > 0 || locks.some(({ wait }) => wait < Infinity),
     extraSaving: leverOf(plan, 'extraMonthly'),
     savingGrowth: 1 + leverOf(plan, 'savingGrowthPct') / 100,
+    monthsSinceRaise: plan.monthsSinceRaise ?? 0,
     inflation,
   };
 }
 
 /** What 1 that does not rise with inflation is worth in the step that starts in `month`. */
 export const fixedWorthIn = ({ inflation }, month) => inflation ** (-month / 12);
-
-/** Contributions and extra saving in the step that starts in `month`. */
-export function savingIn({ extraSaving, savingGrowth }, { open, locked, saves }, month) {
-  const contributions =
-    open.contribution + open.cashContribution + locked.contribution + locked.cashContribution;
-  return saves * (contributions * savingGrowth ** Math.floor(month / 12) + extraSaving);
-}
-
-/** Recurring events while working, signed, in the step that starts in `month`. */
-export const eventsIn = (schedule, { working, workingFixed }, month) =>
-  working + (workingFixed && workingFixed * fixedWorthIn(schedule, month));

@@ -1,6 +1,12 @@
 // Searches over whole numbers.
 import { MAX_AMOUNT } from '../plan';
 
+/** The first month from `from` to `to` that passes a test, or null. It tries each, since a balance can fall. */
+export function firstMonth(from, to, test) {
+  for (let month = from; month <= to; month++) if (test(month)) return month;
+  return null;
+}
+
 /**
  * The first whole number from `low` to `high` that passes `test`, or null. Unless `low` passes,
  * every number after one that passes must pass too.

@@ -8,11 +8,11 @@ import {
   stoppedFlowsOf,
   wholeToCover,
 } from '../plan';
-import { yearlyGapIn } from './needs';
+import { withTax, yearlyGapIn } from './needs';
 import { targetAt } from './project';
+import { taxIn } from './run';
 import { fixedWorthIn, worthAtStart } from './schedule';
-import { stateAt } from './simulation';
-import { followingStop, targetIn, tightestLock, weighed } from './target';
+import { needsFollowing, targetIn, tightestLock, weigh as weighNeeds } from './target';
 
 /**
  * What `fiNumber` was worked out from.
@@ -21,11 +21,11 @@ import { followingStop, targetIn, tightestLock, weighed } from './target';
  *   counts; and if a lock raises the target, that `lock`, as `{ month, bridge, locked }`.
  */
 export function targetBasisOf(projection) {
-  const { fiNumber, fiMonthIndex, enoughMonthIndex, run, targets } = projection;
+  const { fiNumber, fiMonthIndex, enoughMonthIndex, targets } = projection;
   const isOfDate = covers(targetAt(projection, fiMonthIndex ?? 0), fiNumber);
   const monthIndex = isOfDate ? (fiMonthIndex ?? 0) : enoughMonthIndex;
-  const [early, atRate] = [targets.early, targets.atRate].map(
-    (one) => weighed(targets, one, monthIndex).target,
+  const [early, atRate] = [targets.early, targets.atRate].map((one) =>
+    weighNeeds(targets, one, monthIndex, Infinity),
   );
   const weighting = covers(early * (1 + 1e-12), atRate) ? 'early' : 'atRate';
   const { fullMonths, decay } = targets[weighting].weights;
@@ -35,7 +35,7 @@ export function targetBasisOf(projection) {
     weighting,
     fullMonths,
     yearlyDropPct: (1 - decay ** 12) * 100,
-    lock: isRaised ? tightestLock(targets, stateAt(run, monthIndex)) : null,
+    lock: isRaised ? tightestLock(targets, monthIndex) : null,
   };
 }
 
@@ -46,15 +46,15 @@ function runningSums(numbers) {
 
 /**
  * What a monthly amount weighs over the steps `from` one month `to` another, for stopping in `month`.
- * A `to` of Infinity takes in the years after 100, in which a fixed amount keeps its last worth.
+ * A `to` of Infinity takes in the years after the plan's end, in which a fixed amount keeps its last worth.
  */
 function weightOver(schedule, weights, month, { from, to, isFixed }) {
-  const { lastMonth } = schedule;
+  const { endMonth } = schedule;
   const sums = isFixed ? weights.fixedUpTo : weights.upTo;
   const worthIn = (at) => (isFixed ? fixedWorthIn(schedule, at) : 1);
-  const upTo = (at) => sums[clampTo(at, { min: month, max: lastMonth }) - month];
-  const afterLast = to > lastMonth ? weights.total - weights.upTo[lastMonth - month] : 0;
-  return Math.max(0, upTo(to) - upTo(from)) * worthIn(month) + afterLast * worthIn(lastMonth);
+  const upTo = (at) => sums[clampTo(at, { min: month, max: endMonth }) - month];
+  const afterLast = to > endMonth ? weights.total - weights.upTo[endMonth - month] : 0;
+  return Math.max(0, upTo(to) - upTo(from)) * worthIn(month) + afterLast * worthIn(endMonth);
 }
 
 /** What an event adds to the target for stopping in a month. Money that comes in is negative. */
@@ -82,30 +82,35 @@ const sumOf = (parts) => parts.reduce((sum, { amount }) => sum + amount, 0);
  */
 export function targetParts(projection) {
   const { plan, fiNumber, targets } = projection;
-  const { schedule, living } = targets;
-  const { lastMonth, after } = schedule;
+  const { schedule, spending } = targets;
+  const { endMonth, after } = schedule;
   const { monthIndex, weighting } = targetBasisOf(projection);
   const { weights, yearlyAfter } = targets[weighting];
   const weigh = (steps) => weightOver(schedule, weights, monthIndex, steps);
-  // Where the need after 100 is held to spending alone, events have no part in it.
-  const eventsEnd = yearlyAfter < targets.early.yearlyAfter ? lastMonth : Infinity;
+  // Where the need after the plan's end is held to spending alone, events have no part in it.
+  const eventsEnd = yearlyAfter < targets.early.yearlyAfter ? endMonth : Infinity;
   const weighEvent = (steps) =>
-    steps.from > lastMonth ? 0 : weigh({ ...steps, to: Math.min(steps.to, eventsEnd) });
+    steps.from > endMonth ? 0 : weigh({ ...steps, to: Math.min(steps.to, eventsEnd) });
 
   const base = {
     kind: 'spending',
-    amount: (living.spending * 100) / plan.assumptions.withdrawalRatePct,
+    amount: (spending * 100) / plan.assumptions.withdrawalRatePct,
   };
   const events = countedEvents(plan)
     .map((event) => eventPart(event, projection, monthIndex, weighEvent))
     .sort((a, b) => Math.abs(b.amount) - Math.abs(a.amount));
 
-  // Needs have their tax in them. The one after 100 is a surplus, with no tax, if none is left.
-  const lastNeed = (yearlyAfter || yearlyGapIn(schedule, after, living, lastMonth)) / 12;
-  const taxed = followingStop(targets, monthIndex).needs.reduce(
-    (sum, { from, to, rising, fixed }) =>
-      sum + rising * weigh({ from, to }) + fixed * weigh({ from, to, isFixed: true }),
-    lastNeed * weigh({ from: lastMonth, to: Infinity }),
+  // The need after the plan's end is a surplus, with no tax, if none is left.
+  const tax = taxIn(targets.run, monthIndex);
+  const lastNeed =
+    withTax(yearlyAfter || yearlyGapIn(schedule, after, spending, endMonth), tax) / 12;
+  const taxOnEach = withTax(1, tax) - 1;
+  const taxed = needsFollowing(targets, monthIndex).reduce(
+    (sum, { from, to, rising, fixed, drawn, drawnFixed }) =>
+      sum +
+      (rising + drawn * taxOnEach) * weigh({ from, to }) +
+      (fixed + drawnFixed * taxOnEach) * weigh({ from, to, isFixed: true }),
+    lastNeed * weigh({ from: endMonth, to: Infinity }),
   );
   const unlocked = targetIn(targets, monthIndex);
   const noise = 1e-12 * (base.amount + Math.abs(taxed));

@@ -12,9 +12,9 @@ import { FINAL_AGE } from '../plan';
 function weightsFor(total, fullMonths, inflation) {
   const decay = 1 / (1 + 1 / (total - fullMonths));
   const leftAfterAMonth = inflation ** (-1 / 12);
-  const upTo = new Float64Array(FINAL_AGE * 12 + 1);
-  const fixedUpTo = new Float64Array(upTo.length);
-  for (let step = 1, weight = 1, fixedWorth = 1; step < upTo.length; step++) {
+  const upTo = [0];
+  const fixedUpTo = [0];
+  for (let step = 1, weight = 1, fixedWorth = 1; step <= FINAL_AGE * 12; step++) {
     if (step > fullMonths) weight *= decay;
     upTo[step] = upTo[step - 1] + weight;
     fixedUpTo[step] = fixedUpTo[step - 1] + weight * fixedWorth;

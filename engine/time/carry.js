@@ -3,12 +3,13 @@
 import {
   countedEvents,
   kindOf,
+  leverOf,
   monthNumberOf,
   stoppedFlowsOf,
   unlockMonthOf,
   yearlyAmountOf,
 } from '../plan';
-import { livingOf, withTax } from '../projection';
+import { withTax } from '../projection';
 import { calendarMonthsOf, calendarOf } from './arrivals';
 import { balanceDayOf, checkInDayOf } from './balances';
 import {
@@ -58,6 +59,8 @@ function holdingsOf(saved) {
   };
   return [...holdings, unheld];
 }
+
+const taxOf = (saved) => leverOf(saved, 'retirementTaxPct') / 100;
 
 const heldBy = (holdings) => holdings.reduce((sum, { amount }) => sum + Math.max(0, amount), 0);
 
@@ -128,11 +131,10 @@ function savedIn(saved, month, events, isOnBreak) {
 /** What someone who has stopped draws in the step that ends in a month, tax included. */
 function drawnIn(saved, month) {
   const { profile, assumptions } = saved;
-  const living = livingOf(saved);
   const field = assumptions.retirementSpending === null ? 'annualSpending' : 'retirementSpending';
   const riseSince = (day) => priceRise(saved, month - monthNumberOf(day));
   const spendingRise = riseSince(profileAmountDayOf(profile, field));
-  let yearly = living.spending * spendingRise;
+  let yearly = leverOf(saved, 'spending') * spendingRise;
   for (const event of countedEvents(saved)) {
     // A fixed loan leaves spending at the prices that spending is in.
     const rise =
@@ -141,7 +143,7 @@ function drawnIn(saved, month) {
       if (flow.from < month && month <= flow.until)
         yearly -= flow.yearly * (flow.isFixed ? priceRise(saved, 1) : rise);
   }
-  return withTax(yearly / 12, living);
+  return withTax(yearly / 12, taxOf(saved));
 }
 
 /** Someone who has stopped has no later pay to make up a shortfall from: the money is simply gone. */
@@ -155,7 +157,7 @@ export function payOneOff(holdings, event, saved, month) {
   const cashGrowth = priceRise(saved, month - from);
   const growth = (1 + saved.assumptions.nominalReturnPct / 100) ** ((month - from) / 12);
   const amount = amountIn(event, saved, from) * cashGrowth;
-  const sum = hasStoppedBefore(saved, from) ? -withTax(-amount, livingOf(saved)) : amount;
+  const sum = hasStoppedBefore(saved, from) ? -withTax(-amount, taxOf(saved)) : amount;
   const cash = heldBy(holdings.filter(({ isCash, opensIn }) => isCash && opensIn <= month));
   const fromCash = Math.min(cash, Math.max(0, -sum));
   allot(holdings, ((sum + fromCash) * growth) / cashGrowth - fromCash, {

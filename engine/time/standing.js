@@ -1,6 +1,6 @@
 // From a saved plan, whose balances are of many days, to the plan of one day that is projected.
 import memoizeOne from 'memoize-one';
-import { monthNumberOf, monthsBetween, roundToCents, unlockMonthOf } from '../plan';
+import { monthNumberOf, monthsBetween, poolsOf, roundToCents, unlockMonthOf } from '../plan';
 import { arrivedOneOffs, calendarOf } from './arrivals';
 import { checkInDayOf, isFromBefore, knownUntil, newestDayOf, presentDayOf } from './balances';
 import { carry, NO_ACCOUNT, payOneOff } from './carry';
@@ -46,28 +46,7 @@ export const estimatesOn = memoizeOne((saved, day) => {
   );
 });
 
-/** Accounts that the projection cannot tell apart, as one. A drag then costs the same for any number. */
-function pooled(accounts) {
-  const pools = new Map();
-  for (const { id, name, type, balance, monthlyContribution, ...account } of accounts) {
-    const {
-      isCash = false,
-      lockedUntilAge = null,
-      opensYearsAfterStop = null,
-      isPartners = false,
-    } = account;
-    const lock = lockedUntilAge
-      ? { lockedUntilAge, opensYearsAfterStop, isPartners }
-      : { lockedUntilAge };
-    const key = `${isCash} ${Object.values(lock)}`;
-    if (!pools.has(key)) pools.set(key, { isCash, ...lock, balance: 0, monthlyContribution: 0 });
-    pools.get(key).balance += balance;
-    pools.get(key).monthlyContribution += monthlyContribution;
-  }
-  return [...pools.values()];
-}
-
-const enteredPools = memoizeOne(pooled);
+const enteredPools = memoizeOne(poolsOf);
 
 /**
  * The projection raises every contribution in the same month of the year. One whose raise comes sooner is
@@ -85,7 +64,7 @@ function levelContribution(account, savingGrowthPct, day) {
 
 const estimatedPools = memoizeOne((accounts, balances, savingGrowthPct, day) => {
   const unheld = { id: NO_ACCOUNT, balance: 0, monthlyContribution: 0, pricedOn: day };
-  return pooled(
+  return poolsOf(
     [...accounts, unheld].map((account) => ({
       ...account,
       balance:

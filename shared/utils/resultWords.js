@@ -1,5 +1,13 @@
 // A projection's date, what stands in its way, a shift of it and its odds, in words.
-import { dayOfMonthIndex, isDue, leverOf, marketReturnPct, yearlyGrowthOf } from '@/engine';
+import {
+  ALL_INVESTED,
+  blendedGrowth,
+  dayOfMonthIndex,
+  isDue,
+  leverOf,
+  marketReturnPct,
+  monthlyGrowthOf,
+} from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { hasStopped, lastingWords } from './stoppedWords';
 import { capitalised, countOf, dayPhrase, longMonth, shortMonth, spanText } from './timeFormat';
@@ -71,31 +79,35 @@ export function describeShift({ kind, months = 0 }) {
 export const shiftPhrase = ({ kind, months }, writeUnit) =>
   SHIFTS[kind].phrase(spanText(months, writeUnit));
 
-/** "50% stocks, 17% bonds, 33% cash": what a backtest with that `cashShare` held, in shares that make 100. */
-export function mixWords(plan, { percent }, cashShare = 0) {
-  const cash = Math.round(cashShare * 100);
+/** "50% stocks, 17% bonds, 33% cash": what a backtest with that `steady` part held, in shares that make 100. */
+export function mixWords(plan, { percent }, steady = ALL_INVESTED) {
+  const [held, cash] = [steady.share, steady.cashShare].map((share) => Math.round(share * 100));
   const stockPct = leverOf(plan, 'stockSharePct');
-  const stocks = cash === 0 ? stockPct : Math.round((stockPct * (100 - cash)) / 100);
-  return Object.entries({ stocks, bonds: 100 - cash - stocks, cash })
+  const stocks = held === 0 ? stockPct : Math.round((stockPct * (100 - held)) / 100);
+  return Object.entries({
+    stocks,
+    bonds: 100 - held - stocks,
+    cash,
+    'at its own rate': held - cash,
+  })
     .filter(([, pct]) => pct > 0)
     .map(([name, pct]) => `${percent(pct, 2)} ${name}`)
     .join(', ');
 }
 
-/** The plan's own yearly return after inflation, on savings of which a share is cash. */
-export function ownReturnPct({ assumptions: { nominalReturnPct, inflationPct } }, cashShare) {
-  const monthly = yearlyGrowthOf(nominalReturnPct, inflationPct) ** (1 / 12);
-  return ((cashShare + (1 - cashShare) * monthly) ** 12 - 1) * 100;
+/** The plan's own yearly return after inflation, on savings with a `steady` part. */
+export function ownReturnPct({ assumptions: { nominalReturnPct, inflationPct } }, steady) {
+  return (blendedGrowth(steady, monthlyGrowthOf(nominalReturnPct, inflationPct)) ** 12 - 1) * 100;
 }
 
-/** The line that goes wherever odds do. `cashShare` is the backtest's. */
-export function oddsNote(plan, format, cashShare = 0) {
+/** The line that goes wherever odds do. `steady` is the backtest's. */
+export function oddsNote(plan, format, steady = ALL_INVESTED) {
   const feePct = leverOf(plan, 'feePct');
   const [past, own] = [
-    marketReturnPct(leverOf(plan, 'stockSharePct'), feePct, cashShare),
-    ownReturnPct(plan, cashShare),
+    marketReturnPct(leverOf(plan, 'stockSharePct'), feePct, steady),
+    ownReturnPct(plan, steady),
   ].map((pct) => format.percent(pct, 1));
   const fees = feePct > 0 ? ' and fees' : '';
-  const assumed = cashShare > 0 ? `at your own return it grows ${own}` : `you assume ${own}`;
-  return `This is US history, and no promise. Your mix (${mixWords(plan, format, cashShare)}) grew ${past} a year after inflation${fees}, and ${assumed}.`;
+  const assumed = steady.share > 0 ? `at your own return it grows ${own}` : `you assume ${own}`;
+  return `This is US history, and no promise. Your mix (${mixWords(plan, format, steady)}) grew ${past} a year after inflation${fees}, and ${assumed}.`;
 }

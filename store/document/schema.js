@@ -111,6 +111,11 @@ const account = object({
   joinedOn: optional(day),
   movedInOn: optional(day),
   isCash: optional(boolean()),
+  returnPct: optional(nullable(between(-5, 15))),
+  keepUpTo: optional(nullable(amount)),
+  taxedPct: optional(between(0, 100)),
+  paidIn: optional(nullable(amount)),
+  isBeforePay: optional(boolean()),
   lockedUntilAge: optional(nullable(between(16, 100))),
   opensYearsAfterStop: optional(nullable(pipe(between(0, 10), integer()))),
   isPartners: optional(boolean()),
@@ -163,9 +168,12 @@ const event = variant('kind', [
     forYears: optional(nullable(between(0.25, 60))),
   }),
   eventOf(['paymentEnds'], { per, fromAge: age, untilAge: null_() }),
-  eventOf(['saveMore', 'saveLess'], { per, fromAge: nullable(age), untilAge: nullable(age) }),
+  eventOf(['saveMore', 'saveLess', 'careerBreak'], {
+    per,
+    fromAge: nullable(age),
+    untilAge: nullable(age),
+  }),
   eventOf(['spendLess'], { per, fromAge: age, untilAge: nullable(age) }),
-  eventOf(['careerBreak'], { per, fromAge: nullable(age), untilAge: age }),
   eventOf(['windfall', 'purchase'], { per: null_(), fromAge: age, untilAge: null_() }),
 ]);
 

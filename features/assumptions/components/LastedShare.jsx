@@ -46,7 +46,7 @@ export default function LastedShare({ testID }) {
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
         <Figure variant="label">{shareText()}</Figure>
       </FixedBlock>
-      <Caption>{oddsNote(resting.plan, format, found?.result?.cashShare)}</Caption>
+      <Caption>{oddsNote(resting.plan, format, found?.result?.steady)}</Caption>
     </LiveFade>
   );
 }

@@ -3,7 +3,7 @@ import {
   coastAgeLimit,
   completedYears,
   EVENT_KINDS,
-  hasCash,
+  hasSteady,
   isDue,
   isPastCoastAge,
   leverOf,
@@ -37,7 +37,7 @@ function coastHelp({ plan, projection }, today) {
 function returnHelp(plan, format) {
   const { assumptions } = plan;
   const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-  const meaning = hasCash(plan)
+  const meaning = hasSteady(plan)
     ? 'On invested money, before inflation'
     : 'Average growth, before inflation';
   return `${meaning}\n${format.percent((growth - 1) * 100, 2)} after inflation`;

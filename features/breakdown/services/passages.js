@@ -3,7 +3,7 @@ import {
   covers,
   dayOfMonthIndex,
   eventStarts,
-  hasCash,
+  hasSteady,
   hasLocks,
   hasLocksUntil,
   hasMovingTarget,
@@ -100,7 +100,7 @@ function eachMonth(facts) {
   const [factor, saving] = [number(growth, 6), money(monthlySaving)];
   const savingGrowthPct = leverOf(plan, 'savingGrowthPct');
   return sentences(
-    hasCash(plan)
+    hasSteady(plan)
       ? `${start}. What is invested is multiplied by ${factor}, cash only keeps pace with inflation, and you put in ${saving}.`
       : `${start}, and becomes balance × ${factor} + ${saving}.`,
     savingGrowthPct > 0
@@ -142,7 +142,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
   const months = coastAge * 12 - ageMonths;
   const isAllItTakes = covers(coastNumber, targetAt(projection, 0));
   const withEvents = hasEvents(plan, projection);
-  if (!withEvents && !isMoving && !hasCash(plan))
+  if (!withEvents && !isMoving && !hasSteady(plan))
     return isAllItTakes
       ? `With no real growth to come before ${coastAge}, Coast needs the whole ${target}.`
       : `${needed} would grow to ${target} in the ${spanText(months)} until you are ${coastAge}, with nothing more put in.`;
@@ -155,7 +155,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
     atCoastAge,
     `To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
     growth <= 1 && 'There is no real growth to help.',
-    hasCash(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
+    hasSteady(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
     withEvents &&
       'Until then it counts windfalls, purchases, and costs that are more than you save.',
   );

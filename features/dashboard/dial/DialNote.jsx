@@ -1,6 +1,6 @@
 // The line under the dial: what its mode changes, or what else there is to know about its value.
 import { StyleSheet } from 'react-native';
-import { hasCash, leverOf, shiftBetween, withSpendingFromToday } from '@/engine';
+import { hasSteady, leverOf, shiftBetween, withSpendingFromToday } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -21,7 +21,7 @@ const NOTES = {
   extraMonthly: ({ plan }, _, format, today) =>
     overSavingWords(plan, today, format) ?? 'On top of what goes into your accounts',
   returnPct: ({ plan }) =>
-    `Before inflation, on ${hasCash(plan) ? 'what is invested' : 'every account'}`,
+    `Before inflation, on ${hasSteady(plan) ? 'what is invested' : 'every account'}`,
   spending({ plan, shift, baseline }, saved) {
     if (hasStopped(saved)) return "Everything you spend, in today's money";
     if (!shift) return 'Moves the target only, not what you save';

@@ -52,7 +52,7 @@ export default function OddsCard() {
 
   const { preview, backtest, band, isStale } = odds;
   const rows = rowsOf(odds, format);
-  const note = (band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format, backtest?.cashShare);
+  const note = (band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format, backtest?.steady);
   return (
     <Card
       label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}

@@ -1,5 +1,6 @@
 // An event as the fields of a form, and back. Each kind has only the fields that it needs.
 import {
+  ageOfMonths,
   EVENT_KINDS,
   FINAL_AGE,
   floorBreach,
@@ -32,7 +33,7 @@ const AMOUNT_LABELS = {
 function soonAge(ageMonths) {
   const nextEvery = (months) => (Math.floor(ageMonths / months) + 1) * months;
   const soon = [6, 3, 1].map(nextEvery).find((months) => months % 12 > 0) ?? ageMonths + 1;
-  return +(soon / 12).toFixed(2);
+  return ageOfMonths(soon);
 }
 
 /**
@@ -153,7 +154,7 @@ export function eventFrom(
   { starts = 'age', ends, fromAge, untilAge = null, forYears = null, ...values },
   timeline,
 ) {
-  const now = +(ownerAgeOf(values, timeline) / 12).toFixed(2);
+  const now = ageOfMonths(ownerAgeOf(values, timeline));
   return {
     ...event,
     ...values,

@@ -63,7 +63,7 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
   );
   const months = tested.projection.lastMonthIndex - tested.monthIndex;
   const down = useMemo(() => downMonthsIn(months), [months]);
-  const mix = mixWords(plan, format, result.cashShare);
+  const mix = mixWords(plan, format, result.steady);
 
   return (
     <Card title="What was tested" endsInRow>

@@ -71,10 +71,10 @@ function lowestSentence({ projection, life, changes }, { wholeMoney }) {
 
 export function chartNote(years, format) {
   const { projection, life } = years;
-  const { cashShare } = retirementOf(projection.run, life.monthIndex);
-  const cashPct = Math.round(cashShare * 100);
+  const { steady } = retirementOf(projection.run, life.monthIndex);
+  const cashPct = Math.round(steady.cashShare * 100);
   const cash = cashPct > 0 ? ` with ${format.percent(cashPct)} in cash` : '';
-  const rate = format.percent(ownReturnPct(projection.plan, cashShare), 1);
+  const rate = format.percent(ownReturnPct(projection.plan, steady), 1);
   return `At ${rate} a year after inflation${cash}, in today's money.${lowestSentence(years, format)}`;
 }
 

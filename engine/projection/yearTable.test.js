@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { holds, plans } from '../../testing/arbitraries';
 import { makePlan } from '../../testing/plans';
-import { inflatedTarget, yearByYear } from './ledger';
+import { inflatedTarget, yearByYear } from './yearTable';
 import { project } from './project';
 
 test('the known scenario', () => {
