@@ -262,6 +262,7 @@ test.describe('with a keyboard and a mouse', () => {
     await tabTo(page, 'Health savings');
     await press('Space');
     await keys.type('Balance', '100000\n2000');
+    await keys.tap('Any time');
     await keys.tap('Save');
     await keys.tap('Dashboard');
 

@@ -66,6 +66,12 @@ export async function tourPlan(user, saved, look) {
   await look('account');
   await user.type('Balance', '-5');
   await look('debt');
+  await user.tap('Retirement after-tax');
+  await user.tap('From an age');
+  await look('account-lock');
+  if (!(await user.field('Taxed share').isVisible())) await user.tap('More');
+  await user.tap('Its own rate');
+  await look('account-more');
   await user.tap('Back');
   await user.tap('Discard');
 

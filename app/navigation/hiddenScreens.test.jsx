@@ -24,6 +24,7 @@ test('a hidden Accounts does not offer a date that the Dashboard has shown since
   await user.tap('Dashboard');
   await user.tap('Add account');
   await user.type('Name', 'Savings');
+  await user.tap('Brokerage');
   await user.type('Balance', '5000');
   await user.tap('Save');
   await user.tap('Accounts');

@@ -1,5 +1,5 @@
 // What an account's settings mean, and accounts taken together.
-import { roundToCents } from './limits';
+import { MAX_POOLS, roundToCents } from './limits';
 
 /** How each type of account starts. Only half of a brokerage account is taken to be taxable gains. */
 export const TYPE_DEFAULTS = {
@@ -27,7 +27,7 @@ function likenessOf(account) {
   const lock = lockedUntilAge
     ? `${lockedUntilAge} ${opensYearsAfterStop ?? ''} ${!isPartners}`
     : '';
-  return `${returnPct ?? !isCash} ${taxedPct ?? 100} ${lock}`;
+  return `${returnPct ?? !isCash} ${taxedPct ?? 100} ${!account.isBeforePay} ${lock}`;
 }
 
 /** Accounts that behave alike as one, with their `count`. A drag then costs the same for any number. */
@@ -47,3 +47,7 @@ export function poolsOf(accounts) {
   }
   return [...pools.values()];
 }
+
+/** Whether a change of accounts makes too many pools. A plan that has too many already may keep them. */
+export const addsTooManyPools = (before, after) =>
+  poolsOf(after).length > Math.max(MAX_POOLS, poolsOf(before).length);

@@ -5,7 +5,8 @@ import { sumAccounts } from './money';
 
 /**
  * A year's `income` and `spending` at the pace of `today`, with the `events` that change them. A spell
- * of saving less counts as spending. `savedMore` is what running events say is being saved on top.
+ * of saving less counts as spending. `savedMore` is what running events say is being saved on top, and
+ * `beforePay` what reaches accounts without ever being take-home income.
  */
 export function budgetOf(plan, today) {
   const running = runningEvents(plan, today);
@@ -19,6 +20,7 @@ export function budgetOf(plan, today) {
   return {
     income: roundToCents(plan.profile.annualIncome + yearly(isIncome)),
     spending: roundToCents(Math.max(0, plan.profile.annualSpending - spentLess)),
+    beforePay: 12 * sumAccounts(plan.accounts.filter((one) => one.isBeforePay)).contributions,
     savedMore: yearly(isSavingMore),
     events: running.filter((event) => !isSavingMore(event)),
   };
@@ -28,22 +30,23 @@ export function budgetOf(plan, today) {
 export const monthlySavingOf = ({ accounts, profile }) =>
   roundToCents(sumAccounts(accounts).contributions + (profile.extraMonthlySaving ?? 0));
 
-/** The share of a budget's income that is not spent, or null with no income. */
-export const savingsRatePct = ({ income, spending }) =>
-  income > 0 ? ((income - spending) * 100) / income : null;
+/** The share of a budget's pay, take-home and before it, that is not spent; or null with no pay. */
+export function savingsRatePct({ income, beforePay = 0, spending }) {
+  const pay = income + beforePay;
+  return pay > 0 ? ((pay - spending) * 100) / pay : null;
+}
 
 /**
- * Whole units a month that are neither spent nor saved. It is a floor, and 0 is no error: payroll
- * deductions and employer matches reach accounts without being take-home pay.
+ * Whole units a month that are neither spent nor saved. It is 0, and no error, if more is saved than is left.
  *
  * Events can only lower it. The projection already saves whatever they bring in, so offering that
  * money as extra saving would count it twice.
  */
 export function monthlySurplus(plan, today) {
   const { annualIncome, annualSpending, stoppedOn } = plan.profile;
-  const { income, spending, savedMore, events } = budgetOf(plan, today);
+  const { income, spending, beforePay, savedMore, events } = budgetOf(plan, today);
   if (stoppedOn || events.some((event) => kindOf(event).pausesSaving)) return 0;
-  const kept = Math.min(annualIncome - annualSpending, income - spending);
+  const kept = beforePay + Math.min(annualIncome - annualSpending, income - spending);
   const saved = monthlySavingOf(plan) + savedMore / 12;
   return Math.max(0, Math.floor(roundToCents(kept / 12 - saved)));
 }

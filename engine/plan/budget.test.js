@@ -1,5 +1,6 @@
 import { makeEvent, makePlan, TODAY } from '../../testing/plans';
 import { staleTest } from '../time';
+import { poolsOf } from './accounts';
 import {
   budgetOf,
   dialForSurplus,
@@ -65,4 +66,18 @@ test('a balance is stale after a month, by the local calendar', () => {
   // Tests run in UTC−8.
   expect(isStale({ updatedAt: '2026-12-06T08:00:00.000Z' })).toBe(false);
   expect(isStale({ updatedAt: '2026-12-06T07:59:00.000Z' })).toBe(true);
+});
+
+test('what is paid before take-home counts as pay', () => {
+  const plan = makePlan({
+    profile: { annualIncome: 80000, annualSpending: 50000 },
+    accounts: [
+      { balance: 0, monthlyContribution: 2500, isBeforePay: true },
+      { balance: 0, monthlyContribution: 400 },
+    ],
+  });
+  expect(monthlySurplus(plan, TODAY)).toBe(2100);
+  expect(monthlySurplus({ ...plan, accounts: poolsOf(plan.accounts) }, TODAY)).toBe(2100);
+  // 60,000 of 110,000.
+  expect(savingsRatePct(budgetOf(plan, TODAY))).toBeCloseTo(54.545, 2);
 });

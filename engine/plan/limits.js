@@ -25,6 +25,7 @@ export const LIMITS = {
   withdrawalRatePct: { min: 2, max: 10 },
   savingGrowthPct: { min: 0, max: 10 },
   retirementTaxPct: { min: 0, max: 50 },
+  taxedPct: { min: 0, max: 100 },
   stockSharePct: { min: 0, max: 100 },
   feePct: { min: 0, max: 3 },
   crashCutPct: { min: 0, max: 50 },

@@ -23,6 +23,7 @@ export function readRegion() {
     decimal,
     group: /^[\s'’]$/.test(digitGroupingSeparator) ? digitGroupingSeparator : otherMark,
     usesLakhs: LAKH_REGIONS.includes(regionCode),
+    isUS: regionCode === 'US',
     isSymbolAfter: isSymbolAfter(languageTag),
   };
 }

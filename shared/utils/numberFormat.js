@@ -27,8 +27,8 @@ function marksOf({ symbol, isSymbolAfter }) {
 }
 
 /**
- * @param {{ decimal, group, usesLakhs, isSymbolAfter, symbol, hidesAmounts }} style The region's, with
- *   the user's symbol and their choice of "Hide amounts".
+ * @param {{ decimal, group, usesLakhs, isUS, isSymbolAfter, symbol, hidesAmounts }} style The region's,
+ *   with the user's symbol and their choice of "Hide amounts".
  */
 export function createNumberFormat(style) {
   const { decimal, group, usesLakhs, hidesAmounts = false } = style;
@@ -49,6 +49,8 @@ export function createNumberFormat(style) {
   const format = {
     group,
     hidesAmounts,
+    /** Whether words may name US accounts and rules. */
+    isUS: Boolean(style.isUS),
     /** Without trailing zeros. */
     number,
     percent: (value, places) => `${number(value, places)}%`,

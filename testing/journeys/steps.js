@@ -14,6 +14,7 @@ export async function completeSetup(
 export async function addAccount(user, name, balance, contribution = '') {
   await user.tap('Add account');
   await user.type('Name', name);
+  await user.tap('Brokerage');
   await user.type('Balance', balance);
   await user.type('Monthly contribution', contribution);
   await user.tap('Save');

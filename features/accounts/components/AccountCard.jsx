@@ -1,6 +1,6 @@
-// An account's name, type, balance and monthly contribution, and whether it is locked or cash.
+// An account's name, type, balance and monthly contribution, and any lock, steady growth or limit.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf } from '@/engine';
+import { balanceDayOf, isSteady } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -17,6 +17,18 @@ import { lockSummary } from '../services/lockWords';
 
 const MIN_WIDTH_FOR_ICON = 280;
 
+function traitsOf(account, lock, { money, percent }) {
+  const { isCash, returnPct = null, keepUpTo = null, paidIn = null } = account;
+  return [
+    lock,
+    lock && paidIn !== null && `${money(paidIn)} paid in`,
+    returnPct === null
+      ? isCash && 'Keeps pace with inflation'
+      : `Earns ${percent(returnPct)} a year`,
+    isSteady(account) && keepUpTo !== null && `Up to ${money(keepUpTo)}`,
+  ].filter(Boolean);
+}
+
 export default function AccountCard({ account, isStale, ...button }) {
   const format = useFormat();
   const { cardWidth, textScale } = useLook();
@@ -28,7 +40,7 @@ export default function AccountCard({ account, isStale, ...button }) {
     `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
   const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
   const lock = usePlanStore(({ plan, today }) => lockSummary(account, plan.profile, today, format));
-  const traits = [lock, account.isCash && 'Keeps pace with inflation'].filter(Boolean);
+  const traits = traitsOf(account, lock, format);
   const label = [account.name, type, balance, monthly, ...traits, age].filter(Boolean).join(', ');
 
   return (

@@ -1,47 +1,52 @@
-// The age until which an account is locked. Once it has one: whose age that is, and any early access.
-import { useWatch } from 'react-hook-form';
-import { LIMITS } from '@/engine';
+// Whether an account is locked. If so: until what age, whose age that is, and any way in before then.
 import EntryField from '@/shared/forms/fields/EntryField';
 import OwnerField from '@/shared/forms/fields/OwnerField';
-import { choiceRule, exactAgeRule, yearsRule } from '@/shared/forms/rules/entryRules';
-import { usePlan, useToday } from '@/store/selectors';
-import { earlyAccessHelp, lockAgeHelp } from '../services/lockWords';
+import { useSavedPlan } from '@/store/selectors';
+import { asksLock } from '../services/accountForm';
+import { earlyAccessHelp, lockAgeHelp, usualLockHelp } from '../services/lockWords';
+import QuestionField from './QuestionField';
 
-const hasLock = ({ lockedUntilAge }) => lockedUntilAge.trim() !== '';
+const OPTIONS = [
+  { value: false, label: 'Any time' },
+  { value: true, label: 'From an age' },
+];
 
-export const lockRules = (format, hasPartner) => ({
-  lockedUntilAge: exactAgeRule(format, 'Locked until age', LIMITS.lockedUntilAge, null),
-  ...(hasPartner && { isPartners: { ...choiceRule('Whose account is it?'), isAsked: hasLock } }),
-  opensYearsAfterStop: {
-    ...yearsRule(format, 'Or years after I stop', LIMITS.opensYearsAfterStop, {
-      isWhole: true,
-      whenEmpty: null,
-    }),
-    isAsked: hasLock,
-  },
-});
-
-export default function LockFields({ form, isForRetirement, isAsked }) {
-  const { profile } = usePlan();
-  const today = useToday();
-  const texts = useWatch({ control: form.methods.control });
+export default function LockFields({ form, texts }) {
+  const { plan, today, format } = useSavedPlan();
   const { values } = form.readAll(texts);
 
   return (
     <>
-      <EntryField
+      <QuestionField
         form={form}
-        name="lockedUntilAge"
-        placeholder="Not locked"
-        help={lockAgeHelp(values, profile, today, { isForRetirement, isAsked })}
+        name="isLocked"
+        columns={2}
+        options={OPTIONS}
+        whenEmpty={asksLock(texts) ? null : false}
+        help={asksLock(texts) && usualLockHelp(texts, format)}
       />
-      {hasLock(texts) && form.rules.isPartners && <OwnerField form={form} />}
-      {hasLock(texts) && (
+      {texts.isLocked && (
+        <>
+          <EntryField
+            form={form}
+            name="lockedUntilAge"
+            help={lockAgeHelp(values, plan.profile, today)}
+          />
+          {form.rules.isPartners && <OwnerField form={form} />}
+          <EntryField
+            form={form}
+            name="opensYearsAfterStop"
+            placeholder="No early access"
+            help={earlyAccessHelp(values, plan.profile, format)}
+          />
+        </>
+      )}
+      {form.rules.paidIn.isAsked(texts) && (
         <EntryField
           form={form}
-          name="opensYearsAfterStop"
-          placeholder="No early access"
-          help={earlyAccessHelp(values, profile)}
+          name="paidIn"
+          placeholder="Optional"
+          help="Only if you may take out early what you paid in."
         />
       )}
     </>

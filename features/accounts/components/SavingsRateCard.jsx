@@ -43,15 +43,19 @@ export default function SavingsRateCard() {
 
   const meaning =
     surplus > 0
-      ? `You have at least ${format.money(surplus)} a month left over that you could save.`
+      ? `You have ${format.money(surplus)} a month left over that you could save.`
       : "That's your savings rate: the part of your income that you don't spend.";
+  const pay =
+    budget.beforePay > 0
+      ? ` Pay is your take-home, plus the ${format.money(budget.beforePay / 12)} a month that is saved before it.`
+      : '';
   const counted = budget.events.length > 0 ? ` This counts ${eventNames(budget.events)}.` : '';
   return (
     <NoteCard
       icon={Lightbulb}
       tone="good"
-      title={`You keep ${format.percent(ratePct, 0)} of your take-home`}
-      text={meaning + counted}
+      title={`You keep ${format.percent(ratePct, 0)} of your ${pay ? 'pay' : 'take-home'}`}
+      text={meaning + pay + counted}
       action={surplus > 0 ? { label: 'Try it on the dial', onPress: tryOnDial } : undefined}
     />
   );

@@ -2,132 +2,130 @@
 import { randomUUID } from 'expo-crypto';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ACCOUNT_TYPES, hasPast, isFromBefore } from '@/engine';
+import { addsTooManyPools, hasPast, isFromBefore, MAX_POOLS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
+import { SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
-import { accountAmountRule, choiceRule, nameRule } from '@/shared/forms/rules/entryRules';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { useLook } from '@/shared/hooks/useLook';
+import { tellProblem } from '@/shared/services/messages';
 import { contributionNote } from '@/shared/utils/countedNotes';
+import { ruleOf55Note } from '@/shared/utils/ruleOf55';
 import { putAccount } from '@/store/edits';
 import { usePlanStore } from '@/store/planStore';
 import { useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
-import LockFields, { lockRules } from '../components/LockFields';
-import { TYPE_LOOKS } from '../services/accountTypes';
+import QuestionField from '../components/QuestionField';
+import TypeFields from '../components/TypeFields';
+import {
+  accountFrom,
+  accountRules,
+  changedIn,
+  fieldsOf,
+  hasMoreToShow,
+  startOf,
+} from '../services/accountForm';
+import { TYPE_LOOKS, typeHelp } from '../services/accountTypes';
 import { deleteAccount } from '../services/deleteAccount';
-import { ruleOf55Note } from '../services/lockWords';
 
-const TYPE_OPTIONS = ACCOUNT_TYPES.map((value) => ({ value, label: TYPE_LOOKS[value].label }));
-const GROWTH_OPTIONS = [
-  { value: false, label: 'Invested' },
-  { value: true, label: 'Keeps pace with inflation' },
-];
+// Left to itself, "Retirement pre-tax" would break at its hyphen.
+const TYPE_OPTIONS = Object.entries(TYPE_LOOKS).map(([value, { label }]) => ({
+  value,
+  label,
+  text: label.replace(' ', '\n'),
+}));
 
 const SOURCE_OPTIONS = [
   { value: false, label: 'New to this plan' },
   { value: true, label: 'Moved from another account here' },
 ];
 
-const NO_LOCK = { opensYearsAfterStop: null, isPartners: false };
-
 export default function AccountEditScreen({ route }) {
   const { plan, today, format } = useSavedPlan();
   const { accounts, profile } = plan;
   const isWorking = !profile.stoppedOn;
-  const hasPartner = Boolean(profile.partnerBirthDate);
-  const { textScale } = useLook();
   const isNew = route.params.id === null;
   // A new account has its id from the start, so that saving twice cannot make two.
   const [opened] = useState(() =>
-    isNew
-      ? { id: randomUUID(), type: ACCOUNT_TYPES[0] }
-      : accounts.find(({ id }) => id === route.params.id),
+    isNew ? { id: randomUUID() } : accounts.find(({ id }) => id === route.params.id),
   );
   // Another browser tab may change it, or delete it, while the form is open.
   const stored = (!isNew && accounts.find(({ id }) => id === opened.id)) || opened;
-  const account = useMemo(
-    () => ({ isCash: false, isMoved: false, isPartners: false, ...stored }),
-    [stored],
-  );
-
-  const rules = useMemo(
-    () => ({
-      name: nameRule('Name'),
-      type: choiceRule('Type'),
-      balance: accountAmountRule(format, 'Balance'),
-      ...(isWorking && {
-        monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0),
-      }),
-      isMoved: choiceRule('This money is'),
-      isCash: choiceRule('Growth'),
-      ...lockRules(format, hasPartner),
-    }),
-    [format, hasPartner, isWorking],
-  );
+  const account = useMemo(() => fieldsOf(stored), [stored]);
+  const rules = useMemo(() => accountRules(format, profile, stored), [format, profile, stored]);
   const form = useEntryForm(rules, account);
-  const [type, isCash, isMoved] = useWatch({
-    control: form.methods.control,
-    name: ['type', 'isCash', 'isMoved'],
-  });
+  const [type, isMoved] = useWatch({ control: form.methods.control, name: ['type', 'isMoved'] });
   const [confirmsBalance, setConfirmsBalance] = useState(false);
-  const [hasChosenType, setHasChosenType] = useState(false);
+  const [showsMore, setShowsMore] = useState(hasMoreToShow(account));
+  const [ownFields, setOwnFields] = useState([]);
   const history = usePlanStore((state) => state.history);
   const [asksSource] = useState(isNew && accounts.length > 0 && hasPast(plan, history, today));
   const leave = useLeave();
+  const typed = () => form.readAll(form.methods.getValues()).values;
 
-  /** Choosing the type Cash selects "Keeps pace with inflation", and leaving it selects "Invested". */
-  function chooseType(next) {
-    setHasChosenType(true);
-    form.methods.setValue('type', next);
-    if ((next === 'cash') !== (type === 'cash')) form.methods.setValue('isCash', next === 'cash');
+  /** A type starts the fields under "More" afresh, but for those that the user has made their own. */
+  function startType(next) {
+    const values = typed();
+    const own = [...ownFields, ...changedIn(values)];
+    const started = Object.entries(startOf(next)).filter(([name]) => !own.includes(name));
+    for (const [name, value] of started) form.methods.setValue(name, rules[name].write(value));
+    setOwnFields(own);
+    if (hasMoreToShow({ ...values, ...Object.fromEntries(started), type: next }))
+      setShowsMore(true);
   }
 
-  const draft = useDraft(({ isMoved: _, ...fields }) =>
-    putAccount(
-      {
-        id: account.id,
-        // Someone who has stopped is not asked for it, and keeps what is stored.
-        monthlyContribution: account.monthlyContribution ?? 0,
-        ...fields,
-        ...(!fields.lockedUntilAge && NO_LOCK),
-      },
-      { confirmsBalance, isMoved },
-    ),
+  const draft = useDraft((values) =>
+    putAccount(accountFrom(stored, values), { confirmsBalance, isMoved }),
   );
-  const noteOn = (preview) => ruleOf55Note(account.id, preview);
 
-  // Most retirement accounts are locked, so choosing such a type asks about it there and then. The type
-  // that the form opens with is no choice, and leaves the lock at its foot.
-  const { isForRetirement } = TYPE_LOOKS[type];
-  const asksLockFirst = hasChosenType && isForRetirement && !opened.lockedUntilAge;
-  const lock = <LockFields form={form} isForRetirement={isForRetirement} isAsked={asksLockFirst} />;
+  function save(values) {
+    if (!addsTooManyPools(accounts, draft.preview(values).plan.accounts)) return draft.save(values);
+    tellProblem(
+      `${MAX_POOLS} different kinds of account is the limit`,
+      'Give this one the same lock and settings as another, and leave “Keep up to” and “Paid in so far” empty.',
+    );
+    return false;
+  }
+
+  const footer = (
+    <SaveFooter
+      form={form}
+      draft={{ ...draft, save }}
+      noteOn={(preview) =>
+        ruleOf55Note(
+          preview.plan.accounts.find(({ id }) => id === stored.id),
+          preview.projection,
+          format,
+        )
+      }
+      onSaved={leave}
+      // An error must not stay out of sight.
+      onRefused={() => hasMoreToShow(typed()) && setShowsMore(true)}
+    />
+  );
 
   return (
-    <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>
+    <Page footer={footer}>
       <EditHeader
         title={isNew ? 'New account' : 'Edit account'}
         hasEdits={() => confirmsBalance || form.hasEdits()}
-        onDelete={!isNew && (async () => (await deleteAccount(account)) && leave())}
+        onDelete={!isNew && (async () => (await deleteAccount(stored)) && leave())}
       />
-      <FormScroll>
+      <FormScroll gap={SPACE.mid}>
         <EntryField form={form} name="name" next="balance" placeholder="Work plan, index funds…" />
-        <FieldFrame label="Type" help={`Such as ${TYPE_LOOKS[type].examples}`}>
-          <ChoiceField
-            form={form}
-            name="type"
-            columns={2}
-            options={TYPE_OPTIONS}
-            onChange={chooseType}
-          />
-        </FieldFrame>
-        {asksLockFirst && lock}
+        <QuestionField
+          form={form}
+          name="type"
+          columns={3}
+          options={TYPE_OPTIONS}
+          help={typeHelp(type, format)}
+          onChoose={startType}
+        />
         <BalanceField
           form={form}
           name="balance"
@@ -154,30 +152,14 @@ export default function AccountEditScreen({ route }) {
             name="monthlyContribution"
             placeholder={format.hidesAmounts ? 'None' : format.money(0)}
             help={[
-              "Include any employer match. It is in today's money, so it rises with inflation.",
+              'Include what an employer adds. It rises with inflation.',
               contributionNote(plan, today, format),
             ]
               .filter(Boolean)
               .join(' ')}
           />
         )}
-        <FieldFrame
-          label="Growth"
-          help={
-            isCash
-              ? 'It holds its value, and earns nothing more.'
-              : 'It earns the annual return in Assumptions.'
-          }
-        >
-          <ChoiceField
-            form={form}
-            name="isCash"
-            segmented={textScale <= 1}
-            columns={2}
-            options={GROWTH_OPTIONS}
-          />
-        </FieldFrame>
-        {!asksLockFirst && lock}
+        <TypeFields form={form} showsMore={showsMore} onShowMore={setShowsMore} />
       </FormScroll>
     </Page>
   );

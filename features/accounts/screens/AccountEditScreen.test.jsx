@@ -24,6 +24,7 @@ test.each(['👩‍👩‍👧'.repeat(40), 'חשבון פנסיה', '<b>Mine</b
 test('a refused save shows each error, and focuses the first', async () => {
   await open('Add account');
   await user.type('Name', 'Cash');
+  await user.tap('Cash');
   await user.type('Balance', '40.000');
   await user.type('Monthly contribution', '-5');
   await user.tap('Save');
@@ -63,6 +64,7 @@ test('a double tap on Save makes one account, and goes back once', async () => {
   await open('Add account');
   await user.type('Name', 'Cash');
   await user.tap('Health savings');
+  await user.tap('Any time');
   await user.type('Balance', '10');
   const release = device.storage.stall('setItem');
   await user.tap('Save');

@@ -28,7 +28,7 @@ test('the extra saving is a line of its own, and can be removed', async () => {
 test('the surplus goes to the dial, on top of the applied extra', async () => {
   await openWith(makeSaved({ profile: { extraMonthlySaving: 125 } }));
   user.sees('You keep 43% of your take-home');
-  user.sees('You have at least $375 a month left over that you could save.');
+  user.sees('You have $375 a month left over that you could save.');
   await user.tap(/Try it on the dial$/);
   user.reads('dial-value', '+$500');
   user.reads('fi-date', 'June 2045');

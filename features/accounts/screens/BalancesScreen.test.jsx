@@ -83,6 +83,7 @@ test('money that moves between accounts is neither a gain nor a loss', async () 
   // 20,000 × 1.03 ^ (1 / 12)
   await user.tap('Add account');
   await user.type('Name', 'New');
+  await user.tap('Brokerage');
   await user.type('Balance', '20,049');
   await user.tap('Moved from another account here');
   expect(user.stored().history.at(-1).gap).toBeCloseTo(-20049, 0);

@@ -2,7 +2,7 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
 import { user } from '@/testing/phoneUser';
-import { makeEvent, makeSaved } from '@/testing/plans';
+import { makeEvent, makeSaved, manyAccounts } from '@/testing/plans';
 
 const CASH = 'Keeps pace with inflation';
 const accounts = () => user.stored().accounts;
@@ -25,6 +25,7 @@ describe('the form', () => {
 
     await user.tap(CASH);
     await user.tap('Health savings');
+    await user.tap('Any time');
     isChosen(CASH);
     await user.tap('Save');
     expect(accounts()).toMatchObject([{ type: 'hsa', isCash: true }]);
@@ -35,6 +36,7 @@ describe('the form', () => {
     await open({ accounts: [] }, 'Add account');
     await user.type('Name', 'Money fund');
     await user.tap('Cash');
+    await user.tap('More');
     await user.tap('Invested');
     await user.tap('Cash');
     await user.type('Balance', '10');
@@ -49,6 +51,8 @@ describe('the form', () => {
     { type: 'cash' },
     { isCash: true, lockedUntilAge: 57.123456789012 },
     { lockedUntilAge: 57, opensYearsAfterStop: 0 },
+    { type: 'pretax', taxedPct: 100, isBeforePay: true },
+    { lockedUntilAge: 57, paidIn: 0, returnPct: 0, keepUpTo: 0, taxedPct: 12.345 },
   ])('opening and saving %j changes nothing', async (account) => {
     await open({ account }, /^Index funds,/);
     await user.tap('Save');
@@ -57,24 +61,122 @@ describe('the form', () => {
     expect(device.storage.writeCount).toBe(0);
   });
 
-  test('the lock comes up under the type only once a retirement type is chosen', async () => {
-    const firstField = () => screen.getAllByLabelText(/^(Balance|Locked until age)$/)[0];
-    await open({ accounts: [] }, 'Add account');
-    expect(firstField()).toHaveAccessibleName('Balance');
-    user.lacks(/Is it locked/);
+  async function startAccount(type, parts = { accounts: [] }) {
+    await open(parts, 'Add account');
+    await user.type('Name', 'Pot');
+    await user.type('Balance', '1000');
+    if (type) await user.tap(type);
+  }
+
+  test('neither the type nor the question that it raises has a default', async () => {
+    await startAccount();
+    await user.tap('Save');
+    expect(screen.queryAllByRole('radio', { checked: true })).toEqual([]);
+    user.sees('Choose a type');
     await user.tap('Retirement pre-tax');
-    expect(firstField()).toHaveAccessibleName('Locked until age');
-    user.sees(/^Is it locked until an age\?/);
-    await user.tap('Brokerage');
-    expect(firstField()).toHaveAccessibleName('Balance');
+    user.lacks('Choose a type');
+    user.lacks('Taxed share');
+    await user.tap('Save');
+    user.sees('Choose one');
+    await user.tap('From an age');
+    expect(screen.getAllByLabelText(/^(Balance|Locked until age)$/)[0]).toHaveAccessibleName(
+      'Balance',
+    );
+    await user.tap('Save');
+    user.sees('Enter an age from 16 to 100');
+    expect(accounts()).toEqual([]);
   });
 
-  test('a lock shows its month, can be corrected, and goes when it is emptied', async () => {
-    await open({}, /^Index funds,/);
-    user.lacks(/59½ in the US/);
+  test.each([
+    ['Retirement pre-tax', { taxedPct: 100, isBeforePay: true }, 'Any time'],
+    ['Retirement after-tax', { taxedPct: 0, isBeforePay: false }, 'Any time'],
+    ['Health savings', { taxedPct: 0, isBeforePay: true }, 'Any time'],
+    ['Brokerage', { taxedPct: 50, isBeforePay: false }, null],
+  ])('%s starts as %j, whatever was chosen before', async (type, fields, answer) => {
+    await startAccount('Retirement pre-tax');
+    await user.tap('Cash');
+    await user.type('Keep up to', '500');
+    await user.tap(type);
+    if (answer) await user.tap(answer);
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([fields]);
+    expect(accounts()[0]).not.toHaveProperty('keepUpTo');
+    expect(accounts()[0]).not.toHaveProperty('isCash');
+    await user.tap(/^Pot,/);
+    user.lacks('Taxed share');
+  });
+
+  test('what was set under More outlasts a change of type, shows its errors, and opens again', async () => {
+    await startAccount('Brokerage');
+    await user.tap('More');
+    await user.tap('Paid before take-home');
+    await user.type('Taxed share', '75');
+    await user.tap('Its own rate');
+    await user.type('Keep up to', '5000');
     await user.tap('Retirement pre-tax');
-    user.sees(/401\(k\).*SIPP/);
-    user.sees(/59½ in the US, and 57 in the UK from 2028/);
+    await user.tap('Other');
+    await user.tap('More');
+    await user.tap('Save');
+    await user.type('Yearly rate', '6.5');
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([{ taxedPct: 75, isBeforePay: true, returnPct: 6.5 }]);
+    await user.tap(/Earns 6.5% a year, Up to \$5,000$/);
+    await user.tap('Invested');
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([{ returnPct: null, keepUpTo: null }]);
+  });
+
+  test.each(['Any time', 'Retirement pre-tax'])('%s clears what was paid in', async (choice) => {
+    await open(
+      { account: { type: 'roth', lockedUntilAge: 59.5, paidIn: 40000 } },
+      /\$40,000 paid in$/,
+    );
+    await user.tap(choice);
+    await user.tap('Save');
+    expect(accounts()).toMatchObject([{ paidIn: null }]);
+  });
+
+  test('a 41st kind of account is refused, but a plan that has more can still change', async () => {
+    const kinds = (count) => ({
+      accounts: manyAccounts(count).map((one, taxedPct) => ({
+        ...one,
+        balance: 10,
+        monthlyContribution: 0,
+        taxedPct,
+        isBeforePay: false,
+      })),
+    });
+    await startAccount('Brokerage', kinds(40));
+    await user.tap('Save');
+    user.sees('40 different kinds of account is the limit');
+    await user.tap('More');
+    await user.type('Taxed share', '20');
+    await user.tap('Save');
+    expect(accounts()).toHaveLength(41);
+
+    await open(kinds(42), /^Account 1,/);
+    await user.type('Name', 'Renamed');
+    await user.tap('Save');
+    expect(accounts()[0].name).toBe('Renamed');
+  });
+
+  test('no US term shows elsewhere', async () => {
+    device.locale = { ...device.locale, regionCode: 'GB' };
+    await startAccount();
+    for (const type of ['Retirement pre-tax', 'Retirement after-tax', 'Health savings']) {
+      await user.tap(type);
+      await user.tap('From an age');
+      user.lacks(/Roth|401|IRA|HSA|of 55|59½/);
+    }
+  });
+
+  test('a lock shows its month, can be corrected, and goes when it is cleared', async () => {
+    await open({}, /^Index funds,/);
+    user.lacks(/59½/);
+    await user.tap('Retirement pre-tax');
+    user.sees(/401\(k\)/);
+    user.sees(/from 59½/);
+    await user.tap('From an age');
     await user.type('Locked until age', '59½');
     user.sees(/Opens in July 2056/);
     await user.type('Locked until age', '30');
@@ -87,7 +189,7 @@ describe('the form', () => {
     user.sees(/independent in January 2054/);
 
     await user.tap(/^Index funds,.*Locked until 57$/);
-    await user.type('Locked until age', '');
+    await user.tap('Any time');
     await user.tap('Save');
     user.sees(/independent in March 2048/);
     user.lacks(/Locked/);
@@ -98,6 +200,8 @@ describe('the form', () => {
     await open({ profile: { partnerBirthDate: '2000-03-01' } }, /^Index funds,/);
     user.lacks(YEARS);
     user.lacks("Partner's");
+    await user.tap('Retirement pre-tax');
+    await user.tap('From an age');
     await user.type('Locked until age', '57');
     await user.tap("Partner's");
     user.sees(/^Opens in March 2057, when your partner is that age/);
@@ -112,7 +216,7 @@ describe('the form', () => {
 
     await user.tap(/Locked until your partner is 57, or when you stop$/);
     await user.type(YEARS, 'x');
-    await user.type('Locked until age', '');
+    await user.tap('Any time');
     await user.tap('Save');
     expect(accounts()).toMatchObject([
       { lockedUntilAge: null, opensYearsAfterStop: null, isPartners: false },
@@ -128,6 +232,7 @@ describe('the form', () => {
     await user.tap('Save');
     await user.tap('Add account');
     await user.type('Name', 'Pot');
+    await user.tap('Other');
     await user.type('Balance', '5');
     await user.tap('Save');
     expect(accounts()).toMatchObject([

@@ -10,21 +10,35 @@ export const TYPE_LOOKS = {
   pretax: {
     label: 'Retirement pre-tax',
     icon: Landmark,
-    examples: 'a 401(k), traditional IRA or SIPP',
-    isForRetirement: true,
+    examples: 'a pension pot that is taxed when you draw it',
+    usExamples: 'a 401(k) or traditional IRA',
+    asksLock: true,
   },
   roth: {
     label: 'Retirement after-tax',
     icon: PiggyBank,
-    examples: 'a Roth IRA or Roth 401(k)',
-    isForRetirement: true,
+    examples: 'investments that you can draw tax-free',
+    usExamples: 'a Roth IRA or Roth 401(k)',
+    asksLock: true,
   },
-  hsa: { label: 'Health savings', icon: HeartPulse, examples: 'an HSA' },
+  hsa: {
+    label: 'Health savings',
+    icon: HeartPulse,
+    examples: 'a tax-free account for medical costs',
+    usExamples: 'an HSA',
+    asksLock: true,
+  },
   brokerage: {
     label: 'Brokerage',
     icon: TrendingUp,
-    examples: 'index funds or a stocks and shares ISA',
+    examples: 'funds or shares whose gains are taxed',
   },
-  cash: { label: 'Cash', icon: Banknote, examples: 'a savings account or cash ISA' },
+  cash: { label: 'Cash', icon: Banknote, examples: 'a savings account' },
   other: { label: 'Other', icon: Shapes, examples: 'company shares or gold' },
 };
+
+export function typeHelp(type, { isUS }) {
+  if (!type) return 'It sets how the account grows and is taxed.';
+  const { examples, usExamples = examples } = TYPE_LOOKS[type];
+  return `Such as ${isUS ? usExamples : examples}.`;
+}

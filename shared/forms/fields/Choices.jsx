@@ -6,7 +6,7 @@ import { RADIUS, SHADOW, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { aloud } from '@/shared/utils/numberFormat';
 
-/** @param {{ value: string, label: string }[]} props.options */
+/** @param {{ value: string, label: string, text?: string }[]} props.options `text` is a label as it is laid out. */
 export default function Choices({ label, options, value, onChange, segmented, columns }) {
   const { colors, textScale } = useLook();
   // Larger text gets fewer columns.
@@ -48,7 +48,7 @@ export default function Choices({ label, options, value, onChange, segmented, co
               tone={isChosen ? 'accent' : 'muted'}
               center
             >
-              {option.label}
+              {option.text ?? option.label}
             </AppText>
           </Touchable>
         );
