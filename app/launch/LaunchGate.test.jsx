@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState, DeviceEventEmitter } from 'react-native';
-import * as ledger from '@/engine/projection/ledger';
+import * as yearTable from '@/engine/projection/yearTable';
 import { device } from '@/testing/device';
 import { settle, user } from '@/testing/phoneUser';
 import { makeSaved } from '@/testing/plans';
@@ -53,7 +53,7 @@ test('a newer format asks for a newer app, and offers no Reset', async () => {
 });
 
 test('a fault in a screen offers a way on, and leaves the data alone', async () => {
-  const table = jest.spyOn(ledger, 'yearByYear').mockImplementation(() => {
+  const table = jest.spyOn(yearTable, 'yearByYear').mockImplementation(() => {
     throw new Error('A fault');
   });
   console.error.mockImplementation(() => {});

@@ -13,6 +13,7 @@ import { dialScale, moneyScaleOf } from './dial';
 import { searchFor } from './project';
 
 const NUDGE = 0.05;
+const TRIAL_TAX_PCT = 15;
 const ROUND_SAVINGS = [5000, 2000, 1000, 500, 200, 100, 50];
 
 // Ten places undo float noise (8.2 − 1 is 7.199999999999999) and keep every typed digit.
@@ -69,6 +70,15 @@ export const dateMovers = (plan, projection) =>
     whatIf(plan, 'spending', -spendingNudge(plan)),
     whatIf(plan, 'withdrawalRatePct', -0.5),
   ].filter(({ dial, change }) => change !== 0 && isLivable(plan, dial));
+
+const holdsPreTax = ({ type, taxedPct = 100, balance, monthlyContribution }) =>
+  type === 'pretax' && taxedPct > 0 && balance + monthlyContribution > 0;
+
+/** A tax rate to try, in the same shape, for a saved plan with pre-tax money and no rate; else none. */
+export const taxMovers = (plan) =>
+  leverOf(plan, 'retirementTaxPct') === 0 && plan.accounts.some(holdsPreTax)
+    ? [whatIf(plan, 'retirementTaxPct', TRIAL_TAX_PCT)]
+    : [];
 
 /** The date, for `shiftBetween`, with a new spending that starts today, so that the difference is saved, or is not. */
 export function withSpendingFromToday(plan, value) {

@@ -28,6 +28,9 @@ export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full
 export const listed = (items) =>
   [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
 
+/** Those that apply, one after another. */
+export const sentences = (...parts) => parts.filter(Boolean).join(' ');
+
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\u2067\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /**

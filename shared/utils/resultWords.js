@@ -7,6 +7,7 @@ import {
   leverOf,
   marketReturnPct,
   monthlyGrowthOf,
+  paidInAt,
 } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { hasStopped, lastingWords } from './stoppedWords';
@@ -39,6 +40,13 @@ export function lockSentence({ monthIndex, date, missing, opensIn }, today, form
   const when = monthIndex === 0 ? dayPhrase(date, today) : `in ${longMonth(date)}`;
   const opens = longMonth(dayOfMonthIndex(date, opensIn - monthIndex));
   return `Your total is enough ${when}, but you'd need ${format.neededMoney(missing)} more outside locked accounts, to live on until ${opens}.`;
+}
+
+/** To follow a sum that is needed outside locked accounts, for stopping in a month. Null if none was paid in. */
+export function paidInSentence(projection, monthIndex, { wholeMoney }) {
+  const paidIn = paidInAt(projection, monthIndex);
+  if (paidIn < 1) return null;
+  return `The ${wholeMoney(paidIn)} paid in${monthIndex > 0 ? ' by then' : ''}, which you can take out early, already counts as outside them.`;
 }
 
 /** The total of a history entry. One that is partly estimated has no cents to show. */

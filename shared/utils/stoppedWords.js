@@ -1,6 +1,7 @@
 // For someone who has stopped working, what takes the place of a date: what they can spend, and how long
 // their money lasts.
-import { ageIn, drawdownOf, FINAL_AGE, supportedSpending } from '@/engine';
+import { drawdownOf, FINAL_AGE, supportedSpending } from '@/engine';
+import { ageText } from './endWords';
 
 /** Several figures on a screen ask about the same projection. */
 function oncePerProjection(work) {
@@ -18,13 +19,16 @@ export const canSpend = oncePerProjection((projection) => supportedSpending(proj
 
 export const yearsAhead = oncePerProjection((projection) => drawdownOf(projection, 0));
 
-/** The `text` follows "your money". It runs short, and not out, while locked accounts still hold some. */
+/**
+ * The `text` follows "your money". It runs short, and not out, while locked accounts still hold some.
+ * "Lasts past 100" is true of both of a couple.
+ */
 export function lastingWords(projection, drawdown = yearsAhead(projection)) {
   const { runsOutMonthIndex, lockedOutMonthIndex } = drawdown;
   const month = lockedOutMonthIndex ?? runsOutMonthIndex;
   if (month === null) return { text: `lasts past ${FINAL_AGE}`, tone: 'good' };
   const how = lockedOutMonthIndex === null ? 'out' : 'short';
-  return { text: `runs ${how} at ${ageIn(projection, month)}`, tone: 'caution' };
+  return { text: `runs ${how} at ${ageText(projection, month)}`, tone: 'caution' };
 }
 
 /** How what can be spent moves from one projection to another: "+$2,000"; or null if it does not. */

@@ -11,13 +11,23 @@ const CHOICES = {
   saveMore: /^Saving more/,
   careerBreak: /^A career break/,
   purchase: /^A big purchase/,
+  windfall: /^A windfall/,
 };
 const AMOUNT_FIELDS = {
   income: 'Amount, after tax',
+  windfall: 'Amount, after tax',
   paymentEnds: 'Amount you pay',
   careerBreak: 'Amount you will live on',
 };
-const AGE_FIELDS = { paymentEnds: 'Ends at age', purchase: 'At age' };
+const AGE_FIELDS = { paymentEnds: 'Ends at age', purchase: 'At age', windfall: 'At age' };
+/** Each one's label, and its value in a new plan. */
+const ASSUMPTIONS = {
+  nominalReturnPct: ['Annual return', 7],
+  inflationPct: ['Inflation', 3],
+  withdrawalRatePct: ['Withdrawal rate', 4],
+  savingGrowthPct: ['Saving growth', 0],
+  retirementTaxPct: ['Tax in retirement', 0],
+};
 
 function choiceFor({ kind, forYears, isPartners }) {
   if (!forYears) return CHOICES[kind];
@@ -37,8 +47,40 @@ async function addEvent(user, event, name) {
     await user.type(AGE_FIELDS[kind] ?? 'Starts at age', `${fromAge}`);
   else await user.choose('Starts', fromAge === 'stop' ? 'When I stop' : 'Now');
   if (untilAge) await user.type('Ends at age', `${untilAge}`);
+  else if (kind === 'careerBreak') await user.choose('Ends', 'Never');
   await user.tap('Save');
   await user.sees('With these events');
+}
+
+/** The type that a user would choose, and the taxed share that it starts with. */
+function typeFor({ isCash, lockedUntilAge, paidIn, taxedPct }) {
+  if (isCash) return ['Cash', 0];
+  if (paidIn || taxedPct === 0) return ['Retirement after-tax', 0];
+  return lockedUntilAge ? ['Retirement pre-tax', 100] : ['Brokerage', 50];
+}
+
+async function addAccount(user, account, name, isTaxed) {
+  const { lockedUntilAge, returnPct, taxedPct = 100 } = account;
+  const [type, usualTaxedPct] = typeFor(account);
+  const hasOwnShare = isTaxed && taxedPct !== usualTaxedPct;
+  const fill = (label, value) => typeof value === 'number' && user.type(label, `${value}`);
+  await user.tap('Add account');
+  await user.type('Name', name);
+  await user.tap(type);
+  await fill('Balance', account.balance);
+  await fill('Monthly contribution', account.monthlyContribution);
+  if (type.startsWith('Retirement')) await user.tap(lockedUntilAge ? 'From an age' : 'Any time');
+  await fill('Locked until age', lockedUntilAge);
+  if (account.isPartners) await user.tap("Partner's");
+  await fill('Or years after I stop', account.opensYearsAfterStop);
+  await fill('Paid in so far', account.paidIn);
+  await fill('Keep up to', account.keepUpTo);
+  if (returnPct || hasOwnShare) await user.tap('More');
+  if (returnPct) await user.tap('Its own rate');
+  await fill('Yearly rate', returnPct);
+  if (hasOwnShare) await fill('Taxed share', taxedPct);
+  await user.tap('Save');
+  await user.sees('Combined total');
 }
 
 async function typeIn(user, { profile, accounts, assumptions, events }) {
@@ -46,6 +88,8 @@ async function typeIn(user, { profile, accounts, assumptions, events }) {
   await completeSetup(user, {
     birthDate: profile.birthDate,
     spending: `${profile.annualSpending}`,
+    // Income moves no date, but contributions out of all proportion to it are asked about.
+    income: `${Math.max(profile.annualIncome, profile.annualSpending * 2)}`,
   });
   if (profile.partnerBirthDate || profile.extraMonthlySaving) {
     await user.open('Profile');
@@ -55,23 +99,15 @@ async function typeIn(user, { profile, accounts, assumptions, events }) {
     await user.tap('Save');
     await user.tap('Accounts');
   }
-  for (const [index, account] of accounts.entries()) {
-    await user.tap('Add account');
-    await user.type('Name', `Account ${index + 1}`);
-    if (account.isCash) await user.tap('Cash');
-    await user.type('Balance', `${account.balance}`);
-    await user.type('Monthly contribution', `${account.monthlyContribution}`);
-    if (account.lockedUntilAge) await user.type('Locked until age', `${account.lockedUntilAge}`);
-    if (account.isPartners) await user.tap("Partner's");
-    if (account.opensYearsAfterStop)
-      await user.type('Or years after I stop', `${account.opensYearsAfterStop}`);
-    await user.tap('Save');
-    await user.sees('Combined total');
-  }
-  if (assumptions.savingGrowthPct) {
+  for (const [index, account] of accounts.entries())
+    await addAccount(user, account, `Account ${index + 1}`, assumptions.retirementTaxPct > 0);
+  const changed = Object.entries(ASSUMPTIONS).filter(
+    ([name, [, usual]]) => (assumptions[name] ?? usual) !== usual,
+  );
+  if (changed.length > 0) {
     await user.tap('Assumptions');
     await user.tap('More');
-    await user.enter('Saving growth', `${assumptions.savingGrowthPct}`);
+    for (const [name, [label]] of changed) await user.enter(label, `${assumptions[name]}`);
   }
   await user.tap('Events');
   for (const [index, event] of events.entries()) await addEvent(user, event, `Event ${index + 1}`);
@@ -88,6 +124,20 @@ const typed = [
   ['a fixed mortgage that outlasts', 'January 2039', '$1,109,898'],
   ['a year off pauses', 'March 2046', '$1,000,000'],
   ['spending less from 80', 'July 2031', '$947,159'],
+  ['a shortfall, and an account', 'September 2048', '$1,000,000'],
+  ['a crash cut leaves a loan', 'October 2040', '$601,171'],
+  ['70, with a partner', 'Reached', '$1,000,000', 'You have enough to stop now'],
+  ['39, coast', 'August 2036', '$919,229', 'You could go part-time in'],
+  ['39, no more saving', 'February 2051', '$1,125,000'],
+  ['a break pauses a freed', 'March 2041', '$700,000'],
+  ['accounts: 34', 'September 2045', '$1,936,317'],
+  ['accounts: 46', 'August 2031', '$893,626'],
+  ['accounts: 25', 'December 2062', '$895,000'],
+  ['accounts: 31', 'May 2044', '$40,000,000'],
+  ['accounts: 44', 'July 2037', '$744,666'],
+  ['accounts: cash above', 'August 2048', '$1,000,000'],
+  ['accounts: other savings', 'December 2049', '$1,134,329'],
+  ['accounts: paid in', 'March 2048', '$1,000,000'],
 ].map(([start, date, target, lead = 'You could stop working in']) => [
   lifeNamed(start).name,
   async (user) => {

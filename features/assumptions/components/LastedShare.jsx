@@ -1,7 +1,6 @@
 // The share of past starts that lasted from the plan's date, and the line that goes with any odds.
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { FINAL_AGE } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
@@ -10,6 +9,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
+import { endText } from '@/shared/utils/endWords';
 import { oddsNote } from '@/shared/utils/resultWords';
 import { backtestIn, lastedPctOf, testedOnDate } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
@@ -31,7 +31,10 @@ export default function LastedShare({ testID }) {
     if (!found) return 'Working…';
     const { result } = found;
     const parts = result
-      ? [`${format.percent(lastedPctOf(result))} lasted to ${FINAL_AGE}`, 'in past markets']
+      ? [
+          `${format.percent(lastedPctOf(result))} lasted to ${endText(resting.projection)}`,
+          'in past markets',
+        ]
       : ['No date yet to test', 'against past markets'];
     return parts.join(isCramped ? '\n' : ' ');
   }

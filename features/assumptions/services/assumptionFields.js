@@ -66,7 +66,7 @@ const RATE_HELP = {
     `How fast prices rise. Your ${hasStopped({ plan }) ? 'spending rises' : 'saving and spending rise'} with them`,
   withdrawalRatePct: withdrawalHelp,
   savingGrowthPct: () => 'How much your contributions rise each year, on top of inflation',
-  retirementTaxPct: () => 'The average tax on what you draw from your savings',
+  retirementTaxPct: () => "The average rate on each account's taxed share",
   stockSharePct: stockHelp,
 };
 

@@ -2,6 +2,7 @@
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import InnerPage from '@/shared/components/layout/InnerPage';
+import { endText } from '@/shared/utils/endWords';
 import { useHasPreview, useHasStopped, useSavedPlan } from '@/store/selectors';
 import Passage from '../components/Passage';
 import TargetSum from '../components/TargetSum';
@@ -35,7 +36,11 @@ export default function BreakdownScreen() {
       {!hasStopped && <YearTable />}
       {(hasStopped || projection.fiMonthIndex !== null) && (
         <LinkCard
-          label={hasStopped ? 'The years ahead, up to 100' : 'The years after you stop'}
+          label={
+            hasStopped
+              ? `The years ahead, up to ${endText(projection)}`
+              : 'The years after you stop'
+          }
           to={['Odds', { view: 'assumed' }]}
         />
       )}

@@ -1,34 +1,39 @@
 // The workings and what they leave out, each as `[name, text]`, in words that are true of the plan.
 import {
+  countedEvents,
   covers,
   dayOfMonthIndex,
   eventStarts,
-  hasSteady,
   hasLocks,
   hasLocksUntil,
   hasMovingTarget,
+  hasSteady,
+  hasUnevenNeeds,
   inflatedTarget,
   isDue,
   isPastCoastAge,
+  isWithin,
   leverOf,
   lockDelayOf,
   monthlySavingOf,
+  monthsOf,
   shortfallOf,
   shownBalanceAt,
   startsFromEstimates,
   targetAt,
   targetBasisOf,
+  taxPctAt,
   unlockedTargetAt,
   wholeToCover,
   yearlyGrowthOf,
   yearOf,
 } from '@/engine';
-import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
-import { lockSentence, shortfallSentence } from '@/shared/utils/resultWords';
+import { BALANCES_REQUEST, NOT_REACHED, sentences } from '@/shared/constants/wording';
+import { lockSentence, paidInSentence, shortfallSentence } from '@/shared/utils/resultWords';
 import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
 import { dayPhrase, longMonth, spanText } from '@/shared/utils/timeFormat';
 
-const sentences = (...parts) => parts.filter(Boolean).join(' ');
+const hasAny = ({ accounts }, field) => accounts.some((one) => typeof one[field] === 'number');
 
 const hasEvents = (plan, projection) => eventStarts(plan.events, projection).length > 0;
 
@@ -48,6 +53,14 @@ export function targetLead(facts) {
   return monthIndex === (projection.fiMonthIndex ?? 0)
     ? `What you need to stop ${when}.`
     : `What you would need to stop ${when}, if nothing were locked. Waiting for a lock does not lower your target.`;
+}
+
+function tax(facts) {
+  const { plan, projection, format } = facts;
+  const { monthIndex } = targetBasisOf(projection);
+  const [ratePct, paidPct] = [leverOf(plan, 'retirementTaxPct'), taxPctAt(projection, monthIndex)];
+  const [rate, share] = [format.percent(ratePct), format.percent((paidPct * 100) / ratePct, 1)];
+  return `${rate} × ${share} = ${format.percent(paidPct, 1)} of all that you draw. ${rate} is your tax in retirement, and ${share} the taxed share of your accounts, by what each holds ${whenIs(monthIndex, facts)}.`;
 }
 
 function weighting({ projection, format: { number, percent } }) {
@@ -99,13 +112,19 @@ function eachMonth(facts) {
   const start = `The balance starts at ${balance} ${dayPhrase(projection.startDay, today)}`;
   const [factor, saving] = [number(growth, 6), money(monthlySaving)];
   const savingGrowthPct = leverOf(plan, 'savingGrowthPct');
+  const steady = [
+    plan.accounts.some(({ isCash, returnPct = null }) => isCash && returnPct === null) &&
+      'cash only keeps pace with inflation',
+    hasAny(plan, 'returnPct') && 'an account with its own rate earns that, less inflation',
+  ].filter(Boolean);
   return sentences(
     hasSteady(plan)
-      ? `${start}. What is invested is multiplied by ${factor}, cash only keeps pace with inflation, and you put in ${saving}.`
+      ? `${start}. What is invested is multiplied by ${factor}, ${steady.join(', ')}, and you put in ${saving}.`
       : `${start}, and becomes balance × ${factor} + ${saving}.`,
     savingGrowthPct > 0
       ? `What goes into your accounts rises ${percent(savingGrowthPct)} a year on top of inflation.`
       : 'What you put in rises with inflation.',
+    hasAny(plan, 'keepUpTo') && 'Whatever an open account holds above its limit is invested.',
     hasEvents(plan, projection) && 'Your events add to it or take from it as they come.',
     outcome(facts),
   );
@@ -117,7 +136,8 @@ function locks(facts) {
   const delay = !hasStopped(projection) && lockDelayOf(projection);
   const rule =
     'They count towards the target, but until one opens you need enough outside it to live on.';
-  if (!lock) return sentences(rule, delay && lockSentence(delay, today, format));
+  const paidIn = paidInSentence(projection, delay && !lock ? delay.monthIndex : monthIndex, format);
+  if (!lock) return sentences(rule, delay && lockSentence(delay, today, format), paidIn);
 
   const bridge = wholeToCover(lock.bridge);
   const locked = wholeToCover(projection.fiNumber) - bridge;
@@ -125,6 +145,7 @@ function locks(facts) {
   return sentences(
     rule,
     `${occasion} need ${format.wholeMoney(bridge)} to last until ${monthOf(projection, lock.month)}, on top of the ${format.wholeMoney(locked)} that is still locked. Together they make your target.`,
+    paidIn,
   );
 }
 
@@ -151,11 +172,22 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
   const atCoastAge = `To stop at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}${aside}.`;
   if (isAllItTakes)
     return `${atCoastAge} Getting there with nothing more put in takes at least as much as stopping altogether, so Coast needs just that: ${needed}.`;
+  const hasLaterPay = countedEvents(plan).some(
+    (one) =>
+      one.kind === 'income' &&
+      one.fromAge === 'stop' &&
+      isWithin(monthsOf(one, projection, months).until, {
+        min: months + 1,
+        max: projection.endMonthIndex,
+      }),
+  );
   return sentences(
     atCoastAge,
+    hasLaterPay && 'That counts pay after you stop, which Coast does without.',
     `To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
-    growth <= 1 && 'There is no real growth to help.',
-    hasSteady(plan) && 'Your cash counts as it is, and the rest is taken to be invested.',
+    growth <= 1 && !hasAny(plan, 'returnPct') && 'There is no real growth to help.',
+    hasSteady(plan) &&
+      `${hasAny(plan, 'returnPct') ? 'An account with its own rate grows by that where it beats inflation, any' : 'Your'} cash counts as it is, and the rest is taken to be invested.`,
     withEvents &&
       'Until then it counts windfalls, purchases, and costs that are more than you save.',
   );
@@ -174,7 +206,8 @@ export function workingsOf(facts) {
 
   return [
     !isWorking && ['What you can spend', spendable(facts)],
-    hasMovingTarget(projection) && ['How later years count', weighting(facts)],
+    leverOf(plan, 'retirementTaxPct') > 0 && ['Tax on what you draw', tax(facts)],
+    hasUnevenNeeds(projection) && ['How later years count', weighting(facts)],
     [
       'Return after inflation',
       `${factor(nominalReturnPct)} ÷ ${factor(inflationPct)} − 1 = ${percent((yearly - 1) * 100, 2)} a year, or ${percent((growth - 1) * 100, 3)} a month`,
@@ -204,13 +237,13 @@ export function leftOutOf({ plan, projection, format }) {
     [
       'Tax',
       taxPct > 0
-        ? `One average rate of ${format.percent(taxPct)} is taken from what you draw in retirement. Tax bands, allowances and tax on growth are left out.`
+        ? `One average rate of ${format.percent(taxPct)} is taken from the taxed share of what you draw. Tax bands, allowances, tax on growth and the order in which you draw on accounts are left out.`
         : 'None is taken from growth or withdrawals. You can set a rate for tax in retirement under More, in Assumptions.',
     ],
     [
       'Early-withdrawal rules',
       hasLocks(projection)
-        ? 'A locked account pays nothing until it opens, at the age or the years after stopping that you gave it. Whether its rules allow that, and any penalties, are left out.'
+        ? `A locked account pays nothing${hasAny(plan, 'paidIn') ? ' but any sum paid in' : ''} until it opens, at the age or the years after stopping that you gave it. Whether its rules allow that, and any penalties, are left out.`
         : 'Every account can be drawn on at any time, with no penalty, unless you lock it until an age.',
     ],
     [

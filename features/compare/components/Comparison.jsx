@@ -4,6 +4,7 @@ import Caption from '@/shared/components/text/Caption';
 import HelpText from '@/shared/components/text/HelpText';
 import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
+import { endText } from '@/shared/utils/endWords';
 import { backtestIn, testedOnDate } from '@/store/odds';
 import { useFormat, useToday } from '@/store/selectors';
 import { differenceRows, resultRows } from '../services/planRows';
@@ -11,8 +12,8 @@ import PlanCards from './PlanCards';
 import PlansChart from './PlansChart';
 import PlansTable, { tableFit } from './PlansTable';
 
-const ODDS_NOTE =
-  '“Lasted” is how often the money lasted to 100 in US markets since 1871. That is history, and no promise.';
+const lastedNote = ({ preview }) =>
+  `“Lasted” is how often the money lasted to ${endText(preview.projection)} in US markets since 1871. That is history, and no promise.`;
 
 function* backtestsOf(columns) {
   for (const [at, { preview }] of columns.entries())
@@ -30,7 +31,7 @@ export default function Comparison({ columns, switchedIds, actions }) {
   const Figures = fit ? PlansTable : PlanCards;
   const isAlike = columns.length > 1 && differences.length === 0;
   const notes = {
-    results: <Caption>{ODDS_NOTE}</Caption>,
+    results: <Caption>{lastedNote(columns[0])}</Caption>,
     differences: isAlike && <HelpText>Nothing differs between these plans.</HelpText>,
   };
 

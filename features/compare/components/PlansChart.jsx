@@ -1,13 +1,15 @@
-// Each plan's savings, through its date and on to 100.
+// Each plan's savings, through its date and on to the plan's end.
 import { memo } from 'react';
 import { View } from 'react-native';
-import { balanceAt, cornerMonths, drawdownOf, FINAL_AGE, yearlyMonths } from '@/engine';
+import { balanceAt, cornerMonths, drawdownOf, yearlyMonths } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
+import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
+import { agesNote, endText } from '@/shared/utils/endWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { useFormat } from '@/store/selectors';
 
@@ -18,10 +20,10 @@ const MOST_TARGETS = 2;
 
 /** Its months count from birth, since two plans can be projected from different months. */
 function lineOf({ name, stroke, preview: { projection } }) {
-  const { ageMonths, fiMonthIndex, lastMonthIndex } = projection;
+  const { ageMonths, fiMonthIndex, lastMonthIndex, endMonthIndex } = projection;
   const stop = hasStopped(projection) ? 0 : fiMonthIndex;
   const after = stop === null ? null : drawdownOf(projection, stop);
-  const end = after?.runsOutMonthIndex ?? lastMonthIndex;
+  const end = after ? (after.runsOutMonthIndex ?? endMonthIndex) : lastMonthIndex;
   function pointAt(month) {
     const amount =
       after && month >= stop ? after.balances[month - stop] : balanceAt(projection, month);
@@ -50,20 +52,27 @@ function PlansChart({ columns }) {
     ring?.amount ?? columns[at].preview.projection.fiNumber,
   ]);
   const top = Math.min(peak, MOST_TARGETS * Math.max(...mustShow) || peak);
-  if (from >= FINAL_AGE * 12) return null;
+  const { projection } = columns[0].preview;
+  const to = projection.ageMonths + projection.endMonthIndex;
+  if (from >= to) return null;
 
   return (
     <Card gap={SPACE.sm}>
-      <View accessible role="img" aria-label="Each plan's savings by age, up to 100">
+      <View
+        accessible
+        role="img"
+        aria-label={`Each plan's savings by age, up to ${endText(projection)}`}
+      >
         <LineChart
           height={HEIGHT}
-          across={ageAxis(0, from, FINAL_AGE * 12)}
+          across={ageAxis(0, from, to)}
           levels={roundAmountsTo(top).map((at) => ({ at, label: shortMoney(at) }))}
           lines={lines}
           rings={lines.flatMap(({ ring, tone }) => (ring ? { ...ring, tone } : []))}
         />
       </View>
       <LineKeys lines={lines} />
+      <Caption>{agesNote(projection).trim()}</Caption>
     </Card>
   );
 }

@@ -2,26 +2,25 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lockDelayOf } from '@/engine';
+import { leverOf, lockDelayOf } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
-import { listed, quotedName } from '@/shared/constants/wording';
-import { tellSuccess } from '@/shared/services/messages';
-import { ask } from '@/shared/services/questions';
-import { describeShift, lockSentence } from '@/shared/utils/resultWords';
-import { longMonth, spanText, unbroken } from '@/shared/utils/timeFormat';
-import { save } from '@/store/planStore';
+import { listed, quotedName, sentences } from '@/shared/constants/wording';
+import { describeShift, lockSentence, paidInSentence } from '@/shared/utils/resultWords';
+import { ruleOf55Note } from '@/shared/utils/ruleOf55';
+import { spanText, unbroken } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import { EARLY_ACCESS_YEARS, lockRemedies } from './lockRemedies';
+import { OFFER_HINT, offerChange } from './offerChange';
 import SavedPlanNote from './SavedPlanNote';
 import { useSavedWork } from './useSavedWork';
 
 const WAIT = `${EARLY_ACCESS_YEARS} years after you stop`;
 
 const WORDS = {
-  move({ amount, from, into }, { money }) {
+  move({ amount, from, into, preview }, { money }) {
     const changes = [...from, into].map(
       ({ account, was, value }) =>
         `${account ? quotedName(account.name) : 'Extra saving'}: from ${money(was)} to ${money(value)}`,
@@ -30,8 +29,13 @@ const WORDS = {
       row: `Put ${money(amount)} a month outside them instead`,
       title: `Move ${money(amount)} a month?`,
       change: changes.join('\n'),
-      caveat:
-        "You save as much each month as now. Check first that you wouldn't lose an employer's match or a tax break: your plan can't see those.",
+      caveat: sentences(
+        "You save as much each month as now, but may give up tax relief or an employer's match, which your plan can't see.",
+        leverOf(preview.plan, 'retirementTaxPct') > 0 &&
+          'That date allows for any change in your tax in retirement.',
+        from.some(({ account }) => account.isBeforePay) &&
+          'Your take-home would change too, so update it in Profile.',
+      ),
     };
   },
   earlyAccess: ({ accounts }) => ({
@@ -39,28 +43,20 @@ const WORDS = {
     title: 'Do the rules allow it?',
     change: `${listed(accounts.map(({ name }) => quotedName(name)))} would open ${WAIT}, if that is sooner than ${accounts.length > 1 ? 'they do' : 'it does'} now.`,
     caveat:
-      "Only do this if you have a way in, such as a Roth conversion ladder in the US. Many pensions have none, and your plan doesn't count penalties.",
+      "Only do this if you have a way in, such as a Roth conversion ladder. Many pensions have none, and your plan doesn't count penalties.",
   }),
+};
+
+const NOTES = {
+  move: "Saving outside them may give up tax relief or an employer's match.",
+  earlyAccess: "Drawing early only works if your account's rules allow it.",
 };
 
 function RemedyRow({ remedy, format, isStale }) {
   const { kind, edit, preview } = remedy;
-  const { row, title, change, caveat } = WORDS[kind](remedy, format);
+  const { row, ...words } = WORDS[kind](remedy, format);
   const { text: value, spoken, tone } = describeShift(preview.shift);
-  const { fiMonthIndex, fiDate } = preview.projection;
-  const result =
-    fiMonthIndex === 0 ? 'You could stop now.' : `Your date would be ${longMonth(fiDate)}.`;
-
-  async function take() {
-    const isConfirmed = await ask({
-      icon: LockOpen,
-      tone: 'accent',
-      title,
-      text: `${change}\n\n${result} ${caveat}`,
-      confirmLabel: 'Change it',
-    });
-    if (isConfirmed && (await save(edit))) tellSuccess('Your plan is changed');
-  }
+  const take = () => offerChange(edit, preview.projection, { icon: LockOpen, ...words });
 
   return (
     <ValueRow
@@ -68,7 +64,7 @@ function RemedyRow({ remedy, format, isStale }) {
       value={value}
       tone={tone}
       label={`${row}: ${spoken}`}
-      hint="Shows what would change, and asks first"
+      hint={OFFER_HINT}
       onPress={!isStale && take}
     />
   );
@@ -76,33 +72,56 @@ function RemedyRow({ remedy, format, isStale }) {
 
 function Remedies({ format }) {
   const { found, isStale } = useSavedWork(lockRemedies);
-  const remedies = found?.remedies ?? [];
+  // Early access leans on a US rule.
+  const remedies = (found?.remedies ?? []).filter(({ kind }) => format.isUS || kind === 'move');
   return (
     <View style={isStale && styles.stale}>
       {remedies.map((remedy, place) => (
         <RemedyRow key={place} {...{ remedy, format, isStale }} />
       ))}
-      {remedies.some(({ kind }) => kind === 'earlyAccess') && (
+      {remedies.length > 0 && (
         <Caption style={styles.note}>
-          Drawing early only works if your account&apos;s rules allow it.
+          {sentences(...new Set(remedies.map(({ kind }) => NOTES[kind])))}
         </Caption>
       )}
     </View>
   );
 }
 
-export default function LockCard() {
-  const { projection, today, format } = useSavedPlan();
-  const delay = useMemo(() => lockDelayOf(projection), [projection]);
-  if (!delay) return null;
+/** The warning for the first account that opens on stopping, too soon for the rule of 55. */
+function tooSoonText({ accounts }, projection, format) {
+  for (const account of accounts) {
+    const note = ruleOf55Note(account, projection, format);
+    if (note) return `Your plan opens ${quotedName(account.name)} when you stop. ${note.text}`;
+  }
+  return null;
+}
 
+export default function LockCard() {
+  const { plan, projection, today, format } = useSavedPlan();
+  const delay = useMemo(() => lockDelayOf(projection), [projection]);
+  const tooSoon = tooSoonText(plan, projection, format);
+  if (!delay)
+    return (
+      tooSoon && (
+        <Card testID="lock-cost" endsInRow title="A lock may not open in time" text={tooSoon}>
+          <SavedPlanNote />
+        </Card>
+      )
+    );
+
+  const text = sentences(
+    lockSentence(delay, today, format),
+    paidInSentence(projection, delay.monthIndex, format),
+    tooSoon,
+  );
   const { fiMonthIndex } = projection;
   const title =
     fiMonthIndex === null
       ? 'Locked accounts leave you with no date'
       : `Locked accounts cost you ${unbroken(spanText(fiMonthIndex - delay.monthIndex))}`;
   return (
-    <Card testID="lock-cost" title={title} text={lockSentence(delay, today, format)} endsInRow>
+    <Card testID="lock-cost" title={title} text={text} endsInRow>
       <SavedPlanNote />
       <Remedies format={format} />
     </Card>

@@ -1,15 +1,18 @@
 // What moves my date: a few small changes, and the shift that each gives.
 import { useNavigation } from '@react-navigation/native';
+import Landmark from 'lucide-react-native/icons/landmark';
 import { StyleSheet, View } from 'react-native';
-import { dateMovers, DIAL_MODES, planFromNow } from '@/engine';
+import { dateMovers, planFromNow, taxMovers } from '@/engine';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { describeShift } from '@/shared/utils/resultWords';
+import { setLever } from '@/store/edits';
 import { resetDial } from '@/store/planStore';
 import { dialPreview, savedPreview } from '@/store/preview';
 import { useFormat } from '@/store/selectors';
 import { TRY_HINT, whereToSave } from './goalWords';
+import { OFFER_HINT, offerChange } from './offerChange';
 import { useSavedWork } from './useSavedWork';
 
 const CHANGES = {
@@ -21,6 +24,8 @@ const CHANGES = {
   },
   spending: (format, { change }) => `Spend ${format.money(-change)} less in retirement`,
   withdrawalRatePct: (format, { dial }) => `Withdraw a safer ${format.percent(dial.value)} a year`,
+  retirementTaxPct: (format, { dial }) =>
+    `Allow for ${format.percent(dial.value)} tax in retirement`,
 };
 
 // Rows that change nothing say little one by one, so three or more of them become a sentence.
@@ -35,7 +40,8 @@ const UNMOVED = {
 function* moversOf(state) {
   const { plan, today } = state;
   const movers = [];
-  for (const mover of dateMovers(planFromNow(plan, today), savedPreview(plan, today).projection)) {
+  const nudges = dateMovers(planFromNow(plan, today), savedPreview(plan, today).projection);
+  for (const mover of [...nudges, ...taxMovers(plan)]) {
     yield;
     const { projection, shift } = dialPreview(state, mover.dial);
     movers.push({ ...mover, projection, shift });
@@ -52,10 +58,23 @@ export default function MoversView({ onTry }) {
   const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
 
   // The dial has no withdrawal rate. "Will it last?" tries one, but on top of any preview on the dial.
-  function tryRate({ value }) {
+  function tryRate({ dial }) {
     resetDial();
-    navigation.navigate('Odds', { view: 'markets', rate: value });
+    navigation.navigate('Odds', { view: 'markets', rate: dial.value });
   }
+
+  const offerTax = ({ dial, projection }) =>
+    offerChange(setLever(dial), projection, {
+      icon: Landmark,
+      title: `Allow for ${format.percent(dial.value)} tax?`,
+      change:
+        "You have pre-tax money, and your plan takes no tax from it. This rate would fall on each account's taxed share.",
+      caveat: 'The rate is only a guess: set your own under More, in Assumptions.',
+    });
+  const offDial = {
+    withdrawalRatePct: ['Tries it in past markets', tryRate],
+    retirementTaxPct: [OFFER_HINT, offerTax],
+  };
 
   return (
     <View style={isStale && styles.stale}>
@@ -65,11 +84,9 @@ export default function MoversView({ onTry }) {
           const { dial, shift } = mover;
           const { text: value, spoken, tone } = describeShift(shift);
           const text = CHANGES[dial.mode](format, mover);
-          const [hint, take] = DIAL_MODES.includes(dial.mode)
-            ? [TRY_HINT, onTry]
-            : ['Tries it in past markets', tryRate];
+          const [hint, take] = offDial[dial.mode] ?? [TRY_HINT, () => onTry(dial)];
           const row = { text, value, tone, hint, label: `${text}: ${spoken}` };
-          return <ValueRow key={place} {...row} onPress={!isStale && (() => take(dial))} />;
+          return <ValueRow key={place} {...row} onPress={!isStale && (() => take(mover))} />;
         })}
       {folded.length > 0 && (
         <HelpText style={styles.rest}>

@@ -1,5 +1,6 @@
 // Whether the money lasts at the plan's own return, for someone who stops on their date.
-import { drawdownOf, FINAL_AGE } from '@/engine';
+import { drawdownOf } from '@/engine';
+import { endText } from '@/shared/utils/endWords';
 import { lastingWords } from '@/shared/utils/stoppedWords';
 import { capitalised } from '@/shared/utils/timeFormat';
 
@@ -7,7 +8,10 @@ const NO_DATE = 'With no date, there are no years after it to test.';
 const sentenceOf = (text) => `On your assumptions, the money ${text}.`;
 
 /** For keeping room on a screen. */
-export const LONGEST_SENTENCES = [NO_DATE, sentenceOf(`runs short at ${FINAL_AGE}`)];
+export const longestSentences = (projection) => [
+  NO_DATE,
+  sentenceOf(`runs short at ${endText(projection)}`),
+];
 
 /** @returns {{ runsOut: boolean, sentence: string, brief: string }} */
 export function lastingOf(projection) {

@@ -1,6 +1,8 @@
 // What would help when a lock sets the date. Each remedy is an edit, with the preview of that very edit.
 // A preview of a large plan takes milliseconds, so the search is a generator that yields before each.
 import {
+  addsTooManyPools,
+  isSteady,
   leverOf,
   lockDelayOf,
   MAX_AMOUNT,
@@ -21,21 +23,23 @@ const MOVING_STEP = 100;
 const OUTSIDE_TYPES = ['brokerage', 'other'];
 
 const byContribution = (a, b) => b.monthlyContribution - a.monthlyContribution;
-const dateOf = ({ preview }) => preview.projection.fiMonthIndex ?? Infinity;
 const helps = ({ preview }) => ['earlier', 'gained'].includes(preview.shift?.kind);
 
-/** Of the remedies of size 1 to `most`, the smallest that does as much as the largest. */
-function* smallestOf(most, remedyOf) {
+/**
+ * Of the remedies of size 1 to `most`, the smallest that does as much as a larger one, or wins back all of
+ * the `delay`. Any gain beyond that is only less tax in retirement, bought with tax relief that the plan cannot see.
+ */
+function* smallestOf(most, delay, remedyOf) {
   yield;
   let best = remedyOf(most);
-  if (!helps(best)) return best;
-  const date = dateOf(best);
   let [tooSmall, enough] = [0, most];
   while (enough - tooSmall > 1) {
     yield;
     const size = Math.floor((tooSmall + enough) / 2);
     const remedy = remedyOf(size);
-    if (dateOf(remedy) <= date) [best, enough] = [remedy, size];
+    const [date, bestDate] = [remedy, best].map(({ preview }) => preview.projection.fiDate);
+    if (date && (!bestDate || date <= bestDate || date <= delay.date))
+      [best, enough] = [remedy, size];
     else tooSmall = size;
   }
   return best;
@@ -71,14 +75,15 @@ function move(state, sources, outside, amount) {
 }
 
 /** The least that gains the most; and before it half of that, if it takes most of the locked saving. */
-function* moves(state, projection, locked, holdsBack) {
+function* moves(state, projection, delay, locked, holdsBack) {
   const { plan } = state;
-  // Only invested money moves, and stays invested, so that no gain comes from taking more risk.
+  // Only invested money moves, and stays invested, so that no gain comes from taking more risk. What goes
+  // into an account with a sum paid in can be taken out early already.
   const sources = locked
-    .filter(({ isCash }) => !isCash)
+    .filter((account) => !isSteady(account) && typeof account.paidIn !== 'number')
     .sort((a, b) => holdsBack(b) - holdsBack(a) || byContribution(a, b));
   const [outside] = plan.accounts
-    .filter((account) => OUTSIDE_TYPES.includes(account.type) && !account.isCash)
+    .filter((account) => OUTSIDE_TYPES.includes(account.type) && !isSteady(account))
     .filter((account) => unlockMonthOf(account, projection) <= 0)
     .sort(byContribution);
   const room = MAX_AMOUNT - (outside?.monthlyContribution ?? leverOf(plan, 'extraMonthly'));
@@ -87,16 +92,16 @@ function* moves(state, projection, locked, holdsBack) {
 
   const step = MOVING_STEP * moneyScaleOf(plan);
   const moveOf = (steps) => move(state, sources, outside, Math.min(most, steps * step));
-  const best = yield* smallestOf(Math.ceil(most / step), moveOf);
+  const best = yield* smallestOf(Math.ceil(most / step), delay, moveOf);
   const half = Math.floor(best.amount / step / 2);
   yield;
   return best.amount > most / 2 && half > 0 ? [moveOf(half), best] : [best];
 }
 
-/** Early access, for as few accounts as it takes. A health savings account has no such way in. */
-function* earlyAccess(state, projection, locked) {
+/** Early access, for as few accounts as it takes. Health savings and after-tax growth have no such way in. */
+function* earlyAccess(state, projection, delay, locked) {
   const candidates = locked
-    .filter(({ type }) => type !== 'hsa')
+    .filter(({ type }) => type !== 'hsa' && type !== 'roth')
     .filter(({ opensYearsAfterStop }) => (opensYearsAfterStop ?? Infinity) > EARLY_ACCESS_YEARS)
     .sort(
       (a, b) =>
@@ -104,7 +109,7 @@ function* earlyAccess(state, projection, locked) {
     );
   if (candidates.length === 0) return [];
   return [
-    yield* smallestOf(candidates.length, (count) => {
+    yield* smallestOf(candidates.length, delay, (count) => {
       const accounts = candidates.slice(0, count);
       const fields = { opensYearsAfterStop: EARLY_ACCESS_YEARS };
       const edit = amendAccounts(new Map(accounts.map(({ id }) => [id, fields])));
@@ -126,8 +131,15 @@ export function* lockRemedies(state) {
   const openingOf = (account) => unlockMonthOf(account, projection, delay.monthIndex);
   const locked = state.plan.accounts.filter((account) => openingOf(account) > delay.monthIndex);
   const remedies = [
-    ...(yield* moves(state, projection, locked, (account) => openingOf(account) >= delay.opensIn)),
-    ...(yield* earlyAccess(state, projection, locked)),
+    ...(yield* moves(
+      state,
+      projection,
+      delay,
+      locked,
+      (account) => openingOf(account) >= delay.opensIn,
+    )),
+    ...(yield* earlyAccess(state, projection, delay, locked)),
   ];
-  return { remedies: remedies.filter(helps) };
+  const fits = ({ preview }) => !addsTooManyPools(state.plan.accounts, preview.plan.accounts);
+  return { remedies: remedies.filter(helps).filter(fits) };
 }

@@ -58,6 +58,20 @@ test('with no account outside, the money becomes extra saving', async () => {
   expect(profile.extraMonthlySaving + accounts[0].monthlyContribution).toBe(2000);
 });
 
+test('money at its own rate is not moved', async () => {
+  const { remedies } = await launch(makeSaved({ accounts: [work({ returnPct: 8 })] }));
+  expect(remedies.map(({ kind }) => kind)).not.toContain('move');
+});
+
+test('no more is moved than the lock calls for, though more would lower the tax', async () => {
+  const { accounts } = mostlyLocked();
+  const saved = makeSaved({
+    accounts: accounts.map((one, at) => ({ ...one, taxedPct: [100, 50][at] })),
+    assumptions: { retirementTaxPct: 15 },
+  });
+  expect((await launch(saved)).remedies.at(-1).amount).toBeLessThanOrEqual(600);
+});
+
 test('nothing is offered that cannot help', async () => {
   const accounts = [work({ type: 'hsa', balance: 900000, monthlyContribution: 0 })];
   expect((await launch(makeSaved({ accounts }))).remedies).toEqual([]);
@@ -65,6 +79,7 @@ test('nothing is offered that cannot help', async () => {
 
 test.each([
   ['five accounts', savedLife(lifeNamed('34, the same'))],
+  ['tax, and a sum paid in', savedLife(lifeNamed('accounts: 34'))],
   ['a couple', savedLife(lifeNamed('46'))],
   ['a partner', savedLife(lifeNamed('a younger partner'))],
   ['balances of two years ago', mostlyLocked({ updatedAt: '2024-11-20T18:00:00.000Z' })],

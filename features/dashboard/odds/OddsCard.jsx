@@ -8,6 +8,7 @@ import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
+import { endText } from '@/shared/utils/endWords';
 import { oddsNote } from '@/shared/utils/resultWords';
 import { lastedPctOf, lockedOutPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
@@ -16,11 +17,11 @@ import { BAND_WORDS, riskWords, yearsBetween } from './oddsWords';
 
 const TITLE = 'How sure is it?';
 
-function lastedRows(backtest, { percent }) {
+function lastedRows(projection, backtest, { percent }) {
   return [
     {
       testID: 'odds',
-      text: 'Lasted to 100 in past markets',
+      text: `Lasted to ${endText(projection)} in past markets`,
       value: backtest ? percent(lastedPctOf(backtest)) : 'no date yet',
       tone: riskWords(backtest) ? 'caution' : 'text',
     },
@@ -33,14 +34,14 @@ function lastedRows(backtest, { percent }) {
 }
 
 function rowsOf({ preview: { projection }, range, backtest }, format) {
-  if (!range) return lastedRows(backtest, format);
+  if (!range) return lastedRows(projection, backtest, format);
   return [
     {
       testID: 'date-range',
       text: 'With good or bad luck',
       value: yearsBetween(projection, range.early, range.late),
     },
-    ...lastedRows(backtest, format),
+    ...lastedRows(projection, backtest, format),
   ];
 }
 

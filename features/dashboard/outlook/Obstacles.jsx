@@ -15,7 +15,7 @@ import { useResting } from '@/shared/live/useLive';
 import { shortfallSentence } from '@/shared/utils/resultWords';
 import { shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
-import { lastingOf, LONGEST_SENTENCES } from '../insights/lasting';
+import { lastingOf, longestSentences } from '../insights/lasting';
 import NoticeTile from './NoticeTile';
 
 const NO_SHORTFALL = 'Your savings cover every cost on the way.';
@@ -107,7 +107,8 @@ export function RunOutTile({ width }) {
 
 function RunOutLine() {
   const { colors } = useLook();
-  const { runsOut, sentence } = lastingOf(useResting().projection);
+  const { projection } = useResting();
+  const { runsOut, sentence } = lastingOf(projection);
   const tone = runsOut ? 'caution' : 'muted';
   return (
     <AfterRelease>
@@ -116,7 +117,7 @@ function RunOutLine() {
         to={WILL_IT_LAST.to}
         style={[styles.link, { backgroundColor: runsOut ? colors.cautionTint : colors.inset }]}
       >
-        <SteadyLine longest={LONGEST_SENTENCES} style={styles.words}>
+        <SteadyLine longest={longestSentences(projection)} style={styles.words}>
           <View style={styles.middle}>
             <AppText testID="runs-out" variant="caption" tone={tone}>
               {sentence}

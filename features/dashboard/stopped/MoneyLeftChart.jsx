@@ -1,4 +1,4 @@
-// The money from now to 100. The axes hold still under the finger, and refit on release.
+// The money from now to the plan's end. The axes hold still under the finger, and refit on release.
 import { View } from 'react-native';
 import { balanceAt, hasLocks } from '@/engine';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
@@ -64,7 +64,7 @@ export default function MoneyLeftChart({ mostHeight }) {
     <View testID="chart" accessible role="img" aria-label={aloud(summary)}>
       <LineChart
         height={Math.min(HEIGHT, mostHeight)}
-        across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.lastMonthIndex))}
+        across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.endMonthIndex))}
         levels={amounts.map((at) => ({ at, label: at === 0 ? '0' : format.shortMoney(at) }))}
         lines={[savedLine, ...liveLines]}
       />

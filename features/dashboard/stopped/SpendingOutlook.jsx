@@ -11,6 +11,7 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { endsWithPartner } from '@/shared/utils/endWords';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, lastingWords } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
@@ -38,7 +39,9 @@ function Readings() {
   const spending = leverOf(saved.plan, 'spending');
   const isStacked = isCramped || format.money(spending).length > LONGEST_SIDE_BY_SIDE;
   const height = lineOf('heading') + 2 * lineOf('caption');
-  const width = isStacked ? cardWidth : (cardWidth - SPACE.sm) / 2;
+  const widthOf = (share) => (isStacked ? cardWidth : (cardWidth - SPACE.sm) * share);
+  // A partner's age takes more words.
+  const lastingShare = endsWithPartner(saved) ? 0.68 : 0.5;
   const marginOf = ({ plan }) => marginWords(canSpend(saved) - leverOf(plan, 'spending'), format);
 
   return (
@@ -48,7 +51,7 @@ function Readings() {
     >
       <Reading
         name={({ plan }) => (leverOf(plan, 'spending') === spending ? 'You spend' : 'If you spend')}
-        width={width}
+        width={widthOf(1 - lastingShare)}
         figure={{ testID: 'spending', text: ({ plan }) => format.money(leverOf(plan, 'spending')) }}
         note={{
           testID: 'spending-margin',
@@ -58,7 +61,7 @@ function Readings() {
       />
       <Reading
         name={() => 'Your money'}
-        width={width}
+        width={widthOf(lastingShare)}
         align={isStacked ? 'left' : 'right'}
         figure={{
           testID: 'lasting',
@@ -98,7 +101,11 @@ export default function SpendingOutlook({ isPicture }) {
       <Card style={styles.card}>
         <Readings />
         <MoneyLeftChart mostHeight={chartRoom} />
-        {!isTight && <Caption center>What is left at each age, in today&apos;s money</Caption>}
+        {!isTight && (
+          <Caption
+            center
+          >{`What is left at each ${endsWithPartner(saved) ? 'of your ages' : 'age'}, in today's money`}</Caption>
+        )}
       </Card>
     </Stack>
   );

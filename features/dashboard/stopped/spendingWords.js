@@ -6,11 +6,12 @@ import {
   hasLocks,
   isOverBy,
   kindOf,
-  leverOf,
   startsFromEstimates,
+  taxPctAt,
   yearOf,
 } from '@/engine';
 import { listed } from '@/shared/constants/wording';
+import { endsWithPartner, endText } from '@/shared/utils/endWords';
 import { yearsAhead } from '@/shared/utils/stoppedWords';
 
 /** Where the figure comes from: "a year, which is 4% of your $1,150,000". */
@@ -21,7 +22,7 @@ export function basisText(projection, { percent, wholeMoney }) {
   const total = `${startsFromEstimates(projection) ? 'an estimated' : 'your'} ${amount}`;
   const counts = (event) => !kindOf(event).needsWork && !isOverBy(event, projection, 0);
   const others = [
-    leverOf(plan, 'retirementTaxPct') > 0 && 'tax',
+    taxPctAt(projection, 0) > 0 && 'tax',
     countedEvents(plan).some(counts) && 'your events',
     hasLocks(projection) && 'what is locked',
   ].filter(Boolean);
@@ -43,6 +44,7 @@ export function marginWords(margin, { wholeMoney }) {
 export function outcomeText(projection, { shortMoney }) {
   const { runsOutMonthIndex, lockedOutMonthIndex, left } = yearsAhead(projection);
   if (lockedOutMonthIndex !== null) return 'before a lock opens';
-  if (runsOutMonthIndex === null) return `with ${shortMoney(Math.max(0, left))} left`;
+  const when = endsWithPartner(projection) ? ` at ${endText(projection)}` : '';
+  if (runsOutMonthIndex === null) return `with ${shortMoney(Math.max(0, left))} left${when}`;
   return `in ${yearOf(dayOfMonthIndex(projection.startDay, runsOutMonthIndex))}`;
 }

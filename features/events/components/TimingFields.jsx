@@ -33,7 +33,7 @@ export default function TimingFields({ form, event }) {
   const { rules } = form;
   const texts = useWatch({ control: form.methods.control });
   const isPartners = goesByPartner(texts, profile);
-  const { needsWork } = kindOf(event);
+  const { needsWork, pausesSaving } = kindOf(event);
   const { starts } = texts;
   const ends = endingOf(texts);
 
@@ -67,13 +67,13 @@ export default function TimingFields({ form, event }) {
       ) : (
         ageField('fromAge')
       )}
-      {rules.ends ? (
+      {rules.ends && (
         <Timing
           form={form}
           name="ends"
           value={ends}
           labels={{
-            never: needsWork ? onStopping : 'Never',
+            never: needsWork && !pausesSaving ? onStopping : 'Never',
             age: 'At an age',
             years: starts === 'stop' && 'After some years',
           }}
@@ -83,8 +83,6 @@ export default function TimingFields({ form, event }) {
             <EntryField form={form} name="forYears" help={(years) => yearsHelp(years, profile)} />
           )}
         </Timing>
-      ) : (
-        rules.untilAge && ageField('untilAge')
       )}
     </>
   );

@@ -137,7 +137,7 @@ export const EVENT_CHOICES = {
   },
   careerBreak: {
     label: 'A career break',
-    examples: 'Time off, with all saving paused',
+    examples: 'Time off or coasting, with all saving paused',
     title: 'A career break',
     icon: TreePalm,
     amountHelp:
@@ -155,7 +155,7 @@ export const EVENT_CHOICES = {
     examples: 'A deposit, a car, a new roof',
     title: 'A big purchase',
     icon: ShoppingBag,
-    amountHelp: "In today's money. It comes out of your cash first.",
+    amountHelp: "In today's money. Cash, and accounts with their own rate, pay first.",
     start: ({ age }) => ({ name: 'Big purchase', kind: 'purchase', per: null, fromAge: age + 5 }),
   },
   windfall: {

@@ -89,7 +89,6 @@ function whyDateIsUnmoved(event, projection, without) {
   if (needsWork && from >= stop) return 'You stop working before it starts';
   if (needsWork && !pausesSaving && isWithinBreak(projection, from, Math.min(until, stop)))
     return 'It falls in a career break, when all saving pauses';
-  if (from > projection.lastMonthIndex) return 'It comes after you turn 100, where your plan ends';
   if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
 
   const followsUnlock = unlockMonths(projection).some((month) => month >= stop && month <= from);

@@ -28,11 +28,6 @@ test.each(
       makeEvent({ kind: 'saveMore', fromAge: 31, untilAge: 32 }),
       { events: [pause(31, 33)] },
     ],
-    [
-      /after you turn 100/,
-      makeEvent({ fromAge: 95, isPartners: true }),
-      { profile: { partnerBirthDate: '2007-01-06' } },
-    ],
     [/^You stop working before it starts/, makeEvent({ kind: 'saveMore', fromAge: 55 })],
     [/^It ends before you stop/, makeEvent({ fromAge: 'stop', untilAge: 45 })],
     [/by less than a month/, once('windfall', 5, 40)],
@@ -62,6 +57,12 @@ test.each([
     text: 'no change',
     note: expect.stringMatching(reason),
   });
+});
+
+test("a younger partner's pension counts, though it starts after the user is 100", () => {
+  const event = makeEvent({ fromAge: 95, isPartners: true });
+  const plan = makePlan({ profile: { partnerBirthDate: '2007-01-06' }, events: [event] });
+  expect(effectOf(event, plan, project(plan), TODAY)).toMatchObject({ tone: 'good', note: null });
 });
 
 test('an event that moves the date needs no reason', () => {

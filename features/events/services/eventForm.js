@@ -47,7 +47,7 @@ export const endingOf = ({ starts, ends = 'age' }) =>
 export function eventRules(format, event, stored, { timeline, plan, today }) {
   const { kind } = event;
   const { profile } = plan;
-  const { isOnce, isLoan, needsWork, pausesSaving } = EVENT_KINDS[kind];
+  const { isOnce, isLoan, needsWork } = EVENT_KINDS[kind];
   const monthOf = (values, name) => monthAtAge(values[name], ownerAgeOf(values, timeline));
   const isAsStored = (values, name) =>
     values[name] === stored?.[name] &&
@@ -108,7 +108,7 @@ export function eventRules(format, event, stored, { timeline, plan, today }) {
       ...exactAgeRule(format, 'Starts at age', AGES),
       isAsked: ({ starts = 'age' }) => starts === 'age',
     },
-    ...(!pausesSaving && { ends: choiceRule('Ends') }),
+    ends: choiceRule('Ends'),
     untilAge: {
       ...end,
       isAsked: (texts) => endingOf(texts) === 'age',

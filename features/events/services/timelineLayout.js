@@ -23,8 +23,10 @@ function labelOf(name) {
 /** An event in the user's own ages, for a partner who is `yearsYounger`. Years from stopping become an end. */
 function inOwnAges(event, { stopAge, yearsYounger }) {
   const own = (age) => (typeof age === 'number' && event.isPartners ? age + yearsYounger : age);
-  const untilAge =
-    isTerm(event) && stopAge !== null ? stopAge + event.forYears : own(event.untilAge);
+  // Until 100 is for life, whoever's 100 it is.
+  const endAge =
+    event.untilAge >= FINAL_AGE ? FINAL_AGE + Math.max(0, yearsYounger) : own(event.untilAge);
+  const untilAge = isTerm(event) && stopAge !== null ? stopAge + event.forYears : endAge;
   return { ...event, fromAge: own(event.fromAge), untilAge };
 }
 
@@ -50,7 +52,8 @@ export function layOutTimeline(counted, { age, stopAge, width, yearsYounger = 0 
   const events = counted.map((event) => inOwnAges(event, { stopAge, yearsYounger }));
   const named = events.flatMap(({ fromAge, untilAge }) => [fromAge, untilAge]);
   const oldest = Math.max(age, stopAge, ...named.filter((one) => typeof one === 'number'));
-  const last = Math.min(FINAL_AGE, Math.max(USUAL_LAST_AGE, Math.ceil((oldest + 3) / 10) * 10));
+  const end = FINAL_AGE + Math.max(0, Math.ceil(yearsYounger / 10) * 10);
+  const last = Math.min(end, Math.max(USUAL_LAST_AGE, Math.ceil((oldest + 3) / 10) * 10));
   const first = Math.min(Math.floor(age), last - 10);
   const xOf = (at) => MARGIN + ((width - 2 * MARGIN) * (at - first)) / (last - first);
 

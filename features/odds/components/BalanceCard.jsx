@@ -1,7 +1,6 @@
 // The savings left at each age, with the locked part paler than what can be spent.
 import { memo } from 'react';
 import { View } from 'react-native';
-import { ageIn } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
@@ -9,6 +8,7 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
+import { ageText } from '@/shared/utils/endWords';
 import { aloud } from '@/shared/utils/numberFormat';
 import { useFormat } from '@/store/selectors';
 import { chartNote, chartPoints, hasLockedMoney } from '../services/years';
@@ -26,7 +26,7 @@ function BalanceCard({ years }) {
 
   const hasLocked = hasLockedMoney(life);
   const point = ({ month, amount }) =>
-    `${format.wholeMoney(amount)} at ${ageIn(projection, month)}`;
+    `${format.wholeMoney(amount)} at ${ageText(projection, month)}`;
   const reach = hasLocked
     ? ` At first you can reach ${format.wholeMoney(open[0].amount)} of it.`
     : '';
@@ -42,7 +42,7 @@ function BalanceCard({ years }) {
       >
         <LineChart
           height={HEIGHT}
-          across={ageAxis(projection.ageMonths, life.monthIndex, projection.lastMonthIndex)}
+          across={ageAxis(projection.ageMonths, life.monthIndex, projection.endMonthIndex)}
           levels={roundAmountsTo(peak).map((at) => ({ at, label: format.shortMoney(at) }))}
           lines={[
             { ...OPEN, points: open },

@@ -28,7 +28,7 @@ export default function MarketsView({ stop, hasYears, onStop, onJump, onTryRate,
     variant: 'hero',
     text: share,
     spoken: `${share} lasted`,
-    caption: lastedWords(),
+    caption: lastedWords(stop.tested.projection),
     detail: result && lockedOutSentence(result, format),
   };
 

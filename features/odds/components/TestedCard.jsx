@@ -1,7 +1,7 @@
 // What past markets were tested with: the mix, a cut in a crash, and fees. None of them moves the date.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { downMonthsIn, FINAL_AGE, leverOf, LIMITS, loansOf } from '@/engine';
+import { downMonthsIn, leverOf, LIMITS, loansOf } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
@@ -15,6 +15,7 @@ import { percentRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { UNSAVED, useSavedField } from '@/shared/forms/useSavedField';
 import { useLook } from '@/shared/hooks/useLook';
+import { endText } from '@/shared/utils/endWords';
 import { mixWords } from '@/shared/utils/resultWords';
 import { setAssumptions } from '@/store/edits';
 import { lastedPctOf } from '@/store/odds';
@@ -61,7 +62,7 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
     rules,
     useMemo(() => ({ crashCutPct, feePct }), [crashCutPct, feePct]),
   );
-  const months = tested.projection.lastMonthIndex - tested.monthIndex;
+  const months = tested.projection.endMonthIndex - tested.monthIndex;
   const down = useMemo(() => downMonthsIn(months), [months]);
   const mix = mixWords(plan, format, result.steady);
 
@@ -85,7 +86,7 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
       <RateField form={form} name="feePct" text="Fees, each year" unit="%" help={FEES_HELP} />
       <View testID="lasted-as-tested">
         <ValueRow
-          text={`Lasted to ${FINAL_AGE} with these`}
+          text={`Lasted to ${endText(tested.projection)} with these`}
           value={isStale ? 'working…' : format.percent(lastedPctOf(result))}
         />
       </View>

@@ -8,6 +8,7 @@ import { DIGITS } from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { agesNote } from '@/shared/utils/endWords';
 import { aloud } from '@/shared/utils/numberFormat';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
@@ -117,7 +118,7 @@ function YearsCard({ years }) {
   const columns = columnsOf(names, rows, format, TYPE.caption.size * textScale, cardWidth);
   return (
     <Card gap={SPACE.sm}>
-      <Caption>{noteOf(names, rows)}</Caption>
+      <Caption>{noteOf(names, rows) + agesNote(years.projection)}</Caption>
       <Cells isHeader columns={columns} textOf={(name) => HEADINGS[name]} />
       <View role="list">
         {rows.map((row) => (

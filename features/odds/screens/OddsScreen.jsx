@@ -3,7 +3,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useEffect, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { clampTo, FINAL_AGE } from '@/engine';
+import { clampTo } from '@/engine';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import AddAccountPrompt from '@/shared/components/cards/AddAccountPrompt';
 import Card from '@/shared/components/cards/Card';
@@ -15,6 +15,7 @@ import { SPACE } from '@/shared/constants/theme';
 import Choices from '@/shared/forms/fields/Choices';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
+import { endText } from '@/shared/utils/endWords';
 import { useFormat, useHasSavings, useToday } from '@/store/selectors';
 import AssumedView from '../components/AssumedView';
 import MarketsView from '../components/MarketsView';
@@ -62,7 +63,7 @@ function useStop(preview) {
 function Views({ view, trial, scroller }) {
   const [stop, onStop] = useStop(trial.preview);
   const animated = !useReducedMotion();
-  const hasYears = stop.month < stop.preview.projection.lastMonthIndex;
+  const hasYears = stop.month < stop.preview.projection.endMonthIndex;
 
   function onJump(month) {
     onStop(month);
@@ -81,7 +82,7 @@ function Views({ view, trial, scroller }) {
       {!hasYears && (
         <Card>
           <AppText variant="small">
-            {`The plan ends at ${FINAL_AGE}, so there are no years left for the money to cover.`}
+            {`The plan ends at ${endText(stop.preview.projection)}, so there are no years left for the money to cover.`}
           </AppText>
         </Card>
       )}

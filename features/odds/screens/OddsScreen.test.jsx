@@ -107,7 +107,7 @@ const debt = makeEvent({ kind: 'purchase', amount: 5000, per: null, fromAge: 40 
 test.each([
   ['nothing saved', makeSaved({ account: NOTHING }), /^You'd have nothing saved/],
   ['in debt', makeSaved({ account: NOTHING, events: [debt] }), /^You'd be \$5,000 in debt/],
-  ['all in cash', life('all in cash'), /^Whatever markets did, .* as early as age 92\.$/],
+  ['all in cash', life('all in cash'), /^Whatever markets did, .* as early as 92\.$/],
 ])('%s fails whatever markets do', async (_, saved, sentence) => {
   await openWith(saved);
   user.reads('lasted', '0%');

@@ -4,11 +4,11 @@ import {
   balanceAt,
   covers,
   dayOfMonthIndex,
-  FINAL_AGE,
   shownBalanceAt,
   startsFromEstimates,
 } from '@/engine';
 import { listed } from '@/shared/constants/wording';
+import { ageText, endText } from '@/shared/utils/endWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
 import { lockedOutPctOf } from '@/store/odds';
 import { failedSpans, recordYears } from './startYears';
@@ -42,8 +42,8 @@ export function trialSentence({ preview: { plan, projection }, before, hasDial }
   return `With a withdrawal rate of ${rate}, your target is ${format.neededMoney(projection.fiNumber)} and ${date}. What you spend stays the same.${dial}`;
 }
 
-export const lastedWords = () =>
-  `of start months since ${recordYears().first} lasted to ${FINAL_AGE}`;
+export const lastedWords = (projection) =>
+  `of start months since ${recordYears().first} lasted to ${endText(projection)}`;
 
 /** The starts that had the money, but locked away; or null if there were none. */
 export function lockedOutSentence(result, { percent }) {
@@ -75,13 +75,13 @@ export function worstSentence(projection, result, format) {
   if (!worst) return 'The money never ran out, even from the worst start on record.';
   if (failsAtOnce(result)) return atOnceSentence(projection, result, format);
 
-  const age = ageIn(projection, worst.monthIndex);
+  const age = ageText(projection, worst.monthIndex);
   // The first start on record is the worst only when all tie, as for an all-cash plan, so name none.
   const isTie = lasted === 0 && worstStart === 0;
   const from = isTie
     ? 'Whatever markets did'
     : `From the worst start, ${longMonth(`${worst.start}-01`)}`;
-  const when = isTie ? `, as early as age ${age}` : ` at ${age}`;
+  const when = isTie ? `, as early as ${age}` : ` at ${age}`;
   if (isWorstLockedOut) {
     const rest = lockedOutStarts.includes(worstStart)
       ? 'Your savings as a whole never ran out.'
@@ -97,7 +97,7 @@ function worstEnding(projection, worst, format) {
   const { month, amount } = worst.at(-1);
   return amount > 0
     ? `The worst waits for a locked account, and ends with ${format.wholeMoney(amount)}.`
-    : `The worst runs out at ${ageIn(projection, month)}.`;
+    : `The worst runs out at ${ageText(projection, month)}.`;
 }
 
 export function pathsSummary(projection, { typical, poor, worst }, format) {
@@ -105,7 +105,7 @@ export function pathsSummary(projection, { typical, poor, worst }, format) {
   const [{ month }] = typical;
   const lines = [
     `Chart of your savings from ${format.wholeMoney(shownBalanceAt(projection, month))} at ${ageIn(projection, month)}.`,
-    `At ${FINAL_AGE}, the typical start has ${ending(typical.at(-1))} left, and the 1-in-10 start has ${ending(poor.at(-1))}.`,
+    `At ${endText(projection)}, the typical start has ${ending(typical.at(-1))} left, and the 1-in-10 start has ${ending(poor.at(-1))}.`,
     worstEnding(projection, worst, format),
   ];
   return lines.join(' ');

@@ -1,6 +1,5 @@
 // The years after a stop at the plan's own return, and their words.
 import {
-  ageIn,
   changesAfter,
   covers,
   dayOfMonthIndex,
@@ -8,7 +7,8 @@ import {
   FINAL_AGE,
   retirementOf,
 } from '@/engine';
-import { inSentence } from '@/shared/constants/wording';
+import { inSentence, listed } from '@/shared/constants/wording';
+import { agesNote, ageText, endText } from '@/shared/utils/endWords';
 import { ownReturnPct } from '@/shared/utils/resultWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
 
@@ -25,8 +25,8 @@ export const yearsAfter = ({ plan, projection, monthIndex }) => ({
 /** How long the money lasts, as a `headline` and a line of `detail`. */
 export function lastsWords({ projection, life }, { wholeMoney }) {
   const { runsOutMonthIndex: runsOut, lockedOutMonthIndex: lockedOut, left } = life;
-  const at = (month) => ageIn(projection, month);
-  const ending = `${wholeMoney(Math.max(0, left))} left at ${FINAL_AGE}`;
+  const at = (month) => ageText(projection, month);
+  const ending = `${wholeMoney(Math.max(0, left))} left at ${endText(projection)}`;
   if (runsOut !== null)
     return {
       headline: `It runs out at ${at(runsOut)}`,
@@ -66,16 +66,21 @@ function lowestSentence({ projection, life, changes }, { wholeMoney }) {
     (change) => change.kind === 'opens' && open[change.monthIndex - monthIndex] === lowest,
   );
   if (!opening || lowest === open[0]) return '';
-  return ` Money you can reach is lowest at ${ageIn(projection, opening.monthIndex)}, just before ${inSentence(opening.item.name)} opens: ${wholeMoney(lowest)}.`;
+  return ` Money you can reach is lowest at ${ageText(projection, opening.monthIndex)}, just before ${inSentence(opening.item.name)} opens: ${wholeMoney(lowest)}.`;
 }
 
 export function chartNote(years, format) {
   const { projection, life } = years;
   const { steady } = retirementOf(projection.run, life.monthIndex);
-  const cashPct = Math.round(steady.cashShare * 100);
-  const cash = cashPct > 0 ? ` with ${format.percent(cashPct)} in cash` : '';
+  const parts = Object.entries({
+    'in cash': steady.cashShare,
+    'at its own rate': steady.share - steady.cashShare,
+  })
+    .filter(([, share]) => share >= 0.005)
+    .map(([name, share]) => `${format.percent(share * 100, 0)} ${name}`);
+  const held = parts.length > 0 ? ` with ${listed(parts)}` : '';
   const rate = format.percent(ownReturnPct(projection.plan, steady), 1);
-  return `At ${rate} a year after inflation${cash}, in today's money.${lowestSentence(years, format)}`;
+  return `At ${rate} a year after inflation${held}, in today's money.${agesNote(projection)}${lowestSentence(years, format)}`;
 }
 
 /** The drawdown's rows, each with a `note` of what starts, ends or opens in it, and a `warning`. */

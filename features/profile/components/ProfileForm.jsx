@@ -40,8 +40,8 @@ function partnerHelp(day, { profile, accounts, events }, today) {
   if (day) return `They are ${completedYears(day, today)}. Locks and events can go by their age`;
   const hasTheirs = [...accounts, ...events].some(({ isPartners }) => isPartners);
   return profile.partnerBirthDate && hasTheirs
-    ? 'When you save, their ages on locks and events become yours, so every date stays'
-    : 'Optional. If you plan together, locks and events can go by their age';
+    ? 'When you save, their ages on locks and events become yours, so each keeps its month'
+    : 'Optional. Locks and events can go by their age, and the money must last until you are both 100';
 }
 
 const ownSpendingWords = (subject, willFollow, amount, onPress) =>

@@ -140,7 +140,7 @@ test('a partner is added after Setup, and removing them keeps the month of their
 
   await user.open('Profile');
   await user.tap('Remove partner');
-  user.sees(/so every date stays$/);
+  user.sees(/so each keeps its month$/);
   await user.tap('Save');
   expect(user.stored().profile.partnerBirthDate).toBeNull();
   expect(user.stored().accounts).toEqual(makeSaved({ account: { lockedUntilAge: 63 } }).accounts);
