@@ -1,577 +1,484 @@
-// What people do with a plan over months and years. Each starts from the known scenario, whose date is
-// March 2048. True balances come from testing/statements.js, and other dates from testing/reference.js.
-import { aheadBy, entryOf, monthsBetween, planFromNow, solveForAge } from '@/engine';
-import { makeAccount, makeEvent, makeSaved, NOW, TODAY, TYPICAL } from '@/testing/plans';
-import { reference } from '@/testing/reference';
+// The rules of docs/progress.md, case by case. Each starts on the spec's known scenario, whose date is March
+// 2048. Figures are worked by hand, or come from `testing/reference.js`.
 import { returningUser } from '@/testing/returningUser';
-import { checkInEdit } from '@/testing/stores';
 import {
-  answered,
+  aheadBy,
+  balanceAt,
+  budgetOf,
+  isDue,
+  monthsBetween,
+  OTHER,
+  savingsRatePct,
+} from '@/engine';
+import { tellProblem } from '@/shared/services/messages';
+import { makeAccount, makeEvent, makeKept, makeSaved, TODAY } from '@/testing/plans';
+import { reference } from '@/testing/reference';
+import { statementsOf } from '@/testing/statements';
+import {
+  measureFromToday,
   putAccount,
   putEvent,
   removeAccount,
   removeEntry,
-  setAssumptions,
+  removeEvent,
+  setEventCounted,
   setLever,
   setProfile,
-  withEarly,
 } from './edits';
-import { previewOf } from './preview';
+import { adoptPlan, keepPlan } from './keptEdits';
+import { dialPreview } from './preview';
 
-const monthly = (name, kind, amount, fields) =>
-  makeEvent({ name, kind, amount, per: 'month', fromAge: 30.5, ...fields });
-// All four begin in July 2027.
-const DEPOSIT = makeEvent({
-  name: 'Deposit',
-  kind: 'purchase',
-  amount: 50000,
-  per: null,
-  fromAge: 30.5,
+const FUND = 'id-first';
+const DATE = '2048-03-01';
+const known = (parts) => returningUser(makeSaved(parts));
+const monthsOff = (date, wanted = DATE) => Math.abs(monthsBetween(date, wanted));
+const modelMonth = (parts) => reference({ ...makeSaved(parts), today: TODAY }).indexes.fiMonthIndex;
+const monthOf = (date) => monthsBetween(TODAY, date);
+const lever = (mode, value) => setLever({ mode, value });
+const oneOff = (kind, amount, fromAge) =>
+  makeEvent({ name: kind, kind, amount, per: null, fromAge });
+const monthly = (name, kind, amount, fromAge, fields) =>
+  makeEvent({ name, kind, amount, per: 'month', fromAge, ...fields });
+const mortgage = monthly('Mortgage', 'paymentEnds', 1000, 31, { risesWithInflation: false });
+const cash = makeAccount({ name: 'Cash', isCash: true, balance: 20000, monthlyContribution: 0 });
+const add = (name, balance, options) =>
+  putAccount(makeAccount({ name, balance, monthlyContribution: 0 }), options);
+const titles = ({ asked }) => asked.filter((one) => typeof one === 'string');
+
+describe('there is one now', () => {
+  test('a year on, the saved plan and a preview start from the same month and total', async () => {
+    const user = await known();
+    await user.comeBackOn('2028-01-06');
+    const { projection, shift } = dialPreview(user.state(), { mode: 'returnPct', value: 6.75 });
+    for (const one of [user.projection(), projection]) {
+      expect(one.startDay).toBe('2028-01-06');
+      expect(balanceAt(one, 0)).toBeCloseTo(128307.74, 2);
+    }
+    expect([user.date(), shift.kind]).toEqual([DATE, 'later']);
+  });
+
+  test('a purchase whose month has gone by is in the estimate', async () => {
+    const parts = { account: { balance: 1050000 }, events: [oneOff('purchase', 300000, 30.25)] };
+    const user = await known(parts);
+    await user.comeBackOn('2027-06-06');
+    const { total } = reference({ ...makeSaved(parts), today: TODAY }).months[5];
+    expect(balanceAt(user.projection(), 0)).toBeCloseTo(total, 1);
+  });
+
+  test('a target that only estimates meet is due, on the dial too, until a balance shows it', async () => {
+    const user = await known({ account: { balance: 990000 } });
+    await user.comeBackOn('2027-09-06');
+    const { projection, shift } = dialPreview(user.state(), { mode: 'extraMonthly', value: 50 });
+    expect([isDue(user.projection()), isDue(projection), shift.kind]).toEqual([true, true, 'kept']);
+    expect(user.state().milestones.map(({ kind }) => kind)).not.toContain('full');
+    await user.checkIn();
+    expect(user.projection().isReached).toBe(true);
+  });
+
+  test('a check-in late on the 31st gives the same date further east, and one on the 1st further west', async () => {
+    for (const [day, then] of [
+      ['2027-03-31', '2027-04-01'],
+      ['2027-04-01', '2027-03-31'],
+    ]) {
+      const user = await known();
+      await user.comeBackOn(day);
+      await user.checkIn();
+      const date = user.date();
+      await user.comeBackOn(then);
+      expect(user.date()).toBe(date);
+    }
+  });
+
+  test('a clock that was years ahead, or is years behind, leaves nothing once it is put right', async () => {
+    const user = await known({ events: [mortgage] });
+    const { stored } = user.state();
+    for (const day of ['2040-01-06', '2020-01-06', '2027-02-06']) await user.comeBackOn(day);
+    expect(user.state().stored).toEqual(stored);
+
+    const saver = await known();
+    await saver.comeBackOn('2040-01-06');
+    await saver.save(lever('stockSharePct', 60));
+    await saver.comeBackOn('2027-02-06');
+    expect([saver.date(), saver.expected(FUND)]).toEqual([DATE, 102570]);
+  });
 });
-const RAISE = monthly('Raise', 'saveMore', 500);
-const MORTGAGE = monthly('Mortgage', 'paymentEnds', 1000);
-const BREAK = monthly('Career break', 'saveLess', 2000, { untilAge: 31.5 });
 
-const newAccount = (balance) => makeAccount({ name: 'New', balance, monthlyContribution: 0 });
-const SMALL = newAccount(1000);
-const extraSaving = (value) => setLever({ mode: 'extraMonthly', value });
-const monthsOn = (months) => new Date(Date.UTC(2027, months, 6)).toISOString().slice(0, 10);
-
-/** The promise: the date is within two months of the one that the plan first gave. */
-function expectDateOf(saved, date, months = 2) {
-  const { fiMonthIndex } = reference({ ...saved, today: TODAY }).indexes;
-  expect(Math.abs(monthsBetween(TODAY, date) - fiMonthIndex)).toBeLessThanOrEqual(months);
-}
-
-const expectOnPlan = (user) =>
-  expect(aheadBy(user.ahead(), user.state().history.at(-1).total)).toBe(0);
-
-async function backOn(day, saved = makeSaved()) {
-  const user = await returningUser(saved);
-  await user.comeBackOn(day);
-  return user;
-}
-
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
-afterEach(() => setTimeZone());
-
-describe('older balances are carried forward', () => {
-  test('adding an account in July does not put the date back, on the Dashboard or in history', async () => {
-    const user = await backOn('2027-07-06');
-    await user.save(putAccount(SMALL));
-    expect(['2048-02-01', '2048-03-01']).toContain(user.date());
-    expect(user.state().history).toMatchObject([
-      {
-        fiDate: user.date(),
-        total: expect.closeTo(user.balances[0] + 1000, 1),
-        hasEstimates: true,
-      },
+describe('a balance is new only if it was typed or confirmed', () => {
+  test('extra saving beside a lock and cash becomes an account, and the date holds for 20 years', async () => {
+    const accounts = [makeAccount({ monthlyContribution: 1000, lockedUntilAge: 59.5 }), cash];
+    const parts = { accounts, profile: { extraMonthlySaving: 1000 } };
+    const user = await known(parts);
+    for (let year = 2028; year < 2048; year++) {
+      await user.comeBackOn(`${year}-01-06`);
+      await user.checkIn();
+      expect([monthOf(user.date()), aheadBy(user.standing())]).toEqual([modelMonth(parts), 0]);
+    }
+    expect(user.plan().accounts.map(({ name }) => name)).toEqual([
+      'Index funds',
+      'Cash',
+      'Other savings',
     ]);
   });
 
-  test('a check-in late on the 31st gives the same date further east, and further west', async () => {
-    const user = await returningUser(makeSaved());
-    setTimeZone('America/Los_Angeles');
-    await user.comeBackOn('2027-01-31', '23:30');
-    await user.checkIn();
-    setTimeZone('Asia/Tokyo');
-    await user.comeBackOn('2027-02-01', '17:00');
-    expect(user.date()).toBe('2048-03-01');
-
-    await user.checkIn();
-    setTimeZone('Pacific/Honolulu');
-    await user.comeBackOn('2027-01-31', '23:00');
-    expect(user.date()).toBe('2048-03-01');
-  });
-
-  test('estimates that were made under a clock years ahead count for nothing once it is put right', async () => {
-    const user = await returningUser(makeSaved());
-    jest.setSystemTime(new Date('2037-01-06T18:00:00Z'));
-    await user.save(setLever({ mode: 'coastAge', value: 60 }));
+  test('other savings that turn out to hold nothing put the plan behind, and make no account', async () => {
+    const user = await known({ accounts: [cash], profile: { extraMonthlySaving: 1000 } });
     await user.comeBackOn('2027-02-06');
-    expect(user.date()).toBe('2048-03-01');
-    const fromFebruary = makeSaved({ events: [{ ...RAISE, amount: 100, fromAge: 30.08 }] });
-    expectDateOf(fromFebruary, previewOf(user.state(), extraSaving(100)).projection.fiDate, 0);
-    await user.checkIn();
-    expectOnPlan(user);
-    expect(user.date()).toBe('2048-03-01');
+    await user.checkIn({ [cash.id]: 20049, [OTHER]: 0 });
+    expect([aheadBy(user.standing()), user.plan().accounts.length]).toEqual([-1003, 1]);
   });
 
-  test('a launch with the clock back changes nothing', async () => {
-    const user = await backOn('2027-07-06', TYPICAL);
-    await user.editAccount(0, { balance: Math.round(user.balances[0]) });
-    const [plan, date] = [user.plan(), user.date()];
+  test('after a purchase, a check-in needs every open balance', async () => {
+    const locked = makeAccount({ name: 'Locked', lockedUntilAge: 60 });
+    const user = await known({
+      accounts: [makeAccount(), cash, locked],
+      events: [oneOff('purchase', 15000, 30.08)],
+    });
+    await user.comeBackOn('2027-02-06');
+    // The fund paid, where the plan took the cash to: 102,570 less 15,037.
+    await user.checkIn({ [cash.id]: 20049 }, { balanceOf: () => 87533 });
+    expect(user.asked).toMatchObject([{ neededIds: [FUND] }]);
+    expect(aheadBy(user.standing())).toBe(0);
     await user.comeBackOn('2027-03-06');
-    await user.comeBackOn('2027-07-07');
-    expect([user.plan(), user.date()]).toEqual([plan, date]);
-    expectDateOf(TYPICAL, date);
+    await user.checkIn({ [cash.id]: 20099 });
+    expect(user.asked).toEqual([]);
+  });
+
+  test('what was paid in goes up with the contributions', async () => {
+    const user = await known({
+      account: { lockedUntilAge: 59.5, paidIn: 30000 },
+      assumptions: { inflationPct: 0 },
+    });
+    await user.comeBackOn('2027-07-06');
+    await user.checkIn();
+    expect(user.plan().accounts[0].paidIn).toBe(42000);
+  });
+
+  test('saying a year late that work stopped expects that year’s spending, and can be taken back', async () => {
+    const user = await known({
+      account: { balance: 1000000 },
+      assumptions: { nominalReturnPct: 0, inflationPct: 0 },
+    });
+    await user.comeBackOn('2028-01-06');
+    const { books } = user.plan().profile;
+    await user.save(setProfile({ stoppedOn: TODAY }));
+    expect(user.expected(FUND)).toBe(960000);
+    await user.save(setProfile({ stoppedOn: null }));
+    expect(user.plan().profile.books).toEqual(books);
   });
 });
 
-describe('a change counts from the day it is made', () => {
-  async function nearlySixty() {
-    const saved = makeSaved({ profile: { birthDate: '1968-01-06' }, account: { balance: 880000 } });
-    const user = await returningUser(saved, 59);
-    await user.comeBackOn('2027-10-06');
-    return user;
-  }
-
-  test('getting there by 60 takes what the three months left need', async () => {
-    const user = await nearlySixty();
-    // The year would end at 938,599. Three payments grow to 3.00955 times one, and must make up 61,401.
-    const { extraMonthly } = solveForAge(planFromNow(user.plan(), user.state().today), 60);
-    expect(Math.abs(extraMonthly - 20402)).toBeLessThanOrEqual(1);
-    await user.save(extraSaving(extraMonthly));
-    expect(user.date()).toBe('2028-01-01');
-  });
-
-  test.each([extraSaving(1e6), setLever({ mode: 'spending', value: 36500 })])(
-    'the dial gives no date in the past: case %#',
+describe('a change counts from the month it is made', () => {
+  test.each([lever('extraMonthly', 500), lever('returnPct', 12), lever('savingGrowthPct', 10)])(
+    'it is not expected of the months before it (%#)',
     async (edit) => {
-      const user = await nearlySixty();
-      expect(previewOf(user.state(), edit).projection.fiDate).toBe('2027-11-01');
+      const user = await known();
+      await user.comeBackOn('2030-01-06');
+      await user.save(edit);
+      expect(user.expected(FUND)).toBe(Math.round(statementsOf(makeSaved())(36)[0]));
+      expect(user.projection().plan.accounts[0].monthlyContribution).toBe(2000);
     },
   );
-
-  test('new extra saving is not expected of the months before it', async () => {
-    const user = await backOn('2027-07-06');
-    await user.save(extraSaving(1000));
-    await user.checkIn();
-    expectOnPlan(user);
-  });
-
-  test('new spending in a month with no check-in gives Progress the Dashboard’s date', async () => {
-    const user = await backOn('2027-02-06');
-    await user.checkIn();
-    await user.comeBackOn('2027-03-06');
-    await user.save(setProfile({ annualSpending: 50000 }));
-    expect(entryOf(user.projection(), '2027-03-06').fiDate).toBe('2051-12-01');
-    expect(user.state().history).toMatchObject([{ day: '2027-02-06', fiDate: '2048-03-01' }]);
-  });
 });
 
 describe('amounts keep up with prices', () => {
-  const WITH_PENSION = makeSaved({ events: [makeEvent()] });
-  const amountsOf = ({ profile, accounts, events }) => [
-    profile.annualSpending,
-    accounts[0].monthlyContribution,
-    events[0].amount,
-  ];
-
-  test('the expected balance after six years keeps the date, and raises every amount', async () => {
-    const user = await backOn('2033-01-06', WITH_PENSION);
-    await user.checkIn();
-    // 1.03⁶ is 1.194052.
-    expect(amountsOf(user.plan())).toEqual([47762, 2388, 23881]);
-    expect(user.date()).toBe('2045-07-01');
-    expectOnPlan(user);
+  test('spending that is typed at eleven months’ inflation raises the rest, and the date holds', async () => {
+    const user = await known();
+    await user.comeBackOn('2027-12-06');
+    await user.save(setProfile({ annualSpending: 41100 }));
+    expect([user.date(), user.plan().accounts[0].monthlyContribution]).toEqual([DATE, 2055]);
   });
 
-  test.each([
-    ['kept', { keepsUp: false }, [40000, 2000, 20000], [41200, 2060, 20600]],
-    [
-      'corrected',
-      { corrected: { annualSpending: 45000 } },
-      [45000, 2060, 20600],
-      [46350, 2122, 21218],
-    ],
-  ])('a figure that is %s rises from that month on', async (_, answers, then, aYearOn) => {
-    const user = await backOn('2028-01-06', WITH_PENSION);
-    await user.checkIn(answers);
-    expect(amountsOf(user.plan())).toEqual(then);
-    await user.comeBackOn('2028-02-06');
-    expect(await user.checkIn()).toBeNull();
-    await user.comeBackOn('2029-01-06');
-    await user.checkIn();
-    expect(amountsOf(user.plan())).toEqual(aYearOn);
-  });
-
-  test.each([
-    ['with no inflation', { assumptions: { inflationPct: 0 } }, 40000],
-    ['at its limit', { profile: { annualSpending: 1e10 } }, 1e10],
-  ])('spending %s stays', async (_, parts, spending) => {
-    const user = await backOn('2040-01-06', makeSaved(parts));
-    await user.checkIn();
-    expect(user.plan().profile.annualSpending).toBe(spending);
-  });
-
-  test('with saving growth of 5%, the date holds at every monthly check-in', async () => {
-    const saved = makeSaved({ assumptions: { savingGrowthPct: 5 } });
-    const user = await returningUser(saved);
-    for (let month = 1; month <= 26; month++) {
-      await user.comeBackOn(monthsOn(month));
-      await user.checkIn();
-      expectDateOf(saved, user.date());
-      expectOnPlan(user);
-    }
-  });
-
-  test('a second Save raises nothing again, and adds no gap', async () => {
-    const user = await backOn('2028-01-06', WITH_PENSION);
-    user.balances[0] -= 700;
-    await Promise.all([user.checkIn(), user.checkIn()]);
-    expect(amountsOf(user.plan())).toEqual([41200, 2060, 20600]);
-    expect(user.ahead()).toBeCloseTo(-700, -0.1);
-  });
-});
-
-describe('saying a year late that work has stopped', () => {
-  const stop = (stoppedOn) => setProfile({ stoppedOn });
-  const AT_62 = makeSaved({ profile: { birthDate: '1965-01-06' }, account: { balance: 1150000 } });
-
-  test('expects the withdrawals of that year', async () => {
-    const user = await backOn('2028-01-06', AT_62);
-    await user.save(stop('2028-01-06'));
-    await user.save(stop('2027-01-06'));
-    // 1,150,000 × 1.07, less twelve of 3,333 that rise with prices, and the growth that they miss: 41,928.
-    await user.save(checkInEdit({ 'id-first': 1188572 }));
-    expect(user.ahead()).toBeCloseTo(0, -1);
-  });
-
-  test('can be taken back with nothing lost', async () => {
-    const user = await backOn('2028-01-06');
-    await user.save(stop('2027-01-06'));
-    await user.save(stop(null));
-    expect(user.date()).toBe('2048-03-01');
-  });
-});
-
-describe('a change after years away', () => {
-  // 1.03⁶ is 1.194052, and 1.03⁸ is 1.266770.
-  test.each([
-    ['typing the true spending', setProfile({ annualSpending: 47762 }), {}],
-    [
-      'a step down on the dial',
-      setLever({ mode: 'spending', value: 39500 }),
-      { assumptions: { retirementSpending: 39500 } },
-    ],
-    [
-      'a pension in the new prices',
-      putEvent(makeEvent({ amount: 23881 })),
-      { events: [makeEvent()] },
-    ],
-  ])('%s gives a date that the next check-in keeps', async (_, edit, sameAs) => {
-    const user = await backOn('2033-01-06');
-    await user.save(edit);
-    expectDateOf(makeSaved(sameAs), user.date(), 0);
-    await user.checkIn();
-    expectDateOf(makeSaved(sameAs), user.date(), 0);
-    expectOnPlan(user);
-  });
-
-  test('saving growth that is switched on has no years behind it', async () => {
-    const user = await backOn('2033-01-06');
-    await user.save(setAssumptions({ savingGrowthPct: 5 }));
+  test('after six years every amount rises once, and the savings rate holds', async () => {
+    const user = await known({ accounts: [makeAccount(), { ...cash, keepUpTo: 30000 }] });
     const date = user.date();
+    await user.comeBackOn('2033-01-06');
     await user.checkIn();
-    expect([user.plan().accounts[0].monthlyContribution, user.date()]).toEqual([2388, date]);
-  });
-
-  test('income keeps up too, so the savings rate holds', async () => {
-    const user = await backOn('2033-01-06');
     await user.checkIn();
-    expect(user.plan().profile.annualIncome).toBe(83584);
-  });
-
-  test.each([
-    ['spending', (user) => user.save(setProfile({ annualSpending: 35470 }))],
-    ['contribution', (user) => user.editAccount(0, { monthlyContribution: 2534 })],
-  ])('typing the true %s counts a loan that has ended once', async (_, type) => {
-    const saved = makeSaved({ events: [{ ...MORTGAGE, fromAge: 37 }] });
-    const user = await backOn('2035-01-06', saved);
-    await type(user);
-    expect(user.plan().profile).toMatchObject({
-      annualSpending: expect.closeTo(35470, -1),
-      extraMonthlySaving: expect.closeTo(1267, -1),
+    // Each × 1.03 ^ 6
+    expect(user.plan()).toMatchObject({
+      profile: { annualSpending: 47762, annualIncome: 83584 },
+      accounts: [{ monthlyContribution: 2388 }, { keepUpTo: 35822 }],
     });
-    expectDateOf(saved, user.date());
+    expect(savingsRatePct(budgetOf(user.plan(), '2033-01-06'))).toBeCloseTo(42.86, 1);
+    expect([user.date(), user.asked]).toEqual([date, []]);
+  });
+
+  test('the dial works in the prices on the screen, and raises nothing', async () => {
+    const user = await known();
+    await user.comeBackOn('2033-01-06');
+    await user.save(lever('spending', 39500));
+    expect(user.asked).toEqual([]);
     await user.checkIn();
-    expectDateOf(saved, user.date());
+    expect(monthOf(user.date())).toBe(modelMonth({ assumptions: { retirementSpending: 39500 } }));
   });
 });
 
-describe('an event that has arrived is settled by name', () => {
-  const WITH_DEPOSIT = makeSaved({ accounts: [makeAccount(), SMALL], events: [DEPOSIT] });
+describe('an event is never settled in the same step as a typed figure', () => {
+  test('a loan’s end takes effect by itself, and the date does not move', async () => {
+    const parts = { events: [mortgage], assumptions: { retirementSpending: 45000 } };
+    const user = await known(parts);
+    await user.comeBackOn('2028-07-06');
+    expect(user.plan()).toMatchObject({
+      profile: { annualSpending: 28000 },
+      assumptions: { retirementSpending: 33000 },
+      events: [{ name: 'Mortgage', kind: 'saveMore', amount: 970.87, was: 'paymentEnds' }],
+    });
+    expect(monthOf(user.date())).toBe(modelMonth(parts));
+  });
 
-  test('a deposit that is four days off is asked about, and "Not yet" keeps it', async () => {
-    const user = await backOn('2027-07-02', WITH_DEPOSIT);
-    // Six months on, before the deposit.
-    const unpaid = checkInEdit({ 'id-first': 115717, 'id-New': 1034 });
-    const edit = answered(unpaid, { notYet: [DEPOSIT.id] });
-    expect((await user.save(edit)).oneOffs).toEqual([DEPOSIT]);
-    expect(await user.save(edit)).toBeNull();
-    expect(user.plan().events).toMatchObject([{ name: 'Deposit', fromAge: 30.58 }]);
-    expectDateOf(WITH_DEPOSIT, user.date());
+  test('whatever spending is typed after that is the true figure', async () => {
+    const dates = [];
+    for (const annualSpending of [41800, 41700]) {
+      const user = await known({ events: [mortgage] });
+      await user.comeBackOn('2029-01-06');
+      await user.save(setProfile({ annualSpending }));
+      expect(user.plan().profile.annualSpending).toBe(annualSpending);
+      dates.push(user.date());
+    }
+    expect(monthsOff(...dates)).toBeLessThanOrEqual(1);
+  });
 
-    await user.comeBackOn('2027-08-06');
-    expect((await user.checkIn()).oneOffs).toMatchObject([{ name: 'Deposit' }]);
-    expect(user.plan().events).toEqual([]);
-    expectDateOf(WITH_DEPOSIT, user.date());
+  // By July 2028 the payment has risen to 1,015, and the contribution to 2,091.
+  test.each([
+    ['No', 1015],
+    ['Yes', 115],
+  ])('“%s” to a contribution being a loan’s money leaves %d of it', async (reply, amount) => {
+    const user = await known({ events: [mortgage] });
+    await user.comeBackOn('2028-07-06');
+    await user.checkIn();
+    await user.editAccount(0, { monthlyContribution: 2991 }, { replies: [reply] });
+    expect(user.asked).toEqual(['Is this the money from “Mortgage”?']);
+    expect(user.plan()).toMatchObject({
+      events: [{ amount }],
+      accounts: [{ monthlyContribution: 2991 }],
+    });
   });
 
   test.each([
-    ['younger', '2002-01-06', 25.5],
-    ['older', '1987-07-20', 40],
+    ['rent that is counted already', monthly('Rent', 'income', 500, 30), 2500, 2000],
+    ['that rent and new money', monthly('Rent', 'income', 500, 30), 2900, 2400],
+    ['a cost', monthly('Care', 'cost', 800, 30, { untilAge: 35 }), 1200, 2000],
+    ['a career break', monthly('Break', 'careerBreak', 0, 30, { untilAge: 31 }), 0, 2000],
+  ])('a contribution that allows for %s counts it once', async (_, event, typed, stored) => {
+    const user = await known({ events: [event] });
+    await user.editAccount(0, { monthlyContribution: typed }, { replies: ['Yes'] });
+    expect(user.plan()).toMatchObject({
+      events: [event],
+      accounts: [{ monthlyContribution: stored }],
+    });
+  });
+
+  test.each([
+    ['Yes, save it', 49600],
+    ["No, it's in there", 40000],
+  ])('“%s” to spending leaving out a running cost saves %d', async (reply, annualSpending) => {
+    const user = await known({ events: [monthly('Care', 'cost', 800, 30)] });
+    await user.save(setProfile({ annualSpending: 49600 }), { replies: [reply] });
+    expect(user.asked).toEqual(['Does $49,600 leave out “Care”?']);
+    expect(user.plan().profile).toMatchObject({ annualSpending });
+  });
+
+  test('a new account of about a windfall’s size is not taken for it', async () => {
+    const user = await known({ events: [oneOff('windfall', 50000, 30.08)] });
+    await user.comeBackOn('2027-02-06');
+    await user.save(add('Old pension', 52000), { balanceOf: () => 102570 + 50123 });
+    expect(user.standing()).toMatchObject({ total: 204693, ahead: expect.closeTo(0, -1) });
+  });
+
+  test('“Not yet” undoes a purchase exactly, though other saves have carried it for a year', async () => {
+    const accounts = [makeAccount(), cash];
+    const user = await known({ accounts, events: [oneOff('purchase', 50000, 30.25)] });
+    for (const day of ['2027-06-06', '2027-11-06']) {
+      await user.comeBackOn(day);
+      await user.save(lever('stockSharePct', monthOf(day)));
+    }
+    await user.comeBackOn('2028-04-06');
+    const [fund, held] = statementsOf(makeSaved({ accounts }))(15);
+    await user.checkIn(
+      { [FUND]: Math.round(fund), [cash.id]: Math.round(held) },
+      { notYet: ['event-purchase'] },
+    );
+    expect(Math.abs(user.standing().ahead)).toBeLessThan(1);
+    expect(user.plan().events).toMatchObject([{ fromAge: 31.33 }]);
+  });
+
+  test.each([
+    [30.33, ['Has “purchase” happened already?'], 0],
+    [30.42, [], -8020],
   ])(
-    'a deposit by the age of a partner who is %s can be early or late',
-    async (_, partnerBirthDate, fromAge) => {
-      const theirs = { ...DEPOSIT, fromAge, isPartners: true };
-      const profile = { ...WITH_DEPOSIT.profile, partnerBirthDate };
-      const saved = { ...WITH_DEPOSIT, profile, events: [theirs] };
+    'a purchase at %d that seems to have come early gives the questions %j',
+    async (age, asked, ahead) => {
+      const user = await known({ events: [oneOff('purchase', 8000, age)] });
+      await user.comeBackOn('2027-02-06');
+      await user.checkIn({ [FUND]: 102570 - 8020 }, { replies: ['It happened'] });
+      expect([user.asked, aheadBy(user.standing())]).toEqual([asked, ahead]);
+    },
+  );
+});
 
-      const early = await backOn('2027-04-06', saved);
-      await early.save(withEarly(checkInEdit({ 'id-first': 57767 }), theirs));
-      expect(Math.abs(early.ahead())).toBeLessThan(500);
+describe('there is one standing', () => {
+  const CHANGED = { replies: ['No, it changed'] };
 
-      jest.setSystemTime(new Date(NOW));
-      const late = await backOn('2027-07-02', saved);
-      const unpaid = checkInEdit({ 'id-first': 115717, 'id-New': 1034 });
-      await late.save(answered(unpaid, { notYet: [theirs.id] }));
-      await late.comeBackOn('2027-08-02');
-      expect((await late.save(unpaid))?.oneOffs).toMatchObject([{ name: 'Deposit' }]);
+  test('it is the total less the planned total, whatever came between', async () => {
+    const user = await known();
+    const standings = [];
+    for (const [day, balance] of [
+      ['2027-04-06', 80000],
+      ['2028-07-06', 125000],
+      ['2029-01-06', 165500],
+    ]) {
+      await user.comeBackOn(day);
+      await user.checkIn({ [FUND]: balance }, CHANGED);
+      standings.push(balance - statementsOf(makeSaved())(monthOf(day))[0]);
+    }
+    expect(user.state().history).toMatchObject(
+      standings.map((ahead) => ({ ahead: expect.closeTo(ahead, -1) })),
+    );
+    expect(user.standing().ahead).toBeCloseTo(-1820, -1);
+  });
+
+  test.each(['2027-02-06', '2027-02-27'])(
+    'money that joins, leaves or moves on %s is no gain',
+    async (day) => {
+      const user = await known();
+      await user.comeBackOn(day);
+      const fund = user.expected(FUND);
+      const expectOnPlan = () => expect(Math.abs(user.standing().ahead)).toBeLessThan(2);
+
+      await user.save(add('A', 30000));
+      await user.checkIn({ 'id-A': 10000, [FUND]: fund + 20000 }, { replies: ['Yes, save it'] });
+      expectOnPlan();
+      await user.save(add('B', 0));
+      await user.checkIn({ 'id-B': 7000 }, { replies: ['Yes, a correction'] });
+      expectOnPlan();
+      await user.save(add('C', 10000, { isMoved: true }), {
+        replies: ['id-A'],
+        balanceOf: () => 0,
+      });
+      await user.save(removeAccount('id-A'));
+      await user.save(removeAccount('id-B', { isMoved: true }), {
+        replies: ['id-C'],
+        balanceOf: () => 17000,
+      });
+      expectOnPlan();
+      await user.save(removeAccount('id-C'));
+      await user.comeBackOn('2029-05-11');
+      await user.checkIn();
+      expectOnPlan();
     },
   );
 
-  test.each([
-    ['every balance', { 'id-first': 57767, 'id-New': 1017 }],
-    ['only the account that paid', { 'id-first': 57767 }],
-  ])(
-    'a deposit that is paid three months early is on plan, with %s entered',
-    async (_, balances) => {
-      const user = await backOn('2027-04-06', WITH_DEPOSIT);
-      // Three months on, 100,000 and its contributions have become 107,767.
-      await user.save(withEarly(checkInEdit(balances), DEPOSIT));
-      expect(user.plan().events).toEqual([]);
-      expect(Math.abs(user.ahead())).toBeLessThan(500);
-      expectDateOf(WITH_DEPOSIT, user.date());
-    },
-  );
-
-  test.each([
-    ['name', { name: 'Other' }, undefined],
-    ['contribution', { monthlyContribution: 1 }, undefined],
-    ['balance', { balance: 1052 }, [DEPOSIT]],
-  ])('a deposit still counts after a new %s for another account', async (_, fields, asked) => {
-    const user = await backOn('2027-10-06', WITH_DEPOSIT);
-    expect((await user.editAccount(1, fields))?.oneOffs).toEqual(asked);
-    expectDateOf(WITH_DEPOSIT, user.date());
-  });
-
-  // Nine months of inflation make 2,500 into 2,556, and 28,000 into 28,628.
-  test.each([
-    [
-      'contribution, after a raise',
-      RAISE,
-      (user) => user.editAccount(0, { monthlyContribution: 2556 }),
-    ],
-    [
-      'spending, after a mortgage',
-      MORTGAGE,
-      (user) => user.save(setProfile({ annualSpending: 28628 })),
-    ],
-  ])('typing the true %s, counts it once', async (_, event, type) => {
-    const saved = makeSaved({ events: [event] });
-    const user = await backOn('2027-10-06', saved);
-    expect((await type(user)).lasting).toEqual([event]);
-    expect(user.plan().events).toEqual([]);
-    expectDateOf(saved, user.date());
-
-    await user.comeBackOn('2029-10-06');
+  test('an account that leaves takes none of the standing with it', async () => {
+    const user = await known({ accounts: [makeAccount(), cash] });
+    await user.comeBackOn('2027-02-06');
+    await user.checkIn({ [cash.id]: 18549 });
+    await user.save(removeAccount(cash.id));
     await user.checkIn();
-    expectOnPlan(user);
-    expectDateOf(saved, user.date());
+    expect(user.standing().ahead).toBeCloseTo(-1500, -1);
   });
 
-  test('a loan that is settled without balances leaves retirement spending too, in the prices of that day', async () => {
-    const saved = makeSaved({ events: [MORTGAGE], assumptions: { retirementSpending: 45000 } });
-    const user = await backOn('2027-10-06', saved);
-    await user.save(setProfile({ annualSpending: 28628 }));
-    expect(user.plan()).toMatchObject({
-      profile: { extraMonthlySaving: 1022 },
-      assumptions: { retirementSpending: expect.closeTo(33740, -2) },
-    });
-  });
-
-  const contribute = (monthlyContribution) => (user) =>
-    user.editAccount(0, { monthlyContribution });
-  test.each([
-    [
-      'in a new account',
-      [(user) => user.save(putAccount({ ...newAccount(0), monthlyContribution: 511 }))],
-    ],
-    ['with a digit corrected', [contribute(2056), contribute(2556)]],
-    ['after a check-in', [(user) => user.checkIn(), contribute(2556)]],
-  ])('a raise that is entered %s counts once', async (_, steps) => {
-    const saved = makeSaved({ events: [RAISE] });
-    const user = await backOn('2027-10-06', saved);
-    for (const step of steps) await step(user);
-    expect(user.plan()).toMatchObject({ profile: { extraMonthlySaving: 0 }, events: [] });
-    expectDateOf(saved, user.date());
-  });
-
-  test('a windfall that is put in a new account counts once', async () => {
-    const saved = makeSaved({ events: [{ ...DEPOSIT, kind: 'windfall' }] });
-    const user = await backOn('2027-07-06', saved);
-    await user.save(putAccount(newAccount(50000)));
-    expectDateOf(saved, user.date());
-    // Six months on, without the windfall.
-    await user.editAccount(0, { balance: 115717 });
-    expectOnPlan(user);
-  });
-
-  test('a loan that ended becomes less spending and more saving at a check-in', async () => {
-    const saved = makeSaved({ events: [MORTGAGE] });
-    const user = await backOn('2028-01-06', saved);
+  test('a slip whose month is deleted, and then entered again, leaves nothing behind', async () => {
+    const user = await known();
+    await user.comeBackOn('2027-02-06');
     await user.checkIn();
-    expect(user.plan()).toMatchObject({
-      profile: { annualSpending: 28840, extraMonthlySaving: 1030 },
-      events: [],
-    });
-    expectDateOf(saved, user.date());
+    const [february] = user.state().history;
+    await user.comeBackOn('2027-03-06');
+    await user.checkIn({ [FUND]: 150160 });
+    await user.save(removeEntry('2027-03-06'));
+    await user.checkIn({ [FUND]: 105160 });
+    expect(user.state().history).toMatchObject([february, { ahead: expect.closeTo(0, -0.5) }]);
   });
+
+  test('an experiment on another day than a check-in’s leaves its entry alone', async () => {
+    const user = await known();
+    await user.checkIn();
+    await user.comeBackOn('2027-01-31');
+    await user.save(lever('returnPct', 10));
+    expect(user.state().history).toMatchObject([{ day: TODAY, fiDate: DATE }]);
+  });
+
+  test('the 31st and the 1st are a day apart', async () => {
+    const user = await known({ account: { updatedAt: '2026-12-31T18:00:00.000Z' } });
+    await user.comeBackOn('2027-01-01');
+    await user.checkIn({ [FUND]: 100000 });
+    expect(user.standing().ahead).toBeCloseTo(-2570 / 30, -2);
+  });
+
+  test('“Measure from today” starts it again', async () => {
+    const user = await known();
+    await user.comeBackOn('2027-04-06');
+    await user.checkIn({ [FUND]: 80000 }, CHANGED);
+    await user.save(measureFromToday());
+    await user.comeBackOn('2027-05-06');
+    // 80,000 × 1.07 ^ (1 / 12) + 2,000 × 1.03 ^ (4 / 12)
+    await user.checkIn({ [FUND]: 82472 });
+    expect(user.standing().ahead).toBeCloseTo(0, 0);
+  });
+
+  test('within half a percent of the total is on plan', () => {
+    expect([500, -500, 501].map((ahead) => aheadBy({ ahead, total: 100000 }))).toEqual([0, 0, 501]);
+  });
+});
+
+describe('kept plans', () => {
+  const pension = makeEvent();
+  const claiming = {
+    events: [pension],
+    plans: [makeKept({ name: 'At 67', eventIds: [pension.id] })],
+  };
+  const at62 = { ...pension, fromAge: 62 };
 
   test.each([
-    ['has an end', { ...RAISE, untilAge: 40 }],
-    ['is switched off', { ...MORTGAGE, isCounted: false }],
-    ['is income', monthly('Rent', 'income', 500)],
-    ['would take extra saving below zero', { ...BREAK, untilAge: null }],
-  ])('a change that %s is never folded in', async (_, event) => {
-    const user = await backOn('2028-01-06', makeSaved({ events: [event] }));
-    await user.checkIn();
-    expect(user.plan()).toMatchObject({
-      profile: { annualSpending: 41200, extraMonthlySaving: 0 },
-      events: [{ id: event.id }],
-    });
+    ['a change', putEvent(at62), 'Only in this one', [at62], [pension]],
+    ['a change', putEvent(at62), 'In every plan', [at62], [at62]],
+    ['a deletion', removeEvent(pension.id), 'Only in this one', [], [pension]],
+    ['a deletion', removeEvent(pension.id), 'In every plan', [], []],
+  ])('%s of an event asks which plans it is for (%#)', async (_, edit, reply, present, kept) => {
+    const user = await known(claiming);
+    await user.save(edit, { replies: [reply] });
+    expect([user.date(), user.keptDate('plan-At 67')].map(monthOf)).toEqual(
+      [present, kept].map((events) => modelMonth({ events })),
+    );
   });
 
-  test('a change that was entered this month as starting now is left to be thought about', async () => {
-    const user = await backOn('2027-07-06');
-    await user.save(putEvent(RAISE));
-    await user.checkIn();
-    expect(user.plan().events).toMatchObject([RAISE]);
-  });
-
-  test('a check-in during a career break keeps the small delay, and the contribution', async () => {
-    const saved = makeSaved({ events: [BREAK] });
-    const user = await backOn('2028-01-06', saved);
-    await user.checkIn();
-    expect(user.plan()).toMatchObject({
-      accounts: [{ monthlyContribution: 2060 }],
-      events: [{ amount: 2060, untilAge: 31.5 }],
-    });
-    expectDateOf(saved, user.date());
+  test('a loan counts in every plan, and ends in every plan', async () => {
+    const assumptions = { retirementSpending: 30000 };
+    const user = await known({ plans: [makeKept({ assumptions })] });
+    await user.save(putEvent(mortgage), { replies: ['No, add it back'] });
+    expect(titles(user)).toEqual([
+      'Does your retirement spending of $30,000 in “Careful” include “Mortgage”?',
+    ]);
     await user.comeBackOn('2029-01-06');
     await user.checkIn();
-    expectOnPlan(user);
-    expectDateOf(saved, user.date());
-  });
-});
-
-describe('ahead or behind is for the whole plan', () => {
-  async function fallingBehind(months) {
-    const user = await returningUser(makeSaved());
-    for (let month = 1; month <= months; month++) {
-      await user.comeBackOn(monthsOn(month));
-      user.balances[0] -= 700;
-      await user.checkIn();
-    }
-    return user;
-  }
-
-  test('700 behind at each of 12 check-ins is 8,400 behind, and a later date', async () => {
-    const user = await fallingBehind(12);
-    expect(user.ahead()).toBeCloseTo(-8400, -1);
-    expect(user.date() > '2048-03-01').toBe(true);
+    expect(user.state().plans[0].assumptions.retirementSpending).toBe(31827);
+    const wanted = modelMonth({ events: [mortgage], assumptions: { retirementSpending: 42000 } });
+    expect(monthOf(user.keptDate('plan-Careful'))).toBe(wanted);
   });
 
-  test.each(['2027-02-06', '2027-03-06', '2027-04-06'])(
-    'deleting the entry of %s leaves the sum as it was',
-    async (day) => {
-      const user = await fallingBehind(3);
-      await user.save(removeEntry(day));
-      expect(user.state().history.map((entry) => entry.day)).not.toContain(day);
-      expect(user.ahead()).toBeCloseTo(-2100, -1);
-    },
-  );
-
-  test.each(['2027-02-06', '2027-03-06'])(
-    'one account edited down by 20,000 is still behind after a check-in on %s',
-    async (day) => {
-      const user = await backOn('2027-02-06', TYPICAL);
-      user.balances[0] -= 20000;
-      await user.editAccount(0, { balance: Math.round(user.balances[0]) });
-      await user.comeBackOn(day);
-      await user.checkIn();
-      expect(user.ahead()).toBeCloseTo(-20000, -1);
-    },
-  );
-
-  const addMoved = (user) => user.save(putAccount(newAccount(20000), { isMoved: true }));
-  const changeFirst = (sumOf) => (user) =>
-    user.editAccount(0, { balance: Math.round(user.balances[0] + sumOf(user)) });
-  const takeOut = changeFirst(() => -20000);
-  const takeIn = changeFirst((user) => user.balances[1]);
-  const removeMoved = (user) => user.save(removeAccount('id-Roth IRA', { isMoved: true }));
-  const checkIn = (user) => user.checkIn();
-  const addForgotten = (balance) => (user) => user.save(putAccount(newAccount(balance)));
-
-  test.each([
-    ['moving 20,000 to a new account', [addMoved, takeOut]],
-    ['the same, from the other end', [takeOut, addMoved]],
-    [
-      'moving 20,000 into one that was opened empty',
-      [checkIn, addForgotten(0), takeOut, addForgotten(20000)],
-    ],
-    ['thinking better of a move', [addMoved, (user) => user.save(removeAccount('id-New'))]],
-    ['adding a forgotten account', [addForgotten(200000), checkIn]],
-    ['correcting the forgotten one', [checkIn, addForgotten(20000), addForgotten(200000)]],
-    ['deleting one and entering its money in another', [removeMoved, takeIn]],
-    ['the same, from the other end', [takeIn, removeMoved]],
-    ['deleting one that left the plan', [(user) => user.save(removeAccount('id-HSA')), checkIn]],
-  ])('%s is on plan', async (_, steps) => {
-    const user = await backOn('2027-02-06', TYPICAL);
-    for (const step of steps) await step(user);
-    expect(user.ahead()).toBeCloseTo(0, -1);
+  test('a cut takes effect only in the plans that count it', async () => {
+    const user = await known({
+      events: [monthly('Cut', 'spendLess', 500, 31)],
+      plans: [makeKept()],
+    });
+    await user.comeBackOn('2028-02-06');
+    expect(user.plan().profile.annualSpending).toBe(34000);
+    expect(user.state().plans[0]).toMatchObject({
+      assumptions: { retirementSpending: 40000 },
+      eventIds: [],
+    });
   });
 
-  test('31 January and 1 February give no verdict', async () => {
-    const user = await backOn('2027-01-31');
-    await user.checkIn();
-    await user.comeBackOn('2027-02-01');
-    await user.save(checkInEdit({ 'id-first': 100000 }));
-    expectOnPlan(user);
-  });
-
-  test.each([0, 1])(
-    'a digit that is corrected the same day leaves no trace: account %d',
-    async (at) => {
-      const saved = makeSaved({ accounts: TYPICAL.accounts, events: [DEPOSIT] });
-      const [careful, hasty] = [await returningUser(saved), await returningUser(saved)];
-      for (const user of [careful, hasty]) await user.comeBackOn('2028-01-06');
-      const balance = Math.round(careful.balances[at]);
-      await careful.editAccount(at, { balance });
-      await hasty.editAccount(at, { balance: balance * 10 });
-      await hasty.editAccount(at, { balance });
-      expect(hasty.ahead()).toBeCloseTo(0, -1);
-      expect(hasty.state().history).toMatchObject([
-        { total: expect.closeTo(careful.state().history[0].total, 0) },
-      ]);
-      expectDateOf(saved, hasty.date());
-    },
-  );
-
-  test('a deposit that came from one account is on plan as the accounts are entered one by one', async () => {
-    const user = await backOn('2027-06-06', TYPICAL);
-    await user.save(putEvent(DEPOSIT));
-    await user.comeBackOn('2027-07-06');
-    user.balances[0] -= 50000 * 1.03 ** (1 / 12);
-    for (const at of [3, 1, 0, 2]) {
-      await user.editAccount(at, { balance: Math.round(user.balances[at]) });
-      expect(user.ahead()).toBeCloseTo(0, -1);
-    }
-  });
-
-  test('a gap within a thousandth of the total is on plan', () => {
-    expect([-101, -100, 100, 101].map((gap) => aheadBy(gap, 1e5))).toEqual([-101, 0, 0, 101]);
+  test('a plan whose purchase went by while another was lived cannot be used until it has a new date', async () => {
+    const house = oneOff('purchase', 90000, 30.5);
+    const user = await known({ plans: [makeKept({ name: 'Rent' })] });
+    await user.save(putEvent(house), { replies: ['Only in this one'] });
+    await user.save(keepPlan('buy', 'Buy'));
+    await user.save(adoptPlan('plan-Rent'));
+    await user.comeBackOn('2028-01-06');
+    expect(await user.trySave(adoptPlan('buy'))).toBe(null);
+    expect(tellProblem).toHaveBeenLastCalledWith('Not saved', expect.stringContaining('new date'));
+    await user.save(putEvent({ ...user.plan().events[0], fromAge: 32 }));
+    await user.save(adoptPlan('buy'));
+    expect(monthOf(user.date())).toBe(modelMonth({ events: [{ ...house, fromAge: 32 }] }));
   });
 });

@@ -5,7 +5,7 @@ import { failureWords } from '@/shared/utils/storageWords';
 import { createPersistence, StorageError } from './document/persistence';
 import { salvage } from './document/salvage';
 import { SCHEMA_VERSION } from './document/schema';
-import { applyToSave, partsOf, savedFrom } from './plan';
+import { applyToSave, isSamePlan, partsOf, savedFrom, storedFrom } from './plan';
 import { AT_REST, previewState } from './preview';
 
 const SLOW_AFTER_MS = 5000;
@@ -26,12 +26,20 @@ function causeOf(error) {
   return error.isFull ? 'full' : 'refused';
 }
 
+/** What time has made of the stored plan is not written until the user saves, in case the clock is wrong. */
+const onDay = (stored, today) => ({ stored, ...savedFrom(stored, today), today });
+
+/** The same, if a state's day is over. */
+function onToday({ stored, today }) {
+  const day = readToday();
+  return day === today ? {} : onDay(stored, day);
+}
+
 function stateFrom(document) {
   const today = readToday();
   return {
     status: 'ready',
-    ...savedFrom(document, today),
-    today,
+    ...onDay(storedFrom(document, today), today),
     isPartlyErased: false,
     salvaged: null,
     ...AT_REST,
@@ -125,16 +133,19 @@ export function createPlanStore(outside) {
       );
 
     async function write(edit) {
-      const before = get();
-      const after = applyToSave({ ...before, today: readToday() }, edit);
+      const before = { ...get(), ...onToday(get()) };
+      const after = applyToSave(before, edit);
+      const { plan, plans, milestones, history } = after;
+      const isSame = isSamePlan(plan, before.plan) && plans === before.plans;
+      const stored = isSame ? { ...before.stored, milestones, history } : partsOf(after);
 
-      // Only the keys that the edit replaced are validated and encoded.
-      const old = partsOf(before);
-      const changes = Object.entries(partsOf(after)).filter(([key, value]) => value !== old[key]);
+      // Only the keys that have been replaced are validated and encoded.
+      const changes = Object.entries(stored).filter(([key, value]) => value !== before.stored[key]);
       await persistence.write(Object.fromEntries(changes));
       if (changes.length === 0) return;
+      const saved = { ...after, stored, today: before.today };
       // Midnight may have passed during the write.
-      set({ ...after, today: readToday(), ...AT_REST });
+      set({ ...saved, ...onToday(saved), ...AT_REST });
     }
 
     /**
@@ -166,7 +177,7 @@ export function createPlanStore(outside) {
       try {
         latest = null;
         // Every key is given, so that one which the file lacks is emptied.
-        const parts = partsOf(stateFrom(document));
+        const parts = storedFrom(document, readToday());
         if (get().status === 'ready') await persistence.write(parts);
         else await persistence.overwrite({ schemaVersion: SCHEMA_VERSION, ...parts });
         set(({ region, restoreCount }) => ({
@@ -203,7 +214,9 @@ export function createPlanStore(outside) {
       salvaged: null,
       /** Rises each time that another plan takes this one's place, so that the screens start afresh. */
       restoreCount: 0,
-      /** `{ profile, accounts, assumptions, events }`, as they are stored. */
+      /** The value of each key, as storage has it. */
+      stored: null,
+      /** `{ profile, accounts, assumptions, events }`, as they stand this month. */
       plan: null,
       today: null,
       milestones: [],
@@ -258,7 +271,7 @@ export function createPlanStore(outside) {
         );
       },
 
-      refreshToday: () => get().plan && set({ today: readToday() }),
+      refreshToday: () => get().plan && set(onToday(get())),
     };
   });
 }

@@ -1,8 +1,19 @@
 // Every change that a user can save. Each returns a function from the saved data
 // (`{ profile, accounts, assumptions, events, milestones, history, plans, today, now }`) to the parts
-// that change. It may add `entered`, `settlesAll`, `moved`, `answers`, `early`, `isNudge` and `priceDays`,
-// for the engine's `applyChange`.
-import { defaultAssumptions, hasPast, inOwnAges, LEVERS, withoutEntry, withTotals } from '@/engine';
+// that change. It may add `entered`, `answers` and `isNudge`, for the engine's `applyChange`; and for
+// `doubleCheck.js`, the `eventId` that it edits or the `movedId` of an account whose money moved.
+import {
+  defaultAssumptions,
+  inOwnAges,
+  LEVERS,
+  measuredFrom,
+  newBooks,
+  OTHER,
+  OTHER_SAVINGS,
+  withoutEntry,
+  withTotals,
+} from '@/engine';
+import { OTHER_SAVINGS_NAME } from '@/shared/constants/wording';
 
 /** The same record if `fields` change nothing, so that nothing is written. */
 const withFields = (record, fields, stamp) =>
@@ -13,6 +24,17 @@ const withFields = (record, fields, stamp) =>
 const changedProfile = ({ profile, now }, fields) =>
   withFields(profile, fields, { updatedAt: now });
 
+/** The days of a plan that starts today. */
+const startingOn = (today) => ({
+  pricedOn: {
+    annualIncome: today,
+    annualSpending: today,
+    retirementSpending: today,
+    extraMonthlySaving: today,
+  },
+  books: newBooks(today),
+});
+
 /** The one edit that needs no profile. */
 export function startProfile(currency) {
   const blank = {
@@ -21,8 +43,14 @@ export function startProfile(currency) {
     annualSpending: null,
     extraMonthlySaving: 0,
   };
-  const edit = ({ profile, now }) => ({
-    profile: profile ?? { ...blank, currency, createdAt: now, updatedAt: now },
+  const edit = ({ profile, now, today }) => ({
+    profile: profile ?? {
+      ...blank,
+      ...startingOn(today),
+      currency,
+      createdAt: now,
+      updatedAt: now,
+    },
   });
   return Object.assign(edit, { startsAfresh: true });
 }
@@ -55,7 +83,11 @@ export const setProfile = (fields, assumptions) => (saved) => {
   const given = Object.entries(fields).filter(
     ([name, value]) => value !== null || name in saved.profile,
   );
-  const profile = changedProfile(saved, Object.fromEntries(given));
+  const isSetup = saved.profile.birthDate === null;
+  const profile = changedProfile(saved, {
+    ...Object.fromEntries(given),
+    ...(isSetup && startingOn(saved.today)),
+  });
   const { partnerBirthDate } = saved.profile;
   const losesPartner = partnerBirthDate && !profile.partnerBirthDate;
   const [before, after] = [saved.profile, profile].map(
@@ -105,6 +137,12 @@ function withoutUnset(fields, optional, old = {}) {
 /** `updatedAt` and `balanceDay` date the balance, so other changes leave them alone. */
 const freshly = ({ now, today }) => ({ updatedAt: now, balanceDay: today });
 
+const withBalance = ({ isUnchecked, ...account }, balance, saved) => ({
+  ...account,
+  balance,
+  ...freshly(saved),
+});
+
 /**
  * Adds or replaces by id.
  * @param {boolean} [options.confirmsBalance] Makes a balance fresh though it is the same.
@@ -113,20 +151,17 @@ const freshly = ({ now, today }) => ({ updatedAt: now, balanceDay: today });
 export const putAccount =
   (fields, { confirmsBalance, isMoved } = {}) =>
   (saved) => {
-    const { accounts, history, today } = saved;
+    const { accounts, today } = saved;
     const { id } = fields;
     const old = accounts.find((one) => one.id === id);
     const given = withoutUnset(fields, OPTIONAL_ACCOUNT_FIELDS, old);
     if (!old) {
-      const joined = hasPast(saved, history, today) && {
-        [isMoved ? 'movedInOn' : 'joinedOn']: today,
-      };
-      const account = { ...given, ...freshly(saved), ...joined };
-      return { accounts: [...accounts, account], entered: [id], moved: isMoved ? [id] : [] };
+      const account = { ...given, ...freshly(saved), pricedOn: today, isUnchecked: true };
+      return { accounts: [...accounts, account], entered: [id], movedId: isMoved ? id : undefined };
     }
     const isEntered = confirmsBalance || old.balance !== fields.balance;
-    const dates = isEntered ? freshly(saved) : { updatedAt: old.updatedAt };
-    const account = { ...old, ...given, ...dates };
+    const changed = { ...old, ...given, updatedAt: old.updatedAt, balanceDay: old.balanceDay };
+    const account = isEntered ? withBalance(changed, fields.balance, saved) : changed;
     return {
       accounts: accounts.map((one) => (one === old ? account : one)),
       entered: isEntered ? [id] : [],
@@ -138,6 +173,7 @@ export const amendAccounts =
   (changes) =>
   ({ accounts }) => ({
     accounts: accounts.map((account) => withFields(account, changes.get(account.id) ?? {})),
+    isNudge: true,
   });
 
 /** `isMoved` means that its money went to another account here. */
@@ -145,25 +181,46 @@ export const removeAccount =
   (id, { isMoved } = {}) =>
   ({ accounts }) => ({
     accounts: accounts.filter((account) => account.id !== id),
-    moved: isMoved ? [id] : [],
+    movedId: isMoved ? id : undefined,
   });
 
-/** @param {Map<string, number>} balances By account id. Any that it leaves out become estimates. */
-export const setBalances = (balances) => (saved) => ({
-  accounts: saved.accounts.map((account) =>
-    balances.has(account.id)
-      ? { ...account, balance: balances.get(account.id), ...freshly(saved) }
-      : account,
-  ),
-  entered: saved.accounts.map(({ id }) => id).filter((id) => balances.has(id)),
-  settlesAll: true,
+/**
+ * @param {Map<string, number>} balances By account id. Any that it leaves out stay estimates. A figure above
+ *   0 for `OTHER` makes other savings an account, with the id `otherId`.
+ */
+export const setBalances = (balances, otherId) => (saved) => {
+  if (balances.size === 0) return {};
+  const accounts = saved.accounts.map((account) =>
+    balances.has(account.id) ? withBalance(account, balances.get(account.id), saved) : account,
+  );
+  const ids = [OTHER, ...accounts.map(({ id }) => id)].filter((id) => balances.has(id));
+  const entered = [...(saved.entered ?? []), ...ids];
+  if (!(balances.get(OTHER) > 0)) return { accounts, entered };
+
+  const fields = {
+    ...OTHER_SAVINGS,
+    id: otherId,
+    name: OTHER_SAVINGS_NAME,
+    type: 'other',
+    isBeforePay: false,
+    pricedOn: saved.today,
+  };
+  const account = withBalance(fields, balances.get(OTHER), saved);
+  return { accounts: [...accounts, account], entered: [...entered, otherId], otherId };
+};
+
+/** An edit, with more of the user's answers to what it raises. */
+export const answered = (edit, answers) =>
+  inOneEdit(edit, (saved) => ({ answers: { ...saved.answers, ...answers } }));
+
+export const measureFromToday = () => (saved) => ({
+  profile: measuredFrom(saved, saved.today).profile,
 });
 
-/** An edit, with the user's answers to the review that it calls for. */
-export const answered = (edit, answers) => inOneEdit(edit, () => ({ answers }));
-
-/** An edit of balances, in which a one-off has happened before its month. */
-export const withEarly = (edit, early) => inOneEdit(edit, () => ({ early }));
+/** The Dashboard has told of the loans and cuts that have taken effect. */
+export const dismissEndings =
+  () =>
+  ({ events }) => ({ events: events.map(({ was, ...event }) => event) });
 
 export const removeEntry =
   (day) =>
@@ -175,18 +232,20 @@ export const putTotals =
   ({ history, today }) => ({ history: withTotals(history, totals, { replaces, today }) });
 
 export const clearMilestone =
-  (kind) =>
-  ({ milestones }) => ({ milestones: milestones.filter((record) => record.kind !== kind) });
+  (...kinds) =>
+  ({ milestones }) => ({ milestones: milestones.filter(({ kind }) => !kinds.includes(kind)) });
 
 /** Adds or replaces by id. */
 export const putEvent =
   (fields) =>
-  ({ events }) => {
+  ({ events, today }) => {
     const old = events.find(({ id }) => id === fields.id);
     const given = withoutUnset(fields, OPTIONAL_EVENT_FIELDS, old);
-    if (!old) return { events: [...events, given] };
+    if (!old) return { events: [...events, { ...given, pricedOn: today }], eventId: fields.id };
     const event = withFields(old, given);
-    return { events: event === old ? events : events.map((one) => (one === old ? event : one)) };
+    return event === old
+      ? {}
+      : { events: events.map((one) => (one === old ? event : one)), eventId: old.id };
   };
 
 export const setEventCounted =
@@ -195,4 +254,4 @@ export const setEventCounted =
 
 export const removeEvent =
   (id) =>
-  ({ events }) => ({ events: events.filter((event) => event.id !== id) });
+  ({ events }) => ({ events: events.filter((event) => event.id !== id), eventId: id });

@@ -1,8 +1,8 @@
 // The saved plan, and what an edit makes of it.
 import {
   applyChange,
+  caughtUp,
   defaultAssumptions,
-  hasPast,
   historyAfter,
   presentDayOf,
   reviseRecords,
@@ -10,23 +10,24 @@ import {
 
 export const isSetUp = (plan) => Boolean(plan?.profile?.birthDate);
 
-/** The plan, milestone records, history and kept plans of a stored document, with defaults for absent keys. */
-export function savedFrom(document, today) {
+/** The value of each key of a stored document, with defaults for absent ones. */
+export function storedFrom(document, today) {
   const {
-    profile,
+    profile = null,
     accounts = [],
     events = [],
     milestones = [],
     history = [],
     plans = [],
   } = document;
-  const plan = {
-    profile: profile ? { extraMonthlySaving: 0, ...profile } : null,
-    accounts,
-    assumptions: document.assumptions ?? defaultAssumptions(profile?.birthDate, today),
-    events,
-  };
-  return { plan, milestones, history, plans };
+  const assumptions = document.assumptions ?? defaultAssumptions(profile?.birthDate, today);
+  return { profile, accounts, assumptions, events, milestones, history, plans };
+}
+
+/** The plan, milestone records, history and kept plans of a stored document, as they stand this month. */
+export function savedFrom(document, today) {
+  const { milestones, history, plans, ...plan } = storedFrom(document, today);
+  return { plan, plans, ...(isSetUp(plan) && caughtUp(plan, plans, today)), milestones, history };
 }
 
 /** The reverse: the value of each stored key. */
@@ -40,75 +41,33 @@ const PLAN_KEYS = ['profile', 'accounts', 'assumptions', 'events'];
 export const isSamePlan = (one, other) => PLAN_KEYS.every((key) => one[key] === other[key]);
 
 /**
- * What one of `edits.js` gives once the rules of time have been applied: the `plan`, the `review` that the
- * user should see first, and the `gap` to what was expected. It leaves the records and the history to
- * `applyToSave`, so that a preview does not pay for them.
+ * What one of `edits.js` gives once the rules of time have been applied: all that it returned, the plan as it
+ * was `edited`, and the engine's `applyChange` of that. It leaves the records and the history to `applyToSave`,
+ * so that a preview does not pay for them.
  */
 export function applyEdit(state, edit) {
   const before = partsOf(state);
   const today = isSetUp(state.plan) ? presentDayOf(state.plan, state.today) : state.today;
-  const {
-    milestones,
-    history,
-    plans,
-    entered = [],
-    settlesAll,
-    moved,
-    answers,
-    early,
-    isNudge,
-    priceDays,
-    profile,
-    accounts,
-    assumptions,
-    events,
-  } = {
-    ...before,
-    ...edit({ ...before, today, now: new Date().toISOString() }),
-  };
+  const change = { ...before, ...edit({ ...before, today, now: new Date().toISOString() }) };
+  const { profile, accounts, assumptions, events, entered, answers } = change;
   const edited = { profile, accounts, assumptions, events };
-  const rest = {
-    edited,
-    milestones,
-    history,
-    plans,
-    today,
-    isNudge,
-    isKeptPlan: Boolean(priceDays),
-    isAnswered: Boolean(answers),
-    hasBalances: entered.length > 0,
-  };
-  if (isSamePlan(edited, state.plan)) return { ...rest, plan: state.plan };
-  if (!isSetUp(state.plan)) return { ...rest, plan: edited };
-
-  const { gap, ...changed } = applyChange(state.plan, edited, today, {
-    entered,
-    settlesAll,
-    moved,
-    answers,
-    early,
-    isNudge,
-    priceDays,
-    plans,
-  });
-  const counts = gap !== undefined && hasPast(state.plan, history, today);
-  return { ...rest, ...changed, gap: counts ? gap : undefined };
+  const rest = { ...change, edited, today, hasBalances: entered?.length > 0 };
+  if (isSamePlan(edited, state.plan) && !answers) return { ...rest, plan: state.plan };
+  if (!isSetUp(state.plan)) return { ...rest, plan: savedFrom(edited, today).plan };
+  return { ...rest, ...applyChange(state.plan, edited, today, change) };
 }
 
 /** What saving an edit leaves: its plan, with the milestone records and the history brought into step. */
 export function applyToSave(state, edit) {
-  const { plan, milestones, history, plans, today, hasBalances, gap } = applyEdit(state, edit);
+  const { plan, milestones, history, plans, today, hasBalances } = applyEdit(state, edit);
   if (!isSetUp(plan)) return { plan, milestones, history, plans };
 
-  const before = isSetUp(state.plan) ? state.plan : plan;
-  const hasNewBalances = hasBalances || plan.accounts.length < before.accounts.length;
+  const isChanged = isSetUp(state.plan) && !isSamePlan(state.plan, plan);
+  const change = { before: isChanged ? state.plan : plan, after: plan, today, hasBalances };
   return {
     plan,
     plans,
-    milestones: reviseRecords(milestones, { before, after: plan, today, hasNewBalances }),
-    history:
-      before === plan
-        ? history
-        : historyAfter(history, { before, after: plan, hasBalances, gap }, today),
+    milestones: reviseRecords(milestones, change),
+    history: historyAfter(history, change),
   };
 }

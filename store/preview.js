@@ -1,23 +1,10 @@
 // A preview is an unsaved edit of the plan. The store keeps one, the dial's, between drags.
 import memoizeOne from 'memoize-one';
-import {
-  DIAL_MODES,
-  isDue,
-  leverOf,
-  monthsBetween,
-  planFromNow,
-  project,
-  shiftBetween,
-  startingPlanOf,
-} from '@/engine';
+import { DIAL_MODES, leverOf, project, shiftBetween, startingPlanOf } from '@/engine';
 import { setLever } from './edits';
 import { applyEdit, isSamePlan } from './plan';
 
-/** A date holds still between updates. Someone who has stopped has none, and asks about this month. */
-export const projectionOf = (plan, today) =>
-  project((plan.profile.stoppedOn ? planFromNow : startingPlanOf)(plan, today));
-
-const projectFromNow = memoizeOne((plan, today) => project(planFromNow(plan, today)));
+export const projectionOf = (plan, today) => project(startingPlanOf(plan, today));
 
 /** The saved plan, in the shape of a preview. */
 export const savedPreview = memoizeOne((plan, today) => ({
@@ -28,22 +15,16 @@ export const savedPreview = memoizeOne((plan, today) => ({
 
 /**
  * What saving one of `edits.js` would give.
- * @returns {{ plan: object, projection: object, shift: object | null, baseline?: object, gap?: number }}
+ * @returns {{ plan: object, projection: object, shift: object | null, baseline?: object, hasBalances?: boolean }}
  *   `shift` is how the date moves from the saved plan's `baseline`, or null if the edit changes nothing.
  */
 export function previewOf(state, edit) {
   const saved = savedPreview(state.plan, state.today);
-  const { plan, gap, hasBalances } = applyEdit(state, edit);
+  const { plan, hasBalances } = applyEdit(state, edit);
   if (isSamePlan(plan, state.plan)) return saved;
   const projection = projectionOf(plan, state.today);
-  // A change counts from this month, so against a date that has passed even saving more would be a delay.
-  const before = saved.projection;
-  const isOvertaken =
-    !hasBalances &&
-    isDue(before, before.fiMonthIndex, state.today) &&
-    monthsBetween(before.startDay, projection.startDay) > 0;
-  const baseline = isOvertaken ? projectFromNow(state.plan, state.today) : before;
-  return { plan, projection, shift: shiftBetween(baseline, projection), baseline, gap };
+  const baseline = saved.projection;
+  return { plan, projection, shift: shiftBetween(baseline, projection), baseline, hasBalances };
 }
 
 const isAtBaseline = (plan, dial) => dial === null || dial.value === leverOf(plan, dial.mode);

@@ -1,160 +1,174 @@
-// The promise of docs/progress.md, over twenty years of check-ins.
+// The promise of docs/progress.md and the properties that go with it, over twenty years of check-ins.
 import * as fc from 'fast-check';
-import { aheadBy, localDayOf, monthsBetween, runningGaps } from '@/engine';
+import { returningUser } from '@/testing/returningUser';
+import { aheadBy, balanceAt, monthsBetween, OTHER } from '@/engine';
 import { holds } from '@/testing/arbitraries';
-import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
+import { people, visitsOn } from '@/testing/people';
+import { TODAY } from '@/testing/plans';
 import { reference } from '@/testing/reference';
 import { statementsOf } from '@/testing/statements';
-import { validate } from './document/validate';
-import { putAccount, setBalances } from './edits';
-import { applyToSave, partsOf, savedFrom } from './plan';
-import { savedPreview } from './preview';
 
-const AGE = 30 * 12;
-const MONTHS = 240;
-const ZONES = ['America/Los_Angeles', 'Europe/Berlin', 'Asia/Tokyo', 'Pacific/Honolulu'];
+const RUNS = Number(process.env.RUNS ?? 30);
+const onAnyDay = visitsOn(fc.integer({ min: 1, max: 31 }));
+const onTheSixth = visitsOn(fc.constant(6));
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
-const between = (min, max) => fc.integer({ min, max });
-const ageFrom = (min, max) => between(min * 4, max * 4).map((quarters) => quarters / 4);
-const eventOf = (kind, per, amount, fromAge, years) =>
-  fc
-    .record({ amount, fromAge, years: years ?? fc.constant(null) })
-    .map(({ years: length, ...event }) => ({
-      ...event,
-      kind,
-      per,
-      untilAge: length && event.fromAge + length,
-    }));
-
-const people = fc
-  .record({
-    profile: fc.record({
-      annualSpending: between(36000, 70000),
-      extraMonthlySaving: fc.constantFrom(0, 300),
-    }),
-    assumptions: fc.record({
-      nominalReturnPct: between(6, 8),
-      inflationPct: between(1, 4),
-      savingGrowthPct: fc.constantFrom(0, 0, 2, 5),
-    }),
-    first: fc.record({ balance: between(120000, 250000), monthlyContribution: between(800, 2000) }),
-    others: fc.array(
-      fc.record({
-        balance: between(1000, 60000),
-        monthlyContribution: between(0, 600),
-        isCash: fc.boolean(),
-        lockedUntilAge: fc.constantFrom(null, null, 40, 59.5),
-      }),
-      { maxLength: 3 },
-    ),
-    events: fc.array(
-      fc.oneof(
-        eventOf('income', 'year', between(5000, 20000), ageFrom(45, 68)),
-        eventOf('paymentEnds', 'month', between(200, 600), ageFrom(31, 55)),
-        eventOf(
-          'saveMore',
-          'month',
-          between(100, 600),
-          ageFrom(31, 45),
-          fc.option(between(1, 5), { freq: 2 }),
-        ),
-        eventOf(
-          'saveLess',
-          'month',
-          between(100, 250),
-          ageFrom(31, 45),
-          fc.option(between(1, 3), { freq: 2 }),
-        ),
-        eventOf('cost', 'year', between(1000, 3000), ageFrom(31, 45), between(1, 6)),
-        eventOf('purchase', null, between(5000, 25000), ageFrom(31, 49)),
-        eventOf('windfall', null, between(5000, 50000), ageFrom(31, 49)),
-      ),
-      { maxLength: 4 },
-    ),
-  })
-  .map(({ first, others, events, ...parts }) =>
-    makeSaved({
-      ...parts,
-      accounts: [first, ...others].map((fields, at) => makeAccount({ ...fields, name: `${at}` })),
-      events: events.map((fields, at) => makeEvent({ ...fields, name: `${at}` })),
-    }),
+/** The model's own month indexes of the date, for a plan and for the one that it has kept. */
+function datesOf(saved) {
+  const [{ assumptions, eventIds }] = saved.plans;
+  const events = saved.events.filter(({ id }) => eventIds.includes(id));
+  return [saved, { ...saved, assumptions, events }].map(
+    (plan) => reference({ ...plan, today: TODAY }).indexes.fiMonthIndex,
   );
-
-const visits = fc.array(
-  fc.record({
-    months: fc.oneof(between(1, 3), between(1, 30)),
-    picks: fc.uniqueArray(between(0, 3), { minLength: 1 }),
-    isByForm: fc.boolean(),
-    zone: fc.constantFrom(...ZONES),
-  }),
-  { minLength: 20, maxLength: 20 },
-);
-
-/**
- * Lives through a plan, taking every default. `upset` may change the true balances before a check-in.
- * @returns After each check-in, the `date`, the `total` and how far `ahead` Progress has them.
- */
-function live(saved, script, upset = () => {}) {
-  const truth = statementsOf(saved, AGE);
-  let state = { ...savedFrom(saved, TODAY), today: TODAY };
-  const seen = [];
-  for (let month = 0, visit = 0; ; visit++) {
-    const { months, picks, isByForm, zone } = script[visit % script.length];
-    if ((month += months) > MONTHS) return seen;
-    for (let passed = 0; passed < months; passed++) truth.pass();
-    setTimeZone(zone);
-    jest.setSystemTime(new Date(2027, month, 6, 23, 30));
-    state.today = localDayOf(new Date());
-
-    const places = [...new Set(picks.map((pick) => pick % saved.accounts.length))];
-    upset(truth.balances, places, visit);
-    const typed = (at) => Math.round(truth.balances[at]);
-    const edits = isByForm
-      ? places.map(
-          (at) => (now) =>
-            putAccount({ ...now.accounts[at], balance: typed(at) }, { confirmsBalance: true })(now),
-        )
-      : [setBalances(new Map(places.map((at) => [`id-${at}`, typed(at)])))];
-    for (const edit of edits) state = { ...state, ...applyToSave(state, edit) };
-
-    validate(partsOf(state));
-    seen.push({
-      today: state.today,
-      date: savedPreview(state.plan, state.today).projection.fiDate,
-      total: state.history.at(-1).total,
-      trueTotal: truth.balances.reduce((sum, balance) => sum + balance),
-      ahead: runningGaps(state.history).at(-1),
-    });
-  }
 }
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(NOW) }));
+function expectDates(user, dates, month, leeway) {
+  [user.date(), user.keptDate('plan-Careful')].forEach((date, at) => {
+    // Past their date, someone who works on has simply reached it.
+    if (dates[at] === null || month >= dates[at]) return;
+    expect(Math.abs(monthsBetween(TODAY, date) - dates[at])).toBeLessThanOrEqual(leeway);
+  });
+}
+
+/** Enters the accounts that a visit picks, and then any that the app asks for. */
+async function checkIn(user, { picks, isByForm }, options) {
+  const { accounts } = user.plan();
+  const places = [...new Set(picks.map((pick) => pick % accounts.length))];
+  const figures = places.map((at) => [accounts[at].id, options.balanceOf(accounts[at].id)]);
+  if (!isByForm) return user.checkIn(Object.fromEntries(figures), options);
+  for (const [index, at] of places.entries())
+    await user.editAccount(
+      at,
+      { balance: figures[index][1] },
+      { ...options, confirmsBalance: true },
+    );
+}
+
+/** Reads a list of statements by id. Other savings are last, under whatever id they have by now. */
+function readerOf(user, saved, statements) {
+  const hasBecomeAccount = user.plan().accounts.length > saved.accounts.length;
+  return (id) =>
+    id === OTHER && hasBecomeAccount
+      ? 0
+      : Math.max(
+          0,
+          Math.round(statements.at(saved.accounts.findIndex((account) => account.id === id))),
+        );
+}
+
+// With balances off plan, the app may ask whether a coming one-off has happened, and about a slip.
+const AS_IT_IS = { reply: ({ cancelLabel }) => cancelLabel === 'Cancel' };
+
 afterEach(() => setTimeZone());
 
-test('someone on plan is told so, and their date stays within two months', () =>
+test('with nothing saved, no date moves from month to month', () =>
   holds(
-    fc.property(people, visits, (saved, script) => {
-      setTimeZone();
-      const { fiMonthIndex } = reference({ ...saved, today: TODAY }).indexes;
-      for (const { today, date, total, trueTotal, ahead } of live(saved, script)) {
-        expect(aheadBy(ahead, total)).toBe(0);
-        expect(Math.abs(total / trueTotal - 1)).toBeLessThan(0.001);
-        // Past their date, someone who works on has simply reached it.
-        if (fiMonthIndex === null || monthsBetween(TODAY, today) >= fiMonthIndex) continue;
-        expect(Math.abs(monthsBetween(TODAY, date) - fiMonthIndex)).toBeLessThanOrEqual(2);
+    fc.asyncProperty(people, onAnyDay, async (saved, visits) => {
+      const [user, dates] = [await returningUser(saved), datesOf(saved)];
+      for (const { day, month } of visits) {
+        await user.comeBackOn(day);
+        expectDates(user, dates, month, 0);
       }
     }),
-    60,
+    RUNS,
   ));
 
-test('someone off plan by a known sum is told that sum', () =>
+test.each([
+  ['whose statements follow the model', onTheSixth, true],
+  ['who enters what is expected, on any day of the month,', onAnyDay, false],
+])('someone %s is on plan, and their dates stay within two months', (_, script, hasStatements) =>
   holds(
-    fc.property(people, visits, between(-900, 40000), (saved, script, sum) => {
+    fc.asyncProperty(people, script, async (saved, visits) => {
       setTimeZone();
-      const upset = (balances, [at], visit) => visit === 0 && (balances[at] += sum);
-      // The first visit comes before any one-off, so the sum cannot be taken for a share of one.
-      for (const { total, ahead } of live(saved, [{ ...script[0], months: 2 }, ...script], upset))
-        expect(Math.abs(ahead - sum)).toBeLessThan(total * 0.001);
+      const [user, dates, truth] = [
+        await returningUser(saved),
+        datesOf(saved),
+        statementsOf(saved),
+      ];
+      for (const visit of visits) {
+        setTimeZone(visit.zone);
+        await user.comeBackOn(visit.day, '23:30');
+        const balanceOf = hasStatements
+          ? (id) => readerOf(user, saved, truth(visit.month))(id)
+          : user.expected;
+        await checkIn(user, visit, { balanceOf });
+        expect(aheadBy(user.standing())).toBe(0);
+        expectDates(user, dates, visit.month, 2);
+        if (!hasStatements) continue;
+        const total = sum(truth(visit.month));
+        expect(Math.abs(user.standing().total - total)).toBeLessThan(total * 0.001);
+      }
     }),
-    25,
+    RUNS,
+  ),
+);
+
+test('the standing is the same however often the user checks in', () =>
+  holds(
+    fc.asyncProperty(
+      people,
+      onAnyDay,
+      fc.infiniteStream(fc.integer({ min: 70, max: 130 })),
+      async (saved, visits, luck) => {
+        const [user, truth] = [await returningUser(saved), statementsOf(saved)];
+        for (const visit of visits) {
+          await user.comeBackOn(visit.day);
+          const statements = truth(visit.month).map((amount) => (amount * luck.next().value) / 100);
+          await checkIn(user, visit, {
+            ...AS_IT_IS,
+            balanceOf: (id) => readerOf(user, saved, statements)(id),
+          });
+        }
+        await user.comeBackOn('2047-02-06');
+        await user.checkIn(undefined, AS_IT_IS);
+        // The planned total is what someone who never checked in would be measured against.
+        const { total, ahead } = user.standing();
+        // Each raise rounds the plan's own amounts to whole units, which is all that can differ.
+        expect(Math.abs((total - ahead) / sum(truth(241)) - 1)).toBeLessThan(0.002);
+      },
+    ),
+    RUNS,
+  ));
+
+test('money that goes to other accounts than expected never makes the total over 1% too high', () =>
+  holds(
+    fc.asyncProperty(
+      people,
+      onTheSixth,
+      fc.infiniteStream(fc.nat()),
+      async (person, visits, whims) => {
+        // All at one rate, so that where the money goes does not change what there is.
+        const accounts = person.accounts.map(
+          ({ isCash, returnPct, keepUpTo, ...account }) => account,
+        );
+        const saved = {
+          ...person,
+          accounts: [...accounts, { ...accounts[0], id: 'open', lockedUntilAge: null }],
+        };
+        const [user, truth] = [await returningUser(saved), statementsOf(saved)];
+        const withoutLoose = statementsOf({
+          ...saved,
+          profile: { ...saved.profile, extraMonthlySaving: 0 },
+          events: saved.events.map((event) => ({ ...event, amount: 0 })),
+        });
+        // The loose money all really goes to, or comes from, the last account.
+        function statementsIn(month) {
+          const statements = withoutLoose(month);
+          statements[accounts.length] += sum(truth(month)) - sum(statements);
+          return statements;
+        }
+        for (const visit of visits) {
+          const statements = statementsIn(visit.month);
+          if (statements[accounts.length] < 0) return;
+          await user.comeBackOn(visit.day);
+          await checkIn(
+            user,
+            { ...visit, picks: [whims.next().value] },
+            { ...AS_IT_IS, balanceOf: readerOf(user, saved, statements) },
+          );
+          expect(balanceAt(user.projection(), 0)).toBeLessThanOrEqual(sum(statements) * 1.01);
+        }
+      },
+    ),
+    RUNS,
   ));

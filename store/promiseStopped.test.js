@@ -1,6 +1,6 @@
 // The promise of docs/progress.md for someone who has stopped working, over twenty years of check-ins.
 import * as fc from 'fast-check';
-import { aheadBy, localDayOf, runningGaps } from '@/engine';
+import { aheadBy, localDayOf } from '@/engine';
 import { holds } from '@/testing/arbitraries';
 import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
 import { stoppedStatementsOf } from '@/testing/statements';
@@ -96,7 +96,8 @@ test('someone who has stopped, and spends to plan, is told that they are on plan
         if ((month += months) > MONTHS) return;
         for (let passed = 0; passed < months; passed++) truth.pass();
         jest.setSystemTime(new Date(2027, month, 6, 12));
-        state.today = localDayOf(new Date());
+        const today = localDayOf(new Date());
+        state = { ...savedFrom(partsOf(state), today), today };
 
         const typed = picks
           .map((pick) => pick % saved.accounts.length)
@@ -106,7 +107,7 @@ test('someone who has stopped, and spends to plan, is told that they are on plan
         validate(partsOf(state));
         const { total } = state.history.at(-1);
         const trueTotal = truth.balances.reduce((sum, balance) => sum + balance);
-        expect({ month, ahead: aheadBy(runningGaps(state.history).at(-1), total) }).toEqual({
+        expect({ month, ahead: aheadBy(state.history.at(-1)) }).toEqual({
           month,
           ahead: 0,
         });

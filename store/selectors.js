@@ -1,16 +1,6 @@
 // What screens read from the store. Each derived value is worked out once for all its readers.
 import memoizeOne from 'memoize-one';
-import {
-  DIAL_MODES,
-  dialScale,
-  estimateCountOf,
-  EVENT_KINDS,
-  isDue,
-  MILESTONE_KINDS,
-  milestoneOf,
-  planFromNow,
-  staleTest,
-} from '@/engine';
+import { DIAL_MODES, dialScale, EVENT_KINDS, isDue, isFromBefore, MILESTONE_KINDS } from '@/engine';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { selectFormat } from './format';
 import { usePlanStore } from './planStore';
@@ -20,9 +10,7 @@ const previewWith = memoizeOne((plan, milestones, today, dial) =>
   dialPreview({ plan, milestones, today }, dial),
 );
 const scaleOf = memoizeOne(dialScale);
-const hasStale = memoizeOne((accounts, today) => accounts.some(staleTest(today)));
-const countEstimates = memoizeOne(estimateCountOf);
-const fromNow = memoizeOne(planFromNow);
+const countEstimates = memoizeOne((accounts, today) => accounts.filter(isFromBefore(today)).length);
 
 export const selectSavedPreview = ({ plan, today }) => savedPreview(plan, today);
 
@@ -60,16 +48,13 @@ export const selectHasSavings = (state) =>
 
 /** Why fresh balances are wanted: the last milestone whose date has come, or 'stale'; else null. */
 export function selectBalancesReason(state) {
-  const { plan, today } = state;
   const saved = selectSaved(state);
-  const due = MILESTONE_KINDS.filter((kind) =>
-    isDue(saved, milestoneOf(saved, kind).monthIndex, today),
-  );
+  const due = MILESTONE_KINDS.filter((kind) => isDue(saved, kind));
   if (due.length > 0) return due.at(-1);
-  return selectEstimateCount(state) > 0 || hasStale(plan.accounts, today) ? 'stale' : null;
+  return selectEstimateCount(state) > 0 ? 'stale' : null;
 }
 
-export const selectEstimateCount = ({ plan, today }) => countEstimates(plan, today);
+export const selectEstimateCount = ({ plan, today }) => countEstimates(plan.accounts, today);
 
 export const selectRecords = ({ milestones }) => milestones;
 
@@ -92,9 +77,6 @@ export function useDraft(editFor) {
 export const useToday = () => usePlanStore((state) => state.today);
 
 export const usePlan = () => usePlanStore((state) => state.plan);
-
-/** The saved plan as the engine takes it for trying a change, which would count from this month. */
-export const usePlanFromNow = () => usePlanStore(({ plan, today }) => fromNow(plan, today));
 
 export const useHasStopped = () => usePlanStore(hasStopped);
 

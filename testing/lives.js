@@ -1,6 +1,6 @@
 // Plans with events, cash and locked accounts, for tests and benchmarks.
 import cases from './cases/lives.json';
-import { makeEvent, manyAccounts } from './plans';
+import { makeAccount, makeEvent, manyAccounts } from './plans';
 
 /** The worked case whose name starts with some words. */
 export const lifeNamed = (start) => cases.find(({ name }) => name.startsWith(start));
@@ -32,7 +32,9 @@ export const busyLife = (eventCount, accountCount) => ({
 
 /** The known scenario's money, with each balance a day older than the one before it. */
 export const accountsOfManyDays = (count) =>
-  manyAccounts(count).map((account, index) => ({
-    ...account,
-    updatedAt: new Date(Date.UTC(2027, 0, 6 - index, 18)).toISOString(),
-  }));
+  manyAccounts(count).map(({ balanceDay, pricedOn, ...account }, index) =>
+    makeAccount({
+      ...account,
+      updatedAt: new Date(Date.UTC(2027, 0, 6 - index, 18)).toISOString(),
+    }),
+  );

@@ -2,13 +2,16 @@
 export const TODAY = '2027-01-06';
 export const NOW = '2027-01-06T18:00:00.000Z';
 
-export const makeAccount = (fields = {}) => ({
+/** Its balance and its contribution are of the day of `updatedAt`, unless `fields` say otherwise. */
+export const makeAccount = ({ updatedAt = NOW, ...fields } = {}) => ({
   id: `id-${fields.name ?? 'first'}`,
   name: 'Index funds',
   type: 'brokerage',
   balance: 100000,
   monthlyContribution: 2000,
-  updatedAt: NOW,
+  updatedAt,
+  balanceDay: updatedAt.slice(0, 10),
+  pricedOn: fields.balanceDay ?? updatedAt.slice(0, 10),
   ...fields,
 });
 
@@ -35,6 +38,7 @@ export const makeEvent = (fields = {}) => ({
   untilAge: null,
   risesWithInflation: true,
   isCounted: true,
+  pricedOn: TODAY,
   ...fields,
 });
 
@@ -58,6 +62,39 @@ export const manyEntries = (count) =>
     fiDate: '2048-03-01',
   }));
 
+/** A profile's days, for amounts of its `updatedAt` and books that are still to be worked out. */
+function daysOf({ updatedAt = NOW } = {}, accounts, history = [], assumptions = {}) {
+  const typedOn = updatedAt.slice(0, 10);
+  const days = accounts.map(({ balanceDay = TODAY }) => balanceDay).sort();
+  const day = days.at(-1) ?? typedOn;
+  const checkIns = history.filter(({ fiNumber }) => fiNumber !== undefined);
+  const [startedOn] = [...days, ...checkIns.map((entry) => entry.day), day].sort();
+  const last = checkIns.at(-1);
+  return {
+    pricedOn: {
+      annualIncome: typedOn,
+      annualSpending: typedOn,
+      retirementSpending: typedOn,
+      extraMonthlySaving: typedOn,
+    },
+    books: {
+      day,
+      dayOfMonth: Number(day.slice(8)),
+      pricedOn: day,
+      startedOn,
+      since: startedOn,
+      ...(assumptions.savingGrowthPct > 0 && { growsFrom: days[0] ?? day }),
+      expected: null,
+      estimated: null,
+      planned: null,
+      standing:
+        last?.ahead === undefined ? null : { day: last.day, total: last.total, ahead: last.ahead },
+      unplaced: 0,
+      oneOffs: {},
+    },
+  };
+}
+
 /**
  * What storage holds, by key. `account` changes the one account; `accounts` replaces the list.
  * `events`, `history` and `plans` are absent unless given.
@@ -66,13 +103,13 @@ export const makeSaved = ({
   profile,
   assumptions,
   account,
-  accounts,
+  accounts = [makeAccount(account)],
   milestones = [],
   events,
   history,
   plans,
 } = {}) => ({
-  schemaVersion: 3,
+  schemaVersion: 4,
   profile: {
     birthDate: '1997-01-06',
     annualIncome: 70000,
@@ -81,9 +118,10 @@ export const makeSaved = ({
     currency: '$',
     createdAt: NOW,
     updatedAt: NOW,
+    ...daysOf(profile, accounts, history, assumptions),
     ...profile,
   },
-  accounts: accounts ?? [makeAccount(account)],
+  accounts,
   assumptions: {
     nominalReturnPct: 7,
     inflationPct: 3,

@@ -1,53 +1,95 @@
-// Someone who uses the store over months and years, and whose statements follow the plan that they typed in.
-import { runningGaps } from '../engine';
-import { answered, putAccount } from '../store/edits';
-import { applyEdit } from '../store/plan';
-import { savedPreview } from '../store/preview';
-import { statementsOf } from './statements';
+// Someone who uses the store over months and years under Jest's fake clock, and answers its questions.
+import { expectedBalances, OTHER } from '../engine';
+import { useQuestion } from '../shared/services/questions';
+import { doubleCheck } from '../store/doubleCheck';
+import { putAccount } from '../store/edits';
+import { adoptPlan } from '../store/keptEdits';
+import { previewOf, savedPreview } from '../store/preview';
+import { NOW } from './plans';
 import { checkInEdit, launchStore } from './stores';
 
-/**
- * Launches on a plan that was typed in on `TODAY`, under Jest's fake clock. Every review takes its defaults,
- * unless the edit has answers.
- */
-export async function returningUser(saved, age = 30) {
-  const truth = statementsOf(saved, age * 12);
-  let { state, storage } = await launchStore(saved);
-  let month = 0;
-  const projection = () => savedPreview(state().plan, state().today).projection;
+jest.mock('lucide-react-native/icons/circle-question-mark', () => 'icon');
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('../shared/services/messages', () => ({ tellProblem: jest.fn() }));
 
-  /** Resolves to what the save had to ask about, if anything. */
-  async function save(edit) {
-    const { review } = applyEdit(state(), edit);
-    expect(await state().save(edit)).toBe(true);
-    return review;
-  }
+/** Launches on `NOW`. */
+export async function returningUser(saved) {
+  jest.useFakeTimers({ now: new Date(NOW) });
+  let { state, storage } = await launchStore(saved, { doubleCheck });
 
-  return {
+  const user = {
+    /** The title of each question of the last save, or the review that it showed. */
+    asked: [],
     state: () => state(),
     plan: () => state().plan,
-    projection,
-    date: () => projection().fiDate,
-    /** As Progress adds it up. */
-    ahead: () => runningGaps(state().history).at(-1),
-    balances: truth.balances,
-    save,
+    projection: () => savedPreview(state().plan, state().today).projection,
+    date: () => user.projection().fiDate,
+    keptDate: (id) => previewOf(state(), adoptPlan(id)).projection.fiDate,
+    standing: () => state().plan.profile.books.standing,
+    /** The figure that a check-in shows beside an account. */
+    expected: (id) => Math.max(0, Math.round(expectedBalances(state().plan, state().today)[id])),
 
-    /** Launches again on a day, at a local time. The statements only ever move forward. */
+    /** Launches again on a day, at a local time. */
     async comeBackOn(day, time = '12:00') {
-      const moment = new Date(`${day}T${time}`);
-      jest.setSystemTime(moment);
-      for (; month < (moment.getFullYear() - 2027) * 12 + moment.getMonth(); month++) truth.pass();
-      ({ state, storage } = await launchStore(storage.texts()));
+      jest.setSystemTime(new Date(`${day}T${time}`));
+      ({ state, storage } = await launchStore(storage.texts(), { doubleCheck }));
     },
 
-    /** Enters every statement's balance. */
-    checkIn(answers = {}) {
-      const typed = saved.accounts.map(({ id }, at) => [id, Math.round(truth.balances[at])]);
-      return save(answered(checkInEdit(Object.fromEntries(typed)), answers));
+    /**
+     * A review takes its defaults, with `notYet`, and `balanceOf` for any balance that it needs. Any other
+     * question takes the next of `replies`, which is a button's label or a value, or what `reply` makes of it.
+     */
+    async trySave(
+      edit,
+      { replies = [], reply: replyByRule, notYet = [], balanceOf = user.expected } = {},
+    ) {
+      const left = [...replies];
+      user.asked = [];
+      function replyTo({ review, cancelLabel, confirmLabel }) {
+        if (review) {
+          const balances = new Map(review.neededIds.map((id) => [id, balanceOf(id)]));
+          return {
+            balances,
+            answers: {
+              ...(review.oneOffs.length > 0 && { notYet }),
+              ...(review.prices && { prices: {} }),
+            },
+          };
+        }
+        if (replyByRule) return replyByRule({ cancelLabel });
+        const reply = left.shift() ?? null;
+        return { [cancelLabel]: false, [confirmLabel]: true }[reply] ?? reply;
+      }
+      const stop = useQuestion.subscribe((question) => {
+        if (!question) return;
+        user.asked.push(question.title ?? question.review);
+        question.answer(replyTo(question));
+      });
+      return state().save(edit).finally(stop);
+    },
+
+    async save(edit, options) {
+      const isSaved = await user.trySave(edit, options);
+      expect({ isSaved, asked: user.asked }).toEqual({
+        isSaved: true,
+        asked: isSaved ? user.asked : [],
+      });
+    },
+
+    /** Enters some balances by id, or else what is expected of every account. */
+    checkIn(balances, options) {
+      const ids = [
+        ...state().plan.accounts.map(({ id }) => id),
+        ...(user.expected(OTHER) > 0 ? [OTHER] : []),
+      ];
+      return user.save(
+        checkInEdit(balances ?? Object.fromEntries(ids.map((id) => [id, user.expected(id)]))),
+        options,
+      );
     },
 
     editAccount: (at, fields, options) =>
-      save(putAccount({ ...state().plan.accounts[at], ...fields }, options)),
+      user.save(putAccount({ ...state().plan.accounts[at], ...fields }, options), options),
   };
+  return user;
 }

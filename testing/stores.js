@@ -27,6 +27,6 @@ export async function launchStore(saved, { before, ...outside } = {}) {
 
 /** The check-in's edit, for balances by id. It has spending in it only if that is given. */
 export function checkInEdit(balances, annualSpending) {
-  const edit = setBalances(new Map(Object.entries(balances)));
+  const edit = setBalances(new Map(Object.entries(balances)), `other-${Date.now()}`);
   return annualSpending === undefined ? edit : inOneEdit(edit, setProfile({ annualSpending }));
 }

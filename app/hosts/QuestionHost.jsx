@@ -6,6 +6,7 @@ import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
 import Choices from '@/shared/forms/fields/Choices';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import { dropQuestion, useQuestion } from '@/shared/services/questions';
 
 function QuestionSheet({
@@ -14,28 +15,35 @@ function QuestionSheet({
   title,
   text,
   choice,
+  option,
+  isEven,
   cancelLabel = 'Cancel',
   confirmLabel,
   answer,
 }) {
-  const [chosen, setChosen] = useState(choice ? choice.options[0].value : true);
+  const [chosen, setChosen] = useState(choice ? null : true);
+  const [isSwitchedOn, setSwitchedOn] = useState(true);
+  const [isRefused, setRefused] = useState(false);
+  const confirm = () => (chosen ? answer(option ? { isSwitchedOn } : chosen) : setRefused(true));
   return (
     <Sheet label={title} onClose={dropQuestion}>
       <Prompt icon={icon} tone={tone} title={title} text={text} />
       {choice && (
         <FieldFrame
           label={choice.label}
-          help={choice.options.find(({ value }) => value === chosen).help}
+          help={choice.options.find(({ value }) => value === chosen)?.help}
+          error={isRefused && !chosen ? 'Choose one' : undefined}
         >
           <Choices {...choice} columns={2} value={chosen} onChange={setChosen} />
         </FieldFrame>
       )}
+      {option && <SwitchRow title={option} isOn={isSwitchedOn} onChange={setSwitchedOn} />}
       <ButtonPair
         first={{ label: cancelLabel, onPress: () => answer(false) }}
         second={{
           label: confirmLabel,
-          kind: tone === 'bad' ? 'danger' : 'primary',
-          onPress: () => answer(chosen),
+          kind: tone === 'bad' ? 'danger' : isEven ? 'secondary' : 'primary',
+          onPress: confirm,
         }}
       />
     </Sheet>

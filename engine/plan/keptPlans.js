@@ -1,5 +1,5 @@
 // A kept plan is one way to live with the accounts and events that all plans share.
-import { countedEvents } from './events';
+import { countedEvents, kindOf } from './events';
 import { leverOf, LEVERS } from './levers';
 
 /**
@@ -8,8 +8,8 @@ import { leverOf, LEVERS } from './levers';
  * @property {string} name
  * @property {object} assumptions
  * @property {number} extraMonthlySaving
- * @property {string[]} eventIds The events that it counts. So one that is added later starts switched off.
- * @property {Record<string, string>} [pricedOn] By field, the day whose prices its two amounts are in.
+ * @property {string[]} eventIds The events that it counts. A loan is a fact, and counts in every plan.
+ * @property {Record<string, string>} pricedOn By field, the day whose prices its two amounts are in.
  */
 
 /** The levers that do nothing once work has stopped. */
@@ -17,12 +17,17 @@ const OF_WORK = ['extraMonthly', 'savingGrowthPct', 'coastAge'];
 
 export const countedIdsOf = (saved) => countedEvents(saved).map(({ id }) => id);
 
+export const isCountedBy = ({ eventIds }, event) =>
+  kindOf(event).isLoan ? event.isCounted : eventIds.includes(event.id);
+
 /** A saved plan with a kept plan's choices in place of its own. */
-export function withKept(saved, { assumptions, extraMonthlySaving, eventIds }) {
-  const switched = (event) => ({ ...event, isCounted: eventIds.includes(event.id) });
+export function withKept(saved, kept) {
+  const { assumptions, extraMonthlySaving } = kept;
+  const pricedOn = { ...saved.profile.pricedOn, ...kept.pricedOn };
+  const switched = (event) => ({ ...event, isCounted: isCountedBy(kept, event) });
   return {
     ...saved,
-    profile: { ...saved.profile, extraMonthlySaving },
+    profile: { ...saved.profile, extraMonthlySaving, pricedOn },
     assumptions,
     events: saved.events.map(switched),
   };

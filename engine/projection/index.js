@@ -3,7 +3,7 @@ export * from './dial';
 export * from './drawdown';
 export * from './milestones';
 export * from './obstacles';
-export { enteredIn, project, targetAt } from './project';
+export { enteredIn, project, searchFor, targetAt } from './project';
 export * from './readings';
 export * from './search';
 export * from './shift';

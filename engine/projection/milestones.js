@@ -1,5 +1,4 @@
 // The three milestones, and where each stands.
-import { isDue } from './readings';
 
 export const MILESTONE_KINDS = ['coast', 'halfway', 'full'];
 
@@ -21,14 +20,19 @@ export function milestoneOf(projection, kind) {
   };
 }
 
+/** Whether only estimates meet a milestone. It takes new balances to show that it is reached. */
+export const isDue = (projection, kind = 'full') =>
+  projection.stoppedIn === null &&
+  milestoneOf(projection, kind).monthIndex === 0 &&
+  milestoneOf(projection.asEntered ?? projection, kind).monthIndex !== 0;
+
 export const firstReachedOn = (records, kind) =>
-  records.find((record) => record.kind === kind)?.firstReachedAt ?? null;
+  records.find((record) => record.kind === kind && !record.isHidden)?.firstReachedAt ?? null;
 
 /** @returns {'reached' | 'previous' | 'due' | 'projected' | 'never'} */
-export function milestoneStatus(projection, records, kind, today) {
+export function milestoneStatus(projection, records, kind) {
   const { monthIndex } = milestoneOf(projection, kind);
-  if (monthIndex === 0) return 'reached';
+  if (monthIndex === 0) return isDue(projection, kind) ? 'due' : 'reached';
   if (firstReachedOn(records, kind)) return 'previous';
-  if (monthIndex === null) return 'never';
-  return isDue(projection, monthIndex, today) ? 'due' : 'projected';
+  return monthIndex === null ? 'never' : 'projected';
 }

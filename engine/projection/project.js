@@ -49,6 +49,12 @@ export function project(input) {
   const coastMonthIndex = coast.monthIndex ?? fiMonthIndex;
   const shortMonthIndex = run.firstShortMonth <= lastWorked ? run.firstShortMonth : null;
 
+  // Only entered balances can show that a milestone is reached.
+  const meetsAny = coastMonthIndex === 0 || halfwayMonthIndex === 0;
+  const asEntered =
+    plan.entered && meetsAny && stoppedIn === null ? project(enteredIn(plan)) : null;
+  const isReached = fiMonthIndex === 0 && (asEntered?.isReached ?? true);
+
   let series;
   const yearlyPoints = () =>
     Array.from({ length: Math.floor(lastMonth / 12) + 1 }, (_, year) => ({
@@ -76,7 +82,9 @@ export function project(input) {
     halfwayDate: dateOf(halfwayMonthIndex),
     enoughMonthIndex,
     shortMonthIndex,
-    progressPct: fiMonthIndex === 0 ? 100 : share,
+    progressPct: isReached ? 100 : share,
+    isReached,
+    asEntered,
     startDay,
     /** Of the balances as they were entered. The run starts from the estimates, if there are any. */
     total,

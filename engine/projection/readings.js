@@ -1,13 +1,5 @@
 // What screens ask of a projection.
-import {
-  completedYears,
-  countedEvents,
-  covers,
-  dayOfMonthIndex,
-  isOverBy,
-  monthsOf,
-  wholeToCover,
-} from '../plan';
+import { completedYears, countedEvents, covers, isOverBy, monthsOf, wholeToCover } from '../plan';
 import { lockedPartOf } from './ledger';
 import { targetAt } from './project';
 import { rowsAt, stateAt, taxIn } from './run';
@@ -89,13 +81,9 @@ export const hasLocks = ({ targets }) => targets.lastOpening > 0;
 export const hasLocksUntil = (projection, monthIndex) =>
   unlockMonths(projection).some((month) => month >= (monthIndex ?? 0));
 
-/** Whether a projected month has arrived. Only new balances can show that it came true. */
-export const isDue = (projection, monthIndex, today) =>
-  monthIndex > 0 && dayOfMonthIndex(projection.startDay, monthIndex) <= today;
-
 /** Whole percent, rounded down, so that 100 appears only with "Reached". */
-export const shownProgress = ({ fiMonthIndex, progressPct }) =>
-  fiMonthIndex === 0 ? 100 : Math.min(99, Math.floor(progressPct + 1e-9));
+export const shownProgress = ({ isReached, progressPct }) =>
+  isReached ? 100 : Math.min(99, Math.floor(progressPct + 1e-9));
 
 /** The last month worth showing: a few years past the crossing, or the month of turning 100. */
 export function horizonOf({ fiMonthIndex, lastMonthIndex }) {

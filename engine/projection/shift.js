@@ -14,9 +14,8 @@ export function shiftBetween(before, after) {
   const [from, to] = [before.fiMonthIndex, after.fiMonthIndex];
   if (from === null) return { kind: to === null ? 'never' : 'gained' };
   if (to === null) return { kind: 'lost' };
-  // "Reached" means now, however old the balances that showed it.
   if (from === 0) return to === 0 ? { kind: 'kept' } : shiftOf(to);
-  // Fresh balances move month 0, so the two can count from different months.
+  // Two entries of the history count from different months.
   const months = to - from + monthsBetween(before.startDay, after.startDay);
   // Balances that are entered late do not show when the target was met, so that is no delay.
   return to === 0 && months >= 0 ? { kind: 'gained' } : shiftOf(months);

@@ -1,8 +1,8 @@
 // The record of past totals, one entry for a calendar month, and how the date moved between two.
 import { monthsBetween, roundToCents } from '../plan';
-import { balanceAt, project, shiftBetween } from '../projection';
-import { isFromBefore } from './balances';
-import { startingPlanOf } from './standing';
+import { project, shiftBetween } from '../projection';
+import { startingPlanOf } from './books';
+import { totalOf } from './carry';
 
 /**
  * @typedef {object} Entry The plan as it stood on a day, in the money of that day. A month that
@@ -11,7 +11,7 @@ import { startingPlanOf } from './standing';
  * @property {number} total
  * @property {number} [fiNumber]
  * @property {string | null} [fiDate]
- * @property {number} [gap] How far the month's balances were above what the plan expected.
+ * @property {number} [ahead] The standing: how far the total was above the planned one.
  * @property {true} [hasEstimates] Whether some of the total is estimated.
  */
 
@@ -22,21 +22,20 @@ export const isCheckIn = (entry) => entry.fiNumber !== undefined;
 
 const monthStartOf = (day) => `${day.slice(0, 7)}-01`;
 
-/** @returns {Entry} */
-export function entryOf(projection, day, gap) {
-  const { plan, fiNumber, fiDate } = projection;
-  const total = Math.max(0, roundToCents(balanceAt(projection, 0) * (plan.priceRise ?? 1)));
+/** @returns {Entry} It has the date that working would give, in case the user says later that they have not stopped. */
+function entryOf(saved, day) {
+  const plan = startingPlanOf(saved, day);
+  const { fiNumber, fiDate } = project({ ...plan, profile: { ...plan.profile, stoppedOn: null } });
+  const { estimated, standing } = saved.profile.books;
   return {
     day,
-    total,
+    total: Math.max(0, roundToCents(totalOf(estimated, saved.accounts))),
     fiNumber,
     fiDate,
-    ...(gap !== undefined && { gap: roundToCents(gap) }),
+    ...(standing && { ahead: standing.ahead }),
     ...(plan.entered && { hasEstimates: true }),
   };
 }
-
-const addGaps = (one, other) => (one === undefined ? other : roundToCents(one + (other ?? 0)));
 
 /** Oldest first, as the app stores them. A file that was edited need not be. */
 export const inOrder = (history) =>
@@ -54,42 +53,26 @@ export function aroundMonth(history, day) {
 }
 
 /**
- * The history after a change of the plan. Saved balances, and money that moved, make this month's entry.
- * Any other change corrects the one that the month has, or the next check-in would report that change as
- * news. With no balance from this month left and no gap to keep, the entry goes.
+ * The history after a change from one plan to another. A check-in makes this month's entry, and any other
+ * change corrects it only on its own day.
  *
  * Later entries mean that the clock has gone back. The month's own is then left alone, unless it holds
  * the total from before this change, which shows that it is the one most recently saved.
- * @param {{ before: object, after: object, hasBalances: boolean, gap?: number }} change Two saved plans.
  */
-export function historyAfter(history, { before, after, hasBalances, gap }, today) {
-  const { earlier, own: found, later } = aroundMonth(history, today);
-  // An imported total for this month stays as it is, until a check-in takes its place.
-  const own = found && isCheckIn(found) ? found : undefined;
-  // An entry keeps the date that working would give, in case the user says later that they have not stopped.
-  const entryFor = (saved, day, sum) => {
-    const plan = startingPlanOf(saved, today);
-    return entryOf(project({ ...plan, profile: { ...plan.profile, stoppedOn: null } }), day, sum);
-  };
-  const isNews = hasBalances || gap !== undefined;
-  if (!own && !isNews) return history;
-  if (own && later.length > 0 && own.total !== entryFor(before, today).total) return history;
-
-  const monthsGap = addGaps(own?.gap, gap);
-  const isWanted = monthsGap !== undefined || !after.accounts.every(isFromBefore(today));
-  const entry = isWanted ? entryFor(after, isNews ? today : own.day, monthsGap) : null;
-  if (own && JSON.stringify(own) === JSON.stringify(entry)) return history;
-  return earlier.concat(entry ?? [], later).slice(-MAX_ENTRIES);
+export function historyAfter(history, { before, after, today, hasBalances }) {
+  const { earlier, own, later } = aroundMonth(history, today);
+  const isOwnCheckIn = own && isCheckIn(own);
+  if (!hasBalances && !(isOwnCheckIn && own.day === today && before !== after)) return history;
+  if (isOwnCheckIn && later.length > 0 && own.total !== entryOf(before, today).total)
+    return history;
+  return earlier
+    .concat(after.accounts.length > 0 ? entryOf(after, today) : [], later)
+    .slice(-MAX_ENTRIES);
 }
 
-/** The history without one entry. Its gap is still in the balances, so the nearest check-in takes it on. */
 export function withoutEntry(history, day) {
-  const { earlier, own, later } = aroundMonth(history, day);
-  const heir =
-    own?.gap === undefined ? null : (later.find(isCheckIn) ?? earlier.findLast(isCheckIn));
-  return [...earlier, ...later].map((entry) =>
-    entry === heir ? { ...entry, gap: addGaps(entry.gap, own.gap) } : entry,
-  );
+  const { earlier, later } = aroundMonth(history, day);
+  return [...earlier, ...later];
 }
 
 /**
@@ -117,12 +100,6 @@ export function withTotals(history, totals, { replaces, today }) {
   const replaced = replaces ? different : [];
   const kept = replaced.reduce((rest, { day }) => withoutEntry(rest, day), history);
   return inOrder([...kept, ...[...added, ...replaced].map(({ day, total }) => ({ day, total }))]);
-}
-
-/** For each of some entries in order, the gaps up to it added up; or null while there has been none. */
-export function runningGaps(entries) {
-  let sum;
-  return entries.map(({ gap }) => (sum = addGaps(sum, gap)) ?? null);
 }
 
 export const isReached = ({ day, fiDate }) => fiDate !== null && fiDate <= day;

@@ -1,12 +1,13 @@
 // The one owner of time: what becomes of a saved plan as months pass, and as it is changed.
 // docs/progress.md has the promise that these rules keep.
-export * from './arrivals';
 export * from './balances';
+export { newBooks, startingPlanOf } from './books';
+export { OTHER } from './carry';
 export * from './change';
-export * from './expected';
+export { savingMoveOf } from './doubleCounts';
 export * from './history';
 export * from './keptPlans';
+export { arrivedOneOffs, settleOneOffs } from './oneOffs';
 export * from './records';
-export * from './review';
 export * from './slips';
-export * from './standing';
+export { aheadBy, expectedBalances, hasPast, holdsOtherSavings, measuredFrom } from './standing';

@@ -10,7 +10,7 @@ import {
   sumAccounts,
   yearlyAmountOf,
 } from '../plan';
-import { expectedBalances } from './expected';
+import { expectedBalances } from './standing';
 
 /** One digit too many or too few is a factor of ten. Real changes are rarely a factor of four. */
 const isFarFrom = (amount, usual) => amount < usual / 4 || amount > usual * 4;
@@ -35,10 +35,12 @@ function balanceSlips(before, after, today) {
   return after.accounts.flatMap(({ id, name, balance: amount }) => {
     const old = known.get(id);
     if (!old || old.balance === amount) return [];
-    const usual = (expected ??= expectedBalances(before, today)).get(id);
+    const usual = (expected ??= expectedBalances(before, today))[id];
     // No slip of a digit turns nothing into something.
     const matters = usual > 0 && Math.abs(amount - usual) >= total / 10;
-    return matters && isFarFrom(amount, usual) ? [{ field: 'balance', name, usual, amount }] : [];
+    return matters && isFarFrom(amount, usual)
+      ? [{ field: 'balance', id, name, usual, amount }]
+      : [];
   });
 }
 

@@ -1,155 +1,91 @@
-// From a saved plan, whose balances are of many days, to the plan of one day that is projected.
-import memoizeOne from 'memoize-one';
-import { monthNumberOf, monthsBetween, poolsOf, roundToCents, unlockMonthOf } from '../plan';
-import { arrivedOneOffs, calendarOf } from './arrivals';
-import { checkInDayOf, isFromBefore, knownUntil, newestDayOf, presentDayOf } from './balances';
-import { carry, NO_ACCOUNT, payOneOff } from './carry';
-import { growthDayOf, priceRise } from './prices';
+// What each account should hold today, and the one standing: the total less the planned total.
+import {
+  dayOfMonth,
+  isStillLocked,
+  kindOf,
+  monthsBetween,
+  roundToCents,
+  shiftMonths,
+} from '../plan';
+import { isFromBefore } from './balances';
+import { withBooks } from './books';
+import { carryWithPrices, mapBalances, OTHER, totalOf } from './carry';
 
-/**
- * @typedef {object} Estimates Stored in the profile, for accounts whose balance is from an earlier month.
- * @property {string} day
- * @property {Record<string, number>} balances What each should hold in that day's month, by id.
- * @property {string} checkInDay When balances were last saved.
- * @property {number} priceRise How far prices rose between the two days.
- * @property {import('./expected').OneOffShares} [oneOffs]
- */
+/** Within this share of the total is on plan. */
+const ON_PLAN = 0.005;
 
-/** @returns {Estimates} */
-export const estimatesFrom = (holdings, days) => ({
-  ...days,
-  balances: Object.fromEntries(
-    holdings
-      .filter(({ id, amount }) => id !== NO_ACCOUNT || amount !== 0)
-      .map(({ id, amount }) => [id, roundToCents(amount)]),
-  ),
-});
+/** Past this share of the total, money with no account of its own could make a partial check-in wrong. */
+const MOST_UNPLACED = 0.01;
 
-/**
- * Where the plan as it stands has brought each older balance by a day. Storing this with a change is what
- * makes the change count from that day. It is undefined if no balance is older.
- */
-export const estimatesOn = memoizeOne((saved, day) => {
-  const { estimates } = saved.profile;
-  const older = saved.accounts.filter(isFromBefore(day));
-  const months = monthsBetween(knownUntil(saved) ?? day, day);
-  if (older.length === 0 || months < 0 || (estimates && months === 0)) return estimates;
+/** Whole units ahead or, if negative, behind; and 0 for on plan. */
+export const aheadBy = ({ ahead, total }) =>
+  Math.abs(ahead) <= Math.max(1, total * ON_PLAN) ? 0 : Math.round(ahead);
 
-  const ids = new Set([NO_ACCOUNT, ...older.map(({ id }) => id)]);
-  return estimatesFrom(
-    carry(saved, monthNumberOf(day)).filter(({ id }) => ids.has(id)),
-    {
-      day,
-      checkInDay: checkInDayOf(saved),
-      priceRise: (estimates?.priceRise ?? 1) * priceRise(saved, months),
-    },
-  );
-});
+/** Whether a plan goes back before this month, so that there is something to be ahead of or behind. */
+export const hasPast = ({ accounts, profile }, today) =>
+  accounts.length > 0 && monthsBetween(profile.books.startedOn, today) > 0;
 
-const enteredPools = memoizeOne(poolsOf);
+/** How far today is past the day of the month at which the books stand, in months of 30 days. */
+export const partOfMonth = ({ profile }, today) =>
+  (Math.min(30, dayOfMonth(today)) - Math.min(30, profile.books.dayOfMonth)) / 30;
 
-/**
- * The projection raises every contribution in the same month of the year. One whose raise comes sooner is
- * given its average over the next twelve months, which has the same sum by the end of each year.
- */
-function levelContribution(account, savingGrowthPct, day) {
-  const months = Math.max(0, monthsBetween(growthDayOf(account), day));
-  const rate = savingGrowthPct / 100;
-  return (
-    account.monthlyContribution *
-    (1 + rate) ** Math.floor(months / 12) *
-    (1 + (rate * (months % 12)) / 12)
-  );
-}
-
-const estimatedPools = memoizeOne((accounts, balances, savingGrowthPct, day) => {
-  const unheld = { id: NO_ACCOUNT, balance: 0, monthlyContribution: 0, pricedOn: day };
-  return poolsOf(
-    [...accounts, unheld].map((account) => ({
-      ...account,
-      balance:
-        balances && Object.hasOwn(balances, account.id) ? balances[account.id] : account.balance,
-      monthlyContribution: levelContribution(account, savingGrowthPct, day),
-    })),
-  );
-});
-
-/** Until the user says otherwise, a one-off whose month has come is taken to have happened. */
-function afterOneOffs(pools, saved, day) {
-  const oneOffs = arrivedOneOffs(saved, day);
-  if (oneOffs.length === 0) return pools;
-  const calendar = calendarOf(saved.profile);
-  const holdings = pools.map((pool) => ({
-    isCash: pool.isCash,
-    amount: pool.balance,
-    opensIn: unlockMonthOf(pool, calendar),
-  }));
-  for (const event of oneOffs) payOneOff(holdings, event, saved, monthNumberOf(day));
-  return pools.map((pool, at) => ({ ...pool, balance: holdings[at].amount }));
-}
-
-/** A saved plan with its balances as they were entered, from the day of the newest. */
-export function enteredPlanOf(saved, today) {
-  const { profile, accounts, assumptions, events } = saved;
-  const day = newestDayOf(accounts) ?? today;
-  const startDay = day > presentDayOf(saved, today) ? today : day;
-  return { profile, accounts: enteredPools(accounts), assumptions, events, startDay };
-}
-
-const hasOlder = memoizeOne((accounts, day) => accounts.some(isFromBefore(day)));
-
-/**
- * The plan that is projected. It starts on the day of the newest balance, or of a later change, so the
- * date holds still in between. Older balances enter as estimates. It is in the money of the last
- * check-in, as its other amounts are, so that starting later does not move the date by itself.
- */
-export function startingPlanOf(stored, today) {
-  const saved = withoutLaterEstimates(stored, today);
-  const entered = enteredPlanOf(saved, today);
-  const { profile, accounts, assumptions, events } = saved;
-  const known = knownUntil(saved) ?? today;
-  const startDay = known > presentDayOf(saved, today) ? today : known;
-  const estimates =
-    profile.estimates ?? (hasOlder(accounts, startDay) ? estimatesOn(saved, startDay) : null);
-  const { savingGrowthPct = 0 } = assumptions;
-  if (!estimates && savingGrowthPct === 0) return entered;
-
-  const rise = estimates?.priceRise ?? 1;
-  const pools = estimatedPools(accounts, estimates?.balances, savingGrowthPct, startDay);
-  return {
-    profile,
-    accounts: afterOneOffs(pools, saved, startDay).map((pool) => ({
-      ...pool,
-      balance: (profile.stoppedOn ? Math.max(0, pool.balance) : pool.balance) / rise,
-    })),
-    assumptions,
-    events,
-    startDay,
-    priceRise: rise,
-    entered: estimates ? { accounts: entered.accounts, startDay: entered.startDay } : null,
+/** The ledger moves a month at a time. This moves some balances on, or back, by a `part` of its next month. */
+export function movedByDays(saved, balances, part) {
+  if (part === 0) return balances;
+  const { day } = saved.profile.books;
+  // What happens all at once is left out: one-offs, and the emptying of an account down to its limit.
+  const steadily = {
+    ...saved,
+    events: saved.events.filter((event) => !kindOf(event).isOnce),
+    accounts: saved.accounts.map((account) =>
+      balances[account.id] > (account.keepUpTo ?? Infinity)
+        ? { ...account, keepUpTo: balances[account.id], limitPricedOn: day }
+        : account,
+    ),
   };
+  const next = carryWithPrices(steadily, balances, day, shiftMonths(day, 1)).balances;
+  return mapBalances(balances, (amount, key) => amount + part * (next[key] - amount));
 }
 
-export function withEstimates(saved, estimates) {
-  if (estimates === saved.profile.estimates) return saved;
-  const { estimates: _, ...profile } = saved.profile;
-  return { ...saved, profile: estimates ? { ...profile, estimates } : profile };
+/** What each account, and other savings, should hold today. */
+export const expectedBalances = (saved, today) =>
+  movedByDays(saved, saved.profile.books.expected, partOfMonth(saved, today));
+
+export const holdsOtherSavings = ({ profile }) => profile.books.expected[OTHER] >= 1;
+
+/** The ids of the open accounts with no balance of this month, and `OTHER` if other savings hold anything. */
+export const openEstimateIds = (saved, today) => [
+  ...saved.accounts
+    .filter(
+      (account) => isFromBefore(today)(account) && !isStillLocked(account, saved.profile, today),
+    )
+    .map(({ id }) => id),
+  ...(holdsOtherSavings(saved) ? [OTHER] : []),
+];
+
+/**
+ * Those of them that a check-in cannot do without. The plan cannot know which account paid or took a sum: a
+ * purchase paid from a fund, with only the cash entered, would never leave the total.
+ */
+export function neededBalanceIds(saved, today) {
+  const { unplaced, expected } = saved.profile.books;
+  const most = MOST_UNPLACED * Math.max(0, totalOf(expected, saved.accounts));
+  return unplaced > most ? openEstimateIds(saved, today) : [];
 }
 
-/** Estimates for a month that has not come were made under a wrong clock, and would count that time twice. */
-export function withoutLaterEstimates(saved, today) {
-  const day = saved.profile.estimates?.day;
-  const isLater = day && monthsBetween(presentDayOf(saved, today), day) > 0;
-  return isLater ? withEstimates(saved, undefined) : saved;
-}
+/** Sets the planned balances to the present ones. */
+export const measuredFrom = (saved, today) =>
+  withBooks(saved, { planned: saved.profile.books.expected, since: today, standing: null });
 
-/** The same date from this month, for suggestions and solvers: what they change counts from now. */
-export function planFromNow(stored, today) {
-  const saved = withoutLaterEstimates(stored, today);
-  const estimates = estimatesOn(saved, presentDayOf(saved, today));
-  return startingPlanOf(withEstimates(saved, estimates), today);
+export function withStanding(saved, today) {
+  if (!hasPast(saved, today)) return measuredFrom(saved, today);
+  const [expected, planned, total] = ['expected', 'planned', 'estimated'].map((name) =>
+    roundToCents(totalOf(saved.profile.books[name], saved.accounts)),
+  );
+  const standing = {
+    day: today,
+    total: Math.max(0, total),
+    ahead: roundToCents(expected - planned) + 0,
+  };
+  return withBooks(saved, { standing });
 }
-
-/** How many of a saved plan's balances enter its projection as estimates. */
-export const estimateCountOf = (saved, today) =>
-  saved.accounts.filter(isFromBefore(knownUntil(withoutLaterEstimates(saved, today)))).length;

@@ -20,6 +20,8 @@ export const BALANCES_REASONS = {
   stale: 'Some balances are out of date',
 };
 
+export const OTHER_SAVINGS_NAME = 'Other savings';
+
 export const SAVED_PLAN_NOTE = 'Your saved plan, not the preview';
 
 export const MILESTONE_NAMES = { coast: 'Coast', halfway: 'Halfway', full: 'Full' };

@@ -13,8 +13,9 @@ export function dropQuestion() {
 
 /**
  * @param {{ icon, title: string, text: string, confirmLabel: string, cancelLabel?: string,
- *   tone?: 'bad' | 'caution' | 'accent', choice?: { label, options } }} question With a `choice`, whose first
- *   option is the default, confirming gives the chosen value. `{ review }` asks the engine's review.
+ *   tone?: 'bad' | 'caution' | 'accent', choice?: { label, options }, option?: string, isEven?: boolean }} question
+ *   With a `choice`, confirming gives the chosen value; with the title of an `option`, `{ isSwitchedOn }`.
+ *   `{ review }` asks the engine's review.
  * @returns {Promise<boolean | null>} True for the confirm button and false for the other. Null if
  *   the question went unanswered: a tap outside it, Back, another question, or `dropQuestion`.
  */

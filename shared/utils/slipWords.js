@@ -1,12 +1,8 @@
-// What the app says before it saves a figure that looks like a slip, or that would count something twice.
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import { kindOf } from '@/engine';
-import { quotedName } from '@/shared/constants/wording';
-import { ownerMonthText } from './owners';
-import { eventNames } from './resultWords';
+// What the app says before it saves a figure that looks like a slip.
+import { listed, MILESTONE_NAMES, quotedName } from '@/shared/constants/wording';
+import { QUESTION_LOOK } from './saveWords';
 
 const MOST_LISTED = 3;
-const LOOK = { icon: CircleQuestionMark, tone: 'caution' };
 
 const FIELD_NAMES = {
   annualSpending: 'Spending',
@@ -68,7 +64,8 @@ function listOf(slips, format) {
   return `${lines.join('\n')}\n\nCheck for a missing or an extra digit.`;
 }
 
-export function slipQuestion(slips, format) {
+/** @param {string[]} undone The milestones that were recorded today, and that the new figures no longer meet. */
+export function slipQuestion(slips, undone, format) {
   const [slip, ...others] = slips;
   const words =
     others.length > 0 || (format.hidesAmounts && slip.field !== 'rate')
@@ -77,28 +74,8 @@ export function slipQuestion(slips, format) {
           text: listOf(slips, format),
         }
       : wordsOf(slip, format);
-  return { ...LOOK, ...words, confirmLabel: 'Yes, save it' };
-}
-
-export const earlyQuestion = (event, profile, { money }) => ({
-  ...LOOK,
-  title: `Has ${quotedName(event.name)} happened already?`,
-  text: `You planned this ${money(event.amount)} for ${ownerMonthText(event, profile, event.fromAge)}, and your balances are ${kindOf(event).sign > 0 ? 'higher' : 'lower'} than expected. If it has happened, it leaves your events, so that it is counted once.`,
-  cancelLabel: 'Not yet',
-  confirmLabel: 'It happened',
-});
-
-export const loanQuestion = ({ loans, payments }, retirementSpending, { money }) => ({
-  ...LOOK,
-  title: `Does your retirement spending of ${money(retirementSpending)} include ${eventNames(loans)}?`,
-  text: `It should, since your plan takes the payments off when they end. If you left out this ${money(payments)} a year, adding it back makes ${money(retirementSpending + payments)}, so that it doesn't come off twice.`,
-  cancelLabel: 'No, add it back',
-  confirmLabel: 'Yes, save it',
-});
-
-/** A result of the engine's `floorBreach`. */
-export function floorRefusal({ field, amount, events, spending }, { money }) {
-  const come = events.length > 1 ? 'come' : 'comes';
-  const which = field === 'retirementSpending' ? 'retirement spending' : 'spending';
-  return `${eventNames(events)} ${come} to ${money(amount)} a year. Your plan takes that off your ${which}, which is only ${money(spending)}.`;
+  const option =
+    undone.length > 0 &&
+    `Clear today's record of ${listed(undone.map((kind) => MILESTONE_NAMES[kind]))}`;
+  return { ...QUESTION_LOOK, ...words, option, confirmLabel: 'Yes, save it' };
 }

@@ -59,10 +59,13 @@ function migrate(stored) {
 export function openDocument(stored) {
   if (!isRecord(stored)) throw new DocumentError('unreadable', '', 'Not a document');
   const document = migrate(stored);
-  validate(document);
   // The profile is saved first and erased last, so nothing that holds data is ever without it.
-  if (!document.profile && Object.values(document).some((part) => Object.keys(part).length > 0))
+  if (
+    !('profile' in document) &&
+    Object.values(document).some((part) => Object.keys(part ?? {}).length > 0)
+  )
     throw new DocumentError('unreadable', 'profile', 'Missing');
+  validate(document);
   // Only saved balances make check-ins, and deleting the last account leaves an empty list.
   if (document.history?.some(isCheckIn) && !document.accounts)
     throw new DocumentError('unreadable', 'accounts', 'Missing');

@@ -15,12 +15,12 @@ import { quotedName } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
 import { inOneEdit, setEventCounted } from '@/store/edits';
+import { adoptPlan, keepPlan, removePlan, renamePlan, setCountedIn } from '@/store/keptEdits';
 import { save, usePlanStore } from '@/store/planStore';
 import { useHasPreview, useHasSavings, usePlan, useToday } from '@/store/selectors';
 import Comparison from '../components/Comparison';
 import NameSheet from '../components/NameSheet';
 import { columnsOf } from '../services/columns';
-import { adoptPlan, keepPlan, removePlan, renamePlan, setCountedIn } from '../services/planEdits';
 
 const TITLE = 'Put your plans side by side';
 

@@ -1,7 +1,7 @@
 // The columns of the comparison: each kept plan, and the present plan if it is none of them.
 import { isInUse } from '@/engine';
+import { adoptPlan } from '@/store/keptEdits';
 import { previewOf } from '@/store/preview';
-import { adoptPlan } from './planEdits';
 
 /**
  * @typedef {object} Column

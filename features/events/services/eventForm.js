@@ -17,7 +17,7 @@ import {
   yearsRule,
 } from '@/shared/forms/rules/entryRules';
 import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
-import { floorRefusal } from '@/shared/utils/slipWords';
+import { floorRefusal } from '@/shared/utils/saveWords';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
 

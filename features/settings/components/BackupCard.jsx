@@ -10,7 +10,6 @@ import { dismissProblem, tellProblem } from '@/shared/services/messages';
 import { shareFile } from '@/shared/services/shareFile';
 import { backupText } from '@/store/document/backup';
 import { MAX_STORED_MB } from '@/store/document/persistence';
-import { partsOf } from '@/store/plan';
 import { usePlanStore, whenSaved } from '@/store/planStore';
 import RestoreButton from './RestoreButton';
 
@@ -27,7 +26,7 @@ async function backUp(deliver, failure) {
   await whenSaved();
   const state = usePlanStore.getState();
   try {
-    const text = backupText(partsOf(state), state.today);
+    const text = backupText(state.stored, state.today);
     await deliver(text, `fire-calculator-backup-${state.today}.json`, BACKUP);
   } catch (error) {
     tellProblem(failure, error?.kind === 'tooLargeToStore' ? OVERSIZED : 'Please try again.');

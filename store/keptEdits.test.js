@@ -10,7 +10,7 @@ import { makeEvent, makeKept, makeSaved, NOW, TODAY } from '@/testing/plans';
 import { reference } from '@/testing/reference';
 import { returningUser } from '@/testing/returningUser';
 import { launchStore } from '@/testing/stores';
-import { adoptPlan, keepPlan, removePlan, renamePlan, setCountedIn } from './planEdits';
+import { adoptPlan, keepPlan, removePlan, renamePlan, setCountedIn } from './keptEdits';
 
 const PENSION = makeEvent();
 const loanUntil = (fromAge) =>

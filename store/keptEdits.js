@@ -1,5 +1,5 @@
-// The edits of kept plans, in the form of `store/edits.js`.
-import { choicesOf, isInUse, withKept } from '@/engine';
+// The edits of kept plans, in the form of `edits.js`.
+import { choicesOf, isCountedBy, isInUse, nameProblem, withKept } from '@/engine';
 
 /** Keeps the present plan under a name: last, or in the place of the one with that id. */
 export const keepPlan = (id, name) => (saved) => {
@@ -35,5 +35,22 @@ export const adoptPlan = (id) => (saved) => {
   const kept = saved.plans.find((one) => one.id === id);
   if (!kept || isInUse(kept, saved)) return {};
   const { profile, assumptions, events } = withKept(saved, kept);
-  return { profile, assumptions, events, isNudge: true, priceDays: kept.pricedOn };
+  return { profile, assumptions, events, isNudge: true, isKeptPlan: true };
 };
+
+export const setSpendingIn = (id, retirementSpending) =>
+  changePlan(id, ({ assumptions }) => ({ assumptions: { ...assumptions, retirementSpending } }));
+
+/** Gives the kept plans that count an event a copy of it as it `was`, named after them if there is room. */
+export const leaveCopy =
+  (was, id) =>
+  ({ events, plans }) => {
+    const counting = plans.filter((kept) => isCountedBy(kept, was));
+    const name = `${was.name} (${counting.map((kept) => kept.name).join(', ')})`;
+    const copy = { ...was, id, isCounted: false, ...(!nameProblem(name) && { name }) };
+    const toCopy = (kept) => ({
+      ...kept,
+      eventIds: kept.eventIds.map((one) => (one === was.id ? id : one)),
+    });
+    return { events: [...events, copy], plans: plans.map(toCopy) };
+  };
