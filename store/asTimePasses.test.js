@@ -21,7 +21,6 @@ import {
   removeAccount,
   removeEntry,
   removeEvent,
-  setEventCounted,
   setLever,
   setProfile,
 } from './edits';

@@ -127,8 +127,10 @@ async function review({ edit, result }) {
 }
 
 /** Spending must leave out a running cost or cut, since the plan puts that on top. */
-async function eventsInSpending({ edit, result: { edited, today }, before, format }) {
-  const { annualSpending } = edited.profile;
+async function eventsInSpending({ edit, result: { edited, today, answers }, before, format }) {
+  const { prices } = answers ?? {};
+  const isInReview = prices?.corrected?.annualSpending !== undefined;
+  const { annualSpending } = isInReview ? prices.corrected : edited.profile;
   const events = runningEvents(edited, today).filter(
     (event) => kindOf(event).changes === 'spending',
   );
@@ -140,7 +142,11 @@ async function eventsInSpending({ edit, result: { edited, today }, before, forma
   // A figure that is less than the costs cannot have them in it.
   if (!isWithin(usual, LIMITS.spending)) return edit;
   const question = words.spendingQuestion(events, annualSpending, usual, format);
-  return either(question, edit, inOneEdit(edit, setProfile({ annualSpending: usual })));
+  const figure = { annualSpending: usual };
+  const amended = isInReview
+    ? answered(edit, { prices: { ...prices, corrected: { ...prices.corrected, ...figure } } })
+    : inOneEdit(edit, setProfile(figure));
+  return either(question, edit, amended);
 }
 
 async function eventsInSaving({
@@ -222,8 +228,8 @@ const CHECKS = [
   whichPlans,
   loansInSpending,
   otherEndOfMove,
-  eventsInSpending,
   review,
+  eventsInSpending,
   eventsInSaving,
   earlyOneOff,
   limits,

@@ -11,6 +11,7 @@ import {
   OTHER,
   OTHER_SAVINGS,
   withoutEntry,
+  withStanding,
   withTotals,
 } from '@/engine';
 import { OTHER_SAVINGS_NAME } from '@/shared/constants/wording';
@@ -76,7 +77,7 @@ export const setAssumptions =
 
 /**
  * A coast age that is still at its default moves with the birth date. Removing the partner turns their ages
- * into the user's own, so that every date stays.
+ * into the user's own, so that every lock and event keeps its month.
  */
 export const setProfile = (fields, assumptions) => (saved) => {
   // An optional day that was never set stays absent.
@@ -214,7 +215,7 @@ export const answered = (edit, answers) =>
   inOneEdit(edit, (saved) => ({ answers: { ...saved.answers, ...answers } }));
 
 export const measureFromToday = () => (saved) => ({
-  profile: measuredFrom(saved, saved.today).profile,
+  profile: withStanding(measuredFrom(saved, saved.today), saved.today).profile,
 });
 
 /** The Dashboard has told of the loans and cuts that have taken effect. */

@@ -67,7 +67,6 @@ export const useHasPreview = () => usePlanStore((state) => state.dial !== null);
 export function useDraft(editFor) {
   const state = usePlanStore();
   return {
-    today: state.today,
     format: selectFormat(state),
     preview: (values) => previewOf(state, editFor(values)),
     save: (values) => state.save(editFor(values)),

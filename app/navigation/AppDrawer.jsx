@@ -11,7 +11,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
-import { selectDialPreview, selectHasSavings, useToday } from '@/store/selectors';
+import { selectDialPreview, selectHasSavings } from '@/store/selectors';
 import DrawerMenu from './DrawerMenu';
 import RouteFrame from './RouteFrame';
 import { ROUTES } from './routes';
@@ -29,8 +29,7 @@ function ResultAnnouncer() {
   const projection = usePlanStore(
     (state) => selectHasSavings(state) && selectDialPreview(state).projection,
   );
-  const today = useToday();
-  useAnnouncement(projection && capitalised(resultPhrase(projection, today)));
+  useAnnouncement(projection && capitalised(resultPhrase(projection)));
   return null;
 }
 

@@ -3,7 +3,7 @@ export * from './dial';
 export * from './drawdown';
 export * from './milestones';
 export * from './obstacles';
-export { enteredIn, project, searchFor, targetAt } from './project';
+export { project, searchFor, targetAt } from './project';
 export * from './readings';
 export * from './search';
 export * from './shift';

@@ -5,10 +5,6 @@ import { runOf, stateAt } from './run';
 import { firstMonth } from './search';
 import { firstEnoughMonth, firstStopMonth, requiredIn, targetIn, targetsOf } from './target';
 
-/** A plan that starts from estimates has its `entered` balances too. This is the plan of those alone. */
-export const enteredIn = (plan) =>
-  plan.entered ? { ...plan, ...plan.entered, entered: null, priceRise: 1 } : plan;
-
 /** The total that it takes to stop in any month up to the last. */
 export const targetAt = ({ targets }, monthIndex) => requiredIn(targets, monthIndex);
 
@@ -49,10 +45,12 @@ export function project(input) {
   const coastMonthIndex = coast.monthIndex ?? fiMonthIndex;
   const shortMonthIndex = run.firstShortMonth <= lastWorked ? run.firstShortMonth : null;
 
-  // Only entered balances can show that a milestone is reached.
+  // A plan that starts from estimates has its `entered` balances too. Only those can show that a milestone is reached.
   const meetsAny = coastMonthIndex === 0 || halfwayMonthIndex === 0;
   const asEntered =
-    plan.entered && meetsAny && stoppedIn === null ? project(enteredIn(plan)) : null;
+    plan.entered && meetsAny && stoppedIn === null
+      ? project({ ...plan, ...plan.entered, entered: null, priceRise: 1 })
+      : null;
   const isReached = fiMonthIndex === 0 && (asEntered?.isReached ?? true);
 
   let series;

@@ -41,6 +41,7 @@ export const planFrom = (saved, balances, startDay, moneyDay) => ({
   })),
   otherSavings: balances[OTHER],
   startDay,
+  moneyDay,
   priceRise: priceRise(saved, moneyDay, startDay),
   monthsSinceRaise: monthsOfGrowth(saved, startDay) % 12,
 });

@@ -10,4 +10,11 @@ export * from './keptPlans';
 export { arrivedOneOffs, settleOneOffs } from './oneOffs';
 export * from './records';
 export * from './slips';
-export { aheadBy, expectedBalances, hasPast, holdsOtherSavings, measuredFrom } from './standing';
+export {
+  aheadBy,
+  expectedBalances,
+  hasPast,
+  holdsOtherSavings,
+  measuredFrom,
+  withStanding,
+} from './standing';

@@ -8,7 +8,7 @@ import { describeShift, resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, hasStopped, spendingShift } from '@/shared/utils/stoppedWords';
 
 /** `brief` is the `name` on a cramped screen. */
-function resultOf({ projection, shift, baseline = projection }, { today, format }) {
+function resultOf({ projection, shift, baseline = projection }, { format }) {
   if (hasStopped(projection))
     return {
       name: 'You can spend',
@@ -19,7 +19,7 @@ function resultOf({ projection, shift, baseline = projection }, { today, format 
   return {
     name: 'Your date with this',
     brief: 'Date',
-    value: resultTitle(projection, today),
+    value: resultTitle(projection),
     move: shift?.months ? describeShift(shift) : null,
   };
 }

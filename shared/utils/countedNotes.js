@@ -11,28 +11,23 @@ const countedNote = (events) =>
   events.length > 0 &&
   `Your plan counts ${eventNames(events)} already, so enter your usual figure.`;
 
-/** For a spending field. Typing current spending settles a loan that has ended; retirement spending does not. */
-export function spendingNote(plan, today, { isRetirement = false } = {}) {
+export function spendingNote(plan, today) {
   // In Setup there is no age yet to place events by.
   if (!plan.profile.birthDate) return null;
-  const running = runningIn(plan, today, 'spending');
-  const ended = isRetirement ? [] : running.filter((event) => kindOf(event).isLoan);
-  const loans = loansOf(plan).filter((loan) => !ended.includes(loan));
+  const loans = loansOf(plan);
   return sentences(
     loans.length > 0 &&
       `Count ${eventNames(loans)} in this amount: your plan drops it when it ends.`,
-    ended.length > 0 && `You no longer pay ${eventNames(ended)}, so you can take that off.`,
-    countedNote(running.filter((event) => !kindOf(event).isLoan)),
+    countedNote(runningIn(plan, today, 'spending')),
   );
 }
 
-/** For a contribution. Typing one settles a change in saving that has no end, so only the others are named. */
 export function contributionNote(plan, today, { money }) {
   const { extraMonthlySaving } = plan.profile;
   return sentences(
     extraMonthlySaving > 0 &&
       `Your extra saving of ${money(extraMonthlySaving)} a month is on top of this.`,
-    countedNote(runningIn(plan, today, 'saving').filter(({ untilAge }) => untilAge !== null)),
+    countedNote(runningIn(plan, today, 'saving')),
   );
 }
 

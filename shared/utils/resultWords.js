@@ -1,5 +1,6 @@
 // A projection's date, what stands in its way, a shift of it and its odds, in words.
 import {
+  aheadBy,
   ALL_INVESTED,
   blendedGrowth,
   dayOfMonthIndex,
@@ -7,37 +8,39 @@ import {
   leverOf,
   marketReturnPct,
   monthlyGrowthOf,
+  monthsBetween,
+  shownBalanceAt,
+  startsFromEstimates,
   paidInAt,
 } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
 import { hasStopped, lastingWords } from './stoppedWords';
-import { capitalised, countOf, dayPhrase, longMonth, shortMonth, spanText } from './timeFormat';
+import { capitalised, countOf, longMonth, shortMonth, spanText } from './timeFormat';
 
 /**
- * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". Once `today`
- * has come to it, "Due March 2048". For someone who has stopped working, "Lasts past 100".
+ * A projection's date as a headline: "March 2048", "Reached" or "Not reached by 100". If only
+ * estimates meet the target, "Due now". For someone who has stopped working, "Lasts past 100".
  */
-export function resultTitle(projection, today, writeMonth = longMonth) {
+export function resultTitle(projection, writeMonth = longMonth) {
   if (hasStopped(projection)) return capitalised(lastingWords(projection).text);
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return capitalised(NOT_REACHED);
-  if (isDue(projection, fiMonthIndex, today)) return `Due ${writeMonth(fiDate)}`;
+  if (isDue(projection)) return 'Due now';
   return fiMonthIndex === 0 ? 'Reached' : writeMonth(fiDate);
 }
 
 /** The same, to follow other words: "independent in March 2048". */
-export function resultPhrase(projection, today) {
+export function resultPhrase(projection) {
   if (hasStopped(projection)) return `your money ${lastingWords(projection).text}`;
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
-  if (isDue(projection, fiMonthIndex, today))
-    return `target due since ${longMonth(fiDate)}, so ${BALANCES_REQUEST}`;
+  if (isDue(projection)) return `target due now, so ${BALANCES_REQUEST}`;
   return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
 }
 
 /** A result of the engine's `lockDelayOf`, as a sentence. */
 export function lockSentence({ monthIndex, date, missing, opensIn }, today, format) {
-  const when = monthIndex === 0 ? dayPhrase(date, today) : `in ${longMonth(date)}`;
+  const when = monthIndex === 0 ? 'today' : `in ${longMonth(date)}`;
   const opens = longMonth(dayOfMonthIndex(date, opensIn - monthIndex));
   return `Your total is enough ${when}, but you'd need ${format.neededMoney(missing)} more outside locked accounts, to live on until ${opens}.`;
 }
@@ -47,6 +50,22 @@ export function paidInSentence(projection, monthIndex, { wholeMoney }) {
   const paidIn = paidInAt(projection, monthIndex);
   if (paidIn < 1) return null;
   return `The ${wholeMoney(paidIn)} paid in${monthIndex > 0 ? ' by then' : ''}, which you can take out early, already counts as outside them.`;
+}
+
+/** The total that a projection starts from: "$100,000" after any `lead`, or "an estimated $128,307 in Jan 2027 money". */
+export function startTotalText(projection, { wholeMoney }, lead = '') {
+  const total = wholeMoney(shownBalanceAt(projection, 0));
+  if (!startsFromEstimates(projection)) return lead + total;
+  const { moneyDay, startDay } = projection.plan;
+  return `an estimated ${total}${monthsBetween(moneyDay, startDay) > 0 ? ` in ${shortMonth(moneyDay)} money` : ''}`;
+}
+
+/** "$1,820 behind", or "on plan". */
+export function standingText(standing, { wholeMoney }) {
+  const ahead = aheadBy(standing);
+  return ahead === 0
+    ? 'on plan'
+    : `${wholeMoney(Math.abs(ahead))} ${ahead > 0 ? 'ahead' : 'behind'}`;
 }
 
 /** The total of a history entry. One that is partly estimated has no cents to show. */

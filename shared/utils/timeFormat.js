@@ -13,10 +13,6 @@ export const shortMonth = (day) => `${monthName(day).slice(0, 3)} ${yearOf(day)}
 export const longDay = (day) => `${dayOfMonth(day)} ${longMonth(day)}`;
 export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
 
-/** "today", or "on 31 January 2027". */
-export const dayPhrase = (day, today, writeDay = longDay) =>
-  day === today ? 'today' : `on ${writeDay(day)}`;
-
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,6 +1,6 @@
 // An account's name, type, balance and monthly contribution, and any lock, steady growth or limit.
 import { StyleSheet, View } from 'react-native';
-import { balanceDayOf, isSteady } from '@/engine';
+import { isSteady } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import IconDisc from '@/shared/components/cards/IconDisc';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -38,7 +38,7 @@ export default function AccountCard({ account, isStale, ...button }) {
   const monthly =
     isWorking &&
     `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
-  const age = isStale && `Over a month old: from ${shortDay(balanceDayOf(account))}`;
+  const age = isStale && `Over a month old: from ${shortDay(account.balanceDay)}`;
   const lock = usePlanStore(({ plan, today }) => lockSummary(account, plan.profile, today, format));
   const traits = traitsOf(account, lock, format);
   const label = [account.name, type, balance, monthly, ...traits, age].filter(Boolean).join(', ');

@@ -11,7 +11,7 @@ import { TYPE_LOOKS } from '../services/accountTypes';
 
 function savingAndDate({ plan, projection, today, format }) {
   const monthly = `${format.money(monthlySavingOf(plan))} a month`;
-  const result = resultPhrase(projection, today);
+  const result = resultPhrase(projection);
   return runningEvents(plan, today).length > 0
     ? `${monthly} before events\n${capitalised(result)}`
     : `${monthly} · ${result}`;

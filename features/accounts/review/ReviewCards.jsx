@@ -13,7 +13,7 @@ import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldNote from '@/shared/forms/fields/FieldNote';
 import { useFormat, usePlan } from '@/store/selectors';
-import { lastingWords, oneOffWords, pricesText } from './reviewWords';
+import { oneOffWords, pricesText } from './reviewWords';
 import { figureField, oneOffField } from './useReview';
 
 const ROWS_AT_FIRST = 8;
@@ -86,7 +86,7 @@ function FigureRow({ form, figure }) {
   );
 }
 
-function FigureRows({ form, review, isFolded }) {
+function FigureRows({ form, review }) {
   const [showsAll, setShowsAll] = useState(false);
   // A one-off that has happened leaves the plan, and so has no price to raise.
   const answers = useWatch({
@@ -95,9 +95,7 @@ function FigureRows({ form, review, isFolded }) {
   });
   const hasHappened = ({ item }) =>
     review.oneOffs.some(({ id }, at) => id === item?.id && answers[at]);
-  const rows = review.figures.filter(
-    (figure) => figure.isFolded === isFolded && !hasHappened(figure),
-  );
+  const rows = review.figures.filter((figure) => !hasHappened(figure));
   const shown = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
   return (
     <>
@@ -111,28 +109,20 @@ function FigureRows({ form, review, isFolded }) {
   );
 }
 
-export function FigureCards({ form, review }) {
+export function PricesCard({ form, review }) {
   const format = useFormat();
   const { savingGrowthPct } = usePlan().assumptions;
-  const { lasting, movedSaving, prices, keepsUp, setKeepsUp } = review;
+  const { prices, keepsUp, setKeepsUp } = review;
+  if (!prices) return null;
   return (
-    <>
-      {(lasting.length > 0 || movedSaving > 0) && (
-        <ReviewCard testID="lasting" {...lastingWords(review)}>
-          <FigureRows form={form} review={review} isFolded />
-        </ReviewCard>
-      )}
-      {prices && (
-        <ReviewCard
-          testID="prices"
-          title={PRICES_TITLE}
-          text={pricesText(review, savingGrowthPct, format)}
-          control={<Toggle label={PRICES_TITLE} isOn={keepsUp} onChange={setKeepsUp} />}
-        >
-          <FigureRows form={form} review={review} isFolded={false} />
-        </ReviewCard>
-      )}
-    </>
+    <ReviewCard
+      testID="prices"
+      title={PRICES_TITLE}
+      text={pricesText(review, savingGrowthPct, format)}
+      control={<Toggle label={PRICES_TITLE} isOn={keepsUp} onChange={setKeepsUp} />}
+    >
+      <FigureRows form={form} review={review} />
+    </ReviewCard>
   );
 }
 

@@ -4,26 +4,54 @@ import { StyleSheet, View } from 'react-native';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE } from '@/shared/constants/theme';
+import EntryField from '@/shared/forms/fields/EntryField';
+import { accountAmountRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { dropQuestion } from '@/shared/services/questions';
-import { FigureCards, OneOffCards } from './ReviewCards';
-import { useReview } from './useReview';
+import { useFormat, usePlan } from '@/store/selectors';
+import { balanceHelp, OTHER_ROW, WHY_ALL } from '../services/checkInWords';
+import { OneOffCards, PricesCard } from './ReviewCards';
+import { useExpected } from './useExpected';
+import { balanceField, useReview } from './useReview';
 
-const TITLE = 'Since you last looked';
+const MOVE_WORDS = {
+  title: 'After the move',
+  why: 'Enter what the other account holds now, so that this money is counted once.',
+};
+const USUAL_WORDS = { title: 'Since you last looked', why: WHY_ALL };
 
 export default function ReviewSheet({ review: found, answer }) {
   const review = useReview(found);
-  const rules = useMemo(() => ({ ...review.oneOffRules, ...review.figureRules }), [review]);
+  const format = useFormat();
+  const { accounts } = usePlan();
+  const needed = useMemo(
+    () => [...accounts, OTHER_ROW].filter(({ id }) => found.neededIds.includes(id)),
+    [accounts, found],
+  );
+  const rules = useMemo(() => {
+    const balanceRules = needed.map((row) => [
+      balanceField(row),
+      accountAmountRule(format, row.name),
+    ]);
+    return { ...review.oneOffRules, ...Object.fromEntries(balanceRules), ...review.figureRules };
+  }, [format, needed, review]);
   const form = useEntryForm(rules, review.saved);
+  const { balances } = useExpected(form, review.oneOffs);
+  const { title, why } = found.movedWith && needed.length === 1 ? MOVE_WORDS : USUAL_WORDS;
+  const replyOf = (values) => ({
+    answers: review.answersOf(values),
+    balances: new Map(needed.map((row) => [row.id, values[balanceField(row)]])),
+  });
   const scroll = useRef(null);
   // The form focuses a refused figure. An unanswered one-off has nothing to focus, and is at the top.
   const showRefused = (name) => name in review.oneOffRules && scroll.current.scrollTo({ y: 0 });
-  const submit = () => form.submit((values) => answer(review.answersOf(values)), null, showRefused);
+  const submit = () => form.submit((values) => answer(replyOf(values)), null, showRefused);
 
   return (
     <Sheet
-      label={TITLE}
+      label={title}
       onClose={dropQuestion}
       scrollRef={scroll}
       footer={
@@ -33,13 +61,34 @@ export default function ReviewSheet({ review: found, answer }) {
         />
       }
     >
-      <Prompt title={TITLE} />
+      <Prompt title={title} />
       <View style={styles.cards}>
         <OneOffCards form={form} review={review} />
-        <FigureCards form={form} review={review} />
+        {needed.length > 0 && (
+          <View style={styles.balances}>
+            <HelpText>{why}</HelpText>
+            {needed.map((row, at) => (
+              <EntryField
+                key={row.id}
+                form={form}
+                name={balanceField(row)}
+                next={needed[at + 1] && balanceField(needed[at + 1])}
+                help={balanceHelp(
+                  row,
+                  row.id !== found.movedWith && { balances, happened: [] },
+                  format,
+                )}
+              />
+            ))}
+          </View>
+        )}
+        <PricesCard form={form} review={review} />
       </View>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ cards: { gap: SPACE.sm, marginHorizontal: -SPACE.sm } });
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.sm, marginHorizontal: -SPACE.sm },
+  balances: { gap: SPACE.md, padding: SPACE.sm },
+});

@@ -1,8 +1,7 @@
 // What a review says about the events that have arrived, and the amounts that change.
 import { kindOf } from '@/engine';
-import { inSentence, quotedName } from '@/shared/constants/wording';
+import { inSentence } from '@/shared/constants/wording';
 import { ownerMonthText } from '@/shared/utils/owners';
-import { eventNames } from '@/shared/utils/resultWords';
 import { longMonth } from '@/shared/utils/timeFormat';
 
 const LABELS = {
@@ -11,6 +10,7 @@ const LABELS = {
   retirementSpending: () => 'Retirement spending',
   extraMonthlySaving: () => 'Extra monthly saving',
   monthlyContribution: ({ name }) => `Into ${inSentence(name)}`,
+  keepUpTo: ({ name }) => `Limit of ${inSentence(name)}`,
   amount: ({ name }) => inSentence(name),
 };
 
@@ -26,46 +26,15 @@ export function oneOffWords(event, profile, { money }) {
   };
 }
 
-function lastingOpening(events) {
-  const [event] = events;
-  if (!event)
-    return [
-      'Your plan counts this saving already',
-      'It joined your extra saving when an event arrived, and comes off that now, so it is counted once.',
-    ];
-  if (events.length > 1)
-    return [
-      `${eventNames(events)} have arrived`,
-      'They become part of your own figures, and leave your events, so each is counted once.',
-    ];
-  return kindOf(event).isLoan
-    ? [
-        `${quotedName(event.name)} has ended`,
-        'Its payment leaves your spending, and your plan saves that money instead.',
-      ]
-    : [
-        `${quotedName(event.name)} has begun`,
-        'It becomes part of your own figures, and leaves your events, so it is counted once.',
-      ];
-}
-
-export function lastingWords({ lasting, prices, keepsUp }) {
-  const [title, opening] = lastingOpening(lasting);
-  const raised = prices && keepsUp ? ' The new figures allow for prices too.' : '';
-  return { title, text: `${opening}${raised} Tap a figure to correct it.` };
-}
-
-export function pricesText({ prices, keepsUp, figures }, savingGrowthPct, { percent }) {
-  // Every amount that rises may be on the card of a lasting change, above.
-  const hasRows = figures.some(({ isFolded }) => !isFolded);
+export function pricesText({ prices, keepsUp }, savingGrowthPct, { percent }) {
   return [
     !keepsUp && "Nothing is raised, and your amounts count as right at today's prices.",
     keepsUp &&
       prices.risePct > 0 &&
       `At your inflation rate, prices are up about ${percent(prices.risePct, 1)} since ${longMonth(prices.since)}.`,
-    keepsUp && `Your plan counts on ${hasRows ? 'these' : 'the figures above'} rising.`,
+    keepsUp && 'Your plan counts on these rising.',
     keepsUp && savingGrowthPct > 0 && 'Contributions get your saving growth once a year.',
-    hasRows && 'Tap one to correct it.',
+    'Tap one to correct it.',
   ]
     .filter(Boolean)
     .join(' ');

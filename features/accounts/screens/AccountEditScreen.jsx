@@ -6,9 +6,7 @@ import { addsTooManyPools, hasPast, isFromBefore, MAX_POOLS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { SPACE } from '@/shared/constants/theme';
 import EditHeader from '@/shared/forms/EditHeader';
-import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
-import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import FormScroll from '@/shared/forms/FormScroll';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
@@ -17,7 +15,6 @@ import { tellProblem } from '@/shared/services/messages';
 import { contributionNote } from '@/shared/utils/countedNotes';
 import { ruleOf55Note } from '@/shared/utils/ruleOf55';
 import { putAccount } from '@/store/edits';
-import { usePlanStore } from '@/store/planStore';
 import { useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
 import QuestionField from '../components/QuestionField';
@@ -41,8 +38,16 @@ const TYPE_OPTIONS = Object.entries(TYPE_LOOKS).map(([value, { label }]) => ({
 }));
 
 const SOURCE_OPTIONS = [
-  { value: false, label: 'New to this plan' },
-  { value: true, label: 'Moved from another account here' },
+  {
+    value: false,
+    label: 'New to this plan',
+    help: "It adds to your total, and doesn't count as getting ahead.",
+  },
+  {
+    value: true,
+    label: 'Moved from another account here',
+    help: "You'll enter that account's new balance next.",
+  },
 ];
 
 export default function AccountEditScreen({ route }) {
@@ -57,14 +62,19 @@ export default function AccountEditScreen({ route }) {
   // Another browser tab may change it, or delete it, while the form is open.
   const stored = (!isNew && accounts.find(({ id }) => id === opened.id)) || opened;
   const account = useMemo(() => fieldsOf(stored), [stored]);
-  const rules = useMemo(() => accountRules(format, profile, stored), [format, profile, stored]);
+  const [asksSource] = useState(isNew && hasPast(plan, today));
+  const rules = useMemo(
+    () => accountRules(format, profile, stored, asksSource),
+    [asksSource, format, profile, stored],
+  );
   const form = useEntryForm(rules, account);
-  const [type, isMoved] = useWatch({ control: form.methods.control, name: ['type', 'isMoved'] });
+  const [type, isMoved, balance] = useWatch({
+    control: form.methods.control,
+    name: ['type', 'isMoved', 'balance'],
+  });
   const [confirmsBalance, setConfirmsBalance] = useState(false);
   const [showsMore, setShowsMore] = useState(hasMoreToShow(account));
   const [ownFields, setOwnFields] = useState([]);
-  const history = usePlanStore((state) => state.history);
-  const [asksSource] = useState(isNew && accounts.length > 0 && hasPast(plan, history, today));
   const leave = useLeave();
   const typed = () => form.readAll(form.methods.getValues()).values;
 
@@ -79,7 +89,7 @@ export default function AccountEditScreen({ route }) {
       setShowsMore(true);
   }
 
-  const draft = useDraft((values) =>
+  const draft = useDraft(({ isMoved, ...values }) =>
     putAccount(accountFrom(stored, values), { confirmsBalance, isMoved }),
   );
 
@@ -134,17 +144,14 @@ export default function AccountEditScreen({ route }) {
           isConfirmed={confirmsBalance}
           onConfirm={!isNew && isFromBefore(today)(account) && setConfirmsBalance}
         />
-        {asksSource && (
-          <FieldFrame
-            label="This money is"
-            help={
-              isMoved
-                ? 'Update the account that it came from too, or it counts twice.'
-                : "It adds to your total, and doesn't count as getting ahead."
-            }
-          >
-            <ChoiceField form={form} name="isMoved" columns={2} options={SOURCE_OPTIONS} />
-          </FieldFrame>
+        {rules.isMoved.isAsked({ balance }) && (
+          <QuestionField
+            form={form}
+            name="isMoved"
+            columns={2}
+            options={SOURCE_OPTIONS}
+            help={SOURCE_OPTIONS.find(({ value }) => value === isMoved)?.help}
+          />
         )}
         {isWorking && (
           <EntryField

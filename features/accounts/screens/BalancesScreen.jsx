@@ -1,12 +1,13 @@
 // The check-in: every balance in one pass, beside what the plan expected, and all that time has brought.
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { FlatList, StyleSheet, View } from 'react-native';
 import {
   aroundMonth,
-  expectedBalances,
+  holdsOtherSavings,
   isCheckIn,
   isFromBefore,
+  OTHER,
   presentDayOf,
   reviewOf,
 } from '@/engine';
@@ -26,34 +27,31 @@ import { tellNews } from '@/shared/services/messages';
 import { spendingNote } from '@/shared/utils/countedNotes';
 import { answered, inOneEdit, setBalances, setProfile } from '@/store/edits';
 import { usePlanStore } from '@/store/planStore';
-import { selectSaved, useDraft, useSavedPlan } from '@/store/selectors';
+import { selectSavedPreview, useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
-import { FigureCards, OneOffCards } from '../review/ReviewCards';
-import { oneOffField, useReview } from '../review/useReview';
-import { balanceHelp, checkInSentence, gapNote, introOf } from '../services/checkInWords';
+import { OneOffCards, PricesCard } from '../review/ReviewCards';
+import { useExpected } from '../review/useExpected';
+import { useReview } from '../review/useReview';
+import {
+  balanceHelp,
+  checkInSentence,
+  introOf,
+  OTHER_ROW,
+  standingNote,
+} from '../services/checkInWords';
 
 // By position, since react-hook-form reads a dot or a bracket in a name as a path.
 const fieldName = (index) => `balance${index}`;
 
-/** The plan's accounts in the order that they had on opening, whatever another browser tab does to them. */
+/** The plan's accounts in the order that they had on opening, whatever another browser tab does to them; and other savings. */
 function useSteadyAccounts(plan) {
-  const [opened] = useState(plan.accounts);
+  const [opened] = useState(
+    holdsOtherSavings(plan) ? [...plan.accounts, OTHER_ROW] : plan.accounts,
+  );
   return useMemo(() => {
     const byId = new Map(plan.accounts.map((account) => [account.id, account]));
     return opened.map((account) => byId.get(account.id) ?? account);
   }, [opened, plan.accounts]);
-}
-
-/** What each account should hold, with the one-offs that the user has not put off. */
-function useExpected(form, plan, today, oneOffs) {
-  const putOff = useWatch({
-    control: form.methods.control,
-    compute: (values) => Object.keys(values).filter((name) => values[name] === false),
-  });
-  return useMemo(() => {
-    const happened = oneOffs.filter((event) => !putOff.includes(oneOffField(event)));
-    return { happened, balances: expectedBalances(plan, today, happened) };
-  }, [oneOffs, putOff, plan, today]);
 }
 
 /** A far-off field is not mounted, so the form cannot focus it. The list gets there in leaps. */
@@ -79,17 +77,16 @@ function useFieldScroll(accounts) {
 }
 
 export default function BalancesScreen() {
-  const { plan, today: realToday, format } = useSavedPlan();
+  const { plan, projection, today: realToday, format } = useSavedPlan();
   const today = presentDayOf(plan, realToday);
   const accounts = useSteadyAccounts(plan);
   const plans = usePlanStore((state) => state.plans);
   const hasCheckedIn = usePlanStore(({ history }) =>
     isCheckIn(aroundMonth(history, today).own ?? {}),
   );
+  const [otherId] = useState(randomUUID);
   const leave = useLeave();
-  const review = useReview(
-    useMemo(() => reviewOf(plan, plan, today, { hasBalances: true, plans }), [plan, plans, today]),
-  );
+  const review = useReview(useMemo(() => reviewOf(plan, plans, today), [plan, plans, today]));
   const hasSpendingField = !review.figures.some(({ key }) => key === 'annualSpending');
   const { annualSpending } = plan.profile;
 
@@ -99,7 +96,9 @@ export default function BalancesScreen() {
     return [
       {
         ...review.oneOffRules,
-        ...perAccount(({ name }) => accountAmountRule(format, name)),
+        ...perAccount(({ id, name }) =>
+          accountAmountRule(format, name, id === OTHER ? null : undefined),
+        ),
         ...(hasSpendingField && { annualSpending: spendingRule(format, 'Annual spending') }),
         ...review.figureRules,
       },
@@ -107,7 +106,7 @@ export default function BalancesScreen() {
     ];
   }, [accounts, annualSpending, format, hasSpendingField, review]);
   const form = useEntryForm(rules, saved);
-  const expected = useExpected(form, plan, today, review.oneOffs);
+  const expected = useExpected(form, review.oneOffs);
 
   /** The ids of the accounts whose balance the user has said is unchanged. */
   const [confirmed, setConfirmed] = useState([]);
@@ -119,7 +118,7 @@ export default function BalancesScreen() {
     const touched = all.filter(
       ([id, value], index) => value !== accounts[index].balance || confirmed.includes(id),
     );
-    const balances = setBalances(new Map(touched));
+    const balances = setBalances(new Map(touched), otherId);
     const edit = hasSpendingField
       ? inOneEdit(balances, setProfile({ annualSpending: values.annualSpending }))
       : balances;
@@ -130,24 +129,18 @@ export default function BalancesScreen() {
   const aboveTabs = { bottom: useBarLift() + BOTTOM_BAR_HEIGHT + SPACE.sm };
   const position = useLook().isCramped ? 'top' : aboveTabs;
 
-  // `plan` is still that of the render in which Save was pressed.
+  // `projection` is still that of the render in which Save was pressed.
   function tellAndLeave() {
-    const state = usePlanStore.getState();
-    const hasNewSpending = hasSpendingField && state.plan.profile.annualSpending !== annualSpending;
-    const checkIn = {
-      projection: selectSaved(state),
-      history: state.history,
-      today,
-      hasNewSpending,
-    };
-    if (hasEntered()) tellNews('Balances saved', checkInSentence(checkIn, format), position);
+    const saved = selectSavedPreview(usePlanStore.getState());
+    if (hasEntered())
+      tellNews('Balances saved', checkInSentence(projection, saved, format), position);
     else if (accounts.some(isOld))
       tellNews('Saved, with no new balance', 'Your plan goes on estimating them.', position);
     leave();
   }
 
   const { scrollToField, listProps } = useFieldScroll(accounts);
-  const isOld = isFromBefore(today);
+  const isOld = (row) => row.id === OTHER || isFromBefore(today)(row);
   const hasEdits = () => confirmed.length > 0 || !review.keepsUp || form.hasEdits();
   const hasEntered = () =>
     confirmed.length > 0 ||
@@ -160,7 +153,7 @@ export default function BalancesScreen() {
         <SaveFooter
           form={form}
           draft={useDraft(editFor)}
-          noteOn={(preview) => gapNote(preview, format)}
+          noteOn={(preview) => standingNote(preview, format)}
           onSaved={tellAndLeave}
           onRefused={scrollToField}
         />
@@ -179,7 +172,12 @@ export default function BalancesScreen() {
           <View style={styles.stack}>
             <OneOffCards form={form} review={review} />
             <HelpText testID="check-in-intro">
-              {introOf(accounts, accounts.some(isOld) && expected, format)}
+              {introOf(
+                accounts,
+                accounts.some(isOld) && expected,
+                review.neededIds.length > 0,
+                format,
+              )}
             </HelpText>
           </View>
         }
@@ -188,9 +186,17 @@ export default function BalancesScreen() {
             form={form}
             name={fieldName(index)}
             next={index + 1 < accounts.length ? fieldName(index + 1) : lastField}
-            help={balanceHelp(item, isOld(item) && expected, format)}
+            help={balanceHelp(
+              item,
+              isOld(item) && (accounts.length > 1 ? { ...expected, happened: [] } : expected),
+              format,
+            )}
             isConfirmed={confirmed.includes(item.id)}
-            onConfirm={(isOld(item) || !hasCheckedIn) && ((isOn) => confirm(item.id, isOn))}
+            onConfirm={
+              item.id !== OTHER &&
+              (isOld(item) || !hasCheckedIn) &&
+              ((isOn) => confirm(item.id, isOn))
+            }
           />
         )}
         ListFooterComponent={
@@ -204,7 +210,7 @@ export default function BalancesScreen() {
                   .join(' ')}
               />
             )}
-            <FigureCards form={form} review={review} />
+            <PricesCard form={form} review={review} />
           </View>
         }
       />

@@ -19,11 +19,20 @@ const isLocked = (texts) => texts.isLocked === true;
 
 const askedIf = (isAsked, rule) => ({ ...rule, isAsked });
 
-export const accountRules = (format, { stoppedOn, partnerBirthDate }, stored) => ({
+export const accountRules = (
+  format,
+  { stoppedOn, partnerBirthDate },
+  stored,
+  asksSource = false,
+) => ({
   name: nameRule('Name'),
   type: { ...choiceRule('Type'), check: ({ type }) => (type ? null : 'Choose a type') },
   balance: accountAmountRule(format, 'Balance'),
-  isMoved: choiceRule('This money is'),
+  isMoved: {
+    ...choiceRule('This money is'),
+    isAsked: ({ balance = '' }) => asksSource && format.parse(balance, 'money').value !== 0,
+    check: ({ isMoved }) => (isMoved === null ? 'Choose one' : null),
+  },
   ...(!stoppedOn && { monthlyContribution: accountAmountRule(format, 'Monthly contribution', 0) }),
   isLocked: {
     ...choiceRule('When can you take it out?'),
@@ -81,7 +90,7 @@ export function fieldsOf(account) {
   const usualGrowth = isCash ? 'cash' : 'invested';
   return {
     type: null,
-    isMoved: false,
+    isMoved: null,
     isPartners: false,
     ...WHEN_ABSENT,
     ...account,
@@ -91,7 +100,7 @@ export function fieldsOf(account) {
 }
 
 /** A field that was not asked no longer applies, and is cleared. */
-export function accountFrom(stored, { growth, isLocked: _, isMoved, ...values }) {
+export function accountFrom(stored, { growth, isLocked: _, ...values }) {
   const staysAbsent = ([name, value]) =>
     stored.type && !(name in stored) && value === WHEN_ABSENT[name];
   return {

@@ -1,95 +1,86 @@
 // What a check-in says before it is saved, and after.
-import {
-  aheadBy,
-  aroundMonth,
-  balanceAt,
-  balanceDayOf,
-  entryOf,
-  isCheckIn,
-  isReached,
-  monthsBetween,
-  moveBetween,
-} from '@/engine';
-import { entryTotal, eventNames, shiftPhrase } from '@/shared/utils/resultWords';
+import { aheadBy, isDue, OTHER, shiftBetween } from '@/engine';
+import { OTHER_SAVINGS_NAME } from '@/shared/constants/wording';
+import { eventNames, shiftPhrase, standingText } from '@/shared/utils/resultWords';
 import { capitalised, countOf, longMonth, shortDay } from '@/shared/utils/timeFormat';
 import { TYPE_LOOKS } from './accountTypes';
+
+/** Stands among the accounts of a check-in, with no balance of its own. */
+export const OTHER_ROW = { id: OTHER, name: OTHER_SAVINGS_NAME, balance: null };
+
+export const WHY_ALL =
+  "Your plan can't know which account paid or took the money that has come and gone, so it needs every balance that isn't locked.";
 
 const after = ({ happened }) => (happened.length > 0 ? `, after ${eventNames(happened)}` : '');
 
 /** `expected` has the `balances` by id and the one-offs that `happened`; or is false if none is old. */
-export function introOf(accounts, expected, { wholeMoney }) {
-  if (accounts.length === 1) return 'Enter what your account holds today.';
+export function introOf(rows, expected, needsAll, { wholeMoney }) {
+  if (rows.length === 1) return 'Enter what your account holds today.';
   if (!expected) return 'Enter what each account holds today.';
-  const total = Math.max(
-    0,
-    [...expected.balances.values()].reduce((sum, one) => sum + one, 0),
-  );
-  return `Enter what each account holds today. If you enter only some, your plan estimates the rest. It expected about ${wholeMoney(total)} in all${after(expected)}.`;
+  const total = rows.reduce((sum, { id }) => sum + Math.max(0, expected.balances[id] ?? 0), 0);
+  const some = needsAll ? WHY_ALL : 'If you enter only some, your plan estimates the rest.';
+  return `Enter what each account holds today. ${some} It expected about ${wholeMoney(total)} in all${after(expected)}.`;
 }
 
-/** `expected` is as for `introOf`. With several accounts, the intro names the one-offs. */
+/** `expected` is as for `introOf`. With several accounts the intro names the one-offs, and this is given none. */
 export function balanceHelp(account, expected, { money, wholeMoney }) {
-  const last = `${TYPE_LOOKS[account.type].label} · ${money(account.balance)} on ${shortDay(balanceDayOf(account))}`;
-  if (!expected?.balances?.has(account.id)) return last;
-  const amount = wholeMoney(Math.max(0, expected.balances.get(account.id)));
-  return `Your plan expected about ${amount}${expected.balances.size === 1 ? after(expected) : ''}.\n${last}`;
+  const last =
+    account.id === OTHER
+      ? 'Saving that has no account yet. Enter 0 if it went into one of your others.'
+      : `${TYPE_LOOKS[account.type].label} · ${money(account.balance)} on ${shortDay(account.balanceDay)}`;
+  const amount = expected?.balances?.[account.id];
+  if (amount === undefined) return last;
+  return `Your plan expected about ${wholeMoney(Math.max(0, amount))}${after(expected)}.\n${last}`;
 }
 
-/** The line above Save: how the balances that are entered compare with the plan. */
-export function gapNote({ gap, projection }, { wholeMoney }) {
-  if (gap === undefined) return null;
-  const ahead = aheadBy(gap, balanceAt(projection, 0));
-  const sum = wholeMoney(Math.abs(ahead));
-  const [text, brief, tone] =
-    ahead === 0
-      ? ['right where your plan expected', 'On plan', 'good']
-      : ahead > 0
-        ? [`about ${sum} ahead of your plan`, `${sum} ahead`, 'good']
-        : [`about ${sum} behind your plan`, `${sum} behind`, 'caution'];
-  return { text: capitalised(text), brief, tone };
+/** Each clause has a `sign`: 1 for good news, −1 for bad, and 0 for neither. This one follows "You're". */
+function standingClause(standing, format) {
+  const [ahead, text] = [aheadBy(standing), standingText(standing, format)];
+  if (ahead === 0) return { text, sign: 1 };
+  return { text: `${text} ${ahead > 0 ? 'of ' : ''}your plan`, sign: Math.sign(ahead) };
 }
 
-/** Each clause has a `sign`: 1 for good news, −1 for bad, and 0 for neither. */
-function totalClause(entry, format) {
-  const { total, gap } = entry;
-  const { wholeMoney } = format;
-  if (gap === undefined)
-    return { text: `Your total this month is ${entryTotal(entry, format)}`, sign: 0 };
-  const ahead = aheadBy(gap, total);
-  if (ahead === 0) return { text: "You're right where your plan expected", sign: 1 };
-  return ahead > 0
-    ? { text: `You're ${wholeMoney(ahead)} ahead of your plan`, sign: 1 }
-    : { text: `You're ${wholeMoney(-ahead)} behind your plan for now`, sign: -1 };
+/** The line above Save: the standing that the entered balances would give. */
+export function standingNote({ plan, hasBalances }, format) {
+  const { standing } = plan.profile.books;
+  if (!hasBalances || !standing) return null;
+  const { text, sign } = standingClause(standing, format);
+  const brief = capitalised(standingText(standing, format));
+  return { text: capitalised(text), brief, tone: sign > 0 ? 'good' : 'caution' };
 }
 
-function dateClause(last, entry) {
-  const move = last && moveBetween(last, entry);
-  const kind = move?.kind;
-  if (kind === 'kept') return { text: 'you still have enough to stop working', sign: 1 };
-  if (isReached(entry)) return { text: "you've reached your target", sign: 1 };
+function dateClause(before, now) {
+  const shift = shiftBetween(before, now);
+  const { kind } = shift;
+  if (isDue(now))
+    return { text: 'your other balances may show that you have reached your target', sign: 0 };
+  if (now.isReached)
+    return {
+      text: before.isReached ? 'your target is still reached' : "you've reached your target",
+      sign: 1,
+    };
   if (kind === 'lost') return { text: 'your target is out of reach at the moment', sign: -1 };
-  if (entry.fiDate === null) return { text: "your target isn't within reach yet", sign: -1 };
+  if (kind === 'never') return { text: "your target isn't within reach yet", sign: -1 };
 
-  const date = longMonth(entry.fiDate);
-  if (!last) return { text: `your date is ${date}`, sign: 0 };
+  const date = longMonth(now.fiDate);
   if (kind === 'gained') return { text: `your target is now within reach, in ${date}`, sign: 1 };
-  if (isReached(last)) return { text: `you should be back at your target in ${date}`, sign: 0 };
-  const isLastMonth = monthsBetween(last.day, entry.day) === 1;
-  const checkIn = isLastMonth ? 'last month' : `your ${longMonth(last.day)} check-in`;
-  if (kind === 'same') return { text: `your date hasn't moved since ${checkIn}`, sign: 1 };
+  if (before.fiMonthIndex === 0)
+    return { text: `you should be at your target in ${date}`, sign: 0 };
+  if (kind === 'same') return { text: `your date is still ${date}`, sign: 0 };
   return {
-    text: `your date is ${shiftPhrase(move, countOf)} than ${isLastMonth ? '' : 'at '}${checkIn}`,
+    text: `these balances move your date ${shiftPhrase(shift, countOf)}`,
     sign: kind === 'earlier' ? 1 : -1,
   };
 }
 
-/** This month's entry against what the plan expected, and its date against the last earlier check-in's. */
-export function checkInSentence({ projection, history, today, hasNewSpending }, format) {
-  const { earlier, own } = aroundMonth(history, today);
-  const entry = entryOf(projection, today, own?.gap);
-  const total = totalClause(entry, format);
-  if (projection.stoppedIn !== null) return `${total.text}.`;
-  const date = dateClause(earlier.findLast(isCheckIn), entry);
-  const link = total.sign * date.sign < 0 ? 'but' : 'and';
-  return `${total.text}, ${link} ${hasNewSpending ? 'with your new spending ' : ''}${date.text}.`;
+/** The standing, and the date just `before` a check-in against that of the preview of what it `saved`. */
+export function checkInSentence(before, saved, format) {
+  const { standing } = saved.plan.profile.books;
+  const clause = standing && standingClause(standing, format);
+  const first = clause
+    ? `You're ${clause.text}`
+    : `Your total is ${format.money(saved.projection.total)}`;
+  if (saved.projection.stoppedIn !== null) return `${first}.`;
+  const date = dateClause(before, saved.projection);
+  return `${first}, ${clause?.sign * date.sign < 0 ? 'but' : 'and'} ${date.text}.`;
 }

@@ -1,6 +1,6 @@
 // Asks, and then deletes an account.
 import Trash from 'lucide-react-native/icons/trash';
-import { hasPast } from '@/engine';
+import { expectedBalances, hasPast } from '@/engine';
 import { quotedName } from '@/shared/constants/wording';
 import { ask } from '@/shared/services/questions';
 import { removeAccount } from '@/store/edits';
@@ -18,7 +18,7 @@ const DESTINATIONS = {
     {
       value: 'moved',
       label: 'Moved to another account here',
-      help: 'Update the account that it went to as well.',
+      help: "You'll enter that account's new balance next.",
     },
   ],
 };
@@ -26,12 +26,14 @@ const DESTINATIONS = {
 /** Resolves to whether it was deleted. */
 export async function deleteAccount({ id, name, balance }) {
   const state = usePlanStore.getState();
-  const { plan, history, today } = state;
+  const { plan, today } = state;
+  const holdsMoney = expectedBalances(plan, today)[id] >= 1;
   const answer = await ask({
     icon: Trash,
     title: 'Delete this account?',
     text: `${quotedName(name)} and its ${selectFormat(state).money(balance)} will be removed from your plan. This cannot be undone.`,
-    choice: plan.accounts.length > 1 && hasPast(plan, history, today) ? DESTINATIONS : undefined,
+    choice:
+      holdsMoney && plan.accounts.length > 1 && hasPast(plan, today) ? DESTINATIONS : undefined,
     confirmLabel: 'Delete',
   });
   return answer && save(removeAccount(id, { isMoved: answer === 'moved' }));

@@ -33,11 +33,11 @@ const STOPPED = {
 };
 
 export default function PinnedResult() {
-  const { projection: saved, today, format } = useSavedPlan();
+  const { projection: saved, format } = useSavedPlan();
   const { cardWidth, isCramped, lineOf } = useLook();
   const hasSavings = useHasSavings();
   const { lead, empty, amountName, amountOf } = hasStopped(saved) ? STOPPED : WORKING;
-  const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection, today) : empty);
+  const titleOf = ({ projection }) => (hasSavings ? resultTitle(projection) : empty);
   const amountText = ({ projection }) => format.neededMoney(amountOf(projection));
 
   // The saved plan picks the layout, so that its height holds and the slider stays under the finger.

@@ -26,8 +26,7 @@ function coastHelp({ plan, projection }, today) {
   if (isPastCoastAge(plan, today))
     return 'That age is behind you, so Coast comes with the full target';
   if (coastMonthIndex === null) return `Coast, when you could stop saving, is ${NOT_REACHED}`;
-  if (isDue(projection, coastMonthIndex, today))
-    return `Coast has been due since ${longMonth(coastDate)}, so ${BALANCES_REQUEST}`;
+  if (isDue(projection, 'coast')) return `Coast is due now, so ${BALANCES_REQUEST}`;
   const when = coastMonthIndex === 0 ? 'today' : longMonth(coastDate);
   return coastMonthIndex === fiMonthIndex
     ? `You reach Coast and your full target together, ${coastMonthIndex === 0 ? '' : 'in '}${when}`

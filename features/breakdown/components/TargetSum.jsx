@@ -24,7 +24,7 @@ function folded(parts, events) {
   return parts.flatMap((part) => (part === rest[0] ? others : rest.includes(part) ? [] : part));
 }
 
-export default function TargetSum({ plan, projection, today, format }) {
+export default function TargetSum({ plan, projection, format }) {
   const { money, wholeMoney, neededMoney, number, percent } = format;
   const [showsAll, setShowsAll] = useState(false);
   const [base, ...parts] = useMemo(() => targetParts(projection), [projection]);
@@ -38,7 +38,7 @@ export default function TargetSum({ plan, projection, today, format }) {
   const isLong = events.length > EVENTS_AT_FIRST;
   // "25 × spending" suits 4%. At 3.5% the multiple is 28.571…, so the row shows the division instead.
   const multiple = 100 / withdrawalRatePct;
-  const lead = targetLead({ projection, today });
+  const lead = targetLead({ projection });
 
   return (
     <>

@@ -1,7 +1,7 @@
 // What is put in, what events bring or take, the growth, the balance and the target, a year at a time,
 // up to the date.
 import { StyleSheet, View } from 'react-native';
-import { ageIn, hasMovingTarget, isDue, yearByYear } from '@/engine';
+import { ageIn, hasMovingTarget, isDue, startsFromEstimates, yearByYear } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -12,6 +12,7 @@ import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { aloud } from '@/shared/utils/numberFormat';
+import { startTotalText } from '@/shared/utils/resultWords';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 
@@ -28,20 +29,20 @@ const HEADINGS = {
 const EXTRAS = ['events', 'target'];
 const NONE = '–';
 
-function markOf({ kind, monthIndex, date }, projection, today) {
-  const due = isDue(projection, monthIndex, today) ? 'due ' : '';
-  return `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? 'reached' : due + longMonth(date)}`;
+function markOf({ kind, monthIndex, date }, projection) {
+  const now = isDue(projection, kind) ? 'due' : 'reached';
+  return `${MILESTONE_NAMES[kind]}: ${monthIndex === 0 ? now : longMonth(date)}`;
 }
 
 const VERBS = { windfall: '', purchase: '', paymentEnds: ': no more to pay' };
 const startOf = ({ name, kind }) => inSentence(name) + (VERBS[kind] ?? ' starts');
 
-function rowOf(row, projection, today, format) {
+function rowOf(row, projection, format) {
   const { monthIndex, date, age, putIn, events, growth, balance, target } = row;
   const flow = (amount) => (monthIndex === 0 ? NONE : format.wholeMoney(amount));
   return {
     cells: {
-      date: date === today ? 'Today' : shortMonth(date),
+      date: monthIndex === 0 ? 'Today' : shortMonth(date),
       age: `${age}`,
       putIn: flow(putIn),
       events: events === 0 ? NONE : `${events > 0 ? '+' : ''}${flow(events)}`,
@@ -50,7 +51,7 @@ function rowOf(row, projection, today, format) {
       target: format.neededMoney(target),
     },
     starts: row.starts.map(startOf).join(' · '),
-    marks: row.milestones.map((milestone) => markOf(milestone, projection, today)).join(' · '),
+    marks: row.milestones.map((milestone) => markOf(milestone, projection)).join(' · '),
   };
 }
 
@@ -106,8 +107,8 @@ function Stacked({ cells }) {
 
 export default function YearTable() {
   const { colors, textScale, cardWidth } = useLook();
-  const { projection, today, format } = useSavedPlan();
-  const rows = yearByYear(projection).map((row) => rowOf(row, projection, today, format));
+  const { projection, format } = useSavedPlan();
+  const rows = yearByYear(projection).map((row) => rowOf(row, projection, format));
   const has = {
     events: rows.some(({ cells }) => cells.events !== NONE),
     target: hasMovingTarget(projection),
@@ -154,11 +155,14 @@ export default function YearTable() {
         ))}
       </View>
       <Caption style={styles.year}>
+        {startsFromEstimates(projection) &&
+          `It starts from ${startTotalText(projection, format)}. `}
         {projection.fiMonthIndex === 0 ? (
-          'You have enough to stop, so there are no years of saving left to show.'
+          `You ${isDue(projection) ? 'should ' : ''}have enough to stop, so there are no years of saving left to show.`
         ) : (
           <>
-            In today&apos;s money, if you keep saving and draw nothing
+            {startsFromEstimates(projection) ? 'The rest is in the same money' : "In today's money"}
+            , if you keep saving and draw nothing
             {has.events && ' but what your events take'}, until{' '}
             {projection.fiMonthIndex === null ? '100' : 'your date'}. Growth is what is left after
             inflation.

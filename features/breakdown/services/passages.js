@@ -18,7 +18,6 @@ import {
   monthlySavingOf,
   monthsOf,
   shortfallOf,
-  shownBalanceAt,
   startsFromEstimates,
   targetAt,
   targetBasisOf,
@@ -29,9 +28,14 @@ import {
   yearOf,
 } from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED, sentences } from '@/shared/constants/wording';
-import { lockSentence, paidInSentence, shortfallSentence } from '@/shared/utils/resultWords';
+import {
+  lockSentence,
+  paidInSentence,
+  shortfallSentence,
+  startTotalText,
+} from '@/shared/utils/resultWords';
 import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
-import { dayPhrase, longMonth, spanText } from '@/shared/utils/timeFormat';
+import { longMonth, spanText } from '@/shared/utils/timeFormat';
 
 const hasAny = ({ accounts }, field) => accounts.some((one) => typeof one[field] === 'number');
 
@@ -39,9 +43,9 @@ const hasEvents = (plan, projection) => eventStarts(plan.events, projection).len
 
 const monthOf = ({ startDay }, monthIndex) => longMonth(dayOfMonthIndex(startDay, monthIndex));
 
-/** "in March 2048", or for month 0 its day. */
-const whenIs = (monthIndex, { projection, today }) =>
-  monthIndex > 0 ? `in ${monthOf(projection, monthIndex)}` : dayPhrase(projection.startDay, today);
+/** "in March 2048", or "today". */
+const whenIs = (monthIndex, { projection }) =>
+  monthIndex > 0 ? `in ${monthOf(projection, monthIndex)}` : 'today';
 
 /** What the target is for, above its parts. */
 export function targetLead(facts) {
@@ -77,39 +81,39 @@ function weighting({ projection, format: { number, percent } }) {
 }
 
 function outcome(facts) {
-  const { projection, today } = facts;
+  const { projection } = facts;
   const { fiMonthIndex } = projection;
   const delay = lockDelayOf(projection);
   if (fiMonthIndex === null)
     return delay ? 'Locked accounts leave you with no date.' : `The target is ${NOT_REACHED}.`;
-  if (fiMonthIndex === 0) return `It meets the target ${whenIs(0, facts)}.`;
+  if (isDue(projection)) return `That meets the target, so ${BALANCES_REQUEST} to confirm it.`;
+  if (fiMonthIndex === 0) return 'It meets the target today.';
   const when = `after ${spanText(fiMonthIndex)}, ${whenIs(fiMonthIndex, facts)}`;
   return sentences(
     // A total can pass the target of the date years before it, while too much of it is locked.
     delay
       ? `Allowing for locked accounts, it is first enough ${when}.`
       : `It first meets the target ${when}.`,
-    isDue(projection, fiMonthIndex, today) && `That date has arrived, so ${BALANCES_REQUEST}.`,
   );
 }
 
-function spendable({ projection, format: { wholeMoney } }) {
+function spendable({ projection, format }) {
   const most = canSpend(projection);
-  const total = `${startsFromEstimates(projection) ? 'an estimated ' : ''}${wholeMoney(shownBalanceAt(projection, 0))}`;
+  const total = startTotalText(projection, format);
   return most === 0
     ? `By the same sum, ${total} leaves nothing for everyday spending.`
-    : `By the same sum, ${total} is enough for up to ${wholeMoney(most)} a year.`;
+    : `By the same sum, ${total} is enough for up to ${format.wholeMoney(most)} a year.`;
 }
 
 function eachMonth(facts) {
-  const { plan, projection, today, format } = facts;
+  const { plan, projection, format } = facts;
   const { money, number, percent } = format;
   const { total, growth } = projection;
   const monthlySaving = monthlySavingOf(plan);
   const balance = startsFromEstimates(projection)
-    ? `an estimated ${format.wholeMoney(shownBalanceAt(projection, 0))}`
+    ? startTotalText(projection, format)
     : money(total);
-  const start = `The balance starts at ${balance} ${dayPhrase(projection.startDay, today)}`;
+  const start = `The balance starts today at ${balance}`;
   const [factor, saving] = [number(growth, 6), money(monthlySaving)];
   const savingGrowthPct = leverOf(plan, 'savingGrowthPct');
   const steady = [
@@ -131,13 +135,13 @@ function eachMonth(facts) {
 }
 
 function locks(facts) {
-  const { projection, today, format } = facts;
+  const { projection, format } = facts;
   const { monthIndex, lock } = targetBasisOf(projection);
   const delay = !hasStopped(projection) && lockDelayOf(projection);
   const rule =
     'They count towards the target, but until one opens you need enough outside it to live on.';
   const paidIn = paidInSentence(projection, delay && !lock ? delay.monthIndex : monthIndex, format);
-  if (!lock) return sentences(rule, delay && lockSentence(delay, today, format), paidIn);
+  if (!lock) return sentences(rule, delay && lockSentence(delay, format), paidIn);
 
   const bridge = wholeToCover(lock.bridge);
   const locked = wholeToCover(projection.fiNumber) - bridge;
@@ -150,14 +154,14 @@ function locks(facts) {
 }
 
 function coast({ plan, projection, today, format: { neededMoney } }) {
-  const { coastNumber, fiNumber, ageMonths, growth, startDay } = projection;
+  const { coastNumber, fiNumber, ageMonths, growth } = projection;
   const { coastAge } = plan.assumptions;
-  const needed = `${neededMoney(coastNumber)} ${dayPhrase(startDay, today)}`;
+  const needed = `${neededMoney(coastNumber)} today`;
   const isMoving = hasMovingTarget(projection);
   const target = neededMoney(fiNumber);
   if (isPastCoastAge(plan, today))
     return isMoving
-      ? `Your coast age is behind you, so Coast now needs all that it takes to stop: ${neededMoney(targetAt(projection, 0))} ${dayPhrase(startDay, today)}.`
+      ? `Your coast age is behind you, so Coast now needs all that it takes to stop: ${neededMoney(targetAt(projection, 0))} today.`
       : `Your coast age is behind you, so Coast now needs the whole ${target}.`;
 
   const months = coastAge * 12 - ageMonths;
@@ -195,7 +199,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
 
 /** Those that follow the target. `facts` is `{ plan, projection, today, format }`. */
 export function workingsOf(facts) {
-  const { plan, projection, today, format } = facts;
+  const { plan, projection, format } = facts;
   const { neededMoney, percent, number } = format;
   const { nominalReturnPct, inflationPct } = plan.assumptions;
   const { fiNumber, fiMonthIndex, fiDate, growth } = projection;
@@ -226,7 +230,7 @@ export function workingsOf(facts) {
     fiMonthIndex > 0 &&
       !covers(0, fiNumber) && [
         `In the money of ${yearOf(fiDate)}`,
-        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} ${dayPhrase(projection.startDay, today)}.`,
+        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} today.`,
       ],
   ].filter(Boolean);
 }

@@ -6,7 +6,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
 import { endText } from '@/shared/utils/endWords';
 import { backtestIn, testedOnDate } from '@/store/odds';
-import { useFormat, useToday } from '@/store/selectors';
+import { useFormat } from '@/store/selectors';
 import { differenceRows, resultRows } from '../services/planRows';
 import PlanCards from './PlanCards';
 import PlansChart from './PlansChart';
@@ -21,11 +21,10 @@ function* backtestsOf(columns) {
 }
 
 export default function Comparison({ columns, switchedIds, actions }) {
-  const today = useToday();
   const format = useFormat();
   const look = useLook();
   const { found, isStale } = useWork(useCallback(() => backtestsOf(columns), [columns]));
-  const results = resultRows(columns, (!isStale && found) || {}, today, format);
+  const results = resultRows(columns, (!isStale && found) || {}, format);
   const differences = differenceRows(columns, switchedIds, format);
   const fit = tableFit([...results, ...differences], look);
   const Figures = fit ? PlansTable : PlanCards;

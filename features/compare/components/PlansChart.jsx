@@ -18,7 +18,7 @@ const HEIGHT = 160;
 /** A line may run off the top at this many times the highest target, so that it does not flatten the rest. */
 const MOST_TARGETS = 2;
 
-/** Its months count from birth, since two plans can be projected from different months. */
+/** Its months count from birth. */
 function lineOf({ name, stroke, preview: { projection } }) {
   const { ageMonths, fiMonthIndex, lastMonthIndex, endMonthIndex } = projection;
   const stop = hasStopped(projection) ? 0 : fiMonthIndex;
@@ -42,7 +42,8 @@ function lineOf({ name, stroke, preview: { projection } }) {
   };
 }
 
-function PlansChart({ columns }) {
+function PlansChart({ columns: all }) {
+  const columns = all.filter(({ needsDate }) => !needsDate);
   const { shortMoney } = useFormat();
   const lines = columns.map(lineOf);
   const from = Math.min(...lines.map(({ points }) => points[0].month));

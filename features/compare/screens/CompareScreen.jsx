@@ -78,7 +78,7 @@ export default function CompareScreen() {
       save(switchEdit(column, eventId, isOn));
     },
     async onUse(column) {
-      const wouldBeLost = !plans.some((kept) => isInUse(kept, plan));
+      const wouldBeLost = !column.needsDate && !plans.some((kept) => isInUse(kept, plan));
       const keepsIt = wouldBeLost && (await askToKeep(column));
       if (keepsIt) setSheet({ id: randomUUID(), next: column });
       else if (keepsIt === false) adopt(column);
@@ -117,10 +117,7 @@ export default function CompareScreen() {
       {columns.length > 0 ? (
         <>
           <Comparison {...{ columns, switchedIds, actions }} />
-          <Caption center>
-            Your plans share your accounts, events and history. An event that you add starts
-            switched off in the kept ones.
-          </Caption>
+          <Caption center>Your plans share your accounts, loans and history.</Caption>
         </>
       ) : hasSavings ? (
         <Prompt

@@ -1,5 +1,5 @@
 // The columns of the comparison: each kept plan, and the present plan if it is none of them.
-import { isInUse } from '@/engine';
+import { isInUse, missedOneOffs } from '@/engine';
 import { adoptPlan } from '@/store/keptEdits';
 import { previewOf } from '@/store/preview';
 
@@ -9,6 +9,7 @@ import { previewOf } from '@/store/preview';
  * @property {string} name
  * @property {boolean} isPresent
  * @property {object} preview Of the very edit that Use saves.
+ * @property {boolean} needsDate Whether it counts a one-off whose month went by under another plan.
  * @property {object} stroke Its line. Each has its own dashes, so that colour is not all that tells them apart.
  */
 
@@ -28,13 +29,11 @@ const PRESENT_STROKE = { tone: 'text', strokeWidth: 1.5 };
 export function columnsOf(state, presentId) {
   const same = presentId === null ? [] : state.plans.filter((kept) => isInUse(kept, state.plan));
   const present = same.find(({ id }) => id === presentId) ?? same[0];
-  const columnOf = ({ id, name }, stroke) => ({
-    id,
-    name,
-    stroke,
-    isPresent: id === (present?.id ?? null),
-    preview: previewOf(state, adoptPlan(id)),
-  });
+  function columnOf({ id, name }, stroke) {
+    const preview = previewOf(state, adoptPlan(id));
+    const needsDate = missedOneOffs(preview.plan, state.plan, state.today).length > 0;
+    return { id, name, stroke, isPresent: id === (present?.id ?? null), preview, needsDate };
+  }
   const columns = state.plans.map((kept, at) => columnOf(kept, KEPT_STROKES[at]));
   return present
     ? columns

@@ -15,14 +15,15 @@ import { lastedPctOf } from '@/store/odds';
  */
 
 const NONE = { text: '–', tone: 'muted' };
+const NEEDS_DATE = { text: 'Needs a new date', tone: 'caution' };
 const WAITING = { text: '…', tone: 'muted' };
 
 /** "$896k": three digits are enough to compare by. */
 const brief = (amount, { shortMoney }) => shortMoney(Number(amount.toPrecision(3)));
 
-const dateRows = (rowOf, today, format) => [
+const dateRows = (rowOf, format) => [
   rowOf('Date', 'plan-date', (one) => ({
-    text: resultTitle(one, today, shortMonth),
+    text: resultTitle(one, shortMonth),
     isBold: true,
   })),
   rowOf('Age', 'plan-age', (one) =>
@@ -52,21 +53,20 @@ const stoppedRows = (rowOf, format) => [
  * @param {Record<number, object | null>} backtests By column, as far as they are known.
  * @returns {Row[]}
  */
-export function resultRows(columns, backtests, today, format) {
+export function resultRows(columns, backtests, format) {
   const projections = columns.map(({ preview }) => preview.projection);
   const rowOf = (label, testID, cellOf) => ({
     key: testID,
     label,
     testID,
-    cells: projections.map(cellOf),
+    cells: projections.map((one, at) => (columns[at].needsDate ? NONE : cellOf(one, at))),
   });
   const lasted = rowOf('Lasted', 'plan-odds', (_, at) => {
     if (!(at in backtests)) return WAITING;
     return backtests[at] ? { text: format.percent(lastedPctOf(backtests[at])) } : NONE;
   });
-  const rows = hasStopped(projections[0])
-    ? stoppedRows(rowOf, format)
-    : dateRows(rowOf, today, format);
+  const rows = hasStopped(projections[0]) ? stoppedRows(rowOf, format) : dateRows(rowOf, format);
+  rows[0].cells = rows[0].cells.map((cell, at) => (columns[at].needsDate ? NEEDS_DATE : cell));
   return [...rows, lasted].filter(({ cells }) => cells.some((cell) => cell !== NONE));
 }
 

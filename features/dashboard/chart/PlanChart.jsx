@@ -17,7 +17,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import { useResting } from '@/shared/live/useLive';
 import { aloud } from '@/shared/utils/numberFormat';
 import { resultPhrase } from '@/shared/utils/resultWords';
-import { capitalised, dayPhrase, longMonth } from '@/shared/utils/timeFormat';
+import { capitalised, longMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import LuckBand from '../odds/LuckBand';
 import { useOdds } from '../odds/OddsScope';
@@ -60,12 +60,12 @@ function targetPhrase(projection, end, { neededMoney }) {
   return `a target that goes from ${neededIn(0)} to ${neededIn(end)}${atDate}`;
 }
 
-function summaryOf(projection, today, format) {
+function summaryOf(projection, format) {
   const end = horizonOf(projection);
   const [from, to] = [0, end].map((month) => format.wholeMoney(shownBalanceAt(projection, month)));
   const target = targetPhrase(projection, end, format);
   const until = longMonth(dayOfMonthIndex(projection.startDay, end));
-  return `Chart: the balance goes from ${from} ${dayPhrase(projection.startDay, today)} to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection, today))}.`;
+  return `Chart: the balance goes from ${from} today to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection))}.`;
 }
 
 function bandSummaryOf(odds, { wholeMoney }) {
@@ -77,7 +77,7 @@ function bandSummaryOf(odds, { wholeMoney }) {
 
 export default function PlanChart({ mostHeight = Infinity }) {
   const { cardWidth } = useLook();
-  const { projection: saved, today, format } = useSavedPlan();
+  const { projection: saved, format } = useSavedPlan();
   const odds = useOdds();
   const resting = useResting().projection;
 
@@ -97,7 +97,7 @@ export default function PlanChart({ mostHeight = Infinity }) {
       testID="chart"
       accessible
       role="img"
-      aria-label={aloud(summaryOf(resting, today, format) + bandSummaryOf(odds, format))}
+      aria-label={aloud(summaryOf(resting, format) + bandSummaryOf(odds, format))}
       style={styles.chart}
     >
       <View aria-hidden style={styles.drawing}>

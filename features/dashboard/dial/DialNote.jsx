@@ -9,7 +9,7 @@ import { describeShift } from '@/shared/utils/resultWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
-import { selectSavedPreview, useFormat, usePlanFromNow, useToday } from '@/store/selectors';
+import { selectSavedPreview, useFormat, useToday } from '@/store/selectors';
 import { overSavingWords } from './dialWords';
 
 // The width of the longest line, in the usual text size.
@@ -27,7 +27,7 @@ const NOTES = {
     if (!shift) return 'Moves the target only, not what you save';
     const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
     const { text } = describeShift(
-      shiftBetween(baseline, withSpendingFromToday(saved.fromNow, after)),
+      shiftBetween(baseline, withSpendingFromToday(saved.projection.plan, after)),
     );
     return `If you ${after < before ? 'saved' : 'spent'} the difference from today too: ${unbroken(text)}`;
   },
@@ -35,7 +35,7 @@ const NOTES = {
 
 export default function DialNote({ mode }) {
   const { cardWidth, textScale, lineOf } = useLook();
-  const saved = { ...usePlanStore(selectSavedPreview), fromNow: usePlanFromNow() };
+  const saved = usePlanStore(selectSavedPreview);
   const format = useFormat();
   const today = useToday();
   const lines = Math.ceil((LONGEST_WIDTH * textScale) / cardWidth);

@@ -10,7 +10,7 @@ import Figure from '@/shared/components/text/Figure';
 import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
-import { usePlanFromNow, useSavedPlan } from '@/store/selectors';
+import { useSavedPlan } from '@/store/selectors';
 import { goalWords, TRY_HINT } from './goalWords';
 
 /** Two years before the projected age; with none, a round age that is some way off. */
@@ -22,7 +22,7 @@ function suggestedAge({ fiAge, ageMonths }) {
 /** `chosen` is the user's own age, or null until they have one. */
 export default function GoalAgeView({ chosen, onChoose, onTry }) {
   const { projection: saved, today, format } = useSavedPlan();
-  const plan = usePlanFromNow();
+  const { plan } = saved;
 
   const { min, max } = goalAgeLimit(plan.profile, today);
   // A later age changes nothing for a plan that has reached its target.

@@ -98,7 +98,7 @@ function tooSoonText({ accounts }, projection, format) {
 }
 
 export default function LockCard() {
-  const { plan, projection, today, format } = useSavedPlan();
+  const { plan, projection, format } = useSavedPlan();
   const delay = useMemo(() => lockDelayOf(projection), [projection]);
   const tooSoon = tooSoonText(plan, projection, format);
   if (!delay)
@@ -111,7 +111,7 @@ export default function LockCard() {
     );
 
   const text = sentences(
-    lockSentence(delay, today, format),
+    lockSentence(delay, format),
     paidInSentence(projection, delay.monthIndex, format),
     tooSoon,
   );

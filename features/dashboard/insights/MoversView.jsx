@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Landmark from 'lucide-react-native/icons/landmark';
 import { StyleSheet, View } from 'react-native';
-import { dateMovers, planFromNow, taxMovers } from '@/engine';
+import { dateMovers, taxMovers } from '@/engine';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
@@ -40,7 +40,8 @@ const UNMOVED = {
 function* moversOf(state) {
   const { plan, today } = state;
   const movers = [];
-  const nudges = dateMovers(planFromNow(plan, today), savedPreview(plan, today).projection);
+  const saved = savedPreview(plan, today).projection;
+  const nudges = dateMovers(saved.plan, saved);
   for (const mover of [...nudges, ...taxMovers(plan)]) {
     yield;
     const { projection, shift } = dialPreview(state, mover.dial);

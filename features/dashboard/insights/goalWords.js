@@ -1,5 +1,5 @@
 // The rows of "Get there by an age", and a lead line that is true of them.
-import { enteredIn, FINAL_AGE, hasLocksUntil, isLivable, leverOf, solveForAge } from '@/engine';
+import { FINAL_AGE, hasLocksUntil, isDue, isLivable, leverOf, solveForAge } from '@/engine';
 
 export const TRY_HINT = 'Shows it on the dial';
 
@@ -54,7 +54,7 @@ export function goalWords(plan, projection, age, format) {
   const isOnTime = fiAge !== null && fiAge <= age;
   const hasTime = isReached || (isOnTime && fiAge < age);
   // A plan that has reached its target is solved for today's age, so that no row would undo that.
-  const solved = isReached ? solveForAge(enteredIn(plan), 0) : solveForAge(plan, age);
+  const solved = solveForAge(plan, isReached ? 0 : age);
   const words = leverWords(format, whereToSave(projection, age * 12 - ageMonths));
 
   const dials = Object.keys(words)
@@ -71,7 +71,7 @@ export function goalWords(plan, projection, age, format) {
   });
 
   function leadOf() {
-    if (isReached) return 'You are there already.';
+    if (isReached) return `You ${isDue(projection) ? 'should be' : 'are'} there already.`;
     if (!isOnTime) return shortfallLead(rows, age);
     if (!dials.some(hasRoom)) return `Your plan gets you there${hasTime ? '' : ' just in time'}.`;
     return `You have room to spare. ${rows.length > 1 ? 'Any one of these' : 'This'} still gets you there.`;

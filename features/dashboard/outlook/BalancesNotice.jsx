@@ -1,4 +1,4 @@
-// One line under the date that asks for balances: fresh ones, or the first for a plan of events alone.
+// One line under the date that tells of a loan's end, or asks for balances: fresh ones, or the first.
 import { StyleSheet } from 'react-native';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
@@ -6,23 +6,40 @@ import Caption from '@/shared/components/text/Caption';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { BALANCES_REASONS, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { eventNames } from '@/shared/utils/resultWords';
 import { countOf } from '@/shared/utils/timeFormat';
-import { usePlanStore } from '@/store/planStore';
+import { dismissEndings } from '@/store/edits';
+import { save, usePlanStore } from '@/store/planStore';
 import {
   selectBalancesReason,
   selectEstimateCount,
   selectHasSavings,
   selectNeedsAccount,
+  useFormat,
+  usePlan,
 } from '@/store/selectors';
 import NoticeTile from './NoticeTile';
 
-const UPDATE = { action: 'Update balances', route: 'Balances' };
+const UPDATE = { action: 'Update balances', to: 'Balances' };
 const SET_UP = {
   notice: 'Only your events count so far',
   action: 'Add an account to complete Setup',
-  route: ['AccountEdit', { id: null }],
+  to: ['AccountEdit', { id: null }],
   brief: { text: 'No account yet', action: 'Complete Setup' },
 };
+
+/** Tells once of the loans and cuts that have taken effect by themselves. */
+function endingNotice({ events, profile }, { money }) {
+  const ended = events.filter(({ was }) => was);
+  if (ended.length === 0) return null;
+  const verb = ended.every(({ was }) => was === 'paymentEnds') ? 'ended' : 'took effect';
+  return {
+    notice: `${eventNames(ended, 1)} ${verb}, so you now spend ${money(profile.annualSpending)}`,
+    action: 'Got it',
+    onPress: () => save(dismissEndings()),
+    brief: { text: 'Spending fell', action: 'Got it' },
+  };
+}
 
 /** What to ask for, in full and in `brief`; or null. */
 export function useBalancesRequest() {
@@ -31,25 +48,26 @@ export function useBalancesRequest() {
   );
   const reason = usePlanStore(selectBalancesReason);
   const count = usePlanStore(selectEstimateCount);
+  const ending = endingNotice(usePlan(), useFormat());
+  if (ending) return ending;
   if (isEventsAlone) return SET_UP;
   if (!reason) return null;
 
   const asking = (notice, text) => ({ ...UPDATE, notice, brief: { text, action: UPDATE.action } });
   if (reason !== 'stale')
     return asking(BALANCES_REASONS[reason], `${MILESTONE_NAMES[reason]} is due`);
-  if (count === 0) return asking(BALANCES_REASONS.stale, 'Out of date');
   const estimates = count === 1 ? '1 balance is an estimate' : `${count} balances are estimates`;
   return asking(estimates, countOf(count, 'estimate'));
 }
 
 export function BalancesTile({ width }) {
-  const { notice, route, brief } = useBalancesRequest();
+  const { notice, to, onPress, brief } = useBalancesRequest();
   return (
     <NoticeTile
       label={`${notice}.`}
       read={() => ({ text: brief.text, isWarning: true })}
       action={brief.action}
-      to={route}
+      {...{ to, onPress }}
       width={width}
     />
   );
@@ -60,11 +78,11 @@ export default function BalancesNotice() {
   const request = useBalancesRequest();
   if (!request) return null;
 
-  const { notice, action, route } = request;
+  const { notice, action, to, onPress } = request;
   return (
     <Touchable
       label={`${notice}. ${action}`}
-      to={route}
+      {...{ to, onPress }}
       style={[styles.notice, { backgroundColor: colors.cautionTint }]}
     >
       <Caption tone="caution" center>

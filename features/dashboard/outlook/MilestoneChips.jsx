@@ -19,7 +19,9 @@ const CHIP_PADDING = SPACE.sm;
 export function useChipsHeight() {
   const { lineOf } = useLook();
   const lines = usePlanStore((state) =>
-    selectRecords(state).some(({ firstReachedAt }) => firstReachedAt) ? 2 : 1,
+    selectRecords(state).some(({ firstReachedAt, isHidden }) => firstReachedAt && !isHidden)
+      ? 2
+      : 1,
   );
   return lineOf('label') + lines * lineOf('caption') + CHIP_PADDING;
 }

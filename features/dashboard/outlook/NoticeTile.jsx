@@ -15,13 +15,13 @@ const SLACK = 1.1;
  * @param {string} props.label The notice in full, for screen readers.
  * @param {(preview: object) => { text: string, isWarning: boolean }} props.read
  */
-export default function NoticeTile({ testID, label, read, action, to, width }) {
+export default function NoticeTile({ testID, label, read, action, width, ...button }) {
   const { colors, lineOf } = useLook();
   const backgroundColor = read(useResting()).isWarning ? colors.cautionTint : colors.inset;
   return (
     <Touchable
       label={`${label} ${action}`}
-      to={to}
+      {...button}
       style={[styles.tile, { width, backgroundColor }]}
     >
       <FixedBlock height={lineOf('caption')}>

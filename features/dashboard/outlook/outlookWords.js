@@ -34,7 +34,7 @@ const CHIPS = {
   }),
   previous: () => ({ tone: 'caution', text: 'previously\nreached' }),
   projected: (date) => ({ tone: 'muted', text: shortMonth(date) }),
-  due: (date) => ({ tone: 'caution', text: `due ${shortMonth(date)}` }),
+  due: () => ({ tone: 'caution', text: 'due now' }),
   never: () => ({ tone: 'muted', text: 'not by 100' }),
 };
 
@@ -50,21 +50,20 @@ function isPartTimeNext(projection) {
 }
 
 /** The words that lead into the date. */
-function leadOf(projection, today) {
+function leadOf(projection) {
   const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return 'on this plan, your target is';
   const isPartTime = isPartTimeNext(projection);
-  if (fiMonthIndex === 0)
-    return isPartTime ? 'you could go part-time now' : 'you have enough to stop now';
   const step = isPartTime ? 'go part-time' : 'stop working';
-  return isDue(projection, fiMonthIndex, today) ? `your date to ${step}` : `you could ${step} in`;
+  if (fiMonthIndex > 0) return `you could ${step} in`;
+  if (isDue(projection)) return `your date to ${step} is`;
+  return isPartTime ? 'you could go part-time now' : 'you have enough to stop now';
 }
 
 function countdownOf(projection, today, writeUnit) {
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return 'saving more would help';
-  if (fiMonthIndex === 0) return '0 days to go';
-  if (isDue(projection, fiMonthIndex, today)) return BALANCES_REQUEST;
+  if (fiMonthIndex === 0) return isDue(projection) ? BALANCES_REQUEST : '0 days to go';
   return `${countdownText(calendarDifference(today, fiDate), writeUnit)} to go`;
 }
 
@@ -84,19 +83,19 @@ function wordsFor(projection, isPreview, records, today) {
   if (hasStopped(projection))
     return {
       lead: isPreview ? 'Preview: what can I spend?' : 'What can I spend?',
-      title: resultTitle(projection, today),
+      title: resultTitle(projection),
       age: 'Your money',
     };
-  const lead = leadOf(projection, today);
+  const lead = leadOf(projection);
   const words = {
     lead: isPreview ? `Preview: ${lead}` : capitalised(lead),
-    title: resultTitle(projection, today),
+    title: resultTitle(projection),
     age: ageOf(projection, today),
     countdown: countdownOf(projection, today),
   };
   for (const kind of MILESTONE_KINDS) {
     const { date } = milestoneOf(projection, kind);
-    const status = milestoneStatus(projection, records, kind, today);
+    const status = milestoneStatus(projection, records, kind);
     words[kind] = CHIPS[status](date, firstReachedOn(records, kind));
   }
   return words;

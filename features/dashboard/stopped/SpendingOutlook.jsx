@@ -34,7 +34,7 @@ function Reading({ name, figure, note, align, width }) {
 }
 
 function Readings() {
-  const { projection: saved, today, format } = useSavedPlan();
+  const { projection: saved, format } = useSavedPlan();
   const { cardWidth, isCramped, lineOf } = useLook();
   const spending = leverOf(saved.plan, 'spending');
   const isStacked = isCramped || format.money(spending).length > LONGEST_SIDE_BY_SIDE;
@@ -65,7 +65,7 @@ function Readings() {
         align={isStacked ? 'left' : 'right'}
         figure={{
           testID: 'lasting',
-          text: ({ projection }) => resultTitle(projection, today),
+          text: ({ projection }) => resultTitle(projection),
           tone: ({ projection }) => lastingWords(projection).tone,
         }}
         note={{ testID: 'outcome', text: ({ projection }) => outcomeText(projection, format) }}

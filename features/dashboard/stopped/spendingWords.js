@@ -1,25 +1,23 @@
 // The lines around what someone who has stopped working can spend.
 import {
-  balanceAt,
   countedEvents,
   dayOfMonthIndex,
   hasLocks,
   isOverBy,
   kindOf,
-  startsFromEstimates,
   taxPctAt,
   yearOf,
 } from '@/engine';
 import { listed } from '@/shared/constants/wording';
+import { startTotalText } from '@/shared/utils/resultWords';
 import { endsWithPartner, endText } from '@/shared/utils/endWords';
 import { yearsAhead } from '@/shared/utils/stoppedWords';
 
 /** Where the figure comes from: "a year, which is 4% of your $1,150,000". */
-export function basisText(projection, { percent, wholeMoney }) {
+export function basisText(projection, format) {
   const { plan } = projection;
-  const rate = percent(plan.assumptions.withdrawalRatePct);
-  const amount = wholeMoney(Math.max(0, Math.floor(balanceAt(projection, 0))));
-  const total = `${startsFromEstimates(projection) ? 'an estimated' : 'your'} ${amount}`;
+  const rate = format.percent(plan.assumptions.withdrawalRatePct);
+  const total = startTotalText(projection, format, 'your ');
   const counts = (event) => !kindOf(event).needsWork && !isOverBy(event, projection, 0);
   const others = [
     taxPctAt(projection, 0) > 0 && 'tax',

@@ -2,7 +2,7 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { monthAtAge, ownerAgeOf, timelineOf } from '@/engine';
+import { isCountedBy, kindOf, monthAtAge, ownerAgeOf, timelineOf } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import Caption from '@/shared/components/text/Caption';
 import { quotedName } from '@/shared/constants/wording';
@@ -16,6 +16,7 @@ import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { ask } from '@/shared/services/questions';
+import { eventNames } from '@/shared/utils/resultWords';
 import { putEvent, removeEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
@@ -93,13 +94,20 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const draft = useDraft(editFor);
   const noteOn = (preview) => draftNote(event.id, preview, { saved, today, format });
 
+  const counting = usePlanStore((state) => state.plans).filter((kept) => isCountedBy(kept, event));
+  const { isOnce, isLoan } = kindOf(event);
+
   async function askToDelete() {
-    const isConfirmed = await ask({
-      icon: Trash,
-      title: 'Delete this event?',
-      text: `${quotedName(event.name)} will be removed from your plan. To try life without it, you can switch it off instead.`,
-      confirmLabel: 'Delete',
-    });
+    // The save then asks which plans it is for, and one question is enough.
+    const isAskedOnSave = counting.length > 0 && !isLoan;
+    const isConfirmed =
+      isAskedOnSave ||
+      (await ask({
+        icon: Trash,
+        title: 'Delete this event?',
+        text: `${quotedName(event.name)} will be removed from your plan.${isLoan ? '' : ' To try life without it, you can switch it off instead.'}`,
+        confirmLabel: 'Delete',
+      }));
     if (isConfirmed && (await save(removeEvent(event.id)))) leave();
   }
 
@@ -118,6 +126,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
 
   const footnote = [
     !event.isCounted && 'This event is switched off, so your plan leaves it out.',
+    isOnce && counting.length > 0 && `A change here also changes ${eventNames(counting)}.`,
     !rules.isPartners &&
       "All ages are your own. To use a partner's, add their birth date in Profile.",
   ];

@@ -1,6 +1,7 @@
 // One event: what it is, how far it moves the date, and a switch to try the plan without it.
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { kindOf } from '@/engine';
 import Toggle from '@/shared/components/buttons/Toggle';
 import Touchable from '@/shared/components/buttons/Touchable';
 import Card from '@/shared/components/cards/Card';
@@ -56,11 +57,14 @@ function EventRow({ event, onOpen }) {
         </View>
         {!isBelow && effect}
       </Touchable>
-      <Toggle
-        label={`Count ${event.name}`}
-        isOn={event.isCounted}
-        onChange={(isOn) => save(setEventCounted(event.id, isOn))}
-      />
+      {/* A loan counts in every plan. One that an older release left off can still be switched on. */}
+      {!(kindOf(event).isLoan && event.isCounted) && (
+        <Toggle
+          label={`Count ${event.name}`}
+          isOn={event.isCounted}
+          onChange={(isOn) => save(setEventCounted(event.id, isOn))}
+        />
+      )}
     </Card>
   );
 }

@@ -26,7 +26,7 @@ function DateResult() {
     <>
       <Caption center>With these events</Caption>
       <Figure testID="events-date" variant="display" role="status" center>
-        {resultTitle(saved, today)}
+        {resultTitle(saved)}
       </Figure>
       <AppText variant="small" center style={styles.comparison}>
         {shift.months > 0 && (
@@ -38,7 +38,7 @@ function DateResult() {
         <AppText variant={shift.months > 0 ? 'caption' : 'small'} tone="muted">
           {!shift.months && !['gained', 'lost'].includes(shift.kind)
             ? 'The same as without them'
-            : `Without them: ${resultTitle(without, today)}`}
+            : `Without them: ${resultTitle(without)}`}
         </AppText>
       </AppText>
       {shortfall && (

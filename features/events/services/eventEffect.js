@@ -7,11 +7,9 @@ import {
   kindOf,
   lockDelayOf,
   monthsOf,
-  planFromNow,
   project,
   shiftBetween,
   shortfallOf,
-  startsFromEstimates,
   statusOf,
   supportedSpending,
   targetAt,
@@ -20,20 +18,19 @@ import {
   withLever,
 } from '@/engine';
 import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
+import { projectionOf } from '@/store/preview';
 
 const FLOAT_NOISE = 1e-6;
 
-const projectFromNow = memoizeOne((saved, today) => {
-  const plan = planFromNow(saved, today);
-  return { plan, counted: project(plan) };
-});
+const projected = memoizeOne(projectionOf);
 
 /**
  * The projections of a saved plan with some events `counted` and `without` them, and the `shift` that
- * they make. Both start this month, or the months since the last balance would pass for their effect.
+ * they make.
  */
 export function compareWithout(events, saved, today) {
-  const { plan, counted } = projectFromNow(saved, today);
+  const counted = projected(saved, today);
+  const { plan } = counted;
   const without = project({ ...plan, events: plan.events.filter((one) => !events.includes(one)) });
   return { counted, without, shift: shiftBetween(without, counted) };
 }
@@ -84,8 +81,6 @@ function whyDateIsUnmoved(event, projection, without) {
   if (event.amount === 0 && !pausesSaving) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
   if (stop === 0) return 'You have enough to stop with it or without it';
-  if (stop === 1 && startsFromEstimates(projection))
-    return 'By next month you should have enough with it or without it';
   if (needsWork && from >= stop) return 'You stop working before it starts';
   if (needsWork && !pausesSaving && isWithinBreak(projection, from, Math.min(until, stop)))
     return 'It falls in a career break, when all saving pauses';
@@ -110,7 +105,7 @@ export function effectOf(event, plan, projection, today, format) {
   if (!event.isCounted) return { text: 'off', tone: 'muted' };
   if (stoppedOn && kindOf(event).needsWork)
     return { text: 'past', tone: 'muted', note: 'It counts only while you work' };
-  if (arrivedOneOffs(plan, today).includes(event))
+  if (arrivedOneOffs(plan).includes(event))
     return {
       text: 'due',
       tone: 'caution',

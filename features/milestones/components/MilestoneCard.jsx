@@ -9,7 +9,6 @@ import {
   ageInMonths,
   firstReachedOn,
   hasMovingTarget,
-  isDue,
   milestoneOf,
   milestoneStatus,
 } from '@/engine';
@@ -24,14 +23,7 @@ import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { MILESTONE_NAMES, NOT_REACHED } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { ask } from '@/shared/services/questions';
-import {
-  ageAt,
-  dayPhrase,
-  longDay,
-  longMonth,
-  shortDay,
-  spanText,
-} from '@/shared/utils/timeFormat';
+import { ageAt, longDay, longMonth, spanText } from '@/shared/utils/timeFormat';
 import { clearMilestone } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { selectRecords, useHasSavings, useSavedPlan } from '@/store/selectors';
@@ -55,8 +47,7 @@ export default function MilestoneCard({ kind }) {
   const records = usePlanStore(selectRecords);
 
   const { monthIndex, date, amount } = milestoneOf(projection, kind);
-  const status = milestoneStatus(projection, records, kind, today);
-  const hasArrived = isDue(projection, monthIndex, today);
+  const status = milestoneStatus(projection, records, kind);
   const { text, tone, fill } = STATUSES[status === 'never' && !hasSavings ? 'unknown' : status];
   const isReached = status === 'reached';
   const reachedOn = firstReachedOn(records, kind) ?? (isReached && date);
@@ -100,18 +91,14 @@ export default function MilestoneCard({ kind }) {
       {monthIndex > 0 && (
         <ValueRow
           text={`${reachedOn ? 'Again at' : 'At'} age ${ageAt(projection, monthIndex)}`}
-          value={`${hasArrived ? 'due ' : ''}${longMonth(date)}`}
+          value={longMonth(date)}
         />
       )}
       {reachedOn && hasSavings && monthIndex === null && (
         <ValueRow text="Again" value={NOT_REACHED} />
       )}
       <ValueRow
-        text={
-          isAmountForNow
-            ? `Amount needed ${dayPhrase(projection.startDay, today, shortDay)}`
-            : 'Amount needed'
-        }
+        text={isAmountForNow ? 'Amount needed today' : 'Amount needed'}
         value={format.neededMoney(amount)}
       />
       {status === 'previous' && <LinkButton title="Clear this record" onPress={askToClear} />}

@@ -35,11 +35,11 @@ function halfway({ projection }) {
   return hasLocks(projection) ? `${meaning}, locked accounts included.` : `${meaning}.`;
 }
 
-function full({ projection, today, format }) {
+function full({ projection, format }) {
   const source = needsNoSavings(projection) ? 'the money that comes in' : 'your savings';
   const meaning = `When ${source} can pay for your spending, and work becomes a choice.`;
   const delay = lockDelayOf(projection);
-  return delay ? `${meaning} ${lockSentence(delay, today, format)}` : meaning;
+  return delay ? `${meaning} ${lockSentence(delay, format)}` : meaning;
 }
 
 /** By kind, each a function of `{ plan, projection, today, format }`. */

@@ -10,7 +10,7 @@ import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLook } from '@/shared/hooks/useLook';
 import { useFormat } from '@/store/selectors';
 import { stopWords, totalWords } from '../services/oddsWords';
-import { monthNow, stopsAround } from '../services/stops';
+import { stopsAround } from '../services/stops';
 
 const NARROW = 300;
 
@@ -19,13 +19,12 @@ const NARROW = 300;
  * @param {(month: number | null) => void} props.onStop Null is the plan's own month.
  */
 export default function StopCard({ stop, answer, isStale, onStop }) {
-  const { preview, month, today, hasStopped } = stop;
+  const { preview, month, hasStopped } = stop;
   const { projection } = preview;
   const format = useFormat();
   const { isCramped, cardWidth } = useLook();
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
-  const now = monthNow(projection, today);
-  const { earlier, later } = stopsAround(projection, now, month);
+  const { earlier, later } = stopsAround(projection, month);
   const when = stopWords(stop);
   const total = totalWords(stop, format);
   useAnnouncement(isStale ? null : `${when.join(' ')}, ${total}, ${answer.spoken}`);
@@ -71,7 +70,7 @@ export default function StopCard({ stop, answer, isStale, onStop }) {
       {line(answer.caption)}
       {!hasStopped && (
         <View style={styles.jumps}>
-          <LinkButton repeats title="Now" style={styles.jump} onPress={() => onStop(now)} />
+          <LinkButton repeats title="Now" style={styles.jump} onPress={() => onStop(0)} />
           {projection.fiMonthIndex !== null && (
             <LinkButton repeats title="My date" style={styles.jump} onPress={() => onStop(null)} />
           )}

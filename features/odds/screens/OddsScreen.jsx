@@ -16,12 +16,12 @@ import Choices from '@/shared/forms/fields/Choices';
 import { useFieldReveal } from '@/shared/forms/useFieldReveal';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { endText } from '@/shared/utils/endWords';
-import { useFormat, useHasSavings, useToday } from '@/store/selectors';
+import { useFormat, useHasSavings } from '@/store/selectors';
 import AssumedView from '../components/AssumedView';
 import MarketsView from '../components/MarketsView';
 import { useRateTrial } from '../hooks/useRateTrial';
 import { trialSentence } from '../services/oddsWords';
-import { firstStop, monthNow, stopOf } from '../services/stops';
+import { firstStop, stopOf } from '../services/stops';
 
 const VIEWS = [
   { value: 'assumed', label: 'As you assume' },
@@ -46,16 +46,14 @@ function TrialCard({ trial }) {
 
 /** The stop that both views show, and how to choose its month. Null is the plan's own month. */
 function useStop(preview) {
-  const today = useToday();
   const { projection } = preview;
   const { ageMonths, lastMonthIndex, stoppedIn } = projection;
-  const now = monthNow(projection, today);
-  // Kept as an age, since a save can move the month that the projection counts from.
+  // Kept as an age, since a new month moves the month that the projection counts from.
   const [age, setAge] = useState(null);
-  const chosen = age === null ? firstStop(projection, now) : age - ageMonths;
-  const month = stoppedIn === null ? clampTo(chosen, { min: 0, max: lastMonthIndex }) : now;
+  const chosen = age === null ? firstStop(projection) : age - ageMonths;
+  const month = stoppedIn === null ? clampTo(chosen, { min: 0, max: lastMonthIndex }) : 0;
   return [
-    useMemo(() => stopOf(preview, month, today), [month, preview, today]),
+    useMemo(() => stopOf(preview, month), [month, preview]),
     (next) => setAge(next === null ? null : ageMonths + next),
   ];
 }

@@ -5,13 +5,11 @@ import {
   LIMITS,
   mostSafeSpending,
   pathsOf,
-  planFromNow,
   project,
   SAFE_PCT,
   withLever,
 } from '@/engine';
 import { lastedPctOf } from '@/store/odds';
-import { monthNow, testedIn } from './stops';
 
 /** For each projection, whether stopping is safe in each month that has been tried. */
 const verdicts = new WeakMap();
@@ -40,18 +38,17 @@ function* search(count, candidateAt, passes) {
   return null;
 }
 
-function searchSafeMonth(preview, after, today) {
-  const first = Math.max(monthNow(preview.projection, today), after + 1);
+function searchSafeMonth({ projection }, after) {
   return search(
-    preview.projection.lastMonthIndex - first,
-    (index) => first + index,
-    (month) => isSafeStop(testedIn(preview, month, today)),
+    projection.lastMonthIndex - after - 1,
+    (index) => after + 1 + index,
+    (monthIndex) => isSafeStop({ projection, monthIndex }),
   );
 }
 
 /** The highest lower withdrawal rate, in tenths, whose own date is safe. */
-function searchSafeRate(preview, today) {
-  const current = planFromNow(preview.plan, today);
+function searchSafeRate(preview) {
+  const current = preview.projection.plan;
   const firstTenths = Math.ceil(current.assumptions.withdrawalRatePct * 10) - 1;
   return search(
     firstTenths - LIMITS.withdrawalRatePct.min * 10 + 1,
@@ -71,14 +68,14 @@ function searchSafeRate(preview, today) {
  * `{ safeMonth }`. Null means that none exists.
  * @param {object} stop From `withBacktest`.
  */
-export function* findingsFor({ preview, month, today, tested, hasStopped, result }) {
+export function* findingsFor({ preview, month, tested, hasStopped, result }) {
   const { projection, monthIndex } = tested;
   yield { paths: yield* pathsOf(projection, result) };
   const spending = yield* mostSafeSpending(projection, monthIndex);
   yield { spending: isAboveFloor(projection.plan, spending) ? spending : null };
   if (hasStopped || isSafeResult(result)) return;
   if (month === preview.projection.fiMonthIndex) {
-    const found = yield* searchSafeRate(preview, today);
+    const found = yield* searchSafeRate(preview);
     yield {
       safeRate: found && {
         value: found.plan.assumptions.withdrawalRatePct,
@@ -86,5 +83,5 @@ export function* findingsFor({ preview, month, today, tested, hasStopped, result
       },
     };
   }
-  yield { safeMonth: yield* searchSafeMonth(preview, month, today) };
+  yield { safeMonth: yield* searchSafeMonth(preview, month) };
 }

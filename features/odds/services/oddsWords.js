@@ -1,35 +1,25 @@
 // A backtest in words. `result` is the engine's, for a month of `projection`.
-import {
-  ageIn,
-  balanceAt,
-  covers,
-  dayOfMonthIndex,
-  shownBalanceAt,
-  startsFromEstimates,
-} from '@/engine';
+import { ageIn, balanceAt, covers, dayOfMonthIndex, shownBalanceAt } from '@/engine';
 import { listed } from '@/shared/constants/wording';
+import { startTotalText } from '@/shared/utils/resultWords';
 import { ageText, endText } from '@/shared/utils/endWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
 import { lockedOutPctOf } from '@/store/odds';
 import { failedSpans, recordYears } from './startYears';
-import { monthNow } from './stops';
 
 /** In two parts, so that large text can give each a line. */
-export function stopWords({ preview: { projection }, month, today, tested, hasStopped }) {
-  const now = monthNow(projection, today);
-  const age = `at ${ageIn(tested.projection, tested.monthIndex)}`;
+export function stopWords({ preview: { projection }, month, hasStopped }) {
+  const age = `at ${ageIn(projection, month)}`;
   if (hasStopped) return ['From now,', age];
-  if (month === now) return ['If you stop now,', age];
-  const date = longMonth(dayOfMonthIndex(projection.startDay, month));
-  return [month < now ? 'If you had stopped' : 'If you stop', `in ${date}, ${age}`];
+  if (month === 0) return ['If you stop now,', age];
+  return ['If you stop', `in ${longMonth(dayOfMonthIndex(projection.startDay, month))}, ${age}`];
 }
 
 /** The total that a stop is tested with. */
-export function totalWords({ tested: { projection, monthIndex }, hasStopped }, { wholeMoney }) {
-  const total = wholeMoney(shownBalanceAt(projection, monthIndex));
-  if (hasStopped && startsFromEstimates(projection)) return `with an estimated ${total}`;
-  return monthIndex === 0 ? `with your balances of ${total}` : `with a projected ${total}`;
-}
+export const totalWords = ({ preview: { projection }, month }, format) =>
+  month === 0
+    ? `with ${startTotalText(projection, format, 'your balances of ')}`
+    : `with a projected ${format.wholeMoney(shownBalanceAt(projection, month))}`;
 
 /** What a rate from `useRateTrial` changes. */
 export function trialSentence({ preview: { plan, projection }, before, hasDial }, format) {

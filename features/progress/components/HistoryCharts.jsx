@@ -1,6 +1,9 @@
 // Where the history stands against the plan, and its charts of the total and the date.
+import Ruler from 'lucide-react-native/icons/ruler';
 import { memo } from 'react';
-import { entryOf, isCheckIn, monthsBetween } from '@/engine';
+import { StyleSheet } from 'react-native';
+import { isCheckIn, monthsBetween } from '@/engine';
+import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
 import LineChart from '@/shared/components/charts/LineChart';
@@ -8,14 +11,18 @@ import LineKeys from '@/shared/components/charts/LineKeys';
 import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
+import { SPACE } from '@/shared/constants/theme';
+import { ask } from '@/shared/services/questions';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { longDay } from '@/shared/utils/timeFormat';
-import { useFormat, useSavedPlan } from '@/store/selectors';
+import { measureFromToday } from '@/store/edits';
+import { save } from '@/store/planStore';
+import { useFormat, usePlan, useSavedPlan } from '@/store/selectors';
 import {
   amountLevels,
   dateLevels,
   datePoints,
-  expectedPoints,
+  plannedPoints,
   timeAxis,
   totalPoints,
 } from '../services/historyLines';
@@ -39,12 +46,28 @@ function ChartCard({ title, testID, summary, note, children }) {
   );
 }
 
+async function askToMeasure() {
+  const isConfirmed = await ask({
+    icon: Ruler,
+    tone: 'accent',
+    title: 'Measure from today?',
+    text: 'Ahead or behind starts again from zero. Your date and your history stay as they are.',
+    confirmLabel: 'Measure from today',
+  });
+  if (isConfirmed) save(measureFromToday());
+}
+
 /** How far ahead or behind the user is; or, until a check-in has shown that, their total. */
 export function Standing({ entries }) {
   const format = useFormat();
-  const standing = standingWords(entries, format);
+  const { books } = usePlan().profile;
+  if (books.standing)
+    return (
+      <HeroCard testID="progress-gap" {...standingWords(books, format)}>
+        <LinkButton title="Measure from today" onPress={askToMeasure} style={styles.measure} />
+      </HeroCard>
+    );
   const { day, total, hasEstimates } = entries.at(-1);
-  if (standing) return <HeroCard testID="progress-gap" {...standing} />;
   return (
     <HeroCard
       testID="progress-total"
@@ -59,15 +82,15 @@ export function Standing({ entries }) {
 function HistoryCharts({ entries, checkIns }) {
   const { projection, format } = useSavedPlan();
   const isWorking = !hasStopped(projection);
-  const expected = expectedPoints(checkIns);
+  const expected = plannedPoints(checkIns);
   const amounts = [
     ...(expected
-      ? [{ ...DASHED, name: 'What your plan expected', testID: 'expected-line', points: expected }]
+      ? [{ ...DASHED, name: 'Planned', testID: 'expected-line', points: expected }]
       : []),
     { ...SOLID, name: 'Your total', testID: 'total-line', points: totalPoints(entries) },
   ];
   // The plan can have changed since the last check-in, and this must agree with the Dashboard.
-  const now = entryOf(projection, projection.startDay);
+  const now = { day: projection.startDay, fiDate: projection.fiDate };
   const dated = checkIns.every(({ day }) => monthsBetween(day, now.day) > 0)
     ? [...checkIns, now]
     : checkIns;
@@ -121,3 +144,5 @@ function HistoryCharts({ entries, checkIns }) {
 }
 
 export default memo(HistoryCharts);
+
+const styles = StyleSheet.create({ measure: { alignSelf: 'center', marginBottom: -SPACE.mid } });

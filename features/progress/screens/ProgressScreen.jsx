@@ -61,7 +61,7 @@ export default function ProgressScreen() {
   const rows = useMemo(() => [...entries, TOP].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);
   const reason = usePlanStore(selectBalancesReason);
-  const hasStanding = checkIns.length > 1 || checkIns[0]?.gap !== undefined;
+  const hasStanding = Boolean(usePlan().profile.books.standing) || checkIns.length > 1;
   const hasTotals = checkIns.length < entries.length;
 
   const top = (

@@ -1,5 +1,5 @@
 // The history as points and axes. Months are spaced by the calendar, so a gap keeps its length.
-import { dayOfMonthIndex, isReached, monthNumberOf, runningGaps } from '@/engine';
+import { dayOfMonthIndex, isReached, monthNumberOf } from '@/engine';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { shortMonth } from '@/shared/utils/timeFormat';
 
@@ -34,14 +34,13 @@ export function timeAxis(entries) {
 export const totalPoints = (entries) =>
   entries.map(({ day, total }) => ({ month: monthNumberOf(day), amount: total }));
 
-/** Each total less the gaps up to it, from the entry before the first gap; or null if there is none. */
-export function expectedPoints(entries) {
-  const gaps = runningGaps(entries);
-  const first = gaps.findIndex((gap) => gap !== null);
+/** Each check-in's planned total, from the one before the first that has a standing; or null if none has. */
+export function plannedPoints(entries) {
+  const first = entries.findIndex(({ ahead }) => ahead !== undefined);
   if (first < 0) return null;
   return totalPoints(entries).map(({ month, amount }, at) => ({
     month,
-    amount: at < first - 1 ? null : amount - (gaps[at] ?? 0),
+    amount: at < first - 1 ? null : Math.max(0, amount - (entries[at].ahead ?? 0)),
   }));
 }
 

@@ -1,7 +1,7 @@
 // The history in words: a summary of each chart, and the lines of an entry.
-import { aheadBy, isReached, moveBetween, runningGaps, shownProgress } from '@/engine';
+import { isReached, moveBetween, shownProgress } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
-import { describeShift, entryTotal, shiftPhrase } from '@/shared/utils/resultWords';
+import { describeShift, entryTotal, shiftPhrase, standingText } from '@/shared/utils/resultWords';
 import {
   capitalised,
   countOf,
@@ -15,37 +15,23 @@ import {
 export function shareText(entry, { neededMoney }) {
   const { total, fiNumber } = entry;
   const progressPct = fiNumber > 0 ? (total * 100) / fiNumber : 0;
-  const share = shownProgress({ fiMonthIndex: isReached(entry) ? 0 : null, progressPct });
+  const share = shownProgress({ isReached: isReached(entry) && !entry.hasEstimates, progressPct });
   return `${share}% of ${neededMoney(fiNumber)}`;
 }
 
-/** `words` are what a gap is called when it is too small to speak of, above the plan and below it. */
-function gapText(gap, total, [none, above, below], { wholeMoney }) {
-  const ahead = aheadBy(gap, total);
-  return ahead === 0 ? none : `${wholeMoney(Math.abs(ahead))} ${ahead > 0 ? above : below}`;
-}
+/** The books' standing, as the props of a `HeroCard`. */
+export const standingWords = ({ standing, since }, format) => ({
+  name: `Against your plan, since ${longMonth(since)}`,
+  figure: capitalised(standingText(standing, format)),
+  text: `As of ${longDay(standing.day)}`,
+});
 
-const STANDING = ['On plan', 'ahead', 'behind'];
-const ONE_GAP = ['As expected', 'more than expected', 'less than expected'];
-
-/** The months' gaps added up, as the props of a `HeroCard`; or null if no month has one. */
-export function standingWords(entries, format) {
-  const first = entries.findIndex(({ gap }) => gap !== undefined);
-  if (first < 0) return null;
-  const last = entries.at(-1);
-  return {
-    name:
-      first > 0
-        ? `Against your plan, since ${longMonth(entries[first - 1].day)}`
-        : 'Against your plan',
-    figure: gapText(runningGaps(entries).at(-1), last.total, STANDING, format),
-    text: `Your total on ${longDay(last.day)} was ${entryTotal(last, format)}`,
-  };
-}
-
-/** An entry's own gap, and whether its total is partly an estimate; or ''. */
-export const entryNote = ({ gap, total, hasEstimates }, format) =>
-  [gap !== undefined && gapText(gap, total, ONE_GAP, format), hasEstimates && 'Partly estimated']
+/** The planned total of an entry's day, and whether its own is partly an estimate; or ''. */
+export const entryNote = ({ ahead, total, hasEstimates }, { wholeMoney }) =>
+  [
+    ahead !== undefined && `Planned: ${wholeMoney(Math.max(0, total - ahead))}`,
+    hasEstimates && 'Partly estimated',
+  ]
     .filter(Boolean)
     .join(' · ');
 

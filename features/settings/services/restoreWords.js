@@ -83,7 +83,7 @@ function contentsOf(state) {
     history.length > 0 ? `${countOf(history.length, 'month')} of history` : 'no history',
     ...(plans.length > 0 ? [countOf(plans.length, 'kept plan')] : []),
   ]);
-  return `${holdings}. ${capitalised(resultPhrase(projectionOf(plan, today), today))}.`;
+  return `${holdings}. ${capitalised(resultPhrase(projectionOf(plan, today)))}.`;
 }
 
 /** What a restore would replace, or null if nothing. */
