@@ -1,6 +1,6 @@
 // How far could luck move the date? History's swings around the user's own average return.
 import { covers, leverOf, poolsOf } from '../plan';
-import { MARGIN, openLedger, project, requiredIn, targetIn, workMonth } from '../projection';
+import { MARGIN, openLedger, project, requiredIn, targetIn, work } from '../projection';
 import { atRanks, mixOf, startCount } from './record';
 import { finish } from './work';
 
@@ -14,7 +14,7 @@ export function* rangeOf({ plan, targets, fiMonthIndex }, bandMonth = -1) {
   const { run, schedule, knownTargets } = targets;
   const { lastMonth } = schedule;
   const { months, mean } = mixOf(leverOf(plan, 'stockSharePct'));
-  const scale = run.growth / mean;
+  const growths = months.map((growth) => growth * (run.growth / mean));
   const pools = poolsOf(plan.accounts);
   const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
 
@@ -22,14 +22,13 @@ export function* rangeOf({ plan, targets, fiMonthIndex }, bandMonth = -1) {
   function dateFrom(start) {
     const ledger = openLedger(pools, plan, schedule);
     let date = Infinity;
-    for (let month = 0; month <= lastMonth && (month <= date || month <= bandMonth); month++) {
-      const { total } = ledger;
-      if (month % 12 === 0 && month <= bandMonth) totals[month / 12].push(total);
-      const isNear =
-        month < date && total + MARGIN >= (knownTargets[month] ?? targetIn(targets, month));
+    function visit(month, total) {
+      if (month <= bandMonth && month % 12 === 0) totals[month / 12].push(total);
+      const isNear = month < date && !(total + MARGIN < knownTargets[month]);
       if (isNear && covers(total, requiredIn(targets, month, ledger.rows))) date = month;
-      workMonth(ledger, months[(start + month) % months.length] * scale);
+      return month >= date && month >= bandMonth;
     }
+    if (!visit(0, ledger.firstTotal)) work(ledger, lastMonth, growths, start, visit);
     return date;
   }
 

@@ -17,7 +17,7 @@ function rowOf(account, { inflationPct }, timeline) {
     count: account.count ?? 1,
     /** Null for an invested account, which grows as the markets do. */
     ownGrowth: steady ? monthlyGrowthOf(account.returnPct ?? inflationPct, inflationPct) : null,
-    keepUpTo: steady ? (account.keepUpTo ?? null) : null,
+    keepUpTo: steady ? (account.keepUpTo ?? Infinity) : Infinity,
     taxedShare: (account.taxedPct ?? 100) / 100,
     paidIn: account.paidIn ?? null,
     opensIn: unlockMonthOf(account, timeline),
@@ -41,7 +41,7 @@ function openRows(ledger, month) {
  * Adds an amount to some rows in proportion to their balances, or takes a negative one from them.
  * @returns What they could not give, as a negative amount; or 0.
  */
-export function share(rows, amount) {
+function share(rows, amount) {
   if (rows.length === 1) {
     const row = rows[0];
     const balance = row.balance + amount;
@@ -64,10 +64,11 @@ export function share(rows, amount) {
   return amount - moved;
 }
 
-/** Step 5: puts loose money into the open accounts, or takes it from them. It returns the shortfall. */
+/** Step 5: puts loose money into the open accounts, or takes it from them. What is missing is the shortfall. */
 function place(ledger, loose) {
-  const missing = share(ledger.invested, loose);
-  return missing < 0 ? 0 - share(ledger.steady, missing) : 0;
+  const { invested, steady } = ledger;
+  const missing = share(invested, loose);
+  ledger.shortfall = 0 - (missing < 0 && steady.length > 0 ? share(steady, missing) : missing);
 }
 
 /**
@@ -87,73 +88,84 @@ export function openLedger(accounts, { assumptions, otherSavings = 0 }, schedule
     stretch: schedule.first,
     month: 0,
     rows,
-    total,
+    firstTotal: total,
     shortfall: 0,
-    /** In the last step: contributions with extra saving, and recurring events. */
-    putIn: 0,
-    events: 0,
+    contributions: rows.reduce((sum, { contribution }) => sum + contribution, 0),
     /** All that has come or gone so far with no account of its own. */
     unplaced: 0,
   };
   openRows(ledger, 0);
-  if (otherSavings < 0) ledger.shortfall = place(ledger, otherSavings);
+  if (otherSavings < 0) place(ledger, otherSavings);
   return ledger;
 }
 
-/** Moves a ledger on by a month of work, in which invested money is multiplied by `growth`. */
-export function workMonth(ledger, growth) {
+/**
+ * Takes a ledger through months of work, up to `lastMonth`.
+ * @param {number[]} growths What invested money is multiplied by, month after month from the place `start`.
+ *   After its end, the list begins again.
+ * @param {(month: number, total: number, putIn: number, events: number) => boolean | void} [visit] Is given each
+ *   month, with its contributions and extra saving, and its recurring events. True abandons the ledger there.
+ */
+export function work(ledger, lastMonth, growths, start, visit) {
   const { schedule, rows } = ledger;
-  const last = ledger.month;
-  const month = (ledger.month = last + 1);
-  if (last === ledger.stretch.to) ledger.stretch = ledger.stretch.next;
-  if (month === ledger.nextOpening) openRows(ledger, month);
-  const { stretch } = ledger;
-  const { saves, workingFixed } = stretch;
-  const raise =
-    schedule.savingGrowth === 1
-      ? saves
-      : saves * schedule.savingGrowth ** Math.floor((last + schedule.monthsSinceRaise) / 12);
+  const rowCount = rows.length;
+  const growthCount = growths.length;
+  const leftByInflation = fixedWorthIn(schedule, 1);
+  let { month } = ledger;
 
-  // Steps 1 and 2: growth, and contributions.
-  let held = 0;
-  let contributed = 0;
-  let overflow = 0;
-  for (let at = rows.length - 1; at >= 0; at--) {
-    const row = rows[at];
-    const contribution = row.contribution * raise;
-    let balance = row.balance * (row.ownGrowth || growth) + contribution;
-    if (row.paidIn !== null) row.paidIn = row.paidIn * fixedWorthIn(schedule, 1) + contribution;
-    if (row.keepUpTo !== null && balance > row.keepUpTo && row.opensIn <= month) {
-      overflow += balance - row.keepUpTo;
-      balance = row.keepUpTo;
+  // Each round is some months in which no event, lock or raise changes what is paid.
+  while (month < lastMonth) {
+    if (month === ledger.stretch.to) ledger.stretch = ledger.stretch.next;
+    if (month + 1 === ledger.nextOpening) openRows(ledger, month + 1);
+    const { to, saves, working, workingFixed, windfall, purchase } = ledger.stretch;
+    const { savingGrowth, monthsSinceRaise } = schedule;
+    const years = Math.floor((month + monthsSinceRaise) / 12);
+    const nextRaise = savingGrowth === 1 ? Infinity : 12 * (years + 1) - monthsSinceRaise;
+    const end = Math.min(lastMonth, to, ledger.nextOpening - 1, nextRaise);
+    const raise = saves * savingGrowth ** years;
+    const extra = saves * schedule.extraSaving;
+    const putIn = ledger.contributions * raise + extra;
+    let fixed = workingFixed && workingFixed * fixedWorthIn(schedule, month);
+
+    while (month < end) {
+      const growth = growths[(start + month++) % growthCount];
+      const events = working + fixed;
+      fixed *= leftByInflation;
+
+      // Steps 1 to 3: growth, contributions, and loose money.
+      let loose = extra + events;
+      let total = 0;
+      for (let at = 0; at < rowCount; at++) {
+        const row = rows[at];
+        let balance = row.balance * (row.ownGrowth || growth) + row.contribution * raise;
+        if (row.paidIn !== null)
+          row.paidIn = row.paidIn * leftByInflation + row.contribution * raise;
+        if (balance > row.keepUpTo && row.opensIn <= month) {
+          loose += balance - row.keepUpTo;
+          balance = row.keepUpTo;
+        }
+        total += row.balance = balance;
+      }
+
+      if (loose !== 0 || ledger.shortfall !== 0 || month === to) {
+        ledger.unplaced += loose < 0 ? -loose : loose;
+        total += loose -= ledger.shortfall;
+        // Step 4: one-offs. A purchase takes steady money first.
+        if (month === to) {
+          loose += windfall + share(ledger.steady, -purchase);
+          total += windfall - purchase;
+          ledger.unplaced += windfall + purchase;
+        }
+        place(ledger, loose);
+      }
+      if (visit?.(month, total, putIn, events)) return;
     }
-    held += row.balance = balance;
-    contributed += contribution;
+    ledger.month = month;
   }
-
-  // Step 3: loose money.
-  const extra = schedule.extraSaving * saves;
-  const events = stretch.working + (workingFixed && workingFixed * fixedWorthIn(schedule, last));
-  let loose = extra + events + overflow;
-  ledger.unplaced += loose < 0 ? -loose : loose;
-  loose -= ledger.shortfall;
-  ledger.total = held + loose;
-  ledger.putIn = contributed + extra;
-  ledger.events = events;
-
-  // Step 4: one-offs. A purchase takes steady money first.
-  if (month === stretch.to) {
-    const { windfall, purchase } = stretch;
-    loose += windfall + share(ledger.steady, -purchase);
-    ledger.total += windfall - purchase;
-    ledger.unplaced += windfall + purchase;
-  }
-
-  ledger.shortfall = loose === 0 ? 0 : place(ledger, loose);
 }
 
 /**
- * The same once work has stopped. Nothing is saved, and the open accounts pay the month's `need` as far as
+ * Moves a ledger on by a month once work has stopped. Nothing is saved, and the open accounts pay the month's `need` as far as
  * they can: there is no later pay to make up a shortfall from.
  */
 export function drawMonth(ledger, growth, need) {

@@ -1,64 +1,73 @@
 // A plan's ledger at its own return, with a record of every month so far. It goes only as far as it is asked.
 import { covers, leverOf, monthlyGrowthOf, poolsOf } from '../plan';
-import { openLedger, taxedShareOf, workMonth } from './ledger';
+import { openLedger, taxedShareOf, work } from './ledger';
 import { scheduleOf } from './schedule';
 
 /**
  * @typedef {object} State The ledger in a month.
  * @property {number} total
  * @property {number} shortfall
+ * @property {number} tax The one rate, as a fraction, on all that would be drawn after stopping then.
  * @property {number} putIn Contributions and extra saving in the step that led here; and recurring `events`.
  */
-
-function record(run) {
-  const { ledger, states, amounts } = run;
-  const { rows, total, shortfall, putIn, events } = ledger;
-  if (shortfall > 0 && !covers(0, shortfall))
-    run.firstShortMonth = Math.min(run.firstShortMonth, ledger.month);
-  states[states.length] = { total, shortfall, putIn, events };
-  for (let at = 0, next = amounts.length; at < rows.length; at++) {
-    amounts[next++] = rows[at].balance;
-    amounts[next++] = rows[at].paidIn;
-  }
-}
 
 export function runOf(plan, schedule = scheduleOf(plan)) {
   const { nominalReturnPct, inflationPct } = plan.assumptions;
   const ledger = openLedger(poolsOf(plan.accounts), plan, schedule);
+  const { rows } = ledger;
   const run = {
     schedule,
     ledger,
     growth: monthlyGrowthOf(nominalReturnPct, inflationPct),
     taxRate: leverOf(plan, 'retirementTaxPct') / 100,
+    /** @type {State[]} */
     states: [],
     firstShortMonth: Infinity,
-    /** Each row's balance and paid-in sum, month after month. */
+    /** Each row's balance, and any paid-in sum, month after month. */
     amounts: [],
-    rows: ledger.rows.map((row) => ({ ...row })),
+    rows: rows.map((row) => ({ ...row })),
   };
-  record(run);
+  recorderOf(run)(0, ledger.firstTotal, 0, 0);
   return run;
 }
 
+function recorderOf(run) {
+  const { ledger, states, amounts, taxRate } = run;
+  const { rows } = ledger;
+  return (month, total, putIn, events) => {
+    const { shortfall } = ledger;
+    if (shortfall > 0 && month < run.firstShortMonth && !covers(0, shortfall))
+      run.firstShortMonth = month;
+    const tax = taxRate && taxRate * taxedShareOf(rows);
+    let next = amounts.length;
+    states[month] = { total, shortfall, tax, putIn, events, firstAmount: next };
+    for (let at = 0; at < rows.length; at++) {
+      const row = rows[at];
+      amounts[next++] = row.balance;
+      if (row.paidIn !== null) amounts[next++] = row.paidIn;
+    }
+  };
+}
+
+/** A search asks for one month after another, and the ledger is quicker over many at once. */
+const MONTHS_AHEAD = 24;
+
 /** @returns {State} */
 export function stateAt(run, month) {
-  while (run.states.length <= month) {
-    workMonth(run.ledger, run.growth);
-    record(run);
-  }
+  if (month >= run.states.length)
+    work(run.ledger, month + MONTHS_AHEAD, [run.growth], 0, recorderOf(run));
   return run.states[month];
 }
 
 /** The ledger's rows as they stood in a month. The next call reuses them, so read them at once. */
 export function rowsAt(run, month) {
   const { rows, amounts } = run;
-  stateAt(run, month);
-  for (let at = 0, next = 2 * month * rows.length; at < rows.length; at++) {
-    rows[at].balance = amounts[next++];
-    rows[at].paidIn = amounts[next++];
+  for (let at = 0, next = stateAt(run, month).firstAmount; at < rows.length; at++) {
+    const row = rows[at];
+    row.balance = amounts[next++];
+    if (row.paidIn !== null) row.paidIn = amounts[next++];
   }
   return rows;
 }
 
-/** The one rate of tax, as a fraction, on all that is drawn after stopping in a month. */
-export const taxIn = (run, month) => run.taxRate && run.taxRate * taxedShareOf(rowsAt(run, month));
+export const taxIn = (run, month) => run.taxRate && stateAt(run, month).tax;

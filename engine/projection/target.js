@@ -161,8 +161,8 @@ export function firstEnoughMonth(targets, lastMonth) {
   let floor = -Infinity;
   let lastCost = 1;
   for (let month = 0, stretch = schedule.first; month <= lastMonth; month++) {
-    const { total } = stateAt(run, month);
-    const costOfOne = run.taxRate === 0 ? 1 : withTax(1, taxIn(run, month));
+    const { total, tax } = run.states[month] ?? stateAt(run, month);
+    const costOfOne = 1 / (1 - tax);
     floor -= mostAStep * lastCost;
     if (month === stretch.to) {
       floor -= stretch.purchase * lastCost;
@@ -180,7 +180,16 @@ export function firstEnoughMonth(targets, lastMonth) {
 /** The date: the first month from then on that also has enough to get by until each lock opens; or null. */
 export function firstStopMonth(targets, lastMonth, from = firstEnoughMonth(targets, lastMonth)) {
   if (from === null) return null;
-  return firstMonth(from, lastMonth, (month) =>
-    covers(stateAt(targets.run, month).total, requiredIn(targets, month)),
-  );
+  let opening = 0;
+  return firstMonth(from, lastMonth, (month) => {
+    const { total } = stateAt(targets.run, month);
+    // Most months fail on the lock that the one before failed on, which saves weighing the rest.
+    if (opening > month) {
+      const locked = lockedUntil(rowsAt(targets.run, month), month, opening);
+      if (locked > 0 && total + MARGIN < locked + weigh(targets, targets.early, month, opening))
+        return false;
+    }
+    opening = tightestLock(targets, month)?.month;
+    return covers(total, requiredIn(targets, month));
+  });
 }

@@ -1,6 +1,6 @@
 // Takes a plan's balances from one month to a later one, through the projection's own ledger.
 import { leverOf, monthlyGrowthOf, monthsBetween } from '../plan';
-import { drawMonth, needIn, openLedger, scheduleOf, taxedShareOf, workMonth } from '../projection';
+import { drawMonth, needIn, openLedger, scheduleOf, taxedShareOf, work } from '../projection';
 import { atPricesOf, monthsOfGrowth, priceRise, savingRise } from './prices';
 
 /**
@@ -66,12 +66,9 @@ export function carry(saved, balances, from, to, moneyDay) {
   const schedule = scheduleOf(plan);
   const ledger = openLedger(plan.accounts, plan, schedule);
   const growth = monthlyGrowthOf(plan.assumptions.nominalReturnPct, plan.assumptions.inflationPct);
-  for (let month = 0, stretch = schedule.first; month < months; month++) {
+  if (!stoppedOn) work(ledger, months, [growth], 0);
+  for (let month = 0, stretch = schedule.first; stoppedOn && month < months; month++) {
     if (month === stretch.to) stretch = stretch.next;
-    if (!stoppedOn) {
-      workMonth(ledger, growth);
-      continue;
-    }
     const tax = (leverOf(plan, 'retirementTaxPct') / 100) * taxedShareOf(ledger.rows);
     drawMonth(ledger, growth, needIn(schedule, stretch, month, leverOf(plan, 'spending'), tax));
   }
