@@ -102,17 +102,24 @@ export const setProfile = (fields, assumptions) => (saved) => {
   };
 };
 
-/** One lever of `engine/plan/levers.js`, at a value. */
-export function setLever({ mode, value }) {
-  const { part, field } = LEVERS[mode];
-  const fields = { [field]: value };
-  return (saved) => ({
-    ...(part === 'profile'
-      ? { profile: changedProfile(saved, fields) }
-      : setAssumptions(fields)(saved)),
-    isNudge: true,
-  });
-}
+/** One lever of `engine/plan/levers.js`, at a value. It is in the prices of the figure that it moves. */
+export const setLever =
+  ({ mode, value }) =>
+  (saved) => {
+    const { part, field } = LEVERS[mode];
+    const fields = { [field]: value };
+    if (part === 'profile') return { profile: changedProfile(saved, fields), isNudge: true };
+
+    const { profile } = saved;
+    const { assumptions } = setAssumptions(fields)(saved);
+    const stopsFollowing = assumptions.retirementSpending && !saved.assumptions.retirementSpending;
+    const pricedOn = { ...profile.pricedOn, retirementSpending: profile.pricedOn.annualSpending };
+    return {
+      profile: stopsFollowing ? { ...profile, pricedOn } : profile,
+      assumptions,
+      isNudge: true,
+    };
+  };
 
 const OPTIONAL_ACCOUNT_FIELDS = [
   'isCash',
@@ -161,7 +168,8 @@ export const putAccount =
       return { accounts: [...accounts, account], entered: [id], movedId: isMoved ? id : undefined };
     }
     const isEntered = confirmsBalance || old.balance !== fields.balance;
-    const changed = { ...old, ...given, updatedAt: old.updatedAt, balanceDay: old.balanceDay };
+    const { updatedAt, balanceDay, pricedOn } = old;
+    const changed = { ...old, ...given, updatedAt, balanceDay, pricedOn };
     const account = isEntered ? withBalance(changed, fields.balance, saved) : changed;
     return {
       accounts: accounts.map((one) => (one === old ? account : one)),

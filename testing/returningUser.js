@@ -36,27 +36,34 @@ export async function returningUser(saved) {
     },
 
     /**
-     * A review takes its defaults, with `notYet`, and `balanceOf` for any balance that it needs. Any other
+     * A review takes its defaults, with `notYet` and `prices`, and `balanceOf` for any balance that it needs. Any other
      * question takes the next of `replies`, which is a button's label or a value, or what `reply` makes of it.
      */
     async trySave(
       edit,
-      { replies = [], reply: replyByRule, notYet = [], balanceOf = user.expected } = {},
+      {
+        replies = [],
+        reply: replyByRule,
+        notYet = [],
+        prices = {},
+        balanceOf = user.expected,
+      } = {},
     ) {
       const left = [...replies];
       user.asked = [];
-      function replyTo({ review, cancelLabel, confirmLabel }) {
+      function replyTo(question) {
+        const { review, cancelLabel, confirmLabel } = question;
         if (review) {
           const balances = new Map(review.neededIds.map((id) => [id, balanceOf(id)]));
           return {
             balances,
             answers: {
               ...(review.oneOffs.length > 0 && { notYet }),
-              ...(review.prices && { prices: {} }),
+              ...(review.prices && { prices }),
             },
           };
         }
-        if (replyByRule) return replyByRule({ cancelLabel });
+        if (replyByRule) return replyByRule(question);
         const reply = left.shift() ?? null;
         return { [cancelLabel]: false, [confirmLabel]: true }[reply] ?? reply;
       }

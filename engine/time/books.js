@@ -32,7 +32,7 @@ import { priceRise } from './prices';
  *   to be settled: what each 1 of it has done to the expected balances.
  * @property {string} startedOn The day of the first account.
  * @property {string} [growsFrom] The day from which saving growth counts its years.
- * @property {Books} [whileWorking] The books as they were just before work stopped, for the rest of that month.
+ * @property {Books} [whileWorking] The books as they were just before work stopped, until they next change.
  */
 
 const NOT_WORKED_OUT = { expected: null, estimated: null, planned: null, unplaced: 0, oneOffs: {} };
@@ -48,10 +48,11 @@ export const newBooks = (day) => ({
   standing: null,
 });
 
-export const withBooks = (saved, changes) => ({
-  ...saved,
-  profile: { ...saved.profile, books: { ...saved.profile.books, ...changes } },
-});
+/** Books that have changed cannot go back to `whileWorking`, which would lose the change. */
+export function withBooks(saved, changes) {
+  const { whileWorking, ...books } = saved.profile.books;
+  return { ...saved, profile: { ...saved.profile, books: { ...books, ...changes } } };
+}
 
 export const inCents = (balances) => mapBalances(balances, (amount) => roundToCents(amount) + 0);
 
@@ -105,16 +106,14 @@ function carriedTo(saved, today) {
 
   const months = monthsBetween(books.day, today);
   const timeline = timelineOf(saved.profile, books.day);
-  function isUnsettled(event) {
-    const { from } = monthsOf(event, timeline);
-    return Object.hasOwn(books.oneOffs, event.id) || (from > 0 && from <= months);
-  }
+  const monthOf = (event) => monthsOf(event, timeline).from;
+  const isUnsettled = (event) =>
+    monthOf(event) > 0 ? monthOf(event) <= months : Object.hasOwn(books.oneOffs, event.id);
   function effectOf(event) {
     const { id, amount } = event;
-    const undone = mapBalances(
-      books.expected,
-      (one, key) => one - amount * (books.oneOffs[id]?.[key] ?? 0),
-    );
+    // One that was moved to a later month has been undone already.
+    const soFar = monthOf(event) > 0 ? {} : books.oneOffs[id];
+    const undone = mapBalances(books.expected, (one, key) => one - amount * (soFar[key] ?? 0));
     const without = onward(
       { ...saved, events: saved.events.filter((one) => one !== event) },
       undone,
@@ -145,7 +144,12 @@ function carriedTo(saved, today) {
 export function reopened(saved, today) {
   const { pricedOn } = saved.profile.books;
   const day = newestDayOf(saved.accounts) ?? today;
-  return withBooks(saved, { ...NOT_WORKED_OUT, day, pricedOn: pricedOn > today ? day : pricedOn });
+  return withBooks(saved, {
+    ...NOT_WORKED_OUT,
+    day,
+    dayOfMonth: dayOfMonth(day),
+    pricedOn: pricedOn > today ? day : pricedOn,
+  });
 }
 
 /** A plan with its books at this month. Nothing is carried until there is an account. */
@@ -161,8 +165,6 @@ export function withBooksUpTo(saved, today) {
 export const withEstimatesRaised = (saved, today) =>
   withBooks(saved, {
     pricedOn: today,
-    // They are in older prices, so there is no going back to them.
-    whileWorking: undefined,
     estimated: {
       ...saved.profile.books.expected,
       ...balancesOf(

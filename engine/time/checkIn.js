@@ -1,5 +1,5 @@
 // The books after balances are entered, and after accounts join or leave.
-import { clampTo, LIMITS } from '../plan';
+import { clampTo, isStillLocked, LIMITS } from '../plan';
 import { inCents, newBooks, spread, withBooks, withBooksUpTo, withEstimatesRaised } from './books';
 import { balancesOf, mapBalances, OTHER, paidInKey } from './carry';
 import { movedByDays, openEstimateIds, partOfMonth, withStanding } from './standing';
@@ -68,10 +68,15 @@ export function checkIn(before, after, today, { entered, otherId, movedWith, cor
     plan.profile.books,
   );
   const expected = takenBack(lived, figures, part);
+  // A shortfall is what the open accounts could not pay, so money in one of them shows that there is none.
+  const holdsMoney = (id) =>
+    figures.get(id) > 0 && !isStillLocked(news.get(id), after.profile, today);
+  if (expected[OTHER] < 0 && entered.some(holdsMoney)) expected[OTHER] = 0;
   const gaps = new Map(
-    entered
-      .filter((id) => olds.has(id) || id === OTHER)
-      .map((id) => [id, expected[id] - was.expected[id]]),
+    [OTHER, ...entered.filter((id) => olds.has(id))].map((id) => [
+      id,
+      expected[id] - was.expected[id],
+    ]),
   );
 
   const planned = { ...plan.profile.books.planned };

@@ -54,6 +54,7 @@ export function followOneOffs(before, after, today) {
   const changed = (balances, rise = 1) =>
     inCents(mapBalances(balances, (one, key) => one + changeIn(key) / rise));
   return withBooks(after, {
+    unplaced: changes.reduce((sum, { amount }) => Math.max(0, sum + amount), books.unplaced),
     expected: changed(books.expected),
     planned: changed(books.planned),
     estimated: changed(books.estimated, priceRise(after, books.pricedOn, today)),

@@ -31,6 +31,7 @@ export function reviseRecords(records, { before, after, today, hasBalances }) {
   const isChangeOfPlan = !hasBalances && before !== after;
 
   function revised(kind, record) {
+    if (record?.firstReachedAt > today) return record;
     if (!record?.firstReachedAt || (record.isHidden && hasBalances)) {
       if (!reached.includes(kind)) return record?.isHidden ? undefined : record;
       return { kind, firstReachedAt: today, ...(isChangeOfPlan && { isProvisional: true }) };
