@@ -1,12 +1,15 @@
-// Plans from earlier releases, as storage held them and as backups, a year after they were last saved.
-import { monthsBetween } from '@/engine';
+// Plans from earlier releases, as storage held them and as backups.
+import { balanceAt, monthsBetween } from '@/engine';
 import { makeSaved, NOW } from '@/testing/plans';
 import { checkInEdit, launchStore } from '@/testing/stores';
 import { backupText, readBackup } from './document/backup';
+import { setLever } from './edits';
+import { adoptPlan } from './keptEdits';
 import { partsOf } from './plan';
-import { savedPreview } from './preview';
+import { previewOf, savedPreview } from './preview';
 import format1 from './samples/format1.json';
 import format2 from './samples/format2.json';
+import lives from './samples/release1.2.json';
 
 const dateOf = ({ plan, today }) => savedPreview(plan, today).projection.fiDate;
 
@@ -27,6 +30,36 @@ async function restored(sample) {
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(NOW), doNotFake: ['nextTick'] }));
+
+// Release 1.2's own store wrote each of these, and `shown` has that release's figures on the `day`.
+test.each(lives)('a plan of 1.2 with $name shows what it did', async ({ day, stored, shown }) => {
+  jest.setSystemTime(new Date(`${day}T12:00`));
+  function figuresOf(state) {
+    const { plan, plans, milestones } = state;
+    const records = milestones.filter(({ firstReachedAt }) => firstReachedAt);
+    return {
+      date: dateOf(state),
+      total: Math.round(balanceAt(savedPreview(plan, day).projection, 0)),
+      ahead: plan.profile.books.standing.ahead,
+      keptDates: plans.map(({ id }) => previewOf(state, adoptPlan(id)).projection.fiDate),
+      records: Object.fromEntries(records.map((one) => [one.kind, one.firstReachedAt])),
+    };
+  }
+  const { state, storage } = await launchStore(JSON.parse(stored));
+  expect(figuresOf(state())).toEqual(shown);
+
+  await state().save(setLever({ mode: 'stockSharePct', value: 60 }));
+  expect(storage.values().schemaVersion).toBe(4);
+  expect(figuresOf((await launchStore(storage.texts())).state())).toEqual(shown);
+});
+
+test('extra saving that was 0 for years in format 3 is not raised for those years', async () => {
+  const profile = { pricedOn: { extraMonthlySaving: '2020-01-06' } };
+  const { state } = await launchStore({ ...makeSaved({ profile }), schemaVersion: 3 });
+  await state().save(setLever({ mode: 'extraMonthly', value: 500 }));
+  await state().save(checkInEdit({ 'id-first': 100000 }));
+  expect(state().plan.profile.extraMonthlySaving).toBe(500);
+});
 
 describe.each([
   // The year's balance is 210,000.25 × 1.061, and 650 a month that rises by 2.5% and grows by 6.1%: 8,123.
@@ -60,7 +93,7 @@ describe.each([
     ]);
     expect(after.milestones).toEqual(milestones);
     expect(after.history).toEqual([...history, expect.objectContaining({ total: balance + 10 })]);
-    expect(Math.abs(after.history.at(-1).gap)).toBeLessThan(leeway);
+    expect(Math.abs(after.history.at(-1).ahead)).toBeLessThan(leeway);
     // That figure pays format 2's shortfall out of a locked account, which shortens the wait for it.
     expect(Math.abs(monthsBetween(date, dateOf(after)))).toBeLessThanOrEqual(3);
 
@@ -68,6 +101,6 @@ describe.each([
       new Blob([backupText(partsOf(after), after.today)]),
       after.today,
     );
-    expect(backup.document).toEqual({ schemaVersion: 3, ...partsOf(after) });
+    expect(backup.document).toEqual({ schemaVersion: 4, ...partsOf(after) });
   });
 });

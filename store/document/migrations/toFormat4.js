@@ -5,18 +5,35 @@ import { balanceDayOf, dayAt, FORMAT_3_SCHEMAS, monthOf, USUAL_ASSUMPTIONS } fro
 
 const TAXED_PCT = { pretax: 100, roth: 0, hsa: 0, brokerage: 50, cash: 0, other: 50 };
 
-const daysFor = (fields, days, usual) =>
-  Object.fromEntries(fields.map((field) => [field, days?.[field] ?? usual[field]]));
+/**
+ * Format 3 never raised an amount of 0, so its day can be years old. The dial keeps an amount's day, and what
+ * it made of the 0 would then be raised for all those years.
+ */
+const dayUnlessZero = (amount, day, { annualSpending }) => (amount > 0 ? day : annualSpending);
+
+/** The days of the two amounts that each plan has for itself. */
+const daysOf = ({ pricedOn, extraMonthlySaving }, usual) => ({
+  retirementSpending: pricedOn?.retirementSpending ?? usual.retirementSpending,
+  extraMonthlySaving: dayUnlessZero(
+    extraMonthlySaving,
+    pricedOn?.extraMonthlySaving ?? usual.extraMonthlySaving,
+    usual,
+  ),
+});
 
 /** A tax rate that was set is an average over all accounts, so each must go on being taxed in full. */
-function accountsOf({ accounts = [], assumptions, plans = [] }) {
+function accountsOf({ accounts = [], assumptions, plans = [] }, days) {
   const hasTax = [assumptions, ...plans.map((kept) => kept.assumptions)].some(
     (one) => one?.retirementTaxPct > 0,
   );
   return accounts.map(({ growsFrom, joinedOn, movedInOn, ...account }) => ({
     ...account,
     balanceDay: balanceDayOf(account),
-    pricedOn: account.pricedOn ?? balanceDayOf(account),
+    pricedOn: dayUnlessZero(
+      account.monthlyContribution,
+      account.pricedOn ?? balanceDayOf(account),
+      days,
+    ),
     taxedPct: hasTax ? 100 : TAXED_PCT[account.type],
     isBeforePay: ['pretax', 'hsa'].includes(account.type),
   }));
@@ -33,16 +50,15 @@ function historyOf({ history = [] }) {
     });
 }
 
-/** A record that was withdrawn had been made by a saved balance, so it is lasting. */
+/** A record that was withdrawn stays so: it may have come from a slip that was corrected. */
 const recordOf = ({ isTentative, withdrawnOn, ...record }) => ({
   ...record,
-  firstReachedAt: record.firstReachedAt ?? withdrawnOn ?? null,
   ...(isTentative && { isProvisional: true }),
 });
 
 /**
  * The books' balances, from the estimates that were stored for older accounts. Those left out the one-offs
- * that had come since the last check-in, which go into other savings, under the key ''.
+ * that had come since the last check-in, so they are paid here. Other savings have the key ''.
  */
 function balancesOf({ profile, accounts = [], events = [], assumptions = USUAL_ASSUMPTIONS }) {
   const { day, checkInDay, priceRise, balances } = profile.estimates;
@@ -54,18 +70,41 @@ function balancesOf({ profile, accounts = [], events = [], assumptions = USUAL_A
     expected[''] += Math.max(least, Math.min(0, amount));
   }
 
+  const monthAt = (age, { isPartners }) =>
+    monthOf((isPartners && profile.partnerBirthDate) || profile.birthDate) + Math.round(age * 12);
+  const open = accounts.filter((one) => monthAt(one.lockedUntilAge ?? 0, one) <= monthOf(day));
+  const cash = open.filter(({ isCash }) => isCash);
+  const invested = open.filter(({ isCash }) => !isCash);
+  const heldBy = (some) => some.reduce((sum, { id }) => sum + expected[id], 0);
+  const grown = (ratePct, months) => (1 + ratePct / 100) ** (months / 12);
+
+  /** Shares a sum among some accounts by balance, and returns what they cannot take or give. */
+  function share(some, sum) {
+    const held = heldBy(some);
+    if (held <= 0) return sum;
+    const moved = Math.max(-held, sum);
+    for (const { id } of some) expected[id] *= 1 + moved / held;
+    return sum - moved;
+  }
+
+  const { inflationPct, nominalReturnPct } = assumptions;
   const oneOffs = {};
-  for (const { id, kind, amount, per, fromAge, isPartners, isCounted } of events) {
-    const birthDate = (isPartners && profile.partnerBirthDate) || profile.birthDate;
-    const month = monthOf(birthDate) + Math.round(fromAge * 12);
-    if (per || !isCounted || month <= monthOf(checkInDay) || month > monthOf(day)) continue;
-    const grown = (ratePct, months) => (1 + ratePct / 100) ** (months / 12);
-    const effect =
-      (kind === 'windfall' ? 1 : -1) *
-      grown(assumptions.inflationPct, month - monthOf(checkInDay)) *
-      grown(assumptions.nominalReturnPct, monthOf(day) - month);
-    oneOffs[id] = { '': effect };
-    expected[''] += amount * effect;
+  for (const event of events.filter((one) => !one.per && one.isCounted && one.amount > 0)) {
+    const month = monthAt(event.fromAge, event);
+    const since = monthOf(day) - month;
+    if (month <= monthOf(checkInDay) || since < 0) continue;
+    const before = { ...expected };
+    const sum =
+      event.amount * grown(inflationPct, monthOf(day) - monthOf(event.pricedOn ?? checkInDay));
+    // A purchase takes cash first. The rest has gained, or missed, the return since its month.
+    const rest = event.kind === 'windfall' ? sum : share(cash, -sum);
+    expected[''] += share(
+      invested,
+      (rest * grown(nominalReturnPct, since)) / grown(inflationPct, since),
+    );
+    oneOffs[event.id] = Object.fromEntries(
+      Object.keys(before).map((key) => [key, (expected[key] - before[key]) / event.amount]),
+    );
   }
   const estimated = Object.fromEntries(
     Object.entries(expected).map(([key, amount]) => [key, amount / priceRise]),
@@ -119,14 +158,14 @@ export function toFormat4(document) {
   ])
     pricedOn[field] = profile.pricedOn?.[field] ?? profileDay;
 
-  const accounts = accountsOf(document);
+  const accounts = accountsOf(document, pricedOn);
   const history = historyOf(document);
   const newest = accounts.map(balanceDayOf).sort().at(-1) ?? profileDay;
   const parts = {
     profile: {
       extraMonthlySaving: 0,
       ...profile,
-      pricedOn,
+      pricedOn: { ...pricedOn, ...daysOf(profile, pricedOn) },
       books: booksOf(document, history, newest),
     },
     accounts,
@@ -135,7 +174,7 @@ export function toFormat4(document) {
     events: document.events?.map((event) => ({ ...event, pricedOn: event.pricedOn ?? newest })),
     plans: document.plans?.map((kept) => ({
       ...kept,
-      pricedOn: daysFor(['retirementSpending', 'extraMonthlySaving'], kept.pricedOn, pricedOn),
+      pricedOn: daysOf(kept, pricedOn),
     })),
   };
   return {
