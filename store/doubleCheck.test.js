@@ -1,12 +1,11 @@
 // Slips and loans, through the one gate that every save passes.
 import { tellProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { makeAccount, makeEvent, makeKept, makeSaved, NOW, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makeKept, makeSaved, NOW } from '@/testing/plans';
 import { checkInEdit, launchStore } from '@/testing/stores';
 import { doubleCheck } from './doubleCheck';
 import {
   answered,
-  inOneEdit,
   putAccount,
   putEvent,
   setAssumptions,
@@ -14,8 +13,10 @@ import {
   setLever,
   setProfile,
 } from './edits';
+import { adoptPlan } from './keptEdits';
 
 jest.mock('lucide-react-native/icons/circle-question-mark', () => 'icon');
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'new' }));
 jest.mock('@/shared/services/questions', () => ({ ask: jest.fn() }));
 jest.mock('@/shared/services/messages', () => ({ tellProblem: jest.fn() }));
 
@@ -65,7 +66,7 @@ test.each([
     hold(9000),
   ],
   // 2,000 a month for three years is about 87,000 more.
-  ['what the plan expected', THREE_YEARS_OLD, answered(hold(90000), {})],
+  ['what the plan expected', THREE_YEARS_OLD, answered(hold(90000), { prices: {} })],
 ])('%s is saved with no question', async (_, parts, edit) => {
   expect(await storedAfter(parts, false, edit)).not.toEqual(makeSaved(parts));
   expect(ask).not.toHaveBeenCalled();
@@ -76,7 +77,8 @@ test.each([
   [{}, { balance: 90000, monthlyContribution: 2185 }],
   [{ keepsUp: false }, { balance: 90000, monthlyContribution: 2000 }],
   [null, { balance: 5000, monthlyContribution: 2000 }],
-])('old amounts are asked about once, and the answer %j stores %j', async (answer, stored) => {
+])('old amounts are asked about once, and the answer %j stores %j', async (prices, stored) => {
+  const answer = prices && { balances: new Map(), answers: { prices } };
   expect((await storedAfter(THREE_YEARS_OLD, answer, hold(90000))).accounts).toMatchObject([
     stored,
   ]);
@@ -170,8 +172,9 @@ test.each([retireOn(40000), setAssumptions({ retirementSpending: 40000 })])(
 );
 
 test('a kept plan’s spending is not asked about loans again', async () => {
-  const parts = { events: [loan('Mortgage', 1000)] };
-  const asKept = inOneEdit(retireOn(28000), () => ({ priceDays: { retirementSpending: TODAY } }));
+  const kept = makeKept({ assumptions: { retirementSpending: 28000 } });
+  const parts = { events: [loan('Mortgage', 1000)], plans: [kept] };
+  const asKept = adoptPlan(kept.id);
   expect((await storedAfter(parts, false, asKept)).assumptions.retirementSpending).toBe(28000);
   expect(ask).not.toHaveBeenCalled();
   await storedAfter(parts, true, retireOn(28000));
@@ -186,13 +189,13 @@ describe('a one-off that may have come before its month', () => {
   const QUESTION = ['Has “It” happened already?'];
 
   test.each([
-    ['a purchase for next month, in part', planned('purchase', 1), hold(70000)],
-    ['a purchase a year off', planned('purchase', 12), hold(52000)],
+    ['a purchase for next month, in part', planned('purchase', 1), hold(60000)],
+    ['a purchase three months off', planned('purchase', 3), hold(52000)],
     ['one that empties an account', planned('purchase', 3, 90000), hold(10000)],
-    ['a windfall', planned('windfall', 6), hold(150000)],
+    ['a windfall', planned('windfall', 2), hold(150000)],
     [
       'a windfall in a new account',
-      planned('windfall', 6),
+      planned('windfall', 2),
       putAccount(makeAccount({ name: 'New', balance: 50000 })),
     ],
   ])('%s is asked about once, and a yes takes it out of the plan', async (_, parts, edit) => {
@@ -214,7 +217,7 @@ describe('a one-off that may have come before its month', () => {
   test.each([
     ['a swing of the markets', planned('purchase', 2), hold(70000)],
     ['a rise before a purchase', planned('purchase', 1), hold(150000)],
-    ['one over a year off', planned('purchase', 13), hold(50000)],
+    ['one over three months off', planned('purchase', 4), hold(50000)],
   ])('%s raises no question', async (_, parts, edit) => {
     expect((await storedAfter(parts, true, edit)).events).toEqual(parts.events);
     expect(ask).not.toHaveBeenCalled();
@@ -239,7 +242,7 @@ test.each([
 
 test('a contribution that is corrected in a review is asked about too', async () => {
   const corrected = { 'monthlyContribution id-first': 22000 };
-  await storedAfter(THREE_YEARS_OLD, false, answered(hold(90000), { corrected }));
+  await storedAfter(THREE_YEARS_OLD, false, answered(hold(90000), { prices: { corrected } }));
   expect(titles()).toEqual(['Put $22,000 a month into “Index funds”?']);
 });
 
@@ -267,7 +270,12 @@ describe('loans and cuts together', () => {
     ['adding the cut', { events: [mortgage] }, putEvent(cut()), 'spending'],
     ['adding the loan', { events: [cut()] }, putEvent(mortgage), 'spending'],
     ['switching one on', oneOff, setEventCounted(cut().id, true), 'spending'],
-    ['a kept plan’s switch', { ...oneOff, plans: [makeKept()] }, countInKept, 'spending'],
+    [
+      'a kept plan’s switch',
+      { ...oneOff, plans: [makeKept()] },
+      countInKept,
+      'spending in “Careful”',
+    ],
     ['lower spending', both, spend(40000), 'spending'],
     ['lower retirement spending', both, retireOn(40000), 'retirement spending'],
   ])('cannot pass spending by %s', async (_, parts, edit, spending) => {

@@ -7,6 +7,7 @@ import { doubleCheck } from './doubleCheck';
 import { selectFormat } from './format';
 
 jest.mock('lucide-react-native/icons/circle-question-mark', () => 'icon');
+jest.mock('expo-crypto', () => ({}));
 jest.mock('@/shared/services/questions', () => ({ ask: jest.fn() }));
 jest.mock('@/shared/services/messages', () => ({ tellProblem: jest.fn() }));
 

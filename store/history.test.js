@@ -28,7 +28,7 @@ test('the latest balances of a month win, and earlier months stay as they were',
   const history = [entry('2026-12-31'), entry('2027-01-02')];
   expect(saving({ history }, checkIn(5), checkIn(100000)).history).toEqual([
     history[0],
-    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2048-03-01', gap: 0 },
+    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2048-03-01', ahead: 0 },
   ]);
 });
 
@@ -41,22 +41,25 @@ test('a preview, a new name and a lever make no entry', () => {
   expect(saving({}, ...edits).history).toEqual([]);
 });
 
-test("a change of the plan corrects this month's entry, and keeps its day", () => {
-  const history = [entry('2026-12-06'), entry('2027-01-02', 100000)];
-  expect(saving({ history }, setLever({ mode: 'extraMonthly', value: 100 })).history).toEqual([
+test('a change of the plan corrects an entry only on its own day', () => {
+  const extra = setLever({ mode: 'extraMonthly', value: 100 });
+  const history = [entry('2026-12-06'), entry(TODAY, 100000)];
+  expect(saving({ history }, extra).history).toEqual([
     history[0],
-    { day: '2027-01-02', total: 100000, fiNumber: 1000000, fiDate: '2047-07-01' },
+    { day: TODAY, total: 100000, fiNumber: 1000000, fiDate: '2047-07-01' },
   ]);
   expect(saving({ history }, () => ({})).history).toEqual(history);
+  const earlier = [entry('2027-01-02', 100000)];
+  expect(saving({ history: earlier }, extra).history).toEqual(earlier);
 });
 
-test("removing an account corrects this month's entry, and makes none", () => {
+test("removing an account corrects today's entry, and makes none", () => {
   const parts = { account: { updatedAt: DECEMBER } };
   const [add, remove] = [putAccount(makeAccount({ id: 'b', balance: 7 })), removeAccount('b')];
   // December's balance is carried a month: 100,565.41, and a contribution of 2,004.93.
   expect(saving(parts, add).history).toMatchObject([{ total: 102577.35, hasEstimates: true }]);
   expect(totals(saving(parts, add, checkIn(5), remove))).toEqual([[TODAY, 5]]);
-  expect(totals(saving(parts, add, remove))).toEqual([]);
+  expect(totals(saving(parts, add, remove))).toEqual([[TODAY, 102570.35]]);
   expect(totals(saving({ accounts: [makeAccount(), makeAccount({ id: 'b' })] }, remove))).toEqual(
     [],
   );
@@ -84,7 +87,9 @@ test('only changing or confirming spending makes it fresh', () => {
   const extra = setLever({ mode: 'extraMonthly', value: 50 });
   const income = setProfile({ annualIncome: 1, annualSpending: 40000 });
   expect(spendingAfter(extra, income, checkIn(5))).toBe(41200);
-  expect(spendingAfter(answered(checkIn(5), { keepsUp: false }), checkIn(6))).toBe(40000);
+  expect(spendingAfter(answered(checkIn(5), { prices: { keepsUp: false } }), checkIn(6))).toBe(
+    40000,
+  );
   expect(spendingAfter(setProfile({ annualSpending: 41000 }), checkIn(5))).toBe(41000);
 });
 
@@ -116,27 +121,19 @@ describe('months with a total only', () => {
     ]);
   });
 
-  test('never take on a gap', () => {
-    const history = [
-      { ...entry('2026-09-06'), gap: 100 },
-      month('2026-10-01', 5),
-      { ...entry('2026-11-06'), gap: 20 },
-    ];
-    const heir = { ...history[2], gap: 120 };
-    expect(saving({ history }, removeEntry('2026-09-06')).history).toEqual([history[1], heir]);
+  test('change no other entry when they replace a check-in, and nor does deleting one', () => {
+    const rest = [month('2026-10-01', 5), { ...entry('2026-11-06'), ahead: 20 }];
+    const history = [{ ...entry('2026-09-06'), ahead: 100 }, ...rest];
+    expect(saving({ history }, removeEntry('2026-09-06')).history).toEqual(rest);
     const corrected = month('2026-09-06', 7);
-    expect(saving({ history }, importing([corrected], true)).history).toEqual([
-      corrected,
-      history[1],
-      heir,
-    ]);
+    expect(saving({ history }, importing([corrected], true)).history).toEqual([corrected, ...rest]);
   });
 
   test('give a new plan no past to be ahead of', () => {
     const history = [month('2026-12-01', 5)];
     const state = saving({ history, account: { updatedAt: NOW } }, checkIn(120000));
-    expect(hasPast(state.plan, state.history, TODAY)).toBe(false);
-    expect(state.history.map(({ gap }) => gap)).toEqual([undefined, undefined]);
+    expect(hasPast(state.plan, TODAY)).toBe(false);
+    expect(state.history.map(({ ahead }) => ahead)).toEqual([undefined, undefined]);
   });
 
   test('stay for this month through a change of the plan, until a check-in', () => {

@@ -13,11 +13,11 @@ test.each(['2048-03-06', '2048-04-06', '2050-01-06'])(
   'on %s, with the date passed and no new balance, saving more is no delay',
   (today) => {
     const { shift } = dialPreview(stateOn(today), { mode: 'extraMonthly', value: 500 });
-    expect(shift).toEqual({ kind: 'same' });
+    expect(shift).toEqual({ kind: 'kept' });
   },
 );
 
-test('a new balance that falls short is still measured against the date that passed', () => {
+test('a new balance that falls short of a target that was due is a delay', () => {
   const state = stateOn('2049-03-06');
   const { shift } = previewOf(state, setBalances(new Map([['id-first', 500000]])));
   expect(shift.kind).toBe('later');

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { holds, savedPlans } from '@/testing/arbitraries';
 import { BACKED_UP } from '@/testing/backups';
 import { makeEvent, makeKept, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
-import { launchStore } from '@/testing/stores';
+import { launchStore, withAnyBooks } from '@/testing/stores';
 import { backupText, readBackup } from './document/backup';
 import { setAssumptions } from './edits';
 import { partsOf } from './plan';
@@ -37,15 +37,16 @@ test('any plan survives backup, Erase and restore unchanged', () =>
   holds(
     fc.asyncProperty(savedPlans, async (saved) => {
       const { storage, state } = await launch(saved);
-      // The launch may have recorded a milestone.
-      const expected = { ...saved, milestones: storage.values().milestones };
+      // The launch works out the books, and may end a loan or record a milestone.
+      const expected = { schemaVersion: 4, ...partsOf(state()) };
+      expect(expected).toMatchObject({ accounts: saved.accounts, history: saved.history });
       const file = new Blob([backupText(partsOf(state()), TODAY)]);
       await state().erase();
       expect(storage.texts()).toEqual({});
 
       expect(await state().restore((await readBackup(file, TODAY)).document)).toBe(true);
       expect(storage.values()).toEqual(expected);
-      expect({ schemaVersion: 3, ...partsOf(state()) }).toEqual(expected);
+      expect({ schemaVersion: 4, ...partsOf(state()) }).toEqual(expected);
     }),
     150,
   ));
@@ -74,7 +75,7 @@ test('a kill after any write of a restore leaves the old plan or the new', () =>
 describe.each([{}, ...DAMAGE])('over %j', (damage) => {
   test('keys that the file lacks are emptied, and saving works afterwards', async () => {
     const { storage, state } = await launch({ ...OLD, ...damage });
-    await state().restore({ schemaVersion: 3, profile: BACKED_UP.profile });
+    await state().restore({ schemaVersion: 4, profile: BACKED_UP.profile });
     expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
     const empty = {
       accounts: [],
@@ -83,7 +84,9 @@ describe.each([{}, ...DAMAGE])('over %j', (damage) => {
       plans: [],
       assumptions: { inflationPct: 4 },
     };
-    expect(storage.values()).toEqual(makeSaved({ profile: { currency: '€' }, ...empty }));
+    expect(storage.values()).toEqual(
+      withAnyBooks(makeSaved({ profile: { currency: '€' }, ...empty })),
+    );
   });
 
   test('a refused write changes nothing, and can be tried again', async () => {
@@ -125,9 +128,9 @@ test('a refused restore keeps a `pending` that could not be read', async () => {
 });
 
 test.each([
-  ['behind a failed read', { schemaVersion: 4 }, unreadableKey('accounts')],
-  ['in `pending`', { pending: { schemaVersion: 4 } }, unreadableKey('accounts')],
-  ['from another tab', { schemaVersion: 4 }, { isStorageShared: true }],
+  ['behind a failed read', { schemaVersion: 5 }, unreadableKey('accounts')],
+  ['in `pending`', { pending: { schemaVersion: 5 } }, unreadableKey('accounts')],
+  ['from another tab', { schemaVersion: 5 }, { isStorageShared: true }],
 ])('a newer format %s stays untouched', async (_, newer, options) => {
   const { storage, state } = await launch(OLD, options);
   storage.fill({ ...OLD, ...newer });

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { holds } from '@/testing/arbitraries';
 import { createMemoryStorage } from '@/testing/memoryStorage';
 import { makeAccount, makeEvent, makeSaved, manyEntries, NOW, TODAY } from '@/testing/plans';
-import { checkInEdit } from '@/testing/stores';
+import { checkInEdit, withAnyBooks } from '@/testing/stores';
 import { createPlanStore } from './createPlanStore';
 import { putAccount, removeAccount, removeEvent, setAssumptions, setLever } from './edits';
 import { partsOf } from './plan';
@@ -61,11 +61,11 @@ describe('a change to several keys', () => {
     const moments = storage.record();
     await state().save(checkIn);
 
-    expect(moments.map((texts) => texts.schemaVersion)).toEqual(['1', ...Array(5).fill('3')]);
-    expect(moments.map((texts) => 'pending' in texts)).toEqual([...Array(5).fill(true), false]);
+    expect(moments.map((texts) => texts.schemaVersion)).toEqual(['1', ...Array(6).fill('4')]);
+    expect(moments.map((texts) => 'pending' in texts)).toEqual([...Array(6).fill(true), false]);
     for (const texts of moments) {
       expect(await expectEveryLaunchToAgree(texts)).toMatchObject({
-        profile: CHECKED_IN.profile,
+        profile: withAnyBooks(CHECKED_IN).profile,
         accounts: CHECKED_IN.accounts,
         milestones: [],
         history: [entryOf(1000000)],
@@ -98,7 +98,7 @@ describe('a change to several keys', () => {
     expect(await state().save(lower)).toBe(false);
     expect(await state().save(lower)).toBe(true);
     expect(storage.values()).toEqual({
-      ...CHECKED_IN,
+      ...withAnyBooks(CHECKED_IN),
       accounts: [makeAccount({ balance: 5, balanceDay: TODAY })],
       history: [entryOf(5)],
     });
@@ -110,13 +110,13 @@ describe('a change to several keys', () => {
     storage.fail('removeItem', { key: 'pending' });
     expect(await state().save(checkIn)).toBe(false);
     expect(await state().save(setAssumptions({ inflationPct: 4 }))).toBe(true);
-    expect(storage.values()).toEqual(makeSaved({ assumptions: { inflationPct: 4 } }));
+    expect(storage.values()).toEqual(withAnyBooks(makeSaved({ assumptions: { inflationPct: 4 } })));
   });
 
   test('opens whole when the launch cannot finish it, or a key of it is garbled', async () => {
     storage.fill({ ...HALFWAY, accounts: '[{' });
     storage.fail('setItem', { times: Infinity });
-    expect((await start())().plan).toMatchObject(pending);
+    expect((await start())().stored).toMatchObject(pending);
     expect(tellProblem).not.toHaveBeenCalled();
   });
 
@@ -125,7 +125,7 @@ describe('a change to several keys', () => {
     storage.fill(HALFWAY);
     const moments = storage.record();
     await state().follow();
-    expect(state().plan).toMatchObject(pending);
+    expect(state().stored).toMatchObject(pending);
     expect(moments).toEqual([]);
   });
 
@@ -133,7 +133,7 @@ describe('a change to several keys', () => {
     const state = await startWith(makeSaved(), { isStorageShared: true });
     storage.fill(HALFWAY);
     await state().save(removeAccount('id-first'));
-    expect(storage.values()).toEqual({ ...CHECKED_IN, accounts: [] });
+    expect(storage.values()).toEqual({ ...withAnyBooks(CHECKED_IN), accounts: [] });
   });
 });
 
@@ -152,7 +152,7 @@ describe('an Erase that finds `pending`', () => {
   test('never looks finished or lets a launch bring a key back, wherever it is killed', async () => {
     for (const texts of await eraseFrom(HALFWAY)) {
       const after = await launchApart(texts);
-      expect(after.state().plan.profile).toEqual(CHECKED_IN.profile);
+      expect(after.state().stored.profile).toEqual(CHECKED_IN.profile);
       expect(Object.keys(texts)).toEqual(expect.arrayContaining(Object.keys(after.texts)));
     }
   });
@@ -161,15 +161,15 @@ describe('an Erase that finds `pending`', () => {
     const saved = { ...makeSaved(), pending: { accounts: [], events: [] } };
     for (const texts of await eraseFrom(saved, Infinity)) {
       const { state } = await launchApart(texts);
-      expect(state().plan).toMatchObject({ profile: saved.profile, accounts: [] });
+      expect(state().stored).toMatchObject({ profile: saved.profile, accounts: [] });
     }
   });
 
   test('unreadable, never opens the half change under it', async () => {
     for (const texts of await eraseFrom({ ...HALFWAY, pending: '{"acc' })) {
-      const { status, plan } = (await launchApart(texts)).state();
+      const { status, stored } = (await launchApart(texts)).state();
       if ('pending' in texts) expect(status).toBe('unreadable');
-      else expect(plan).toMatchObject({ profile: HALFWAY.profile, accounts: [] });
+      else expect(stored).toMatchObject({ profile: HALFWAY.profile, accounts: [] });
     }
   });
 });
@@ -272,7 +272,7 @@ describe('random edits, failed writes and restarts', () => {
   test('leave the old plan or the new after a kill at any write, milestones with it', () =>
     holds(
       fc.asyncProperty(
-        fc.constantFrom(1, 2, 3),
+        fc.constantFrom(1, 2, 3, 4),
         fc.array(steps, { maxLength: 6 }),
         async (schemaVersion, script) => {
           const accounts = ['a', 'b'].map((key) => makeAccount({ id: key, balance: 1000 }));
@@ -284,7 +284,7 @@ describe('random edits, failed writes and restarts', () => {
             const [edit, apply] = change;
             const model = modelOf(state());
             apply(model);
-            const faultless = await launchApart(possible[0]);
+            const faultless = await launchApart({ schemaVersion: 4, ...possible[0] });
             await faultless.state().save(edit);
             expect(modelOf(faultless.state())).toEqual(model);
             const wanted = partsOf(faultless.state());

@@ -1,6 +1,6 @@
 // Seeded fast-check generators that cover the whole valid range.
 import * as fc from 'fast-check';
-import { makeAccount, makePlan, makeKept, makeSaved } from './plans';
+import { makeAccount, makePlan, makeKept, makeSaved, TODAY } from './plans';
 
 export const holds = (property, numRuns = 300) =>
   fc.assert(property, { seed: 20270106, numRuns, endOnFailure: true });
@@ -190,7 +190,7 @@ export const savedPlans = fc
         {
           kind: fc.constantFrom('coast', 'halfway', 'full'),
           firstReachedAt: pastDays,
-          isTentative: fc.constant(true),
+          isProvisional: fc.constant(true),
         },
         { requiredKeys: ['kind', 'firstReachedAt'], noNullPrototype: true },
       ),
@@ -210,7 +210,7 @@ export const savedPlans = fc
     makeSaved({
       ...life,
       accounts: life.accounts.map((one, index) => makeAccount({ ...one, id: `${index}`, name })),
-      events: life.events.map((event) => ({ ...event, name })),
+      events: life.events.map((event) => ({ ...event, name, pricedOn: TODAY })),
       milestones,
       plans: [makeKept({ name, assumptions: life.assumptions })],
       history: [...history].sort((a, b) => a.day.localeCompare(b.day)),

@@ -25,6 +25,12 @@ export async function launchStore(saved, { before, ...outside } = {}) {
   return { storage, state };
 }
 
+/** Matches a stored document whatever its books hold, for tests that are about something else. */
+export const withAnyBooks = (saved) => ({
+  ...saved,
+  profile: { ...saved.profile, books: expect.anything() },
+});
+
 /** The check-in's edit, for balances by id. It has spending in it only if that is given. */
 export function checkInEdit(balances, annualSpending) {
   const edit = setBalances(new Map(Object.entries(balances)), `other-${Date.now()}`);

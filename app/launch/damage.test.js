@@ -1,7 +1,7 @@
 // Stored data with one damaged part: what is named, what is kept, and that nothing goes unasked.
 import { lossWords } from '@/features/settings/services/lossWords';
 import { makeAccount, makeEvent, makeKept, makeSaved, manyEntries, NOW } from '@/testing/plans';
-import { launchStore } from '@/testing/stores';
+import { launchStore, withAnyBooks } from '@/testing/stores';
 
 const [october, november, december] = manyEntries(3);
 const coast = { kind: 'coast', firstReachedAt: '2026-03-01' };
@@ -32,6 +32,7 @@ test.each([
   [
     'your Full record',
     { ...withBad('milestones', { ...coast, kind: 'full', total: '' }), schemaVersion: 2 },
+    { ...withAnyBooks(WHOLE), accounts: [makeAccount({ taxedPct: 50, isBeforePay: false })] },
   ],
   ['one milestone record', withBad('milestones', 7)],
   ['the account “ISA”', withBad('accounts', makeAccount({ name: 'ISA', balance: '5' }))],

@@ -61,11 +61,10 @@ test('the surplus goes on top of the applied extra, up to the limit', () => {
   expect(dialForSurplus(profile, 1e10).value).toBe(1e10);
 });
 
-test('a balance is stale after a month, by the local calendar', () => {
+test('a balance is stale after a month', () => {
   const isStale = staleTest('2027-01-06');
-  // Tests run in UTC−8.
-  expect(isStale({ updatedAt: '2026-12-06T08:00:00.000Z' })).toBe(false);
-  expect(isStale({ updatedAt: '2026-12-06T07:59:00.000Z' })).toBe(true);
+  expect(isStale({ balanceDay: '2026-12-06' })).toBe(false);
+  expect(isStale({ balanceDay: '2026-12-05' })).toBe(true);
 });
 
 test('what is paid before take-home counts as pay', () => {
