@@ -6,6 +6,7 @@ import {
   putAccount,
   putEvent,
   removeAccount,
+  removeEvent,
   setEventCounted,
   setLever,
   setProfile,
@@ -28,6 +29,32 @@ test('a first retirement spending from the dial is in the prices of current spen
   await user.comeBackOn('2034-01-06');
   await user.checkIn();
   expect(user.plan().assumptions.retirementSpending).toBe(47000 * 1.03);
+});
+
+describe('a loan or a cut that a change puts in the past', () => {
+  const loan = makeEvent({ name: 'Loan', kind: 'paymentEnds', amount: 12000, fromAge: 45 });
+  const cut = makeEvent({ name: 'Cut', kind: 'spendLess', amount: 6000, fromAge: 52 });
+  const born = (year) => setProfile({ birthDate: `${year}-01-06` });
+
+  test.each([
+    ['a slip in its age', putEvent({ ...cut, fromAge: 25 }), putEvent(cut)],
+    ['a slip in the birth date', born(1979), born(1997)],
+    ['trying one from now', putEvent({ ...cut, id: 'new', fromAge: 30 }), removeEvent('new')],
+  ])('leaves nothing behind after %s is undone', async (_, change, undo) => {
+    const user = await known({ events: [loan, cut] });
+    await user.save(change);
+    await user.comeBackOn('2027-01-20');
+    await user.save(undo);
+    expect(user.plan()).toMatchObject({ profile: { annualSpending: 40000 }, events: [loan, cut] });
+  });
+
+  test('lowers spending next month, and the date does not move', async () => {
+    const user = await known();
+    await user.save(putEvent({ ...cut, fromAge: 30 }));
+    const date = user.date();
+    await user.comeBackOn('2027-02-01');
+    expect([user.plan().profile.annualSpending, user.date()]).toEqual([34000, date]);
+  });
 });
 
 describe('a purchase whose month has come', () => {

@@ -14,7 +14,10 @@ import { hasPast, measuredFrom, neededBalanceIds } from './standing';
 /** The `plan` and the kept `plans` as they stand this month. All that is shown or edited has been through this. */
 export function caughtUp(stored, plans, realToday) {
   const today = presentDayOf(stored, realToday);
-  return withEndings(withBooksUpTo(stored, today), plans, today);
+  const plan = withBooksUpTo(stored, today);
+  // An ending cannot be undone, so only a new month brings one, and never a slip in an age or a birth date.
+  const isNewMonth = monthsBetween(stored.profile.books.day, today) > 0;
+  return isNewMonth ? withEndings(plan, plans, today) : { plan, plans };
 }
 
 /**
@@ -148,7 +151,6 @@ export function applyChange(
 
   if (answers.savingEventId)
     ({ plan, plans } = countedOnce(before, plan, plans, today, answers.savingEventId));
-  if (plan.events !== before.events) ({ plan, plans } = withEndings(plan, plans, today));
   const isOpen = review.prices || review.oneOffs.length + review.neededIds.length > 0;
   return { plan, plans, review: isOpen ? review : null, mayHaveCome, mayBeCorrected };
 }
