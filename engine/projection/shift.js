@@ -14,7 +14,8 @@ export function shiftBetween(before, after) {
   const [from, to] = [before.fiMonthIndex, after.fiMonthIndex];
   if (from === null) return { kind: to === null ? 'never' : 'gained' };
   if (to === null) return { kind: 'lost' };
-  if (from === 0) return to === 0 ? { kind: 'kept' } : shiftOf(to);
+  // A target that only estimates meet is not reached yet.
+  if (from === 0) return to === 0 && after.isReached !== false ? { kind: 'kept' } : shiftOf(to);
   // Two entries of the history count from different months.
   const months = to - from + monthsBetween(before.startDay, after.startDay);
   // Balances that are entered late do not show when the target was met, so that is no delay.
