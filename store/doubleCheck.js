@@ -120,7 +120,8 @@ async function otherEndOfMove({ edit, result: { movedId, edited }, before }) {
 
 async function review({ edit, result }) {
   if (!result.review) return edit;
-  const reply = await ask({ review: { ...result.review, movedWith: result.answers?.movedWith } });
+  const { movedWith, notYet } = result.answers ?? {};
+  const reply = await ask({ review: { ...result.review, movedWith, notYet } });
   return (
     reply && answered(inOneEdit(edit, setBalances(reply.balances, randomUUID())), reply.answers)
   );

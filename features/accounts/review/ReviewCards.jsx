@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { arrivedOneOffs } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Toggle from '@/shared/components/buttons/Toggle';
 import Card from '@/shared/components/cards/Card';
@@ -93,9 +94,12 @@ function FigureRows({ form, review }) {
     control: form.methods.control,
     name: review.oneOffs.map(oneOffField),
   });
-  const hasHappened = ({ item }) =>
-    review.oneOffs.some(({ id }, at) => id === item?.id && answers[at]);
-  const rows = review.figures.filter((figure) => !hasHappened(figure));
+  const plan = usePlan();
+  // A sheet over Update balances comes with that page's answers.
+  const happened = review.notYet
+    ? arrivedOneOffs(plan).filter(({ id }) => !review.notYet.includes(id))
+    : review.oneOffs.filter((_, at) => answers[at]);
+  const rows = review.figures.filter(({ item }) => !happened.some(({ id }) => id === item?.id));
   const shown = showsAll ? rows : rows.slice(0, ROWS_AT_FIRST);
   return (
     <>
