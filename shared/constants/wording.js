@@ -4,8 +4,6 @@ export const APP_NAME = 'Fire Calculator';
 export const DISCLAIMER =
   'Fire Calculator is an educational planning tool, not financial, tax or investment advice. Its dates are estimates from your own figures.';
 
-export const SHORT_DISCLAIMER = "In today's money. For education, not financial advice.";
-
 export const PRIVACY_NOTE =
   'Your plan stays on this device, with no sign-in, tracking or ads. To move it to a new phone, save a backup in Settings and restore it there.';
 

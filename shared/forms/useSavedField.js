@@ -4,7 +4,7 @@ import { useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AppState, Keyboard } from 'react-native';
 import { tellNotSaved } from '@/shared/services/messages';
-import { dropQuestion } from '@/shared/services/questions';
+import { withoutQuestions } from '@/shared/services/questions';
 import { endTyping, finishTyping, isTyping, startTyping } from './typing';
 
 export const UNSAVED = 'This change is not saved yet';
@@ -71,8 +71,7 @@ export function useSavedField(form, name, save) {
     function saveOnLeavingApp() {
       const { value, isNew } = readTyped();
       if (!isTyping(saveTyped) || !isNew) return;
-      attempt(value);
-      dropQuestion();
+      withoutQuestions(() => attempt(value));
     }
 
     return {

@@ -33,6 +33,12 @@ export function ask(question) {
   });
 }
 
+/** Resolves as some work does, and leaves whatever it asks meanwhile unanswered. */
+export function withoutQuestions(work) {
+  const stop = useQuestion.subscribe(dropQuestion);
+  return work().finally(stop);
+}
+
 /** Before leaving a form that has typed changes. */
 export const askToDiscard = (question) =>
   ask({ cancelLabel: 'Keep editing', confirmLabel: 'Discard', ...question });

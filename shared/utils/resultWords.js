@@ -39,7 +39,7 @@ export function resultPhrase(projection) {
 }
 
 /** A result of the engine's `lockDelayOf`, as a sentence. */
-export function lockSentence({ monthIndex, date, missing, opensIn }, today, format) {
+export function lockSentence({ monthIndex, date, missing, opensIn }, format) {
   const when = monthIndex === 0 ? 'today' : `in ${longMonth(date)}`;
   const opens = longMonth(dayOfMonthIndex(date, opensIn - monthIndex));
   return `Your total is enough ${when}, but you'd need ${format.neededMoney(missing)} more outside locked accounts, to live on until ${opens}.`;
@@ -52,12 +52,17 @@ export function paidInSentence(projection, monthIndex, { wholeMoney }) {
   return `The ${wholeMoney(paidIn)} paid in${monthIndex > 0 ? ' by then' : ''}, which you can take out early, already counts as outside them.`;
 }
 
+const isInOldMoney = ({ plan }) => monthsBetween(plan.moneyDay ?? plan.startDay, plan.startDay) > 0;
+
+/** What a projection's sums are in: "today's money", or "Jan 2027 money" until its amounts are raised. */
+export const moneyWords = (projection) =>
+  `${isInOldMoney(projection) ? shortMonth(projection.plan.moneyDay) : "today's"} money`;
+
 /** The total that a projection starts from: "$100,000" after any `lead`, or "an estimated $128,307 in Jan 2027 money". */
 export function startTotalText(projection, { wholeMoney }, lead = '') {
   const total = wholeMoney(shownBalanceAt(projection, 0));
   if (!startsFromEstimates(projection)) return lead + total;
-  const { moneyDay, startDay } = projection.plan;
-  return `an estimated ${total}${monthsBetween(moneyDay, startDay) > 0 ? ` in ${shortMonth(moneyDay)} money` : ''}`;
+  return `an estimated ${total}${isInOldMoney(projection) ? ` in ${moneyWords(projection)}` : ''}`;
 }
 
 /** "$1,820 behind", or "on plan". */

@@ -89,6 +89,6 @@ export default function ReviewSheet({ review: found, answer }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: SPACE.sm, marginHorizontal: -SPACE.sm },
+  cards: { gap: SPACE.sm, marginHorizontal: -SPACE.sm, marginTop: -SPACE.mid },
   balances: { gap: SPACE.md, padding: SPACE.sm },
 });

@@ -9,7 +9,7 @@ import { TYPE_LOOKS } from './accountTypes';
 export const OTHER_ROW = { id: OTHER, name: OTHER_SAVINGS_NAME, balance: null };
 
 export const WHY_ALL =
-  "Your plan can't know which account paid or took the money that has come and gone, so it needs every balance that isn't locked.";
+  "Your plan can't know which account money went in or out of, so it needs every unlocked balance.";
 
 const after = ({ happened }) => (happened.length > 0 ? `, after ${eventNames(happened)}` : '');
 
@@ -53,7 +53,7 @@ function dateClause(before, now) {
   const shift = shiftBetween(before, now);
   const { kind } = shift;
   if (isDue(now))
-    return { text: 'your other balances may show that you have reached your target', sign: 0 };
+    return { text: 'your date is due: enter your other balances to confirm it', sign: 0 };
   if (now.isReached)
     return {
       text: before.isReached ? 'your target is still reached' : "you've reached your target",
@@ -68,7 +68,7 @@ function dateClause(before, now) {
     return { text: `you should be at your target in ${date}`, sign: 0 };
   if (kind === 'same') return { text: `your date is still ${date}`, sign: 0 };
   return {
-    text: `these balances move your date ${shiftPhrase(shift, countOf)}`,
+    text: `this moves your date ${shiftPhrase(shift, countOf)}`,
     sign: kind === 'earlier' ? 1 : -1,
   };
 }

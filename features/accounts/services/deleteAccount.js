@@ -28,12 +28,13 @@ export async function deleteAccount({ id, name, balance }) {
   const state = usePlanStore.getState();
   const { plan, today } = state;
   const holdsMoney = expectedBalances(plan, today)[id] >= 1;
+  const asksWhere = holdsMoney && plan.accounts.length > 1 && hasPast(plan, today);
+  const money = asksWhere ? '' : ` and its ${selectFormat(state).money(balance)}`;
   const answer = await ask({
     icon: Trash,
     title: 'Delete this account?',
-    text: `${quotedName(name)} and its ${selectFormat(state).money(balance)} will be removed from your plan. This cannot be undone.`,
-    choice:
-      holdsMoney && plan.accounts.length > 1 && hasPast(plan, today) ? DESTINATIONS : undefined,
+    text: `${quotedName(name)}${money} will be removed from your plan. This cannot be undone.`,
+    choice: asksWhere ? DESTINATIONS : undefined,
     confirmLabel: 'Delete',
   });
   return answer && save(removeAccount(id, { isMoved: answer === 'moved' }));

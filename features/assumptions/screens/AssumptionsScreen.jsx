@@ -59,9 +59,7 @@ function Cards({ form, defaults, navigation, route }) {
       name={name}
       byDefault={{ stored: defaults[name], shown: defaultOf(name) }}
       isDefault={plan.assumptions[name] === defaults[name]}
-      remark={
-        name === 'retirementSpending' ? spendingNote(plan, today, { isRetirement: true }) : null
-      }
+      remark={name === 'retirementSpending' ? spendingNote(plan, today) : null}
       interruptions={interruptions}
       onLayout={name === wanted ? showWanted : undefined}
     />

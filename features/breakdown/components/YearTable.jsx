@@ -12,7 +12,7 @@ import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { aloud } from '@/shared/utils/numberFormat';
-import { startTotalText } from '@/shared/utils/resultWords';
+import { moneyWords } from '@/shared/utils/resultWords';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 
@@ -156,13 +156,12 @@ export default function YearTable() {
       </View>
       <Caption style={styles.year}>
         {startsFromEstimates(projection) &&
-          `It starts from ${startTotalText(projection, format)}. `}
+          `Today's balance is an estimate${projection.fiMonthIndex === 0 ? `, in ${moneyWords(projection)}` : ''}. `}
         {projection.fiMonthIndex === 0 ? (
-          `You ${isDue(projection) ? 'should ' : ''}have enough to stop, so there are no years of saving left to show.`
+          `${isDue(projection) ? 'Your date is due' : 'You have enough to stop'}, so there are no years of saving left to show.`
         ) : (
           <>
-            {startsFromEstimates(projection) ? 'The rest is in the same money' : "In today's money"}
-            , if you keep saving and draw nothing
+            In {moneyWords(projection)}, if you keep saving and draw nothing
             {has.events && ' but what your events take'}, until{' '}
             {projection.fiMonthIndex === null ? '100' : 'your date'}. Growth is what is left after
             inflation.

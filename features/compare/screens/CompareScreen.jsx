@@ -1,6 +1,7 @@
 // Compare plans: keep the present plan under a name, see the kept ones side by side, and use one.
 import { randomUUID } from 'expo-crypto';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState } from 'react';
@@ -112,6 +113,14 @@ export default function CompareScreen() {
           title="Now try another"
           text="Change an assumption or add an event, then come back to see the two side by side."
           action={{ label: 'Open Assumptions', to: 'Assumptions' }}
+        />
+      )}
+      {columns.some(({ needsDate }) => needsDate) && (
+        <NoteCard
+          icon={CalendarRange}
+          title="A one-off's month has gone by"
+          text="A kept plan still counts on it. Give it a new date to compare that plan."
+          action={{ label: 'Open Events', to: 'Events' }}
         />
       )}
       {columns.length > 0 ? (

@@ -9,6 +9,7 @@ import {
   eventStarts,
   hasMovingTarget,
   shownBalanceAt,
+  startsFromEstimates,
   targetAt,
 } from '@/engine';
 import AppText from '@/shared/components/text/AppText';
@@ -38,6 +39,7 @@ function Reading({ frame, x }) {
   });
   const balance = shownBalanceAt(projection, month);
   const age = ageIn(projection, month);
+  const estimated = month === 0 && startsFromEstimates(projection) ? ' estimated' : '';
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
   const target = hasMovingTarget(projection)
@@ -73,7 +75,7 @@ function Reading({ frame, x }) {
           center
           width={frame.width - 2 * SPACE.lg}
         >
-          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${target}`}
+          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${estimated}${target}`}
         </Figure>
       </View>
     </LiveFade>

@@ -16,7 +16,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useResting } from '@/shared/live/useLive';
 import { aloud } from '@/shared/utils/numberFormat';
-import { resultPhrase } from '@/shared/utils/resultWords';
+import { resultPhrase, startTotalText } from '@/shared/utils/resultWords';
 import { capitalised, longMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import LuckBand from '../odds/LuckBand';
@@ -62,7 +62,8 @@ function targetPhrase(projection, end, { neededMoney }) {
 
 function summaryOf(projection, format) {
   const end = horizonOf(projection);
-  const [from, to] = [0, end].map((month) => format.wholeMoney(shownBalanceAt(projection, month)));
+  const from = startTotalText(projection, format);
+  const to = format.wholeMoney(shownBalanceAt(projection, end));
   const target = targetPhrase(projection, end, format);
   const until = longMonth(dayOfMonthIndex(projection.startDay, end));
   return `Chart: the balance goes from ${from} today to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection))}.`;

@@ -1,9 +1,8 @@
 // The cards below the dial. They do no work while it moves.
 import { memo } from 'react';
 import LinkCard from '@/shared/components/cards/LinkCard';
-import Caption from '@/shared/components/text/Caption';
-import { SHORT_DISCLAIMER } from '@/shared/constants/wording';
 import OddsCard from '../odds/OddsCard';
+import Disclaimer from '../outlook/Disclaimer';
 import ChangesCard from './ChangesCard';
 import LockCard from './LockCard';
 import RunOutCard from './RunOutCard';
@@ -18,7 +17,7 @@ function Insights({ onTry }) {
       <ChangesCard onTry={onTry} />
       <OddsCard />
       <LinkCard label={BREAKDOWN} to="Breakdown" />
-      <Caption center>{SHORT_DISCLAIMER}</Caption>
+      <Disclaimer />
     </>
   );
 }

@@ -6,6 +6,7 @@ import Caption from '@/shared/components/text/Caption';
 import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { BALANCES_REASONS, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { tellNews } from '@/shared/services/messages';
 import { eventNames } from '@/shared/utils/resultWords';
 import { countOf } from '@/shared/utils/timeFormat';
 import { dismissEndings } from '@/store/edits';
@@ -33,11 +34,14 @@ function endingNotice({ events, profile }, { money }) {
   const ended = events.filter(({ was }) => was);
   if (ended.length === 0) return null;
   const verb = ended.every(({ was }) => was === 'paymentEnds') ? 'ended' : 'took effect';
+  const notice = `${eventNames(ended, 1)} ${verb}, so you now spend ${money(profile.annualSpending)} a year`;
+  const dismiss = () => save(dismissEndings());
+  const explain = async () => (await dismiss()) && tellNews('Spending fell', `${notice}.`);
   return {
-    notice: `${eventNames(ended, 1)} ${verb}, so you now spend ${money(profile.annualSpending)}`,
+    notice,
     action: 'Got it',
-    onPress: () => save(dismissEndings()),
-    brief: { text: 'Spending fell', action: 'Got it' },
+    onPress: dismiss,
+    brief: { text: 'Spending fell', action: 'See why', onPress: explain },
   };
 }
 
@@ -61,14 +65,14 @@ export function useBalancesRequest() {
 }
 
 export function BalancesTile({ width }) {
-  const { notice, to, onPress, brief } = useBalancesRequest();
+  const { notice, to, brief } = useBalancesRequest();
   return (
     <NoticeTile
       label={`${notice}.`}
       read={() => ({ text: brief.text, isWarning: true })}
       action={brief.action}
-      {...{ to, onPress }}
-      width={width}
+      onPress={brief.onPress}
+      {...{ to, width }}
     />
   );
 }

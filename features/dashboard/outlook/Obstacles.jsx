@@ -139,8 +139,11 @@ function RunOutSentence() {
   );
 }
 
+// A shortfall outlasts the purchase that made it, which leaves the events once it has happened.
+const canRunShort = ({ events, otherSavings }) => events.length > 0 || otherSavings < 0;
+
 const obstaclesOf = memoizeOne((saved) => ({
-  worst: saved.plan.events.length > 0 ? worstShortfall(saved.plan) : null,
+  worst: canRunShort(saved.plan) ? worstShortfall(saved.plan) : null,
   runsOut: lastingOf(saved).runsOut,
 }));
 

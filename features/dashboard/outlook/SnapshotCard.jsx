@@ -2,9 +2,8 @@
 import { StyleSheet, View } from 'react-native';
 import { newestDayOf } from '@/engine';
 import AppText from '@/shared/components/text/AppText';
-import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
-import { APP_NAME, SHORT_DISCLAIMER } from '@/shared/constants/wording';
+import { APP_NAME } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveScope from '@/shared/live/LiveScope';
 import { longDay } from '@/shared/utils/timeFormat';
@@ -12,6 +11,7 @@ import { backtestOnDate } from '@/store/odds';
 import { usePlanStore } from '@/store/planStore';
 import { selectSavedPreview, useHasSavings, useHasStopped, useToday } from '@/store/selectors';
 import { riskWords } from '../odds/oddsWords';
+import Disclaimer from './Disclaimer';
 import Outlook from './Outlook';
 import { useOutlookWords } from './outlookWords';
 
@@ -42,7 +42,7 @@ export default function SnapshotCard() {
       <LiveScope resting={saved}>
         <Outlook isPicture />
       </LiveScope>
-      <Caption center>{SHORT_DISCLAIMER}</Caption>
+      <Disclaimer />
     </View>
   );
 }

@@ -67,17 +67,16 @@ function countdownOf(projection, today, writeUnit) {
   return `${countdownText(calendarDifference(today, fiDate), writeUnit)} to go`;
 }
 
-/** A plan that is reached shows today's age, however old its balances. */
-function ageOf(projection, today, writeUnit) {
-  const { fiMonthIndex, ageMonths } = projection;
+function ageOf(projection, writeUnit) {
+  const { fiMonthIndex, ageMonths, startDay } = projection;
   if (fiMonthIndex === null) return 'No date yet';
-  const months = fiMonthIndex === 0 ? ageMonthsOn(projection, today) : ageMonths + fiMonthIndex;
+  const months = fiMonthIndex === 0 ? ageMonthsOn(projection, startDay) : ageMonths + fiMonthIndex;
   return `Age ${spanText(months, writeUnit)}`;
 }
 
 /** The headline for a screen reader, with years, months and days in full. */
 export const spokenHeadline = ({ lead, title }, projection, today) =>
-  `${lead}: ${title}. ${ageOf(projection, today, countOf)}, ${countdownOf(projection, today, countOf)}`;
+  `${lead}: ${title}. ${ageOf(projection, countOf)}, ${countdownOf(projection, today, countOf)}`;
 
 function wordsFor(projection, isPreview, records, today) {
   if (hasStopped(projection))
@@ -90,7 +89,7 @@ function wordsFor(projection, isPreview, records, today) {
   const words = {
     lead: isPreview ? `Preview: ${lead}` : capitalised(lead),
     title: resultTitle(projection),
-    age: ageOf(projection, today),
+    age: ageOf(projection),
     countdown: countdownOf(projection, today),
   };
   for (const kind of MILESTONE_KINDS) {

@@ -12,7 +12,7 @@ import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { endsWithPartner } from '@/shared/utils/endWords';
-import { resultTitle } from '@/shared/utils/resultWords';
+import { moneyWords, resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, lastingWords } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
 import BalancesNotice from '../outlook/BalancesNotice';
@@ -104,7 +104,7 @@ export default function SpendingOutlook({ isPicture }) {
         {!isTight && (
           <Caption
             center
-          >{`What is left at each ${endsWithPartner(saved) ? 'of your ages' : 'age'}, in today's money`}</Caption>
+          >{`What is left at each ${endsWithPartner(saved) ? 'of your ages' : 'age'}, in ${moneyWords(saved)}`}</Caption>
         )}
       </Card>
     </Stack>

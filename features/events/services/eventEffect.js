@@ -4,6 +4,7 @@ import {
   arrivedOneOffs,
   countedEvents,
   covers,
+  isDue,
   kindOf,
   lockDelayOf,
   monthsOf,
@@ -80,7 +81,8 @@ function whyDateIsUnmoved(event, projection, without) {
   const { from, until } = monthsOf(event, projection, stop);
   if (event.amount === 0 && !pausesSaving) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
-  if (stop === 0) return 'You have enough to stop with it or without it';
+  if (stop === 0)
+    return `${isDue(projection) ? 'Your date is due' : 'You have enough to stop'} with it or without it`;
   if (needsWork && from >= stop) return 'You stop working before it starts';
   if (needsWork && !pausesSaving && isWithinBreak(projection, from, Math.min(until, stop)))
     return 'It falls in a career break, when all saving pauses';

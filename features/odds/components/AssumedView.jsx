@@ -8,7 +8,7 @@ import YearsCard from './YearsCard';
 
 /** `children` go under the answer. */
 export default function AssumedView({ stop, hasYears, onStop, children }) {
-  const years = useMemo(() => yearsAfter(stop.tested), [stop]);
+  const years = useMemo(() => yearsAfter(stop), [stop]);
   // Up to 84 rows would hold up the answer, so React draws them afterwards, giving way to touches.
   const listed = useDeferredValue(years, null);
   const { headline, detail } = lastsWords(years, useFormat());

@@ -13,8 +13,7 @@ import WaysCard from './WaysCard';
 /** It `isPaused` while the share of a newer stop is worked out, which would otherwise get half of the time. */
 export default function Findings({ stop, isPaused, onStop, onTryRate }) {
   const format = useFormat();
-  const { tested, result } = stop;
-  const { projection } = tested;
+  const { projection, result } = stop;
   const { found, isStale } = useWork(
     useCallback(() => findingsFor(stop), [stop]),
     { isPaused },

@@ -28,7 +28,7 @@ export default function MarketsView({ stop, hasYears, onStop, onJump, onTryRate,
     variant: 'hero',
     text: share,
     spoken: `${share} lasted`,
-    caption: lastedWords(stop.tested.projection),
+    caption: lastedWords(stop.projection),
     detail: result && lockedOutSentence(result, format),
   };
 
@@ -42,7 +42,7 @@ export default function MarketsView({ stop, hasYears, onStop, onJump, onTryRate,
             <Findings stop={found} isPaused={isStale} onStop={onJump} onTryRate={onTryRate} />
           </Stack>
           <TestedCard stop={found} isStale={isStale} />
-          <Caption center>{oddsNote(found.preview.plan, format, result.steady)}</Caption>
+          <Caption center>{oddsNote(found.plan, format, result.steady)}</Caption>
           <Caption center>{recordCredit()}</Caption>
         </>
       )}

@@ -8,6 +8,7 @@ import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { agesNote } from '@/shared/utils/endWords';
 import { aloud } from '@/shared/utils/numberFormat';
+import { moneyWords } from '@/shared/utils/resultWords';
 import { useFormat } from '@/store/selectors';
 import { pathsSummary, worstSentence } from '../services/oddsWords';
 import PathsChart, { CHART_HEIGHT, PATH_LINES } from './PathsChart';
@@ -30,7 +31,7 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
       </View>
       <LineKeys lines={Object.values(others).concat(result.worst ? worst : [])} />
       <Caption>
-        {`What you'd have left${hasLocksUntil(projection, result.monthIndex + 1) ? ', locked or not' : ''}, in today's money. Typical means that half of the starts did better.${agesNote(projection)}`}
+        {`What you'd have left${hasLocksUntil(projection, result.monthIndex + 1) ? ', locked or not' : ''}, in ${moneyWords(projection)}. Typical means that half of the starts did better.${agesNote(projection)}`}
       </Caption>
       <AppText testID="worst" variant="small">
         {worstSentence(projection, result, format)}

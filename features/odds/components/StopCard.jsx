@@ -19,12 +19,11 @@ const NARROW = 300;
  * @param {(month: number | null) => void} props.onStop Null is the plan's own month.
  */
 export default function StopCard({ stop, answer, isStale, onStop }) {
-  const { preview, month, hasStopped } = stop;
-  const { projection } = preview;
+  const { projection, monthIndex, hasStopped } = stop;
   const format = useFormat();
   const { isCramped, cardWidth } = useLook();
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
-  const { earlier, later } = stopsAround(projection, month);
+  const { earlier, later } = stopsAround(projection, monthIndex);
   const when = stopWords(stop);
   const total = totalWords(stop, format);
   useAnnouncement(isStale ? null : `${when.join(' ')}, ${total}, ${answer.spoken}`);

@@ -47,7 +47,7 @@ function RateField({ form, name, text, unit, help }) {
   );
 }
 
-export default function TestedCard({ stop: { tested, result }, isStale }) {
+export default function TestedCard({ stop: { projection, monthIndex, result }, isStale }) {
   const format = useFormat();
   const plan = usePlan();
   const [crashCutPct, feePct] = [leverOf(plan, 'crashCutPct'), leverOf(plan, 'feePct')];
@@ -62,7 +62,7 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
     rules,
     useMemo(() => ({ crashCutPct, feePct }), [crashCutPct, feePct]),
   );
-  const months = tested.projection.endMonthIndex - tested.monthIndex;
+  const months = projection.endMonthIndex - monthIndex;
   const down = useMemo(() => downMonthsIn(months), [months]);
   const mix = mixWords(plan, format, result.steady);
 
@@ -81,12 +81,12 @@ export default function TestedCard({ stop: { tested, result }, isStale }) {
         name="crashCutPct"
         text="In a crash I'd spend"
         unit="% less"
-        help={crashWords(down, months, loansOf(tested.projection.plan).length > 0)}
+        help={crashWords(down, months, loansOf(projection.plan).length > 0)}
       />
       <RateField form={form} name="feePct" text="Fees, each year" unit="%" help={FEES_HELP} />
       <View testID="lasted-as-tested">
         <ValueRow
-          text={`Lasted to ${endText(tested.projection)} with these`}
+          text={`Lasted to ${endText(projection)} with these`}
           value={isStale ? 'working…' : format.percent(lastedPctOf(result))}
         />
       </View>

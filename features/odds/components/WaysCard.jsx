@@ -17,13 +17,11 @@ const NONE = { value: 'not enough', tone: 'muted' };
 const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
 const SPENDING_NOTE =
   'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
-const STOPPED_NOTE =
-  "That is in place of your yearly spending, in today's money. Any events are allowed for.";
+const STOPPED_NOTE = 'That is in place of your yearly spending. Any events are allowed for.';
 
 /** Each of `ways` is undefined until it is known, and null where there is none. */
 export default function WaysCard({ stop, ways, onStop, onTryRate }) {
-  const { preview, month, hasStopped, result } = stop;
-  const { projection } = preview;
+  const { projection, monthIndex, hasStopped, result } = stop;
   const { safeRate, safeMonth, spending } = ways;
   const format = useFormat();
   const { isCramped, lineOf } = useLook();
@@ -43,7 +41,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   function laterRow() {
     if (safeMonth === undefined) return { text: 'Stopping later', ...WORKING };
     if (safeMonth === null) return { text: 'Stopping later', ...NONE };
-    const months = safeMonth - month;
+    const months = safeMonth - monthIndex;
     const value = shortMonth(dayOfMonthIndex(projection.startDay, safeMonth));
     const inFull = `Stop ${spanText(months, countOf)} later`;
     return {
@@ -71,7 +69,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
     </View>
   );
   const offersLater = !isSafe && !hasStopped;
-  const offersRate = offersLater && month === projection.fiMonthIndex;
+  const offersRate = offersLater && monthIndex === projection.fiMonthIndex;
   const goal = format.percent(SAFE_PCT);
   return (
     <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} endsInRow>

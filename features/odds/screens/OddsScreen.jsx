@@ -61,7 +61,7 @@ function useStop(preview) {
 function Views({ view, trial, scroller }) {
   const [stop, onStop] = useStop(trial.preview);
   const animated = !useReducedMotion();
-  const hasYears = stop.month < stop.preview.projection.endMonthIndex;
+  const hasYears = stop.monthIndex < stop.projection.endMonthIndex;
 
   function onJump(month) {
     onStop(month);
@@ -80,7 +80,7 @@ function Views({ view, trial, scroller }) {
       {!hasYears && (
         <Card>
           <AppText variant="small">
-            {`The plan ends at ${endText(stop.preview.projection)}, so there are no years left for the money to cover.`}
+            {`The plan ends at ${endText(stop.projection)}, so there are no years left for the money to cover.`}
           </AppText>
         </Card>
       )}

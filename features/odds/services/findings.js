@@ -38,7 +38,7 @@ function* search(count, candidateAt, passes) {
   return null;
 }
 
-function searchSafeMonth({ projection }, after) {
+function searchSafeMonth(projection, after) {
   return search(
     projection.lastMonthIndex - after - 1,
     (index) => after + 1 + index,
@@ -47,8 +47,7 @@ function searchSafeMonth({ projection }, after) {
 }
 
 /** The highest lower withdrawal rate, in tenths, whose own date is safe. */
-function searchSafeRate(preview) {
-  const current = preview.projection.plan;
+function searchSafeRate(current) {
   const firstTenths = Math.ceil(current.assumptions.withdrawalRatePct * 10) - 1;
   return search(
     firstTenths - LIMITS.withdrawalRatePct.min * 10 + 1,
@@ -68,14 +67,13 @@ function searchSafeRate(preview) {
  * `{ safeMonth }`. Null means that none exists.
  * @param {object} stop From `withBacktest`.
  */
-export function* findingsFor({ preview, month, tested, hasStopped, result }) {
-  const { projection, monthIndex } = tested;
+export function* findingsFor({ projection, monthIndex, hasStopped, result }) {
   yield { paths: yield* pathsOf(projection, result) };
   const spending = yield* mostSafeSpending(projection, monthIndex);
   yield { spending: isAboveFloor(projection.plan, spending) ? spending : null };
   if (hasStopped || isSafeResult(result)) return;
-  if (month === preview.projection.fiMonthIndex) {
-    const found = yield* searchSafeRate(preview);
+  if (monthIndex === projection.fiMonthIndex) {
+    const found = yield* searchSafeRate(projection.plan);
     yield {
       safeRate: found && {
         value: found.plan.assumptions.withdrawalRatePct,
@@ -83,5 +81,5 @@ export function* findingsFor({ preview, month, tested, hasStopped, result }) {
       },
     };
   }
-  yield { safeMonth: yield* searchSafeMonth(preview, month) };
+  yield { safeMonth: yield* searchSafeMonth(projection, monthIndex) };
 }

@@ -8,7 +8,7 @@ import { lockedOutPctOf } from '@/store/odds';
 import { failedSpans, recordYears } from './startYears';
 
 /** In two parts, so that large text can give each a line. */
-export function stopWords({ preview: { projection }, month, hasStopped }) {
+export function stopWords({ projection, monthIndex: month, hasStopped }) {
   const age = `at ${ageIn(projection, month)}`;
   if (hasStopped) return ['From now,', age];
   if (month === 0) return ['If you stop now,', age];
@@ -16,7 +16,7 @@ export function stopWords({ preview: { projection }, month, hasStopped }) {
 }
 
 /** The total that a stop is tested with. */
-export const totalWords = ({ preview: { projection }, month }, format) =>
+export const totalWords = ({ projection, monthIndex: month }, format) =>
   month === 0
     ? `with ${startTotalText(projection, format, 'your balances of ')}`
     : `with a projected ${format.wholeMoney(shownBalanceAt(projection, month))}`;

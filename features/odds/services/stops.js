@@ -3,17 +3,17 @@
 import { clampTo, USUAL_RETIREMENT_AGE } from '@/engine';
 import { backtestIn } from '@/store/odds';
 
-/** Stopping in a month of a preview, with what is `tested` for it. */
-export const stopOf = (preview, month) => ({
-  preview,
-  month,
-  tested: { ...preview, monthIndex: month },
-  hasStopped: preview.projection.stoppedIn !== null,
+/** Stopping in a month of a preview. */
+export const stopOf = ({ plan, projection }, monthIndex) => ({
+  plan,
+  projection,
+  monthIndex,
+  hasStopped: projection.stoppedIn !== null,
 });
 
 /** Work that gives a stop with its backtest's `result`. */
 export function* withBacktest(stop) {
-  return { ...stop, result: yield* backtestIn(stop.tested) };
+  return { ...stop, result: yield* backtestIn(stop) };
 }
 
 /** The plan's own month; with none, the usual age for retiring, or now for someone past it. */

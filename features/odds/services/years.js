@@ -9,13 +9,12 @@ import {
 } from '@/engine';
 import { inSentence, listed } from '@/shared/constants/wording';
 import { agesNote, ageText, endText } from '@/shared/utils/endWords';
-import { ownReturnPct } from '@/shared/utils/resultWords';
+import { moneyWords, ownReturnPct } from '@/shared/utils/resultWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
 
 const MONTHS_A_POINT = 6;
 const VERBS = { starts: ' starts', ends: ' ends', opens: ' opens', once: '' };
 
-/** @param tested A stop's. */
 export const yearsAfter = ({ plan, projection, monthIndex }) => ({
   projection,
   life: drawdownOf(projection, monthIndex),
@@ -80,7 +79,7 @@ export function chartNote(years, format) {
     .map(([name, share]) => `${format.percent(share * 100, 0)} ${name}`);
   const held = parts.length > 0 ? ` with ${listed(parts)}` : '';
   const rate = format.percent(ownReturnPct(projection.plan, steady), 1);
-  return `At ${rate} a year after inflation${held}, in today's money.${agesNote(projection)}${lowestSentence(years, format)}`;
+  return `At ${rate} a year after inflation${held}, in ${moneyWords(projection)}.${agesNote(projection)}${lowestSentence(years, format)}`;
 }
 
 /** The drawdown's rows, each with a `note` of what starts, ends or opens in it, and a `warning`. */

@@ -2,7 +2,7 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { isCheckIn, monthsBetween } from '@/engine';
+import { isCheckIn, isDue, monthsBetween } from '@/engine';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
 import HeroCard from '@/shared/components/cards/HeroCard';
@@ -71,7 +71,7 @@ export function Standing({ entries }) {
   return (
     <HeroCard
       testID="progress-total"
-      name={`Your total on ${longDay(day)}`}
+      name={`Your ${hasEstimates ? 'estimated ' : ''}total on ${longDay(day)}`}
       figure={hasEstimates ? format.wholeMoney(total) : format.money(total)}
       text="Your next check-in will show whether you are ahead of your plan or behind it."
     />
@@ -90,7 +90,11 @@ function HistoryCharts({ entries, checkIns }) {
     { ...SOLID, name: 'Your total', testID: 'total-line', points: totalPoints(entries) },
   ];
   // The plan can have changed since the last check-in, and this must agree with the Dashboard.
-  const now = { day: projection.startDay, fiDate: projection.fiDate };
+  const now = {
+    day: projection.startDay,
+    fiDate: projection.fiDate,
+    isUnconfirmed: isDue(projection),
+  };
   const dated = checkIns.every(({ day }) => monthsBetween(day, now.day) > 0)
     ? [...checkIns, now]
     : checkIns;

@@ -2,7 +2,7 @@
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { inOrder, isCheckIn } from '@/engine';
+import { firstReachedOn, inOrder, isCheckIn } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import BalancesRequest from '@/shared/components/cards/BalancesRequest';
 import Prompt from '@/shared/components/cards/Prompt';
@@ -54,9 +54,19 @@ function Beginning({ entry, hasTotals }) {
   );
 }
 
+/** A total with estimates in it does not show that the target was reached, unless balances had by then. */
+const markUnconfirmed = (reachedOn) => (entry) =>
+  entry.hasEstimates && !(reachedOn && reachedOn <= entry.day)
+    ? { ...entry, isUnconfirmed: true }
+    : entry;
+
 export default function ProgressScreen() {
   const history = usePlanStore((state) => state.history);
-  const entries = useMemo(() => inOrder(history), [history]);
+  const reachedOn = usePlanStore(({ milestones }) => firstReachedOn(milestones, 'full'));
+  const entries = useMemo(
+    () => inOrder(history).map(markUnconfirmed(reachedOn)),
+    [history, reachedOn],
+  );
   const checkIns = useMemo(() => entries.filter(isCheckIn), [entries]);
   const rows = useMemo(() => [...entries, TOP].reverse(), [entries]);
   const [hasScrolled, setScrolled] = useState(false);

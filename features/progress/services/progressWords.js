@@ -15,7 +15,7 @@ import {
 export function shareText(entry, { neededMoney }) {
   const { total, fiNumber } = entry;
   const progressPct = fiNumber > 0 ? (total * 100) / fiNumber : 0;
-  const share = shownProgress({ isReached: isReached(entry) && !entry.hasEstimates, progressPct });
+  const share = shownProgress({ isReached: isReached(entry) && !entry.isUnconfirmed, progressPct });
   return `${share}% of ${neededMoney(fiNumber)}`;
 }
 
@@ -43,15 +43,17 @@ export function totalSummary(entries, format, { hasTarget }) {
   return `From ${first} to ${last}${share}.`;
 }
 
-const standingOf = (entry) =>
-  isReached(entry) ? 'reached' : entry.fiDate ? longMonth(entry.fiDate) : NOT_REACHED;
+function dateOf(entry) {
+  if (isReached(entry)) return entry.isUnconfirmed ? 'due' : 'reached';
+  return entry.fiDate ? longMonth(entry.fiDate) : NOT_REACHED;
+}
 
 export function dateSummary(first, last) {
   const move = moveBetween(first, last);
   const { kind, months } = move;
-  const [then, was, is] = [longMonth(first.day), standingOf(first), standingOf(last)];
+  const [then, was, is] = [longMonth(first.day), dateOf(first), dateOf(last)];
   if (kind === 'same') return `Your date is ${is}, just as it was in ${then}.`;
-  if (kind === 'kept') return `Your target is reached, as it was in ${then}.`;
+  if (kind === 'kept' && was === is) return `Your target is ${is}, as it was in ${then}.`;
   if (kind === 'never') return `Your target isn't within reach yet.`;
   if (months)
     return `Since ${then}, your date has moved ${shiftPhrase(move, countOf)}, from ${was} to ${is}.`;
@@ -61,7 +63,10 @@ export function dateSummary(first, last) {
 /** An entry's date, and how it moved from the one `before`, if that is a number of months. Only then is it `spoken` differently. */
 export function dateLine(entry, before) {
   if (entry.fiDate === null || isReached(entry))
-    return { text: capitalised(standingOf(entry)), tone: isReached(entry) ? 'good' : 'muted' };
+    return {
+      text: capitalised(dateOf(entry)),
+      tone: dateOf(entry) === 'reached' ? 'good' : 'muted',
+    };
   const text = `Date: ${shortMonth(entry.fiDate)}`;
   const move = before && moveBetween(before, entry);
   if (!move?.months) return { text, tone: 'muted' };
