@@ -14,7 +14,7 @@ const PART_TIME = makeEvent({ name: 'Part-time', amount: 5000, fromAge: 'stop', 
 /** Each plan, with the words of its notices in full or in brief. */
 const PLANS = {
   'no notice': [{}],
-  'old balances': [{ account: { updatedAt: LAST_MARCH } }, /out of date/],
+  'old balances': [{ account: { updatedAt: LAST_MARCH } }, /estimate/],
   'a shortfall': [{ account: { lockedUntilAge: 57 }, events: [SCHOOL] }, / short in /],
   'money that runs out': [{ assumptions: { nominalReturnPct: 4 } }, /runs out at 89/],
   'every notice at once': [

@@ -5,7 +5,16 @@ import { backupFile } from '../testing/backups';
 import { makeAccount, makeEvent, TYPICAL } from '../testing/plans';
 import { SUM } from '../testing/sums';
 import { test as base } from './browserUser';
-import { tourCheckIn, tourCompare, tourLife, tourPlan, tourStopped } from './tour';
+import {
+  tourCheckIn,
+  tourCompare,
+  tourDue,
+  tourLife,
+  tourOtherSavings,
+  tourPlan,
+  tourQuestions,
+  tourStopped,
+} from './tour';
 
 const HIDDEN = { ...TYPICAL, hidesAmounts: true };
 
@@ -79,7 +88,16 @@ test('the watch finds the sums while they are shown', async ({ user, sums }) => 
   expect(await sums(user)).toEqual(expect.arrayContaining(['$100,000', '$1M']));
 });
 
-for (const tour of [tourPlan, tourLife, tourCheckIn, tourStopped, tourCompare]) {
+for (const tour of [
+  tourPlan,
+  tourLife,
+  tourCheckIn,
+  tourStopped,
+  tourCompare,
+  tourQuestions,
+  tourDue,
+  tourOtherSavings,
+]) {
   test(`no sum, and no dots for a screen reader, in ${tour.name}`, async ({ user, sums }) => {
     await tour(user, HIDDEN, async (screen) => {
       expect(await sums(user), screen).toEqual([]);

@@ -7,11 +7,14 @@ import {
   setTextScale,
   tourCheckIn,
   tourCompare,
+  tourDue,
   tourFirstRun,
   tourLife,
+  tourOtherSavings,
   tourPast,
   tourPlan,
   tourProblems,
+  tourQuestions,
   tourStopped,
 } from './tour';
 
@@ -62,6 +65,9 @@ for (const [title, { saved, scale, use }] of Object.entries(SETUPS)) {
       'earlier months': (user, look) => tourPast(user, saved, look),
       'after stopping': (user, look) => tourStopped(user, saved, look),
       'kept plans': (user, look) => tourCompare(user, saved, look),
+      questions: (user, look) => tourQuestions(user, saved, look),
+      'a date that is due': (user, look) => tourDue(user, saved, look),
+      'other savings': (user, look) => tourOtherSavings(user, saved, look),
       problems: tourProblems,
     };
     for (const [name, tour] of Object.entries(TOURS)) {

@@ -144,6 +144,7 @@ export async function tourCheckIn(user, saved, look) {
   await user.comeBackAt('2028-03-06T18:00:00.000Z');
   await user.tap('Accounts');
   await user.tap('Add account');
+  await user.type('Balance', '5000');
   await user.tap('Moved from another account here');
   await look('account-source');
   await user.tap('Back');
@@ -163,6 +164,7 @@ export async function tourCheckIn(user, saved, look) {
   await user.tap(/Update balances$/);
   await look('check-in');
   await user.tap('It happened');
+  for (const { name } of saved.accounts) await user.tap(`No change in ${name}`);
   await user.tap(/^Into /);
   await look('check-in-prices');
   await user.tap('Save');
@@ -179,6 +181,117 @@ export async function tourCheckIn(user, saved, look) {
     await user.lacks(month);
   }
   await look('progress-empty');
+}
+
+/** Nine months away, in which a loan ends and a purchase comes; and all that a Save can then ask. */
+export async function tourQuestions(user, saved, look) {
+  const oneOff = (name, fromAge, fields) =>
+    makeEvent({ name, kind: 'purchase', amount: 12000, per: null, fromAge, ...fields });
+  const events = [
+    oneOff('New roof', 30.25),
+    oneOff('Wedding', 30.92),
+    oneOff('House', 30.5, { isCounted: false }),
+    makeEvent({ name: 'Car loan', kind: 'paymentEnds', amount: 3600, fromAge: 30.5 }),
+    makeEvent({ name: 'Daycare', kind: 'cost', amount: 6000, fromAge: 30, untilAge: 34 }),
+  ];
+  const savings = { name: 'Savings', type: 'cash', isCash: true, monthlyContribution: 0 };
+  await user.launch({
+    ...saved,
+    ...makeSaved({
+      accounts: [makeAccount({ isUnchecked: true }), makeAccount({ ...savings, balance: 30000 })],
+      events,
+      history: manyEntries(2),
+      plans: [makeKept({ name: 'Buy', eventIds: events.map(({ id }) => id) })],
+    }),
+  });
+  await user.comeBackAt('2027-10-06T18:00:00.000Z');
+  await look('loan-ended');
+  await user.tap(/^“Car loan” ended/);
+  await user.sees(/estimates$/);
+  await look('estimates');
+  await user.tap(/^Year by year/);
+  await look('estimates-table');
+  await user.tap('Back');
+  await user.open('Will it last?');
+  await user.tap('Now');
+  await look('estimates-now');
+  await user.tap('Back');
+  await user.open('Compare plans');
+  await look('needs-date');
+  await user.tap('Back');
+
+  async function answer(screen, button) {
+    await (await user.control(button)).waitFor();
+    await look(screen);
+    await user.tap(button);
+    await user.settle();
+  }
+  await user.tap('Accounts');
+  await user.tap(/Update balances$/);
+  await look('needs-all');
+  await user.tap('It happened');
+  await user.type('Index funds', '108000');
+  await user.type('Annual spending', '45000');
+  await user.tap('Save');
+  await user.sees('Cancel');
+  await look('needed-balances');
+  await user.page.getByRole('dialog').getByLabel('Savings', { exact: true }).fill('18400');
+  await user.tap('Save');
+  await answer('ask-spending', 'Yes, save it');
+  await answer('ask-early', 'Not yet');
+  await answer('ask-correction', 'No, it changed');
+  await answer('behind', 'See your progress');
+  await answer('standing', 'Measure from today');
+  await answer('ask-measure', 'Cancel');
+  await user.tap('Back');
+
+  await user.tap(/^Index funds,/);
+  await user.type('Monthly contribution', '2300');
+  await user.tap('Save');
+  await answer('ask-saving', 'Yes');
+  await user.tap('Add account');
+  await user.type('Name', 'Bonds');
+  await user.tap('Brokerage');
+  await user.type('Balance', '5000');
+  await user.tap('Moved from another account here');
+  await user.tap('Save');
+  await answer('ask-move', 'Savings');
+  await user.tap('Next');
+  await user.type('Savings', '13400');
+  await answer('after-move', 'Save');
+  await user.tap('Events');
+  await user.tap(/^Daycare,/);
+  await user.type('Ends at age', '35');
+  await user.tap('Save');
+  await answer('ask-plans', 'In every plan');
+}
+
+/** A target that only estimates meet; then a slip that makes records, and its correction. */
+export async function tourDue(user, saved, look) {
+  await user.launch({ ...saved, ...makeSaved({ account: { balance: 990000 } }) });
+  await user.comeBackAt('2027-09-06T18:00:00.000Z');
+  await look('due');
+  await user.tap('Milestones');
+  await look('due-milestones');
+  await user.tap('Accounts');
+  for (const balance of ['9800000', '980000']) {
+    await user.tap(/^Index funds,/);
+    await user.type('Balance', balance);
+    await user.tap('Save');
+    if (balance === '980000') await look('clear-records');
+    await user.tap('Yes, save it');
+    await user.settle();
+  }
+}
+
+/** Extra saving with no open account to go to. */
+export async function tourOtherSavings(user, saved, look) {
+  const parts = { account: { lockedUntilAge: 59.5 }, profile: { extraMonthlySaving: 1000 } };
+  await user.launch({ ...saved, ...makeSaved(parts) });
+  await user.comeBackAt('2027-04-06T18:00:00.000Z');
+  await user.tap(/Update balances$/);
+  await user.sees('Other savings');
+  await look('other-savings');
 }
 
 /** A month typed in, and a file with questions, a bad row and a month that differs. */
@@ -202,7 +315,7 @@ export async function tourPast(user, saved, look) {
 export async function tourProblems(user, look) {
   await user.launch({ ...makeSaved(), accounts: '{' });
   await look('unreadable');
-  await user.page.evaluate(() => (localStorage.schemaVersion = '4'));
+  await user.page.evaluate(() => (localStorage.schemaVersion = '99'));
   await user.restart();
   await look('newer');
 }

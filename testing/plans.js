@@ -136,6 +136,24 @@ export const makeSaved = ({
   ...(plans && { plans }),
 });
 
+/** A plan with balances of this month, as the first save stores it: with its books worked out. */
+export function onceWritten(saved) {
+  const balances = Object.fromEntries([
+    ['', 0],
+    ...saved.accounts.map(({ id, balance }) => [id, balance]),
+    ...saved.accounts
+      .filter((one) => 'paidIn' in one)
+      .map((one) => [`paidIn ${one.id}`, one.paidIn]),
+  ]);
+  const books = {
+    ...saved.profile.books,
+    expected: balances,
+    estimated: balances,
+    planned: balances,
+  };
+  return { ...saved, profile: { ...saved.profile, books } };
+}
+
 export const makePlan = ({ today = TODAY, ...parts } = {}) => ({
   ...makeSaved(parts),
   today,

@@ -3,7 +3,7 @@ import { AppState, DeviceEventEmitter } from 'react-native';
 import * as yearTable from '@/engine/projection/yearTable';
 import { device } from '@/testing/device';
 import { settle, user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeSaved, onceWritten } from '@/testing/plans';
 
 const HOUR = 3600000;
 
@@ -17,14 +17,17 @@ test('after a read that fails once, Try again opens everything', async () => {
   expect(device.storage.writeCount).toBe(0);
 });
 
-test('data from 1.0 opens untouched, and the first change takes it to format 2', async () => {
+test('data from 1.0 opens untouched, and the first change takes it to the present format', async () => {
   await user.launch({ ...makeSaved(), schemaVersion: 1 });
   user.reads('fi-date', 'March 2048');
   expect(device.storage.writeCount).toBe(0);
   await user.tap('Assumptions');
   await user.enter('Inflation', '2');
   await user.restart();
-  expect(user.stored()).toEqual(makeSaved({ assumptions: { inflationPct: 2 } }));
+  const account = { taxedPct: 50, isBeforePay: false };
+  expect(user.stored()).toEqual(
+    onceWritten(makeSaved({ account, assumptions: { inflationPct: 2 } })),
+  );
 });
 
 test('a launch finishes a change that was cut short', async () => {
@@ -46,7 +49,7 @@ test('corrupt data stays until Reset is confirmed', async () => {
 });
 
 test('a newer format asks for a newer app, and offers no Reset', async () => {
-  await user.launch({ ...makeSaved(), schemaVersion: 4 });
+  await user.launch({ ...makeSaved(), schemaVersion: 5 });
   user.sees('A newer app is needed');
   user.lacks('Reset');
   expect(device.storage.writeCount).toBe(0);

@@ -127,13 +127,13 @@ export const timeline = {
     await user.launch(
       makeSaved({ account: { balance: 990000, updatedAt: '2026-10-15T18:00:00.000Z' } }),
     );
-    await user.reads('fi-date', 'Due December 2026');
+    await user.reads('fi-date', 'Due now');
     await user.reads('countdown', 'update your balances');
-    await user.reads('chip-full', /due Dec 2026/);
+    await user.reads('chip-full', /due now/);
     await user.tap('Milestones');
-    await user.reads('milestone-full', /^Fulldue.*due December 2026/);
+    await user.reads('milestone-full', /^Fulldue/);
     await user.tap('Accounts');
-    await user.sees(/target due since December 2026, so update your balances$/);
+    await user.sees(/target due now, so update your balances$/);
 
     await user.tap(/^Your date has arrived.*Update balances$/);
     await user.type('Index funds', '1,002,000');

@@ -21,7 +21,7 @@ export const upgrades = {
     await user.sees('Combined total');
     await user.restart();
     await user.reads('fi-date', 'March 2048');
-    expect((await user.stored()).schemaVersion).toBe(3);
+    expect((await user.stored()).schemaVersion).toBe(4);
   },
 
   async 'a plan from 1.1 gets back a record that was hidden, and asks about a slip'(user) {

@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
-import { addAccount } from '@/testing/journeys/steps';
 import { settle, user } from '@/testing/phoneUser';
-import { makeAccount, makeEvent, makeSaved, NOW, TODAY } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, NOW, TODAY, TYPICAL } from '@/testing/plans';
+import { statementsOf } from '@/testing/statements';
 
 const FEBRUARY = '2027-02-06T18:00:00.000Z';
 const TWO_YEARS_ON = '2029-01-06T18:00:00.000Z';
@@ -29,67 +30,120 @@ test('a typo is put right in the same month, and the sentence stays to be read',
   user.lacks(/Your plan expected/);
   await saveBalance('102,317');
   await settle(7000);
-  user.sees("You're $253 behind your plan for now, but your date hasn't moved since last month.");
+  user.sees("You're on plan, and you should be at your target in March 2048.");
   expect(user.stored().history.map(({ total }) => total)).toEqual([100000, 102317]);
 });
 
 test.each([
+  [[], []],
+  [[/^Clear today's record of Coast.*Halfway.*Full/], ['coast', 'halfway', 'full']],
+])('correcting a slip offers to clear the records that it made: %s', async (taps, kept) => {
+  await openAt(FEBRUARY);
+  await saveBalance('1,023,170');
+  await user.tap('Update balances');
+  await user.type('Index funds', '102,317');
+  for (const name of ['Save', ...taps, 'Yes, save it']) await user.tap(name);
+  expect(user.stored().milestones.map(({ kind }) => kind)).toEqual(kept);
+});
+
+const NOTHING = { balance: 0, monthlyContribution: 0 };
+
+test.each([
+  [{}, '102,570', /^You're on plan, and your date is still March 2048\.$/],
+  [{}, '92,570', /^You're \$10,000 behind your plan, and this moves your date \d months later\.$/],
+  [NOTHING, '500,000', /, and your target is now within reach, in \w+ 2045\.$/],
+  [{ balance: 1990000 }, '2,000,000', /, and your target is still reached\.$/],
   [
-    null,
-    '102,570',
-    {},
-    /^You're right where your plan expected, and your target is now within reach, in \w+ 2048\.$/,
-  ],
-  [TODAY, '2,000,000', {}, /, and you still have enough to stop working\.$/],
-  [
-    TODAY,
+    { balance: 2000000 },
     '102,317',
-    {},
-    /behind your plan for now, and you should be back at your target in March 2048\.$/,
+    /behind your plan, and you should be at your target in March 2048\.$/,
   ],
-  [
-    '2048-03-01',
-    '0',
-    { monthlyContribution: 0 },
-    /, and your target is out of reach at the moment\.$/,
-  ],
-  [null, '0', { monthlyContribution: 0 }, /, and your target isn't within reach yet\.$/],
-])(
-  'after a date of %s, a balance of %s has its own words',
-  async (date, balance, account, words) => {
-    await openAt(FEBRUARY, { history: january(date), account });
-    await saveBalance(balance);
-    user.sees(words);
-  },
-);
+  [{ monthlyContribution: 0 }, '0', /, and your target is out of reach at the moment\.$/],
+  [{ ...NOTHING, balance: 50 }, '0', /, and your target isn't within reach yet\.$/],
+])('after %j, a balance of %s has its own words', async (account, balance, words) => {
+  await openAt(FEBRUARY, { account });
+  await saveBalance(balance);
+  user.sees(words);
+});
+
+test('a plain monthly check-in of three accounts is five taps, with no question', async () => {
+  const saved = makeSaved({ accounts: TYPICAL.accounts.slice(1) });
+  jest.setSystemTime(new Date(FEBRUARY));
+  await user.launch(saved);
+  await user.tap(/Update balances$/);
+  for (const [at, { name }] of saved.accounts.entries())
+    await user.type(name, statementsOf(saved)(1)[at].toFixed(2));
+  await user.tap('Save');
+  user.sees(/^You're on plan, /);
+  expect(screen.getByTestId('fi-date')).toBeOnTheScreen();
+  user.lacks(/estimate/);
+});
+
+async function addBonds(balance, source) {
+  await user.tap('Back');
+  await user.tap('Add account');
+  await user.type('Name', 'Bonds');
+  await user.tap('Brokerage');
+  await user.type('Balance', balance);
+  await user.tap('Save');
+  expect(device.storage.writeCount).toBe(0);
+  await user.tap(source);
+  await user.tap('Save');
+}
 
 test('a new account is not taken for a gain', async () => {
   await openAt(FEBRUARY);
-  await user.tap('Back');
-  await addAccount(user, 'Old pension', '50,000');
+  await addBonds('50,000', 'New to this plan');
   await user.tap(/Update balances$/);
   await saveBalance('102,570');
-  user.sees(/^You're right where your plan expected, and your date is \w+ \d{4}\.$/);
+  user.sees(/^You're on plan, and your date is still \w+ \d{4}\.$/);
 });
 
-test('money that moves between accounts is neither a gain nor a loss', async () => {
-  const old = makeAccount({ name: 'Old', isCash: true, balance: 20000, monthlyContribution: 0 });
-  await openAt(FEBRUARY, { accounts: [makeAccount(), old], history: january('2046-01-01') });
-  await user.tap('Back');
-  await user.tap(/^Old,/);
-  await user.tap('Delete');
-  await user.tap('Moved to another account here');
-  await user.tap('Delete');
-  // 20,000 × 1.03 ^ (1 / 12)
-  await user.tap('Add account');
-  await user.type('Name', 'New');
-  await user.tap('Brokerage');
-  await user.type('Balance', '20,049');
-  await user.tap('Moved from another account here');
-  expect(user.stored().history.at(-1).gap).toBeCloseTo(-20049, 0);
-  await user.tap('Save');
+test('money that moves to a new account, and back, is neither a gain nor a loss', async () => {
+  async function finishWith(balance) {
+    await user.type('Index funds', balance);
+    await user.tap('Save');
+    user.reads('accounts-total', '$102,570');
+    expect(user.stored().history[0].ahead).toBeCloseTo(0, 0);
+  }
+  await openAt(FEBRUARY);
+  await addBonds('90,000', 'Moved from another account here');
+  await finishWith('12,570');
+  for (const name of [/^Bonds,/, 'Delete', 'Moved to another account here', 'Delete'])
+    await user.tap(name);
+  await finishWith('102,570');
   await user.tap('See your progress');
   user.reads('progress-gap', 'On plan');
+});
+
+test('saving with no open account is the row "Other savings", and a figure makes it an account', async () => {
+  const parts = { account: { lockedUntilAge: 59.5 }, profile: { extraMonthlySaving: 1000 } };
+  const [funds, other] = statementsOf(makeSaved(parts))(24).map(Math.round);
+  await openAt(TWO_YEARS_ON, parts);
+  user.sees(new RegExp(`about \\$${other.toLocaleString('en-US')}\\. Saving that has no account`));
+  await user.type('Other savings', `${other}`);
+  await saveBalance(`${funds}`);
+  user.sees(/^You're on plan/);
+  expect(user.stored().accounts[1]).toMatchObject({ name: 'Other savings', balance: other });
+  await user.tap(/Update balances$/);
+  user.lacks(/no account yet/);
+});
+
+test('after a purchase, a check-in asks for the balances that it lacks, and says why', async () => {
+  const roof = { name: 'Roof', kind: 'purchase', amount: 12000, per: null, fromAge: 30.08 };
+  const cash = makeAccount({ name: 'Cash', isCash: true, balance: 20000, monthlyContribution: 0 });
+  await openAt(FEBRUARY, { accounts: [makeAccount(), cash], events: [makeEvent(roof)] });
+  await user.tap('Back');
+  await user.tap(/^Cash,/);
+  // The plan took the roof from the cash, but the fund paid: 102,570 less 12,030.
+  await user.type('Balance', '20,049');
+  await user.tap('Save');
+  user.sees(/^Your plan can't know which account/);
+  await user.tap('It happened');
+  await user.tap('Save');
+  expect(device.storage.writeCount).toBe(0);
+  await saveBalance('90,541');
+  expect(user.stored().history).toMatchObject([{ total: 110590, ahead: expect.closeTo(0, 0) }]);
 });
 
 // Two years on, prices are up by 1.03 ^ 2, which is 6.09%.
@@ -138,7 +192,7 @@ test('an account’s form asks about a one-off too: Cancel saves nothing, and "N
   await user.tap('Not yet');
   await user.tap('Save');
   expect(user.stored().events).toMatchObject([{ name: 'Roof', fromAge: 30.17 }]);
-  expect(user.stored().history[0].gap).toBeCloseTo(0, 0);
+  expect(user.stored().history[0].ahead).toBeCloseTo(0, 0);
 });
 
 test.each([
@@ -163,9 +217,9 @@ test.each([
   );
   await user.tap('It happened');
   expect(user.stored()).toMatchObject({ events: [], accounts: [{ balance: 90570 }] });
-  user.sees(/on plan|where your plan expected/);
+  user.sees(/on plan/);
   // The purchase has had a month's inflation: 12,000 × 1.03 ^ (1 / 12) is 12,029.59.
-  expect(user.stored().history[0].gap).toBeCloseTo(29.59 - 0.35, 0);
+  expect(user.stored().history[0].ahead).toBeCloseTo(29.59 - 0.35, 0);
 });
 
 test('a check-in that is open as time moves on takes in the new review, and keeps its answers', async () => {
@@ -194,13 +248,15 @@ test('a check-in that cannot be stored says so, and makes no entry', async () =>
 
 describe('a balance that is left alone stays an estimate', () => {
   const OCTOBER = '2027-10-06T18:00:00.000Z';
-  const untouched = makeSaved().accounts;
 
   test('if only spending is changed', async () => {
     await openAt(OCTOBER);
-    await user.type('Annual spending', '40,010');
+    // 40,000 × 1.03 ^ (9 / 12)
+    await user.type('Annual spending', '40,897');
     await user.tap('Save');
-    expect(user.stored().accounts).toEqual(untouched);
+    user.sees('Keep up with prices');
+    await user.tap('Save');
+    expect(user.stored().accounts).toMatchObject([{ balance: 100000, balanceDay: TODAY }]);
     user.sees(/independent in March 2048$/);
   });
 
@@ -250,8 +306,8 @@ test('savings that have been spent are estimated at 0, and never below', async (
   const then = '2019-01-06T18:00:00.000Z';
   const profile = { birthDate: '1957-01-06', stoppedOn: '2019-01-06', updatedAt: then };
   await user.launch(makeSaved({ profile, account: { updatedAt: then } }));
-  user.reads('can-spend-basis', 'a year, which is 4% of an estimated $0');
+  user.reads('can-spend-basis', 'a year, which is 4% of an estimated $0 in Jan 2019 money');
   await user.tap(/Update balances$/);
   await user.type('Index funds', '5,000');
-  user.reads('draft-note', 'About $5,000 ahead of your plan');
+  user.reads('draft-note', '$5,000 ahead of your plan');
 });

@@ -2,14 +2,14 @@
 import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
 import { user } from '@/testing/phoneUser';
-import { makeEvent, makeSaved, manyAccounts } from '@/testing/plans';
+import { makeEvent, makeSaved, manyAccounts, onceWritten } from '@/testing/plans';
 
 const CASH = 'Keeps pace with inflation';
 const accounts = () => user.stored().accounts;
 const isChosen = (name) => expect(user.control(name)).toBeChecked();
 
 async function open(parts, control) {
-  await user.launchOn('Accounts', makeSaved(parts));
+  await user.launchOn('Accounts', onceWritten(makeSaved(parts)));
   if (control) await user.tap(control);
 }
 
@@ -57,7 +57,7 @@ describe('the form', () => {
     await open({ account }, /^Index funds,/);
     await user.tap('Save');
     user.sees('Combined total');
-    expect(user.stored()).toEqual(makeSaved({ account }));
+    expect(user.stored()).toEqual(onceWritten(makeSaved({ account })));
     expect(device.storage.writeCount).toBe(0);
   });
 

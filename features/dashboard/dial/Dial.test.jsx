@@ -4,7 +4,7 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { device } from '@/testing/device';
 import { changeBalance, dragDial } from '@/testing/journeys/steps';
 import { fire, onArc, settle, touchDial, user } from '@/testing/phoneUser';
-import { makeSaved } from '@/testing/plans';
+import { makeSaved, onceWritten } from '@/testing/plans';
 import { ARC } from './arc';
 
 const CENTRE = { x: ARC.centre, y: ARC.centre };
@@ -35,7 +35,9 @@ test('spending moves the target alone, and Apply sets retirement spending', asyn
   user.reads('target', '$812,500');
   user.reads('fi-date', 'December 2044');
   await user.tap('Apply');
-  expect(user.stored()).toEqual(makeSaved({ assumptions: { retirementSpending: 32500 } }));
+  expect(user.stored()).toEqual(
+    onceWritten(makeSaved({ assumptions: { retirementSpending: 32500 } })),
+  );
 });
 
 test.each([

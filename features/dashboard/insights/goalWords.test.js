@@ -1,4 +1,4 @@
-import { planFromNow, project } from '@/engine';
+import { project } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
 import { dialPreview, savedPreview } from '@/store/preview';
 import { lifeNamed } from '@/testing/lives';
@@ -63,7 +63,7 @@ test.each([
   const { projection } = savedPreview(state.plan, state.today);
   for (const years of [-2, -1, 3]) {
     const age = Math.floor(projection.fiAge) + years;
-    const { rows } = goalWords(planFromNow(state.plan, state.today), projection, age, format);
+    const { rows } = goalWords(projection.plan, projection, age, format);
     expect(rows).not.toEqual([]);
     for (const { dial } of rows)
       expect(dialPreview(state, dial).projection.fiAge).toBeLessThanOrEqual(age);

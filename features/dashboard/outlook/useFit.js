@@ -42,8 +42,8 @@ function useRoom() {
   };
 }
 
-/** Words are fitted as if they were bold digits. A sentence in regular type takes this much of that. */
-const SENTENCE_SHARE = 0.85;
+/** Words are fitted as if they were bold digits. A sentence in regular type takes this much of that, with its ragged ends. */
+const SENTENCE_SHARE = 0.9;
 
 /**
  * For someone who has stopped, the chart gives way first. If it still `isTight`, the sentence under the

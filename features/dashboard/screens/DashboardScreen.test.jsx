@@ -26,19 +26,19 @@ test.each([
   user.reads('countdown', countdown);
 });
 
-test('old balances are never called today’s, and fresh ones are asked for', async () => {
+test('old balances are carried as estimates, and fresh ones are asked for', async () => {
   await launchOn('2028-02-01');
-  user.sees('Some balances are out of date');
+  user.sees('1 balance is an estimate');
   user.lacks(/later/);
-  expect(screen.getByTestId('chart')).toHaveAccessibleName(/\$100,000 on 31 January 2027 to/);
+  // 13 months of the spec's loop.
+  const estimate = /an estimated \$130,715 in Jan 2027 money/;
+  expect(screen.getByTestId('chart')).toHaveAccessibleName(estimate);
   await user.tap(/^Year by year/);
-  user.lacks('Today');
-  user.reads('year-Jan 2027', /\$100,000/);
-  user.sees(/starts at \$100,000 on 31 January 2027/);
-  user.sees(/^\$263,555 on 31 January 2027 would grow/);
-  await user.tap('Back');
-  await user.tap('Milestones');
-  user.sees('Amount needed on 31 Jan 2027');
+  user.reads('year-Today', /\$130,715/);
+  user.sees(/^Today's balance is an estimate\. In Jan 2027 money/);
+  user.sees(estimate);
+  // 1,000,000 ÷ (1.07 ÷ 1.03) ^ (407 ÷ 12)
+  user.sees(/^\$274,661 today would grow/);
 });
 
 test('a reached plan counts down 0 long after, and aims from the real next birthday', async () => {
@@ -51,24 +51,24 @@ test('a reached plan counts down 0 long after, and aims from the real next birth
 
 test('a Halfway date that has arrived is due, though the balances are a day old', async () => {
   await launchOn('2027-02-01', { balance: 499000 });
-  user.reads('chip-halfway', /due Feb 2027/);
+  user.reads('chip-halfway', /due now/);
   user.sees('Your Halfway date has arrived');
   await user.tap(/^Year by year/);
-  user.reads('year-Jan 2028', /Halfway: due February 2027/);
+  user.reads('year-Today', /Halfway: due/);
 });
 
 test('a date that has arrived is exported as due, and no preview is dated in the past', async () => {
-  // 990,000 gets there in March. Only a balance can show that, so a change made now gives April.
+  // 990,000 gets there in March. Only a balance can show that.
   await launchOn('2027-03-01', { balance: 990000 });
   user.reads('movers', /^(?!.*\+\d+ m).*leave your date where it is/);
   const lift = await user.holdDial(0, 1);
   await lift();
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    'Independent in April 2027',
+    expect.stringMatching(/^Target due now/),
     { queue: true },
   );
   expect(await openSnapshot()).toHaveTextContent(
-    /1 March 2027\sBalances from 31 January 2027Your date to stop workingDue March 2027/,
+    /1 March 2027\sBalances from 31 January 2027Your date to stop working isDue now/,
   );
 });
 
@@ -118,7 +118,7 @@ test.each([
   ['2027-01-31', {}, 'You could stop working in'],
   ['2027-01-31', { balance: 2000000 }, 'You have enough to stop now'],
   ['2027-01-31', { balance: 0, monthlyContribution: 0 }, 'On this plan, your target is'],
-  ['2048-03-01', {}, 'Your date to stop working'],
+  ['2048-03-01', {}, 'Your date to stop working is'],
 ])('on %s, with %j, the headline says what it is', async (day, account, lead) => {
   await launchOn(day, account);
   user.reads('lead', lead);

@@ -1,7 +1,7 @@
 // 62 and retired, with 1,150,000, and spending 42,000. Every figure is worked by hand.
 import { screen } from '@testing-library/react-native';
 import { onArc, onCommit, outlineOf, settle, touchDial, user } from '@/testing/phoneUser';
-import { makeSaved, TODAY } from '@/testing/plans';
+import { makeSaved, onceWritten, TODAY } from '@/testing/plans';
 
 const at62 = (profile) =>
   makeSaved({
@@ -40,10 +40,10 @@ test('they see what they can spend, and a year later are on plan', async () => {
   user.lacks(WORKING_WORDS);
   await user.tap(/Update balances$/);
   await user.type('Index funds', '1186475');
-  user.reads('draft-note', 'Right where your plan expected');
+  user.reads('draft-note', 'On plan');
   user.reads('draft-result', /^(You can|Can) spend: \$47,459 a year/);
   await user.tap('Save');
-  user.sees("You're right where your plan expected.");
+  user.sees("You're on plan.");
 
   await user.open('Progress');
   user.reads('progress-gap', 'On plan');
@@ -100,6 +100,6 @@ test('the day can be corrected, and switching off brings back the date with noth
   await user.tap('I have stopped working');
   await user.tap('Save');
   user.reads('fi-date', 'June 2045');
-  const profile = { ...saved.profile, stoppedOn: null, updatedAt: expect.any(String) };
+  const profile = { ...onceWritten(saved).profile, stoppedOn: null, updatedAt: expect.any(String) };
   expect(user.stored()).toEqual({ ...saved, profile });
 });

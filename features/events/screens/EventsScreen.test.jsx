@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { device } from '@/testing/device';
 import { busyLife } from '@/testing/lives';
 import { settle, user } from '@/testing/phoneUser';
-import { makeAccount, makeEvent, makeSaved } from '@/testing/plans';
+import { makeAccount, makeEvent, makeSaved, TODAY } from '@/testing/plans';
 
 const AMOUNT = /^Amount/;
 const ROOF = makeEvent({ name: 'Roof', kind: 'purchase', amount: 30000, per: null, fromAge: 36 });
@@ -44,6 +44,7 @@ test.each([
       amount: 900,
       risesWithInflation: true,
       isCounted: true,
+      pricedOn: TODAY,
       ...fields,
     },
   ]);
@@ -222,18 +223,19 @@ test('a one-off whose month has come is "due", can be renamed, and is settled by
   expect(user.stored().events).toEqual([]);
 });
 
-test('a payment that has ended is settled once, however often Save is pressed', async () => {
+test('a payment that has ended takes effect once, however often Save is pressed', async () => {
   await user.launchOn('Accounts', makeSaved({ events: [loan(30), ROOF] }));
   await user.tap('Update balances');
-  user.reads('lasting', /^“Car” has ended.*\$40,000 → \$36,400.*\$0 → \$300$/);
+  user.holds('Annual spending', '$36,400');
+  await user.type('Index funds', '101,000');
   const release = device.storage.stall('setItem');
   await user.tap('Save');
   await user.tap('Save');
   release();
   await settle();
   expect(user.stored()).toMatchObject({
-    profile: { annualSpending: 36400, extraMonthlySaving: 300 },
-    events: [ROOF],
+    profile: { annualSpending: 36400, extraMonthlySaving: 0 },
+    events: [{ name: 'Car', kind: 'saveMore', amount: 300 }, ROOF],
   });
 });
 
@@ -252,17 +254,17 @@ test('a 101st event is refused', async () => {
   user.sees('100 events is the limit');
 });
 
-test('someone who lowers their spending once a loan has ended is not made to do it twice', async () => {
+test('spending that is typed once a loan has ended is simply the true figure', async () => {
   await openWith({ events: [loan(30)] });
   await user.open('Profile');
-  await user.type('Annual spending', '36,400');
+  await user.type('Annual spending', '36,500');
   await user.tap('Save');
-  user.sees('“Car” has ended');
-  await user.tap('Save');
+  await user.restart();
   expect(user.stored()).toMatchObject({
-    profile: { annualSpending: 36400, extraMonthlySaving: 300 },
-    events: [],
+    profile: { annualSpending: 36500 },
+    events: [{ kind: 'saveMore', amount: 300 }],
   });
+  user.reads('target', '$912,500');
 });
 
 test('a break that has begun stays an event, and a contribution says that it is counted', async () => {

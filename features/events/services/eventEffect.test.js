@@ -1,9 +1,11 @@
 import { project, startingPlanOf } from '@/engine';
 import { createNumberFormat } from '@/shared/utils/numberFormat';
-import { makeAccount, makeEvent, makePlan, makeSaved, TODAY } from '@/testing/plans';
+import { savedFrom } from '@/store/plan';
+import { makeAccount, makeEvent, makeSaved, TODAY } from '@/testing/plans';
 import { draftNote, effectOf } from './eventEffect';
 
 const format = createNumberFormat({ decimal: '.', group: ',', symbol: '$' });
+const makePlan = (parts, today = TODAY) => ({ ...savedFrom(makeSaved(parts), today).plan, today });
 const once = (kind, amount, fromAge, name = kind) =>
   makeEvent({ name, kind, amount, per: null, fromAge });
 const pause = (fromAge, untilAge) =>
@@ -49,10 +51,11 @@ test.each(
 test.each([
   [/^You stop working before it starts/, 100000],
   // 990,000 was due to reach the target in February.
-  [/^By next month you should have enough/, 990000],
+  [/^Your date is due with it or without it/, 990000],
 ])('old balances do not pass for the effect of an event: %s', (reason, balance) => {
   const event = makeEvent({ kind: 'saveMore', fromAge: 55 });
-  const [plan, today] = [makeSaved({ account: { balance }, events: [event] }), '2027-10-06'];
+  const today = '2027-10-06';
+  const plan = makePlan({ account: { balance }, events: [event] }, today);
   expect(effectOf(event, plan, project(startingPlanOf(plan, today)), today)).toMatchObject({
     text: 'no change',
     note: expect.stringMatching(reason),

@@ -82,13 +82,12 @@ test("the last age's search waits while the next age's share is worked out", asy
   [now, search, endless].forEach((spy) => spy.mockRestore());
 });
 
-test('with old balances it opens on the month that has passed, and now is the next stop', async () => {
+test('with old balances it opens on now, with an estimate', async () => {
   await openWith(makeSaved({ account: { balance: 2e6, updatedAt: '2026-10-04T18:00:00.000Z' } }));
-  user.reads('stop', 'If you had stopped in October 2026, at 29');
   expect(user.control('Stop earlier')).toBeDisabled();
-  await user.tap('Stop later');
   user.reads('stop', 'If you stop now, at 30');
-  user.reads('tested', 'with your balances of $2,000,000');
+  // Three months at 1.07 ÷ 1.03 a year, each with 2,000.
+  user.reads('tested', 'with an estimated $2,025,160 in Oct 2026 money');
 });
 
 test("a rate that was found with the dial's preview is saved with it", async () => {

@@ -21,7 +21,7 @@ test('leaving between Start and Save comes back to Setup', async () => {
   user.sees('About you');
   user.lacks(/Partner/);
   expect(user.stored()).toMatchObject({
-    schemaVersion: 3,
+    schemaVersion: 4,
     profile: { birthDate: null, currency: '£' },
   });
 });

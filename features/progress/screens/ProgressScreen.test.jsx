@@ -65,19 +65,38 @@ test('a history with no date at all draws no date chart', async () => {
   user.lacks(/A higher line/);
 });
 
-test('gaps add up, an estimated total has no cents, and old balances are asked for', async () => {
+test('there is one standing, an estimated total has no cents, and old balances are asked for', async () => {
   jest.setSystemTime(new Date('2027-03-06T18:00:00Z'));
   await openWith([
     entry('2026-11-06', 96000, '2048-03-01'),
-    { ...entry('2026-12-06', 98000, '2048-03-01'), gap: 200 },
-    { ...entry('2027-01-06', 100000.37, '2048-03-01'), gap: -900, hasEstimates: true },
+    { ...entry('2026-12-06', 98000, '2048-03-01'), ahead: 200 },
+    { ...entry('2027-01-06', 100000.37, '2048-03-01'), ahead: -700, hasEstimates: true },
   ]);
   user.reads('progress-gap', '$700 behind');
-  user.sees('Your total on 6 January 2027 was about $100,000');
-  user.reads('entry-2026-12', /\$200 more than expected$/);
-  user.reads('entry-2027-01', /^January 2027\$100,000Date.*\$900 less than expected · Partly/);
-  user.sees('What your plan expected');
+  user.sees('As of 6 January 2027');
+  user.reads('entry-2026-12', /Planned: \$97,800$/);
+  user.reads('entry-2027-01', /^January 2027\$100,000Date.*Planned: \$100,700 · Partly/);
+  user.reads('total-summary', /to about \$100,000 in/);
+  user.sees('Planned');
   user.sees('Some balances are out of date');
+});
+
+test('"Measure from today" asks, starts the standing again, and leaves the history alone', async () => {
+  const history = [{ ...entry('2026-12-06', 98000, '2048-03-01'), ahead: -9000 }];
+  await openWith(history);
+  await user.tap('Measure from today');
+  await user.tap('Cancel');
+  user.reads('progress-gap', '$9,000 behind');
+  await user.tap('Measure from today');
+  await user.tap('Measure from today');
+  user.reads('progress-gap', 'On plan');
+  user.sees('Against your plan, since January 2027');
+  expect(user.stored().history).toEqual(history);
+
+  await user.comeBackAt('2027-02-06T18:00:00Z');
+  await user.tap(/Update balances$/);
+  await user.type('Index funds', '102,570');
+  user.reads('draft-note', 'On plan');
 });
 
 test('600 entries draw only the newest rows', async () => {

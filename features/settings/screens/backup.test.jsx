@@ -8,7 +8,7 @@ import { BACKED_UP, backupFile } from '@/testing/backups';
 import { device } from '@/testing/device';
 import { completeSetup } from '@/testing/journeys/steps';
 import { settle, user } from '@/testing/phoneUser';
-import { makeEvent, makeKept, makeSaved, manyEntries } from '@/testing/plans';
+import { makeEvent, makeKept, makeSaved, manyEntries, onceWritten } from '@/testing/plans';
 
 const CACHED = 'file:///cache/exports/fire-calculator-backup-2027-01-06.json';
 const QUESTION = 'Restore this backup?';
@@ -76,7 +76,7 @@ test('a backup holds the saved plan, leaves the cache on Erase, and restores fro
   const saved = {
     ...OLD,
     profile: {
-      ...OLD.profile,
+      ...onceWritten(OLD).profile,
       currency: 'Ksh',
       updatedAt: expect.any(String),
     },
