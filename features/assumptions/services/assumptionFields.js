@@ -13,6 +13,7 @@ import {
 } from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED } from '@/shared/constants/wording';
 import { ageRule, percentRule, spendingRule } from '@/shared/forms/rules/entryRules';
+import { moneyWords } from '@/shared/utils/resultWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { scaleOver, spendingScale } from './sliderScales';
@@ -94,10 +95,10 @@ export function assumptionFields(format, profile, today, hasSavings) {
       mode: 'spending',
       ...spendingRule(format, 'Retirement spending'),
       scale: spendingScale(annualSpending),
-      help: ({ plan }) =>
+      help: ({ plan, projection }) =>
         plan.assumptions.retirementSpending === null
           ? 'Follows your current spending'
-          : `A year, in today's money. ${stoppedOn ? 'Your profile says' : 'You now spend'} ${format.money(annualSpending)}`,
+          : `A year, in ${moneyWords(projection)}. ${stoppedOn ? 'Your profile says' : 'You now spend'} ${format.money(annualSpending)}`,
     },
     {
       mode: 'coastAge',

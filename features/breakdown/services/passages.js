@@ -30,6 +30,7 @@ import {
 import { BALANCES_REQUEST, NOT_REACHED, sentences } from '@/shared/constants/wording';
 import {
   lockSentence,
+  moneyWords,
   paidInSentence,
   shortfallSentence,
   startTotalText,
@@ -230,7 +231,7 @@ export function workingsOf(facts) {
     fiMonthIndex > 0 &&
       !covers(0, fiNumber) && [
         `In the money of ${yearOf(fiDate)}`,
-        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. It buys as much as ${neededMoney(fiNumber)} today.`,
+        `After ${percent(inflationPct)} inflation a year, your target would read ${neededMoney(inflatedTarget(projection, inflationPct))} on a statement. That is ${neededMoney(fiNumber)} in ${moneyWords(projection)}.`,
       ],
   ].filter(Boolean);
 }

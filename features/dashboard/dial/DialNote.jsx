@@ -5,7 +5,7 @@ import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
-import { describeShift } from '@/shared/utils/resultWords';
+import { describeShift, moneyWords } from '@/shared/utils/resultWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
@@ -23,7 +23,7 @@ const NOTES = {
   returnPct: ({ plan }) =>
     `Before inflation, on ${hasSteady(plan) ? 'what is invested' : 'every account'}`,
   spending({ plan, shift, baseline }, saved) {
-    if (hasStopped(saved)) return "Everything you spend, in today's money";
+    if (hasStopped(saved)) return `Everything you spend, in ${moneyWords(saved.projection)}`;
     if (!shift) return 'Moves the target only, not what you save';
     const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
     const { text } = describeShift(
