@@ -42,6 +42,17 @@ export function monthsOf(event, timeline, stopMonth = timeline.stoppedIn) {
   return { from, until: isForLife ? Infinity : monthAtAge(untilAge, ownerAge) };
 }
 
+/**
+ * Whose work an event is the pay for: 'partTime', 'partnerWorks', or null. Where its `choice` does not say,
+ * income that starts on stopping and has an end is its owner's pay.
+ */
+export function workOf({ kind, choice, fromAge, untilAge, forYears, isPartners }) {
+  if (kind !== 'income' || choice === 'pension') return null;
+  if (choice) return choice;
+  if (fromAge !== 'stop' || !(forYears || (untilAge ?? FINAL_AGE) < FINAL_AGE)) return null;
+  return isPartners ? 'partnerWorks' : 'partTime';
+}
+
 export const yearlyAmountOf = ({ amount, per }) => (per === 'month' ? amount * 12 : amount);
 
 /**

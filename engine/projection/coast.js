@@ -1,18 +1,14 @@
 // Coast: the total from which growth alone, with no more saving, meets the target at the coast age.
-import { covers, kindOf, monthAtAge, monthsOf } from '../plan';
+import { covers, monthAtAge, workOf } from '../plan';
 import { rowsAt, stateAt } from './run';
 import { scheduleOf } from './schedule';
 import { firstMonth } from './search';
 import { requiredIn, targetIn, targetsOf } from './target';
 
-/** Coast promises that no one works after its age, so this leaves out pay for some years from stopping. */
+/** Coast promises that no one works after its age, so this leaves out pay that starts on stopping. */
 function targetWithoutPay(plan, targets, month) {
-  const isPay = (event) =>
-    kindOf(event).changes === 'income' &&
-    event.fromAge === 'stop' &&
-    monthsOf(event, targets.schedule.timeline, month).until < Infinity;
-  if (!plan.events.some(isPay)) return targetIn(targets, month);
-  const schedule = scheduleOf({ ...plan, events: plan.events.filter((event) => !isPay(event)) });
+  if (!plan.events.some(workOf)) return targetIn(targets, month);
+  const schedule = scheduleOf({ ...plan, events: plan.events.filter((event) => !workOf(event)) });
   return targetIn(
     targetsOf({ ...targets.run, schedule }, targets.spending, plan.assumptions),
     month,

@@ -250,7 +250,11 @@ export const SCHEMAS = {
   }),
   assumptions,
   milestones: recordsWith({ isProvisional: flag, isHidden: flag }),
-  events: eventsWith({ pricedOn: day, was: optional(picklist(['paymentEnds', 'spendLess'])) }),
+  events: eventsWith({
+    pricedOn: day,
+    was: optional(picklist(['paymentEnds', 'spendLess'])),
+    choice: optional(picklist(['pension', 'partTime', 'partnerWorks', 'coasting', 'careerBreak'])),
+  }),
   history: historyWith('ahead'),
   plans: plansWith(daysOf('retirementSpending', 'extraMonthlySaving')),
 };

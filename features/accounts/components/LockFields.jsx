@@ -4,7 +4,7 @@ import OwnerField from '@/shared/forms/fields/OwnerField';
 import { useSavedPlan } from '@/store/selectors';
 import { asksLock } from '../services/accountForm';
 import { earlyAccessHelp, lockAgeHelp, usualLockHelp } from '../services/lockWords';
-import QuestionField from './QuestionField';
+import QuestionField from '@/shared/forms/fields/QuestionField';
 
 const OPTIONS = [
   { value: false, label: 'Any time' },

@@ -7,7 +7,7 @@ import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import { useSavedPlan } from '@/store/selectors';
 import { asksLock } from '../services/accountForm';
 import LockFields from './LockFields';
-import QuestionField from './QuestionField';
+import QuestionField from '@/shared/forms/fields/QuestionField';
 
 const GROWTH_OPTIONS = [
   { value: 'invested', label: 'Invested', help: 'It earns the annual return in Assumptions.' },

@@ -17,7 +17,7 @@ import { ruleOf55Note } from '@/shared/utils/ruleOf55';
 import { putAccount } from '@/store/edits';
 import { useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
-import QuestionField from '../components/QuestionField';
+import QuestionField from '@/shared/forms/fields/QuestionField';
 import TypeFields from '../components/TypeFields';
 import {
   accountFrom,

@@ -38,8 +38,8 @@ function returnHelp(plan, format) {
   const { assumptions } = plan;
   const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
   const meaning = hasSteady(plan)
-    ? 'On invested money, before inflation'
-    : 'Average growth, before inflation';
+    ? 'On invested money, after fees and before inflation'
+    : 'Average growth, after fees and before inflation';
   return `${meaning}\n${format.percent((growth - 1) * 100, 2)} after inflation`;
 }
 

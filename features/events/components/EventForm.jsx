@@ -1,11 +1,17 @@
 // The form of one event, over the date that it would give.
-import Trash from 'lucide-react-native/icons/trash';
 import { useMemo } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { isCountedBy, kindOf, monthAtAge, ownerAgeOf, timelineOf } from '@/engine';
+import {
+  isCountedBy,
+  kindOf,
+  monthAtAge,
+  ownerAgeOf,
+  statusOf,
+  timelineOf,
+  workOf,
+} from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import Caption from '@/shared/components/text/Caption';
-import { quotedName } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
@@ -15,12 +21,12 @@ import FormScroll from '@/shared/forms/FormScroll';
 import SaveFooter from '@/shared/forms/SaveFooter';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { useLeave } from '@/shared/hooks/useLeave';
-import { ask } from '@/shared/services/questions';
 import { eventNames } from '@/shared/utils/resultWords';
-import { putEvent, removeEvent } from '@/store/edits';
+import { putEvent } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { previewOf } from '@/store/preview';
 import { useDraft, useFormat, useSavedPlan } from '@/store/selectors';
+import { askToDelete } from '../services/deleteEvent';
 import { newEvent } from '../services/eventChoices';
 import { draftNote } from '../services/eventEffect';
 import { eventFrom, eventRules, fieldsOf } from '../services/eventForm';
@@ -88,36 +94,29 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   );
   const form = useEntryForm(
     rules,
-    useMemo(() => fieldsOf(event), [event]),
+    useMemo(
+      () => fieldsOf(event, !isNew && statusOf(event, timeline) !== 'ahead'),
+      [event, isNew, timeline],
+    ),
   );
   const editFor = (values) => putEvent(eventFrom(event, values, timeline));
   const draft = useDraft(editFor);
   const noteOn = (preview) => draftNote(event.id, preview, { saved, today, format });
 
   const counting = usePlanStore((state) => state.plans).filter((kept) => isCountedBy(kept, event));
-  const { isOnce, isLoan } = kindOf(event);
 
-  async function askToDelete() {
-    // The save then asks which plans it is for, and one question is enough.
-    const isAskedOnSave = counting.length > 0 && !isLoan;
-    const isConfirmed =
-      isAskedOnSave ||
-      (await ask({
-        icon: Trash,
-        title: 'Delete this event?',
-        text: `${quotedName(event.name)} will be removed from your plan.${isLoan ? '' : ' To try life without it, you can switch it off instead.'}`,
-        confirmLabel: 'Delete',
-      }));
-    if (isConfirmed && (await save(removeEvent(event.id)))) leave();
+  async function onDelete() {
+    const edit = await askToDelete(event, timeline, counting.length > 0);
+    if (edit && (await save(edit))) leave();
   }
 
-  /** The ages that a new event suggests follow its owner, until they are typed over. */
+  /** The name and ages that a new event suggests follow its owner, until they are typed over. */
   function chooseOwner(isPartners) {
     const { getValues, setValue } = form.methods;
     const suggested = (owner) =>
       fieldsOf(newEvent(event.id, choice, { profile, today, isPartners: owner }));
     const [before, after] = [getValues('isPartners'), isPartners].map(suggested);
-    for (const name of ['fromAge', 'untilAge']) {
+    for (const name of ['name', 'fromAge', 'untilAge']) {
       if (isNew && rules[name] && getValues(name) === rules[name].write(before[name]))
         setValue(name, rules[name].write(after[name]));
     }
@@ -126,7 +125,10 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
 
   const footnote = [
     !event.isCounted && 'This event is switched off, so your plan leaves it out.',
-    isOnce && counting.length > 0 && `A change here also changes ${eventNames(counting)}.`,
+    kindOf(event).isOnce &&
+      counting.length > 0 &&
+      `A change here also changes ${eventNames(counting)}.`,
+    workOf(event) && !profile.stoppedOn && 'It starts on your date, whenever that is.',
     !rules.isPartners &&
       "All ages are your own. To use a partner's, add their birth date in Profile.",
   ];
@@ -137,11 +139,11 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
         title={choice.title}
         hasEdits={form.hasEdits}
         onLeave={onBack}
-        onDelete={!isNew && askToDelete}
+        onDelete={!isNew && onDelete}
       />
       <FormScroll>
         <EntryField form={form} name="name" next="amount" />
-        {rules.isPartners && <OwnerField form={form} onChange={chooseOwner} />}
+        {rules.isPartners && !workOf(event) && <OwnerField form={form} onChange={chooseOwner} />}
         <AmountField form={form} choice={choice} timeline={timeline} editFor={editFor} />
         {rules.risesWithInflation && <RisesField form={form} help={choice.risesHelp} />}
         <TimingFields form={form} event={event} />

@@ -42,10 +42,7 @@ function EventRow({ event, onOpen }) {
         style={styles.opener}
       >
         {cardWidth / textScale >= MIN_WIDTH_FOR_ICON && (
-          <IconDisc
-            icon={choiceOf(event, plan.profile).icon}
-            tone={event.isCounted ? 'accent' : 'muted'}
-          />
+          <IconDisc icon={choiceOf(event).icon} tone={event.isCounted ? 'accent' : 'muted'} />
         )}
         <View style={styles.words}>
           <AppText variant="strong" style={styles.name}>

@@ -1,9 +1,10 @@
 // When an event starts and ends, in its owner's ages.
 import { useWatch } from 'react-hook-form';
-import { dayOfMonthIndex, kindOf } from '@/engine';
+import { dayOfMonthIndex, kindOf, workOf } from '@/engine';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import QuestionField from '@/shared/forms/fields/QuestionField';
 import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { usePlan } from '@/store/selectors';
@@ -21,6 +22,16 @@ function Timing({ form, name, value, labels, children }) {
     </FieldFrame>
   );
 }
+
+const YES_OR_NO = [
+  { value: true, label: 'Yes' },
+  { value: false, label: 'No, on top' },
+];
+
+const TAKE_HOME_HELP = {
+  true: 'It pays for what you spend and save now, so your plan counts it from when you stop.',
+  false: 'Until you stop, your plan saves all of it, on top of your contributions.',
+};
 
 function yearsHelp(years, { stoppedOn }) {
   if (!stoppedOn) return 'Counted from your date, so it moves when that does';
@@ -55,7 +66,8 @@ export default function TimingFields({ form, event }) {
 
   return (
     <>
-      {rules.starts ? (
+      {/* Pay from an age would be saved on top of full-time pay, so it always starts on stopping. */}
+      {rules.starts && !workOf(event) && (
         <Timing
           form={form}
           name="starts"
@@ -64,8 +76,16 @@ export default function TimingFields({ form, event }) {
         >
           {starts === 'age' && ageField('fromAge', true)}
         </Timing>
-      ) : (
-        ageField('fromAge')
+      )}
+      {!rules.starts && ageField('fromAge')}
+      {rules.isTakeHome?.isAsked(texts) && (
+        <QuestionField
+          segmented
+          form={form}
+          name="isTakeHome"
+          options={YES_OR_NO}
+          help={TAKE_HOME_HELP[texts.isTakeHome]}
+        />
       )}
       {rules.ends && (
         <Timing

@@ -42,7 +42,7 @@ export default function EventEditScreen({ route: { params } }) {
   });
   const [opened, setOpened] = useState(() => {
     const event = events.find(({ id }) => id === params.id);
-    if (event) return { choice: choiceOf(event, profile), event, isNew: false };
+    if (event) return { choice: choiceOf(event), event, isNew: false };
     return params.choice && !isFull ? start(EVENT_CHOICES[params.choice]) : null;
   });
 

@@ -5,29 +5,32 @@ import Gift from 'lucide-react-native/icons/gift';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Sailboat from 'lucide-react-native/icons/sailboat';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Users from 'lucide-react-native/icons/users';
-import { completedYears, FINAL_AGE } from '@/engine';
-import { goesByPartner, ownerBirthDateOf } from '@/shared/utils/owners';
+import { completedYears, FINAL_AGE, workOf } from '@/engine';
+import { ownerBirthDateOf } from '@/shared/utils/owners';
 
 const USUAL_PENSION_AGE = 67;
 const QUIETER_AGE = 80;
 
-/** Pay for some years from stopping. Someone who has stopped already gets it from now. */
+/** Pay for some years from stopping. Someone who has stopped already has those years from now. */
 const payFor = (years, { age, hasStopped }) => ({
   kind: 'income',
   per: 'year',
-  ...(hasStopped ? { fromAge: null, untilAge: age + years } : { fromAge: 'stop', forYears: years }),
+  fromAge: 'stop',
+  ...(hasStopped ? { untilAge: age + years } : { forYears: years }),
 });
 
 /**
  * `start` gives the first values for an owner of `age`, in a plan that `hasStopped` or not.
  * `amountHelp` goes under the amount, and any `fixedHelp` takes its place for one that does not rise
  * with inflation, as any `stoppedHelp` does once work has stopped.
- * A choice that `isPartners` starts as the partner's, and needs one.
+ * A choice that `isPartners` is the partner's, and needs one. Where several share a kind, the event keeps
+ * its `choice`.
  */
 export const EVENT_CHOICES = {
   pension: {
@@ -35,12 +38,13 @@ export const EVENT_CHOICES = {
     examples: 'A state or work pension, an annuity, rent',
     title: 'Pension or income',
     icon: Landmark,
-    amountHelp: "In today's money",
-    fixedHelp: 'The figure that will really be paid to you.',
+    amountHelp: "In today's money. If it is means-tested, enter what the test would leave you.",
+    fixedHelp: 'The figure that will really be paid to you, after any means test.',
     risesHelp: 'Most state pensions do',
     start: ({ age }) => ({
       name: 'Pension',
       kind: 'income',
+      choice: 'pension',
       per: 'year',
       fromAge: Math.max(USUAL_PENSION_AGE, age + 1),
     }),
@@ -53,7 +57,7 @@ export const EVENT_CHOICES = {
     amountHelp: "Take-home pay, in today's money",
     fixedHelp: 'The take-home pay that will really come in.',
     risesHelp: 'Pay usually does',
-    start: (person) => ({ name: 'Part-time work', ...payFor(5, person) }),
+    start: (person) => ({ name: 'Part-time work', choice: 'partTime', ...payFor(5, person) }),
   },
   partnerWorks: {
     label: 'My partner works on',
@@ -64,7 +68,7 @@ export const EVENT_CHOICES = {
     amountHelp: "Take-home pay, in today's money",
     fixedHelp: 'The take-home pay that will really come in.',
     risesHelp: 'Pay usually does',
-    start: (person) => ({ name: "Partner's pay", ...payFor(3, person) }),
+    start: (person) => ({ name: 'Pay', choice: 'partnerWorks', ...payFor(3, person) }),
   },
   loan: {
     label: 'A mortgage or loan that ends',
@@ -137,7 +141,7 @@ export const EVENT_CHOICES = {
   },
   careerBreak: {
     label: 'A career break',
-    examples: 'Time off or coasting, with all saving paused',
+    examples: 'Time off, with all saving paused',
     title: 'A career break',
     icon: TreePalm,
     amountHelp:
@@ -145,9 +149,26 @@ export const EVENT_CHOICES = {
     start: ({ age }) => ({
       name: 'Career break',
       kind: 'careerBreak',
+      choice: 'careerBreak',
       per: 'month',
       fromAge: age + 1,
       untilAge: age + 2,
+    }),
+  },
+  coasting: {
+    label: 'Stop saving from an age',
+    examples: 'Coasting: you work on, and your savings grow by themselves',
+    title: 'Stop saving',
+    icon: Sailboat,
+    amountHelp:
+      'Leave it at 0 if your pay covers your spending. All the saving in your plan stops, in locked accounts too.',
+    start: ({ age }) => ({
+      name: 'Coasting',
+      kind: 'careerBreak',
+      choice: 'coasting',
+      amount: 0,
+      per: 'month',
+      fromAge: age + 10,
     }),
   },
   purchase: {
@@ -171,7 +192,7 @@ export const EVENT_CHOICES = {
 const GROUPS = [
   { title: 'Money coming in', names: ['pension', 'partTime', 'partnerWorks', 'windfall'] },
   { title: 'Spending', names: ['loan', 'cost', 'purchase', 'spendLess'] },
-  { title: 'Saving', names: ['saveMore', 'saveLess', 'careerBreak'], needsWork: true },
+  { title: 'Saving', names: ['saveMore', 'saveLess', 'coasting', 'careerBreak'], needsWork: true },
 ];
 
 /** The choices that suit a profile, as `{ title, choices }`. */
@@ -185,15 +206,11 @@ export const choiceGroupsFor = ({ partnerBirthDate, stoppedOn }) =>
 
 const CHOICE_OF_KIND = { income: 'pension', paymentEnds: 'loan' };
 
-/** The choice that a stored event reads as. */
-export function choiceOf(event, profile) {
-  const { kind, fromAge } = event;
-  if (kind === 'income' && fromAge === 'stop')
-    return EVENT_CHOICES[goesByPartner(event, profile) ? 'partnerWorks' : 'partTime'];
-  return EVENT_CHOICES[CHOICE_OF_KIND[kind] ?? kind];
-}
+/** The choice that made an event. */
+export const choiceOf = (event) =>
+  EVENT_CHOICES[event.choice ?? workOf(event) ?? CHOICE_OF_KIND[event.kind] ?? event.kind];
 
-/** A new event, with ages that suit its owner. Its amount is still to be typed. */
+/** A new event, with a name and ages that suit its owner. Its amount is still to be typed. */
 export function newEvent(id, choice, { profile, today, isPartners = choice.isPartners }) {
   const age = completedYears(ownerBirthDateOf({ isPartners }, profile), today);
   const event = {
@@ -205,5 +222,6 @@ export function newEvent(id, choice, { profile, today, isPartners = choice.isPar
     ...choice.start({ age, hasStopped: Boolean(profile.stoppedOn) }),
   };
   const within = (one) => (typeof one === 'number' ? Math.min(FINAL_AGE, one) : one);
-  return { ...event, fromAge: within(event.fromAge), untilAge: within(event.untilAge) };
+  const name = isPartners ? `Partner's ${event.name.toLowerCase()}` : event.name;
+  return { ...event, name, fromAge: within(event.fromAge), untilAge: within(event.untilAge) };
 }

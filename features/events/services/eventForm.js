@@ -8,6 +8,7 @@ import {
   monthAtAge,
   ownerAgeOf,
   statusOf,
+  workOf,
 } from '@/engine';
 import {
   amountRule,
@@ -120,6 +121,16 @@ export function eventRules(format, event, stored, { timeline, plan, today }) {
   };
   if (isCut || needsWork) return spell;
 
+  const hasStarted = ({ starts, fromAge, isPartners }) =>
+    starts === 'now' ||
+    (starts === 'age' &&
+      monthOf({ isPartners, fromAge: spell.fromAge.read(fromAge).value }, 'fromAge') <= 0);
+  const isTakeHome = {
+    ...choiceRule('Is it part of your take-home income?'),
+    isAsked: hasStarted,
+    check: (values) => (values.isTakeHome === null ? 'Choose one' : null),
+  };
+
   return {
     ...spell,
     forYears: {
@@ -132,34 +143,44 @@ export function eventRules(format, event, stored, { timeline, plan, today }) {
           : null,
     },
     risesWithInflation,
+    ...(kind === 'income' && !profile.stoppedOn && { isTakeHome }),
   };
 }
 
-export function fieldsOf(event) {
+/** A stored event that `hasBegun` is being counted on top of take-home income. */
+export function fieldsOf(event, hasBegun = false) {
   const { fromAge, untilAge, forYears, isPartners = false } = event;
   const hasAge = typeof fromAge === 'number';
   const ends = untilAge === null ? 'never' : 'age';
   return {
     ...event,
     isPartners,
+    isTakeHome: hasBegun ? false : null,
     starts: hasAge ? 'age' : (fromAge ?? 'now'),
     fromAge: hasAge ? fromAge : null,
     ends: fromAge === 'stop' && forYears ? 'years' : ends,
   };
 }
 
-/** A start of "Now" is stored as its owner's age in this month's `timeline`. */
+/**
+ * A start of "Now" is stored as its owner's age in this month's `timeline`. Income that `isTakeHome` already
+ * pays for today's spending and saving, so it counts from stopping.
+ */
 export function eventFrom(
   event,
-  { starts = 'age', ends, fromAge, untilAge = null, forYears = null, ...values },
+  { starts = 'age', ends, isTakeHome, fromAge, untilAge = null, forYears = null, ...values },
   timeline,
 ) {
   const now = ageOfMonths(ownerAgeOf(values, timeline));
-  return {
+  const edited = {
     ...event,
     ...values,
-    fromAge: { age: fromAge, now, stop: 'stop' }[starts],
+    fromAge: isTakeHome ? 'stop' : { age: fromAge, now, stop: 'stop' }[starts],
     untilAge,
     forYears,
   };
+  // New times must not turn a pension into pay, or pay into a pension.
+  return workOf(edited) === workOf(event)
+    ? edited
+    : { ...edited, choice: workOf(event) ?? 'pension' };
 }

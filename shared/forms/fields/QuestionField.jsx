@@ -1,7 +1,7 @@
 // A labelled choice that may be left unanswered, and then has an error.
 import { useController } from 'react-hook-form';
-import Choices from '@/shared/forms/fields/Choices';
-import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import Choices from './Choices';
+import FieldFrame from './FieldFrame';
 
 /** `whenEmpty` shows as chosen until there is an answer. `onChoose` runs before the form takes one. */
 export default function QuestionField({ form, name, help, whenEmpty, onChoose, ...props }) {
