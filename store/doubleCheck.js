@@ -2,6 +2,7 @@
 // it asks, and stores no slip in silence.
 import { randomUUID } from 'expo-crypto';
 import {
+  currentSpendingOf,
   floorBreach,
   isCountedBy,
   isWithin,
@@ -16,6 +17,7 @@ import {
   savingMoveOf,
   settleOneOffs,
   slipsBetween,
+  spendingFieldOf,
   withKept,
   yearlyAmountOf,
 } from '@/engine';
@@ -30,7 +32,7 @@ import {
   setAssumptions,
   setBalances,
   setEventCounted,
-  setProfile,
+  setSpending,
 } from './edits';
 import { selectFormat } from './format';
 import { leaveCopy, setCountedIn, setSpendingIn } from './keptEdits';
@@ -128,25 +130,32 @@ async function review({ edit, result }) {
 }
 
 /** Spending must leave out a running cost or cut, since the plan puts that on top. */
-async function eventsInSpending({ edit, result: { edited, today, answers }, before, format }) {
+async function eventsInSpending({
+  edit,
+  result: { edited, today, answers, isNudge, isKeptPlan },
+  before,
+  format,
+}) {
   const { prices } = answers ?? {};
-  const isInReview = prices?.corrected?.annualSpending !== undefined;
-  const { annualSpending } = isInReview ? prices.corrected : edited.profile;
+  const field = spendingFieldOf(edited);
+  const isInReview = prices?.corrected?.[field] !== undefined;
+  const spending = isInReview ? prices.corrected[field] : currentSpendingOf(edited);
   const events = runningEvents(edited, today).filter(
     (event) => kindOf(event).changes === 'spending',
   );
-  if (annualSpending === before.profile.annualSpending || events.length === 0) return edit;
+  const isTyped =
+    !isNudge && !isKeptPlan && spending !== { ...before.profile, ...before.assumptions }[field];
+  if (!isTyped || events.length === 0) return edit;
   const usual = events.reduce(
     (sum, event) => sum + kindOf(event).sign * yearlyAmountOf(event),
-    annualSpending,
+    spending,
   );
   // A figure that is less than the costs cannot have them in it.
   if (!isWithin(usual, LIMITS.spending)) return edit;
-  const question = words.spendingQuestion(events, annualSpending, usual, format);
-  const figure = { annualSpending: usual };
+  const question = words.spendingQuestion(events, spending, usual, format);
   const amended = isInReview
-    ? answered(edit, { prices: { ...prices, corrected: { ...prices.corrected, ...figure } } })
-    : inOneEdit(edit, setProfile(figure));
+    ? answered(edit, { prices: { ...prices, corrected: { ...prices.corrected, [field]: usual } } })
+    : inOneEdit(edit, setSpending(usual));
   return either(question, edit, amended);
 }
 

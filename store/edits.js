@@ -10,6 +10,7 @@ import {
   newBooks,
   OTHER,
   OTHER_SAVINGS,
+  spendingFieldOf,
   withoutEntry,
   withStanding,
   withTotals,
@@ -62,11 +63,11 @@ export const inOneEdit =
   (saved) =>
     edits.reduce((parts, edit) => ({ ...parts, ...edit({ ...saved, ...parts }) }), {});
 
-/** A retirement spending that is the same as current spending follows it from then on. */
+/** While working, a retirement spending that is the same as current spending follows it from then on. */
 export const setAssumptions =
   (fields) =>
   ({ assumptions, profile }) => {
-    const follows = fields.retirementSpending === profile.annualSpending;
+    const follows = fields.retirementSpending === profile.annualSpending && !profile.stoppedOn;
     return {
       assumptions: withFields(
         assumptions,
@@ -120,6 +121,13 @@ export const setLever =
       isNudge: true,
     };
   };
+
+/** What is being spent now, in whichever field holds it. */
+export const setSpending = (amount) => (saved) =>
+  spendingFieldOf(saved) === 'annualSpending'
+    ? setProfile({ annualSpending: amount })(saved)
+    : setAssumptions({ retirementSpending: amount })(saved);
+
 
 const OPTIONAL_ACCOUNT_FIELDS = [
   'isCash',

@@ -48,3 +48,15 @@ export function planOf({ today, dial, ...input }) {
   const plan = { ...input, events: input.events ?? [], startDay: today ?? input.startDay };
   return dial ? withLever(plan, dial) : plan;
 }
+
+/**
+ * The field that holds what is being spent now. Someone who has stopped has one spending: if that is their
+ * retirement spending, the figure from their working years waits unseen in case they go back.
+ */
+export const spendingFieldOf = ({ profile, assumptions }) =>
+  profile.stoppedOn && assumptions.retirementSpending !== null
+    ? 'retirementSpending'
+    : 'annualSpending';
+
+export const currentSpendingOf = (plan) =>
+  plan.profile.stoppedOn ? leverOf(plan, 'spending') : plan.profile.annualSpending;

@@ -68,7 +68,7 @@ function unpaidEvents(shortfalls, { timeline, first }, events) {
 /**
  * The `date` on which the savings first run short, and the most that is `missing` before work stops.
  * It `deepens` if that comes later. `unpaid` has the events that the savings cannot
- * cover. Null if they never run short.
+ * cover. It `isLocked` if locked accounts hold enough throughout. Null if they never run short.
  */
 export function shortfallOf(projection) {
   const { shortMonthIndex, fiMonthIndex, lastMonthIndex, run, startDay, plan } = projection;
@@ -80,6 +80,7 @@ export function shortfallOf(projection) {
     missing,
     deepens: !covers(shortfalls[shortMonthIndex], missing),
     unpaid: unpaidEvents(shortfalls, run.schedule, plan.events),
+    isLocked: shortfalls.every((_, month) => covers(run.states[month].total, 0)),
   };
 }
 

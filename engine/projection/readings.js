@@ -32,9 +32,26 @@ export const shownBalanceAt = (projection, monthIndex) =>
     monthIndex === 0 ? Math.floor : Math.round,
   );
 
-/** The total of the balances as they were entered. */
+/** Whether the total has passed the target of a date that is still to come. */
+export const isHeldBack = ({ fiMonthIndex, fiNumber, total, run }) =>
+  fiMonthIndex > 0 && covers(Math.min(total, run.states[0].total), fiNumber);
+
+/** Whether the entered balances pass that target, though the plan has spent some of them since. */
+export const isOvertaken = (projection) =>
+  projection.fiMonthIndex !== 0 &&
+  covers(projection.total, projection.fiNumber) &&
+  !covers(balanceAt(projection, 0), projection.total);
+
+/** The meter never shows a total above its target before the date. So it may go by stopping today. */
+export const meterTarget = (projection) =>
+  isHeldBack(projection) ? targetAt(projection, 0) : projection.fiNumber;
+
+const meterTotal = (projection) =>
+  isOvertaken(projection) ? balanceAt(projection, 0) : projection.total;
+
+/** The meter's total: the balances as they were entered, unless they are overtaken. */
 export const shownTotal = (projection) =>
-  shown(projection.total, targetAt(projection, 0), Math.floor);
+  shown(meterTotal(projection), targetAt(projection, 0), Math.floor);
 
 /** Whether month 0's balance has estimates in it, and so is not the total. */
 export const startsFromEstimates = ({ plan }) => Boolean(plan.entered);
@@ -82,8 +99,11 @@ export const hasLocksUntil = (projection, monthIndex) =>
   unlockMonths(projection).some((month) => month >= (monthIndex ?? 0));
 
 /** Whole percent, rounded down, so that 100 appears only with "Reached". */
-export const shownProgress = ({ isReached, progressPct }) =>
-  isReached ? 100 : Math.min(99, Math.floor(progressPct + 1e-9));
+export function shownProgress(projection) {
+  if (projection.isReached) return 100;
+  const [total, target] = [meterTotal(projection), meterTarget(projection)];
+  return total > 0 && target > 0 ? Math.min(99, Math.floor((total * 100) / target + 1e-9)) : 0;
+}
 
 /** The last month worth showing: a few years past the crossing, or the month of turning 100. */
 export function horizonOf({ fiMonthIndex, lastMonthIndex }) {

@@ -10,6 +10,7 @@ import {
   poolsOf,
   withLever,
 } from '../plan';
+import { drawdownOf } from './drawdown';
 import { runOf } from './run';
 import { firstAmountPassing, firstPassing, mostSpending } from './search';
 import { firstStopMonth, requiredIn, targetsOf } from './target';
@@ -50,8 +51,21 @@ export function solveForAge(input, age) {
 }
 
 /** The most yearly spending, in whole units, whose target a projection meets in month 0; or null if none. */
-export function supportedSpending({ plan, run }) {
+export function spendingAtRate({ plan, run }) {
   return mostSpending((spending) =>
     covers(run.states[0].total, requiredIn(targetsOf(run, spending, plan.assumptions), 0)),
   );
+}
+
+/** The same, but never more than lasts to the plan's end at its own return. */
+export function supportedSpending(projection) {
+  const { plan, run } = projection;
+  function lasts(value) {
+    const life = drawdownOf({ plan: withLever(plan, { mode: 'spending', value }), run }, 0);
+    return life.runsOutMonthIndex === null && life.lockedOutMonthIndex === null;
+  }
+  const most = spendingAtRate(projection);
+  return most === null || lasts(most)
+    ? most
+    : firstPassing(1, most, (value) => !lasts(value)) - 1 || null;
 }

@@ -10,6 +10,7 @@ import {
 } from '../plan';
 import { withTax, yearlyGapIn } from './needs';
 import { targetAt } from './project';
+import { isHeldBack } from './readings';
 import { taxIn } from './run';
 import { fixedWorthIn, worthAtStart } from './schedule';
 import { needsFollowing, targetIn, tightestLock, weigh as weighNeeds } from './target';
@@ -70,6 +71,25 @@ function eventPart(event, projection, month, weigh) {
     amount -=
       (yearly / 12) * worthAtStart(isFixed, projection.plan) * weigh({ from, to: until, isFixed });
   return { kind: 'event', event, amount };
+}
+
+/**
+ * Why stopping today takes more than the total, which has passed the target; or null if it has not. Locks are
+ * the cause if the total would do without them, and else the event that adds most to today's target over the date's.
+ * @returns {{ kind: 'locked' | 'event' | 'tax', event?: object } | null}
+ */
+export function holdBackOf(projection) {
+  if (!isHeldBack(projection)) return null;
+  const { plan, targets, enoughMonthIndex } = projection;
+  if (enoughMonthIndex === 0) return { kind: 'locked' };
+  const partIn = (event, month) =>
+    eventPart(event, projection, month, (steps) =>
+      weightOver(targets.schedule, targets.atRate.weights, month, steps),
+    ).amount;
+  const [most] = countedEvents(plan)
+    .map((event) => ({ event, adds: partIn(event, 0) - partIn(event, enoughMonthIndex) }))
+    .sort((a, b) => b.adds - a.adds);
+  return most && !covers(0, most.adds) ? { kind: 'event', event: most.event } : { kind: 'tax' };
 }
 
 const sumOf = (parts) => parts.reduce((sum, { amount }) => sum + amount, 0);

@@ -9,6 +9,7 @@ import {
   monthsBetween,
   paymentsOf,
   roundToCents,
+  spendingFieldOf,
   timelineOf,
 } from '../plan';
 
@@ -133,6 +134,7 @@ export function raisesOf(saved, today) {
   return amountsOn(saved, today)
     .filter(({ day }) => monthsBetween(day, today) > 0)
     .filter((amount) => !saved.profile.stoppedOn || !isOfWork(amount))
+    .filter(({ field }) => field !== 'annualSpending' || field === spendingFieldOf(saved))
     .filter(({ field, item }) => field !== 'amount' || !isOver(item))
     .map(({ exact, ...amount }) => ({
       ...amount,

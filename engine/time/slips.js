@@ -1,6 +1,7 @@
 // Changes that are more likely a slip than a fact, found by comparing a plan before and after one.
 import {
   isWithin,
+  currentSpendingOf,
   kindOf,
   leverOf,
   LEVERS,
@@ -137,7 +138,7 @@ export function loansInDoubt(before, after) {
 export function floorBreach(before, after, today) {
   const [was, is] = [before, after].map((plan) => spendingFloorOf(plan, today));
   const spendings = {
-    annualSpending: (plan) => plan.profile.annualSpending,
+    annualSpending: currentSpendingOf,
     retirementSpending: (plan) => leverOf(plan, 'spending'),
   };
   for (const [field, spendingOf] of Object.entries(spendings)) {

@@ -14,6 +14,7 @@ import {
   paidInAt,
 } from '@/engine';
 import { BALANCES_REQUEST, listed, NOT_REACHED, quotedName } from '@/shared/constants/wording';
+import { stepOf } from './dateMeaning';
 import { hasStopped, lastingWords } from './stoppedWords';
 import { capitalised, countOf, longMonth, shortMonth, spanText } from './timeFormat';
 
@@ -35,7 +36,9 @@ export function resultPhrase(projection) {
   const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `target ${NOT_REACHED}`;
   if (isDue(projection)) return `target due now, so ${BALANCES_REQUEST}`;
-  return fiMonthIndex === 0 ? 'target reached' : `independent in ${longMonth(fiDate)}`;
+  return fiMonthIndex === 0
+    ? 'target reached'
+    : `${stepOf(projection).state} in ${longMonth(fiDate)}`;
 }
 
 /** A result of the engine's `lockDelayOf`, as a sentence. */
@@ -43,6 +46,14 @@ export function lockSentence({ monthIndex, date, missing, opensIn }, format) {
   const when = monthIndex === 0 ? 'today' : `in ${longMonth(date)}`;
   const opens = longMonth(dayOfMonthIndex(date, opensIn - monthIndex));
   return `Your total is enough ${when}, but you'd need ${format.neededMoney(missing)} more outside locked accounts, to live on until ${opens}.`;
+}
+
+/** A result of the engine's `holdBackOf`, as a sentence. */
+export function holdBackSentence({ kind, event }) {
+  if (kind === 'locked') return 'Locked accounts hold your date back.';
+  return kind === 'tax'
+    ? 'Tax holds your date back.'
+    : `Your date waits for ${quotedName(event.name)}.`;
 }
 
 /** To follow a sum that is needed outside locked accounts, for stopping in a month. Null if none was paid in. */
@@ -84,11 +95,11 @@ export function eventNames(events, most = 3) {
 }
 
 /** A result of the engine's `shortfallOf` in words, which name the first event that is `unpaid`. */
-export function shortfallSentence({ date, missing, deepens, unpaid }, format) {
+export function shortfallSentence({ date, missing, deepens, unpaid, isLocked }, format) {
   const leave = unpaid.length > 1 ? 'leave' : 'leaves';
   const start =
     unpaid.length > 0 ? `${eventNames(unpaid, 1)} ${leave} your savings` : 'Your savings run';
-  return `${start} short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}.`;
+  return `${start} short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}${isLocked ? ', because the rest is locked' : ''}.`;
 }
 
 const SHIFTS = {

@@ -9,9 +9,10 @@ import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { shortDay } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
-import { useFormat } from '@/store/selectors';
+import { selectSaved, useFormat } from '@/store/selectors';
 import { TYPE_LOOKS } from '../services/accountTypes';
 import { lockSummary } from '../services/lockWords';
 
@@ -39,7 +40,9 @@ export default function AccountCard({ account, isStale, ...button }) {
     isWorking &&
     `${account.monthlyContribution > 0 ? '+' : ''}${format.money(account.monthlyContribution)} a month`;
   const age = isStale && `Over a month old: from ${shortDay(account.balanceDay)}`;
-  const lock = usePlanStore(({ plan, today }) => lockSummary(account, plan.profile, today, format));
+  const lock = usePlanStore((state) =>
+    lockSummary(account, state.plan.profile, state.today, format, stepOf(selectSaved(state)).verb),
+  );
   const traits = traitsOf(account, lock, format);
   const label = [account.name, type, balance, monthly, ...traits, age].filter(Boolean).join(', ');
 

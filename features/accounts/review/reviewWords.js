@@ -14,7 +14,9 @@ const LABELS = {
   amount: ({ name }) => inSentence(name),
 };
 
-export const figureLabel = ({ field, item }) => LABELS[field](item);
+/** Someone who `hasStopped` has one spending. */
+export const figureLabel = ({ field, item }, hasStopped) =>
+  LABELS[hasStopped && field === 'retirementSpending' ? 'annualSpending' : field](item);
 
 export function oneOffWords(event, profile, { money }) {
   const when = `You planned this for ${ownerMonthText(event, profile, event.fromAge)}.`;

@@ -2,7 +2,7 @@
 import { useMemo, useState } from 'react';
 import { quotedName } from '@/shared/constants/wording';
 import { amountRule, choiceRule, spendingRule } from '@/shared/forms/rules/entryRules';
-import { useFormat } from '@/store/selectors';
+import { useFormat, useHasStopped } from '@/store/selectors';
 import { figureLabel } from './reviewWords';
 
 // Not by position: a new month or another browser tab can change an open review, and an answer must stay
@@ -22,6 +22,7 @@ const happenedRule = (event) => ({
 /** `rules` and `saved` go to `useEntryForm`, and `answersOf` takes that form's values. */
 export function useReview(review) {
   const format = useFormat();
+  const hasStopped = useHasStopped();
   const [keepsUp, setKeepsUp] = useState(true);
 
   return useMemo(() => {
@@ -30,7 +31,7 @@ export function useReview(review) {
     const figures = review.prices?.figures ?? [];
     for (const figure of figures) {
       const rule = figure.field.endsWith('Spending') ? spendingRule : amountRule;
-      figureRules[figureField(figure)] = rule(format, figureLabel(figure));
+      figureRules[figureField(figure)] = rule(format, figureLabel(figure, hasStopped));
       saved[figureField(figure)] = keepsUp ? figure.raised : figure.value;
     }
 
@@ -47,5 +48,5 @@ export function useReview(review) {
       };
     }
     return { ...review, figures, oneOffRules, figureRules, saved, keepsUp, setKeepsUp, answersOf };
-  }, [format, keepsUp, review]);
+  }, [format, hasStopped, keepsUp, review]);
 }

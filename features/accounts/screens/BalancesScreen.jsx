@@ -5,11 +5,13 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import {
   aroundMonth,
   holdsOtherSavings,
+  currentSpendingOf,
   isCheckIn,
   isFromBefore,
   OTHER,
   presentDayOf,
   reviewOf,
+  spendingFieldOf,
 } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
@@ -25,7 +27,7 @@ import { useLeave } from '@/shared/hooks/useLeave';
 import { useLook } from '@/shared/hooks/useLook';
 import { tellNews } from '@/shared/services/messages';
 import { spendingNote } from '@/shared/utils/countedNotes';
-import { answered, inOneEdit, setBalances, setProfile } from '@/store/edits';
+import { answered, inOneEdit, setBalances, setSpending } from '@/store/edits';
 import { usePlanStore } from '@/store/planStore';
 import { selectSavedPreview, useDraft, useSavedPlan } from '@/store/selectors';
 import BalanceField from '../components/BalanceField';
@@ -87,8 +89,8 @@ export default function BalancesScreen() {
   const [otherId] = useState(randomUUID);
   const leave = useLeave();
   const review = useReview(useMemo(() => reviewOf(plan, plans, today), [plan, plans, today]));
-  const hasSpendingField = !review.figures.some(({ key }) => key === 'annualSpending');
-  const { annualSpending } = plan.profile;
+  const hasSpendingField = !review.figures.some(({ key }) => key === spendingFieldOf(plan));
+  const annualSpending = currentSpendingOf(plan);
 
   const [rules, saved] = useMemo(() => {
     const perAccount = (pick) =>
@@ -120,7 +122,7 @@ export default function BalancesScreen() {
     );
     const balances = setBalances(new Map(touched), otherId);
     const edit = hasSpendingField
-      ? inOneEdit(balances, setProfile({ annualSpending: values.annualSpending }))
+      ? inOneEdit(balances, setSpending(values.annualSpending))
       : balances;
     return answered(edit, review.answersOf(values));
   }

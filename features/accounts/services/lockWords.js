@@ -4,17 +4,17 @@ import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
 import { countOf } from '@/shared/utils/timeFormat';
 
 /** "5 years after you stop" */
-function afterStopping(years, { stoppedOn }) {
-  const stop = stoppedOn ? 'you stopped' : 'you stop';
+function afterStopping(years, { stoppedOn }, verb = 'stop') {
+  const stop = stoppedOn ? 'you stopped' : `you ${verb}`;
   return years === 0 ? `when ${stop}` : `${countOf(years, 'year')} after ${stop}`;
 }
 
 /** "Locked until 59.5, or 5 years after you stop". Null once the account is open. */
-export function lockSummary(account, profile, today, { number }) {
+export function lockSummary(account, profile, today, { number }, verb) {
   if (!isStillLocked(account, profile, today)) return null;
   const { lockedUntilAge, opensYearsAfterStop: years = null } = account;
   const whose = goesByPartner(account, profile) ? 'your partner is ' : '';
-  const early = years === null ? '' : `, or ${afterStopping(years, profile)}`;
+  const early = years === null ? '' : `, or ${afterStopping(years, profile, verb)}`;
   return `Locked until ${whose}${number(lockedUntilAge, 2)}${early}`;
 }
 

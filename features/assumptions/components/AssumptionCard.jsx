@@ -69,7 +69,7 @@ export default function AssumptionCard({
   interruptions,
   onLayout,
 }) {
-  const { label, scale, unit, help, isFixed, hasOdds, show } = form.rules[name];
+  const { label, scale, unit, help, isFixed, hasNoDefault, hasOdds, show } = form.rules[name];
   const { field, error, thumbValue, ...slider } = useAssumption(form, name, byDefault);
   const { retry } = field;
 
@@ -94,7 +94,7 @@ export default function AssumptionCard({
       <WrapRow>
         <AssumptionNote help={help} error={error ?? (retry ? UNSAVED : undefined)} />
         {retry && <LinkButton title="Try again" variant="tag" onPress={retry} />}
-        {!retry && !isFixed && (
+        {!retry && !isFixed && !hasNoDefault && (
           <LinkButton
             title="Restore default"
             variant="tag"

@@ -7,6 +7,7 @@ import Figure from '@/shared/components/text/Figure';
 import { PAGE_COLUMN, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
 import { ageAt } from '@/shared/utils/timeFormat';
@@ -17,7 +18,9 @@ const LONGEST_TARGET_BESIDE_DATE = 14;
 const ageOf = ({ projection }) =>
   projection.fiMonthIndex > 0
     ? `Age ${ageAt(projection, projection.fiMonthIndex)}`
-    : 'Independence';
+    : stepOf(projection).isPartTime
+      ? 'Part-time'
+      : 'Independence';
 
 const WORKING = {
   lead: ageOf,

@@ -51,7 +51,7 @@ function withdrawalHelp(plan, format) {
       'events',
   ].filter(Boolean);
   const rest = others.length > 0 ? `, adjusted for ${others.join(' and ')}` : '';
-  if (hasStopped({ plan })) return `The share you take out each year\nIt sets what you can spend`;
+  if (hasStopped({ plan })) return `The share you take out each year\nIt caps what you can spend`;
   return `The share you take out each year\nTarget is ${multiple} × spending${rest}`;
 }
 
@@ -95,10 +95,14 @@ export function assumptionFields(format, profile, today, hasSavings) {
       mode: 'spending',
       ...spendingRule(format, 'Retirement spending'),
       scale: spendingScale(annualSpending),
-      help: ({ plan, projection }) =>
-        plan.assumptions.retirementSpending === null
+      // Someone who has stopped has no second spending to go back to.
+      hasNoDefault: Boolean(stoppedOn),
+      help({ plan, projection }) {
+        if (stoppedOn) return 'Everything you spend in a year';
+        return plan.assumptions.retirementSpending === null
           ? 'Follows your current spending'
-          : `A year, in ${moneyWords(projection)}. ${stoppedOn ? 'Your profile says' : 'You now spend'} ${format.money(annualSpending)}`,
+          : `A year, in ${moneyWords(projection)}. You now spend ${format.money(annualSpending)}`;
+      },
     },
     {
       mode: 'coastAge',

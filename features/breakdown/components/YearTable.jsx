@@ -11,6 +11,7 @@ import { emsOf } from '@/shared/components/text/textWidth';
 import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { aloud } from '@/shared/utils/numberFormat';
 import { moneyWords } from '@/shared/utils/resultWords';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
@@ -158,14 +159,15 @@ export default function YearTable() {
         {startsFromEstimates(projection) &&
           `Today's balance is an estimate${projection.fiMonthIndex === 0 ? `, in ${moneyWords(projection)}` : ''}. `}
         {projection.fiMonthIndex === 0 ? (
-          `${isDue(projection) ? 'Your date is due' : 'You have enough to stop'}, so there are no years of saving left to show.`
+          `${isDue(projection) ? 'Your date is due' : `You have enough to ${stepOf(projection).verb}`}, so there are no years of saving left to show.`
         ) : (
           <>
             In {moneyWords(projection)}, if you keep saving and draw nothing
             {has.events && ' but what your events take'}, until{' '}
             {projection.fiMonthIndex === null ? '100' : 'your date'}. Growth is what is left after
             inflation.
-            {has.target && ' Each target is what you would need to stop in that month.'}
+            {has.target &&
+              ` Each target is what you would need to ${stepOf(projection).verb} in that month.`}
             {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
           </>
         )}

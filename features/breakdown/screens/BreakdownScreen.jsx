@@ -2,6 +2,7 @@
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import InnerPage from '@/shared/components/layout/InnerPage';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { endText } from '@/shared/utils/endWords';
 import { useHasPreview, useHasStopped, useSavedPlan } from '@/store/selectors';
 import Passage from '../components/Passage';
@@ -39,7 +40,7 @@ export default function BreakdownScreen() {
           label={
             hasStopped
               ? `The years ahead, up to ${endText(projection)}`
-              : 'The years after you stop'
+              : `The years after you ${stepOf(projection).verb}`
           }
           to={['Odds', { view: 'assumed' }]}
         />

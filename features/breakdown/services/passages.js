@@ -1,6 +1,5 @@
 // The workings and what they leave out, each as `[name, text]`, in words that are true of the plan.
 import {
-  countedEvents,
   covers,
   dayOfMonthIndex,
   eventStarts,
@@ -12,12 +11,11 @@ import {
   inflatedTarget,
   isDue,
   isPastCoastAge,
-  isWithin,
   leverOf,
   lockDelayOf,
   monthlySavingOf,
-  monthsOf,
   shortfallOf,
+  spendingAtRate,
   startsFromEstimates,
   targetAt,
   targetBasisOf,
@@ -28,6 +26,7 @@ import {
   yearOf,
 } from '@/engine';
 import { BALANCES_REQUEST, NOT_REACHED, sentences } from '@/shared/constants/wording';
+import { stepOf, workSentence } from '@/shared/utils/dateMeaning';
 import {
   lockSentence,
   moneyWords,
@@ -54,10 +53,11 @@ export function targetLead(facts) {
   const { monthIndex } = targetBasisOf(projection);
   const when = whenIs(monthIndex, facts);
   if (hasStopped(projection)) return `What it takes ${when} to keep up your spending.`;
-  if (!hasMovingTarget(projection)) return 'What you need to stop.';
+  const { verb } = stepOf(projection, monthIndex);
+  if (!hasMovingTarget(projection)) return `What you need to ${verb}.`;
   return monthIndex === (projection.fiMonthIndex ?? 0)
-    ? `What you need to stop ${when}.`
-    : `What you would need to stop ${when}, if nothing were locked. Waiting for a lock does not lower your target.`;
+    ? `What you need to ${verb} ${when}.`
+    : `What you would need to ${verb} ${when}, if nothing were locked. Waiting for a lock does not lower your target.`;
 }
 
 function tax(facts) {
@@ -70,7 +70,7 @@ function tax(facts) {
 
 function weighting({ projection, format: { number, percent } }) {
   const { weighting: counted, fullMonths, yearlyDropPct } = targetBasisOf(projection);
-  const start = hasStopped(projection) ? 'from now' : 'after you stop';
+  const start = hasStopped(projection) ? 'from now' : `after you ${stepOf(projection).verb}`;
   const less = `counts about ${percent(yearlyDropPct, 0)} less than the one before`;
   return sentences(
     'There are two ways to add up the years ahead, and your target takes the more careful.',
@@ -99,11 +99,14 @@ function outcome(facts) {
 }
 
 function spendable({ projection, format }) {
-  const most = canSpend(projection);
+  const most = spendingAtRate(projection) ?? 0;
   const total = startTotalText(projection, format);
-  return most === 0
-    ? `By the same sum, ${total} leaves nothing for everyday spending.`
-    : `By the same sum, ${total} is enough for up to ${format.wholeMoney(most)} a year.`;
+  if (most === 0) return `By the same sum, ${total} leaves nothing for everyday spending.`;
+  return sentences(
+    `By the same sum, ${total} is enough for up to ${format.wholeMoney(most)} a year.`,
+    canSpend(projection) < most &&
+      `But at your own return that would not last, and the most that does is ${format.wholeMoney(canSpend(projection))}.`,
+  );
 }
 
 function eachMonth(facts) {
@@ -132,6 +135,7 @@ function eachMonth(facts) {
     hasAny(plan, 'keepUpTo') && 'Whatever an open account holds above its limit is invested.',
     hasEvents(plan, projection) && 'Your events add to it or take from it as they come.',
     outcome(facts),
+    projection.fiMonthIndex !== null && workSentence(projection),
   );
 }
 
@@ -146,7 +150,9 @@ function locks(facts) {
 
   const bridge = wholeToCover(lock.bridge);
   const locked = wholeToCover(projection.fiNumber) - bridge;
-  const occasion = hasStopped(projection) ? 'You' : `To stop ${whenIs(monthIndex, facts)}, you`;
+  const occasion = hasStopped(projection)
+    ? 'You'
+    : `To ${stepOf(projection, monthIndex).verb} ${whenIs(monthIndex, facts)}, you`;
   return sentences(
     rule,
     `${occasion} need ${format.wholeMoney(bridge)} to last until ${monthOf(projection, lock.month)}, on top of the ${format.wholeMoney(locked)} that is still locked. Together they make your target.`,
@@ -162,7 +168,7 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
   const target = neededMoney(fiNumber);
   if (isPastCoastAge(plan, today))
     return isMoving
-      ? `Your coast age is behind you, so Coast now needs all that it takes to stop: ${neededMoney(targetAt(projection, 0))} today.`
+      ? `Your coast age is behind you, so Coast now needs all that it takes to ${stepOf(projection, 0).verb}: ${neededMoney(targetAt(projection, 0))} today.`
       : `Your coast age is behind you, so Coast now needs the whole ${target}.`;
 
   const months = coastAge * 12 - ageMonths;
@@ -174,21 +180,12 @@ function coast({ plan, projection, today, format: { neededMoney } }) {
       : `${needed} would grow to ${target} in the ${spanText(months)} until you are ${coastAge}, with nothing more put in.`;
 
   const aside = hasLocksUntil(projection, months + 1) ? ', if nothing were still locked' : '';
-  const atCoastAge = `To stop at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}${aside}.`;
+  const atCoastAge = `To ${stepOf(projection, months).verb} at ${coastAge} you would need ${neededMoney(unlockedTargetAt(projection, months))}${aside}.`;
   if (isAllItTakes)
-    return `${atCoastAge} Getting there with nothing more put in takes at least as much as stopping altogether, so Coast needs just that: ${needed}.`;
-  const hasLaterPay = countedEvents(plan).some(
-    (one) =>
-      one.kind === 'income' &&
-      one.fromAge === 'stop' &&
-      isWithin(monthsOf(one, projection, months).until, {
-        min: months + 1,
-        max: projection.endMonthIndex,
-      }),
-  );
+    return `${atCoastAge} Getting there with nothing more put in takes at least as much as ${stepOf(projection, 0).doing} now, so Coast needs just that: ${needed}.`;
   return sentences(
     atCoastAge,
-    hasLaterPay && 'That counts pay after you stop, which Coast does without.',
+    workSentence(projection, months) && 'That counts pay after that age, which Coast does without.',
     `To get there in ${spanText(months)} with nothing more put in, Coast needs ${needed}.`,
     growth <= 1 && !hasAny(plan, 'returnPct') && 'There is no real growth to help.',
     hasSteady(plan) &&
@@ -222,7 +219,9 @@ export function workingsOf(facts) {
       'Shortfall',
       sentences(
         shortfallSentence(shortfall, format),
-        hasLocks(projection) && 'Locked accounts cannot help until they open.',
+        hasLocks(projection) &&
+          !shortfall.isLocked &&
+          'Locked accounts cannot help until they open.',
         'What is missing stays as a debt with no interest, until money that comes in pays it off.',
       ),
     ],

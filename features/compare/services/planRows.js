@@ -1,5 +1,6 @@
 // What the comparison says of each plan: its results, and the choices that differ.
 import { ageIn, dayOfMonthIndex, differencesOf, leverOf } from '@/engine';
+import { workEndsOf } from '@/shared/utils/dateMeaning';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { canSpend, hasStopped, lastingWords } from '@/shared/utils/stoppedWords';
 import { capitalised, shortMonth } from '@/shared/utils/timeFormat';
@@ -21,6 +22,8 @@ const WAITING = { text: '…', tone: 'muted' };
 /** "$896k": three digits are enough to compare by. */
 const brief = (amount, { shortMoney }) => shortMoney(Number(amount.toPrecision(3)));
 
+const untilCell = (age) => (age ? { text: age === Infinity ? 'For life' : `${age}` } : NONE);
+
 const dateRows = (rowOf, format) => [
   rowOf('Date', 'plan-date', (one) => ({
     text: resultTitle(one, shortMonth),
@@ -28,6 +31,10 @@ const dateRows = (rowOf, format) => [
   })),
   rowOf('Age', 'plan-age', (one) =>
     one.fiMonthIndex === null ? NONE : { text: `${ageIn(one, one.fiMonthIndex)}` },
+  ),
+  rowOf('Part-time until', 'plan-part-time', (one) => untilCell(one.fiDate && workEndsOf(one).own)),
+  rowOf('Partner works until', 'plan-partner', (one) =>
+    untilCell(one.fiDate && workEndsOf(one).partner),
   ),
   rowOf('Target', 'plan-target', (one) => ({ text: brief(one.fiNumber, format) })),
   rowOf('Savings run short', 'plan-short', ({ startDay, shortMonthIndex: month }) =>

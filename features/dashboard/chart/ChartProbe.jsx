@@ -19,6 +19,7 @@ import { inSentence } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { shortMonth } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 
@@ -42,9 +43,13 @@ function Reading({ frame, x }) {
   const estimated = month === 0 && startsFromEstimates(projection) ? ' estimated' : '';
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
-  const target = hasMovingTarget(projection)
-    ? `\n${format.neededMoney(targetAt(projection, month))} needed to stop`
-    : '';
+  // The line goes on past the date as if full-time work did, and "Will it last?" has the other story.
+  const notes = [
+    month > (projection.fiMonthIndex ?? Infinity) && 'if you work on as now',
+    hasMovingTarget(projection) &&
+      `${format.neededMoney(targetAt(projection, month))} needed to ${stepOf(projection, month).verb}`,
+  ].filter(Boolean);
+  const below = notes.length > 0 ? `\n${notes.join(' · ')}` : '';
   const events = eventStarts(plan.events, projection)
     .filter(({ monthIndex }) => Math.round(monthIndex / 12) === Math.round(month / 12))
     .map(({ event }) => inSentence(event.name));
@@ -70,12 +75,12 @@ function Reading({ frame, x }) {
       <View style={[styles.bubble, underAxis, { backgroundColor: colors.text }]}>
         <Figure
           testID="chart-reading"
-          variant={target ? 'tab' : 'tag'}
+          variant={below ? 'tab' : 'tag'}
           tone="card"
           center
           width={frame.width - 2 * SPACE.lg}
         >
-          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${estimated}${target}`}
+          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${estimated}${below}`}
         </Figure>
       </View>
     </LiveFade>

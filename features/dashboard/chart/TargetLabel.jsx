@@ -7,6 +7,7 @@ import { TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
+import { stepOf } from '@/shared/utils/dateMeaning';
 
 const INSET = 12;
 const GAP = 3;
@@ -40,7 +41,9 @@ function topOf(frame, projection, reach) {
 export default function TargetLabel({ frame }) {
   const { colors } = useLook();
   const resting = useResting();
-  const text = hasMovingTarget(resting.projection) ? 'Needed to stop' : 'Target';
+  const text = hasMovingTarget(resting.projection)
+    ? `Needed to ${stepOf(resting.projection).verb}`
+    : 'Target';
   const reach = reachOf(frame, resting.projection, text);
   const top = topOf(frame, resting.projection, reach);
 

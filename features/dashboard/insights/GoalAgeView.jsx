@@ -1,7 +1,7 @@
 // Get there by an age: what each lever alone would have to be.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { clampTo, goalAgeLimit, USUAL_RETIREMENT_AGE } from '@/engine';
+import { clampTo, goalAgeLimit, monthAtAge, USUAL_RETIREMENT_AGE } from '@/engine';
 import StepButton from '@/shared/components/buttons/StepButton';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import WrapRow from '@/shared/components/layout/WrapRow';
@@ -10,6 +10,8 @@ import Figure from '@/shared/components/text/Figure';
 import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
+import { stepOf } from '@/shared/utils/dateMeaning';
+import { capitalised } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import { goalWords, TRY_HINT } from './goalWords';
 
@@ -46,7 +48,7 @@ export default function GoalAgeView({ chosen, onChoose, onTry }) {
     <>
       <WrapRow>
         <AppText variant="strong" style={styles.title}>
-          Stop working by age
+          {`${capitalised(stepOf(saved, monthAtAge(age, saved.ageMonths)).inFull)} by age`}
         </AppText>
         <View style={styles.stepper}>
           <StepButton

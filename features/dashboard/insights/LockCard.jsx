@@ -8,6 +8,7 @@ import ValueRow from '@/shared/components/cards/ValueRow';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { listed, quotedName, sentences } from '@/shared/constants/wording';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { describeShift, lockSentence, paidInSentence } from '@/shared/utils/resultWords';
 import { ruleOf55Note } from '@/shared/utils/ruleOf55';
 import { spanText, unbroken } from '@/shared/utils/timeFormat';
@@ -17,7 +18,8 @@ import { OFFER_HINT, offerChange } from './offerChange';
 import SavedPlanNote from './SavedPlanNote';
 import { useSavedWork } from './useSavedWork';
 
-const WAIT = `${EARLY_ACCESS_YEARS} years after you stop`;
+const waitIn = ({ projection }) =>
+  `${EARLY_ACCESS_YEARS} years after you ${stepOf(projection).verb}`;
 
 const WORDS = {
   move({ amount, from, into, preview }, { money }) {
@@ -38,10 +40,10 @@ const WORDS = {
       ),
     };
   },
-  earlyAccess: ({ accounts }) => ({
-    row: `If you can draw on them ${WAIT}`,
+  earlyAccess: ({ accounts, preview }) => ({
+    row: `If you can draw on them ${waitIn(preview)}`,
     title: 'Do the rules allow it?',
-    change: `${listed(accounts.map(({ name }) => quotedName(name)))} would open ${WAIT}, if that is sooner than ${accounts.length > 1 ? 'they do' : 'it does'} now.`,
+    change: `${listed(accounts.map(({ name }) => quotedName(name)))} would open ${waitIn(preview)}, if that is sooner than ${accounts.length > 1 ? 'they do' : 'it does'} now.`,
     caveat:
       "Only do this if you have a way in, such as a Roth conversion ladder. Many pensions have none, and your plan doesn't count penalties.",
   }),
@@ -92,7 +94,8 @@ function Remedies({ format }) {
 function tooSoonText({ accounts }, projection, format) {
   for (const account of accounts) {
     const note = ruleOf55Note(account, projection, format);
-    if (note) return `Your plan opens ${quotedName(account.name)} when you stop. ${note.text}`;
+    if (note)
+      return `Your plan opens ${quotedName(account.name)} when you ${stepOf(projection).verb}. ${note.text}`;
   }
   return null;
 }

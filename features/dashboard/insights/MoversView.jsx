@@ -32,7 +32,7 @@ const CHANGES = {
 const FEWEST_FOLDED = 3;
 const UNMOVED = {
   same: (which) => `${which} small changes leave your date where it is.`,
-  kept: (which) => `${which} small changes leave you with enough to stop.`,
+  kept: (which) => `${which} small changes leave you with enough.`,
   never: (which) => `${which} small changes aren't enough on their own to give you a date.`,
 };
 

@@ -41,7 +41,7 @@ const ENOUGH = ['This would get you there.', 'Either of these is enough.'];
 function shortfallLead(rows, age) {
   if (rows.length > 0) return ENOUGH[rows.length - 1] ?? 'Any one of these is enough.';
   const next = age < FINAL_AGE ? 'Try a later age, or a few' : 'Try a few';
-  return `Stopping by ${age} would ask too much of any one change. ${next} smaller changes together.`;
+  return `Getting there by ${age} would ask too much of any one change. ${next} smaller changes together.`;
 }
 
 /**

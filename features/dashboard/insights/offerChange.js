@@ -2,14 +2,18 @@
 import { NOT_REACHED } from '@/shared/constants/wording';
 import { tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { save } from '@/store/planStore';
 
 export const OFFER_HINT = 'Shows what would change, and asks first';
 
-function resultOf({ fiMonthIndex, fiDate }) {
+function resultOf(projection) {
+  const { fiMonthIndex, fiDate } = projection;
   if (fiMonthIndex === null) return `Your target is then ${NOT_REACHED}.`;
-  return fiMonthIndex === 0 ? 'You could stop now.' : `Your date would be ${longMonth(fiDate)}.`;
+  return fiMonthIndex === 0
+    ? `You could ${stepOf(projection).verb} now.`
+    : `Your date would be ${longMonth(fiDate)}.`;
 }
 
 /** `projection` is that of the `edit`. */

@@ -1,6 +1,7 @@
 // How sure is it? How far luck could move the date, and how often the money lasted.
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
+import { ageIn } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
@@ -8,6 +9,7 @@ import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { endText } from '@/shared/utils/endWords';
 import { oddsNote } from '@/shared/utils/resultWords';
 import { lastedPctOf, lockedOutPctOf } from '@/store/odds';
@@ -33,7 +35,7 @@ function lastedRows(projection, backtest, { percent }) {
   ].filter(Boolean);
 }
 
-function rowsOf({ preview: { projection }, range, backtest }, format) {
+function rowsOf({ preview: { projection }, range, backtest, sooner }, format) {
   if (!range) return lastedRows(projection, backtest, format);
   return [
     {
@@ -42,7 +44,13 @@ function rowsOf({ preview: { projection }, range, backtest }, format) {
       value: yearsBetween(projection, range.early, range.late),
     },
     ...lastedRows(projection, backtest, format),
-  ];
+    sooner && {
+      testID: 'odds-sooner',
+      text: `Even ${stepOf(projection, sooner.monthIndex).doing} sooner, at ${ageIn(projection, sooner.monthIndex)}, lasted in`,
+      value: format.percent(lastedPctOf(sooner)),
+      tone: 'good',
+    },
+  ].filter(Boolean);
 }
 
 export default function OddsCard() {

@@ -2,7 +2,7 @@
 // the preview, and never while a finger is down, so they cost the launch and a drag nothing.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useCallback, useContext, useMemo } from 'react';
-import { horizonOf, rangeOf } from '@/engine';
+import { horizonOf, isSafe, rangeOf } from '@/engine';
 import { useWork } from '@/shared/hooks/useWork';
 import { useDrag, useResting } from '@/shared/live/useLive';
 import { backtestIn, testedOnDate } from '@/store/odds';
@@ -14,7 +14,7 @@ const THINNEST_BAND = 0.01;
 const OddsContext = createContext(null);
 
 /**
- * @returns {{ preview: object, backtest: object | null, range?: object, band?: object[] | null,
+ * @returns {{ preview: object, backtest: object | null, sooner?: object | null, range?: object, band?: object[] | null,
  *   isStale: boolean } | null} Null until the first are known. Stale ones belong to an earlier
  *   preview. Someone who has stopped has no date to move, and so no range or band.
  */
@@ -24,6 +24,19 @@ export const useOdds = () => useContext(OddsContext);
 function visibleBand({ band }, { fiNumber }) {
   const top = Math.max(fiNumber, ...band.map(({ high }) => high));
   return band.some(({ low, high }) => high - Math.max(0, low) > top * THINNEST_BAND) ? band : null;
+}
+
+const LEAST_SOONER_MONTHS = 24;
+
+/** The backtest of the earliest stop that was safe, going back a year at a time from two years before the date. */
+function* soonerStopOf(projection) {
+  let monthIndex = null;
+  let next = (projection.fiMonthIndex ?? 0) - LEAST_SOONER_MONTHS;
+  while (next >= 0 && monthIndex !== 0 && (yield* isSafe(projection, next))) {
+    [monthIndex, next] = [next, Math.max(0, next - 12)];
+    yield;
+  }
+  return yield* backtestIn({ projection, monthIndex });
 }
 
 function* oddsOf(preview, saved) {
@@ -36,7 +49,9 @@ function* oddsOf(preview, saved) {
     Math.max(horizonOf(saved), horizonOf(projection)),
   );
   const range = yield* rangeOf(projection, bandMonth);
-  return { preview, backtest, range, band: visibleBand(range, projection) };
+  yield;
+  const sooner = yield* soonerStopOf(projection);
+  return { preview, backtest, sooner, range, band: visibleBand(range, projection) };
 }
 
 export default function OddsScope({ children }) {

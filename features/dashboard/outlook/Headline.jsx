@@ -1,18 +1,26 @@
-// The date, the age and the countdown.
+// The date, the age and the countdown, and who works on after it.
 import { StyleSheet, View } from 'react-native';
+import { countedEvents, workOf } from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
-import { useToday } from '@/store/selectors';
+import { usePlan, useToday } from '@/store/selectors';
 import { spokenHeadline, useOutlookWords } from './outlookWords';
+
+/** A line for each of the couple who works on. It goes by the saved events, so the dial never changes it. */
+export function useWorkHeight() {
+  const workers = new Set(countedEvents(usePlan()).map(workOf).filter(Boolean));
+  return workers.size * useLook().lineOf('caption');
+}
 
 export default function Headline({ isDateInHeader }) {
   const { pageWidth, isCramped, lineOf } = useLook();
   const wordsOf = useOutlookWords();
   const resting = useResting();
+  const workHeight = useWorkHeight();
   const today = useToday();
   // In a row, the age and the countdown each grow away from the dot between them.
   const live = (name, share, align) => ({
@@ -23,7 +31,7 @@ export default function Headline({ isDateInHeader }) {
 
   return (
     <FixedBlock
-      height={lineOf('hero') + lineOf('body') * (isCramped ? 2 : 1)}
+      height={lineOf('hero') + lineOf('body') * (isCramped ? 2 : 1) + workHeight}
       accessible
       role="status"
       aria-label={spokenHeadline(wordsOf(resting), resting.projection, today)}
@@ -51,6 +59,16 @@ export default function Headline({ isDateInHeader }) {
           {...live('countdown', 0.58, 'left')}
         />
       </View>
+      {workHeight > 0 && (
+        <LiveFigure
+          testID="work-goes-on"
+          variant="caption"
+          tone="muted"
+          align="center"
+          width={pageWidth}
+          text={(preview) => wordsOf(preview).work.replace('. ', '.\n')}
+        />
+      )}
     </FixedBlock>
   );
 }

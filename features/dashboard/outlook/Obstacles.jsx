@@ -3,7 +3,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import memoizeOne from 'memoize-one';
 import { StyleSheet, View } from 'react-native';
-import { dayOfMonthIndex, shortfallOf, worstShortfall } from '@/engine';
+import { dayOfMonthIndex, hasLocks, shortfallOf, worstShortfall } from '@/engine';
 import Touchable from '@/shared/components/buttons/Touchable';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
@@ -48,11 +48,17 @@ function shortfallWords(projection, format) {
 
 /** `worst` is the most that any setting of the dial could leave missing and unpaid. */
 function ShortfallLine({ worst: { missing, unpaid } }) {
-  const { format } = useSavedPlan();
+  const { projection: saved, format } = useSavedPlan();
   // The sentence can name any unpaid event, and only the layout knows which name takes most room.
   const naming = (event) =>
     shortfallSentence(
-      { date: WIDEST_DAY, deepens: true, missing, unpaid: [event, ...unpaid.slice(1)] },
+      {
+        date: WIDEST_DAY,
+        deepens: true,
+        isLocked: hasLocks(saved),
+        missing,
+        unpaid: [event, ...unpaid.slice(1)],
+      },
       format,
     );
 

@@ -7,6 +7,7 @@ import HeroCard from '@/shared/components/cards/HeroCard';
 import Stack from '@/shared/components/layout/Stack';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { useHasSavings, useHasStopped, useSavedPlan } from '@/store/selectors';
 import PlanChart from '../chart/PlanChart';
 import SpendingOutlook from '../stopped/SpendingOutlook';
@@ -32,7 +33,7 @@ function TargetCard() {
       figure={format.neededMoney(saved.fiNumber)}
       text={
         extras.length > 0
-          ? `Enough to stop today. It pays for your spending of ${spending} a year, and for ${extras.join(' and ')}.`
+          ? `Enough to ${stepOf(saved).verb} today. It pays for your spending of ${spending} a year, and for ${extras.join(' and ')}.`
           : `Drawing ${rate} of it each year pays for your spending of ${spending}.`
       }
     />

@@ -2,7 +2,15 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
-import { highestTarget, shownProgress, shownTotal } from '@/engine';
+import {
+  highestTarget,
+  holdBackOf,
+  isHeldBack,
+  isOvertaken,
+  meterTarget,
+  shownProgress,
+  shownTotal,
+} from '@/engine';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
@@ -10,6 +18,7 @@ import { RADIUS, SPACE, FIRM_SPRING, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
 import { useResting } from '@/shared/live/useLive';
+import { holdBackSentence } from '@/shared/utils/resultWords';
 import { useSavedPlan } from '@/store/selectors';
 
 const BAR_HEIGHT = 8;
@@ -32,21 +41,36 @@ function Bar() {
   );
 }
 
+// Finding the event is too slow for a step of the dial, so this too follows on release.
+function Cause() {
+  const { cardWidth } = useLook();
+  const holdBack = holdBackOf(useResting().projection);
+  return (
+    <Figure testID="held-back" variant="caption" tone="muted" width={cardWidth}>
+      {holdBack ? holdBackSentence(holdBack) : ' '}
+    </Figure>
+  );
+}
+
+const targetName = (projection) => (isHeldBack(projection) ? 'needed now' : 'target');
+
 export function useMeterLayout() {
   const { projection: saved, format } = useSavedPlan();
   const { cardWidth, textScale, lineOf } = useLook();
-  const total = format.wholeMoney(shownTotal(saved));
+  const total = (isOvertaken(saved) ? 'about ' : '') + format.wholeMoney(shownTotal(saved));
+  const hasCause = isHeldBack(saved);
 
   // Decided by the saved plan, so that the card keeps its height while the dial moves the target.
-  const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} target 100%`;
+  const longest = `${total} of ${format.wholeMoney(highestTarget(saved) * 1.5)} ${targetName(saved)} 100%`;
   const isStacked = emsOf(longest) * TYPE.label.size * textScale > cardWidth * 1.08;
-  return { total, isStacked, height: lineOf('label') * (isStacked ? 2 : 1) + BAR_GAP + BAR_HEIGHT };
+  const words = lineOf('label') * (isStacked ? 2 : 1) + (hasCause ? lineOf('caption') : 0);
+  return { total, isStacked, hasCause, height: words + BAR_GAP + BAR_HEIGHT };
 }
 
 export default function ProgressMeter() {
   const { format } = useSavedPlan();
   const { cardWidth } = useLook();
-  const { total, isStacked, height } = useMeterLayout();
+  const { total, isStacked, hasCause, height } = useMeterLayout();
   const width = cardWidth * (isStacked ? 0.62 : 1);
   const target = (
     <View style={styles.words}>
@@ -58,11 +82,14 @@ export default function ProgressMeter() {
         variant="label"
         width={width}
         pushes
-        text={({ projection }) => format.neededMoney(projection.fiNumber)}
+        text={({ projection }) => format.neededMoney(meterTarget(projection))}
       />
-      <Figure variant="small" tone="muted" width={cardWidth * 0.24}>
-        target
-      </Figure>
+      <LiveFigure
+        variant="small"
+        tone="muted"
+        width={cardWidth * 0.3}
+        text={({ projection }) => targetName(projection)}
+      />
     </View>
   );
 
@@ -83,6 +110,7 @@ export default function ProgressMeter() {
         />
       </View>
       {isStacked && target}
+      {hasCause && <Cause />}
       <Bar />
     </FixedBlock>
   );

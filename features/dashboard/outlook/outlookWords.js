@@ -3,16 +3,14 @@ import memoizeOne from 'memoize-one';
 import {
   ageMonthsOn,
   calendarDifference,
-  countedEvents,
   firstReachedOn,
   isDue,
   MILESTONE_KINDS,
   milestoneOf,
   milestoneStatus,
-  monthsOf,
 } from '@/engine';
 import { BALANCES_REQUEST } from '@/shared/constants/wording';
-import { goesByPartner } from '@/shared/utils/owners';
+import { stepOf, workSentence } from '@/shared/utils/dateMeaning';
 import { resultTitle } from '@/shared/utils/resultWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import {
@@ -38,23 +36,11 @@ const CHIPS = {
   never: () => ({ tone: 'muted', text: 'not by 100' }),
 };
 
-/** Whether pay of the user's own starts on their date. Income that never ends may be a pension instead. */
-function isPartTimeNext(projection) {
-  const { plan, fiMonthIndex } = projection;
-  return countedEvents(plan).some((event) => {
-    const { kind, fromAge, amount } = event;
-    if (kind !== 'income' || fromAge !== 'stop' || goesByPartner(event, plan.profile)) return false;
-    const { until } = monthsOf(event, projection, fiMonthIndex);
-    return amount > 0 && until > fiMonthIndex && until < Infinity;
-  });
-}
-
 /** The words that lead into the date. */
 function leadOf(projection) {
   const { fiMonthIndex } = projection;
   if (fiMonthIndex === null) return 'on this plan, your target is';
-  const isPartTime = isPartTimeNext(projection);
-  const step = isPartTime ? 'go part-time' : 'stop working';
+  const { isPartTime, inFull: step } = stepOf(projection);
   if (fiMonthIndex > 0) return `you could ${step} in`;
   if (isDue(projection)) return `your date to ${step} is`;
   return isPartTime ? 'you could go part-time now' : 'you have enough to stop now';
@@ -75,8 +61,8 @@ function ageOf(projection, writeUnit) {
 }
 
 /** The headline for a screen reader, with years, months and days in full. */
-export const spokenHeadline = ({ lead, title }, projection, today) =>
-  `${lead}: ${title}. ${ageOf(projection, countOf)}, ${countdownOf(projection, today, countOf)}`;
+export const spokenHeadline = ({ lead, title, work }, projection, today) =>
+  `${lead}: ${title}. ${ageOf(projection, countOf)}, ${[countdownOf(projection, today, countOf), work].filter(Boolean).join('. ')}`;
 
 function wordsFor(projection, isPreview, records, today) {
   if (hasStopped(projection))
@@ -91,6 +77,7 @@ function wordsFor(projection, isPreview, records, today) {
     title: resultTitle(projection),
     age: ageOf(projection),
     countdown: countdownOf(projection, today),
+    work: projection.fiMonthIndex === null ? '' : workSentence(projection),
   };
   for (const kind of MILESTONE_KINDS) {
     const { date } = milestoneOf(projection, kind);
@@ -104,7 +91,7 @@ function wordsFor(projection, isPreview, records, today) {
 const lastWords = memoizeOne(wordsFor);
 
 /**
- * @returns A function from a preview to `{ lead, title, age, countdown }`, and a `{ text, tone }` for each
+ * @returns A function from a preview to `{ lead, title, age, countdown, work }`, and a `{ text, tone }` for each
  *   kind of milestone.
  */
 export function useOutlookWords() {

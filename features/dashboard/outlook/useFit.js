@@ -8,6 +8,7 @@ import { emsOf } from '@/shared/components/text/textWidth';
 import { BOTTOM_BAR_HEIGHT, SPACE, TOUCH_SIZE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useBalancesRequest } from './BalancesNotice';
+import { useWorkHeight } from './Headline';
 import { useChipsHeight } from './MilestoneChips';
 import { useObstacles } from './Obstacles';
 import { useMeterLayout } from './ProgressMeter';
@@ -52,7 +53,7 @@ const SENTENCE_SHARE = 0.9;
 export function useStoppedFit(sentence) {
   const { isCramped, pageWidth, scaleOf, lineOf } = useLook();
   const { left, row } = useRoom();
-  const figures = lineOf('heading') + 2 * lineOf('caption');
+  const figures = lineOf('heading') + 3 * lineOf('caption');
   const room = left - CARD_EDGES.stopped - figures - (useBalancesRequest() ? row : 0);
   function roomWith(variant) {
     const length = emsOf(sentence) * SENTENCE_SHARE * TYPE[variant].size * scaleOf(variant);
@@ -72,7 +73,7 @@ export function useStoppedFit(sentence) {
 export function useFit() {
   const { isCramped } = useLook();
   const { left, row } = useRoom();
-  const room = left - CARD_EDGES.working - useMeterLayout().height;
+  const room = left - CARD_EDGES.working - useMeterLayout().height - useWorkHeight();
   const chips = useChipsHeight() + GAP;
 
   const { worst, runsOut } = useObstacles();

@@ -5,19 +5,23 @@ import {
   hasLocks,
   isOverBy,
   kindOf,
+  SAFE_PCT,
+  spendingAtRate,
   taxPctAt,
   yearOf,
 } from '@/engine';
 import { listed } from '@/shared/constants/wording';
 import { startTotalText } from '@/shared/utils/resultWords';
 import { endsWithPartner, endText } from '@/shared/utils/endWords';
-import { yearsAhead } from '@/shared/utils/stoppedWords';
+import { canSpend, yearsAhead } from '@/shared/utils/stoppedWords';
 
 /** Where the figure comes from: "a year, which is 4% of your $1,150,000". */
 export function basisText(projection, format) {
   const { plan } = projection;
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
   const total = startTotalText(projection, format, 'your ');
+  if (canSpend(projection) < spendingAtRate(projection))
+    return `a year, the most that lasts from ${total} at your own return`;
   const counts = (event) => !kindOf(event).needsWork && !isOverBy(event, projection, 0);
   const others = [
     taxPctAt(projection, 0) > 0 && 'tax',
@@ -29,13 +33,22 @@ export function basisText(projection, format) {
     : `a year, which is ${rate} of ${total}`;
 }
 
-/** @param {number} margin What can be spent, less what is. */
-export function marginWords(margin, { wholeMoney }) {
-  const whole = Math.round(margin);
-  if (whole === 0) return { text: 'Right at the limit', tone: 'muted' };
-  return whole > 0
-    ? { text: `${wholeMoney(whole)} to spare`, tone: 'good' }
-    : { text: `${wholeMoney(-whole)} over`, tone: 'caution' };
+/** `safe` is the spending that lasted in past markets: null if none did, and undefined until it is known. */
+export function safeText(safe, { wholeMoney, percent }) {
+  if (safe === undefined) return ' ';
+  return `${safe === null ? 'No spending' : wholeMoney(safe)} lasted in ${percent(SAFE_PCT)} of past markets`;
+}
+
+/** A `spending` is over only if it is above both the `most` that can be spent and what was `safe`. */
+export function marginWords({ spending, most, safe }, { wholeMoney }) {
+  const spare = Math.round(most - spending);
+  if (spare > 0) return { text: `${wholeMoney(spare)} to spare`, tone: 'good' };
+  if (spare === 0) return { text: 'Right at the limit', tone: 'muted' };
+  if (safe === undefined) return { text: '' };
+  const over = Math.round(spending - Math.max(most, safe));
+  return over > 0
+    ? { text: `${wholeMoney(over)} over`, tone: 'caution' }
+    : { text: 'Fine in past markets', tone: 'muted' };
 }
 
 /** The line under how long the money lasts. */

@@ -8,12 +8,13 @@ import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, SPACE, TYPE } from '@/shared/constants/theme';
 import { inSentence, listed } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { layOutTimeline } from '../services/timelineLayout';
 
 const LABEL = TYPE.tab.line + SPACE.xs;
 const BAR = 7;
 const LANE = TYPE.tab.line + BAR + SPACE.xs + 2;
-const STOP_LABEL_REACH = 26;
+const HALF_A_LETTER = 3.25;
 
 export default function Timeline({ events, projection }) {
   const { ageMonths, partnerAgeMonths, stoppedIn, fiAge } = projection;
@@ -38,7 +39,9 @@ export default function Timeline({ events, projection }) {
 
   const names = marks.map(({ name }) => inSentence(name));
   const shown = listed(leftOut > 0 ? [...names, `${leftOut} more`] : names) || 'no events to come';
-  const stop = showsStop ? ` You stop at ${Math.floor(stopAge)}.` : '';
+  const step = `You ${stepOf(projection).verb}`;
+  const reach = step.length * HALF_A_LETTER;
+  const stop = showsStop ? ` ${step} at ${Math.floor(stopAge)}.` : '';
   return (
     <View
       testID="timeline"
@@ -70,12 +73,12 @@ export default function Timeline({ events, projection }) {
               strokeDasharray="3,3"
             />
             <AxisLabel
-              x={clampTo(stopX, { min: STOP_LABEL_REACH, max: width - STOP_LABEL_REACH })}
+              x={clampTo(stopX, { min: reach, max: width - reach })}
               y={LABEL - SPACE.xs}
               fill={colors.accent}
               fontFamily={fontStack(FONTS.semibold)}
             >
-              You stop
+              {step}
             </AxisLabel>
           </>
         )}

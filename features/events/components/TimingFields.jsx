@@ -29,8 +29,8 @@ const YES_OR_NO = [
 ];
 
 const TAKE_HOME_HELP = {
-  true: 'It pays for what you spend and save now, so your plan counts it from when you stop.',
-  false: 'Until you stop, your plan saves all of it, on top of your contributions.',
+  true: 'It pays for what you spend and save now, so your plan counts it from your date.',
+  false: 'Until your date, your plan saves all of it, on top of your contributions.',
 };
 
 function yearsHelp(years, { stoppedOn }) {

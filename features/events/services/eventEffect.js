@@ -18,6 +18,7 @@ import {
   unlockMonths,
   withLever,
 } from '@/engine';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { describeShift, shortfallSentence } from '@/shared/utils/resultWords';
 import { projectionOf } from '@/store/preview';
 
@@ -81,12 +82,13 @@ function whyDateIsUnmoved(event, projection, without) {
   const { from, until } = monthsOf(event, projection, stop);
   if (event.amount === 0 && !pausesSaving) return 'Its amount is zero';
   if (stop === null) return 'Your target is out of reach with it or without it';
+  const { verb, inFull } = stepOf(projection);
   if (stop === 0)
-    return `${isDue(projection) ? 'Your date is due' : 'You have enough to stop'} with it or without it`;
-  if (needsWork && from >= stop) return 'You stop working before it starts';
+    return `${isDue(projection) ? 'Your date is due' : `You have enough to ${verb}`} with it or without it`;
+  if (needsWork && from >= stop) return `You ${inFull} before it starts`;
   if (needsWork && !pausesSaving && isWithinBreak(projection, from, Math.min(until, stop)))
     return 'It falls in a career break, when all saving pauses';
-  if (event.fromAge === 'stop' && until <= stop) return 'It ends before you stop working';
+  if (event.fromAge === 'stop' && until <= stop) return `It ends before you ${inFull}`;
 
   const followsUnlock = unlockMonths(projection).some((month) => month >= stop && month <= from);
   if (followsUnlock && lockDelayOf(projection))

@@ -11,7 +11,7 @@ function spanOf(event, profile, number) {
   if (typeof fromAge === 'number')
     return untilAge === null ? ` from ${age(fromAge)}` : `, ${age(fromAge)} to ${number(untilAge)}`;
 
-  const onStopping = profile.stoppedOn ? 'from when you stopped' : 'once you stop';
+  const onStopping = profile.stoppedOn ? 'from when you stopped' : 'from your date';
   if (isTerm(event))
     return ` for ${number(forYears)} year${forYears === 1 ? '' : 's'} ${onStopping}`;
   const start = fromAge === 'stop' ? onStopping : 'from now';

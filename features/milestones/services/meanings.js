@@ -4,11 +4,14 @@ import {
   hasLocks,
   hasLocksUntil,
   hasMovingTarget,
+  holdBackOf,
   isPastCoastAge,
   lockDelayOf,
   monthAtAge,
 } from '@/engine';
-import { lockSentence } from '@/shared/utils/resultWords';
+import { sentences } from '@/shared/constants/wording';
+import { workEndsOf, workSentence } from '@/shared/utils/dateMeaning';
+import { holdBackSentence, lockSentence } from '@/shared/utils/resultWords';
 
 const needsNoSavings = ({ fiNumber }) => covers(0, fiNumber);
 
@@ -35,11 +38,23 @@ function halfway({ projection }) {
   return hasLocks(projection) ? `${meaning}, locked accounts included.` : `${meaning}.`;
 }
 
-function full({ projection, format }) {
+function fullMeaning(projection) {
+  const { own, partner } = workEndsOf(projection);
+  if (own) return 'When your savings and part-time pay can cover your spending.';
+  if (partner) return "When your savings and your partner's pay can cover your spending.";
   const source = needsNoSavings(projection) ? 'the money that comes in' : 'your savings';
-  const meaning = `When ${source} can pay for your spending, and work becomes a choice.`;
+  return `When ${source} can pay for your spending, and work becomes a choice.`;
+}
+
+function full({ projection, format }) {
   const delay = lockDelayOf(projection);
-  return delay ? `${meaning} ${lockSentence(delay, format)}` : meaning;
+  const holdBack = !delay && holdBackOf(projection);
+  return sentences(
+    fullMeaning(projection),
+    projection.fiMonthIndex !== null && workSentence(projection),
+    delay && lockSentence(delay, format),
+    holdBack && `You have this amount already. ${holdBackSentence(holdBack)}`,
+  );
 }
 
 /** By kind, each a function of `{ plan, projection, today, format }`. */

@@ -8,6 +8,8 @@ import Figure from '@/shared/components/text/Figure';
 import { SPACE, STALE_OPACITY, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import { useLook } from '@/shared/hooks/useLook';
+import { stepOf, workSentence } from '@/shared/utils/dateMeaning';
+import { capitalised } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { stopWords, totalWords } from '../services/oddsWords';
 import { stopsAround } from '../services/stops';
@@ -25,6 +27,7 @@ export default function StopCard({ stop, answer, isStale, onStop }) {
   const variant = isCramped || cardWidth < NARROW ? 'caption' : 'small';
   const { earlier, later } = stopsAround(projection, monthIndex);
   const when = stopWords(stop);
+  const verb = capitalised(stepOf(projection, monthIndex).verb);
   const total = totalWords(stop, format);
   useAnnouncement(isStale ? null : `${when.join(' ')}, ${total}, ${answer.spoken}`);
 
@@ -54,7 +57,7 @@ export default function StopCard({ stop, answer, isStale, onStop }) {
         {total}
       </Figure>
       <View style={styles.row}>
-        {stepTo(earlier, 'Stop earlier', -1)}
+        {stepTo(earlier, `${verb} earlier`, -1)}
         <Figure
           testID={answer.testID}
           variant={answer.variant}
@@ -64,7 +67,7 @@ export default function StopCard({ stop, answer, isStale, onStop }) {
         >
           {answer.text}
         </Figure>
-        {stepTo(later, 'Stop later', 1)}
+        {stepTo(later, `${verb} later`, 1)}
       </View>
       {line(answer.caption)}
       {!hasStopped && (
@@ -75,6 +78,7 @@ export default function StopCard({ stop, answer, isStale, onStop }) {
           )}
         </View>
       )}
+      {line(workSentence(projection, monthIndex) || null)}
       {line(answer.detail, 'stop-detail')}
     </Card>
   );

@@ -7,7 +7,8 @@ import ValueRow from '@/shared/components/cards/ValueRow';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import { countOf, shortMonth, spanText } from '@/shared/utils/timeFormat';
+import { stepOf } from '@/shared/utils/dateMeaning';
+import { capitalised, countOf, shortMonth, spanText } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { isSafeResult } from '../services/findings';
 
@@ -26,6 +27,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   const format = useFormat();
   const { isCramped, lineOf } = useLook();
   const isSafe = isSafeResult(result);
+  const stepIn = (at, form = 'verb') => capitalised(stepOf(projection, at)[form]);
 
   function rateRow() {
     if (!safeRate)
@@ -39,13 +41,16 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   }
 
   function laterRow() {
-    if (safeMonth === undefined) return { text: 'Stopping later', ...WORKING };
-    if (safeMonth === null) return { text: 'Stopping later', ...NONE };
+    if (!safeMonth)
+      return {
+        text: `${stepIn(monthIndex, 'doing')} later`,
+        ...(safeMonth === null ? NONE : WORKING),
+      };
     const months = safeMonth - monthIndex;
     const value = shortMonth(dayOfMonthIndex(projection.startDay, safeMonth));
-    const inFull = `Stop ${spanText(months, countOf)} later`;
+    const inFull = `${stepIn(safeMonth)} ${spanText(months, countOf)} later`;
     return {
-      text: months > 12 || isCramped ? `Stop ${spanText(months)} later` : inFull,
+      text: months > 12 || isCramped ? `${stepIn(safeMonth)} ${spanText(months)} later` : inFull,
       label: `${inFull}: ${value}`,
       value,
       hint: 'Steps to that month',
@@ -54,7 +59,9 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   }
 
   function spendingRow() {
-    const whileWorking = isSafe ? 'Once stopped, live on up to' : 'Stop as shown, and live on';
+    const whileWorking = isSafe
+      ? 'From then, live on up to'
+      : `${stepIn(monthIndex)} as shown, and live on`;
     const text = hasStopped ? 'Live on up to' : whileWorking;
     if (spending === undefined) return { text, ...WORKING };
     if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };

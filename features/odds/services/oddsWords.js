@@ -1,6 +1,7 @@
 // A backtest in words. `result` is the engine's, for a month of `projection`.
 import { ageIn, balanceAt, covers, dayOfMonthIndex, shownBalanceAt } from '@/engine';
 import { listed } from '@/shared/constants/wording';
+import { stepOf } from '@/shared/utils/dateMeaning';
 import { startTotalText } from '@/shared/utils/resultWords';
 import { ageText, endText } from '@/shared/utils/endWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
@@ -11,8 +12,9 @@ import { failedSpans, recordYears } from './startYears';
 export function stopWords({ projection, monthIndex: month, hasStopped }) {
   const age = `at ${ageIn(projection, month)}`;
   if (hasStopped) return ['From now,', age];
-  if (month === 0) return ['If you stop now,', age];
-  return ['If you stop', `in ${longMonth(dayOfMonthIndex(projection.startDay, month))}, ${age}`];
+  const step = `If you ${stepOf(projection, month).verb}`;
+  if (month === 0) return [`${step} now,`, age];
+  return [step, `in ${longMonth(dayOfMonthIndex(projection.startDay, month))}, ${age}`];
 }
 
 /** The total that a stop is tested with. */

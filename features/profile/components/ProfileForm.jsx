@@ -27,9 +27,15 @@ import { useFormat, usePlan, useToday } from '@/store/selectors';
 import DayField from './DayField';
 
 const STARTING_AGE = 30;
+const LIKELY_STOPPED_AGE = 55;
 
 /** Someone who has stopped is not asked about pay or saving. What they entered stays stored. */
 const whileWorking = (rule) => ({ ...rule, isAsked: ({ hasStopped }) => !hasStopped });
+
+/** Setup stays three fields for everyone else. */
+const mayHaveStopped = ({ birthDate, annualIncome, annualSpending }, today) =>
+  annualIncome < annualSpending ||
+  Boolean(birthDate && completedYears(birthDate, today) >= LIKELY_STOPPED_AGE);
 
 const stopLimit = (birthDate, today) => ({
   min: shiftMonths(birthDate, 12 * LIMITS.age.min),
@@ -44,15 +50,15 @@ function partnerHelp(day, { profile, accounts, events }, today) {
     : 'Optional. Locks and events can go by their age, and the money must last until you are both 100';
 }
 
-const ownSpendingWords = (subject, willFollow, amount, onPress) =>
+const ownSpendingWords = (willFollow, amount, onPress) =>
   willFollow
     ? {
-        title: `Your ${subject} will use the spending above`,
+        title: 'Your target will use the spending above',
         text: 'That starts when you save.',
         action: { label: `Keep ${amount} instead`, onPress },
       }
     : {
-        title: `Your ${subject} uses a different figure`,
+        title: 'Your target uses a different figure',
         text: `It uses retirement spending of ${amount} a year, not the figure above.`,
         action: { label: 'Follow current spending', onPress },
       };
@@ -65,44 +71,74 @@ export default function ProfileForm({ intro, onLeave }) {
   const format = useFormat();
   const leave = useLeave();
   const isSetup = Boolean(intro);
+  const hasOwnSpending = assumptions.retirementSpending !== null;
 
   const rules = useMemo(
     () => ({
       birthDate: birthDateRule('Birth date', today),
+      hasStopped: choiceRule('I have stopped working'),
       ...(!isSetup && {
-        hasStopped: choiceRule('I have stopped working'),
         stoppedOn: {
           ...dayRule('Day you stopped', stopLimit(profile.birthDate, today)),
           isAsked: ({ hasStopped }) => hasStopped,
         },
       }),
       annualIncome: whileWorking(amountRule(format, 'Annual take-home income')),
-      annualSpending: spendingRule(format, 'Annual spending'),
+      // Someone who has stopped sees one spending, as the engine's `spendingFieldOf` picks it.
+      annualSpending: {
+        ...spendingRule(format, 'Annual spending'),
+        isAsked: ({ hasStopped }) => !(hasStopped && hasOwnSpending),
+      },
+      retirementSpending: {
+        ...spendingRule(format, 'Annual spending'),
+        isAsked: ({ hasStopped }) => hasStopped && hasOwnSpending,
+      },
       ...(!isSetup && {
         extraMonthlySaving: whileWorking(amountRule(format, 'Extra monthly saving', 0)),
         partnerBirthDate: optionalRule(birthDateRule("Partner's birth date", today)),
       }),
     }),
-    [format, isSetup, profile.birthDate, today],
+    [format, hasOwnSpending, isSetup, profile.birthDate, today],
   );
   const shown = useMemo(
     () => ({
       ...profile,
+      retirementSpending: assumptions.retirementSpending,
       hasStopped: Boolean(profile.stoppedOn),
       stoppedOn: profile.stoppedOn ?? today,
     }),
-    [profile, today],
+    [assumptions, profile, today],
   );
   const form = useEntryForm(rules, shown);
-  const hasStopped = useWatch({ control: form.methods.control, name: 'hasStopped' });
+  const texts = useWatch({ control: form.methods.control });
+  const { hasStopped } = texts;
+  const spendingField = hasStopped && hasOwnSpending ? 'retirementSpending' : 'annualSpending';
   const isSaving = !isSetup && !hasStopped;
   const [willFollow, setWillFollow] = useState(false);
 
-  const editFor = ({ hasStopped: _, stoppedOn = null, ...values }) =>
-    setProfile({ ...values, stoppedOn }, willFollow ? { retirementSpending: null } : {});
+  function editFor({ hasStopped: _, stoppedOn = null, retirementSpending, ...values }) {
+    if (isSetup && hasStopped) return setProfile({ ...values, annualIncome: 0, stoppedOn: today });
+    const own = retirementSpending ?? (willFollow ? null : assumptions.retirementSpending);
+    return setProfile(
+      { ...values, stoppedOn },
+      own === assumptions.retirementSpending ? {} : { retirementSpending: own },
+    );
+  }
   const submit = () => form.submit((values) => save(editFor(values)), isSetup ? undefined : leave);
   const withMonthly = (text) => (amount) =>
     amount ? `${text} · ${format.wholeMoney(amount / 12)} a month` : text;
+  const stoppedSwitch = (
+    <SwitchRow
+      title={rules.hasStopped.label}
+      help={
+        isSetup && hasStopped
+          ? 'Add any pension or other income later, in Events'
+          : 'See what you can spend. Switching back loses nothing'
+      }
+      isOn={hasStopped}
+      onChange={(isOn) => form.methods.setValue('hasStopped', isOn)}
+    />
+  );
 
   return (
     <Page footer={<ActionButton label="Save" onPress={submit} />}>
@@ -124,15 +160,8 @@ export default function ProfileForm({ intro, onLeave }) {
               : 'So you can see how old you will be at each milestone'
           }
         />
-        {!isSetup && (
-          <SwitchRow
-            title={rules.hasStopped.label}
-            help="See what you can spend. Switching back loses nothing"
-            isOn={hasStopped}
-            onChange={(isOn) => form.methods.setValue('hasStopped', isOn)}
-          />
-        )}
-        {hasStopped ? (
+        {!isSetup && stoppedSwitch}
+        {hasStopped && !isSetup && (
           <DayField
             form={form}
             name="stoppedOn"
@@ -142,7 +171,8 @@ export default function ProfileForm({ intro, onLeave }) {
               'Your plan now draws your spending from your accounts. Add any pension or other income in Events'
             }
           />
-        ) : (
+        )}
+        {!hasStopped && (
           <EntryField
             form={form}
             name="annualIncome"
@@ -154,7 +184,8 @@ export default function ProfileForm({ intro, onLeave }) {
         )}
         <EntryField
           form={form}
-          name="annualSpending"
+          key={spendingField}
+          name={spendingField}
           next={isSaving ? 'extraMonthlySaving' : undefined}
           help={(amount) =>
             [withMonthly('Everything you spend in a year')(amount), spendingNote(plan, today)]
@@ -162,14 +193,14 @@ export default function ProfileForm({ intro, onLeave }) {
               .join('\n')
           }
         />
-        {assumptions.retirementSpending !== null && (
+        {isSetup &&
+          (hasStopped || mayHaveStopped(form.readAll(texts).values, today)) &&
+          stoppedSwitch}
+        {hasOwnSpending && !hasStopped && (
           <NoteCard
             icon={Target}
-            {...ownSpendingWords(
-              hasStopped ? 'plan' : 'target',
-              willFollow,
-              format.money(assumptions.retirementSpending),
-              () => setWillFollow(!willFollow),
+            {...ownSpendingWords(willFollow, format.money(assumptions.retirementSpending), () =>
+              setWillFollow(!willFollow),
             )}
           />
         )}
