@@ -295,7 +295,9 @@ describe('after stopping', () => {
     const lift = await user.holdDial(7 / 12, 3 / 12);
     user.lacks(/to spare/);
     await lift();
-    user.reads('can-spend', '$30,263');
+    user.reads('dial-value', '2.75%');
+    // An annuity of 456 months at 1.0275 ÷ 1.03 a year.
+    user.reads('can-spend', '$28,884');
     user.lacks(/to spare/);
   });
 
@@ -320,7 +322,7 @@ describe('after stopping', () => {
     await user.tap('Save');
 
     await user.tap('Accounts');
-    await user.tap('Update balances');
+    await user.tap(/Update balances$/);
     user.holds('Annual spending', '$42,000');
     await user.type('Annual spending', '43,000');
     await user.tap('Save');
@@ -329,7 +331,7 @@ describe('after stopping', () => {
 
     await user.comeBackAt('2028-01-06T18:00:00Z');
     await user.tap('Accounts');
-    await user.tap('Update balances');
+    await user.tap(/Update balances$/);
     user.sees(/44,290/);
     user.lacks(/Retirement spending|41,200/);
   });

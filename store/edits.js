@@ -3,6 +3,7 @@
 // that change. It may add `entered`, `answers` and `isNudge`, for the engine's `applyChange`; and for
 // `doubleCheck.js`, the `eventId` that it edits or the `movedId` of an account whose money moved.
 import {
+  ageOfMonths,
   defaultAssumptions,
   inOwnAges,
   LEVERS,
@@ -10,7 +11,9 @@ import {
   newBooks,
   OTHER,
   OTHER_SAVINGS,
+  ownerAgeOf,
   spendingFieldOf,
+  timelineOf,
   withoutEntry,
   withStanding,
   withTotals,
@@ -127,7 +130,6 @@ export const setSpending = (amount) => (saved) =>
   spendingFieldOf(saved) === 'annualSpending'
     ? setProfile({ annualSpending: amount })(saved)
     : setAssumptions({ retirementSpending: amount })(saved);
-
 
 const OPTIONAL_ACCOUNT_FIELDS = [
   'isCash',
@@ -272,3 +274,9 @@ export const setEventCounted =
 export const removeEvent =
   (id) =>
   ({ events }) => ({ events: events.filter((event) => event.id !== id), eventId: id });
+
+/** Ends a loan in this month, so that its payment comes off spending at once. */
+export const payOffLoan = (loan) => (saved) => {
+  const fromAge = ageOfMonths(ownerAgeOf(loan, timelineOf(saved.profile, saved.today)));
+  return { ...putEvent({ ...loan, fromAge })(saved), answers: { paidOffId: loan.id } };
+};

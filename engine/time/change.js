@@ -151,6 +151,7 @@ export function applyChange(
 
   if (answers.savingEventId)
     ({ plan, plans } = countedOnce(before, plan, plans, today, answers.savingEventId));
+  if (answers.paidOffId) ({ plan, plans } = withEndings(plan, plans, today, answers.paidOffId));
   const isOpen = review.prices || review.oneOffs.length + review.neededIds.length > 0;
   return { plan, plans, review: isOpen ? review : null, mayHaveCome, mayBeCorrected };
 }

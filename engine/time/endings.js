@@ -15,11 +15,12 @@ import {
 } from '../plan';
 import { priceRise } from './prices';
 
-/** The `plan` and the kept `plans` once all such events up to this month have taken effect. */
-export function withEndings(saved, plans, today) {
+/** The `plan` and the kept `plans` once all such events up to this month have taken effect, or the one with `onlyId`. */
+export function withEndings(saved, plans, today, onlyId) {
   const { profile, assumptions } = saved;
   const timeline = timelineOf(profile, today);
   const ended = saved.events.filter((event) => {
+    if (onlyId && event.id !== onlyId) return false;
     const { sign, changes } = kindOf(event);
     const { from, until } = monthsOf(event, timeline);
     const isCounted = event.isCounted || plans.some((kept) => isCountedBy(kept, event));

@@ -247,7 +247,7 @@ export function leftOutOf({ plan, projection, format }) {
     [
       'Early-withdrawal rules',
       hasLocks(projection)
-        ? `A locked account pays nothing${hasAny(plan, 'paidIn') ? ' but any sum paid in' : ''} until it opens, at the age or the years after stopping that you gave it. Whether its rules allow that, and any penalties, are left out.`
+        ? `A locked account pays nothing${hasAny(plan, 'paidIn') ? ' but any sum paid in' : ''} until it opens, when you said that it would. Whether its rules allow that, and any penalties, are left out.`
         : 'Every account can be drawn on at any time, with no penalty, unless you lock it until an age.',
     ],
     [

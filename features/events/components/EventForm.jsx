@@ -106,7 +106,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
   const counting = usePlanStore((state) => state.plans).filter((kept) => isCountedBy(kept, event));
 
   async function onDelete() {
-    const edit = await askToDelete(event, timeline, counting.length > 0);
+    const edit = await askToDelete(event, counting.length > 0);
     if (edit && (await save(edit))) leave();
   }
 

@@ -1,14 +1,15 @@
 // What deleting an event asks first.
 import Trash from 'lucide-react-native/icons/trash';
-import { ageOfMonths, kindOf, ownerAgeOf } from '@/engine';
+import { kindOf } from '@/engine';
 import { quotedName } from '@/shared/constants/wording';
 import { ask } from '@/shared/services/questions';
-import { putEvent, removeEvent } from '@/store/edits';
+import { QUESTION_LOOK } from '@/shared/utils/saveWords';
+import { payOffLoan, removeEvent } from '@/store/edits';
 
 /** A loan's payment is part of spending, so a loan that is only removed would be paid for ever. */
-async function askOfLoan(loan, timeline) {
+async function askOfLoan(loan) {
   const isPaidOff = await ask({
-    icon: Trash,
+    ...QUESTION_LOOK,
     title: `Is ${quotedName(loan.name)} paid off?`,
     text: 'If so, its payment comes off your spending from now. Update your balances if savings paid for it. If you only delete it, your spending stays as it is, for life.',
     cancelLabel: 'No, just delete it',
@@ -16,14 +17,12 @@ async function askOfLoan(loan, timeline) {
     isEven: true,
   });
   if (isPaidOff === null) return null;
-  return isPaidOff
-    ? putEvent({ ...loan, fromAge: ageOfMonths(ownerAgeOf(loan, timeline)) })
-    : removeEvent(loan.id);
+  return isPaidOff ? payOffLoan(loan) : removeEvent(loan.id);
 }
 
 /** Resolves to the edit to save, or to null if the user thinks again. */
-export async function askToDelete(event, timeline, isInKeptPlans) {
-  if (kindOf(event).isLoan && event.isCounted) return askOfLoan(event, timeline);
+export async function askToDelete(event, isInKeptPlans) {
+  if (kindOf(event).isLoan && event.isCounted) return askOfLoan(event);
   // With kept plans the save asks which it is for, and one question is enough.
   const isConfirmed =
     isInKeptPlans ||
