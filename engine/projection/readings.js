@@ -99,11 +99,13 @@ export const hasLocksUntil = (projection, monthIndex) =>
   unlockMonths(projection).some((month) => month >= (monthIndex ?? 0));
 
 /** Whole percent, rounded down, so that 100 appears only with "Reached". */
-export function shownProgress(projection) {
-  if (projection.isReached) return 100;
-  const [total, target] = [meterTotal(projection), meterTarget(projection)];
+export function shownShare(total, target, isReached) {
+  if (isReached) return 100;
   return total > 0 && target > 0 ? Math.min(99, Math.floor((total * 100) / target + 1e-9)) : 0;
 }
+
+export const shownProgress = (projection) =>
+  shownShare(meterTotal(projection), meterTarget(projection), projection.isReached);
 
 /** The last month worth showing: a few years past the crossing, or the month of turning 100. */
 export function horizonOf({ fiMonthIndex, lastMonthIndex }) {

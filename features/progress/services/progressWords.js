@@ -1,5 +1,5 @@
 // The history in words: a summary of each chart, and the lines of an entry.
-import { isReached, moveBetween, shownProgress } from '@/engine';
+import { isReached, moveBetween, shownShare } from '@/engine';
 import { NOT_REACHED } from '@/shared/constants/wording';
 import { describeShift, entryTotal, shiftPhrase, standingText } from '@/shared/utils/resultWords';
 import {
@@ -14,8 +14,7 @@ import {
 /** "12% of $1,000,000", rounded as on the Dashboard. */
 export function shareText(entry, { neededMoney }) {
   const { total, fiNumber } = entry;
-  const progressPct = fiNumber > 0 ? (total * 100) / fiNumber : 0;
-  const share = shownProgress({ isReached: isReached(entry) && !entry.isUnconfirmed, progressPct });
+  const share = shownShare(total, fiNumber, isReached(entry) && !entry.isUnconfirmed);
   return `${share}% of ${neededMoney(fiNumber)}`;
 }
 
