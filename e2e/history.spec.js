@@ -23,7 +23,6 @@ test("a spreadsheet's file is imported, and its export reads back the same", asy
   await user.launch(makeSaved({ history: [december] }));
   await user.open('Progress');
   await pick(user, path);
-  await user.choose('Which column has your totals?', 'Summe');
   await user.tap("Use the file's");
   await user.reads('import-outcome', 'Adds 1 month, and replaces 1.');
   await user.settle();

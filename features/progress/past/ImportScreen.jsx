@@ -1,6 +1,7 @@
 // What was read from a history file, before any of it is saved. The route has the file's `table`.
-import { useMemo, useState } from 'react';
-import { compareTotals, isCheckIn, MAX_ENTRIES } from '@/engine';
+import { useCallback, useMemo, useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { compareTotals, isCheckIn, MAX_ACCOUNTS, MAX_ENTRIES } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import LinkButton from '@/shared/components/buttons/LinkButton';
 import Card from '@/shared/components/cards/Card';
@@ -11,17 +12,28 @@ import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
+import { quotedName } from '@/shared/constants/wording';
 import Choices from '@/shared/forms/fields/Choices';
+import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
 import { useLeave } from '@/shared/hooks/useLeave';
 import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
+import { useWork } from '@/shared/hooks/useWork';
 import { tellProblem, tellSuccess } from '@/shared/services/messages';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { putTotals } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
 import { useFormat, usePlan, useToday } from '@/store/selectors';
-import { badRowText, limitText, monthsText, questionWords } from './importWords';
-import { readMonths } from './readMonths';
+import { addUp } from './addUp';
+import {
+  accountName,
+  badRowText,
+  headingText,
+  limitText,
+  monthsText,
+  questionWords,
+} from './importWords';
+import { readAccounts } from './readAccounts';
 
 const FIRST_SHOWN = 6;
 const MORE_SHOWN = 60;
@@ -63,12 +75,14 @@ function MonthRows({ totals, what }) {
   );
 }
 
-function summaryOf({ totals, mergedRows }, { same, overtaken }, format) {
+function summaryOf({ totals, ownName, hasMerged, hasUnfilled }, { same, overtaken }, format) {
   if (totals.length === 0) return 'No month could be read.';
   const [first, last] = [totals[0], totals.at(-1)].map(({ day }) => longMonth(day));
   return [
     `The file has ${monthsText(totals.length, format)}${first === last ? `: ${first}` : `, from ${first} to ${last}`}.`,
-    mergedRows > 0 && 'Where a month has several rows, the latest counts.',
+    ownName && `Its totals are those under ${quotedName(headingText(ownName, format))}.`,
+    hasUnfilled && 'The totals of 0 at its end count as not filled in yet.',
+    hasMerged && 'Where a month has several rows, the latest counts.',
     same.length > 0 &&
       `Your history already has the same total for ${monthsText(same.length, format)}.`,
     overtaken.length > 0 &&
@@ -83,18 +97,39 @@ export default function ImportScreen({ route }) {
   const format = useFormat();
   const today = useToday();
   const leave = useLeave();
-  const symbol = usePlan().profile.currency;
+  const { currency: symbol, birthDate } = usePlan().profile;
   const region = usePlanStore((state) => state.region);
   // As it was on opening, so that the preview holds still while the import is saved.
   const [history] = useState(() => usePlanStore.getState().history);
   const [answers, setAnswers] = useState({});
+  const [choices, setChoices] = useState({ leftOut: [] });
   const [replaces, setReplaces] = useState(false);
 
-  const read = useMemo(
-    () => readMonths(table, answers, { today, symbol, region }),
-    [table, answers, today, symbol, region],
+  const { found, isStale: isReading } = useWork(
+    useCallback(
+      () => readAccounts(table, answers, { today, birthDate, symbol, region }),
+      [table, answers, today, birthDate, symbol, region],
+    ),
+    { startsAtOnce: true },
   );
-  const { questions, totals, badRows = [] } = read;
+  const read = useMemo(
+    () => (!isReading && found.accounts ? addUp(found, choices) : {}),
+    [choices, found, isReading],
+  );
+  const { totals, accounts = [], badRows = [] } = read;
+  const questions = [found, read].flatMap((one) => one?.questions ?? []);
+  const [line, lines] = ['', 's'].map((ending) => table.line.toLowerCase() + ending);
+
+  function answer({ name, account }, value) {
+    if (account) setChoices({ ...choices, [name]: value });
+    else setAnswers({ ...answers, [name]: value });
+  }
+
+  function switchAccount({ key }, isOn) {
+    const others = choices.leftOut.filter((one) => one !== key);
+    setChoices({ ...choices, leftOut: isOn ? others : [...others, key] });
+  }
+
   const groups = compareTotals(history, totals ?? [], today);
   const { added, different } = groups;
   const wanted = replaces ? [...added, ...different] : added;
@@ -121,9 +156,11 @@ export default function ImportScreen({ route }) {
       <Caption testID="import-outcome" center>
         {totals
           ? `Adds ${monthsText(added.length, format)}, and replaces ${wanted.length > added.length ? format.number(different.length) : 'none'}.`
-          : 'Answer above to see what was read.'}
+          : isReading
+            ? 'Reading your file…'
+            : 'Answer above to see what was read.'}
       </Caption>
-      <ActionButton label="Import" onPress={onImport} />
+      <ActionButton label="Import" disabled={isReading} onPress={onImport} />
     </>
   );
 
@@ -133,7 +170,7 @@ export default function ImportScreen({ route }) {
       <FormScroll>
         {questions.map((question) => {
           const { label, options } = questionWords(question, format);
-          const onChange = (value) => setAnswers({ ...answers, [question.name]: value });
+          const onChange = (value) => answer(question, value);
           return (
             <Card key={question.name} title={label}>
               <Choices {...{ label, options, onChange }} columns={1} value={question.answer} />
@@ -147,15 +184,36 @@ export default function ImportScreen({ route }) {
             </AppText>
           </Card>
         )}
-        {badRows.length > 0 && (
+        {isReading && <ActivityIndicator size="large" aria-label="Reading your file" />}
+        {accounts.length > 0 && (
           <Card
-            title={`${format.number(badRows.length)} ${badRows.length === 1 ? 'row is' : 'rows are'} left out`}
+            title="Accounts"
+            text="Switch off any that your plan leaves out, such as a house or a loan."
             gap={SPACE.xs}
           >
-            <Some items={badRows} what="rows that are left out">
-              {(bad) => (
-                <AppText key={bad.row} variant="small" tone="bad">
-                  {badRowText(bad, format)}
+            {accounts.slice(0, MAX_ACCOUNTS).map((account) => (
+              <SwitchRow
+                key={account.key}
+                title={accountName(account, format)}
+                help={
+                  account.carried &&
+                  `No amount for ${longMonth(account.carried)}, so its last one is carried forward`
+                }
+                isOn={account.isOn}
+                onChange={(isOn) => switchAccount(account, isOn)}
+              />
+            ))}
+          </Card>
+        )}
+        {badRows.length > 0 && (
+          <Card
+            title={`${format.number(badRows.length)} ${badRows.length === 1 ? `${line} is` : `${lines} are`} left out`}
+            gap={SPACE.xs}
+          >
+            <Some items={badRows} what={`${lines} that are left out`}>
+              {(bad, at) => (
+                <AppText key={at} variant="small" tone="bad">
+                  {badRowText(bad, format, table.line)}
                 </AppText>
               )}
             </Some>

@@ -9,6 +9,7 @@ import {
   MAX_ENTRIES,
   monthsBetween,
 } from '@/engine';
+import { finish } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';
@@ -30,7 +31,7 @@ function monthRule(today) {
   const example = longMonth(dayOfMonthIndex(today, -1));
   const write = (day) => (day ? longMonth(day) : '');
   function read(text) {
-    const [day, other] = possibleOrders([text], today).map(({ days }) => days[0]);
+    const [day, other] = finish(possibleOrders([text], today)).map(({ days }) => days[0]);
     if (!day) return { error: `Enter a month and its year, such as ${example}` };
     if (other)
       return {

@@ -2,6 +2,9 @@
 import { roundToCents } from '@/engine';
 import { parseNumber } from '@/shared/forms/rules/parseNumber';
 
+/** How a spreadsheet shortens an amount whose cell is too narrow. It has lost digits, so it is not read. */
+export const EXPONENT = /\dE[+-]?\d+$/i;
+
 export const otherMark = (mark) => (mark === '.' ? ',' : '.');
 
 const digitsOf = (cell) => /\d(?:[\d.,]*\d)?(?=\D*$)/.exec(cell)?.[0] ?? '';
@@ -30,7 +33,9 @@ export function decimalOf(cells, region) {
 /** As `parseNumber`, once the `decimal` mark is settled. */
 export function readAmount(cell, { decimal, symbol }) {
   // Excel's plain CSV is not UTF-8, so its "€", "£" and fixed spaces arrive as unknown characters.
-  const read = parseNumber(cell.replaceAll('\ufffd', ' '), 'money', { decimal, symbol });
+  // Some banks put the minus last.
+  const text = cell.replaceAll('\ufffd', ' ').replace(/^(.*\d)-$/, '-$1');
+  const read = parseNumber(text, 'money', { decimal, symbol });
   return read.readings && doubtfulMark(cell) === decimal
     ? { value: roundToCents(read.readings[1]) }
     : read;
@@ -38,5 +43,5 @@ export function readAmount(cell, { decimal, symbol }) {
 
 export function isAmount(cell, symbol) {
   const { error } = readAmount(cell, { decimal: '.', symbol });
-  return !error || error === 'ambiguous';
+  return !error || error === 'ambiguous' || EXPONENT.test(cell);
 }

@@ -10,6 +10,8 @@ const YEAR_DAYS = { yearEnd: '12-31', yearStart: '01-01' };
 export const YEAR_ORDERS = Object.keys(YEAR_DAYS);
 
 const FIRST_YEAR = 1900;
+/** Excel's plain CSV is not UTF-8, so the "û" of "août" arrives as this. */
+const UNREADABLE = '\ufffd';
 /** `undefined` is the device's own. The first language that knows a word decides its month. */
 const LANGUAGES = ['en', undefined, 'de', 'fr', 'es', 'it', 'pt', 'nl'];
 const TIME = /[t ,]+\d{1,2}:\d\d.*$/;
@@ -40,13 +42,25 @@ const MONTH_NAMES = LANGUAGES.map((language) =>
 
 /** From 1 to 12, for a name or its first three letters or more. "Jui" is neither juin nor juillet. */
 function monthNamed(word) {
-  if (word.length < 3) return null;
+  if (word.length < 3 || word.split(UNREADABLE).length > 2) return null;
+  const starts = (name) =>
+    [...word].every((letter, at) => letter === name[at] || (letter === UNREADABLE && name[at]));
   for (const names of MONTH_NAMES) {
-    const fits = names().map((forms) => forms.some((name) => name.startsWith(word)));
+    const fits = names().map((forms) => forms.some(starts));
     if (fits.filter(Boolean).length === 1) return fits.indexOf(true) + 1;
   }
   return null;
 }
+
+export const isYear = (cell) => /^(19|20)\d\d$/.test(cell);
+
+/** From 1 to 12, for a cell that holds a month and no year; else null. */
+export const monthAlone = (cell) =>
+  /^(0?[1-9]|1[0-2])$/.test(cell)
+    ? Number(cell)
+    : /\d/.test(cell)
+      ? null
+      : monthNamed(plain(cell).replace('.', ''));
 
 /** `[year, month, day]` around a month's name. "Oct-25" is how Excel writes October 2025. */
 function namedParts(month, numbers, text) {
@@ -78,7 +92,7 @@ function fullYear(digits, today) {
 
 /** The day that a text means, or null. A month alone is dated its 1st. */
 export function readDay(cell, order, today) {
-  if (order in YEAR_DAYS) return /^(19|20)\d\d$/.test(cell) ? `${cell}-${YEAR_DAYS[order]}` : null;
+  if (order in YEAR_DAYS) return isYear(cell) ? `${cell}-${YEAR_DAYS[order]}` : null;
   const text = plain(cell).replace(TIME, '');
   const numbers = text.match(/\d+/g);
   const words = (text.match(WORDS) ?? []).filter((word) => !FILLER.test(word));
@@ -96,15 +110,22 @@ export function readDay(cell, order, today) {
 
 /**
  * Those of some orders that the cells leave open, each with the `days` that it gives. An order is ruled out by
- * another that reads every cell that it does, and either reads more or gives the same days.
+ * another that reads every cell that it does, and either reads more or gives the same days. It is work, for `useWork`.
  */
-export function possibleOrders(cells, today, orders = DATE_ORDERS) {
+export function* possibleOrders(cells, today, orders = DATE_ORDERS) {
+  const readings = orders.map((order) => ({ order, days: [] }));
   // A long file repeats its dates, as with one row for each account.
-  const distinct = [...new Set(cells)];
-  const readings = orders.map((order) => {
-    const dayOf = new Map(distinct.map((cell) => [cell, readDay(cell, order, today)]));
-    return { order, days: cells.map((cell) => dayOf.get(cell)) };
-  });
+  const known = new Map();
+  for (const cell of cells) {
+    if (!known.has(cell)) {
+      known.set(
+        cell,
+        orders.map((order) => readDay(cell, order, today)),
+      );
+      yield;
+    }
+    known.get(cell).forEach((day, at) => readings[at].days.push(day));
+  }
   const covers = (one, other) => other.days.every((day, at) => !day || one.days[at]);
   const agrees = (one, other) => other.days.every((day, at) => day === one.days[at]);
   return readings.filter(

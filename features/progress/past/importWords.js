@@ -1,7 +1,8 @@
 // What an import says: why a file was refused, its questions, and what is wrong with a row.
-import { MAX_ENTRIES } from '@/engine';
-import { quoted } from '@/shared/constants/wording';
+import { MAX_ACCOUNTS, MAX_ENTRIES } from '@/engine';
+import { quoted, quotedName } from '@/shared/constants/wording';
 import { longMonth, shortDay } from '@/shared/utils/timeFormat';
+import { PLAN_NAME } from './headings';
 import { MAX_FILE_MB } from './historyFile';
 
 export const monthsText = (count, format) =>
@@ -11,6 +12,7 @@ export const limitText = (format) => `Your history can hold ${monthsText(MAX_ENT
 
 /** A picked Google Sheet comes as a link, as an empty file, or as one that cannot be read. */
 const SHEET_ADVICE = 'If it is a Google Sheet, save it as CSV first.';
+const SAVE_AGAIN = 'and save the file again';
 
 /** A title and a line of text, for whatever `readTable` throws. */
 export const refusalWords = (error, format) =>
@@ -19,9 +21,14 @@ export const refusalWords = (error, format) =>
       'That file is too large',
       `It can be ${MAX_FILE_MB} MB at most. Save only the dates and the totals.`,
     ],
-    tooManyMonths: [
-      'That file has too many months',
-      `${limitText(format)} Check its years, or leave out the oldest.`,
+    splitDate: [
+      'A comma has split its dates in two',
+      `Format them like 2025-10-31, ${SAVE_AGAIN}.`,
+    ],
+    serial: ['Its dates look like plain numbers', `Format that column as dates, ${SAVE_AGAIN}.`],
+    exponent: [
+      'Its amounts are shortened, as in 1.2E+05',
+      `Format them as numbers, ${SAVE_AGAIN}.`,
     ],
     empty: [
       'That file is empty',
@@ -44,8 +51,26 @@ export const refusalWords = (error, format) =>
     `If it is kept online, download it to this device and try again. ${SHEET_ADVICE}`,
   ];
 
-const columnName = ({ value, title, cell }) =>
-  `${title || `Column ${value + 1}`} (${quoted(cell)})`;
+/** A heading can hold a sum, as "Total (goal 500,000)" does. */
+export const headingText = (heading, { rawMoney }) =>
+  heading.replace(/\d(?:[\d.,'’\s]*\d)?\w?/g, (sum) => (PLAN_NAME.test(sum) ? sum : rawMoney(sum)));
+
+export const accountName = ({ key, name }, format) =>
+  headingText(name, format) || `Column ${key + 1}`;
+
+const columnName =
+  (format, showCell = (cell) => cell) =>
+  ({ value, title = '', cell }) =>
+    value === 'none'
+      ? 'None: each row is a total'
+      : `${accountName({ key: value, name: title }, format)} (${quoted(showCell(cell, format))})`;
+
+const ROLE_NAMES = {
+  total: 'My total',
+  account: 'An account: add it',
+  debt: 'A debt: take it off',
+  other: 'Something else: leave it out',
+};
 const ORDER_NAMES = {
   dmy: 'Day first',
   mdy: 'Month first',
@@ -64,20 +89,22 @@ function decimalWords({ options, cell }, { hidesAmounts, money }) {
   ];
 }
 
-/** One of `readMonths`' questions, as the `label` and `options` of `Choices`. */
-export function questionWords({ name, options, cell }, format) {
+/** A question of `readAccounts` or `addUp`, as the `label` and `options` of `Choices`. */
+export function questionWords({ name, account, options, cell }, format) {
   const [label, labelOf] = {
-    dateColumn: () => ['Which column has the dates?', columnName],
-    amountColumn: () => [
-      'Which column has your totals?',
-      (column) => columnName({ ...column, cell: format.rawMoney(column.cell) }),
+    dateColumn: () => ['Which column has the dates?', columnName(format)],
+    nameColumn: () => ['Which column names your accounts?', columnName(format, headingText)],
+    amountColumn: () => ['Which column has the balances?', columnName(format, format.rawMoney)],
+    role: () => [
+      `What is ${quotedName(accountName(account, format))} (${format.money(account.entries[0].amount || 0)})?`,
+      ({ value }) => ROLE_NAMES[value],
     ],
     order: () => [
       `Which date is ${quoted(cell)}?`,
       ({ value, day }) => `${ORDER_NAMES[value]}${day ? `: ${shortDay(day)}` : ''}`,
     ],
     decimal: () => decimalWords({ options, cell }, format),
-  }[name]();
+  }[account ? 'role' : name]();
   return {
     label,
     options: options.map((option) => ({ value: option.value, label: labelOf(option) })),
@@ -90,13 +117,20 @@ const FAULTS = {
   badDate: ({ cell }, { hidesAmounts }) =>
     hidesAmounts ? "couldn't read its date" : `couldn't read ${quoted(cell)} as a date`,
   future: ({ cell }) => `${quoted(cell)} is still to come`,
+  unborn: ({ cell }) => `${quoted(cell)} is before you were born`,
+  serial: () => 'its date is a plain number, so format that cell as a date',
+  exponent: () => 'an amount is shortened, as in 1.2E+05, so format that cell as a number',
+  tooManyAccounts: () => `a file can name ${MAX_ACCOUNTS} accounts at most`,
+  noAccount: () => 'it names no account',
+  unknown: ({ day }) => `an account's amount for ${longMonth(day)} isn't known`,
   noTotal: () => 'it has no total',
   badTotal: ({ cell }, { hidesAmounts }) =>
     `couldn't read ${hidesAmounts ? 'its total' : quoted(cell)} as an amount`,
-  negative: () => 'its total is below zero',
-  tooLarge: () => 'its total is too large',
+  negative: ({ day }) => `the total for ${longMonth(day)} is below zero`,
+  tooLarge: ({ day }) => `the total for ${longMonth(day)} is too large`,
   split: () => 'it has an extra cell, so a comma may have split its total',
   clash: ({ day }) => `another row has a different total for ${longMonth(day)}`,
 };
 
-export const badRowText = (bad, format) => `Row ${bad.row}: ${FAULTS[bad.kind](bad, format)}.`;
+export const badRowText = (bad, format, line = 'Row') =>
+  `${line} ${bad.row}: ${FAULTS[bad.kind](bad, format)}.`;

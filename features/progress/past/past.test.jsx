@@ -57,3 +57,13 @@ test('a Google Sheet, which comes as a link or cannot be read, is to be saved as
   user.sees("Couldn't open that file");
   user.sees(/Google Sheet.* as CSV/);
 });
+
+test('an account that is switched off in the preview stays out of the totals', async () => {
+  await user.launchOn('Progress', makeSaved());
+  await pick('Date,Funds,House\n2026-10-31,90000,400000\n2026-11-30,91000,');
+  user.sees('No amount for November 2026, so its last one is carried forward');
+  user.sees('$491,000');
+  await user.tap('House');
+  await user.tap('Import');
+  expect(user.stored().history.map(({ total }) => total)).toEqual([90000, 91000]);
+});
