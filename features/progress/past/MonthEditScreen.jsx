@@ -8,8 +8,8 @@ import {
   isCheckIn,
   MAX_ENTRIES,
   monthsBetween,
+  finish,
 } from '@/engine';
-import { finish } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Page from '@/shared/components/layout/Page';
 import EditHeader from '@/shared/forms/EditHeader';

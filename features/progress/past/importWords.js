@@ -26,10 +26,6 @@ export const refusalWords = (error, format) =>
       `Format them like 2025-10-31, ${SAVE_AGAIN}.`,
     ],
     serial: ['Its dates look like plain numbers', `Format that column as dates, ${SAVE_AGAIN}.`],
-    exponent: [
-      'Its amounts are shortened, as in 1.2E+05',
-      `Format them as numbers, ${SAVE_AGAIN}.`,
-    ],
     empty: [
       'That file is empty',
       `Choose one with a date and a total on each row. ${SHEET_ADVICE}`,
