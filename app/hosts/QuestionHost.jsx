@@ -1,6 +1,5 @@
 // Where a question from `ask` appears: a sheet with two equal buttons.
 import { useState } from 'react';
-import ReviewSheet from '@/features/accounts/review/ReviewSheet';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
@@ -8,6 +7,7 @@ import Choices from '@/shared/forms/fields/Choices';
 import FieldFrame from '@/shared/forms/fields/FieldFrame';
 import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import { dropQuestion, useQuestion } from '@/shared/services/questions';
+import Later from '../launch/Later';
 
 function QuestionSheet({
   icon,
@@ -55,6 +55,6 @@ export default function QuestionHost() {
   if (!question) return null;
   // iOS counts a Modal as presented even if it failed to show, and never tries again. So each
   // question gets a new one, by its key.
-  const Shown = question.review ? ReviewSheet : QuestionSheet;
-  return <Shown key={question.id} {...question} />;
+  if (question.review) return <Later key={question.id} screen="Review" {...question} />;
+  return <QuestionSheet key={question.id} {...question} />;
 }

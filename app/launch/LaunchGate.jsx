@@ -10,12 +10,12 @@ import { dropQuestion } from '@/shared/services/questions';
 import { watchStorage } from '@/store/otherTabs';
 import { isSetUp } from '@/store/plan';
 import { follow, followRestore, load, refreshToday, usePlanStore } from '@/store/planStore';
+import Later from './Later';
 import { loadFonts } from './loadFonts';
 
 // A launch needs one of these, so each is loaded when it is called for.
 const STAGES = {
   welcome: () => require('@/features/onboarding/screens/WelcomeScreen'),
-  setup: () => require('@/features/onboarding/screens/SetupScreen'),
   main: () => require('../navigation/AppDrawer'),
   unreadable: () => require('./UnreadableScreen'),
   newer: () => require('./UnreadableScreen'),
@@ -83,6 +83,7 @@ export default function LaunchGate() {
   }, [isWaiting]);
 
   if (isWaiting) return null;
+  if (stage === 'setup') return <Later key={restoreCount} screen="Setup" />;
   const Stage = STAGES[stage]().default;
   return <Stage key={restoreCount} firstRoute={firstRoute} />;
 }

@@ -4,6 +4,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import DashboardScreen from '@/features/dashboard/screens/DashboardScreen';
 import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME } from '@/shared/constants/wording';
 import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
@@ -12,6 +13,7 @@ import { resultPhrase } from '@/shared/utils/resultWords';
 import { capitalised } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
 import { selectDialPreview, selectHasSavings } from '@/store/selectors';
+import Later from '../launch/Later';
 import DrawerMenu from './DrawerMenu';
 import RouteFrame from './RouteFrame';
 import { ROUTES } from './routes';
@@ -21,6 +23,8 @@ if (Platform.OS === 'web') enableScreens();
 
 const Drawer = createDrawerNavigator();
 const DOCUMENT_TITLE = { formatter: () => APP_NAME };
+
+const LaterRoute = (props) => <Later screen={props.route.name} {...props} />;
 
 const renderMenu = (props) => <DrawerMenu {...props} />;
 
@@ -62,8 +66,12 @@ export default function AppDrawer({ firstRoute }) {
           swipeEnabled: !ROUTES[route.name].isInner,
         })}
       >
-        {Object.entries(ROUTES).map(([name, { screen }]) => (
-          <Drawer.Screen key={name} name={name} getComponent={screen} />
+        {Object.keys(ROUTES).map((name) => (
+          <Drawer.Screen
+            key={name}
+            name={name}
+            component={name === 'Dashboard' ? DashboardScreen : LaterRoute}
+          />
         ))}
       </Drawer.Navigator>
       <ResultAnnouncer />

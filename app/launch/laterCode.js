@@ -1,0 +1,20 @@
+// The screens that no launch starts on. Each is a function, so that its code first runs when it is opened.
+export const LATER_CODE = {
+  Accounts: () => require('@/features/accounts/screens/AccountsScreen'),
+  Events: () => require('@/features/events/screens/EventsScreen'),
+  Assumptions: () => require('@/features/assumptions/screens/AssumptionsScreen'),
+  Milestones: () => require('@/features/milestones/screens/MilestonesScreen'),
+  Progress: () => require('@/features/progress/screens/ProgressScreen'),
+  Odds: () => require('@/features/odds/screens/OddsScreen'),
+  Compare: () => require('@/features/compare/screens/CompareScreen'),
+  Profile: () => require('@/features/profile/components/ProfileForm'),
+  Settings: () => require('@/features/settings/screens/SettingsScreen'),
+  AccountEdit: () => require('@/features/accounts/screens/AccountEditScreen'),
+  EventEdit: () => require('@/features/events/screens/EventEditScreen'),
+  Balances: () => require('@/features/accounts/screens/BalancesScreen'),
+  MonthEdit: () => require('@/features/progress/past/MonthEditScreen'),
+  Import: () => require('@/features/progress/past/ImportScreen'),
+  Breakdown: () => require('@/features/breakdown/screens/BreakdownScreen'),
+  Setup: () => require('@/features/onboarding/screens/SetupScreen'),
+  Review: () => require('@/features/accounts/review/ReviewSheet'),
+};
