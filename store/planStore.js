@@ -4,7 +4,7 @@ import memoizeOne from 'memoize-one';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { deleteExports } from '@/shared/services/exportedFiles';
-import { dismissProblem, tellProblem } from '@/shared/services/messages';
+import { dismissProblem, tellProblem , dismissMessage } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
 import { createPlanStore } from './createPlanStore';
 import { doubleCheck } from './doubleCheck';
@@ -39,3 +39,9 @@ Object.assign(usePlanStore, planStore);
 export const { load, follow, followRestore, save, whenSaved, restore, erase, refreshToday } =
   planStore.getState();
 export const { setDialMode, preview, resetDial, setHidesAmounts } = planStore.getState();
+
+export function hideAmounts(isOn) {
+  // A message that is still up was worded with its sums.
+  dismissMessage();
+  setHidesAmounts(isOn);
+}

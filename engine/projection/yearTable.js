@@ -63,5 +63,7 @@ export function yearByYear(projection) {
 }
 
 /** The target after inflation up to the month in which it is reached, or null if it never is. */
-export const inflatedTarget = ({ fiNumber, fiMonthIndex }, inflationPct) =>
-  fiMonthIndex === null ? null : fiNumber * (1 + inflationPct / 100) ** (fiMonthIndex / 12);
+export const inflatedTarget = ({ fiNumber, fiMonthIndex, plan }, inflationPct) =>
+  fiMonthIndex === null
+    ? null
+    : fiNumber * (plan.priceRise ?? 1) * (1 + inflationPct / 100) ** (fiMonthIndex / 12);

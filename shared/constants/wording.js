@@ -7,6 +7,8 @@ export const DISCLAIMER =
 export const PRIVACY_NOTE =
   'Your plan stays on this device, with no sign-in, tracking or ads. To move it to a new phone, save a backup in Settings and restore it there.';
 
+export const HISTORY_NOTE = 'US history, and no promise.';
+
 export const NOT_REACHED = 'not reached by 100';
 
 export const BALANCES_REQUEST = 'update your balances';

@@ -67,6 +67,8 @@ export function createNumberFormat(style) {
       const [unit, size] = shortUnits.find(([, least]) => Math.abs(value) >= least);
       return `${write(value / (size || 1), 2, prefix, /0+$/)}${unit}${suffix}`;
     },
+    /** For far-off figures, of which three digits are all that can be known: "$761k". */
+    roughMoney: (value) => format.shortMoney(Math.round(value.toPrecision(3))),
     /** For a sum that is still text, as someone typed it or as a file has it. */
     rawMoney: (text) => (hidesAmounts ? MASK : text),
     parse: (text, kind) => parseNumber(text, kind, style),
@@ -75,5 +77,12 @@ export function createNumberFormat(style) {
 
   // The sign stays, since a sentence can turn on it.
   const masked = (value) => `${value <= -0.005 ? '−' : ''}${prefix}${MASK}${suffix}`;
-  return { ...format, money: masked, wholeMoney: masked, neededMoney: masked, shortMoney: masked };
+  return {
+    ...format,
+    money: masked,
+    wholeMoney: masked,
+    neededMoney: masked,
+    shortMoney: masked,
+    roughMoney: masked,
+  };
 }

@@ -1,13 +1,8 @@
 // A projection's date, what stands in its way, a shift of it and its odds, in words.
 import {
   aheadBy,
-  ALL_INVESTED,
-  blendedGrowth,
   dayOfMonthIndex,
   isDue,
-  leverOf,
-  marketReturnPct,
-  monthlyGrowthOf,
   monthsBetween,
   shownBalanceAt,
   startsFromEstimates,
@@ -121,36 +116,3 @@ export function describeShift({ kind, months = 0 }) {
 /** "8 m earlier", for a shift by some months. `writeUnit` is as for `spanText`. */
 export const shiftPhrase = ({ kind, months }, writeUnit) =>
   SHIFTS[kind].phrase(spanText(months, writeUnit));
-
-/** "50% stocks, 17% bonds, 33% cash": what a backtest with that `steady` part held, in shares that make 100. */
-export function mixWords(plan, { percent }, steady = ALL_INVESTED) {
-  const [held, cash] = [steady.share, steady.cashShare].map((share) => Math.round(share * 100));
-  const stockPct = leverOf(plan, 'stockSharePct');
-  const stocks = held === 0 ? stockPct : Math.round((stockPct * (100 - held)) / 100);
-  return Object.entries({
-    stocks,
-    bonds: 100 - held - stocks,
-    cash,
-    'at its own rate': held - cash,
-  })
-    .filter(([, pct]) => pct > 0)
-    .map(([name, pct]) => `${percent(pct, 2)} ${name}`)
-    .join(', ');
-}
-
-/** The plan's own yearly return after inflation, on savings with a `steady` part. */
-export function ownReturnPct({ assumptions: { nominalReturnPct, inflationPct } }, steady) {
-  return (blendedGrowth(steady, monthlyGrowthOf(nominalReturnPct, inflationPct)) ** 12 - 1) * 100;
-}
-
-/** The line that goes wherever odds do. `steady` is the backtest's. */
-export function oddsNote(plan, format, steady = ALL_INVESTED) {
-  const feePct = leverOf(plan, 'feePct');
-  const [past, own] = [
-    marketReturnPct(leverOf(plan, 'stockSharePct'), feePct, steady),
-    ownReturnPct(plan, steady),
-  ].map((pct) => format.percent(pct, 1));
-  const fees = feePct > 0 ? ' and fees' : '';
-  const assumed = steady.share > 0 ? `at your own return it grows ${own}` : `you assume ${own}`;
-  return `This is US history, and no promise. Your mix (${mixWords(plan, format, steady)}) grew ${past} a year after inflation${fees}, and ${assumed}.`;
-}

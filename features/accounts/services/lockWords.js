@@ -1,7 +1,7 @@
 // An account's lock in words: on its row, and under its fields.
 import { isStillLocked } from '@/engine';
 import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
-import { countOf } from '@/shared/utils/timeFormat';
+import { countOf, exactAgeText } from '@/shared/utils/timeFormat';
 
 /** "5 years after you stop" */
 function afterStopping(years, { stoppedOn }, verb = 'stop') {
@@ -10,12 +10,12 @@ function afterStopping(years, { stoppedOn }, verb = 'stop') {
 }
 
 /** "Locked until 59.5, or 5 years after you stop". Null once the account is open. */
-export function lockSummary(account, profile, today, { number }, verb) {
+export function lockSummary(account, profile, today, format, verb) {
   if (!isStillLocked(account, profile, today)) return null;
   const { lockedUntilAge, opensYearsAfterStop: years = null } = account;
   const whose = goesByPartner(account, profile) ? 'your partner is ' : '';
   const early = years === null ? '' : `, or ${afterStopping(years, profile, verb)}`;
-  return `Locked until ${whose}${number(lockedUntilAge, 2)}${early}`;
+  return `Locked until ${whose}${exactAgeText(lockedUntilAge, format)}${early}`;
 }
 
 export function usualLockHelp({ type }, { isUS }) {

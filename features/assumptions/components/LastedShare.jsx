@@ -5,12 +5,12 @@ import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { HISTORY_NOTE } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
 import { endText } from '@/shared/utils/endWords';
-import { oddsNote } from '@/shared/utils/resultWords';
 import { backtestIn, lastedPctOf, testedOnDate } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 
@@ -49,7 +49,7 @@ export default function LastedShare({ testID }) {
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
         <Figure variant="label">{shareText()}</Figure>
       </FixedBlock>
-      <Caption>{oddsNote(resting.plan, format, found?.result?.steady)}</Caption>
+      <Caption>{HISTORY_NOTE}</Caption>
     </LiveFade>
   );
 }

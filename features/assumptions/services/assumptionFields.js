@@ -37,9 +37,7 @@ function coastHelp({ plan, projection }, today) {
 function returnHelp(plan, format) {
   const { assumptions } = plan;
   const growth = yearlyGrowthOf(assumptions.nominalReturnPct, assumptions.inflationPct);
-  const meaning = hasSteady(plan)
-    ? 'On invested money, after fees and before inflation'
-    : 'Average growth, after fees and before inflation';
+  const meaning = hasSteady(plan) ? 'On invested money, after fees' : 'Average growth, after fees';
   return `${meaning}\n${format.percent((growth - 1) * 100, 2)} after inflation`;
 }
 

@@ -11,9 +11,9 @@ import Passage from './Passage';
 const EVENTS_AT_FIRST = 8;
 
 const NAMES = {
-  tax: 'tax on what you draw',
-  unused: 'income that comes too late, or is more than you need',
-  locked: 'extra that is locked away',
+  tax: 'Tax on what you draw',
+  unused: 'Income that comes too late, or is more than you need',
+  locked: 'Extra that is locked away',
 };
 
 /** The same parts, with the smaller events as one. */
@@ -63,7 +63,7 @@ export default function TargetSum({ plan, projection, format }) {
           ({ kind, event, name, amount }) => (
             <ValueRow
               key={event?.id ?? kind}
-              text={`${amount < 0 ? 'Less' : 'Plus'} ${event ? inSentence(event.name) : (name ?? NAMES[kind])}`}
+              text={event ? inSentence(event.name) : (name ?? NAMES[kind])}
               value={`${amount > 0 ? '+' : ''}${wholeMoney(amount)}`}
             />
           ),

@@ -8,12 +8,14 @@ import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
-import { RADIUS, SPACE, TYPE } from '@/shared/constants/theme';
-import { inSentence, MILESTONE_NAMES } from '@/shared/constants/wording';
+import Why from '@/shared/components/text/Why';
+import { SPACE, TYPE } from '@/shared/constants/theme';
+import { inSentence, MILESTONE_NAMES, sentences } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { stepOf } from '@/shared/utils/dateMeaning';
 import { aloud } from '@/shared/utils/numberFormat';
 import { moneyWords } from '@/shared/utils/resultWords';
+import { inScreenfuls } from '@/shared/utils/screenfuls';
 import { longMonth, shortMonth } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 
@@ -120,7 +122,7 @@ export default function YearTable() {
   // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
   const all = names.map((name) => {
     const ems = Math.max(emsOf(HEADINGS[name]), ...rows.map(({ cells }) => emsOf(cells[name])));
-    return { name, width: TYPE.caption.size * textScale * ems + 2 };
+    return { name, width: TYPE.caption.size * textScale * ems + 4 };
   });
   const columns = [all, all.filter(({ name }) => !EXTRAS.includes(name))].find(
     (some) => some.reduce((sum, { width }) => sum + width, 0) <= cardWidth,
@@ -129,32 +131,41 @@ export default function YearTable() {
 
   return (
     <Card style={styles.card}>
-      {columns && <Columns isHeader cells={HEADINGS} columns={columns} />}
-      <View role="list">
-        {rows.map(({ cells, starts, marks }) => (
-          <View
-            key={cells.date}
-            testID={`year-${cells.date}`}
-            role="listitem"
-            accessible
-            aria-label={aloud(
-              [...names.map((name) => `${HEADINGS[name]} ${cells[name]}`), starts, marks]
-                .filter(Boolean)
-                .join(', '),
-            )}
-            style={[styles.year, marks !== '' && { backgroundColor: colors.tint }]}
-          >
-            {columns ? <Columns cells={cells} columns={columns} /> : <Stacked cells={cells} />}
-            <Labelled cells={cells} names={below} />
-            {starts !== '' && <AppText variant="tag">{starts}</AppText>}
-            {marks !== '' && (
-              <AppText variant="tag" tone="accent">
-                {marks}
-              </AppText>
-            )}
+      {inScreenfuls(rows).map((some, at) => (
+        <View key={at}>
+          {columns && <Columns isHeader cells={HEADINGS} columns={columns} />}
+          <View role="list">
+            {some.map(({ cells, starts, marks }) => (
+              <View
+                key={cells.date}
+                testID={`year-${cells.date}`}
+                role="listitem"
+                accessible
+                aria-label={aloud(
+                  [...names.map((name) => `${HEADINGS[name]} ${cells[name]}`), starts, marks]
+                    .filter(Boolean)
+                    .join(', '),
+                )}
+                style={[
+                  styles.year,
+                  styles.ruled,
+                  { borderColor: colors.border },
+                  marks !== '' && { backgroundColor: colors.tint },
+                ]}
+              >
+                {columns ? <Columns cells={cells} columns={columns} /> : <Stacked cells={cells} />}
+                <Labelled cells={cells} names={below} />
+                {starts !== '' && <AppText variant="tag">{starts}</AppText>}
+                {marks !== '' && (
+                  <AppText variant="tag" tone="accent">
+                    {marks}
+                  </AppText>
+                )}
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
+        </View>
+      ))}
       <Caption style={styles.year}>
         {startsFromEstimates(projection) &&
           `Today's balance is an estimate${projection.fiMonthIndex === 0 ? `, in ${moneyWords(projection)}` : ''}. `}
@@ -164,21 +175,31 @@ export default function YearTable() {
           <>
             In {moneyWords(projection)}, if you keep saving and draw nothing
             {has.events && ' but what your events take'}, until{' '}
-            {projection.fiMonthIndex === null ? '100' : 'your date'}. Growth is what is left after
-            inflation.
-            {has.target &&
-              ` Each target is what you would need to ${stepOf(projection).verb} in that month.`}
-            {isBirthdayAhead && ' Each later age is the one you turn in that month.'}
+            {projection.fiMonthIndex === null ? '100' : 'your date'}.
           </>
         )}
       </Caption>
+      {projection.fiMonthIndex !== 0 && (
+        <View style={styles.why}>
+          <Why about="How the table adds up">
+            {sentences(
+              'Growth is what is left after inflation.',
+              has.target &&
+                `Each target is what you would need to ${stepOf(projection).verb} in that month.`,
+              isBirthdayAhead && 'Each later age is the one you turn in that month.',
+            )}
+          </Why>
+        </View>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.sm },
-  year: { rowGap: 2, padding: SPACE.sm, borderRadius: RADIUS.control },
+  year: { rowGap: 2, padding: SPACE.sm },
+  ruled: { borderTopWidth: 1 },
+  why: { paddingHorizontal: SPACE.sm },
   columns: { flexDirection: 'row' },
   target: { marginLeft: 'auto' },
 });

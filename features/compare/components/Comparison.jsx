@@ -13,7 +13,7 @@ import PlansChart from './PlansChart';
 import PlansTable, { tableFit } from './PlansTable';
 
 const lastedNote = ({ preview }) =>
-  `“Lasted” is how often the money lasted to ${endText(preview.projection)} in US markets since 1871. That is history, and no promise.`;
+  `“Lasted” is to ${endText(preview.projection)}, in past US markets.`;
 
 function* backtestsOf(columns) {
   for (const [at, { preview }] of columns.entries())

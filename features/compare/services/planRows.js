@@ -19,9 +19,6 @@ const NONE = { text: '–', tone: 'muted' };
 const NEEDS_DATE = { text: 'Needs a new date', tone: 'caution' };
 const WAITING = { text: '…', tone: 'muted' };
 
-/** "$896k": three digits are enough to compare by. */
-const brief = (amount, { shortMoney }) => shortMoney(Number(amount.toPrecision(3)));
-
 const untilCell = (age) => (age ? { text: age === Infinity ? 'For life' : `${age}` } : NONE);
 
 const dateRows = (rowOf, format) => [
@@ -36,7 +33,7 @@ const dateRows = (rowOf, format) => [
   rowOf('Partner works until', 'plan-partner', (one) =>
     untilCell(one.fiDate && workEndsOf(one).partner),
   ),
-  rowOf('Target', 'plan-target', (one) => ({ text: brief(one.fiNumber, format) })),
+  rowOf('Target', 'plan-target', (one) => ({ text: format.roughMoney(one.fiNumber) })),
   rowOf('Savings run short', 'plan-short', ({ startDay, shortMonthIndex: month }) =>
     month === null ? NONE : { text: shortMonth(dayOfMonthIndex(startDay, month)), tone: 'bad' },
   ),

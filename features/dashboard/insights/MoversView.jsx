@@ -28,12 +28,11 @@ const CHANGES = {
     `Allow for ${format.percent(dial.value)} tax in retirement`,
 };
 
-// Rows that change nothing say little one by one, so three or more of them become a sentence.
-const FEWEST_FOLDED = 3;
+/** What stands in place of the rows, if none of them would change anything. */
 const UNMOVED = {
-  same: (which) => `${which} small changes leave your date where it is.`,
-  kept: (which) => `${which} small changes leave you with enough.`,
-  never: (which) => `${which} small changes aren't enough on their own to give you a date.`,
+  same: 'For now, small changes leave your date where it is.',
+  kept: 'For now, small changes leave you with enough.',
+  never: "For now, small changes aren't enough on their own to give you a date.",
 };
 
 /** Each is measured by the very preview that trying it shows. */
@@ -55,8 +54,7 @@ export default function MoversView({ onTry }) {
   const navigation = useNavigation();
   const { found, isStale } = useSavedWork(moversOf);
   const movers = found?.movers ?? [];
-  const unmoved = movers.filter(({ shift }) => shift.kind in UNMOVED);
-  const folded = unmoved.length >= FEWEST_FOLDED ? unmoved : [];
+  const moving = movers.filter(({ shift }) => !(shift.kind in UNMOVED));
 
   // The dial has no withdrawal rate. "Will it last?" tries one, but on top of any preview on the dial.
   function tryRate({ dial }) {
@@ -79,20 +77,16 @@ export default function MoversView({ onTry }) {
 
   return (
     <View style={isStale && styles.stale}>
-      {movers
-        .filter((mover) => !folded.includes(mover))
-        .map((mover, place) => {
-          const { dial, shift } = mover;
-          const { text: value, spoken, tone } = describeShift(shift);
-          const text = CHANGES[dial.mode](format, mover);
-          const [hint, take] = offDial[dial.mode] ?? [TRY_HINT, () => onTry(dial)];
-          const row = { text, value, tone, hint, label: `${text}: ${spoken}` };
-          return <ValueRow key={place} {...row} onPress={!isStale && (() => take(mover))} />;
-        })}
-      {folded.length > 0 && (
-        <HelpText style={styles.rest}>
-          {UNMOVED[folded[0].shift.kind](folded.length < movers.length ? 'Other' : 'For now,')}
-        </HelpText>
+      {moving.map((mover, place) => {
+        const { dial, shift } = mover;
+        const { text: value, spoken, tone } = describeShift(shift);
+        const text = CHANGES[dial.mode](format, mover);
+        const [hint, take] = offDial[dial.mode] ?? [TRY_HINT, () => onTry(dial)];
+        const row = { text, value, tone, hint, label: `${text}: ${spoken}` };
+        return <ValueRow key={place} {...row} onPress={!isStale && (() => take(mover))} />;
+      })}
+      {moving.length === 0 && movers.length > 0 && (
+        <HelpText style={styles.rest}>{UNMOVED[movers[0].shift.kind]}</HelpText>
       )}
     </View>
   );

@@ -7,11 +7,11 @@ import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { HISTORY_NOTE, sentences } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { stepOf } from '@/shared/utils/dateMeaning';
 import { endText } from '@/shared/utils/endWords';
-import { oddsNote } from '@/shared/utils/resultWords';
 import { lastedPctOf, lockedOutPctOf } from '@/store/odds';
 import { useFormat } from '@/store/selectors';
 import { useOdds } from './OddsScope';
@@ -59,9 +59,9 @@ export default function OddsCard() {
   const odds = useOdds();
   if (!odds) return null;
 
-  const { preview, backtest, band, isStale } = odds;
+  const { band, isStale } = odds;
   const rows = rowsOf(odds, format);
-  const note = (band ? `${BAND_WORDS} ` : '') + oddsNote(preview.plan, format, backtest?.steady);
+  const note = sentences(band && BAND_WORDS, HISTORY_NOTE);
   return (
     <Card
       label={[TITLE, ...rows.map(({ text, value }) => `${text}: ${value}.`), note].join(' ')}

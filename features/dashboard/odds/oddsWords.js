@@ -5,8 +5,7 @@ import { lastedPctOf } from '@/store/odds';
 const RISKY_BELOW_PCT = 75;
 
 // It says "in any one year" because far fewer than 8 in 10 outcomes stay inside the band throughout.
-export const BAND_WORDS =
-  "The chart's band adds the ups and downs of past markets to your own return. In any one year, 8 in 10 outcomes fall inside it.";
+export const BAND_WORDS = "In any one year, 8 in 10 outcomes fall inside the chart's band.";
 
 /** "2041 to 2053", for a sooner and a later month of a projection, either of which may be never. */
 export function yearsBetween({ startDay }, sooner, later) {

@@ -10,8 +10,7 @@ import { RADIUS, SPACE, TOUCH_SIZE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
-import { dismissMessage } from '@/shared/services/messages';
-import { setHidesAmounts, usePlanStore } from '@/store/planStore';
+import { hideAmounts, usePlanStore } from '@/store/planStore';
 import { useHasStopped } from '@/store/selectors';
 import { useOdds } from '../odds/OddsScope';
 import { riskWords } from '../odds/oddsWords';
@@ -60,11 +59,7 @@ function useHideAmounts() {
     repeats: true,
     icon: isOn ? EyeOff : Eye,
     filled: isOn,
-    onPress() {
-      // A message that is still up was worded with its sums.
-      dismissMessage();
-      setHidesAmounts(!isOn);
-    },
+    onPress: () => hideAmounts(!isOn),
   };
 }
 

@@ -1,6 +1,6 @@
 // The Dashboard of the saved plan, as it is exported.
 import { StyleSheet, View } from 'react-native';
-import { newestDayOf } from '@/engine';
+import { newestDayOf, startsFromEstimates } from '@/engine';
 import AppText from '@/shared/components/text/AppText';
 import { SPACE } from '@/shared/constants/theme';
 import { APP_NAME } from '@/shared/constants/wording';
@@ -28,6 +28,7 @@ export default function SnapshotCard() {
       <AppText variant="tag" tone="muted" center>
         {`${APP_NAME} · ${longDay(today)}`}
         {balanceDay !== today && `\nBalances from ${longDay(balanceDay)}`}
+        {startsFromEstimates(saved.projection) && '\nOlder balances count as estimates'}
       </AppText>
       {risk && (
         <AppText variant="tag" tone="caution" center>

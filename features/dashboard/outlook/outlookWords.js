@@ -48,7 +48,8 @@ function leadOf(projection) {
 
 function countdownOf(projection, today, writeUnit) {
   const { fiMonthIndex, fiDate } = projection;
-  if (fiMonthIndex === null) return 'saving more would help';
+  if (fiMonthIndex === null)
+    return projection.lastMonthIndex > 0 ? 'saving more would help' : 'the plan ends at 100';
   if (fiMonthIndex === 0) return isDue(projection) ? BALANCES_REQUEST : '0 days to go';
   return `${countdownText(calendarDifference(today, fiDate), writeUnit)} to go`;
 }

@@ -15,8 +15,8 @@ import { useMeterLayout } from './ProgressMeter';
 
 const GAP = SPACE.sm;
 
-/** The page's header, and the dial's card to just below Apply, with the gap above it. */
-const HEADER_AND_DIAL = 60 + GAP + 277;
+/** The page's header, and the dial's card to just below its note, with the gap above it. */
+const HEADER_AND_DIAL = 60 + GAP + 297;
 
 /** What the chart's card takes besides its figures and its chart, with the gap above it. */
 const CARD_EDGES = { working: GAP + 22, stopped: GAP + 34 };

@@ -52,10 +52,10 @@ export function marginWords({ spending, most, safe }, { wholeMoney }) {
 }
 
 /** The line under how long the money lasts. */
-export function outcomeText(projection, { shortMoney }) {
+export function outcomeText(projection, { roughMoney }) {
   const { runsOutMonthIndex, lockedOutMonthIndex, left } = yearsAhead(projection);
   if (lockedOutMonthIndex !== null) return 'before a lock opens';
   const when = endsWithPartner(projection) ? ` at ${endText(projection)}` : '';
-  if (runsOutMonthIndex === null) return `with ${shortMoney(Math.max(0, left))} left${when}`;
+  if (runsOutMonthIndex === null) return `with ${roughMoney(Math.max(0, left))} left${when}`;
   return `in ${yearOf(dayOfMonthIndex(projection.startDay, runsOutMonthIndex))}`;
 }

@@ -2,9 +2,9 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Gift from 'lucide-react-native/icons/gift';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import Landmark from 'lucide-react-native/icons/landmark';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
@@ -91,7 +91,7 @@ export const EVENT_CHOICES = {
     label: 'A cost for some years',
     examples: 'Children, university, health cover, care',
     title: 'A cost for a while',
-    icon: GraduationCap,
+    icon: ReceiptText,
     amountHelp: "On top of your usual spending, in today's money",
     fixedHelp: 'The figure that you will really pay, on top of your usual spending.',
     risesHelp: 'Most costs do',

@@ -1,19 +1,23 @@
 // An event in a line of words.
 import { fixedWorthIn, isTerm, kindOf } from '@/engine';
 import { goesByPartner } from '@/shared/utils/owners';
+import { exactAgeText } from '@/shared/utils/timeFormat';
 
-function spanOf(event, profile, number) {
+function spanOf(event, profile, format) {
   const { fromAge, untilAge, forYears } = event;
   const { isOnce, isLoan } = kindOf(event);
-  const age = (one) => `${goesByPartner(event, profile) ? "partner's age " : ''}${number(one)}`;
+  const age = (one) =>
+    `${goesByPartner(event, profile) ? "partner's age " : ''}${exactAgeText(one, format)}`;
   if (isOnce) return ` at ${age(fromAge)}`;
   if (isLoan) return ` until ${age(fromAge)}`;
   if (typeof fromAge === 'number')
-    return untilAge === null ? ` from ${age(fromAge)}` : `, ${age(fromAge)} to ${number(untilAge)}`;
+    return untilAge === null
+      ? ` from ${age(fromAge)}`
+      : `, ${age(fromAge)} to ${exactAgeText(untilAge, format)}`;
 
   const onStopping = profile.stoppedOn ? 'from when you stopped' : 'from your date';
   if (isTerm(event))
-    return ` for ${number(forYears)} year${forYears === 1 ? '' : 's'} ${onStopping}`;
+    return ` for ${format.number(forYears)} year${forYears === 1 ? '' : 's'} ${onStopping}`;
   const start = fromAge === 'stop' ? onStopping : 'from now';
   return ` ${start}${untilAge === null ? '' : `, until ${age(untilAge)}`}`;
 }
@@ -31,9 +35,9 @@ function amountOf(event, money) {
 }
 
 /** "$20,000 a year from 67". */
-export function summaryOf(event, profile, { money, number }) {
+export function summaryOf(event, profile, format) {
   const fixed = event.risesWithInflation || kindOf(event).isOnce ? '' : ', not rising';
-  return `${amountOf(event, money)}${spanOf(event, profile, number)}${fixed}`;
+  return `${amountOf(event, format.money)}${spanOf(event, profile, format)}${fixed}`;
 }
 
 /**

@@ -7,6 +7,7 @@ import Card from '@/shared/components/cards/Card';
 import ValueRow from '@/shared/components/cards/ValueRow';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
+import Why from '@/shared/components/text/Why';
 import { SPACE } from '@/shared/constants/theme';
 import FieldNote from '@/shared/forms/fields/FieldNote';
 import InputBox from '@/shared/forms/fields/InputBox';
@@ -16,18 +17,18 @@ import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { UNSAVED, useSavedField } from '@/shared/forms/useSavedField';
 import { useLook } from '@/shared/hooks/useLook';
 import { endText } from '@/shared/utils/endWords';
-import { mixWords } from '@/shared/utils/resultWords';
 import { setAssumptions } from '@/store/edits';
 import { lastedPctOf } from '@/store/odds';
 import { save } from '@/store/planStore';
 import { useFormat, usePlan } from '@/store/selectors';
+import { mixWords } from '../services/mixWords';
 import { crashWords } from '../services/oddsWords';
 
 const FEES_HELP =
   'What your funds and any adviser charge. It changes these odds only: your own return should be after fees.';
 
 /** A rate that is saved as it is typed, and stored only while it is not 0. */
-function RateField({ form, name, text, unit, help }) {
+function RateField({ form, name, text, unit, help, children }) {
   const { colors } = useLook();
   const field = useSavedField(form, name, (value) =>
     save(setAssumptions({ [name]: value || undefined })),
@@ -43,6 +44,7 @@ function RateField({ form, name, text, unit, help }) {
       </WrapRow>
       <FieldNote help={help} error={error ?? (field.retry ? UNSAVED : undefined)} />
       {field.retry && <LinkButton title="Try again" onPress={field.retry} />}
+      {children}
     </View>
   );
 }
@@ -81,8 +83,12 @@ export default function TestedCard({ stop: { projection, monthIndex, result }, i
         name="crashCutPct"
         text="In a crash I'd spend"
         unit="% less"
-        help={crashWords(down, months, loansOf(projection.plan).length > 0)}
-      />
+        help="A crash lasts while stocks are over a fifth below their peak."
+      >
+        <Why about="How long crashes last">
+          {crashWords(down, months, loansOf(projection.plan).length > 0)}
+        </Why>
+      </RateField>
       <RateField form={form} name="feePct" text="Fees, each year" unit="%" help={FEES_HELP} />
       <View testID="lasted-as-tested">
         <ValueRow

@@ -13,11 +13,10 @@ import { useFormat } from '@/store/selectors';
 import { isSafeResult } from '../services/findings';
 
 const WORKING = { value: 'working…', tone: 'muted' };
-const NONE = { value: 'not enough', tone: 'muted' };
 
 const RATE_NOTE = 'A lower rate raises your target, so your date moves with it. Tap to try it.';
 const SPENDING_NOTE =
-  'That is what your savings could pay for from that month. Entering it as your retirement spending can move your date, and the odds with it.';
+  'Entering that as your retirement spending can move your date, and the odds with it.';
 const STOPPED_NOTE = 'That is in place of your yearly spending. Any events are allowed for.';
 
 /** Each of `ways` is undefined until it is known, and null where there is none. */
@@ -30,8 +29,6 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
   const stepIn = (at, form = 'verb') => capitalised(stepOf(projection, at)[form]);
 
   function rateRow() {
-    if (!safeRate)
-      return { text: 'A lower withdrawal rate', ...(safeRate === null ? NONE : WORKING) };
     return {
       text: `Plan to withdraw ${format.percent(safeRate.value)} a year`,
       value: shortMonth(safeRate.date),
@@ -44,7 +41,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
     if (!safeMonth)
       return {
         text: `${stepIn(monthIndex, 'doing')} later`,
-        ...(safeMonth === null ? NONE : WORKING),
+        ...WORKING,
       };
     const months = safeMonth - monthIndex;
     const value = shortMonth(dayOfMonthIndex(projection.startDay, safeMonth));
@@ -64,7 +61,6 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
       : `${stepIn(monthIndex)} as shown, and live on`;
     const text = hasStopped ? 'Live on up to' : whileWorking;
     if (spending === undefined) return { text, ...WORKING };
-    if (spending === null) return { text: isSafe ? text : 'Spending less', ...NONE };
     return { text, value: `${format.wholeMoney(spending)} a year` };
   }
 
@@ -75,17 +71,21 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
       <ValueRow {...row} />
     </View>
   );
-  const offersLater = !isSafe && !hasStopped;
-  const offersRate = offersLater && monthIndex === projection.fiMonthIndex;
+  const offersLater = !isSafe && !hasStopped && safeMonth !== null;
+  if (!offersLater && !safeRate && spending === null) return null;
+  // A lower rate works by moving the date, so it takes the place of stopping later in the same month.
+  const isRateLater = safeRate && safeRate.date === dayOfMonthIndex(projection.startDay, safeMonth);
   const goal = format.percent(SAFE_PCT);
   return (
     <Card title={isSafe ? `To stay at ${goal} or more` : `To make it ${goal}`} endsInRow>
-      {offersRate && way('way-rate', rateRow())}
-      {offersRate && safeRate !== null && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
-      {offersLater && way('way-later', laterRow())}
-      {way('way-spending', spendingRow())}
+      {safeRate && way('way-rate', rateRow())}
+      {safeRate && <Caption style={styles.note}>{RATE_NOTE}</Caption>}
+      {offersLater && !isRateLater && way('way-later', laterRow())}
       {spending !== null && (
-        <Caption style={styles.note}>{hasStopped ? STOPPED_NOTE : SPENDING_NOTE}</Caption>
+        <>
+          {way('way-spending', spendingRow())}
+          <Caption style={styles.note}>{hasStopped ? STOPPED_NOTE : SPENDING_NOTE}</Caption>
+        </>
       )}
     </Card>
   );

@@ -6,10 +6,12 @@ import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { DIGITS } from '@/shared/components/text/Figure';
 import { emsOf } from '@/shared/components/text/textWidth';
+import Why from '@/shared/components/text/Why';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { agesNote } from '@/shared/utils/endWords';
 import { aloud } from '@/shared/utils/numberFormat';
+import { inScreenfuls } from '@/shared/utils/screenfuls';
 import { unbroken } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { yearRows } from '../services/years';
@@ -27,19 +29,17 @@ const HEADINGS = {
 const OPTIONAL = ['tax', 'income', 'growth'];
 /** Where the columns do not fit, these move to a line under each row, in this order. */
 const MOVABLE = ['growth', 'tax', 'income', 'spending', 'withdrawal'];
-const COLUMN_GAP = 3;
+const COLUMN_GAP = 6;
 
-function cellOf(row, name, { wholeMoney }) {
+function cellOf(row, name, { roughMoney }) {
   if (name === 'age') return `${row.age}`;
-  return row[name] === 0 && name !== 'left' ? '–' : wholeMoney(row[name]);
+  return row[name] === 0 && name !== 'left' ? '–' : roughMoney(row[name]);
 }
 
 /** As many of the named columns as fit a width, each as wide as its longest cell. */
 function columnsOf(names, rows, format, fontSize, width) {
   let columns = names.map((name) => {
-    const amounts = rows.map((row) => row[name]);
-    const ends = [Math.min(...amounts), Math.max(...amounts)];
-    const texts = ends.map((amount) => cellOf({ [name]: amount }, name, format));
+    const texts = rows.map((row) => cellOf(row, name, format));
     const ems = Math.max(...[...texts, ...HEADINGS[name].split(' ')].map(emsOf));
     return { name, width: fontSize * ems + (name === 'age' ? 0 : COLUMN_GAP) };
   });
@@ -83,12 +83,12 @@ function Year({ row, names, columns }) {
       aria-label={aloud([...filled.map(labelled), note, warning].filter(Boolean).join(', '))}
       style={[styles.year, { borderColor: colors.border }]}
     >
+      <Caption variant="tag" tone="accent">
+        {note}
+      </Caption>
       <Cells {...{ columns, textOf }} />
       <Caption style={styles.below}>
         {below.map((name) => `${HEADINGS[name]}${unbroken(` ${textOf(name)}`)}`).join(' · ')}
-      </Caption>
-      <Caption variant="tag" tone="accent">
-        {note}
       </Caption>
       <Caption variant="tag" tone="bad">
         {warning}
@@ -112,19 +112,27 @@ function YearsCard({ years }) {
   const rows = yearRows(years, format);
   if (rows.length === 0) return null;
 
+  const saysNothing = (name, row) =>
+    name === 'withdrawal'
+      ? row.withdrawal + row.unpaid === row.spending
+      : OPTIONAL.includes(name) && row[name] === 0;
   const names = Object.keys(HEADINGS).filter(
-    (name) => !OPTIONAL.includes(name) || rows.some((row) => row[name] !== 0),
+    (name) => !rows.every((row) => saysNothing(name, row)),
   );
   const columns = columnsOf(names, rows, format, TYPE.caption.size * textScale, cardWidth);
   return (
     <Card gap={SPACE.sm}>
-      <Caption>{noteOf(names, rows) + agesNote(years.projection)}</Caption>
-      <Cells isHeader columns={columns} textOf={(name) => HEADINGS[name]} />
-      <View role="list">
-        {rows.map((row) => (
-          <Year key={row.age} {...{ row, names, columns }} />
-        ))}
-      </View>
+      {inScreenfuls(rows).map((some, at) => (
+        <View key={at} style={styles.screenful}>
+          <Cells isHeader columns={columns} textOf={(name) => HEADINGS[name]} />
+          <View role="list">
+            {some.map((row) => (
+              <Year key={row.age} {...{ row, names, columns }} />
+            ))}
+          </View>
+        </View>
+      ))}
+      <Why about="How the table adds up">{noteOf(names, rows) + agesNote(years.projection)}</Why>
     </Card>
   );
 }
@@ -132,6 +140,7 @@ function YearsCard({ years }) {
 export default memo(YearsCard);
 
 const styles = StyleSheet.create({
+  screenful: { gap: SPACE.sm },
   cells: { flexDirection: 'row', alignItems: 'flex-end' },
   amount: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
   year: { gap: 2, paddingVertical: SPACE.sm, borderTopWidth: 1 },

@@ -88,12 +88,12 @@ function worstEnding(projection, worst, format) {
   if (!worst) return 'None runs out.';
   const { month, amount } = worst.at(-1);
   return amount > 0
-    ? `The worst waits for a locked account, and ends with ${format.wholeMoney(amount)}.`
+    ? `The worst waits for a locked account, and ends with ${format.roughMoney(amount)}.`
     : `The worst runs out at ${ageText(projection, month)}.`;
 }
 
 export function pathsSummary(projection, { typical, poor, worst }, format) {
-  const ending = ({ amount }) => (covers(0, amount) ? 'nothing' : format.wholeMoney(amount));
+  const ending = ({ amount }) => (covers(0, amount) ? 'nothing' : format.roughMoney(amount));
   const [{ month }] = typical;
   const lines = [
     `Chart of your savings from ${format.wholeMoney(shownBalanceAt(projection, month))} at ${ageIn(projection, month)}.`,
@@ -121,12 +121,12 @@ export function startYearsSentence({ starts, lasted, lockedOut }, years, { numbe
   return `${number(ranOut)} of ${all} starts ran out, in ${spansOf(years, 'ranOut')}.${others}`;
 }
 
-/** What a crash is, and how long the cuts went on. `down` is the engine's `downMonthsIn(months)`. */
+/** How long the cuts in crashes went on. `down` is the engine's `downMonthsIn(months)`. */
 export function crashWords(down, months, hasLoans) {
   const length = (some) => (some < 24 ? countOf(some, 'month') : `${Math.round(some / 12)} years`);
   const typically = down.typical === 0 ? 'no' : `${length(down.typical)} of`;
   const loans = hasLoans ? " Loan payments aren't cut." : '';
-  return `A crash lasts while stocks are over a fifth below their peak. Over these ${length(months)}, that typically meant ${typically} cuts, and ${length(down.most)} at worst.${loans}`;
+  return `Over these ${length(months)}, that typically meant ${typically} cuts, and ${length(down.most)} at worst.${loans}`;
 }
 
 export function recordCredit() {

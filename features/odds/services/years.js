@@ -9,8 +9,9 @@ import {
 } from '@/engine';
 import { inSentence, listed } from '@/shared/constants/wording';
 import { agesNote, ageText, endText } from '@/shared/utils/endWords';
-import { moneyWords, ownReturnPct } from '@/shared/utils/resultWords';
+import { moneyWords } from '@/shared/utils/resultWords';
 import { countOf, longMonth } from '@/shared/utils/timeFormat';
+import { ownReturnPct } from './mixWords';
 
 const MONTHS_A_POINT = 6;
 const VERBS = { starts: ' starts', ends: ' ends', opens: ' opens', once: '' };
@@ -22,10 +23,10 @@ export const yearsAfter = ({ plan, projection, monthIndex }) => ({
 });
 
 /** How long the money lasts, as a `headline` and a line of `detail`. */
-export function lastsWords({ projection, life }, { wholeMoney }) {
+export function lastsWords({ projection, life }, { roughMoney }) {
   const { runsOutMonthIndex: runsOut, lockedOutMonthIndex: lockedOut, left } = life;
   const at = (month) => ageText(projection, month);
-  const ending = `${wholeMoney(Math.max(0, left))} left at ${endText(projection)}`;
+  const ending = `${roughMoney(Math.max(0, left))} left at ${endText(projection)}`;
   if (runsOut !== null)
     return {
       headline: `It runs out at ${at(runsOut)}`,
@@ -57,7 +58,7 @@ export function chartPoints({ life: { monthIndex, balances, open }, changes }) {
 export const hasLockedMoney = ({ balances, open }) => !covers(open[0], balances[0]);
 
 /** How low the money that can be reached gets just before a lock opens. Nothing if it does not fall. */
-function lowestSentence({ projection, life, changes }, { wholeMoney }) {
+function lowestSentence({ projection, life, changes }, { roughMoney }) {
   const { monthIndex, open, lockedOutMonthIndex, runsOutMonthIndex } = life;
   if (lockedOutMonthIndex !== null || runsOutMonthIndex !== null) return '';
   const lowest = open.reduce((least, amount) => Math.min(least, amount));
@@ -65,7 +66,7 @@ function lowestSentence({ projection, life, changes }, { wholeMoney }) {
     (change) => change.kind === 'opens' && open[change.monthIndex - monthIndex] === lowest,
   );
   if (!opening || lowest === open[0]) return '';
-  return ` Money you can reach is lowest at ${ageText(projection, opening.monthIndex)}, just before ${inSentence(opening.item.name)} opens: ${wholeMoney(lowest)}.`;
+  return ` Money you can reach is lowest at ${ageText(projection, opening.monthIndex)}, just before ${inSentence(opening.item.name)} opens: ${roughMoney(lowest)}.`;
 }
 
 export function chartNote(years, format) {

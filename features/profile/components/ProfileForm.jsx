@@ -178,7 +178,7 @@ export default function ProfileForm({ intro, onLeave }) {
             name="annualIncome"
             next="annualSpending"
             help={(amount) =>
-              `${withMonthly('After tax')(amount)}\nIt shows how much you could save, and doesn't move your date.`
+              `${withMonthly('After tax')(amount)}\nIt shows what you could save, and moves no date.`
             }
           />
         )}

@@ -11,10 +11,11 @@ import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import { SPACE } from '@/shared/constants/theme';
 import { DISCLAIMER, PRIVACY_NOTE } from '@/shared/constants/wording';
+import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
 import { dismissProblem } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
-import { erase } from '@/store/planStore';
+import { erase, hideAmounts, usePlanStore } from '@/store/planStore';
 import { useHasStopped } from '@/store/selectors';
 import BackupCard from '../components/BackupCard';
 import CurrencyCard from '../components/CurrencyCard';
@@ -33,6 +34,7 @@ async function askToErase() {
 
 export default function SettingsScreen() {
   const hasStopped = useHasStopped();
+  const hidesAmounts = usePlanStore((state) => state.hidesAmounts);
   const [isExporting, setExporting] = useState(false);
   const [isPolicyOpen, setPolicyOpen] = useState(false);
 
@@ -49,6 +51,14 @@ export default function SettingsScreen() {
         <PageHeader title="Settings" />
         <FormScroll hasBar gap={SPACE.sm}>
           <CurrencyCard />
+          <Card>
+            <SwitchRow
+              title="Hide amounts"
+              help="On every screen, and on snapshots"
+              isOn={hidesAmounts}
+              onChange={hideAmounts}
+            />
+          </Card>
           <BackupCard />
           <Card
             title="Snapshot"

@@ -11,7 +11,7 @@ import {
   symbolProblem,
 } from '@/engine';
 import { quoted } from '@/shared/constants/wording';
-import { shortDay } from '@/shared/utils/timeFormat';
+import { exactAgeText, shortDay } from '@/shared/utils/timeFormat';
 
 /**
  * @typedef {object} EntryRule
@@ -125,14 +125,16 @@ export const ageRule = (format, label, limit) =>
   });
 
 /** An age that may have a fraction, as 59½ has. With `whenEmpty`, an empty field has that value. */
-export const exactAgeRule = (format, label, limit, whenEmpty) =>
-  numberRule(format, {
+export function exactAgeRule(format, label, limit, whenEmpty) {
+  const rule = numberRule(format, {
     label,
     kind: 'years',
     limit,
     whenEmpty,
     describe: () => `Enter an age from ${limit.min} to ${limit.max}`,
   });
+  return { ...rule, show: orEmpty((age) => exactAgeText(age, format)) };
+}
 
 /** A number of years, which `isWhole` or may have a fraction. With `whenEmpty`, an empty field has that value. */
 export const yearsRule = (format, label, limit, { isWhole, whenEmpty } = {}) =>
