@@ -20,6 +20,7 @@ import { useLeave } from '@/shared/hooks/useLeave';
 import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
 import { useWork } from '@/shared/hooks/useWork';
 import { tellProblem, tellSuccess } from '@/shared/services/messages';
+import { ask } from '@/shared/services/questions';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { putTotals } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
@@ -32,6 +33,7 @@ import {
   limitText,
   monthsText,
   questionWords,
+  sumQuestion,
 } from './importWords';
 import { readAccounts } from './readAccounts';
 
@@ -142,6 +144,10 @@ export default function ImportScreen({ route }) {
         'Not imported',
         `${limitText(format)} This would make ${format.number(history.length + added.length)}.`,
       );
+    // Nothing in a heading proves that its column is an account.
+    const isUnproven =
+      wanted.length > 0 && found.isByColumn && !read.ownName && accounts.length > 1;
+    if (isUnproven && !(await ask(sumQuestion(accounts, format)))) return;
     if (wanted.length > 0 && !(await save(putTotals(wanted, { replaces })))) return;
     tellSuccess(
       wanted.length > 0

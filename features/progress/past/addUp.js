@@ -30,9 +30,23 @@ const isSumOf = (whole, parts) =>
     return !(Math.abs(sum - amount) > parts.length);
   });
 
-const mayBeDebt = ({ name, entries }) =>
-  NAMES_DEBT.test(name) && !entries.some(({ amount }) => amount < 0);
+const mayBeDebt = ({ name, group, entries }) =>
+  NAMES_DEBT.test(`${name} ${group}`) && !entries.some(({ amount }) => amount < 0);
 const mayBeOther = ({ name }) => !name || NAMES_OTHER.test(name);
+
+const LONGEST_RUN = 12;
+
+/** Whether an account is the sum of those just before it, or just after it. */
+function mayBeSubtotal(accounts, at) {
+  for (let count = 2; count <= LONGEST_RUN; count++) {
+    const runs = [
+      accounts.slice(Math.max(0, at - count), at),
+      accounts.slice(at + 1, at + 1 + count),
+    ];
+    if (runs.some((run) => run.length === count && isSumOf(accounts[at], run))) return true;
+  }
+  return false;
+}
 
 /** The file's `own` total, if it has one; the `parts` to add up, each with a `sign`; and the `questions` about them. */
 function rolesOf(accounts, answers) {
@@ -50,15 +64,14 @@ function rolesOf(accounts, answers) {
   if (own) {
     // Accounts can be left out of a total only if they are what it adds up.
     const plain = besides(own).filter((one) => !mayBeOther(one));
-    const owing = plain.map((one) => ({ ...one, sign: mayBeDebt(one) ? -1 : 1 }));
-    const parts = [besides(own), plain, owing].find(
-      (some) => some.length > 1 && isSumOf(own, some),
-    );
+    const owing = (some) => some.map((one) => ({ ...one, sign: mayBeDebt(one) ? -1 : 1 }));
+    const parts = [besides(own), accounts.slice(0, accounts.indexOf(own)), plain]
+      .flatMap((some) => [some, owing(some)])
+      .find((some) => some.length > 1 && isSumOf(own, some));
     return { own, parts: parts ?? [], questions: own === chosen ? [questionOf(own)] : [] };
   }
 
-  const isInDoubt = (one) =>
-    mayBeOther(one) || mayBeDebt(one) || (accounts.length > 2 && isSumOf(one, besides(one)));
+  const isInDoubt = (one, at) => mayBeOther(one) || mayBeDebt(one) || mayBeSubtotal(accounts, at);
   const parts = accounts
     .filter((one) => questionOf(one).answer !== 'other')
     .map((one) => ({ ...one, sign: questionOf(one).answer === 'debt' ? -1 : 1 }));
@@ -113,13 +126,14 @@ export function addUp(read, { leftOut = [], ...answers }) {
       badRows.push({ row, day, kind: total < 0 ? 'negative' : 'tooLarge' });
     else if (!badRows.some((bad) => bad.row === row)) badRows.push({ row, day, kind: 'unknown' });
   }
+  const filledCount = totals.findLastIndex(({ total }) => total > 0) + 1;
   return {
     questions,
-    totals,
+    totals: totals.slice(0, filledCount),
     badRows: badRows.sort((a, b) => a.row - b.row),
     accounts,
     ownName: all.length > 1 && own?.name,
-    hasUnfilled: filled.length < own?.entries.length,
+    hasUnfilled: filledCount < totals.length || filled.length < own?.entries.length,
     hasMerged: all.some(({ entries, months }) => entries.length > months.size),
   };
 }

@@ -5,6 +5,9 @@ import { parseNumber } from '@/shared/forms/rules/parseNumber';
 /** How a spreadsheet shortens an amount whose cell is too narrow. It has lost digits, so it is not read. */
 export const EXPONENT = /\dE[+-]?\d+$/i;
 
+/** How the accounting format writes 0. */
+export const DASH = /^[^\p{L}\d]*[-–—][^\p{L}\d]*$/u;
+
 export const otherMark = (mark) => (mark === '.' ? ',' : '.');
 
 const digitsOf = (cell) => /\d(?:[\d.,]*\d)?(?=\D*$)/.exec(cell)?.[0] ?? '';

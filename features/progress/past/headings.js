@@ -19,7 +19,7 @@ export const NAMES_DEBT =
 /** Sums, flows and measures, which must not be added up as if they were accounts. */
 export const NAMES_OTHER = new RegExp(
   [
-    'total|worth|balance|value|amount|portfolio|asset|saldo|solde|verm.gen|summe',
+    'total|worth|balance|value|amount|portfolio|asset|saldo|solde|verm.gen|summe|\\b(nw|start|end|opening|closing|number|jahr)\\b|^#$',
     'deposit|contrib|withdraw|saved|added|paid|invested|income|salary|spen[dt]|expense|cost|basis|einzahl|versement',
     '%|percent|rate|change|diff|delta|gain|growth|return|profit|interest|dividend|price|target|goal|\\b(age|year|month|day)s?\\b',
   ].join('|'),

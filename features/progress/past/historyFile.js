@@ -1,7 +1,7 @@
 // The history as a CSV file: writing one, and finding the table in one that a person saved.
 import { inOrder } from '@/engine';
-import { isAmount } from './amountCells';
-import { DATE_ORDERS, readDay, YEAR_ORDERS } from './dateCells';
+import { DASH, isAmount } from './amountCells';
+import { DATE_ORDERS, monthAlone, readDay, YEAR_ORDERS } from './dateCells';
 import { NAMES_ACCOUNTS, NAMES_NOTES, NAMES_NUMBERS, PLAN_NAME } from './headings';
 import { columnsWhere, LAYOUTS } from './layouts';
 
@@ -14,7 +14,8 @@ const SAMPLE = 200;
 /** "Oct 15, 2025" is two cells, which would read as October 2015 and a total of 2,025. */
 const SPLIT_DATE = /(^|,) ?[a-z]{3,9}\.? \d\d?(st|nd|rd|th)?, (19|20)\d\d(,|$)/im;
 /** How a spreadsheet writes a date whose cell has lost its format. */
-export const SERIAL_DATE = /(^|[,;\t])[34]\d{4}(\.\d+)?[,;\t]/m;
+export const SERIAL_DATE = /^[34]\d{4}(\.\d+)?[,;\t]/m;
+const NO_AMOUNT = /^(#.*|n\/?a|nil|none|closed|tbd|x|\?)$/i;
 
 const papa = () => require('papaparse');
 
@@ -79,7 +80,12 @@ function tableOf(text, orders, { today, symbol }) {
 
   const { delimiter, line, arrange, sample } = bestReading(text, dayOf, isData);
   if (delimiter === ',' && SPLIT_DATE.test(text)) throw refusal('splitDate');
-  const [dateColumns, figureColumns] = [dayOf, isFigure].map((test) => columnsWhere(sample, test));
+  const dateColumns = columnsWhere(sample, dayOf);
+  // An account that was opened late has more dashes than amounts.
+  const figureColumns = columnsWhere(
+    sample,
+    (cell) => isFigure(cell) || DASH.test(cell) || NO_AMOUNT.test(cell),
+  ).filter((at) => sample.some(({ cells }) => isFigure(cells[at] ?? '')));
   if (dateColumns.length === 0 || figureColumns.length === 0) return null;
 
   const { data, errors } = papa().parse(text, { delimiter });
@@ -121,13 +127,14 @@ function tableOf(text, orders, { today, symbol }) {
     : null;
 }
 
-/** Only if no year comes twice for one account: such rows have months that could not be read. */
+/** Only if no months head its columns, and no year comes twice for one account. */
 function yearlyTableOf(text, context) {
   const table = tableOf(text, YEAR_ORDERS, context);
   const keys = table?.rows
     .filter(({ cells }) => cells[table.dateColumns[0]])
     .map(({ cells }) => [table.dateColumns[0], ...table.nameColumns].map((at) => cells[at]).join());
-  return table && new Set(keys).size === keys.length ? table : null;
+  const hasMonths = table?.header.filter(monthAlone).length > 1;
+  return table && !hasMonths && new Set(keys).size === keys.length ? table : null;
 }
 
 /**

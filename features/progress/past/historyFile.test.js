@@ -168,6 +168,8 @@ test('1,200 months are read', async () => {
 });
 
 test.each([
+  [{ kind: 'noTable' }, 'Year,Jan,Feb\n2024,30000,31000'],
+  [{ kind: 'noTable' }, ',Jan 2024,Feb 2024\nOak,100,200\n,Jan 2025,Feb 2025\nOak,300,400'],
   [{ kind: 'serial' }, 'Date,Total\n45688,80000\n45716,81000'],
   [{ kind: 'splitDate' }, 'Date,Total\nOct 15, 2025,95000'],
   [{ kind: 'splitDate' }, 'Total,Date\n95000,Oct 1, 2025'],
@@ -232,6 +234,18 @@ describe('accounts', () => {
     ]);
   });
 
+  test('a house can be left out of a total that takes off its mortgage', async () => {
+    const text = 'Date,Oak,Home value,Mortgage,Net worth\n2025-01-31,54000,300000,200000,154000';
+    expect(sums(await read(text, { answers: { leftOut: [2, 3] } }))).toEqual([54000]);
+  });
+
+  test('a footer is no account', async () => {
+    const found = await read(
+      'Date,Account,Balance\n2025-01-31,Oak,80000\n2025-01-31,Elm,5000\n,Average,42500',
+    );
+    expect([sums(found), faults(found)]).toEqual([[85000], ['Row 4: it has no date.']]);
+  });
+
   test('one that is carried forward is named', async () => {
     const { accounts } = await sample('account-logged-once.csv');
     expect(accounts.map(({ name, carried }) => [name, carried])).toEqual([
@@ -269,6 +283,16 @@ describe('accounts', () => {
       [85000, 86000],
     ],
     ['a minus that comes last', 'Date,Oak,Elm\n2025-01-31,80000,5000-', [75000]],
+    [
+      'an account that was opened late',
+      'Date,Oak,Elm\n2025-01-31,70000, $- \n2025-02-28,71000, $- \n2025-03-31,72000,5000',
+      [70000, 71000, 77000],
+    ],
+    [
+      'rows of 0 for each account',
+      'Date,Account,Balance\n2025-01-31,Oak,80000\n2025-01-31,Elm,5000\n2025-02-28,Oak,0\n2025-02-28,Elm,0',
+      [85000],
+    ],
     ['percentages', 'Date,Oak,Elm,Up by\n2025-01-31,80000,5000,3.2%', [85000]],
     ['years across the top', ',2024,2025\nOak,70000,80000\nElm,4000,5000', [74000, 85000]],
     [
@@ -306,6 +330,25 @@ describe('accounts', () => {
       85000,
     ],
     ['Date,Balance,Paid in\n2025-01-31,80000,900', 'What is “Balance” ($80,000)?', 'total', 80000],
+    [
+      'Date,Bank,Type,Balance\n2025-01-30,Oak,IRA,50000\n2025-01-31,Oak,Shares,30000',
+      'Which column names your accounts?',
+      2,
+      80000,
+    ],
+    [
+      'Date,Account,Type,Balance\n2025-01-31,Oak,Asset,50000\n2025-01-31,Elm,Liability,30000',
+      'What is “Elm” ($30,000)?',
+      'debt',
+      20000,
+    ],
+    [',Jan 2025\nOak,50000\nLIABILITIES,\nElm,30000', 'What is “Elm” ($30,000)?', 'debt', 20000],
+    [
+      'Date,Oak,Elm,Trees,Ash\n2025-01-31,80000,5000,85000,900',
+      'What is “Trees” ($85,000)?',
+      'other',
+      85900,
+    ],
     ['2025-01-30,Oak,80000\n2025-01-31,Elm,5000', 'Which column names your accounts?', 1, 85000],
   ])('%j is asked about', async (text, label, answer, total) => {
     const open = await read(text);
@@ -320,7 +363,6 @@ describe('accounts', () => {
     ['Date,Total,Notes\n2025-01-31,80,250', /^Row 2: .* a comma may have split/],
     ['Date,Balance,Account\n2025-01-31,80,250,Oak', /^Row 2: .* a comma may have split/],
     ['Date,Oak,Elm\n2025-01-31,1.2E+05,5000', /^Row 2: .* format that cell as a number/],
-    ['Date,Account,Balance\n2025-01-31,Oak,\n2025-01-31,Elm,5000', /^Row 2: it has no total/],
     ['Date,Total\n1919-01-31,80000', /^Row 2: .* before you were born/],
     [
       'Date,Oak,Elm\n2025-01-31,#REF!,5000\n2025-02-28,,5100\n2027-03-31,1,1',

@@ -1,6 +1,8 @@
 // What an import says: why a file was refused, its questions, and what is wrong with a row.
 import { MAX_ACCOUNTS, MAX_ENTRIES } from '@/engine';
 import { quoted, quotedName } from '@/shared/constants/wording';
+import { eventNames } from '@/shared/utils/resultWords';
+import { QUESTION_LOOK } from '@/shared/utils/saveWords';
 import { longMonth, shortDay } from '@/shared/utils/timeFormat';
 import { PLAN_NAME } from './headings';
 import { MAX_FILE_MB } from './historyFile';
@@ -36,7 +38,7 @@ export const refusalWords = (error, format) =>
     ],
     noTable: [
       'No dates with totals were found',
-      `Each row needs a date, such as 2025-10-31 or Oct 2025, and a total beside it. ${SHEET_ADVICE}`,
+      `It needs one table, with dates such as 2025-10-31 or Oct 2025 down its side or across its top. ${SHEET_ADVICE}`,
     ],
     quotes: [
       `Row ${error?.row} has a stray quotation mark`,
@@ -130,3 +132,15 @@ const FAULTS = {
 
 export const badRowText = (bad, format, line = 'Row') =>
   `${line} ${bad.row}: ${FAULTS[bad.kind](bad, format)}.`;
+
+export function sumQuestion(accounts, format) {
+  const names = accounts
+    .filter(({ isOn }) => isOn)
+    .map((one) => ({ name: accountName(one, format) }));
+  return {
+    ...QUESTION_LOOK,
+    title: 'Are these all accounts?',
+    text: `Each total is made of ${eventNames(names, 12)}. If one is a goal, a subtotal or a deposit, switch it off first.`,
+    confirmLabel: 'Yes, save it',
+  };
+}

@@ -37,7 +37,8 @@ function yearAndMonth(sample) {
 function monthsAcross(sample, dayOf) {
   const counts = sample.map(({ cells }) => cells.filter(dayOf).length);
   const top = counts.lastIndexOf(Math.max(...counts));
-  if (!counts[top]) return null;
+  // With a block for each year, only one would be read.
+  if (!counts[top] || counts.filter((count) => count > 1).length > 1) return null;
   return (rows) =>
     rows[top].cells.map((_, column) => ({
       number: column + 1,

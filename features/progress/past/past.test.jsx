@@ -65,5 +65,7 @@ test('an account that is switched off in the preview stays out of the totals', a
   user.sees('$491,000');
   await user.tap('House');
   await user.tap('Import');
+  user.sees(/^Each total is made of “Funds”\./);
+  await user.tap('Yes, save it');
   expect(user.stored().history.map(({ total }) => total)).toEqual([90000, 91000]);
 });

@@ -1,12 +1,9 @@
 // From a file's table to each account's amounts by day, with what must be asked first and the rows that are bad.
 import { MAX_ACCOUNTS } from '@/engine';
-import { decimalOf, EXPONENT, otherMark, readAmount } from './amountCells';
+import { DASH, decimalOf, EXPONENT, otherMark, readAmount } from './amountCells';
 import { possibleOrders } from './dateCells';
 import { NAMES_ACCOUNTS, NAMES_TOTAL } from './headings';
 import { SERIAL_DATE } from './historyFile';
-
-/** How the accounting format writes 0. */
-const DASH = /^\W*[-–—]\W*$/;
 
 function dateFault(day, cell, { today, birthDate }) {
   if (!day) return !cell ? 'noDate' : SERIAL_DATE.test(`${cell},`) ? 'serial' : 'badDate';
@@ -31,14 +28,22 @@ const isSplit = (cells, { width, dateColumns, amountColumns, nameColumns }) =>
         ![...dateColumns, ...amountColumns, ...nameColumns].includes(at + 1)),
   );
 
-/** Whether a column tells apart the rows of any one month. */
-function partsAMonth(names, days) {
+/** Whether a column tells apart rows that have the same month and the same `known` name. */
+function partsAMonth(names, days, known) {
   const first = new Map();
   return days.some((day, at) => {
-    const month = day?.slice(0, 7);
+    const month = day?.slice(0, 7) + known[at];
     if (!first.has(month)) first.set(month, names[at]);
     return day && first.get(month) !== names[at];
   });
+}
+
+/** The words around an account that may say what it is: its row's other cells, and the heading of its section. */
+function groupOf({ header, nameColumns, amountColumns }, cells, column) {
+  const section = header.findLast(
+    (title, at) => title && at < column && !amountColumns.includes(at),
+  );
+  return [section, ...nameColumns.map((at) => cells[at])].join(' ');
 }
 
 /** Settles what the file leaves open. It gives null while any of the `questions` that it adds is unanswered. */
@@ -74,11 +79,13 @@ function* settle(table, answers, { today, symbol, region }, questions) {
   const { days } = order;
 
   const titled = nameColumns.filter((at) => NAMES_ACCOUNTS.test(header[at]));
-  const possible =
-    titled.length > 0 ? [] : nameColumns.filter((at) => partsAMonth(cellsOf(at), days));
+  const namesBy = (some) => rows.map(({ cells }) => some.map((at) => cells[at]).join());
+  const possible = nameColumns.filter(
+    (at) => !titled.includes(at) && partsAMonth(cellsOf(at), days, namesBy(titled)),
+  );
   const naming = choose('nameColumn', [
-    ...possible.map(asOption),
-    { value: 'none', columns: titled },
+    ...possible.map((at) => ({ ...asOption(at), columns: [...titled, at] })),
+    { ...(titled.length > 0 ? asOption(titled.at(-1)) : { value: 'none' }), columns: titled },
   ])?.columns;
   if (!naming) return null;
   const columns =
@@ -115,6 +122,8 @@ export function* readAccounts(table, answers, context) {
   const style = { decimal, symbol: context.symbol };
   const [isByRow, isByColumn] = [naming.length > 0, columns.length > 1];
 
+  // A block of accounts may have its date on the first row only. One undated row at the end is a footer.
+  const hasBlocks = dateCells.filter(Boolean).length * 2 <= dateCells.length;
   let day = null;
   for (const [at, { number: row, cells }] of table.rows.entries()) {
     if (at % 100 === 0) yield;
@@ -122,8 +131,7 @@ export function* readAccounts(table, answers, context) {
       .map((column) => cells[column])
       .filter(Boolean)
       .join(' · ');
-    // A block of accounts may have its date on the first row only.
-    if (dateCells[at] || !rowName || NAMES_TOTAL.test(rowName)) day = days[at];
+    if (dateCells[at] || !hasBlocks || !rowName || NAMES_TOTAL.test(rowName)) day = days[at];
     const read = columns.map((column) =>
       (isByRow || isByColumn) && DASH.test(cells[column])
         ? { amount: 0 }
@@ -143,14 +151,24 @@ export function* readAccounts(table, answers, context) {
       const isBlank = kind === 'noTotal';
       if (isBlank && isByColumn) return;
       if (kind && badRows.at(-1)?.row !== row) badRows.push({ row, kind, cell });
-      if (isBlank && !isByRow) return;
+      if (isBlank) return;
       const key = isByRow ? rowName.toLowerCase().replace(/\s+/g, ' ') : columns[place];
       if (!accounts.has(key))
-        accounts.set(key, { key, name: rowName || table.header[key] || '', entries: [] });
+        accounts.set(key, {
+          key,
+          name: rowName || table.header[key] || '',
+          group: groupOf(table, cells, columns[place]),
+          entries: [],
+        });
       accounts.get(key).entries.push({ row, day, amount: fault ? NaN : amount });
     });
     if (accounts.size > MAX_ACCOUNTS)
       return { questions, accounts: [], badRows: [{ row, kind: 'tooManyAccounts' }] };
   }
-  return { questions, accounts: [...accounts.values()], badRows };
+  return {
+    questions,
+    accounts: [...accounts.values()].sort((a, b) => (isByRow ? 0 : a.key - b.key)),
+    badRows,
+    isByColumn,
+  };
 }
