@@ -100,6 +100,16 @@ describe('no screen says that work has ended when it has not, or the reverse', (
     expect(routesWith(seen, /You have stopped working/)).toContain('Milestones');
   });
 
+  test('someone who has stopped, and works part-time', async () => {
+    const seen = await readEveryScreen(
+      makeSaved({ profile: { stoppedOn: TODAY }, events: [pay()] }),
+    );
+    expect(matching(seen, /You have stopped working/)).toEqual([]);
+    expect(routesWith(seen, /You work part-time until 50/)).toEqual(
+      expect.arrayContaining(['Dashboard', 'Milestones', 'Odds']),
+    );
+  });
+
   test('the age goal and Compare go by part-time work too', async () => {
     await user.launch(makeSaved({ events: [pay()], plans: [makeKept()] }));
     user.reads('fi-date', 'July 2040');
@@ -242,7 +252,7 @@ describe('what holds the date back', () => {
     await user.launch(makeSaved());
     await settle(2000);
     user.reads('odds', /%$/);
-    user.lacks(/^Even stopping sooner/);
+    user.lacks(/^Even stopping/);
   });
 });
 

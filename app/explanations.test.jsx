@@ -26,7 +26,7 @@ test('a target that only tax and a lock move is not said to weigh later years', 
 test('Coast says that it does without part-time pay', async () => {
   await user.launch(savedLife(lifeNamed('39, coast')));
   await user.tap(/^Year by year/);
-  user.sees(/pay after you stop, which Coast does without/);
+  user.sees(/pay after that age, which Coast does without/);
 });
 
 test('the lock card counts what was paid in, and says what moving money may cost', async () => {

@@ -13,8 +13,8 @@ test('pay that ends at 60 does not make a plan reached, nor its Coast', async ()
   user.reads('fi-date', 'August 2032');
   user.reads('chip-coast', /Aug 2032/);
   await user.tap(/^Year by year/);
-  user.sees(/For you, each year after you stop counts about 4% less/);
-  user.sees(/as much as stopping altogether, so Coast needs just that: \$464,628 today/);
+  user.sees(/For you, each year after you go part-time counts about 4% less/);
+  user.sees(/as much as going part-time now, so Coast needs just that: \$464,628 today/);
   await user.tap('Back');
   await user.tap('Milestones');
   user.reads('milestone-coast', /projected.*comes with Full.*August 2032.*\$464,628/);
@@ -43,7 +43,7 @@ test('a lock raises the target, says what it costs, and its remedy keeps its pro
   user.reads('chip-halfway', /Jul 2035/);
   user.reads('lock-cost', /^Locked accounts cost you 5 y 1 m.*after you stop−4 y 11 m.*allow it/);
   await user.tap(/^Year by year/);
-  user.reads('target-parts', /Plus extra that is locked away\+\$[\d,]+Your target\$1,781,252/);
+  user.reads('target-parts', /Extra that is locked away\+\$[\d,]+Your target\$1,781,252/);
   user.sees(/To stop in January 2045, you need \$[\d,]+ to last until December 2051/);
   await user.tap('Back');
 

@@ -1,7 +1,7 @@
 // The service worker: launches with no network, and the change from one release to the next.
 import { expect } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
-import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import sirv from 'sirv';
 import { addAccount, completeSetup } from '../testing/journeys/steps';
@@ -32,16 +32,19 @@ const test = base.extend({
 const bundleOf = (folder) =>
   /src="(.*?\.js)"/.exec(readFileSync(path.join(folder, 'index.html'), 'utf8'))[1];
 
-/** A copy of the export in which one label differs, and so the bundle's name does too. */
+/** A copy of the export in which one label differs, and so the names of its scripts do too. */
 function makeRelease(folder, oldLabel, newLabel) {
   cpSync('dist', folder, { recursive: true });
-  const oldBundle = bundleOf(folder);
-  const newBundle = oldBundle.replace('index-', 'index-next-');
-  const read = (file) => readFileSync(path.join(folder, file), 'utf8');
-  const write = (file, text) => writeFileSync(path.join(folder, file), text);
-  write(newBundle, read(oldBundle).replaceAll(oldLabel, newLabel));
-  write('index.html', read('index.html').replace(oldBundle, newBundle));
-  rmSync(path.join(folder, oldBundle));
+  const renamed = (text) => text.replace(/(index|laterCode)-(?=[0-9a-f]{32})/g, '$1-next-');
+  const scripts = path.join(folder, path.dirname(bundleOf(folder)));
+  for (const file of [
+    ...readdirSync(scripts).map((name) => path.join(scripts, name)),
+    path.join(folder, 'index.html'),
+  ]) {
+    const text = readFileSync(file, 'utf8');
+    rmSync(file);
+    writeFileSync(renamed(file), renamed(text).replaceAll(oldLabel, newLabel));
+  }
   execFileSync(process.execPath, ['scripts/serviceWorker.js', folder]);
   return folder;
 }

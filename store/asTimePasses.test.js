@@ -68,7 +68,7 @@ describe('there is one now', () => {
     const user = await known({ account: { balance: 990000 } });
     await user.comeBackOn('2027-09-06');
     const { projection, shift } = dialPreview(user.state(), { mode: 'extraMonthly', value: 50 });
-    expect([isDue(user.projection()), isDue(projection), shift.kind]).toEqual([true, true, 'kept']);
+    expect([isDue(user.projection()), isDue(projection), shift.kind]).toEqual([true, true, 'same']);
     expect(user.state().milestones.map(({ kind }) => kind)).not.toContain('full');
     await user.checkIn();
     expect(user.projection().isReached).toBe(true);

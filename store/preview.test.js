@@ -13,7 +13,7 @@ test.each(['2048-03-06', '2048-04-06', '2050-01-06'])(
   'on %s, with the date passed and no new balance, saving more is no delay',
   (today) => {
     const { shift } = dialPreview(stateOn(today), { mode: 'extraMonthly', value: 500 });
-    expect(shift).toEqual({ kind: 'kept' });
+    expect(shift).toEqual({ kind: 'same' });
   },
 );
 

@@ -1,5 +1,8 @@
 // The dev server's side of the offline web build. `e2e/offline.spec.js` has the export's.
 import { keepOffline } from './keepOffline.web';
+import { fetchLaterCode } from './Later.web';
+
+jest.mock('./Later.web', () => ({ fetchLaterCode: jest.fn() }));
 
 test.each([
   ['the dev server registers no worker', true, []],
@@ -15,4 +18,5 @@ test.each([
   });
   keepOffline();
   expect(register.mock.calls).toEqual(registered);
+  expect(fetchLaterCode).toHaveBeenCalledTimes(registered.length);
 });

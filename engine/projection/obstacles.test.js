@@ -29,6 +29,7 @@ test('a cost that outruns saving is short from its first month, and most at its 
     unpaid: plan.events,
     date: '2027-02-01',
     deepens: true,
+    isLocked: false,
     missing: expect.closeTo(24 * 500, 4),
   });
 });

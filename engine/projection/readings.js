@@ -34,7 +34,7 @@ export const shownBalanceAt = (projection, monthIndex) =>
 
 /** Whether the total has passed the target of a date that is still to come. */
 export const isHeldBack = ({ fiMonthIndex, fiNumber, total, run }) =>
-  fiMonthIndex > 0 && covers(Math.min(total, run.states[0].total), fiNumber);
+  fiMonthIndex > 0 && total > 0 && covers(Math.min(total, run.states[0].total), fiNumber);
 
 /** Whether the entered balances pass that target, though the plan has spent some of them since. */
 export const isOvertaken = (projection) =>

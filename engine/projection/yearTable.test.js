@@ -41,7 +41,11 @@ test('rows add up, and the headline month is in the row whose period holds it', 
 });
 
 test('the target in the money of its year', () => {
-  expect(inflatedTarget({ fiNumber: 1000, fiMonthIndex: 24 }, 10)).toBeCloseTo(1210, 6);
+  expect(inflatedTarget({ fiNumber: 1000, fiMonthIndex: 24, plan: {} }, 10)).toBeCloseTo(1210, 6);
+  // A year on, the target is still in the money of a year ago.
+  expect(
+    inflatedTarget({ fiNumber: 1000, fiMonthIndex: 12, plan: { priceRise: 1.1 } }, 10),
+  ).toBeCloseTo(1210, 6);
   expect(inflatedTarget({ fiNumber: 1000, fiMonthIndex: null }, 10)).toBeNull();
 });
 

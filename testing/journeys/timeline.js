@@ -109,7 +109,7 @@ export const timeline = {
     // The pension covers 192 of the 300 months that are weighed, and the rent 30.
     await user.reads(
       'target-parts',
-      '25 × spending of $40,000$1,000,000Less State pension−$320,000Plus Roof+$30,000Less Rent−$15,000Your target$695,000',
+      '25 × spending of $40,000$1,000,000State pension−$320,000Roof+$30,000Rent−$15,000Your target$695,000',
     );
 
     // The table ends on the date, so it takes a plan with some years of work ahead.

@@ -122,7 +122,7 @@ export default function YearTable() {
   // Each column fits its longest cell. Where five do not fit side by side, each year is stacked.
   const all = names.map((name) => {
     const ems = Math.max(emsOf(HEADINGS[name]), ...rows.map(({ cells }) => emsOf(cells[name])));
-    return { name, width: TYPE.caption.size * textScale * ems + 4 };
+    return { name, width: TYPE.caption.size * textScale * ems + 2 };
   });
   const columns = [all, all.filter(({ name }) => !EXTRAS.includes(name))].find(
     (some) => some.reduce((sum, { width }) => sum + width, 0) <= cardWidth,

@@ -44,12 +44,12 @@ function Reading({ frame, x }) {
   const left = frame.xOf(month);
   const top = frame.yOf(clampTo(balance, { min: 0, max: frame.top }));
   // The line goes on past the date as if full-time work did, and "Will it last?" has the other story.
-  const notes = [
-    month > (projection.fiMonthIndex ?? Infinity) && 'if you work on as now',
+  const target =
     hasMovingTarget(projection) &&
-      `${format.neededMoney(targetAt(projection, month))} needed to ${stepOf(projection, month).verb}`,
-  ].filter(Boolean);
-  const below = notes.length > 0 ? `\n${notes.join(' · ')}` : '';
+    `${format.neededMoney(targetAt(projection, month))} needed to ${stepOf(projection, month).verb}`;
+  const note =
+    month > (projection.fiMonthIndex ?? Infinity) ? 'if you work on past your date' : target;
+  const below = note ? `\n${note}` : '';
   const events = eventStarts(plan.events, projection)
     .filter(({ monthIndex }) => Math.round(monthIndex / 12) === Math.round(month / 12))
     .map(({ event }) => inSentence(event.name));

@@ -69,7 +69,7 @@ test('it opens two years before the date, keeps its age, and drops advice that n
   user.reads('goal', /44Either of these is enough/);
   user.lacks(/^Earn/);
   await aimFor(40, 44);
-  user.reads('goal', /40Stopping by 40 would ask too much.*together\.$/);
+  user.reads('goal', /40Getting there by 40 would ask too much.*together\.$/);
 });
 
 test('the age holds after its answer is applied, with no room to spare', async () => {
@@ -91,7 +91,7 @@ test('a reached plan offers the spending that keeps it reached', async () => {
 
 test('a reached plan says so, from the next birthday', async () => {
   await user.launch(makeSaved({ account: { balance: 2000000 } }));
-  user.reads('movers', /For now, small changes leave you with enough to stop/);
+  user.reads('movers', /For now, small changes leave you with enough/);
   await user.tap('Get there by an age');
   user.reads('goal', /31You are there already/);
   expect(user.control('A year younger')).toBeDisabled();

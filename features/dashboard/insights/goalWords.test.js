@@ -34,7 +34,7 @@ test('advice that no one could take is left out, and the lead is true of what is
   expect(modesFor(43, { profile: { annualIncome: 64000 } })).toEqual(['spending']);
   expect(wordsFor(43, { profile: { annualIncome: 64000 } }).lead).toBe('This would get you there.');
   expect(wordsFor(32)).toEqual({
-    lead: 'Stopping by 32 would ask too much of any one change. Try a later age, or a few smaller changes together.',
+    lead: 'Getting there by 32 would ask too much of any one change. Try a later age, or a few smaller changes together.',
     rows: [],
   });
 });

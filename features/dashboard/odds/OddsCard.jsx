@@ -46,7 +46,7 @@ function rowsOf({ preview: { projection }, range, backtest, sooner }, format) {
     ...lastedRows(projection, backtest, format),
     sooner && {
       testID: 'odds-sooner',
-      text: `Even ${stepOf(projection, sooner.monthIndex).doing} sooner, at ${ageIn(projection, sooner.monthIndex)}, lasted in`,
+      text: `Even ${stepOf(projection, sooner.monthIndex).doing} at ${ageIn(projection, sooner.monthIndex)} lasted in`,
       value: format.percent(lastedPctOf(sooner)),
       tone: 'good',
     },
@@ -81,7 +81,7 @@ export default function OddsCard() {
         {rows.map(({ testID, text, value, tone }) => (
           <WrapRow key={testID}>
             <AppText variant="small">{text}</AppText>
-            <AppText testID={testID} variant="label" tone={tone}>
+            <AppText testID={testID} variant="label" tone={tone} style={styles.value}>
               {value}
             </AppText>
           </WrapRow>
@@ -96,5 +96,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm, paddingTop: SPACE.mid },
   top: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
+  value: { marginLeft: 'auto' },
   rows: { gap: SPACE.sm },
 });

@@ -59,7 +59,7 @@ test('a Halfway date that has arrived is due, though the balances are a day old'
 test('a date that has arrived is exported as due, and no preview is dated in the past', async () => {
   // 990,000 gets there in March. Only a balance can show that.
   await launchOn('2027-03-01', { balance: 990000 });
-  user.reads('movers', /^(?!.*\+\d+ m).*leave your date where it is/);
+  user.reads('movers', /by an ageWithdraw a safer/);
   const lift = await user.holdDial(0, 1);
   await lift();
   user.reads('fi-date', 'Due now');
@@ -151,7 +151,7 @@ test('a right-to-left name is fenced off in the table and in the target', async 
   await user.launch(makeSaved({ events: [makeEvent({ name: 'פנסיה', fromAge: 35 })] }));
   await user.tap(/^Year by year/);
   user.sees('\u200e\u2068פנסיה\u2069 starts');
-  user.sees('Less \u200e\u2068פנסיה\u2069');
+  user.sees('\u200e\u2068פנסיה\u2069');
 });
 
 test('the chips run in date order', async () => {

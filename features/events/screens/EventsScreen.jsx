@@ -2,12 +2,14 @@
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback } from 'react';
+import { kindOf } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import Prompt from '@/shared/components/cards/Prompt';
 import Page from '@/shared/components/layout/Page';
 import PageHeader from '@/shared/components/layout/PageHeader';
 import RowList from '@/shared/components/layout/RowList';
 import Caption from '@/shared/components/text/Caption';
+import { sentences } from '@/shared/constants/wording';
 import { useHasPreview, usePlan } from '@/store/selectors';
 import EventRow from '../components/EventRow';
 import EventsResult from '../components/EventsResult';
@@ -16,14 +18,12 @@ const WORDS = {
   working: {
     invitation:
       "Add money that starts or stops at an age: a pension, a mortgage that ends, children's costs, a career break or a big purchase. You will see what each does to your date.",
-    footnote:
-      'Each figure is how far that event moves your date. Switch one off to try life without it.',
+    footnote: 'Each figure is how far that event moves your date.',
   },
   stopped: {
     invitation:
       'Add money that starts or stops at an age: a pension, a mortgage that ends, care or a big purchase. You will see what each does to what you can spend.',
-    footnote:
-      'Each figure is how that event changes what you can spend. Switch one off to try life without it.',
+    footnote: 'Each figure is how that event changes what you can spend.',
   },
 };
 
@@ -45,7 +45,12 @@ export default function EventsScreen({ navigation }) {
     </Prompt>
   );
 
-  const footnote = <Caption center>{words.footnote}</Caption>;
+  const hasSwitch = events.some((event) => !kindOf(event).isLoan);
+  const footnote = (
+    <Caption center>
+      {sentences(words.footnote, hasSwitch && 'A switch tries life without one.')}
+    </Caption>
+  );
 
   return (
     <Page>

@@ -20,8 +20,18 @@ async function add(choice, parts) {
 }
 
 test.each([
-  [/^Pension/, { kind: 'income', per: 'year', fromAge: 67, untilAge: null }],
-  [/^Part-time/, { kind: 'income', per: 'year', fromAge: 'stop', untilAge: null, forYears: 5 }],
+  [/^Pension/, { choice: 'pension', kind: 'income', per: 'year', fromAge: 67, untilAge: null }],
+  [
+    /^Part-time/,
+    {
+      choice: 'partTime',
+      kind: 'income',
+      per: 'year',
+      fromAge: 'stop',
+      untilAge: null,
+      forYears: 5,
+    },
+  ],
   [
     /^A mortgage/,
     { kind: 'paymentEnds', per: 'month', fromAge: 45, untilAge: null, risesWithInflation: false },
@@ -30,7 +40,10 @@ test.each([
   [/^Saving more/, { kind: 'saveMore', per: 'month', fromAge: 31, untilAge: null }],
   [/^Saving less/, { kind: 'saveLess', per: 'month', fromAge: 31, untilAge: 33 }],
   [/^Spending less/, { kind: 'spendLess', per: 'year', fromAge: 80, untilAge: null }],
-  [/^A career break/, { kind: 'careerBreak', per: 'month', fromAge: 31, untilAge: 32 }],
+  [
+    /^A career break/,
+    { choice: 'careerBreak', kind: 'careerBreak', per: 'month', fromAge: 31, untilAge: 32 },
+  ],
   [/^A big purchase/, { kind: 'purchase', per: null, fromAge: 35, untilAge: null }],
   [/^A windfall/, { kind: 'windfall', per: null, fromAge: 40, untilAge: null }],
 ])('%s needs only an amount, and is stored with all of its fields', async (choice, fields) => {
@@ -65,9 +78,9 @@ test('the form shows the month of an age, and the date as it is typed, and saves
 test('an amount that does not rise is asked for as what will be paid, with its worth', async () => {
   await add(/^Pension/);
   await user.type('Amount, after tax', '20k');
-  user.sees("In today's money");
+  user.sees(/^In today's money/);
   await user.tap('Rises with inflation');
-  user.lacks("In today's money");
+  user.lacks(/^In today's money/);
   // 20,000 ÷ 1.03^37 is 6,699.66.
   user.sees(/^The figure that will really be paid.* worth about \$6,700 a year in today's money/);
   await user.choose('Starts', 'Now');
@@ -224,8 +237,9 @@ test('a one-off whose month has come is "due", can be renamed, and is settled by
 });
 
 test('a payment that has ended takes effect once, however often Save is pressed', async () => {
-  await user.launchOn('Accounts', makeSaved({ events: [loan(30), ROOF] }));
-  await user.tap('Update balances');
+  await user.launchOn('Accounts', makeSaved({ events: [loan(30.08), ROOF] }));
+  await user.comeBackAt('2027-02-06T18:00:00Z');
+  await user.tap(/Update balances$/);
   user.holds('Annual spending', '$36,400');
   await user.type('Index funds', '101,000');
   const release = device.storage.stall('setItem');
@@ -255,7 +269,8 @@ test('a 101st event is refused', async () => {
 });
 
 test('spending that is typed once a loan has ended is simply the true figure', async () => {
-  await openWith({ events: [loan(30)] });
+  await openWith({ events: [loan(30.08)] });
+  await user.comeBackAt('2027-02-06T18:00:00Z');
   await user.open('Profile');
   await user.type('Annual spending', '36,500');
   await user.tap('Save');
@@ -289,7 +304,9 @@ test('a break that has begun stays an event, and a contribution says that it is 
 });
 
 test('years wait while the start is an age, and give way to an end at an age', async () => {
-  await add(/^Part-time/);
+  await add(/^Pension/);
+  await user.choose('Starts', 'When I stop');
+  await user.choose('Ends', 'After some years');
   user.lacks("Partner's");
   await user.type(AMOUNT, '9000');
   await user.type('For how many years', '2½');
@@ -297,7 +314,7 @@ test('years wait while the start is an age, and give way to an end at an age', a
   user.lacks('For how many years');
   await user.choose('Starts', 'When I stop');
   await user.tap('Save');
-  await user.tap(/^Part-time work, \$9,000 a year for 2\.5 years once you stop/);
+  await user.tap(/^Pension, \$9,000 a year for 2\.5 years from your date/);
   await user.choose('Ends', 'At an age');
   await user.type('Ends at age', '60');
   await user.tap('Save');

@@ -30,6 +30,8 @@ function amountOf(event, money) {
   const { isOnce, pausesSaving } = kindOf(event);
   if (isOnce) return money(amount);
   const regular = `${money(amount)}${CHANGE_WORDS[kind] ?? ''} ${PER_WORDS[per]}`;
+  // A loan that has ended keeps its name, and "Mortgage, $1,000 more a month" would read as a payment.
+  if (kind === 'saveMore') return `Saving ${regular}`;
   if (!pausesSaving) return regular;
   return amount > 0 ? `No saving, and ${regular} to live on` : 'No saving';
 }

@@ -3,13 +3,15 @@ import { firstReachedOn, MILESTONE_KINDS } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import LinkCard from '@/shared/components/cards/LinkCard';
 import ValueRow from '@/shared/components/cards/ValueRow';
-import { MILESTONE_NAMES } from '@/shared/constants/wording';
+import { MILESTONE_NAMES, sentences } from '@/shared/constants/wording';
+import { stepOf, workSentence } from '@/shared/utils/dateMeaning';
 import { longDay } from '@/shared/utils/timeFormat';
 import { usePlanStore } from '@/store/planStore';
-import { selectRecords } from '@/store/selectors';
+import { selectRecords, selectSaved } from '@/store/selectors';
 
 export default function PassedMilestones({ stoppedOn }) {
   const records = usePlanStore(selectRecords);
+  const saved = usePlanStore(selectSaved);
   // A record from after work stopped only dates the day that the plan was entered or changed.
   const passed = MILESTONE_KINDS.filter((kind) => {
     const day = firstReachedOn(records, kind);
@@ -19,8 +21,11 @@ export default function PassedMilestones({ stoppedOn }) {
     <>
       <Card
         testID="passed-milestones"
-        title="You have stopped working"
-        text="Milestones mark the way to stopping, so there are none ahead. What matters now is how long your money lasts."
+        title={stepOf(saved, 0).isPartTime ? 'You have gone part-time' : 'You have stopped working'}
+        text={sentences(
+          workSentence(saved, 0),
+          'There are no milestones ahead. What matters now is how long your money lasts.',
+        )}
         endsInRow
       >
         {passed.map((kind) => (

@@ -57,7 +57,7 @@ test('a long search gives way, stops on leaving, and tries no month twice', asyn
   await user.open('Will it last?');
   await user.tap('In past markets');
   await settle(3000);
-  user.reads('way-later', 'Stopping laternot enough');
+  expect(screen.queryByTestId('way-later')).toBeNull();
   // The months after turning 65 and before turning 100.
   expect(search).toHaveBeenCalledTimes(419);
 
@@ -119,7 +119,7 @@ test('stopping before everything unlocks says so', async () => {
   await user.tap('Stop earlier');
   user.reads('worst', /until a locked account opens/);
   user.reads('way-later', 'Stop 1 year laterJan 2054');
-  user.reads('way-spending', 'Spending lessnot enough');
+  expect(screen.queryByTestId('way-spending')).toBeNull();
 });
 
 test('at 100 there is nothing left to test', async () => {
@@ -138,10 +138,8 @@ test('with no account it asks for one', async () => {
 test('it opens as assumed, and both views keep the month that Now or My date chose', async () => {
   await openAssumed(makeSaved());
   user.reads('lasts-until', 'It lasts past 100');
-  user.reads('stop-detail', "You'd have $762,912 left at 100.");
-  expect(screen.getByTestId('age-99')).toHaveAccessibleName(
-    /You spend \$40,000, .*Left \$762,912$/,
-  );
+  user.reads('stop-detail', "You'd have $763k left at 100.");
+  expect(screen.getByTestId('age-99')).toHaveAccessibleName(/You spend \$40,000, .*Left \$763k$/);
   await user.tap('Now');
   // 100,000 pays 3,333 a month for 31 months at 3.9%.
   user.reads('lasts-until', 'It runs out at 32');
@@ -166,6 +164,7 @@ test("the Dashboard's card opens past markets, which count a wait for a lock apa
 test('a crash cut and fees change the odds, and a bad one changes nothing', async () => {
   const CUT = "In a crash I'd spend less by";
   await openWith(makeSaved());
+  await user.tap('Why? How long crashes last');
   user.sees(/Over these 49 years, that typically meant 14 years of cuts, and 22 years at worst/);
   await user.enter(CUT, '10');
   user.reads('lasted', '95%');
@@ -192,9 +191,11 @@ test('someone who has stopped gets now alone, and the mix with its third of cash
   ];
   const profile = { birthDate: '1965-01-06', stoppedOn: '2026-06-01' };
   await user.launch(makeSaved({ profile, accounts }));
-  user.sees(/Your mix \(50% stocks, 17% bonds, 33% cash\)/);
   user.reads('odds', /^\d+%$/);
   expect(screen.queryByTestId('date-range')).toBeNull();
+  await user.tap(/^How sure is it/);
+  user.sees(/Your mix \(50% stocks, 17% bonds, 33% cash\)/);
+  await user.tap('Back');
 
   await user.tap(/^How sure is it/);
   user.reads('stop', 'From now, at 62');

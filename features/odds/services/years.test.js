@@ -11,8 +11,8 @@ const life = (name) => ({ ...savedLife(lifeNamed(name)), startDay: TODAY });
 const yearsOf = (plan, monthIndex) => yearsAfter({ plan, projection: project(plan), monthIndex });
 
 test.each([
-  ['46', 73, 'It lasts past 100', /^You'd have \$1,655,607 left at 100/],
-  ['46', 60, 'It falls short at 55', /only until a locked account opens.*\$1,071,676 left/],
+  ['46', 73, 'It lasts past 100', /^You'd have \$1\.66M left at 100/],
+  ['46', 60, 'It falls short at 55', /only until a locked account opens.*\$1\.07M left/],
   ['a low return', 372, 'It runs out at 89', /^That is in October 2086/],
   ['all locked', 60, 'It runs out at 42', /^You fall short sooner, at 35,/],
 ])('%s, stopping in month %i: %s', (name, month, headline, detail) => {
