@@ -173,7 +173,7 @@ test.describe('on a short phone', () => {
       );
       await user.reads(
         'shortfall-line',
-        '“School” leaves your savings short in Feb 2032, by $27,000 in all.',
+        '“School” leaves your savings short in Feb 2032, by $27,000 in all, because the rest is locked.',
       );
       await user.reads('runs-out', /the money runs out at 9\d/);
       const [shortfall, runsOut, bar] = await Promise.all(
@@ -277,7 +277,7 @@ test.describe('with a keyboard and a mouse', () => {
     await tabTo(page, 'Inflation slider');
     await press('ArrowLeft', 'ArrowLeft');
     await user.holds('Inflation', '2.8');
-    expect(await user.stored()).toMatchObject({
+    await expect.poll(user.stored).toMatchObject({
       accounts: [{ type: 'hsa', monthlyContribution: 2000 }],
       profile: { extraMonthlySaving: 100 },
       assumptions: { inflationPct: 2.8 },

@@ -305,11 +305,19 @@ export async function tourPast(user, saved, look) {
 
   const rows = ['Date,Saved,Total', '1/10/2026,5,9999999999', '1/11/2026,5,7', '1/12/2026,5,?'];
   await user.pickFile('Import history', rows.join('\n'));
-  await user.tap(/^Total /);
   await look('import-questions');
   await user.tap(/^Day first/);
   await user.sees(/^You have another total/);
   await look('import');
+  await user.tap('Back');
+
+  await user.pickFile(
+    'Import history',
+    'Date,Funds,House,Mortgage\n2026-08-31,90000,400000,250000\n2026-09-30,91000,,249000',
+  );
+  await user.tap(/^A debt/);
+  await user.sees(/is carried forward$/);
+  await look('import-accounts');
 }
 
 export async function tourProblems(user, look) {

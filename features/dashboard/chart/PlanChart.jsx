@@ -11,6 +11,7 @@ import {
   targetAt,
 } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
+import AfterFirstFrame from '@/shared/components/layout/AfterFirstFrame';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -106,7 +107,9 @@ export default function PlanChart({ mostHeight = Infinity }) {
         <AgeAxis frame={frame} projection={saved} />
         <LuckBand frame={frame} />
         <LiveLine frame={frame} saved={saved} />
-        <ChartProbe frame={frame} />
+        <AfterFirstFrame>
+          <ChartProbe frame={frame} />
+        </AfterFirstFrame>
       </View>
     </View>
   );

@@ -25,7 +25,7 @@ const CARD_EDGES = { working: GAP + 22, stopped: GAP + 34 };
  * The chart shrinks to `small` before anything else gives way, and to `least` after all else has.
  * That of someone who has stopped has one row of labels fewer.
  */
-const CHART = { small: 120, least: 108, plainLeast: 84 };
+const CHART = { small: 120, least: 108, plainLeast: 72 };
 
 /** With less room than this for the chart, not even the dial would come into view. */
 const HOPELESS = 40;

@@ -64,7 +64,7 @@ test('a date that has arrived is exported as due, and no preview is dated in the
   await lift();
   user.reads('fi-date', 'Due now');
   expect(await openSnapshot()).toHaveTextContent(
-    /1 March 2027\sBalances from 31 January 2027Your date to stop working isDue now/,
+    /1 March 2027\sBalances from 31 January 2027\sOlder balances count as estimatesYour date to stop working isDue now/,
   );
 });
 

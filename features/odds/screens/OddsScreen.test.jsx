@@ -139,7 +139,9 @@ test('it opens as assumed, and both views keep the month that Now or My date cho
   await openAssumed(makeSaved());
   user.reads('lasts-until', 'It lasts past 100');
   user.reads('stop-detail', "You'd have $763k left at 100.");
-  expect(screen.getByTestId('age-99')).toHaveAccessibleName(/You spend \$40,000, .*Left \$763k$/);
+  expect(screen.getByTestId('age-99')).toHaveAccessibleName(
+    /You spend \$40k, Growth .*Left \$763k$/,
+  );
   await user.tap('Now');
   // 100,000 pays 3,333 a month for 31 months at 3.9%.
   user.reads('lasts-until', 'It runs out at 32');

@@ -21,6 +21,7 @@ import { useOneAtATime } from '@/shared/hooks/useOneAtATime';
 import { useWork } from '@/shared/hooks/useWork';
 import { tellProblem, tellSuccess } from '@/shared/services/messages';
 import { ask } from '@/shared/services/questions';
+import { QUESTION_LOOK } from '@/shared/utils/saveWords';
 import { longMonth } from '@/shared/utils/timeFormat';
 import { putTotals } from '@/store/edits';
 import { save, usePlanStore } from '@/store/planStore';
@@ -147,7 +148,7 @@ export default function ImportScreen({ route }) {
     // Nothing in a heading proves that its column is an account.
     const isUnproven =
       wanted.length > 0 && found.isByColumn && !read.ownName && accounts.length > 1;
-    if (isUnproven && !(await ask(sumQuestion(accounts, format)))) return;
+    if (isUnproven && !(await ask({ ...QUESTION_LOOK, ...sumQuestion(accounts, format) }))) return;
     if (wanted.length > 0 && !(await save(putTotals(wanted, { replaces })))) return;
     tellSuccess(
       wanted.length > 0

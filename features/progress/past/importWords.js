@@ -2,7 +2,6 @@
 import { MAX_ACCOUNTS, MAX_ENTRIES } from '@/engine';
 import { quoted, quotedName } from '@/shared/constants/wording';
 import { eventNames } from '@/shared/utils/resultWords';
-import { QUESTION_LOOK } from '@/shared/utils/saveWords';
 import { longMonth, shortDay } from '@/shared/utils/timeFormat';
 import { PLAN_NAME } from './headings';
 import { MAX_FILE_MB } from './historyFile';
@@ -138,7 +137,6 @@ export function sumQuestion(accounts, format) {
     .filter(({ isOn }) => isOn)
     .map((one) => ({ name: accountName(one, format) }));
   return {
-    ...QUESTION_LOOK,
     title: 'Are these all accounts?',
     text: `Each total is made of ${eventNames(names, 12)}. If one is a goal, a subtotal or a deposit, switch it off first.`,
     confirmLabel: 'Yes, save it',
