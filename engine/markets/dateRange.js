@@ -11,31 +11,37 @@ const januaryCount = () => Math.ceil(startCount() / 12);
  * ends of the middle 8 in 10 of the runs' balances, for every twelfth month up to `bandMonth`, if given.
  */
 export function* rangeOf({ plan, targets, fiMonthIndex }, bandMonth = -1) {
-  const { run, schedule, knownTargets } = targets;
+  const { run, schedule } = targets;
   const { lastMonth } = schedule;
   const { months, mean } = mixOf(leverOf(plan, 'stockSharePct'));
   const growths = months.map((growth) => growth * (run.growth / mean));
   const pools = poolsOf(plan.accounts);
   const totals = Array.from({ length: Math.floor(bandMonth / 12) + 1 }, () => []);
 
+  // Most months of a run are far below their target, and the band has no use for them either.
+  const isInBand = (month) => month <= bandMonth && month % 12 === 0;
+  const floors = [];
+  const floorIn = (month) =>
+    (floors[month] ??= isInBand(month) ? -Infinity : targetIn(targets, month) - MARGIN);
+
   /** The date for a start in a month of the record, or Infinity. It adds to `totals` on the way. */
   function dateFrom(start) {
     const ledger = openLedger(pools, plan, schedule);
     let date = Infinity;
     function visit(month, total) {
-      if (month <= bandMonth && month % 12 === 0) totals[month / 12].push(total);
-      const isNear = month < date && !(total + MARGIN < knownTargets[month]);
+      if (isInBand(month)) totals[month / 12].push(total);
+      const isNear = month < date && total >= floorIn(month);
       if (isNear && covers(total, requiredIn(targets, month, ledger.rows))) date = month;
       return month >= date && month >= bandMonth;
     }
-    if (!visit(0, ledger.firstTotal)) work(ledger, lastMonth, growths, start, visit);
+    if (!visit(0, ledger.firstTotal)) work(ledger, lastMonth, growths, start, visit, floors);
     return date;
   }
 
   // Otherwise the first start would have to weigh all these months in one piece.
   for (let month = 0; month <= (fiMonthIndex ?? lastMonth); month++) {
     if (month % 12 === 0) yield;
-    targetIn(targets, month);
+    floorIn(month);
   }
   const dates = [];
   for (let january = 0; january < januaryCount(); january++) {

@@ -75,10 +75,18 @@ export function coastOf(plan, targets, lastMonth) {
       : steady + (amount - grown) / growth ** months;
   }
 
+  // Going through the rows is slow, so it waits until the total could do it at the best of their rates.
+  const bestGrowth = Math.max(growth, ...run.rows.map(({ ownGrowth }) => ownGrowth));
+  function isMetIn(month) {
+    const { total } = stateAt(run, month);
+    return (
+      covers(total, wanted[month] / bestGrowth ** (coastMonth - month)) &&
+      covers(total, numberIn(month))
+    );
+  }
+
   return {
     number: Math.min(numberIn(0), requiredIn(targets, 0)),
-    monthIndex: firstMonth(0, Math.min(coastMonth - 1, lastMonth), (month) =>
-      covers(stateAt(run, month).total, numberIn(month)),
-    ),
+    monthIndex: firstMonth(0, Math.min(coastMonth - 1, lastMonth), isMetIn),
   };
 }

@@ -64,13 +64,6 @@ function share(rows, amount) {
   return amount - moved;
 }
 
-/** Step 5: puts loose money into the open accounts, or takes it from them. What is missing is the shortfall. */
-function place(ledger, loose) {
-  const { invested, steady } = ledger;
-  const missing = share(invested, loose);
-  ledger.shortfall = 0 - (missing < 0 && steady.length > 0 ? share(steady, missing) : missing);
-}
-
 /**
  * The ledger in month 0.
  * @param {object[]} accounts Each gets a row, in this order. Other savings follow, if they can ever hold anything.
@@ -95,7 +88,8 @@ export function openLedger(accounts, { assumptions, otherSavings = 0 }, schedule
     unplaced: 0,
   };
   openRows(ledger, 0);
-  if (otherSavings < 0) place(ledger, otherSavings);
+  if (otherSavings < 0)
+    ledger.shortfall = 0 - share(ledger.steady, share(ledger.invested, otherSavings));
   return ledger;
 }
 
@@ -105,19 +99,23 @@ export function openLedger(accounts, { assumptions, otherSavings = 0 }, schedule
  *   After its end, the list begins again.
  * @param {(month: number, total: number, putIn: number, events: number) => boolean | void} [visit] Is given each
  *   month, with its contributions and extra saving, and its recurring events. True abandons the ledger there.
+ * @param {number[]} [floors] By month: a total below this is of no interest, and is not visited.
  */
-export function work(ledger, lastMonth, growths, start, visit) {
+export function work(ledger, lastMonth, growths, start, visit, floors = []) {
   const { schedule, rows } = ledger;
   const rowCount = rows.length;
   const growthCount = growths.length;
   const leftByInflation = fixedWorthIn(schedule, 1);
-  let { month } = ledger;
+  let { month, shortfall, unplaced } = ledger;
+  let next = (start + month) % growthCount;
 
   // Each round is some months in which no event, lock or raise changes what is paid.
   while (month < lastMonth) {
     if (month === ledger.stretch.to) ledger.stretch = ledger.stretch.next;
     if (month + 1 === ledger.nextOpening) openRows(ledger, month + 1);
     const { to, saves, working, workingFixed, windfall, purchase } = ledger.stretch;
+    const { invested, steady } = ledger;
+    const hasSteady = steady.length > 0;
     const { savingGrowth, monthsSinceRaise } = schedule;
     const years = Math.floor((month + monthsSinceRaise) / 12);
     const nextRaise = savingGrowth === 1 ? Infinity : 12 * (years + 1) - monthsSinceRaise;
@@ -128,7 +126,9 @@ export function work(ledger, lastMonth, growths, start, visit) {
     let fixed = workingFixed && workingFixed * fixedWorthIn(schedule, month);
 
     while (month < end) {
-      const growth = growths[(start + month++) % growthCount];
+      month++;
+      if (next === growthCount) next = 0;
+      const growth = growths[next++];
       const events = working + fixed;
       fixed *= leftByInflation;
 
@@ -147,20 +147,24 @@ export function work(ledger, lastMonth, growths, start, visit) {
         total += row.balance = balance;
       }
 
-      if (loose !== 0 || ledger.shortfall !== 0 || month === to) {
-        ledger.unplaced += loose < 0 ? -loose : loose;
-        total += loose -= ledger.shortfall;
+      if (loose !== 0 || shortfall !== 0 || month === to) {
+        unplaced += loose < 0 ? -loose : loose;
+        total += loose -= shortfall;
         // Step 4: one-offs. A purchase takes steady money first.
         if (month === to) {
-          loose += windfall + share(ledger.steady, -purchase);
+          loose += windfall + share(steady, -purchase);
           total += windfall - purchase;
-          ledger.unplaced += windfall + purchase;
+          unplaced += windfall + purchase;
         }
-        place(ledger, loose);
+        // Step 5: the open accounts take the loose money, or give it. What is missing is the shortfall.
+        const missing = share(invested, loose);
+        ledger.shortfall = shortfall =
+          0 - (missing < 0 && hasSteady ? share(steady, missing) : missing);
       }
-      if (visit?.(month, total, putIn, events)) return;
+      if (!(total < floors[month]) && visit?.(month, total, putIn, events)) return;
     }
     ledger.month = month;
+    ledger.unplaced = unplaced;
   }
 }
 
