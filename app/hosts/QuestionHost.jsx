@@ -11,13 +11,13 @@ import Later from '../launch/Later';
 
 function QuestionSheet({
   icon,
-  tone = 'bad',
+  tone,
   title,
   text,
   choice,
   option,
   isEven,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   confirmLabel,
   answer,
 }) {

@@ -1,8 +1,7 @@
 // What a field must say about the events that bear on it, so that nothing is counted twice or left out.
 import { kindOf, loansOf, runningEvents } from '@/engine';
+import { sentences } from '../constants/wording';
 import { eventNames } from './resultWords';
-
-const sentences = (...parts) => parts.filter(Boolean).join(' ') || null;
 
 const runningIn = (plan, today, part) =>
   runningEvents(plan, today).filter((event) => kindOf(event).changes === part);

@@ -1,5 +1,5 @@
 // Dates, ages and spans of time, in words.
-import { dayOfMonth, monthNumberOf, yearOf } from '@/engine';
+import { dayOfMonth, dayOfMonthIndex, monthNumberOf, yearOf } from '@/engine';
 
 // date-fns' `format` parses its pattern on each call, and a dial step writes four dates.
 const MONTHS =
@@ -10,6 +10,11 @@ const monthName = (day) => MONTHS[monthNumberOf(day) % 12];
 
 export const longMonth = (day) => `${monthName(day)} ${yearOf(day)}`;
 export const shortMonth = (day) => `${monthName(day).slice(0, 3)} ${yearOf(day)}`;
+
+/** A month of a projection, as `write` puts it. */
+export const monthAt = ({ startDay }, monthIndex, write = longMonth) =>
+  write(dayOfMonthIndex(startDay, monthIndex));
+
 export const longDay = (day) => `${dayOfMonth(day)} ${longMonth(day)}`;
 export const shortDay = (day) => `${dayOfMonth(day)} ${shortMonth(day)}`;
 

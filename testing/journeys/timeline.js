@@ -89,7 +89,8 @@ export const timeline = {
   async 'the table agrees with the headline'(user) {
     await user.launch(makeSaved());
     await user.tap(/^Year by year/);
-    await user.reads('year-Jan 2028', /31.*\$24,000.*\$4,308.*\$128,308/);
+    await user.reads('year-Jan 2028', /31.*\$24,000.*\$128,308/);
+    await user.reads('year-Jan 2028', /\$4,308/);
     await user.reads('year-Mar 2048', /Full: March 2048/);
     await user.sees('$40,000 a year ÷ 4% = $1,000,000');
     // 1,000,000 × 1.03^(254 ÷ 12)

@@ -1,6 +1,6 @@
 // What a review says about the events that have arrived, and the amounts that change.
 import { kindOf } from '@/engine';
-import { inSentence } from '@/shared/constants/wording';
+import { inSentence, sentences } from '@/shared/constants/wording';
 import { ownerMonthText } from '@/shared/utils/owners';
 import { longMonth } from '@/shared/utils/timeFormat';
 
@@ -29,7 +29,7 @@ export function oneOffWords(event, profile, { money }) {
 }
 
 export function pricesText({ prices, keepsUp }, savingGrowthPct, { percent }) {
-  return [
+  return sentences(
     !keepsUp && "Nothing is raised, and your amounts count as right at today's prices.",
     keepsUp &&
       prices.risePct > 0 &&
@@ -37,7 +37,5 @@ export function pricesText({ prices, keepsUp }, savingGrowthPct, { percent }) {
     keepsUp && 'Your plan counts on these rising.',
     keepsUp && savingGrowthPct > 0 && 'Contributions get your saving growth once a year.',
     'Tap one to correct it.',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }

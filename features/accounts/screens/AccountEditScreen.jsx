@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { addsTooManyPools, hasPast, isFromBefore, MAX_POOLS } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import { SPACE } from '@/shared/constants/theme';
+import { sentences } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
 import FormScroll from '@/shared/forms/FormScroll';
@@ -158,12 +159,10 @@ export default function AccountEditScreen({ route }) {
             form={form}
             name="monthlyContribution"
             placeholder={format.hidesAmounts ? 'None' : format.money(0)}
-            help={[
+            help={sentences(
               'Include what an employer adds. It rises with inflation.',
               contributionNote(plan, today, format),
-            ]
-              .filter(Boolean)
-              .join(' ')}
+            )}
           />
         )}
         <TypeFields form={form} showsMore={showsMore} onShowMore={setShowsMore} />

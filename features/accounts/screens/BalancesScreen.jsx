@@ -17,6 +17,7 @@ import Page from '@/shared/components/layout/Page';
 import { useBarLift, useScrollProps } from '@/shared/components/layout/useScrollProps';
 import HelpText from '@/shared/components/text/HelpText';
 import { BOTTOM_BAR_HEIGHT, SPACE } from '@/shared/constants/theme';
+import { sentences } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import EntryField from '@/shared/forms/fields/EntryField';
 import { accountAmountRule, spendingRule } from '@/shared/forms/rules/entryRules';
@@ -207,9 +208,7 @@ export default function BalancesScreen() {
               <EntryField
                 form={form}
                 name="annualSpending"
-                help={['Is this still what a year costs you?', spendingNote(plan, today)]
-                  .filter(Boolean)
-                  .join(' ')}
+                help={sentences('Is this still what a year costs you?', spendingNote(plan, today))}
               />
             )}
             <PricesCard form={form} review={review} />

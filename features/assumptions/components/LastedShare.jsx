@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import Caption from '@/shared/components/text/Caption';
 import Figure from '@/shared/components/text/Figure';
-import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { SPACE } from '@/shared/constants/theme';
 import { HISTORY_NOTE } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
 import { useWork } from '@/shared/hooks/useWork';
-import LiveFade from '@/shared/live/LiveFade';
+import StaleFade from '@/shared/live/StaleFade';
 import { useResting } from '@/shared/live/useLive';
 import { endText } from '@/shared/utils/endWords';
 import { backtestIn, lastedPctOf, testedOnDate } from '@/store/odds';
@@ -40,17 +40,16 @@ export default function LastedShare({ testID }) {
   }
 
   return (
-    <LiveFade
+    <StaleFade
       testID={testID}
-      // A backtest is too slow for a step, so the share fades until the slider is released.
-      opacity={(_, isHeld) => (isStale || isHeld ? STALE_OPACITY : 1)}
+      isStale={isStale}
       style={[styles.odds, { borderColor: colors.border }]}
     >
       <FixedBlock height={lineOf('label') * (isCramped ? 2 : 1)}>
         <Figure variant="label">{shareText()}</Figure>
       </FixedBlock>
       <Caption>{HISTORY_NOTE}</Caption>
-    </LiveFade>
+    </StaleFade>
   );
 }
 

@@ -1,7 +1,6 @@
 // The workings and what they leave out, each as `[name, text]`, in words that are true of the plan.
 import {
   covers,
-  dayOfMonthIndex,
   eventStarts,
   hasLocks,
   hasLocksUntil,
@@ -35,17 +34,15 @@ import {
   startTotalText,
 } from '@/shared/utils/resultWords';
 import { canSpend, hasStopped } from '@/shared/utils/stoppedWords';
-import { longMonth, spanText } from '@/shared/utils/timeFormat';
+import { monthAt, spanText } from '@/shared/utils/timeFormat';
 
 const hasAny = ({ accounts }, field) => accounts.some((one) => typeof one[field] === 'number');
 
 const hasEvents = (plan, projection) => eventStarts(plan.events, projection).length > 0;
 
-const monthOf = ({ startDay }, monthIndex) => longMonth(dayOfMonthIndex(startDay, monthIndex));
-
 /** "in March 2048", or "today". */
 const whenIs = (monthIndex, { projection }) =>
-  monthIndex > 0 ? `in ${monthOf(projection, monthIndex)}` : 'today';
+  monthIndex > 0 ? `in ${monthAt(projection, monthIndex)}` : 'today';
 
 /** What the target is for, above its parts. */
 export function targetLead(facts) {
@@ -90,12 +87,10 @@ function outcome(facts) {
   if (isDue(projection)) return `That meets the target, so ${BALANCES_REQUEST} to confirm it.`;
   if (fiMonthIndex === 0) return 'It meets the target today.';
   const when = `after ${spanText(fiMonthIndex)}, ${whenIs(fiMonthIndex, facts)}`;
-  return sentences(
-    // A total can pass the target of the date years before it, while too much of it is locked.
-    delay
-      ? `Allowing for locked accounts, it is first enough ${when}.`
-      : `It first meets the target ${when}.`,
-  );
+  // A total can pass the target of the date years before it, while too much of it is locked.
+  return delay
+    ? `Allowing for locked accounts, it is first enough ${when}.`
+    : `It first meets the target ${when}.`;
 }
 
 function spendable({ projection, format }) {
@@ -155,7 +150,7 @@ function locks(facts) {
     : `To ${stepOf(projection, monthIndex).verb} ${whenIs(monthIndex, facts)}, you`;
   return sentences(
     rule,
-    `${occasion} need ${format.wholeMoney(bridge)} to last until ${monthOf(projection, lock.month)}, on top of the ${format.wholeMoney(locked)} that is still locked. Together they make your target.`,
+    `${occasion} need ${format.wholeMoney(bridge)} to last until ${monthAt(projection, lock.month)}, on top of the ${format.wholeMoney(locked)} that is still locked. Together they make your target.`,
     paidIn,
   );
 }

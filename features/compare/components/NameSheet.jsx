@@ -1,15 +1,13 @@
 // Names a plan that is being kept, or renames one. With three kept, it also asks which to replace.
 import { useMemo } from 'react';
-import { useController } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { MAX_KEPT_PLANS } from '@/engine';
 import ActionButton from '@/shared/components/buttons/ActionButton';
 import ButtonPair from '@/shared/components/buttons/ButtonPair';
 import Prompt from '@/shared/components/cards/Prompt';
 import Sheet from '@/shared/components/layout/Sheet';
-import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
-import FieldFrame from '@/shared/forms/fields/FieldFrame';
+import QuestionField from '@/shared/forms/fields/QuestionField';
 import { choiceRule, nameRule } from '@/shared/forms/rules/entryRules';
 import { useEntryForm } from '@/shared/forms/useEntryForm';
 import { PRESENT_NAME } from '../services/columns';
@@ -33,20 +31,6 @@ function rulesFor(plans, kept, isFull) {
   return { name: { ...nameRule('Plan name'), check }, ...(isFull && { replacedId }) };
 }
 
-function ReplacedField({ form, plans }) {
-  const { fieldState } = useController({ control: form.methods.control, name: 'replacedId' });
-  return (
-    <FieldFrame label={form.rules.replacedId.label} error={fieldState.error?.message}>
-      <ChoiceField
-        form={form}
-        name="replacedId"
-        columns={1}
-        options={plans.map(({ id, name }) => ({ value: id, label: name }))}
-      />
-    </FieldFrame>
-  );
-}
-
 /**
  * @param {object} [props.kept] The plan to rename.
  * @param {string} [props.nextId] A plan that is about to be used, and so cannot be replaced.
@@ -56,6 +40,9 @@ export default function NameSheet({ plans, kept, nextId, onSave, onSaved, onDele
   const isFull = !kept && plans.length >= MAX_KEPT_PLANS;
   const rules = useMemo(() => rulesFor(plans, kept, isFull), [plans, kept, isFull]);
   const form = useEntryForm(rules, kept ?? NEW_PLAN);
+  const options = plans
+    .filter(({ id }) => id !== nextId)
+    .map(({ id, name }) => ({ value: id, label: name }));
   const title = kept ? 'Rename this plan' : 'Name this plan';
 
   return (
@@ -73,7 +60,7 @@ export default function NameSheet({ plans, kept, nextId, onSave, onSaved, onDele
     >
       <Prompt title={title} text={!kept && (isFull ? AT_THE_LIMIT : WHAT_IS_KEPT)} />
       <EntryField form={form} name="name" help="Short is best, such as “Careful” or “Part-time”" />
-      {isFull && <ReplacedField form={form} plans={plans.filter(({ id }) => id !== nextId)} />}
+      {isFull && <QuestionField form={form} name="replacedId" columns={1} options={options} />}
       {kept && <ActionButton label="Delete this plan" kind="warning" onPress={onDelete} />}
     </Sheet>
   );

@@ -1,11 +1,11 @@
 // Each plan's savings, through its date and on to the plan's end.
 import { memo } from 'react';
-import { View } from 'react-native';
 import { balanceAt, cornerMonths, drawdownOf, yearlyMonths } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
+import Picture from '@/shared/components/charts/Picture';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
@@ -59,11 +59,7 @@ function PlansChart({ columns: all }) {
 
   return (
     <Card gap={SPACE.sm}>
-      <View
-        accessible
-        role="img"
-        aria-label={`Each plan's savings by age, up to ${endText(projection)}`}
-      >
+      <Picture label={`Each plan's savings by age, up to ${endText(projection)}`}>
         <LineChart
           height={HEIGHT}
           across={ageAxis(0, from, to)}
@@ -71,7 +67,7 @@ function PlansChart({ columns: all }) {
           lines={lines}
           rings={lines.flatMap(({ ring, tone }) => (ring ? { ...ring, tone } : []))}
         />
-      </View>
+      </Picture>
       <LineKeys lines={lines} />
       <Caption>{agesNote(projection).trim()}</Caption>
     </Card>

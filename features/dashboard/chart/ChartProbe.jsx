@@ -5,7 +5,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import {
   ageIn,
   clampTo,
-  dayOfMonthIndex,
   eventStarts,
   hasMovingTarget,
   shownBalanceAt,
@@ -20,7 +19,7 @@ import { useLook } from '@/shared/hooks/useLook';
 import LiveFade from '@/shared/live/LiveFade';
 import { useResting } from '@/shared/live/useLive';
 import { stepOf } from '@/shared/utils/dateMeaning';
-import { shortMonth } from '@/shared/utils/timeFormat';
+import { monthAt, shortMonth } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 
 const LINGER_MS = 4000;
@@ -80,7 +79,7 @@ function Reading({ frame, x }) {
           center
           width={frame.width - 2 * SPACE.lg}
         >
-          {`${shortMonth(dayOfMonthIndex(projection.startDay, month))} · age ${age} · ${format.wholeMoney(balance)}${estimated}${below}`}
+          {`${monthAt(projection, month, shortMonth)} · age ${age} · ${format.wholeMoney(balance)}${estimated}${below}`}
         </Figure>
       </View>
     </LiveFade>

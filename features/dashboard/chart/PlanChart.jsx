@@ -2,23 +2,16 @@
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-import {
-  ageIn,
-  dayOfMonthIndex,
-  hasMovingTarget,
-  horizonOf,
-  shownBalanceAt,
-  targetAt,
-} from '@/engine';
+import { ageIn, hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
+import Picture from '@/shared/components/charts/Picture';
 import AfterFirstFrame from '@/shared/components/layout/AfterFirstFrame';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useResting } from '@/shared/live/useLive';
-import { aloud } from '@/shared/utils/numberFormat';
 import { resultPhrase, startTotalText } from '@/shared/utils/resultWords';
-import { capitalised, longMonth } from '@/shared/utils/timeFormat';
+import { capitalised, monthAt } from '@/shared/utils/timeFormat';
 import { useSavedPlan } from '@/store/selectors';
 import LuckBand from '../odds/LuckBand';
 import { useOdds } from '../odds/OddsScope';
@@ -66,14 +59,14 @@ function summaryOf(projection, format) {
   const from = startTotalText(projection, format);
   const to = format.wholeMoney(shownBalanceAt(projection, end));
   const target = targetPhrase(projection, end, format);
-  const until = longMonth(dayOfMonthIndex(projection.startDay, end));
+  const until = monthAt(projection, end);
   return `Chart: the balance goes from ${from} today to ${to} in ${until}, against ${target}. ${capitalised(resultPhrase(projection))}.`;
 }
 
 function bandSummaryOf(odds, { wholeMoney }) {
   if (!odds?.band || odds.isStale) return '';
   const { month, low, high } = odds.band.at(-1);
-  const when = longMonth(dayOfMonthIndex(odds.preview.projection.startDay, month));
+  const when = monthAt(odds.preview.projection, month);
   return ` ${BAND_WORDS} In ${when} it runs from ${wholeMoney(low)} to ${wholeMoney(high)}.`;
 }
 
@@ -95,11 +88,9 @@ export default function PlanChart({ mostHeight = Infinity }) {
   }, [cardWidth, format, lastMonth, mostHeight, top]);
 
   return (
-    <View
+    <Picture
       testID="chart"
-      accessible
-      role="img"
-      aria-label={aloud(summaryOf(resting, format) + bandSummaryOf(odds, format))}
+      label={summaryOf(resting, format) + bandSummaryOf(odds, format)}
       style={styles.chart}
     >
       <View aria-hidden style={styles.drawing}>
@@ -111,7 +102,7 @@ export default function PlanChart({ mostHeight = Infinity }) {
           <ChartProbe frame={frame} />
         </AfterFirstFrame>
       </View>
-    </View>
+    </Picture>
   );
 }
 

@@ -2,8 +2,7 @@
 // that it can come and go without moving it. A saved plan that runs out has a line above the dial.
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import NoteCard from '@/shared/components/cards/NoteCard';
-import { STALE_OPACITY } from '@/shared/constants/theme';
-import LiveFade from '@/shared/live/LiveFade';
+import StaleFade from '@/shared/live/StaleFade';
 import { useResting } from '@/shared/live/useLive';
 import { useSavedPlan } from '@/store/selectors';
 import { lastingOf } from './lasting';
@@ -16,7 +15,7 @@ export default function RunOutCard() {
   if (!runsOut || lastingOf(saved).runsOut) return null;
 
   return (
-    <LiveFade opacity={(_, isHeld) => (isHeld ? STALE_OPACITY : 1)}>
+    <StaleFade>
       <NoteCard
         icon={Hourglass}
         tone="caution"
@@ -24,6 +23,6 @@ export default function RunOutCard() {
         text={sentence}
         action={{ label: 'Will it last?', to: ['Odds', { view: 'assumed' }] }}
       />
-    </LiveFade>
+    </StaleFade>
   );
 }

@@ -3,9 +3,8 @@
 import { useId } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
-import { STALE_OPACITY } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import LiveFade from '@/shared/live/LiveFade';
+import StaleFade from '@/shared/live/StaleFade';
 import { bandOutline } from '../chart/chartOutlines';
 import { useOdds } from './OddsScope';
 
@@ -19,11 +18,7 @@ export default function LuckBand({ frame }) {
   if (!odds?.band) return null;
 
   return (
-    <LiveFade
-      testID="luck-band"
-      opacity={(_, isHeld) => (isHeld || odds.isStale ? STALE_OPACITY : 1)}
-      style={StyleSheet.absoluteFill}
-    >
+    <StaleFade testID="luck-band" isStale={odds.isStale} style={StyleSheet.absoluteFill}>
       <Svg width={frame.width} height={frame.height}>
         <Defs>
           <LinearGradient
@@ -40,6 +35,6 @@ export default function LuckBand({ frame }) {
         </Defs>
         <Path d={bandOutline(frame, odds.band)} fill={`url(#${id})`} />
       </Svg>
-    </LiveFade>
+    </StaleFade>
   );
 }

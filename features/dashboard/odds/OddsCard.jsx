@@ -6,10 +6,10 @@ import Card from '@/shared/components/cards/Card';
 import WrapRow from '@/shared/components/layout/WrapRow';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
-import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { SPACE } from '@/shared/constants/theme';
 import { HISTORY_NOTE, sentences } from '@/shared/constants/wording';
 import { useLook } from '@/shared/hooks/useLook';
-import LiveFade from '@/shared/live/LiveFade';
+import StaleFade from '@/shared/live/StaleFade';
 import { stepOf } from '@/shared/utils/dateMeaning';
 import { endText } from '@/shared/utils/endWords';
 import { lastedPctOf, lockedOutPctOf } from '@/store/odds';
@@ -74,10 +74,7 @@ export default function OddsCard() {
         </AppText>
         <ChevronRight size={18} color={colors.text} />
       </View>
-      <LiveFade
-        opacity={(_, isHeld) => (isHeld || isStale ? STALE_OPACITY : 1)}
-        style={styles.rows}
-      >
+      <StaleFade isStale={isStale} style={styles.rows}>
         {rows.map(({ testID, text, value, tone }) => (
           <WrapRow key={testID}>
             <AppText variant="small">{text}</AppText>
@@ -86,7 +83,7 @@ export default function OddsCard() {
             </AppText>
           </WrapRow>
         ))}
-      </LiveFade>
+      </StaleFade>
       <Caption>{note}</Caption>
     </Card>
   );

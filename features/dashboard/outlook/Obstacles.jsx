@@ -7,10 +7,10 @@ import { dayOfMonthIndex, hasLocks, shortfallOf, worstShortfall } from '@/engine
 import Touchable from '@/shared/components/buttons/Touchable';
 import FixedBlock from '@/shared/components/layout/FixedBlock';
 import AppText from '@/shared/components/text/AppText';
-import { RADIUS, SPACE, STALE_OPACITY } from '@/shared/constants/theme';
+import { RADIUS, SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
-import LiveFade from '@/shared/live/LiveFade';
 import LiveFigure from '@/shared/live/LiveFigure';
+import StaleFade from '@/shared/live/StaleFade';
 import { useResting } from '@/shared/live/useLive';
 import { shortfallSentence } from '@/shared/utils/resultWords';
 import { shortMonth } from '@/shared/utils/timeFormat';
@@ -96,18 +96,13 @@ export function ShortfallTile({ width }) {
   );
 }
 
-/** What follows the dial on release is dimmed until then, so a step has no years after the date to live. */
-function AfterRelease({ children }) {
-  return <LiveFade opacity={(_, isHeld) => (isHeld ? STALE_OPACITY : 1)}>{children}</LiveFade>;
-}
-
 export function RunOutTile({ width }) {
   const { runsOut, sentence, brief } = lastingOf(useResting().projection);
   const read = () => ({ text: brief, isWarning: runsOut });
   return (
-    <AfterRelease>
+    <StaleFade>
       <NoticeTile testID="runs-out" label={sentence} {...WILL_IT_LAST} {...{ read, width }} />
-    </AfterRelease>
+    </StaleFade>
   );
 }
 
@@ -117,7 +112,7 @@ function RunOutLine() {
   const { runsOut, sentence } = lastingOf(projection);
   const tone = runsOut ? 'caution' : 'muted';
   return (
-    <AfterRelease>
+    <StaleFade>
       <Touchable
         label={`${sentence} ${WILL_IT_LAST.action}`}
         to={WILL_IT_LAST.to}
@@ -132,7 +127,7 @@ function RunOutLine() {
         </SteadyLine>
         <ChevronRight size={16} color={colors[tone]} />
       </Touchable>
-    </AfterRelease>
+    </StaleFade>
   );
 }
 

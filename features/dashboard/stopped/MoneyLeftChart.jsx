@@ -1,12 +1,11 @@
 // The money from now to the plan's end. The axes hold still under the finger, and refit on release.
-import { View } from 'react-native';
 import { balanceAt, hasLocks } from '@/engine';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
+import Picture from '@/shared/components/charts/Picture';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import { useResting } from '@/shared/live/useLive';
-import { aloud } from '@/shared/utils/numberFormat';
 import { lastingWords, yearsAhead } from '@/shared/utils/stoppedWords';
 import { useSavedPlan } from '@/store/selectors';
 import { within } from '../chart/chartFrame';
@@ -61,7 +60,7 @@ export default function MoneyLeftChart({ mostHeight }) {
   const summary = `Chart: your money starts at ${format.wholeMoney(balanceAt(resting, 0))} and ${lastingWords(resting).text}, ${outcomeText(resting, format)}.`;
 
   return (
-    <View testID="chart" accessible role="img" aria-label={aloud(summary)}>
+    <Picture testID="chart" label={summary}>
       <LineChart
         height={Math.min(HEIGHT, mostHeight)}
         across={ageAxis(saved.ageMonths, 0, Math.max(1, saved.endMonthIndex))}
@@ -69,6 +68,6 @@ export default function MoneyLeftChart({ mostHeight }) {
         lines={[savedLine, ...liveLines]}
       />
       {hasLocks(saved) && <LineKeys lines={liveLines} />}
-    </View>
+    </Picture>
   );
 }

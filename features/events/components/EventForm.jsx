@@ -12,6 +12,7 @@ import {
 } from '@/engine';
 import Page from '@/shared/components/layout/Page';
 import Caption from '@/shared/components/text/Caption';
+import { sentences } from '@/shared/constants/wording';
 import EditHeader from '@/shared/forms/EditHeader';
 import ChoiceField from '@/shared/forms/fields/ChoiceField';
 import EntryField from '@/shared/forms/fields/EntryField';
@@ -123,7 +124,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     setValue('isPartners', isPartners);
   }
 
-  const footnote = [
+  const footnote = sentences(
     !event.isCounted && 'This event is switched off, so your plan leaves it out.',
     kindOf(event).isOnce &&
       counting.length > 0 &&
@@ -131,7 +132,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
     workOf(event) && !profile.stoppedOn && 'It starts on your date, whenever that is.',
     !rules.isPartners &&
       "All ages are your own. To use a partner's, add their birth date in Profile.",
-  ];
+  );
 
   return (
     <Page footer={<SaveFooter form={form} draft={draft} noteOn={noteOn} onSaved={leave} />}>
@@ -147,7 +148,7 @@ export default function EventForm({ choice, event: opened, isNew, onBack }) {
         <AmountField form={form} choice={choice} timeline={timeline} editFor={editFor} />
         {rules.risesWithInflation && <RisesField form={form} help={choice.risesHelp} />}
         <TimingFields form={form} event={event} />
-        <Caption>{footnote.filter(Boolean).join(' ')}</Caption>
+        <Caption>{footnote}</Caption>
       </FormScroll>
     </Page>
   );

@@ -1,8 +1,8 @@
 // The counted events by name and age: green for money in, amber for money out, and a line where work stops.
-import { View } from 'react-native';
 import Svg, { G, Line, Path, Rect } from 'react-native-svg';
 import { clampTo } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
+import Picture from '@/shared/components/charts/Picture';
 import Caption from '@/shared/components/text/Caption';
 import { fontStack } from '@/shared/components/text/typography';
 import { FONTS, SPACE, TYPE } from '@/shared/constants/theme';
@@ -43,12 +43,7 @@ export default function Timeline({ events, projection }) {
   const reach = step.length * HALF_A_LETTER;
   const stop = showsStop ? ` ${step} at ${Math.floor(stopAge)}.` : '';
   return (
-    <View
-      testID="timeline"
-      accessible
-      role="img"
-      aria-label={`Timeline from age ${first} to ${last}: ${shown}.${stop}`}
-    >
+    <Picture testID="timeline" label={`Timeline from age ${first} to ${last}: ${shown}.${stop}`}>
       <Svg aria-hidden width={width} height={axis + LABEL}>
         <Line
           x1={xOf(first)}
@@ -102,6 +97,6 @@ export default function Timeline({ events, projection }) {
         <Caption center>Drawn by your own age</Caption>
       )}
       {leftOut > 0 && <Caption center>{`${leftOut} more in the list below`}</Caption>}
-    </View>
+    </Picture>
   );
 }

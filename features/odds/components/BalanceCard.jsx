@@ -1,15 +1,14 @@
 // The savings left at each age, with the locked part paler than what can be spent.
 import { memo } from 'react';
-import { View } from 'react-native';
 import Card from '@/shared/components/cards/Card';
 import { ageAxis } from '@/shared/components/charts/ageAxis';
 import LineChart from '@/shared/components/charts/LineChart';
 import LineKeys from '@/shared/components/charts/LineKeys';
+import Picture from '@/shared/components/charts/Picture';
 import { roundAmountsTo } from '@/shared/components/charts/roundAmounts';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { ageText } from '@/shared/utils/endWords';
-import { aloud } from '@/shared/utils/numberFormat';
 import { useFormat } from '@/store/selectors';
 import { chartNote, chartPoints, hasLockedMoney } from '../services/years';
 
@@ -32,13 +31,9 @@ function BalanceCard({ years }) {
     : '';
   return (
     <Card gap={SPACE.sm}>
-      <View
+      <Picture
         testID="balance-chart"
-        accessible
-        role="img"
-        aria-label={aloud(
-          `Chart of your savings, from ${point(total[0])} to ${point(total.at(-1))}.${reach}`,
-        )}
+        label={`Chart of your savings, from ${point(total[0])} to ${point(total.at(-1))}.${reach}`}
       >
         <LineChart
           height={HEIGHT}
@@ -49,7 +44,7 @@ function BalanceCard({ years }) {
             { ...LOCKED, points: total },
           ]}
         />
-      </View>
+      </Picture>
       {hasLocked && <LineKeys lines={[OPEN, LOCKED]} />}
       <Caption testID="chart-note">{chartNote(years, format)}</Caption>
     </Card>

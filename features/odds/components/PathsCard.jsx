@@ -1,13 +1,13 @@
 // The paths, what each one is, and how the worst start went.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { hasLocksUntil } from '@/engine';
 import Card from '@/shared/components/cards/Card';
 import LineKeys from '@/shared/components/charts/LineKeys';
+import Picture from '@/shared/components/charts/Picture';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, STALE_OPACITY } from '@/shared/constants/theme';
 import { agesNote } from '@/shared/utils/endWords';
-import { aloud } from '@/shared/utils/numberFormat';
 import { moneyWords } from '@/shared/utils/resultWords';
 import { useFormat } from '@/store/selectors';
 import { pathsSummary, worstSentence } from '../services/oddsWords';
@@ -20,15 +20,13 @@ export default function PathsCard({ projection, result, paths, lastPaths }) {
 
   return (
     <Card gap={SPACE.sm}>
-      <View
+      <Picture
         testID="paths"
-        accessible
-        role="img"
-        aria-label={aloud(paths ? pathsSummary(projection, paths, format) : 'Drawing the chart')}
+        label={paths ? pathsSummary(projection, paths, format) : 'Drawing the chart'}
         style={[styles.chart, !paths && styles.faded]}
       >
         {lastPaths && <PathsChart paths={lastPaths} ageMonths={projection.ageMonths} />}
-      </View>
+      </Picture>
       <LineKeys lines={Object.values(others).concat(result.worst ? worst : [])} />
       <Caption>
         {`What you'd have left${hasLocksUntil(projection, result.monthIndex + 1) ? ', locked or not' : ''}, in ${moneyWords(projection)}. Typical means that half of the starts did better.${agesNote(projection)}`}

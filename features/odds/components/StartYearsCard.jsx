@@ -1,11 +1,11 @@
 // A bar for each start year. One that ran out is red, and taller the more of its months did. One that only
 // waited for a lock is amber.
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Card from '@/shared/components/cards/Card';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
 import LineKeys from '@/shared/components/charts/LineKeys';
+import Picture from '@/shared/components/charts/Picture';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE, TYPE } from '@/shared/constants/theme';
@@ -55,10 +55,8 @@ function StartYearsCard({ result }) {
       <AppText variant="label" role="heading" aria-level={2}>
         {result.lockedOut > 0 ? 'Start years that fell short' : 'Start years that ran out'}
       </AppText>
-      <View
-        accessible
-        role="img"
-        aria-label={`Chart of start years from ${years[0].year} to ${years.at(-1).year}. ${failed.length} of the ${years.length} had a start that ran out.`}
+      <Picture
+        label={`Chart of start years from ${years[0].year} to ${years.at(-1).year}. ${failed.length} of the ${years.length} had a start that ran out.`}
       >
         <Svg aria-hidden width={width} height={HEIGHT}>
           {barsOf(lasted, colors.progress)}
@@ -72,7 +70,7 @@ function StartYearsCard({ result }) {
               </AxisLabel>
             ))}
         </Svg>
-      </View>
+      </Picture>
       {waited.length > 0 && <LineKeys lines={KEYS.slice(failed.length > 0 ? 0 : 1)} />}
       <Caption testID="start-years">{sentence}</Caption>
     </Card>

@@ -8,7 +8,7 @@ import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { stepOf } from '@/shared/utils/dateMeaning';
-import { capitalised, countOf, shortMonth, spanText } from '@/shared/utils/timeFormat';
+import { capitalised, countOf, monthAt, shortMonth, spanText } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { isSafeResult } from '../services/findings';
 
@@ -44,7 +44,7 @@ export default function WaysCard({ stop, ways, onStop, onTryRate }) {
         ...WORKING,
       };
     const months = safeMonth - monthIndex;
-    const value = shortMonth(dayOfMonthIndex(projection.startDay, safeMonth));
+    const value = monthAt(projection, safeMonth, shortMonth);
     const inFull = `${stepIn(safeMonth)} ${spanText(months, countOf)} later`;
     return {
       text: months > 12 || isCramped ? `${stepIn(safeMonth)} ${spanText(months)} later` : inFull,

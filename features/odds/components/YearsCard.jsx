@@ -1,18 +1,11 @@
 // Each year's spending, income, tax, withdrawal and growth, and what is left.
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '@/shared/components/cards/Card';
-import AppText from '@/shared/components/text/AppText';
-import Caption from '@/shared/components/text/Caption';
-import { DIGITS } from '@/shared/components/text/Figure';
-import { emsOf } from '@/shared/components/text/textWidth';
+import Table, { EMPTY_CELL } from '@/shared/components/cards/Table';
 import Why from '@/shared/components/text/Why';
-import { SPACE, TYPE } from '@/shared/constants/theme';
-import { useLook } from '@/shared/hooks/useLook';
+import { SPACE } from '@/shared/constants/theme';
 import { agesNote } from '@/shared/utils/endWords';
-import { aloud } from '@/shared/utils/numberFormat';
-import { inScreenfuls } from '@/shared/utils/screenfuls';
-import { unbroken } from '@/shared/utils/timeFormat';
 import { useFormat } from '@/store/selectors';
 import { yearRows } from '../services/years';
 
@@ -27,74 +20,10 @@ const HEADINGS = {
 };
 /** These are left out where they are 0 in every year. */
 const OPTIONAL = ['tax', 'income', 'growth'];
-/** Where the columns do not fit, these move to a line under each row, in this order. */
 const MOVABLE = ['growth', 'tax', 'income', 'spending', 'withdrawal'];
-const COLUMN_GAP = 6;
-
 function cellOf(row, name, { roughMoney }) {
   if (name === 'age') return `${row.age}`;
-  return row[name] === 0 && name !== 'left' ? '–' : roughMoney(row[name]);
-}
-
-/** As many of the named columns as fit a width, each as wide as its longest cell. */
-function columnsOf(names, rows, format, fontSize, width) {
-  let columns = names.map((name) => {
-    const texts = rows.map((row) => cellOf(row, name, format));
-    const ems = Math.max(...[...texts, ...HEADINGS[name].split(' ')].map(emsOf));
-    return { name, width: fontSize * ems + (name === 'age' ? 0 : COLUMN_GAP) };
-  });
-  for (const moved of MOVABLE)
-    if (columns.reduce((sum, column) => sum + column.width, 0) > width)
-      columns = columns.filter(({ name }) => name !== moved);
-  return columns;
-}
-
-function Cells({ columns, textOf, isHeader }) {
-  return (
-    <View aria-hidden={isHeader} style={styles.cells}>
-      {columns.map(({ name, width }) => (
-        <AppText
-          key={name}
-          variant={isHeader || name === 'left' ? 'tag' : 'caption'}
-          tone={isHeader ? 'muted' : 'text'}
-          style={[DIGITS, { width }, name !== 'age' && styles.amount]}
-        >
-          {textOf(name)}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
-function Year({ row, names, columns }) {
-  const { colors } = useLook();
-  const format = useFormat();
-  const textOf = (name) => cellOf(row, name, format);
-  const labelled = (name) => `${HEADINGS[name]} ${textOf(name)}`;
-  const filled = names.filter((name) => row[name] !== 0 || name === 'left');
-  const below = filled.filter((name) => !columns.some((column) => column.name === name));
-  const { note, warning } = row;
-
-  return (
-    <View
-      testID={`age-${row.age}`}
-      role="listitem"
-      accessible
-      aria-label={aloud([...filled.map(labelled), note, warning].filter(Boolean).join(', '))}
-      style={[styles.year, { borderColor: colors.border }]}
-    >
-      <Caption variant="tag" tone="accent">
-        {note}
-      </Caption>
-      <Cells {...{ columns, textOf }} />
-      <Caption style={styles.below}>
-        {below.map((name) => `${HEADINGS[name]}${unbroken(` ${textOf(name)}`)}`).join(' · ')}
-      </Caption>
-      <Caption variant="tag" tone="bad">
-        {warning}
-      </Caption>
-    </View>
-  );
+  return row[name] === 0 && name !== 'left' ? EMPTY_CELL : roughMoney(row[name]);
 }
 
 function noteOf(names, rows) {
@@ -107,7 +36,6 @@ function noteOf(names, rows) {
 }
 
 function YearsCard({ years }) {
-  const { textScale, cardWidth } = useLook();
   const format = useFormat();
   const rows = yearRows(years, format);
   if (rows.length === 0) return null;
@@ -119,19 +47,19 @@ function YearsCard({ years }) {
   const names = Object.keys(HEADINGS).filter(
     (name) => !rows.every((row) => saysNothing(name, row)),
   );
-  const columns = columnsOf(names, rows, format, TYPE.caption.size * textScale, cardWidth);
+  const byName = (textOf) => Object.fromEntries(names.map((name) => [name, textOf(name)]));
   return (
-    <Card gap={SPACE.sm}>
-      {inScreenfuls(rows).map((some, at) => (
-        <View key={at} style={styles.screenful}>
-          <Cells isHeader columns={columns} textOf={(name) => HEADINGS[name]} />
-          <View role="list">
-            {some.map((row) => (
-              <Year key={row.age} {...{ row, names, columns }} />
-            ))}
-          </View>
-        </View>
-      ))}
+    <Card style={styles.card}>
+      <Table
+        headings={byName((name) => HEADINGS[name])}
+        rows={rows.map((row) => ({
+          ...row,
+          testID: `age-${row.age}`,
+          cells: byName((name) => cellOf(row, name, format)),
+        }))}
+        movable={MOVABLE}
+        bold="left"
+      />
       <Why about="How the table adds up">{noteOf(names, rows) + agesNote(years.projection)}</Why>
     </Card>
   );
@@ -139,10 +67,4 @@ function YearsCard({ years }) {
 
 export default memo(YearsCard);
 
-const styles = StyleSheet.create({
-  screenful: { gap: SPACE.sm },
-  cells: { flexDirection: 'row', alignItems: 'flex-end' },
-  amount: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
-  year: { gap: 2, paddingVertical: SPACE.sm, borderTopWidth: 1 },
-  below: { textAlign: 'right' },
-});
+const styles = StyleSheet.create({ card: { paddingVertical: SPACE.sm } });

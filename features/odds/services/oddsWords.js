@@ -1,10 +1,10 @@
 // A backtest in words. `result` is the engine's, for a month of `projection`.
-import { ageIn, balanceAt, covers, dayOfMonthIndex, shownBalanceAt } from '@/engine';
+import { ageIn, balanceAt, covers, shownBalanceAt } from '@/engine';
 import { listed } from '@/shared/constants/wording';
 import { stepOf } from '@/shared/utils/dateMeaning';
 import { startTotalText } from '@/shared/utils/resultWords';
 import { ageText, endText } from '@/shared/utils/endWords';
-import { countOf, longMonth } from '@/shared/utils/timeFormat';
+import { countOf, longMonth, monthAt } from '@/shared/utils/timeFormat';
 import { lockedOutPctOf } from '@/store/odds';
 import { failedSpans, recordYears } from './startYears';
 
@@ -14,7 +14,7 @@ export function stopWords({ projection, monthIndex: month, hasStopped }) {
   if (hasStopped) return ['From now,', age];
   const step = `If you ${stepOf(projection, month).verb}`;
   if (month === 0) return [`${step} now,`, age];
-  return [step, `in ${longMonth(dayOfMonthIndex(projection.startDay, month))}, ${age}`];
+  return [step, `in ${monthAt(projection, month)}, ${age}`];
 }
 
 /** The total that a stop is tested with. */

@@ -1,16 +1,9 @@
 // The years after a stop at the plan's own return, and their words.
-import {
-  changesAfter,
-  covers,
-  dayOfMonthIndex,
-  drawdownOf,
-  FINAL_AGE,
-  retirementOf,
-} from '@/engine';
+import { changesAfter, covers, drawdownOf, FINAL_AGE, retirementOf } from '@/engine';
 import { inSentence, listed } from '@/shared/constants/wording';
 import { agesNote, ageText, endText } from '@/shared/utils/endWords';
 import { moneyWords } from '@/shared/utils/resultWords';
-import { countOf, longMonth } from '@/shared/utils/timeFormat';
+import { countOf, monthAt } from '@/shared/utils/timeFormat';
 import { ownReturnPct } from './mixWords';
 
 const MONTHS_A_POINT = 6;
@@ -32,7 +25,7 @@ export function lastsWords({ projection, life }, { roughMoney }) {
       headline: `It runs out at ${at(runsOut)}`,
       detail:
         lockedOut === null
-          ? `That is in ${longMonth(dayOfMonthIndex(projection.startDay, runsOut))}.`
+          ? `That is in ${monthAt(projection, runsOut)}.`
           : `You fall short sooner, at ${at(lockedOut)}, while the rest is locked.`,
     };
   if (lockedOut !== null)
@@ -85,7 +78,6 @@ export function chartNote(years, format) {
 
 /** The drawdown's rows, each with a `note` of what starts, ends or opens in it, and a `warning`. */
 export function yearRows({ projection, life, changes }, { wholeMoney }) {
-  const monthName = (month) => longMonth(dayOfMonthIndex(projection.startDay, month));
   return life.rows.map((row) => {
     const { from, to, unpaid } = row;
     const isIn = (month) => month !== null && month > from && month <= to;
@@ -97,9 +89,9 @@ export function yearRows({ projection, life, changes }, { wholeMoney }) {
     ];
     const warnings = [
       isIn(life.lockedOutMonthIndex) &&
-        `Money you can reach runs out in ${monthName(life.lockedOutMonthIndex)}`,
+        `Money you can reach runs out in ${monthAt(projection, life.lockedOutMonthIndex)}`,
       isIn(life.runsOutMonthIndex) &&
-        `The money runs out in ${monthName(to)}, ${wholeMoney(Math.max(1, unpaid))} short`,
+        `The money runs out in ${monthAt(projection, to)}, ${wholeMoney(Math.max(1, unpaid))} short`,
     ];
     const [note, warning] = [notes, warnings].map((some) => some.filter(Boolean).join(' · '));
     return { ...row, note, warning };

@@ -12,7 +12,7 @@ import Stack from '@/shared/components/layout/Stack';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
-import { quotedName } from '@/shared/constants/wording';
+import { quotedName, sentences } from '@/shared/constants/wording';
 import Choices from '@/shared/forms/fields/Choices';
 import SwitchRow from '@/shared/forms/fields/SwitchRow';
 import FormScroll from '@/shared/forms/FormScroll';
@@ -81,7 +81,7 @@ function MonthRows({ totals, what }) {
 function summaryOf({ totals, ownName, hasMerged, hasUnfilled }, { same, overtaken }, format) {
   if (totals.length === 0) return 'No month could be read.';
   const [first, last] = [totals[0], totals.at(-1)].map(({ day }) => longMonth(day));
-  return [
+  return sentences(
     `The file has ${monthsText(totals.length, format)}${first === last ? `: ${first}` : `, from ${first} to ${last}`}.`,
     ownName && `Its totals are those under ${quotedName(headingText(ownName, format))}.`,
     hasUnfilled && 'The totals of 0 at its end count as not filled in yet.',
@@ -90,9 +90,7 @@ function summaryOf({ totals, ownName, hasMerged, hasUnfilled }, { same, overtake
       `Your history already has the same total for ${monthsText(same.length, format)}.`,
     overtaken.length > 0 &&
       `${longMonth(overtaken[0].day)} stays as it is, since it follows your balances.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  );
 }
 
 export default function ImportScreen({ route }) {
