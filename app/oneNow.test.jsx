@@ -120,6 +120,19 @@ test('the Dashboard tells once of a loan’s end, and the date does not move', a
   user.reads('fi-date', date);
 });
 
+test('someone who has stopped is told of a loan’s end in their one spending', async () => {
+  await launchOn(
+    '2027-07-01',
+    makeSaved({
+      profile: { stoppedOn: TODAY },
+      account: { balance: 1000000 },
+      assumptions: { retirementSpending: 30000 },
+      events: [makeEvent({ name: 'Car', kind: 'paymentEnds', amount: 3600, fromAge: 30.5 })],
+    }),
+  );
+  user.sees('“Car” ended, so you now spend $26,400 a year');
+});
+
 test('a kept plan whose own one-off has fallen due needs a new date, and cannot be used', async () => {
   const house = purchase(80000, 30.5, { isCounted: false });
   const plans = [makeKept({ name: 'Rent' }), makeKept({ name: 'Buy', eventIds: [house.id] })];

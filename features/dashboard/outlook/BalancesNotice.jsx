@@ -1,5 +1,6 @@
 // One line under the date that tells of a loan's end, or asks for balances: fresh ones, or the first.
 import { StyleSheet } from 'react-native';
+import { currentSpendingOf } from '@/engine';
 import Touchable from '@/shared/components/buttons/Touchable';
 import AppText from '@/shared/components/text/AppText';
 import Caption from '@/shared/components/text/Caption';
@@ -30,11 +31,11 @@ const SET_UP = {
 };
 
 /** Tells once of the loans and cuts that have taken effect by themselves. */
-function endingNotice({ events, profile }, { money }) {
-  const ended = events.filter(({ was }) => was);
+function endingNotice(plan, { money }) {
+  const ended = plan.events.filter(({ was }) => was);
   if (ended.length === 0) return null;
   const verb = ended.every(({ was }) => was === 'paymentEnds') ? 'ended' : 'took effect';
-  const notice = `${eventNames(ended, 1)} ${verb}, so you now spend ${money(profile.annualSpending)} a year`;
+  const notice = `${eventNames(ended, 1)} ${verb}, so you now spend ${money(currentSpendingOf(plan))} a year`;
   const dismiss = () => save(dismissEndings());
   const explain = async () => (await dismiss()) && tellNews('Spending fell', `${notice}.`);
   return {
