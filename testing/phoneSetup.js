@@ -1,5 +1,6 @@
 // Runs before each phone test file. A console error or a network call fails the test.
 import { cleanupAsync } from '@testing-library/react-native';
+import memoizeOne from 'memoize-one';
 import { device } from './device';
 import { NOW } from './plans';
 
@@ -43,11 +44,16 @@ jest.mock('react-native-reanimated', () => {
   const measure = () => ({ pageX: ++calls % 3 === 0 ? -88 : 0 });
   return { ...reanimated, __esModule: true, default: reanimated.default, measure };
 });
+// Each of React Native's exports is a getter that calls `require`, which is slow in Jest.
+const reactNative = require('react-native');
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  if (get) Reflect.defineProperty(reactNative, name, { get: memoizeOne(get) });
+}
 // The drawer reads this export, which warns that it is deprecated.
-Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+Object.defineProperty(reactNative, 'InteractionManager', { value: undefined });
 
 // The presets' TextInput lacks this method of the real one.
-require('react-native').TextInput.prototype.setSelection = jest.fn();
+reactNative.TextInput.prototype.setSelection = jest.fn();
 
 const network = jest.fn();
 for (const name of ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource']) {
@@ -67,6 +73,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   await cleanupAsync();
+  // Reanimated drops an unmounted style in the next frame. Left over, each slows every later test.
+  await jest.advanceTimersByTimeAsync(20);
   jest.clearAllTimers();
   expect(network).not.toHaveBeenCalled();
   expect(console.error).not.toHaveBeenCalled();
