@@ -34,7 +34,6 @@ export function pricesText({ prices, keepsUp }, savingGrowthPct, { percent }) {
     keepsUp &&
       prices.risePct > 0 &&
       `At your inflation rate, prices are up about ${percent(prices.risePct, 1)} since ${longMonth(prices.since)}.`,
-    keepsUp && 'Your plan counts on these rising.',
     keepsUp && savingGrowthPct > 0 && 'Contributions get your saving growth once a year.',
     'Tap one to correct it.',
   );

@@ -26,7 +26,7 @@ export function introOf(rows, expected, needsAll, { wholeMoney }) {
 export function balanceHelp(account, expected, { money, wholeMoney }) {
   const last =
     account.id === OTHER
-      ? 'Saving that has no account yet. Enter 0 if it went into one of your others.'
+      ? 'Enter 0 if this saving is in your accounts.'
       : `${TYPE_LOOKS[account.type].label} · ${money(account.balance)} on ${shortDay(account.balanceDay)}`;
   const amount = expected?.balances?.[account.id];
   if (amount === undefined) return last;

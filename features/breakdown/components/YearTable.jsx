@@ -71,20 +71,14 @@ export default function YearTable() {
       <Caption style={styles.padded}>
         {startsFromEstimates(projection) &&
           `Today's balance is an estimate${projection.fiMonthIndex === 0 ? `, in ${moneyWords(projection)}` : ''}. `}
-        {projection.fiMonthIndex === 0 ? (
-          `${isDue(projection) ? 'Your date is due' : `You have enough to ${stepOf(projection).verb}`}, so there are no years of saving left to show.`
-        ) : (
-          <>
-            In {moneyWords(projection)}, if you keep saving and draw nothing
-            {has.events && ' but what your events take'}, until{' '}
-            {projection.fiMonthIndex === null ? '100' : 'your date'}.
-          </>
-        )}
+        {projection.fiMonthIndex === 0
+          ? `${isDue(projection) ? 'Your date is due' : `You have enough to ${stepOf(projection).verb}`}, so there are no years of saving left to show.`
+          : `In ${moneyWords(projection)}, if you keep saving until ${projection.fiMonthIndex === null ? '100' : 'your date'}.`}
       </Caption>
       {projection.fiMonthIndex !== 0 && (
         <Why about="How the table adds up">
           {sentences(
-            'Growth is what is left after inflation.',
+            `Nothing is drawn${has.events ? ' but what your events take' : ''}, and growth is what is left after inflation.`,
             has.target &&
               `Each target is what you would need to ${stepOf(projection).verb} in that month.`,
             isBirthdayAhead && 'Each later age is the one you turn in that month.',

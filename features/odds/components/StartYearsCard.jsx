@@ -7,7 +7,7 @@ import AxisLabel from '@/shared/components/charts/AxisLabel';
 import LineKeys from '@/shared/components/charts/LineKeys';
 import Picture from '@/shared/components/charts/Picture';
 import AppText from '@/shared/components/text/AppText';
-import Caption from '@/shared/components/text/Caption';
+import HelpText from '@/shared/components/text/HelpText';
 import { SPACE, TYPE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import { useFormat } from '@/store/selectors';
@@ -72,7 +72,7 @@ function StartYearsCard({ result }) {
         </Svg>
       </Picture>
       {waited.length > 0 && <LineKeys lines={KEYS.slice(failed.length > 0 ? 0 : 1)} />}
-      <Caption testID="start-years">{sentence}</Caption>
+      <HelpText testID="start-years">{sentence}</HelpText>
     </Card>
   );
 }

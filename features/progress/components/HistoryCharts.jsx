@@ -114,7 +114,7 @@ function HistoryCharts({ entries, checkIns }) {
         })}
         note={
           expected
-            ? 'The space between the lines is how far ahead or behind you are. Money that joined or left your plan moves both lines.'
+            ? 'The gap is how far ahead or behind you are. Money that joins or leaves moves both lines.'
             : 'Past months stay as you saved them.'
         }
       >
