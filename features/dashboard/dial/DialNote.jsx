@@ -5,6 +5,7 @@ import FixedBlock from '@/shared/components/layout/FixedBlock';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
 import LiveFigure from '@/shared/live/LiveFigure';
+import { useResting } from '@/shared/live/useLive';
 import { describeShift, moneyWords } from '@/shared/utils/resultWords';
 import { hasStopped } from '@/shared/utils/stoppedWords';
 import { unbroken } from '@/shared/utils/timeFormat';
@@ -18,13 +19,14 @@ const LONGEST_WIDTH = 318;
 const SLACK = 1.15;
 
 const NOTES = {
-  extraMonthly: ({ plan }, _, format, today) =>
+  extraMonthly: ({ plan }, { format, today }) =>
     overSavingWords(plan, today, format) ?? 'On top of what goes into your accounts',
   returnPct: ({ plan }) =>
     `Before inflation, on ${hasSteady(plan) ? 'what is invested' : 'every account'}`,
-  spending({ plan, shift, baseline }, saved) {
+  spending({ plan, shift, baseline }, { saved, resting }) {
     if (hasStopped(saved)) return `Everything you spend, in ${moneyWords(saved.projection)}`;
-    if (!shift) return 'Moves the target only, not what you save';
+    // The other line takes a second search for the date, so it waits for the release.
+    if (!shift || plan !== resting.plan) return 'Moves the target only, not what you save';
     const [before, after] = [saved.plan, plan].map((one) => leverOf(one, 'spending'));
     const { text } = describeShift(
       shiftBetween(baseline, withSpendingFromToday(saved.projection.plan, after)),
@@ -36,6 +38,7 @@ const NOTES = {
 export default function DialNote({ mode }) {
   const { cardWidth, textScale, lineOf } = useLook();
   const saved = usePlanStore(selectSavedPreview);
+  const resting = useResting();
   const format = useFormat();
   const today = useToday();
   const lines = Math.ceil((LONGEST_WIDTH * textScale) / cardWidth);
@@ -48,7 +51,7 @@ export default function DialNote({ mode }) {
         variant="caption"
         align="center"
         width={cardWidth * SLACK}
-        text={(preview) => NOTES[mode](preview, saved, format, today)}
+        text={(preview) => NOTES[mode](preview, { saved, resting, format, today })}
         tone={({ plan }) =>
           mode === 'extraMonthly' && overSavingWords(plan, today, format) ? 'caution' : 'muted'
         }
