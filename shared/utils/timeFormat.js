@@ -38,7 +38,7 @@ export const spanText = (months, write = abbreviated) =>
 
 /** A stored age: "62 y 4 m", but a whole or a half year as people say it, "59.5". */
 export const exactAgeText = (age, { number }) =>
-  Number.isInteger(age * 2) ? number(age) : spanText(Math.round(age * 12));
+  Number.isInteger(age * 2) ? number(age) : unbroken(spanText(Math.round(age * 12)));
 
 /** "51 y 2 m": the age in a month of a projection. */
 export const ageAt = ({ ageMonths }, monthIndex) => spanText(ageMonths + monthIndex);

@@ -19,6 +19,7 @@ import {
 } from '@/shared/forms/rules/entryRules';
 import { goesByPartner, ownerMonthText } from '@/shared/utils/owners';
 import { floorRefusal } from '@/shared/utils/saveWords';
+import { exactAgeText } from '@/shared/utils/timeFormat';
 
 const AGES = { min: LIMITS.age.min, max: FINAL_AGE };
 
@@ -115,7 +116,7 @@ export function eventRules(format, event, stored, { timeline, plan, today }) {
       isAsked: (texts) => endingOf(texts) === 'age',
       check: (values) =>
         monthOf(values, 'untilAge') <= monthOf(values, 'fromAge')
-          ? `It must end after it starts, at ${format.number(values.fromAge)}`
+          ? `It must end after it starts, at ${exactAgeText(values.fromAge, format)}`
           : end.check(values),
     },
   };

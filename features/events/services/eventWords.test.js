@@ -12,7 +12,7 @@ test.each([
   ['No saving, and $20,000 a year to live on, 31 to 32', BREAK, {}],
   ['$20,000 less a year from 67', { kind: 'spendLess' }, {}],
   ['$20,000 a year until 67, not rising', { kind: 'paymentEnds', risesWithInflation: false }, {}],
-  ['$20,000 a year from 62 y 4 m', { fromAge: 62.33 }, {}],
+  ['$20,000 a year from 62\u00a0y\u00a04\u00a0m', { fromAge: 62.33 }, {}],
   ['$20,000 a year for 1 year from your date', TERM, {}],
   ['$20,000 a year for 1 year from when you stopped', TERM, { stoppedOn: '2026-06-01' }],
   ["$20,000 a year from partner's age 67", { isPartners: true }, COUPLE],

@@ -204,6 +204,7 @@ export default function ImportScreen({ route }) {
                   account.carried &&
                   `No amount for ${longMonth(account.carried)}, so its last one is carried forward`
                 }
+                isBold
                 isOn={account.isOn}
                 onChange={(isOn) => switchAccount(account, isOn)}
               />

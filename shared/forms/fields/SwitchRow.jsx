@@ -6,11 +6,11 @@ import Caption from '@/shared/components/text/Caption';
 import { SPACE } from '@/shared/constants/theme';
 
 /** `label` is its accessible name where the title alone is not enough. */
-export default function SwitchRow({ title, label = title, help, isOn, onChange }) {
+export default function SwitchRow({ title, label = title, help, isBold = help, isOn, onChange }) {
   return (
     <View style={styles.row}>
       <View style={styles.words}>
-        <AppText variant={help ? 'label' : 'small'}>{title}</AppText>
+        <AppText variant={isBold ? 'label' : 'small'}>{title}</AppText>
         {help && <Caption>{help}</Caption>}
       </View>
       <Toggle label={label} isOn={isOn} onChange={onChange} />

@@ -1,5 +1,5 @@
 // Numbers as people type and paste them. docs/inputs.md has the rules.
-import { roundToCents } from '@/engine';
+import { ageOfMonths, roundToCents } from '@/engine';
 import { CURRENCY, WORD_END } from './currencyNames';
 
 const ZERO_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
@@ -45,6 +45,12 @@ const withPlainMarks = (text) =>
 const FRACTIONS = { '¼': '.25', '½': '.5', '¾': '.75', ' 1/2': '.5' };
 const withPlainFraction = (text) =>
   text.replace(/(\d) ?([¼½¾]| 1\/2\b)/, (_, digit, fraction) => digit + FRACTIONS[fraction]);
+
+/** "62 y 4 m", as the app itself shows an age, is 62.33. */
+const withPlainMonths = (text) =>
+  text.replace(/^(\d+) ?y(?:ears?)? ?(\d|1[01]) ?m(?:onths?)?$/i, (_, years, months) =>
+    ageOfMonths(years * 12 + Number(months)),
+  );
 
 /**
  * Takes a text apart from the left. `powers` are the powers of ten that it may be multiplied by,
@@ -116,7 +122,7 @@ function moneyReadings(digits, { decimal, group = decimal === '.' ? ',' : '.' },
 export function parseNumber(typed, kind, style) {
   const isMoney = kind === 'money';
   const symbol = isMoney ? normalise(style.symbol ?? '').toLowerCase() : '';
-  const text = normalise(typed);
+  const text = kind === 'years' ? withPlainMonths(normalise(typed)) : normalise(typed);
   if (text === '' || text.toLowerCase() === symbol) return { error: 'required' };
 
   const parts = split(isMoney ? withPlainMarks(text) : withPlainFraction(text), kind, symbol);

@@ -173,3 +173,11 @@ test('no text makes the parser throw or return NaN', () => {
     5000,
   );
 });
+
+test('an age can be typed as it is shown', () => {
+  const age = (text) => parseNumber(text, 'years', { decimal: ',' });
+  expect(['62 y 4 m', '62y4m', '62 years 4 months'].map(age)).toEqual(
+    Array(3).fill({ value: 62.33 }),
+  );
+  expect(age('62 y 14 m').error).toBe('not a number');
+});
