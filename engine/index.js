@@ -1,4 +1,4 @@
-// The engine's one entry. docs/model.md defines its words, and says what each topic holds.
+// The engine's one entry. docs/model.md defines its words.
 export * from './markets';
 export * from './plan';
 export * from './projection';
