@@ -120,6 +120,20 @@ test('the Dashboard tells once of a loan’s end, and the date does not move', a
   user.reads('fi-date', date);
 });
 
+test('the open form of a loan that ends becomes the form of the saving that it leaves', async () => {
+  const loan = makeEvent({ name: 'Car', kind: 'paymentEnds', amount: 3600, fromAge: 30.5 });
+  await user.launchOn('Events', makeSaved({ events: [loan] }));
+  await user.tap(/^Car,/);
+  await user.comeBackAt('2027-07-01T18:00:00Z');
+  user.sees('Saving more');
+  await user.type('Name', 'Old car');
+  await user.tap('Save');
+  expect(user.stored()).toMatchObject({
+    profile: { annualSpending: 36400 },
+    events: [{ name: 'Old car', kind: 'saveMore' }],
+  });
+});
+
 test('someone who has stopped is told of a loan’s end in their one spending', async () => {
   await launchOn(
     '2027-07-01',

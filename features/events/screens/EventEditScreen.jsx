@@ -40,14 +40,27 @@ export default function EventEditScreen({ route: { params } }) {
     event: newEvent(randomUUID(), choice, { profile, today }),
     isNew: true,
   });
+  const open = (event) => ({ choice: choiceOf(event), event, isNew: false });
   const [opened, setOpened] = useState(() => {
     const event = events.find(({ id }) => id === params.id);
-    if (event) return { choice: choiceOf(event), event, isNew: false };
+    if (event) return open(event);
     return params.choice && !isFull ? start(EVENT_CHOICES[params.choice]) : null;
   });
+
+  // A loan that ends, or is paid off, becomes an event of another kind, whose form has other fields.
+  const changed = events.find(
+    ({ id, kind }) => id === opened?.event.id && kind !== opened.event.kind,
+  );
+  if (changed) setOpened(open(changed));
 
   if (!opened)
     return <ChoiceList isFull={isFull} onChoose={(choice) => setOpened(start(choice))} />;
   const cameFromList = opened.isNew && !params.choice;
-  return <EventForm {...opened} onBack={cameFromList ? () => setOpened(null) : undefined} />;
+  return (
+    <EventForm
+      key={opened.event.kind}
+      {...opened}
+      onBack={cameFromList ? () => setOpened(null) : undefined}
+    />
+  );
 }
