@@ -78,12 +78,19 @@ function MonthRows({ totals, what }) {
   );
 }
 
-function summaryOf({ totals, ownName, hasMerged, hasUnfilled }, { same, overtaken }, format) {
+function summaryOf(
+  { totals, accounts, ownName, hasMerged, hasUnfilled },
+  { same, overtaken },
+  format,
+) {
   if (totals.length === 0) return 'No month could be read.';
   const [first, last] = [totals[0], totals.at(-1)].map(({ day }) => longMonth(day));
   return sentences(
     `The file has ${monthsText(totals.length, format)}${first === last ? `: ${first}` : `, from ${first} to ${last}`}.`,
     ownName && `Its totals are those under ${quotedName(headingText(ownName, format))}.`,
+    ownName &&
+      accounts.length === 0 &&
+      'Nothing else adds up to them. To choose accounts, delete those totals from the file.',
     hasUnfilled && 'The totals of 0 at its end count as not filled in yet.',
     hasMerged && 'Where a month has several rows, the latest counts.',
     same.length > 0 &&

@@ -69,3 +69,13 @@ test('an account that is switched off in the preview stays out of the totals', a
   await user.tap('Yes, save it');
   expect(user.stored().history.map(({ total }) => total)).toEqual([90000, 91000]);
 });
+
+test('a total that its accounts do not add up to says why they have no switches', async () => {
+  await user.launchOn('Accounts', makeSaved());
+  await user.open('Progress');
+  await pick('Month,Funds,House,Total\nSep 2026,90000,500000,590000\nOct 2026,,500000,590000');
+  user.reads(
+    'import-summary',
+    /Nothing else adds up to them\. To choose accounts, delete those totals from the file\./,
+  );
+});
