@@ -236,7 +236,7 @@ describe('what holds the date back', () => {
   });
 
   test.each([
-    [allLocked, /by \$300,000, because the rest is locked\.$/],
+    [allLocked, /by \$300,000: the rest is locked\.$/],
     [{ type: 'cash', isCash: true }, /by \$152,000\.$/],
   ])('a shortfall says when locks cause it (%#)', async (account, sentence) => {
     await user.launch(makeSaved({ account, events: [boat] }));
@@ -282,6 +282,32 @@ describe('after stopping', () => {
     await user.tap('Save');
     await user.restart();
     user.reads('can-spend', '$28,000');
+  });
+
+  test('an income that was typed in Setup is still there after switching back', async () => {
+    await user.launch();
+    await user.tap('Start');
+    await user.pickBirthDate('1962-01-06');
+    await user.type('Annual take-home income', '18,000');
+    await user.type('Annual spending', '40,000');
+    await user.tap('I have stopped working');
+    await user.tap('Save');
+    await user.open('Profile');
+    await user.tap('I have stopped working');
+    user.holds('Annual take-home income', '$18,000');
+  });
+
+  test('savings that cannot even pay a loan support no spending', async () => {
+    // Spending under the loan's 18,000 would have the user live on less than nothing.
+    const loan = makeEvent({ kind: 'paymentEnds', amount: 18000, fromAge: 40 });
+    await user.launch(
+      makeSaved({ profile: { stoppedOn: TODAY }, account: { balance: 50000 }, events: [loan] }),
+    );
+    await settle(2000);
+    user.reads('can-spend', '$0');
+    user.reads('safe-spending', 'No spending lasted in 95% of past markets');
+    user.reads('risk', 'Your spending is risky: 0% lasted');
+    user.reads('odds', '0%');
   });
 
   test('a Dashboard that says Reached leads to it', async () => {

@@ -173,7 +173,7 @@ test.describe('on a short phone', () => {
       );
       await user.reads(
         'shortfall-line',
-        '“School” leaves your savings short in Feb 2032, by $27,000 in all, because the rest is locked.',
+        '“School” leaves your savings short in Feb 2032, by $27,000 in all: the rest is locked.',
       );
       await user.reads('runs-out', /the money runs out at 9\d/);
       const [shortfall, runsOut, bar] = await Promise.all(

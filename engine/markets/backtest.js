@@ -1,6 +1,6 @@
 // Would it have lasted? Stopping in a month, and living on from each start of the record. The generators
 // here are work, as `work.js` describes it.
-import { MAX_AMOUNT, planOf, withLever } from '../plan';
+import { isAboveFloor, MAX_AMOUNT, planOf, withLever } from '../plan';
 import { runOf } from '../projection';
 import { atRanks, startCount, startMonth } from './record';
 import { blankFindings, courseOf, RAN_OUT, sweep } from './sweep';
@@ -82,7 +82,7 @@ export function* mostSafeSpending({ plan, run }, monthIndex) {
       safe = value;
     else unsafe = value;
   }
-  return safe || null;
+  return safe > 0 && isAboveFloor(plan, safe) ? safe : null;
 }
 
 /**

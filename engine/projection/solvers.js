@@ -4,6 +4,7 @@ import {
   completedYears,
   covers,
   FINAL_AGE,
+  isAboveFloor,
   leverOf,
   LIMITS,
   planOf,
@@ -65,7 +66,9 @@ export function supportedSpending(projection) {
     return life.runsOutMonthIndex === null && life.lockedOutMonthIndex === null;
   }
   const most = spendingAtRate(projection);
-  return most === null || lasts(most)
-    ? most
-    : firstPassing(1, most, (value) => !lasts(value)) - 1 || null;
+  const spending =
+    most === null || lasts(most)
+      ? most
+      : firstPassing(1, most, (value) => !lasts(value)) - 1 || null;
+  return isAboveFloor(plan, spending) ? spending : null;
 }

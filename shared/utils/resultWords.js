@@ -94,7 +94,7 @@ export function shortfallSentence({ date, missing, deepens, unpaid, isLocked }, 
   const leave = unpaid.length > 1 ? 'leave' : 'leaves';
   const start =
     unpaid.length > 0 ? `${eventNames(unpaid, 1)} ${leave} your savings` : 'Your savings run';
-  return `${start} short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}${isLocked ? ', because the rest is locked' : ''}.`;
+  return `${start} short in ${shortMonth(date)}, by ${format.neededMoney(missing)}${deepens ? ' in all' : ''}${isLocked ? ': the rest is locked' : ''}.`;
 }
 
 const SHIFTS = {

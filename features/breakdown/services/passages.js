@@ -94,9 +94,10 @@ function outcome(facts) {
 }
 
 function spendable({ projection, format }) {
-  const most = spendingAtRate(projection) ?? 0;
+  const most = spendingAtRate(projection);
   const total = startTotalText(projection, format);
-  if (most === 0) return `By the same sum, ${total} leaves nothing for everyday spending.`;
+  if (canSpend(projection) === 0)
+    return `By the same sum, ${total} leaves nothing for everyday spending.`;
   return sentences(
     `By the same sum, ${total} is enough for up to ${format.wholeMoney(most)} a year.`,
     canSpend(projection) < most &&

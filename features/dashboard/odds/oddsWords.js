@@ -22,8 +22,7 @@ export function yearsBetween({ startDay }, sooner, later) {
  */
 export function riskWords(backtest, hasStopped) {
   if (!backtest || lastedPctOf(backtest) >= RISKY_BELOW_PCT) return null;
-  const pct = lastedPctOf(backtest);
-  const share = `${pct === 0 ? 'under 1' : pct}%`;
+  const share = `${lastedPctOf(backtest)}%`;
   return hasStopped
     ? `Your spending is risky: ${share} lasted`
     : `Risky: lasted in ${share} of past markets`;

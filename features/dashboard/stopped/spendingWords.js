@@ -20,7 +20,7 @@ export function basisText(projection, format) {
   const { plan } = projection;
   const rate = format.percent(plan.assumptions.withdrawalRatePct);
   const total = startTotalText(projection, format, 'your ');
-  if (canSpend(projection) < spendingAtRate(projection))
+  if (canSpend(projection) > 0 && canSpend(projection) < spendingAtRate(projection))
     return `a year, the most that lasts from ${total} at your own return`;
   const counts = (event) => !kindOf(event).needsWork && !isOverBy(event, projection, 0);
   const others = [

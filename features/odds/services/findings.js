@@ -1,14 +1,5 @@
 // What is too slow for a step of the age: the paths, and the ways to be safe.
-import {
-  isAboveFloor,
-  isSafe,
-  LIMITS,
-  mostSafeSpending,
-  pathsOf,
-  project,
-  SAFE_PCT,
-  withLever,
-} from '@/engine';
+import { isSafe, LIMITS, mostSafeSpending, pathsOf, project, SAFE_PCT, withLever } from '@/engine';
 import { lastedPctOf } from '@/store/odds';
 
 /** For each projection, whether stopping is safe in each month that has been tried. */
@@ -69,8 +60,7 @@ function searchSafeRate(current) {
  */
 export function* findingsFor({ projection, monthIndex, hasStopped, result }) {
   yield { paths: yield* pathsOf(projection, result) };
-  const spending = yield* mostSafeSpending(projection, monthIndex);
-  yield { spending: isAboveFloor(projection.plan, spending) ? spending : null };
+  yield { spending: yield* mostSafeSpending(projection, monthIndex) };
   if (hasStopped || isSafeResult(result)) return;
   if (monthIndex === projection.fiMonthIndex) {
     const found = yield* searchSafeRate(projection.plan);

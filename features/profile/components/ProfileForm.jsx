@@ -117,7 +117,10 @@ export default function ProfileForm({ intro, onLeave }) {
   const [willFollow, setWillFollow] = useState(false);
 
   function editFor({ hasStopped: _, stoppedOn = null, retirementSpending, ...values }) {
-    if (isSetup && hasStopped) return setProfile({ ...values, annualIncome: 0, stoppedOn: today });
+    if (isSetup && hasStopped) {
+      const { value: annualIncome = 0 } = form.read('annualIncome', texts.annualIncome);
+      return setProfile({ ...values, annualIncome, stoppedOn: today });
+    }
     const own = retirementSpending ?? (willFollow ? null : assumptions.retirementSpending);
     return setProfile(
       { ...values, stoppedOn },
