@@ -120,7 +120,11 @@ test('saving with no open account is the row "Other savings", and a figure makes
   const parts = { account: { lockedUntilAge: 59.5 }, profile: { extraMonthlySaving: 1000 } };
   const [funds, other] = statementsOf(makeSaved(parts))(24).map(Math.round);
   await openAt(TWO_YEARS_ON, parts);
-  user.sees(new RegExp(`about \\$${other.toLocaleString('en-US')}\\. Saving that has no account`));
+  user.sees(
+    new RegExp(
+      `about \\$${other.toLocaleString('en-US')}\\. Enter 0 if this saving is in your accounts`,
+    ),
+  );
   await user.type('Other savings', `${other}`);
   await saveBalance(`${funds}`);
   user.sees(/^You're on plan/);

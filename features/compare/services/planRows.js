@@ -30,7 +30,7 @@ const dateRows = (rowOf, format) => [
     one.fiMonthIndex === null ? NONE : { text: `${ageIn(one, one.fiMonthIndex)}` },
   ),
   rowOf('Part-time until', 'plan-part-time', (one) => untilCell(one.fiDate && workEndsOf(one).own)),
-  rowOf('Partner works until', 'plan-partner', (one) =>
+  rowOf('Partner works until their age', 'plan-partner', (one) =>
     untilCell(one.fiDate && workEndsOf(one).partner),
   ),
   rowOf('Target', 'plan-target', (one) => ({ text: format.roughMoney(one.fiNumber) })),

@@ -62,8 +62,8 @@ function DialReadout({ mode }) {
 
 /** The values at the two ends of the arc. */
 function EndLabels({ scale }) {
-  const { percent, shortMoney } = useFormat();
-  const write = scale.mode === 'returnPct' ? percent : shortMoney;
+  const { percent, roughMoney } = useFormat();
+  const write = scale.mode === 'returnPct' ? percent : roughMoney;
   return [0, scale.lastStop].map((stop, side) => (
     <View key={side} style={[styles.end, side ? styles.right : styles.left]}>
       <Figure variant="tab" tone="muted" width={END_WIDTH} center>

@@ -1,6 +1,6 @@
 import { dragDial } from '@/testing/journeys/steps';
 import { user } from '@/testing/phoneUser';
-import { makePlan, makeSaved } from '@/testing/plans';
+import { makeEvent, makePlan, makeSaved } from '@/testing/plans';
 import { reference } from '@/testing/reference';
 
 const monthsTo = (parts) => reference(makePlan(parts)).indexes.fiMonthIndex;
@@ -16,7 +16,9 @@ test('at rest, the dial has its ends and a hint', async () => {
 test('in Spending, a line gives the shift if the difference were saved from today too', async () => {
   await user.launch(makeSaved());
   await user.tap('Spending');
-  await dragDial(user, 0.5, 28 / 80);
+  const lift = await user.holdDial(0.5, 28 / 80);
+  user.reads('dial-note', 'Moves the target only, not what you save');
+  await lift();
   user.reads('dial-value', '$34,000');
   const months = 254 - monthsTo({ profile: { annualSpending: 34000, extraMonthlySaving: 500 } });
   user.reads('dial-note', `If you saved the difference from today too: −${span(months)}`);
@@ -34,6 +36,13 @@ test('more extra saving than the income leaves says so, before and after Apply',
   await user.tap('Apply');
   user.reads('dial-note', warning);
   user.sees('Applied');
+});
+
+test('during a break, it blames the break and not the income', async () => {
+  const pause = makeEvent({ kind: 'careerBreak', amount: 0, fromAge: 30, untilAge: 32 });
+  await user.launch(makeSaved({ events: [pause] }));
+  await user.tap('Step up');
+  user.reads('dial-note', 'An event has paused all your saving, and this too');
 });
 
 test('in rupiah, a full sweep moves the date by years', async () => {

@@ -1,5 +1,5 @@
 // How the dial's modes and readings are worded.
-import { leftForExtraSaving, leverOf } from '@/engine';
+import { kindOf, leftForExtraSaving, leverOf, runningEvents } from '@/engine';
 import { describeShift } from '@/shared/utils/resultWords';
 import { hasStopped, lastingWords } from '@/shared/utils/stoppedWords';
 
@@ -39,6 +39,8 @@ export function dialReading(mode, format, preview) {
 export function overSavingWords(plan, today, { money }) {
   const left = leftForExtraSaving(plan, today);
   if (leverOf(plan, 'extraMonthly') <= left) return null;
+  if (runningEvents(plan, today).some((event) => kindOf(event).pausesSaving))
+    return 'An event has paused all your saving, and this too';
   return left > 0
     ? `That's more than the ${money(left)} a month your income leaves`
     : 'Your income leaves nothing over for extra saving';

@@ -91,8 +91,7 @@ function whyDateIsUnmoved(event, projection, without) {
   if (event.fromAge === 'stop' && until <= stop) return `It ends before you ${inFull}`;
 
   const followsUnlock = unlockMonths(projection).some((month) => month >= stop && month <= from);
-  if (followsUnlock && lockDelayOf(projection))
-    return 'Your date is set by the years before locked accounts open, and this comes later';
+  if (followsUnlock && lockDelayOf(projection)) return 'It comes after your accounts unlock';
   const isBeyondTarget = from >= stop && Math.abs(fiNumber - without.fiNumber) < FLOAT_NOISE;
   if (!isBeyondTarget) return 'It moves your date by less than a month';
   return sign > 0

@@ -35,7 +35,7 @@ test.each(
     [/by less than a month/, once('windfall', 5, 40)],
     [/^You have enough to stop/, makeEvent(), { account: { balance: 2000000 } }],
     [/out of reach/, once('windfall', 5, 40), { account: { balance: 0, monthlyContribution: 0 } }],
-    [/before locked accounts open/, makeEvent(), { accounts: LOCKED }],
+    [/after your accounts unlock/, makeEvent(), { accounts: LOCKED }],
     [/^It comes too late/, once('windfall', 5000, 80), { events: [makeEvent({ amount: 60000 })] }],
     [
       /later in your plan covers it/,
