@@ -4,7 +4,7 @@ import memoizeOne from 'memoize-one';
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { deleteExports } from '@/shared/services/exportedFiles';
-import { dismissProblem, tellProblem , dismissMessage } from '@/shared/services/messages';
+import { dismissProblem, tellProblem, dismissMessage } from '@/shared/services/messages';
 import { readRegion } from '@/shared/services/region';
 import { createPlanStore } from './createPlanStore';
 import { doubleCheck } from './doubleCheck';
