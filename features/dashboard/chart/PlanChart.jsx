@@ -5,7 +5,6 @@ import Svg from 'react-native-svg';
 import { ageIn, hasMovingTarget, horizonOf, shownBalanceAt, targetAt } from '@/engine';
 import AxisLabel from '@/shared/components/charts/AxisLabel';
 import Picture from '@/shared/components/charts/Picture';
-import AfterFirstFrame from '@/shared/components/layout/AfterFirstFrame';
 import { emsOf } from '@/shared/components/text/textWidth';
 import { SPACE } from '@/shared/constants/theme';
 import { useLook } from '@/shared/hooks/useLook';
@@ -98,9 +97,8 @@ export default function PlanChart({ mostHeight = Infinity }) {
         <AgeAxis frame={frame} projection={saved} />
         <LuckBand frame={frame} />
         <LiveLine frame={frame} saved={saved} />
-        <AfterFirstFrame>
-          <ChartProbe frame={frame} />
-        </AfterFirstFrame>
+
+        <ChartProbe frame={frame} />
       </View>
     </Picture>
   );
